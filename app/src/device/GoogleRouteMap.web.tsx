@@ -1,0 +1,7 @@
+import type {GoogleRouteMapProps} from './types';
+
+export const canDrawGoogleMap: boolean = false;
+
+export function GoogleRouteMap(_props: GoogleRouteMapProps) {
+  return null;
+}

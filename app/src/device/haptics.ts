@@ -1,0 +1,15 @@
+import HapticFeedback from 'react-native-haptic-feedback';
+import type {HapticKind} from './types';
+
+export type {HapticKind};
+
+const EFFECTS = {
+  selection: 'selection',
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+  error: 'notificationError',
+} as const;
+
+export function haptic(kind: HapticKind): void {
+  HapticFeedback.trigger(EFFECTS[kind]);
+}

@@ -1,0 +1,26 @@
+import {listenForTaps, reportTap} from './notificationTaps';
+import type {LocalNotification} from './types';
+
+// Safari on iPhones has no Notification outside an installed web app.
+const isSupported = 'Notification' in window;
+
+export async function requestNotificationPermission(): Promise<boolean> {
+  return isSupported && (await Notification.requestPermission()) === 'granted';
+}
+
+export async function showNotification({id, title, body, path}: LocalNotification): Promise<void> {
+  if (!isSupported || Notification.permission !== 'granted') return;
+  try {
+    const notification = new Notification(title, {body, tag: id});
+    notification.onclick = () => {
+      window.focus();
+      notification.close();
+      reportTap(path);
+    };
+  } catch (error) {
+    // Chrome on Android grants the permission, but lets only service workers use it.
+    if (!(error instanceof TypeError)) throw error;
+  }
+}
+
+export const onNotificationTap = listenForTaps;

@@ -1,0 +1,10 @@
+/** The shape of the app's text inputs, for pickers that are drawn as a field. */
+export const pickerField = {
+  minHeight: 53,
+  borderRadius: 12,
+  borderWidth: 1,
+  paddingLeft: 16,
+  paddingRight: 16,
+} as const;
+
+export const pickerText = {fontFamily: 'PlusJakartaSans-SemiBold', fontSize: 16} as const;

@@ -1,0 +1,9 @@
+import {Platform, Share} from 'react-native';
+import type {SharedLink, ShareResult} from './types';
+
+export async function shareLink({message, url}: SharedLink): Promise<ShareResult> {
+  // Android ignores `url`, so there the link travels in the message.
+  const content = Platform.OS === 'ios' ? {message, url} : {message: `${message}\n${url}`};
+  const {action} = await Share.share(content);
+  return action === Share.dismissedAction ? 'cancelled' : 'shared';
+}

@@ -1,0 +1,94 @@
+// What each phone module and its browser twin have in common.
+import type {ReactNode} from 'react';
+import type {ScrollViewProps, StyleProp, ViewStyle} from 'react-native';
+
+export interface Settings {
+  /** The server's origin, with no slash at the end. */
+  apiUrl: string;
+  /** Empty when no Google Maps key is set. */
+  mapsKey: string;
+  webAppUrl: string;
+}
+
+export interface SecureStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type HapticKind = 'selection' | 'success' | 'warning' | 'error';
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+export type PositionResult = Position | 'denied' | 'unavailable';
+
+export interface PickedPhoto {
+  /** Can be shown in an Image straight away. */
+  uri: string;
+  name: string;
+  type: string;
+  /** The bytes, in a browser. Phones upload from `uri`. */
+  file?: Blob;
+}
+export type PhotoResult = PickedPhoto | 'cancelled' | 'denied';
+
+export interface SharedLink {
+  message: string;
+  url: string;
+}
+export type ShareResult = 'shared' | 'copied' | 'cancelled';
+
+export interface LocalNotification {
+  /** Showing the same id again replaces the earlier notification. */
+  id: string;
+  title: string;
+  body: string;
+  /** Handed to the `onNotificationTap` listener. */
+  path: string;
+}
+
+export interface GradientProps {
+  /** Runs from the top left corner to the bottom right. */
+  colors: readonly string[];
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export interface TimePickerProps {
+  /** HH:mm */
+  value: string;
+  onChange: (value: string) => void;
+  /** For screen readers; the caller draws the visible label. */
+  label: string;
+  dark: boolean;
+}
+
+/** `value`, `min` and `max` are YYYY-MM-DD. */
+export interface DatePickerProps extends TimePickerProps {
+  min?: string;
+  max?: string;
+}
+
+export interface WallClockPickerProps extends DatePickerProps {
+  mode: 'date' | 'time';
+}
+
+export interface KeyboardScrollProps extends ScrollViewProps {
+  /** Room kept between the focused field and the keyboard. */
+  bottomOffset?: number;
+}
+
+export interface GoogleRouteMapProps {
+  /** The driver's whole route. */
+  line: readonly Position[];
+  /** The part of it that the rider travels. */
+  leg: readonly Position[];
+  pickup: Position;
+  dropoff: Position;
+  colors: {line: string; leg: string; pickup: string; dropoff: string};
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
