@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import {instantSchema, typedLine} from './common';
+import {personCardSchema, roleSchema} from './people';
+import {placeIdSchema, stopSchema} from './places';
+import {seatNoSchema, tripSummarySchema} from './trips';
+
+export const PICKUP_CODE_LENGTH = 6;
+
+export const cardChangeSchema = z.object({cardToken: typedLine(200, 'Enter a card')});
+
+export const newBookingSchema = cardChangeSchema.extend({
+  seat: seatNoSchema,
+  fareCents: z.int('Give the fare shown, in whole cents').optional(),
+  pickupId: placeIdSchema.optional(),
+  dropoffId: placeIdSchema.optional(),
+});
+export type NewBooking = z.infer<typeof newBookingSchema>;
+
+export const cancellationSchema = z.object({refundCents: z.int().optional()});
+
+const CODE_MESSAGE = `Enter the ${PICKUP_CODE_LENGTH}-digit code`;
+export const codeEntrySchema = z.object({
+  code: z
+    .string(CODE_MESSAGE)
+    .overwrite(code => code.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${PICKUP_CODE_LENGTH}}$`), CODE_MESSAGE),
+});
+
+export const bookingStatusSchema = z.enum([
+  'pending_payment',
+  'held',
+  'boarded',
+  'completed',
+  'cancelled_rider',
+  'cancelled_driver',
+  'no_show',
+  'expired',
+]);
+export type BookingStatus = z.infer<typeof bookingStatusSchema>;
+
+export const bookingSchema = z.object({
+  id: z.string(),
+  tripId: z.string(),
+  role: roleSchema.describe("The viewer's part in this booking"),
+  status: bookingStatusSchema,
+  seatNo: z.int(),
+  fareCents: z.int(),
+  refundCents: z.int(),
+  driverShareCents: z.int(),
+  platformShareCents: z.int(),
+  pickupCode: z.string().optional().describe('For the rider alone, while the fare is held'),
+  trip: tripSummarySchema,
+  driver: personCardSchema,
+  rider: personCardSchema,
+  pickup: stopSchema,
+  dropoff: stopSchema,
+  createdAt: instantSchema,
+  boardedAt: instantSchema.nullable(),
+  cancelRefundCents: z.int().nullable().describe("The rider's refund now; null if too late"),
+  needsCardBy: instantSchema.nullable().describe('Set when renewing the hold was declined'),
+  codeLockedUntil: instantSchema.nullable(),
+  canRate: z.boolean(),
+  myStars: z.int().nullable(),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+/** GET /me/bookings, and GET /trips/:id/bookings for that trip's driver. */
+export const bookingsSchema = z.object({
+  bookings: z.array(bookingSchema),
+  nextCursor: z.string().nullable(),
+});
+export type Bookings = z.infer<typeof bookingsSchema>;

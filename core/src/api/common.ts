@@ -1,0 +1,47 @@
+import * as z from 'zod';
+
+// PostgreSQL can't store NUL, and the other control characters only garble a screen or a mail.
+// eslint-disable-next-line no-control-regex
+const UNPRINTABLE = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\u007F]|[\uD800-\uDFFF]/u;
+
+/** Free text as a person types it: trimmed, bounded and otherwise kept whole. */
+export const typedText = (maxLength: number) =>
+  z
+    .string('Enter some text')
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine(text => !UNPRINTABLE.test(text), 'Remove the unprintable characters');
+
+/** Required text on one line, with runs of white space closed up. */
+export const typedLine = (maxLength: number, whenEmpty: string) =>
+  z
+    .string(whenEmpty)
+    .overwrite(text => text.replace(/\s+/g, ' '))
+    .pipe(typedText(maxLength).min(1, whenEmpty));
+
+export const idSchema = z.guid('That id is not valid');
+export const idParamsSchema = z.object({id: idSchema});
+export const instantSchema = z.iso.datetime({offset: true, error: 'Enter a date and time'});
+export const daySchema = z.iso.date('Enter a real date as YYYY-MM-DD');
+export const cursorSchema = typedText(400);
+export const emptySchema = z.object({});
+
+export const idempotencyHeadersSchema = z.looseObject({
+  'idempotency-key': typedText(200).min(1).optional(),
+});
+
+export const pageQuerySchema = z.object({cursor: cursorSchema.optional()});
+
+export const periodQuerySchema = pageQuerySchema.extend({
+  when: z.enum(['upcoming', 'past'], 'Choose upcoming or past').default('upcoming'),
+});
+export type PeriodQuery = z.infer<typeof periodQuerySchema>;
+
+export const errorSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorSchema>;

@@ -1,0 +1,82 @@
+import * as z from 'zod';
+import {MAX_PRICE_CENTS, MIN_PRICE_CENTS, PRICE_RANGE_MESSAGE} from '../rules/price';
+import {MAX_PASSENGERS} from '../rules/seats';
+import {carDetailsSchema} from './cars';
+import {instantSchema, typedText} from './common';
+import {personCardSchema, yearSchema} from './people';
+import {placeIdSchema, placeSchema, routeSchema, stopSchema} from './places';
+
+export const priceCentsSchema = z
+  .int(`${PRICE_RANGE_MESSAGE}, given in whole cents`)
+  .min(MIN_PRICE_CENTS, PRICE_RANGE_MESSAGE)
+  .max(MAX_PRICE_CENTS, PRICE_RANGE_MESSAGE);
+
+export const seatNoSchema = z
+  .int('Choose a seat')
+  .min(1, 'Choose a seat in this car')
+  .max(MAX_PASSENGERS + 1, 'Choose a seat in this car');
+
+export const MAX_PICKUP_NOTE_LENGTH = 300;
+
+export const tripChangesSchema = z.object({
+  priceCents: priceCentsSchema.optional(),
+  pickupNote: typedText(MAX_PICKUP_NOTE_LENGTH).optional(),
+  blockedSeats: z
+    .array(seatNoSchema)
+    .max(MAX_PASSENGERS + 1)
+    .optional(),
+});
+export type TripChanges = z.infer<typeof tripChangesSchema>;
+
+export const newTripSchema = tripChangesSchema.extend({
+  originId: placeIdSchema,
+  destId: placeIdSchema,
+  departAt: instantSchema,
+  priceCents: priceCentsSchema,
+  carId: z.guid('Choose one of your cars'),
+  stopsOnTheWay: z.boolean().default(true),
+  skippedStopIds: z.array(placeIdSchema).max(400).optional(),
+});
+export type NewTrip = z.input<typeof newTripSchema>;
+
+export const tripStatusSchema = z.enum(['open', 'full', 'departed', 'completed', 'cancelled']);
+export type TripStatus = z.infer<typeof tripStatusSchema>;
+
+/** The driver's seat is listed as blocked. A seat awaiting payment is booked, with no rider. */
+export const seatSchema = z.object({
+  seatNo: z.int(),
+  state: z.enum(['available', 'blocked', 'booked']),
+  rider: z.object({firstName: z.string(), year: yearSchema, school: z.string()}).optional(),
+});
+export type Seat = z.infer<typeof seatSchema>;
+
+export const tripSummarySchema = z.object({
+  id: z.string(),
+  status: tripStatusSchema,
+  departAt: instantSchema,
+  origin: placeSchema,
+  dest: placeSchema,
+  priceCents: z.int(),
+  seatsFree: z.int(),
+  pickupNote: z.string(),
+  car: carDetailsSchema,
+});
+export type TripSummary = z.infer<typeof tripSummarySchema>;
+
+export const tripSchema = tripSummarySchema.extend({
+  driver: personCardSchema,
+  seats: z.array(seatSchema),
+  route: routeSchema,
+  stops: z.array(stopSchema),
+  goodPrice: z.boolean(),
+  carId: z.string().optional().describe('For the driver alone'),
+  myBookingId: z.string().nullable(),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+/** GET /me/trips */
+export const postedTripsSchema = z.object({
+  trips: z.array(tripSummarySchema.extend({seatsBooked: z.int()})),
+  nextCursor: z.string().nullable(),
+});
+export type PostedTrips = z.infer<typeof postedTripsSchema>;

@@ -1,0 +1,17 @@
+import moment from 'moment-timezone';
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+
+/** The calendar day that an instant falls on in a time zone. */
+export const dayIn = (instant: Date | string, timeZone: string): string =>
+  moment.tz(instant, timeZone).format(DAY_FORMAT);
+
+export const addDays = (day: string, count: number): string =>
+  moment.utc(day, DAY_FORMAT).add(count, 'days').format(DAY_FORMAT);
+
+export const startOfDay = (day: string, timeZone: string): Date =>
+  moment.tz(day, DAY_FORMAT, timeZone).toDate();
+
+/** "Tue, Jan 12, 3:00 PM EST": for mail and notices, whose reader's zone is unknown. */
+export const describeInstant = (instant: Date | string, timeZone: string): string =>
+  moment.tz(instant, timeZone).format('ddd, MMM D, h:mm A z');

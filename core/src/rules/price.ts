@@ -1,0 +1,14 @@
+export const MIN_PRICE_CENTS = 1500;
+export const MAX_PRICE_CENTS = 6000;
+
+/** "$40.00": for receipts and sums. */
+export function formatMoney(cents: number): string {
+  const size = Math.abs(cents);
+  const dollars = String(Math.trunc(size / 100)).replace(/\B(?=(\d{3})+$)/g, ',');
+  return `${cents < 0 ? '-' : ''}$${dollars}.${String(size % 100).padStart(2, '0')}`;
+}
+
+/** "$40" or "$19.99": for price tags. */
+export const formatPrice = (cents: number): string => formatMoney(cents).replace(/\.00$/, '');
+
+export const PRICE_RANGE_MESSAGE = `A seat must cost between ${formatPrice(MIN_PRICE_CENTS)} and ${formatPrice(MAX_PRICE_CENTS)}`;

@@ -1,0 +1,27 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const MIN_POSTING_LEAD = HOUR;
+export const MAX_POSTING_LEAD = 365 * DAY;
+export const PAYMENT_WINDOW = 10 * MINUTE;
+export const MAX_WRONG_CODES = 5;
+export const CODE_LOCK = 15 * MINUTE;
+
+export const shift = (instant: Date, milliseconds: number) =>
+  new Date(instant.getTime() + milliseconds);
+
+/** A trip's windows, in elapsed time so that daylight saving never moves them. */
+export const tripWindows = (departAt: Date) => ({
+  holdRenewsAt: shift(departAt, -72 * HOUR),
+  freeCancellationEndsAt: shift(departAt, -48 * HOUR),
+  codeOpensAt: shift(departAt, -2 * HOUR),
+  codeClosesAt: shift(departAt, 12 * HOUR),
+  chatClosesAt: shift(departAt, 7 * DAY),
+  ratingClosesAt: shift(departAt, 14 * DAY),
+});
+
+/** Exactly 48 hours before departure is already late. */
+export const isFreeCancellation = (departAt: Date, now: Date) =>
+  now < tripWindows(departAt).freeCancellationEndsAt;
