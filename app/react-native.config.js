@@ -1,0 +1,6 @@
+module.exports = {
+  project: {
+    android: {packageName: 'com.studentcarpool.app'},
+    ios: {automaticPodsInstallation: true},
+  },
+};
