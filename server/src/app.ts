@@ -1,0 +1,76 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, {type FastifyBaseLogger} from 'fastify';
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import {features} from './features';
+import {PUBLIC, requireSessions} from './http/authentication';
+import {sendError} from './http/error-handler';
+import {notFound} from './http/errors';
+import type {Api} from './http/feature';
+import {compileSerializer} from './http/serializer';
+import {serveWebApp} from './http/web-app';
+import type {Services} from './services';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+export interface AppOptions {
+  /** The folder of the browser build. */
+  webRoot?: string;
+  /** Adds hooks and routes ahead of the product's own. */
+  extend?(app: Api): void | Promise<void>;
+}
+
+/** Assembles the API. Listening and running deadlines are the caller's to start. */
+export async function buildApp(services: Services, options: AppOptions = {}): Promise<Api> {
+  const app = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(compileSerializer);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw notFound('page');
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: {title: 'Carpool API', version: '1.0.0'},
+      components: {securitySchemes: {session: {type: 'http', scheme: 'bearer'}}},
+      security: [{session: []}],
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', {...PUBLIC, schema: {hide: true}}, () => app.swagger());
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    // The app measures deadlines on this clock, since a phone's own may be wrong.
+    reply.header('date', services.clock.now().toUTCString()).header('cache-control', 'no-store');
+    done();
+  });
+  // Calls whose fields are all optional may leave the body out.
+  app.addHook('preValidation', (request, _reply, done) => {
+    request.body ??= {};
+    done();
+  });
+  await options.extend?.(app);
+  requireSessions(app, services);
+  for (const feature of features) await feature.routes?.(app, services);
+  if (options.webRoot) await serveWebApp(app, options.webRoot);
+  return app;
+}

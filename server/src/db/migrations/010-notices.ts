@@ -1,0 +1,14 @@
+export default `
+create table notices (
+  id bigint generated always as identity primary key,
+  user_id text not null references users,
+  kind text not null,
+  title text not null,
+  body text not null,
+  path text not null,
+  created_at timestamptz not null,
+  read_at timestamptz
+);
+create index notices_user on notices (user_id, id);
+create index notices_unread on notices (user_id) where read_at is null;
+`;

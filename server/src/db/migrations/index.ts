@@ -1,0 +1,16 @@
+import foundation from './001-foundation';
+import accounts from './002-accounts';
+import routes from './003-routes';
+import trips from './004-trips';
+import bookings from './005-bookings';
+import notices from './010-notices';
+
+/** Applied in name order. A released migration never changes: add a new one. */
+export const migrations: Record<string, string> = {
+  '001-foundation': foundation,
+  '002-accounts': accounts,
+  '003-routes': routes,
+  '004-trips': trips,
+  '005-bookings': bookings,
+  '010-notices': notices,
+};

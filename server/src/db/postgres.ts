@@ -1,0 +1,26 @@
+import pg from 'pg';
+import type {Logger} from 'pino';
+import {columnParsers, queryBuilderOn, type Database, type PreparedStatement} from './database';
+import {createListener} from './postgres-listener';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+export function openPostgres(url: string, log: Logger, poolSize = 10): Database {
+  const types = new pg.TypeOverrides();
+  for (const [oid, parse] of Object.entries(columnParsers)) types.setTypeParser(Number(oid), parse);
+  const connection = {connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS};
+  const pool = new pg.Pool({...connection, max: poolSize, types});
+  // Unheard, these events would end the process whenever PostgreSQL restarts.
+  pool.on('error', err => log.warn({err}, 'Lost an idle database connection'));
+  pool.on('connect', client => client.on('error', () => undefined));
+  const listener = createListener(connection, log);
+  return {
+    db: queryBuilderOn(pool),
+    prepared: async <Row>(statement: PreparedStatement, values: unknown[]) =>
+      (await pool.query({...statement, values})).rows as Row[],
+    listen: listener.listen,
+    async close() {
+      await Promise.all([listener.close(), pool.end()]);
+    },
+  };
+}

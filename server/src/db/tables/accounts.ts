@@ -1,0 +1,33 @@
+import type {Year} from '@carpool/core';
+import type {Generated, GeneratedAlways} from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    /** The address without its +tag: what makes two addresses one account. */
+    emailKey: string;
+    emailVerified: Generated<boolean>;
+    passwordHash: string;
+    name: string;
+    year: Year;
+    yearConfirmedAt: Date;
+    schoolId: string;
+    dob: string;
+    bio: Generated<string>;
+    photoUrl: string | null;
+    ratingSum: Generated<number>;
+    ratingCount: Generated<number>;
+    ratingAvg: GeneratedAlways<number | null>;
+    ridesAsDriver: Generated<number>;
+    ridesAsRider: Generated<number>;
+    payoutAccountId: string | null;
+    pushToken: string | null;
+    isSample: Generated<boolean>;
+    suspendedAt: Date | null;
+    deletedAt: Date | null;
+    createdAt: Date;
+  };
+  sessions: {tokenHash: string; userId: string; lastUsedAt: Date};
+  blocks: {blockerId: string; blockedId: string; createdAt: Date};
+}

@@ -1,0 +1,39 @@
+import type {Layout, Seat, TripStatus} from '@carpool/core';
+import type {Generated} from 'kysely';
+
+export interface TripTables {
+  cars: {
+    id: Generated<string>;
+    ownerId: string;
+    model: string;
+    color: string;
+    layout: Layout;
+    createdAt: Date;
+  };
+  trips: {
+    id: Generated<string>;
+    driverId: string;
+    carId: string;
+    carModel: string;
+    carColor: string;
+    carLayout: Layout;
+    routeId: number;
+    originName: string;
+    originLat: number;
+    originLng: number;
+    destName: string;
+    destLat: number;
+    destLng: number;
+    departAt: Date;
+    pickupNote: Generated<string>;
+    priceCents: number;
+    /** The suggestion when the price was last set: what "Good price" is measured against. */
+    suggestedPriceCents: number;
+    seatsFree: number;
+    status: Generated<TripStatus>;
+    idempotencyKey: string | null;
+    createdAt: Date;
+    cancelledAt: Date | null;
+  };
+  seats: {tripId: string; seatNo: number; state: Seat['state']};
+}

@@ -1,0 +1,26 @@
+import {sql} from 'kysely';
+import type {Db} from '../db/database';
+
+/** Due whatever the clock says, and ahead of dated work. */
+export const AT_ONCE = new Date(0);
+
+/**
+ * Stores work in the caller's transaction, so that it exists exactly when its cause does.
+ * A subject has one deadline of each kind: scheduling it again moves it.
+ */
+export async function schedule(
+  db: Db,
+  kind: string,
+  subjectId: string,
+  dueAt: Date,
+): Promise<void> {
+  await db
+    .insertInto('deadlines')
+    .values({kind, subjectId, dueAt})
+    .onConflict(existing =>
+      existing
+        .columns(['kind', 'subjectId'])
+        .doUpdateSet({dueAt, failures: 0, revision: sql`deadlines.revision + 1`}),
+    )
+    .execute();
+}

@@ -1,0 +1,9 @@
+import {health} from './health';
+import type {Feature} from './http/feature';
+import {placeSearch} from './place-search';
+
+// prettier-ignore
+export const features: Feature[] = [
+  health,
+  placeSearch,
+];

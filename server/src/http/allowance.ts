@@ -1,0 +1,44 @@
+import {shift} from '@carpool/core';
+import {sql} from 'kysely';
+import type {Services} from '../services';
+import {tooFast} from './errors';
+
+export interface Allowance {
+  name: string;
+  limit: number;
+  /** Milliseconds. */
+  window: number;
+  message: string;
+}
+
+const keyOf = ({secrets}: Services, {name}: Allowance, subject: string) =>
+  secrets.keyedHash(name, subject);
+
+/** Counts one use, across all server processes. Call it outside a transaction. */
+export async function spendAllowance(services: Services, allowance: Allowance, subject: string) {
+  const now = services.clock.now();
+  const lapsed = sql`allowances.resets_at <= ${now}`;
+  const {used} = await services.db
+    .insertInto('allowances')
+    .values({
+      key: keyOf(services, allowance, subject),
+      used: 1,
+      resetsAt: shift(now, allowance.window),
+    })
+    .onConflict(existing =>
+      existing.column('key').doUpdateSet({
+        used: sql`case when ${lapsed} then 1 else allowances.used + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else allowances.resets_at end`,
+      }),
+    )
+    .returning('used')
+    .executeTakeFirstOrThrow();
+  if (used > allowance.limit) throw tooFast(allowance.message);
+}
+
+export async function restoreAllowance(services: Services, allowance: Allowance, subject: string) {
+  await services.db
+    .deleteFrom('allowances')
+    .where('key', '=', keyOf(services, allowance, subject))
+    .execute();
+}

@@ -1,0 +1,10 @@
+/** Plain text only, so that nothing a student typed can become markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}

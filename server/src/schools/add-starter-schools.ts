@@ -1,0 +1,30 @@
+import {randomUUID} from 'node:crypto';
+import type {Services} from '../services';
+import {loadCampuses} from './campuses';
+import {starterSchools} from './starter-schools';
+
+/** Fills an empty list of schools, and leaves any other alone. */
+export async function addStarterSchools(services: Services): Promise<void> {
+  const {db, geography} = services;
+  if (await db.selectFrom('schools').select('id').limit(1).executeTakeFirst()) return;
+  const schools = starterSchools.map(school => ({
+    ...school,
+    id: randomUUID(),
+    timeZone: geography.nearestTown(school).timeZone,
+  }));
+  await db.transaction().execute(async trx => {
+    await trx
+      .insertInto('schools')
+      .values(schools.map(({domains, ...row}) => row))
+      .execute();
+    await trx
+      .insertInto('schoolDomains')
+      .values(
+        schools.flatMap(({id, domains}) =>
+          domains.map(emailDomain => ({schoolId: id, emailDomain})),
+        ),
+      )
+      .execute();
+  });
+  await loadCampuses(services);
+}

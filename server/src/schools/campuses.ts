@@ -1,0 +1,33 @@
+import type {Place} from '@carpool/core';
+import type {Services} from '../services';
+
+export const campusId = (schoolId: string) => `campus:${schoolId}`;
+
+/** Schools are never deleted while they have students, so every student has a campus. */
+export function campusOf({geography}: Services, schoolId: string): Place {
+  const campus = geography.place(campusId(schoolId));
+  if (!campus) throw new Error(`No campus is loaded for school ${schoolId}`);
+  return campus;
+}
+
+/** Inactive schools stay places: their students still have trips and bookings. */
+export async function loadCampuses({db, geography}: Services): Promise<void> {
+  const schools = await db
+    .selectFrom('schools')
+    .select(['id', 'name', 'state', 'lat', 'lng', 'timeZone', 'aliases'])
+    .orderBy('id')
+    .execute();
+  geography.setCampuses(schools.map(school => ({...school, id: campusId(school.id)})));
+}
+
+/** Keeps this process's places in step with the operator's changes. */
+export async function followCampuses(services: Services): Promise<void> {
+  let latest = Promise.resolve();
+  const reload = () => {
+    latest = latest
+      .then(() => loadCampuses(services))
+      .catch(err => services.log.error({err}, 'Could not reload campuses'));
+  };
+  await services.database.listen('schools_changed', {onMessage: reload, onReconnect: reload});
+  await loadCampuses(services);
+}

@@ -1,0 +1,28 @@
+import {sql, type Selectable} from 'kysely';
+import type {Trx} from '../db/database';
+import type {Tables} from '../db/tables';
+import {notFound} from '../http/errors';
+
+export type TripRow = Selectable<Tables['trips']>;
+
+/** Every change to a trip, its seats or its bookings takes this lock first, and so takes turns. */
+export async function lockTrip(trx: Trx, tripId: string): Promise<TripRow> {
+  const trip = await trx
+    .selectFrom('trips')
+    .selectAll()
+    .where('id', '=', tripId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!trip) throw notFound('trip');
+  return trip;
+}
+
+/** After changing seats under the lock: recounts them, and moves the trip between open and full. */
+export async function recountSeats(trx: Trx, tripId: string): Promise<void> {
+  await sql`
+    update trips set seats_free = free.seats, status = case
+      when status not in ('open', 'full') then status
+      when free.seats = 0 then 'full' else 'open' end
+    from (select count(*) as seats from seats where trip_id = ${tripId} and state = 'available') free
+    where id = ${tripId}`.execute(trx);
+}

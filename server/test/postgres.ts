@@ -1,0 +1,81 @@
+import {execFileSync} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {chownSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {createServer, type AddressInfo} from 'node:net';
+import {tmpdir} from 'node:os';
+import {delimiter, join} from 'node:path';
+import pg from 'pg';
+
+const DEBIAN_ROOT = '/usr/lib/postgresql';
+
+function findPrograms(): string | undefined {
+  const debian = existsSync(DEBIAN_ROOT) ? readdirSync(DEBIAN_ROOT).sort().reverse() : [];
+  return [
+    ...debian.map(version => join(DEBIAN_ROOT, version, 'bin')),
+    ...(process.env.PATH ?? '').split(delimiter),
+  ].find(folder => ['initdb', 'pg_ctl', 'postgres'].every(name => existsSync(join(folder, name))));
+}
+
+/** The folder of PostgreSQL's server programs, where they are installed. */
+export const postgresPrograms = findPrograms();
+
+export function freePort(): Promise<number> {
+  return new Promise(resolve => {
+    const server = createServer().listen(0, '127.0.0.1', () => {
+      const {port} = server.address() as AddressInfo;
+      server.close(() => resolve(port));
+    });
+  });
+}
+
+/** PostgreSQL refuses to run as root. */
+function unprivilegedOwner() {
+  if (process.getuid?.() !== 0) return undefined;
+  const idOfNobody = (flag: string) => Number(execFileSync('id', [flag, 'nobody']).toString());
+  return {uid: idOfNobody('-u'), gid: idOfNobody('-g')};
+}
+
+/** A throwaway PostgreSQL server on loopback. `settings` are its `-c` options. */
+export async function startPostgres(settings: Record<string, string> = {fsync: 'off'}) {
+  if (!postgresPrograms) throw new Error("PostgreSQL's server programs are not installed");
+  const folder = mkdtempSync(join(tmpdir(), 'carpool-postgres-'));
+  const owner = unprivilegedOwner();
+  if (owner) chownSync(folder, owner.uid, owner.gid);
+  const run = (program: string, ...args: string[]) =>
+    execFileSync(join(postgresPrograms, program), ['-D', join(folder, 'data'), ...args], {
+      ...owner,
+      cwd: folder,
+      stdio: 'pipe',
+    });
+  const port = await freePort();
+  const options = Object.entries({
+    ...settings,
+    port,
+    listen_addresses: '127.0.0.1',
+    unix_socket_directories: folder,
+  })
+    .map(([name, value]) => `-c ${name}=${value}`)
+    .join(' ');
+  const start = () => void run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options);
+  const crash = () => void run('pg_ctl', 'stop', '-m', 'immediate');
+  const urlOf = (name: string) => `postgres://postgres@127.0.0.1:${port}/${name}`;
+
+  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  start();
+  return {
+    start,
+    crash,
+    /** Makes an empty database and gives its URL. */
+    async createDatabase(): Promise<string> {
+      const name = `carpool_${randomUUID().replaceAll('-', '')}`;
+      const client = new pg.Client(urlOf('postgres'));
+      await client.connect();
+      await client.query(`create database ${name}`).finally(() => client.end());
+      return urlOf(name);
+    },
+    remove() {
+      crash();
+      rmSync(folder, {recursive: true, force: true});
+    },
+  };
+}
