@@ -1,0 +1,95 @@
+import type {Place} from '@carpool/core';
+import {LRUCache} from 'lru-cache';
+import {Directory, type Campus} from './places/directory';
+import {once} from './places/geo-files';
+import {townList} from './places/place-list';
+import {MAX_RESULTS, searchDirectory} from './places/search';
+import type {Point} from './roads/distance';
+import {placesByRoad, type NearbyPlace} from './roads/nearby';
+import {planRoute, type RoadRoute, type RouteStop} from './roads/route';
+
+export type {Campus, RoadRoute, RouteStop};
+
+/** Places and roads, all in process. Results are cached and shared, so don't change them. */
+export interface Geography {
+  /** Replaces all campuses and clears the caches. */
+  setCampuses(campuses: Campus[]): void;
+  /** Rises on `setCampuses`, for callers' own caches. */
+  readonly version: number;
+  place(id: string): Place | undefined;
+  /** Best first, at most 8. */
+  searchPlaces(query: string, near?: Point): Place[];
+  /** Nearest first, at most 8. Empty far from any listed place, such as abroad. */
+  placesAt(point: Point): Place[];
+  nearestTown(point: Point): Place;
+  /** Undefined when no road joins the two, or they are the same place. */
+  route(origin: Place, dest: Place): RoadRoute | undefined;
+  /** The place itself at 0, then every listed place within that many road miles, nearest first. */
+  placesWithin(place: Place, roadMiles: number): NearbyPlace[];
+  /** Largest first. */
+  towns(): readonly {place: Place; population: number}[];
+}
+
+const HERE_MILES = 60;
+/** Each cache is bounded by the places its entries list, which is what takes the memory. */
+const CACHED_PLACES = 100_000;
+
+const towns = once(() => townList().listings.map(({place, size}) => ({place, population: size})));
+
+function nearestTown(point: Point): Place {
+  const {listings, points} = townList();
+  return listings[points().nearest(point).at]!.place;
+}
+
+/** The generated data is loaded once for the process. Each geography has its own campuses. */
+export function loadGeography(): Geography {
+  let directory = new Directory([]);
+  let version = 0;
+  const routes = new LRUCache<string, RoadRoute>({
+    maxSize: CACHED_PLACES,
+    sizeCalculation: ({stops}) => stops.length,
+  });
+  const surroundings = new LRUCache<string, NearbyPlace[]>({
+    maxSize: CACHED_PLACES,
+    sizeCalculation: places => places.length,
+  });
+
+  return {
+    setCampuses(campuses) {
+      directory = new Directory(campuses);
+      routes.clear();
+      surroundings.clear();
+      version++;
+    },
+    get version() {
+      return version;
+    },
+    place: id => directory.get(id),
+    searchPlaces: (query, near) => searchDirectory(directory, query, near),
+    placesAt: point =>
+      directory
+        .around(point, HERE_MILES)
+        .slice(0, MAX_RESULTS)
+        .map(({place}) => place),
+    nearestTown,
+    route: (origin, dest) =>
+      cached(routes, `${origin.id} ${dest.id}`, () => planRoute(origin, dest, directory)),
+    placesWithin: (place, roadMiles) =>
+      cached(surroundings, `${place.id} ${roadMiles}`, () =>
+        placesByRoad(place, roadMiles, directory),
+      ),
+    towns,
+  };
+}
+
+function cached<Value extends object, Result extends Value | undefined>(
+  cache: LRUCache<string, Value>,
+  key: string,
+  compute: () => Result,
+): Value | Result {
+  const known = cache.get(key);
+  if (known) return known;
+  const value = compute();
+  cache.set(key, value);
+  return value;
+}

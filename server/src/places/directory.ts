@@ -1,0 +1,63 @@
+import type {Place} from '@carpool/core';
+import type {Point} from '../roads/distance';
+import {streets} from '../roads/road-map';
+import type {Access} from '../roads/streets';
+import type {Listing} from './listing';
+import {gazetteer, PlaceList} from './place-list';
+
+export interface Campus {
+  /** `campus:<school id>` */
+  id: string;
+  name: string;
+  state: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+  aliases: string[];
+}
+
+/** A campus ranks like a town of this many people. */
+const CAMPUS_SIZE = 25_000;
+
+const campusListing = ({id, name, state, lat, lng, timeZone, aliases}: Campus): Listing => ({
+  place: {id, name, state, kind: 'campus', lat, lng, timeZone},
+  size: CAMPUS_SIZE,
+  aliases,
+});
+
+/** Every listed place: the towns and airports that ship with the server, and a set of campuses. */
+export class Directory {
+  readonly lists: PlaceList[];
+
+  constructor(campuses: Campus[]) {
+    this.lists = [gazetteer(), new PlaceList(campuses.map(campusListing))];
+  }
+
+  get(id: string): Place | undefined {
+    return this.lists.find(list => list.positions.has(id))?.get(id)?.place;
+  }
+
+  /** Places within straight-line `miles`, nearest first. */
+  around(point: Point, miles: number): {place: Place; miles: number}[] {
+    return this.lists
+      .flatMap(({points, listings}) =>
+        points()
+          .within(point, miles)
+          .map(found => ({place: listings[found.at]!.place, miles: found.miles})),
+      )
+      .sort((a, b) => a.miles - b.miles);
+  }
+
+  /** Works for a place that is no longer listed too, such as a removed campus on an old trip. */
+  accessOf(place: Place): Access[] {
+    const list = this.lists.find(({positions}) => positions.has(place.id));
+    return list ? list.access().of(list.positions.get(place.id)!) : streets().accessFrom(place);
+  }
+
+  /** Visits the places that join the highways at `node`, with their street miles from it. */
+  eachAt(node: number, visit: (listing: Listing, miles: number) => void): void {
+    for (const {access, listings} of this.lists) {
+      access().eachAt(node, (at, miles) => visit(listings[at]!, miles));
+    }
+  }
+}

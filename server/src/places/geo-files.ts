@@ -1,0 +1,17 @@
+import {readFileSync} from 'node:fs';
+import {gunzipSync} from 'node:zlib';
+import {dataFile} from '../data-files';
+
+export type GeoFileName = 'places' | 'zips' | 'roads' | 'access' | 'waters';
+
+export const geoFilePath = (name: GeoFileName) => dataFile(`${name}.json.gz`);
+
+/** Reads a file written by `npm run generate:geo`. */
+export const readGeoFile = <Contents>(name: GeoFileName): Contents =>
+  JSON.parse(gunzipSync(readFileSync(geoFilePath(name))).toString());
+
+/** Builds a value on first use and keeps it. */
+export function once<Value extends object>(build: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= build());
+}

@@ -1,0 +1,49 @@
+import {bucketsOf, type Buckets} from './buckets';
+import type {Access} from './streets';
+
+/** Place `p` owns the entries from `start[p]` up to `start[p + 1]`. */
+export interface AccessFile {
+  start: number[];
+  nodes: number[];
+  miles: number[];
+}
+
+export function packAccess(accessByPlace: Access[][]): AccessFile {
+  const start = [0];
+  for (const access of accessByPlace) start.push(start.at(-1)! + access.length);
+  const entries = accessByPlace.flat();
+  return {start, nodes: entries.map(({node}) => node), miles: entries.map(({miles}) => miles)};
+}
+
+/** How a list of places joins the highways, by position in the list and by node. */
+export class AccessTable {
+  private readonly start: Uint32Array;
+  private readonly nodes: Uint32Array;
+  private readonly miles: Float32Array;
+  private readonly owners: Uint32Array;
+  private readonly byNode: Buckets;
+
+  constructor(file: AccessFile, nodeCount: number) {
+    this.start = new Uint32Array(file.start);
+    this.nodes = new Uint32Array(file.nodes);
+    this.miles = new Float32Array(file.miles);
+    this.owners = new Uint32Array(file.nodes.length);
+    file.start.forEach((first, place) => this.owners.fill(place, first, file.start[place + 1]));
+    this.byNode = bucketsOf(this.nodes, nodeCount);
+  }
+
+  of(place: number): Access[] {
+    const first = this.start[place]!;
+    return Array.from(this.nodes.subarray(first, this.start[place + 1]), (node, offset) => ({
+      node,
+      miles: this.miles[first + offset]!,
+    }));
+  }
+
+  eachAt(node: number, visit: (place: number, miles: number) => void): void {
+    const {start, items} = this.byNode;
+    for (let at = start[node]!; at < start[node + 1]!; at++) {
+      visit(this.owners[items[at]!]!, this.miles[items[at]!]!);
+    }
+  }
+}

@@ -1,0 +1,67 @@
+import {bucketsOf, type Buckets} from './buckets';
+import type {Point} from './distance';
+import {decodePolyline} from './polyline';
+
+export interface RoadsFile {
+  /** Each node's position. */
+  lats: number[];
+  lngs: number[];
+  /** Edge `e` joins nodes `ends[2e]` and `ends[2e + 1]`, and can be driven both ways. */
+  ends: number[];
+  miles: number[];
+  minutes: number[];
+  /** Each edge's road as a position in `roadNames`, where 0 is an unnamed road. */
+  roads: number[];
+  roadNames: string[];
+  /** Each edge's bends between its ends, as an encoded polyline. */
+  bends: string[];
+}
+
+/** A mile counts as this many minutes, since drivers won't go far round to save a little time. */
+const MINUTES_PER_MILE = 0.3;
+
+export const driveCost = (miles: number, minutes: number) => minutes + miles * MINUTES_PER_MILE;
+
+/**
+ * The highway graph. An arc is an edge driven one way: arc `a` runs along edge `a >> 1`
+ * from node `ends[a]` to node `ends[a ^ 1]`.
+ */
+export class RoadNetwork {
+  readonly nodeCount: number;
+  readonly ends: Uint32Array;
+  readonly arcsFrom: Buckets;
+  readonly miles: Float32Array;
+  readonly minutes: Float32Array;
+  readonly costs: Float32Array;
+  private readonly lats: Float32Array;
+  private readonly lngs: Float32Array;
+  private readonly roads: Uint16Array;
+  private readonly roadNames: string[];
+  private readonly bends: string[];
+
+  constructor(file: RoadsFile) {
+    this.nodeCount = file.lats.length;
+    this.lats = new Float32Array(file.lats);
+    this.lngs = new Float32Array(file.lngs);
+    this.ends = new Uint32Array(file.ends);
+    this.arcsFrom = bucketsOf(this.ends, this.nodeCount);
+    this.miles = new Float32Array(file.miles);
+    this.minutes = new Float32Array(file.minutes);
+    this.costs = this.miles.map((miles, edge) => driveCost(miles, this.minutes[edge]!));
+    this.roads = new Uint16Array(file.roads);
+    this.roadNames = file.roadNames;
+    this.bends = file.bends;
+  }
+
+  readonly nodeAt = (node: number): Point => ({lat: this.lats[node]!, lng: this.lngs[node]!});
+
+  /** Empty for an unnamed road. */
+  roadName(arc: number): string {
+    return this.roadNames[this.roads[arc >> 1]!]!;
+  }
+
+  bendsOf(arc: number): Point[] {
+    const points = decodePolyline(this.bends[arc >> 1]!);
+    return arc & 1 ? points.reverse() : points;
+  }
+}

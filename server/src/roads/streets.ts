@@ -1,0 +1,71 @@
+import {eastWestScale, straightMiles, type Point} from './distance';
+import {PointIndex} from './point-index';
+import type {Waters} from './waters';
+
+/** A drive over unmapped streets between a place and a node of the highway network. */
+export interface Access {
+  node: number;
+  miles: number;
+}
+
+/** Street miles for each straight-line mile. */
+const WINDING = 1.25;
+/** Places this close need no highway to reach each other. */
+export const NEIGHBOURHOOD_MILES = 5;
+/** A place farther than this from any highway has no road. */
+export const MAX_ACCESS_MILES = 25;
+/** How much farther than the nearest way onto the highways another may be. */
+export const ACCESS_SPREAD_MILES = 3;
+/** Shores are drawn no more exactly than this, so they can't cut a place off from a road so near. */
+const SHORE_ERROR_MILES = 1;
+const COMPASS_SECTORS = 8;
+
+/** The first miles are town streets at 25 mph; a longer way is a country road at 40. */
+export const streetMinutes = (miles: number) =>
+  Math.min(miles, 4) * (60 / 25) + Math.max(miles - 4, 0) * (60 / 40);
+
+function sectorOf(from: Point, to: Point): number {
+  const angle = Math.atan2(to.lat - from.lat, (to.lng - from.lng) * eastWestScale(from));
+  return Math.floor((angle / (2 * Math.PI)) * COMPASS_SECTORS);
+}
+
+/** The map holds only highways. Streets are estimated from straight lines that stay on land. */
+export class Streets {
+  private readonly nodes: PointIndex;
+
+  constructor(
+    nodeCount: number,
+    private readonly nodeAt: (node: number) => Point,
+    private readonly waters: Waters,
+  ) {
+    this.nodes = new PointIndex(nodeCount, nodeAt);
+  }
+
+  /** The nearest way onto the highways in each direction; none from an island. */
+  accessFrom(point: Point): Access[] {
+    const nearest = this.nodes.nearest(point).miles;
+    if (nearest > MAX_ACCESS_MILES) return [];
+    const close = this.accessWithin(point, nearest + ACCESS_SPREAD_MILES, nearest);
+    return close.length > 0 ? close : this.accessWithin(point, MAX_ACCESS_MILES, nearest);
+  }
+
+  /** Street miles between neighbours, or undefined when they are far apart or across water. */
+  milesBetween(a: Point, b: Point): number | undefined {
+    const miles = straightMiles(a, b);
+    if (miles > NEIGHBOURHOOD_MILES || this.waters.separate(a, b)) return undefined;
+    return miles * WINDING;
+  }
+
+  private accessWithin(point: Point, radius: number, nearest: number): Access[] {
+    const bySector = new Map<number, Access>();
+    for (const {at: node, miles} of this.nodes.within(point, radius)) {
+      const target = this.nodeAt(node);
+      const sector = sectorOf(point, target);
+      if (bySector.has(sector)) continue;
+      const onDoorstep = miles === nearest && miles <= SHORE_ERROR_MILES;
+      if (!onDoorstep && this.waters.separate(point, target)) continue;
+      bySector.set(sector, {node, miles: Math.round(miles * WINDING * 100) / 100});
+    }
+    return [...bySector.values()];
+  }
+}

@@ -1,0 +1,78 @@
+import FlatQueue from 'flatqueue';
+import type {RoadNetwork} from './network';
+
+const NO_ARC = -1;
+
+export interface SweepRules {
+  /** Each edge's price: its miles, minutes or cost. */
+  weights: Float32Array;
+  starts: {node: number; total: number}[];
+  /** Never more than what is still to pay from a node. It steers the sweep towards a goal. */
+  estimate?: (node: number) => number;
+  /** Called once for each node, cheapest first. A skipped node's neighbours are not explored. */
+  visit: (node: number, total: number, start: number) => 'expand' | 'skip' | 'stop';
+}
+
+/**
+ * Dijkstra's algorithm, or A* when given an estimate. The arrays are reused, so that a sweep costs
+ * only what it explores and its results last until the next one.
+ */
+export class Sweep {
+  private readonly totals: Float64Array;
+  private readonly arrivedBy: Int32Array;
+  private readonly startOf: Int32Array;
+  /** `round` once a node is reached and `round + 1` once visited; anything less is stale. */
+  private readonly marks: Float64Array;
+  private round = 0;
+  private readonly queue = new FlatQueue<number>();
+
+  constructor(private readonly network: RoadNetwork) {
+    this.totals = new Float64Array(network.nodeCount);
+    this.arrivedBy = new Int32Array(network.nodeCount);
+    this.startOf = new Int32Array(network.nodeCount);
+    this.marks = new Float64Array(network.nodeCount);
+  }
+
+  run({weights, starts, estimate, visit}: SweepRules): void {
+    const {totals, arrivedBy, startOf, marks, queue} = this;
+    const {ends, arcsFrom} = this.network;
+    const reached = (this.round += 2);
+    const visited = reached + 1;
+    const offer = (node: number, total: number, arc: number, start: number) => {
+      if (marks[node] === visited || (marks[node] === reached && totals[node]! <= total)) return;
+      marks[node] = reached;
+      totals[node] = total;
+      arrivedBy[node] = arc;
+      startOf[node] = start;
+      queue.push(node, estimate ? total + estimate(node) : total);
+    };
+
+    queue.clear();
+    starts.forEach(({node, total}, start) => offer(node, total, NO_ARC, start));
+    while (queue.length > 0) {
+      const node = queue.pop()!;
+      if (marks[node] === visited) continue;
+      marks[node] = visited;
+      const total = totals[node]!;
+      const start = startOf[node]!;
+      const next = visit(node, total, start);
+      if (next === 'stop') return;
+      if (next === 'skip') continue;
+      for (let at = arcsFrom.start[node]!; at < arcsFrom.start[node + 1]!; at++) {
+        const arc = arcsFrom.items[at]!;
+        offer(ends[arc ^ 1]!, total + weights[arc >> 1]!, arc, start);
+      }
+    }
+  }
+
+  /** The arcs from a start to a node that the last sweep visited. */
+  arcsTo(node: number): number[] {
+    const arcs: number[] = [];
+    let arc = this.arrivedBy[node]!;
+    while (arc !== NO_ARC) {
+      arcs.push(arc);
+      arc = this.arrivedBy[this.network.ends[arc]!]!;
+    }
+    return arcs.reverse();
+  }
+}
