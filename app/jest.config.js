@@ -4,6 +4,7 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: '<rootDir>/jest.resolver.js',
   setupFiles: ['<rootDir>/jest.setup.js'],
+  transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
   // These are published as ES modules, Flow or JSX.
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@notifee|@gorhom|@shopify|@reduxjs|react-redux|immer|nanoid))',
