@@ -48,3 +48,9 @@ export async function resumeSession(
   }
   return session;
 }
+
+/** The push token goes too, so that the phone's next user gets none of this student's news. */
+export async function endSession(db: Db, userId: string, token: string): Promise<void> {
+  await db.updateTable('users').set({pushToken: null}).where('id', '=', userId).execute();
+  await db.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
+}
