@@ -1,0 +1,38 @@
+import axios from 'axios';
+import {settings} from '../device/settings';
+
+export interface ApiRequest {
+  url: string;
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  body?: unknown;
+  params?: object;
+  idempotencyKey?: string;
+  headers?: Record<string, string>;
+  timeoutMs?: number;
+}
+
+const TIMEOUT_MS = 15_000;
+
+/** The full address of a path on the server, such as a photo's. */
+export const serverUrl = (path: string) => settings.apiUrl + path;
+
+/** The path with its query string. */
+export const pathOf = ({url, params}: ApiRequest) => axios.getUri({url, params});
+
+export async function send(request: ApiRequest, token: string | null, signal?: AbortSignal) {
+  const response = await axios.request<unknown>({
+    url: serverUrl(pathOf(request)),
+    method: request.method,
+    data: request.body,
+    timeout: request.timeoutMs ?? TIMEOUT_MS,
+    signal,
+    headers: {
+      Authorization: token ? `Bearer ${token}` : undefined,
+      'Idempotency-Key': request.idempotencyKey,
+      // Axios would otherwise call an empty POST a form, which the server refuses.
+      ...(request.body === undefined && {'Content-Type': false}),
+      ...request.headers,
+    },
+  });
+  return response.data;
+}

@@ -1,0 +1,120 @@
+import type {PropsWithChildren, Ref} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useHaptics} from '../hooks/useHaptics';
+import {makeStyles} from '../theme';
+import {Icon, type IconName} from './Icon';
+import {Row} from './layout';
+import {Text} from './Text';
+import {Touchable, type TouchableProps} from './Touchable';
+
+export interface ChipProps extends Pick<TouchableProps, 'disabled' | 'onLayout' | 'testID'> {
+  label: string;
+  /** A second, smaller line. */
+  detail?: string;
+  icon?: IconName;
+  count?: number;
+  selected?: boolean;
+  /** A chip with `selected` is one choice among several, unless this says otherwise. */
+  role?: 'radio' | 'checkbox' | 'button';
+  accessibilityLabel?: string;
+  onPress: () => void;
+}
+
+export function Chip({
+  label,
+  detail,
+  icon,
+  count,
+  selected,
+  role = selected === undefined ? 'button' : 'radio',
+  accessibilityLabel,
+  onPress,
+  ...rest
+}: ChipProps) {
+  const styles = useStyles();
+  const haptic = useHaptics();
+  const ink = selected ? 'onBrand' : 'text';
+  return (
+    <Touchable
+      {...rest}
+      role={role}
+      label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : Boolean(selected)}
+      onPress={() => {
+        haptic('selection');
+        onPress();
+      }}
+      style={[styles.chip, selected && styles.selected]}>
+      {icon && <Icon name={icon} size={16} color={ink} />}
+      <View style={styles.words}>
+        <Text variant="meta" weight={600} color={ink}>
+          {label}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" color={selected ? 'onBrand' : 'muted'} tabular>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {count !== undefined && (
+        <View style={[styles.bubble, selected && styles.selectedBubble]}>
+          <Text variant="caption" weight={700} color="brand" align="center" tabular>
+            {count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+interface ChipRowProps {
+  /** Breaks onto more lines instead of scrolling. */
+  wrap?: boolean;
+  /** Scrolls out to the edges of a parent that has gutters. */
+  bleed?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
+export function ChipRow({wrap, bleed = true, ref, children}: PropsWithChildren<ChipRowProps>) {
+  const styles = useStyles();
+  if (wrap) return <Row wrap>{children}</Row>;
+  return (
+    <ScrollView
+      ref={ref}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.row, bleed && styles.bleed]}
+      contentContainerStyle={styles.rowContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, space}) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: radius.pill + 2,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    flexShrink: 1,
+  },
+  selected: {borderColor: colors.brand, backgroundColor: colors.brand},
+  words: {flexShrink: 1},
+  bubble: {
+    minWidth: 20,
+    paddingHorizontal: 6,
+    paddingVertical: space.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.brandTint,
+  },
+  selectedBubble: {backgroundColor: colors.onBrand},
+  row: {flexGrow: 0, flexShrink: 0},
+  bleed: {marginHorizontal: -space.lg},
+  rowContent: {gap: space.sm, paddingHorizontal: space.lg},
+}));

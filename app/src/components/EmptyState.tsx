@@ -1,0 +1,42 @@
+import type {ReactNode} from 'react';
+import {makeStyles, type Tone} from '../theme';
+import {Button, type Action} from './Button';
+import {IconDisc, type IconName} from './Icon';
+import {Stack} from './layout';
+import {Text} from './Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: Action & {loading?: boolean};
+  children?: ReactNode;
+}
+
+export function EmptyState({icon, title, message, tone, action, children}: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <Stack align="center" justify="center" gap="lg" style={styles.empty}>
+      <IconDisc name={icon} tone={tone} size={80} />
+      <Stack gap="xs" style={styles.words}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {Boolean(message) && (
+          <Text color="muted" align="center">
+            {message}
+          </Text>
+        )}
+      </Stack>
+      {children}
+      {action && <Button compact variant="outline" {...action} style={styles.action} />}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  empty: {flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.xxl},
+  words: {alignSelf: 'stretch'},
+  action: {maxWidth: '100%', paddingHorizontal: space.xl},
+}));

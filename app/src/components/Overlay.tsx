@@ -1,0 +1,55 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useCallback, useContext, useSyncExternalStore, type PropsWithChildren} from 'react';
+import {Modal, StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useTheme} from '../theme';
+
+/** Like `useIsFocused`, but also for what is mounted outside any screen. */
+function useScreenInFront() {
+  const navigation = useContext(NavigationContext);
+  const watch = useCallback(
+    (onChange: () => void) => {
+      const stops = [
+        navigation?.addListener('focus', onChange),
+        navigation?.addListener('blur', onChange),
+      ];
+      return () => stops.forEach(stop => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(watch, () => navigation?.isFocused() ?? true);
+}
+
+/** The scrim under a sheet or dialog. It holds focus, and closes on Back or Escape. */
+export function Overlay({
+  label,
+  onClose,
+  children,
+}: PropsWithChildren<{label: string; onClose: () => void}>) {
+  const {colors} = useTheme();
+  if (!useScreenInFront()) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}>
+      <GestureHandlerRootView style={{flex: 1, backgroundColor: colors.scrim}}>
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** Catches taps outside. Keyboards and screen readers have the Close or Cancel button instead. */
+export function Backdrop({onPress}: {onPress: () => void}) {
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

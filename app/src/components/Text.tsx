@@ -1,0 +1,46 @@
+import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {
+  fonts,
+  tabularDigits,
+  useTheme,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  tabular?: boolean;
+  /** Takes the free width of a row, and wraps within it. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  tabular,
+  grow,
+  style,
+  ...rest
+}: TextProps) {
+  const {type, colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[
+        type[variant],
+        {color: colors[color], textAlign: align, flexShrink: 1},
+        weight && {fontFamily: fonts[weight]},
+        tabular && tabularDigits,
+        grow && {flex: 1},
+        style,
+      ]}
+    />
+  );
+}

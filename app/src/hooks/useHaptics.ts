@@ -1,0 +1,3 @@
+import {haptic} from '../device/haptics';
+
+export const useHaptics = () => haptic;

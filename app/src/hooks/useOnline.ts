@@ -1,0 +1,3 @@
+import {useAppSelector} from '../store';
+
+export const useOnline = () => useAppSelector(state => state.connection.online);

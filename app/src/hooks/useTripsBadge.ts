@@ -1,0 +1,4 @@
+/** Whether the Trips tab shows its unread dot. */
+export function useTripsBadge(): boolean {
+  return false;
+}

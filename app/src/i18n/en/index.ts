@@ -1,0 +1,27 @@
+import {auth} from './auth';
+import {booking} from './booking';
+import {chat} from './chat';
+import {common} from './common';
+import {drive} from './drive';
+import {find} from './find';
+import {notices} from './notices';
+import {payouts} from './payouts';
+import {profile} from './profile';
+import {safety} from './safety';
+import {trip} from './trip';
+import {trips} from './trips';
+
+export const en = {
+  common,
+  auth,
+  find,
+  trip,
+  booking,
+  trips,
+  drive,
+  payouts,
+  profile,
+  chat,
+  notices,
+  safety,
+};

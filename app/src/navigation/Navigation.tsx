@@ -1,0 +1,65 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useEffect, useMemo} from 'react';
+import {useGetMeQuery} from '../api/me';
+import {showToast} from '../components';
+import {t} from '../i18n';
+import {NoticeWatcher} from '../screens/notices/NoticeWatcher';
+import {YearPrompt} from '../screens/profile/YearPrompt';
+import {useAppSelector} from '../store';
+import {useTheme} from '../theme';
+import {guestLinking, navigationRef, openWaitingPath, studentLinking} from './linking';
+import {RootStack} from './RootStack';
+
+function WhileSignedIn() {
+  useGetMeQuery();
+  return (
+    <>
+      <NoticeWatcher />
+      <YearPrompt />
+    </>
+  );
+}
+
+function useNavigationTheme() {
+  const {dark, colors} = useTheme();
+  return useMemo(() => {
+    const {brand, page, card, text, border, danger} = colors;
+    return {
+      ...DefaultTheme,
+      dark,
+      colors: {primary: brand, background: page, card, text, border, notification: danger},
+    };
+  }, [dark, colors]);
+}
+
+export function Navigation() {
+  const theme = useNavigationTheme();
+  const userId = useAppSelector(state => state.session.user?.id);
+  const expired = useAppSelector(state => state.session.expired);
+  const signedIn = userId !== undefined;
+
+  useEffect(() => {
+    if (!navigationRef.isReady()) return;
+    navigationRef.resetRoot({routes: [{name: userId ? 'Tabs' : 'Welcome'}]});
+    // The reset has to be drawn before a link can open on top of it.
+    const timer = setTimeout(openWaitingPath);
+    return () => clearTimeout(timer);
+  }, [userId]);
+
+  useEffect(() => {
+    if (expired) showToast(t('common.sessionEnded'), 'info');
+  }, [expired]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={signedIn ? studentLinking : guestLinking}
+      documentTitle={{formatter: () => t('common.appName')}}
+      onReady={openWaitingPath}>
+      {/* The key drops one student's screens at once, before they could draw without their data. */}
+      <RootStack key={userId} signedIn={signedIn} />
+      {signedIn && <WhileSignedIn />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,82 @@
+import {createStackNavigator} from '@react-navigation/stack';
+import {lazy} from 'react';
+import {Platform} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {CheckInboxScreen} from '../screens/auth/CheckInboxScreen';
+import {DemoMailScreen} from '../screens/auth/DemoMailScreen';
+import {ForgotPasswordScreen} from '../screens/auth/ForgotPasswordScreen';
+import {ResetPasswordScreen} from '../screens/auth/ResetPasswordScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {SignUpScreen} from '../screens/auth/SignUpScreen';
+import {TermsScreen} from '../screens/auth/TermsScreen';
+import {VerifyScreen} from '../screens/auth/VerifyScreen';
+import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
+import {BookingDetailScreen} from '../screens/booking/BookingDetailScreen';
+import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
+import {MyTripScreen} from '../screens/drive/MyTripScreen';
+import {AlertsScreen} from '../screens/find/AlertsScreen';
+import {NoticesScreen} from '../screens/notices/NoticesScreen';
+import {PayoutSettingsScreen} from '../screens/payouts/PayoutSettingsScreen';
+import {PayoutsScreen} from '../screens/payouts/PayoutsScreen';
+import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
+import {PersonScreen} from '../screens/profile/PersonScreen';
+import {RateScreen} from '../screens/profile/RateScreen';
+import {BlockedScreen} from '../screens/safety/BlockedScreen';
+import {DeleteAccountScreen} from '../screens/safety/DeleteAccountScreen';
+import {ReportScreen} from '../screens/safety/ReportScreen';
+import {TripDetailScreen} from '../screens/trip/TripDetailScreen';
+import type {StackParams} from './routes';
+import {screenLayout} from './screenLayout';
+import {Tabs} from './Tabs';
+
+const ChatScreen = lazy(async () => ({
+  default: (await import('../screens/chat/ChatScreen')).ChatScreen,
+}));
+
+const Stack = createStackNavigator<StackParams>();
+
+export function RootStack({signedIn}: {signedIn: boolean}) {
+  const still = useReducedMotion() || Platform.OS === 'web';
+  return (
+    <Stack.Navigator
+      screenLayout={screenLayout}
+      screenOptions={{
+        headerShown: false,
+        cardStyle: {flex: 1},
+        animation: still ? 'none' : 'default',
+      }}>
+      {signedIn ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Alerts" component={AlertsScreen} />
+          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+          <Stack.Screen name="Checkout" component={CheckoutScreen} />
+          <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+          <Stack.Screen name="MyTrip" component={MyTripScreen} />
+          <Stack.Screen name="Payouts" component={PayoutsScreen} />
+          <Stack.Screen name="PayoutSettings" component={PayoutSettingsScreen} />
+          <Stack.Screen name="Person" component={PersonScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="Rate" component={RateScreen} />
+          <Stack.Screen name="Chat" component={ChatScreen} />
+          <Stack.Screen name="Notices" component={NoticesScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="Blocked" component={BlockedScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="CheckInbox" component={CheckInboxScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        </>
+      )}
+      <Stack.Screen name="Verify" component={VerifyScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
+      <Stack.Screen name="DemoMail" component={DemoMailScreen} />
+    </Stack.Navigator>
+  );
+}

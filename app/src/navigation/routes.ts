@@ -1,0 +1,55 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import {
+  useNavigation,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {StackNavigationProp, StackScreenProps} from '@react-navigation/stack';
+
+export type TabParams = {
+  Find: undefined;
+  Drive: {fromTripId?: string; reverse?: boolean} | undefined;
+  Trips: undefined;
+  Profile: undefined;
+};
+
+type ChosenStops = {pickupId?: string; dropoffId?: string};
+
+export type StackParams = {
+  Welcome: undefined;
+  SignUp: undefined;
+  CheckInbox: {email: string};
+  SignIn: undefined;
+  ForgotPassword: undefined;
+
+  Verify: {token: string};
+  ResetPassword: {token: string};
+  Terms: undefined;
+  DemoMail: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Alerts: undefined;
+  TripDetail: {tripId: string} & ChosenStops;
+  Checkout: {tripId: string; seatNo: number} & ChosenStops;
+  BookingDetail: {bookingId: string};
+  MyTrip: {tripId: string};
+  Payouts: undefined;
+  PayoutSettings: undefined;
+  Person: {userId: string};
+  EditProfile: undefined;
+  Rate: {bookingId: string};
+  Chat: {bookingId: string};
+  Notices: undefined;
+  Report: {userId: string; bookingId?: string};
+  Blocked: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  StackScreenProps<StackParams>
+>;
+
+export const useAppNavigation = () => useNavigation<StackNavigationProp<StackParams>>();

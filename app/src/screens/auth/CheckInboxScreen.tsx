@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function CheckInboxScreen() {
+  return <Screen title="CheckInbox" />;
+}

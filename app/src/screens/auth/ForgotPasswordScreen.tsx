@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function ForgotPasswordScreen() {
+  return <Screen title="ForgotPassword" />;
+}

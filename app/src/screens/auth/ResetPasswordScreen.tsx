@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function ResetPasswordScreen() {
+  return <Screen title="ResetPassword" />;
+}

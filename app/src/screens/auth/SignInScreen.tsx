@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function SignInScreen() {
+  return <Screen title="SignIn" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function SignUpScreen() {
+  return <Screen title="SignUp" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function TermsScreen() {
+  return <Screen title="Terms" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function VerifyScreen() {
+  return <Screen title="Verify" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function WelcomeScreen() {
+  return <Screen title="Welcome" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function BookingDetailScreen() {
+  return <Screen title="BookingDetail" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function CheckoutScreen() {
+  return <Screen title="Checkout" />;
+}

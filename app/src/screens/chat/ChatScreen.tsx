@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function ChatScreen() {
+  return <Screen title="Chat" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function DriveScreen() {
+  return <Screen title="Drive" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function MyTripScreen() {
+  return <Screen title="MyTrip" />;
+}

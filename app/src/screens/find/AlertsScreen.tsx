@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function AlertsScreen() {
+  return <Screen title="Alerts" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function FindScreen() {
+  return <Screen title="Find" />;
+}

@@ -1,0 +1,3 @@
+export function NoticeWatcher() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function NoticesScreen() {
+  return <Screen title="Notices" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function PayoutSettingsScreen() {
+  return <Screen title="PayoutSettings" />;
+}

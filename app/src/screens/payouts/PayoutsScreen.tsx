@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function PayoutsScreen() {
+  return <Screen title="Payouts" />;
+}

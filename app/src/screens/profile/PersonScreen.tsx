@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function PersonScreen() {
+  return <Screen title="Person" />;
+}

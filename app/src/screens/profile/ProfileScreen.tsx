@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function ProfileScreen() {
+  return <Screen title="Profile" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function RateScreen() {
+  return <Screen title="Rate" />;
+}

@@ -1,0 +1,3 @@
+export function YearPrompt() {
+  return null;
+}

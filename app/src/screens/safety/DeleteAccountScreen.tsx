@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function DeleteAccountScreen() {
+  return <Screen title="DeleteAccount" />;
+}

@@ -1,0 +1,5 @@
+import {Screen} from '../../components';
+
+export function TripsScreen() {
+  return <Screen title="Trips" />;
+}

@@ -1,0 +1,40 @@
+import type {Me} from '@carpool/core';
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+export interface SessionState {
+  /** False until the keychain has been read. */
+  restored: boolean;
+  token: string | null;
+  user: Me | null;
+  /** The server ended the last session, rather than the student. */
+  expired: boolean;
+}
+
+/** Empties the whole store and the keychain. */
+export const sessionCleared = createAction<{expired: boolean}>('session/cleared');
+
+const initialState: SessionState = {restored: false, token: null, user: null, expired: false};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionStarted: (state, {payload}: PayloadAction<Pick<SessionState, 'token' | 'user'>>) => ({
+      ...state,
+      ...payload,
+      restored: true,
+      expired: false,
+    }),
+    userLoaded(state, {payload}: PayloadAction<Me>) {
+      if (state.token) state.user = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(sessionCleared, (_, {payload}) => ({
+      ...initialState,
+      ...payload,
+      restored: true,
+    })),
+});
+
+export const {sessionStarted, userLoaded} = sessionSlice.actions;

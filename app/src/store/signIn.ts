@@ -1,0 +1,34 @@
+import type {Me} from '@carpool/core';
+import {send} from '../api/http';
+import {secureStore} from '../device/secureStore';
+import {inKeychain} from './effects';
+import {sessionCleared, sessionStarted} from './session';
+import type {AppThunk} from './store';
+
+const TOKEN_KEY = 'session-token';
+
+/** Signs out here at once, with or without a network, and asks the server to end the session. */
+export const signOut = (): AppThunk => async (dispatch, getState) => {
+  const {token} = getState().session;
+  dispatch(sessionCleared({expired: false}));
+  if (token) send({url: '/auth/signout', method: 'POST'}, token).catch(() => undefined);
+};
+
+export const signedIn =
+  ({token, user}: {token: string; user: Me}): AppThunk =>
+  async dispatch => {
+    // Nothing of whoever used this phone before may reach the new session.
+    await dispatch(signOut());
+    await inKeychain(() => secureStore.set(TOKEN_KEY, token));
+    dispatch(sessionStarted({token, user}));
+  };
+
+export const restoreSession = (): AppThunk => async (dispatch, getState) => {
+  const token = await secureStore.get(TOKEN_KEY).catch(() => null);
+  // The keychain outlives the cache, which a new cache version or a reinstall drops.
+  const user = token
+    ? (getState().session.user ??
+      ((await send({url: '/me'}, token).catch(() => null)) as Me | null))
+    : null;
+  dispatch(sessionStarted({token: user && token, user}));
+};

@@ -1,0 +1,29 @@
+import {setupListeners} from '@reduxjs/toolkit/query';
+import {AppState} from 'react-native';
+import {persistStore} from 'redux-persist';
+import {watchOnline} from '../device/network';
+import {onlineChanged} from './connection';
+import {restoreSession} from './signIn';
+import {createStore} from './store';
+
+/** Makes the store, loads what was saved, and refetches when the network or the student returns. */
+export function startStore() {
+  const store = createStore();
+  persistStore(store, null, () => void store.dispatch(restoreSession()));
+
+  setupListeners(store.dispatch, (dispatch, {onOnline, onOffline, onFocus, onFocusLost}) => {
+    const stopWatching = watchOnline(online => {
+      if (online === store.getState().connection.online) return;
+      dispatch(onlineChanged(online));
+      dispatch(online ? onOnline() : onOffline());
+    });
+    const focus = AppState.addEventListener('change', status =>
+      dispatch(status === 'active' ? onFocus() : onFocusLost()),
+    );
+    return () => {
+      stopWatching();
+      focus.remove();
+    };
+  });
+  return store;
+}

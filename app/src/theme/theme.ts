@@ -1,0 +1,32 @@
+import {StyleSheet, useColorScheme} from 'react-native';
+import {radius, space} from './metrics';
+import {palettes} from './palettes';
+import {type} from './typography';
+
+const themeFor = (scheme: keyof typeof palettes) => ({
+  dark: scheme === 'dark',
+  colors: palettes[scheme],
+  shadow: `0 2px 8px ${palettes[scheme].shadow}`,
+  space,
+  radius,
+  type,
+});
+
+export type Theme = ReturnType<typeof themeFor>;
+
+const themes = {light: themeFor('light'), dark: themeFor('dark')};
+
+export const useTheme = (): Theme => themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+
+/** Makes a hook that gives styles for the current theme, each built once. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+) {
+  const built = new Map<Theme, Styles>();
+  return function useStyles(): Styles {
+    const theme = useTheme();
+    const styles = built.get(theme) ?? StyleSheet.create<Styles>(build(theme));
+    built.set(theme, styles);
+    return styles;
+  };
+}

@@ -1,0 +1,68 @@
+import {createHash} from 'node:crypto';
+import {readdirSync, readFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
+import {basename, join} from 'node:path';
+import subsetFont from 'subset-font';
+import type {Plugin} from 'vite';
+
+const require = createRequire(import.meta.url);
+const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
+const ICON_FONT = require.resolve(`${ICON_PACKAGE}/fonts/MaterialDesignIcons.ttf`);
+const GLYPH_MAP = require.resolve(`${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`);
+const MODULE = 'virtual:fonts';
+/** Latin with all its accents, punctuation, currencies, arrows and mathematical signs. */
+const TEXT_CODES = Array.from({length: 0x2300}, (_, code) => code);
+
+const filesIn = (folder: string, pattern: RegExp) =>
+  readdirSync(folder, {recursive: true, encoding: 'utf8'})
+    .filter(file => pattern.test(file))
+    .map(file => join(folder, file));
+
+/** The icons whose names appear in quotes anywhere in the source. */
+function iconsNamedIn(sourceFolder: string) {
+  const quoted = new Set(
+    filesIn(sourceFolder, /\.tsx?$/).flatMap(
+      file => readFileSync(file, 'utf8').match(/(?<=['"])[a-z0-9-]+(?=['"])/g) ?? [],
+    ),
+  );
+  const glyphs: Record<string, number> = require(GLYPH_MAP);
+  return Object.fromEntries(Object.entries(glyphs).filter(([name]) => quoted.has(name)));
+}
+
+/** Lists the fonts as `virtual:fonts`. A build keeps only the icons in use, out of over 7,000. */
+export function fonts(sourceFolder: string): Plugin {
+  let icons: Record<string, number> | undefined;
+  let base = '/';
+  return {
+    name: 'fonts',
+    enforce: 'pre',
+    configResolved(config) {
+      base = config.base;
+      if (config.command === 'build') icons = iconsNamedIn(sourceFolder);
+    },
+    resolveId: {filter: {id: /^virtual:fonts$/}, handler: () => `\0${MODULE}`},
+    load: {
+      filter: {id: /virtual:fonts$|MaterialDesignIcons\.json$/},
+      async handler(id) {
+        if (id === GLYPH_MAP) return icons && JSON.stringify(icons);
+        const urls: Record<string, string> = {};
+        for (const file of [...filesIn(sourceFolder, /\.ttf$/), ICON_FONT]) {
+          const family = basename(file, '.ttf');
+          if (!icons) {
+            urls[family] = `${base}@fs${file}`;
+            continue;
+          }
+          const text = String.fromCodePoint(
+            ...(file === ICON_FONT ? Object.values(icons) : TEXT_CODES),
+          );
+          const source = await subsetFont(readFileSync(file), text, {targetFormat: 'woff2'});
+          const hash = createHash('sha256').update(source).digest('hex').slice(0, 8);
+          const fileName = `assets/${family}-${hash}.woff2`;
+          this.emitFile({type: 'asset', fileName, source});
+          urls[family] = base + fileName;
+        }
+        return `export default ${JSON.stringify(urls)};`;
+      },
+    },
+  };
+}

@@ -1,0 +1,27 @@
+html {
+  height: 100%;
+  overflow: hidden;
+  background: color-mix(in srgb, Canvas 92%, CanvasText);
+}
+
+/* The transform makes the body the frame for fixed sheets and dialogs too. */
+body {
+  height: 100%;
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: clip;
+  transform: translateZ(0);
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+/* Fields draw their own focus ring. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
