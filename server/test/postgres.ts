@@ -1,23 +1,11 @@
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {chownSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {chownSync, mkdtempSync, rmSync} from 'node:fs';
 import {createServer, type AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
-import {delimiter, join} from 'node:path';
+import {join} from 'node:path';
 import pg from 'pg';
-
-const DEBIAN_ROOT = '/usr/lib/postgresql';
-
-function findPrograms(): string | undefined {
-  const debian = existsSync(DEBIAN_ROOT) ? readdirSync(DEBIAN_ROOT).sort().reverse() : [];
-  return [
-    ...debian.map(version => join(DEBIAN_ROOT, version, 'bin')),
-    ...(process.env.PATH ?? '').split(delimiter),
-  ].find(folder => ['initdb', 'pg_ctl', 'postgres'].every(name => existsSync(join(folder, name))));
-}
-
-/** The folder of PostgreSQL's server programs, where they are installed. */
-export const postgresPrograms = findPrograms();
+import {postgresPrograms} from '../../scripts/programs.mjs';
 
 export function freePort(): Promise<number> {
   return new Promise(resolve => {
@@ -37,12 +25,13 @@ function unprivilegedOwner() {
 
 /** A throwaway PostgreSQL server on loopback. `settings` are its `-c` options. */
 export async function startPostgres(settings: Record<string, string> = {fsync: 'off'}) {
-  if (!postgresPrograms) throw new Error("PostgreSQL's server programs are not installed");
+  const programs = postgresPrograms;
+  if (!programs) throw new Error("PostgreSQL's server programs are not installed");
   const folder = mkdtempSync(join(tmpdir(), 'carpool-postgres-'));
   const owner = unprivilegedOwner();
   if (owner) chownSync(folder, owner.uid, owner.gid);
   const run = (program: string, ...args: string[]) =>
-    execFileSync(join(postgresPrograms, program), ['-D', join(folder, 'data'), ...args], {
+    execFileSync(join(programs, program), ['-D', join(folder, 'data'), ...args], {
       ...owner,
       cwd: folder,
       stdio: 'pipe',

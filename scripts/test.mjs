@@ -1,0 +1,29 @@
+// Runs every suite that this machine can, and says which it can't. With `--no-skip`, that is a failure.
+import {chromiumPath, postgresPrograms} from './programs.mjs';
+import {run} from './run.mjs';
+
+const skipped = [
+  !postgresPrograms && 'the PostgreSQL tests: initdb, pg_ctl and postgres were not found',
+  !chromiumPath && 'the browser tests: Chromium was not found (set CHROMIUM_PATH to name it)',
+].filter(Boolean);
+
+if (skipped.length > 0 && process.argv.includes('--no-skip')) {
+  for (const reason of skipped) console.error(`Can't run ${reason}`);
+  process.exit(1);
+}
+
+const suites = {
+  'rules and server': `vitest run${postgresPrograms ? '' : ' --exclude "**/*.pg.test.ts"'}`,
+  'phone app': 'npm test -w app',
+  ...(chromiumPath && {browser: 'playwright test'}),
+};
+const results = Object.entries(suites).map(([name, commandLine]) => ({name, ok: run(commandLine)}));
+
+console.log();
+for (const {name, ok} of results) console.log(`${ok ? 'Passed' : 'FAILED'}: ${name} tests`);
+for (const reason of skipped) console.log(`SKIPPED ${reason}`);
+const failures = results.filter(({ok}) => !ok).length;
+console.log(
+  `Suites: ${results.length - failures} passed, ${failures} failed, ${skipped.length} skipped`,
+);
+process.exit(failures > 0 ? 1 : 0);
