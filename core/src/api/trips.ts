@@ -19,6 +19,7 @@ export const seatNoSchema = z
 export const MAX_PICKUP_NOTE_LENGTH = 300;
 
 export const tripChangesSchema = z.object({
+  departAt: instantSchema.optional().describe('Fixed once someone has booked'),
   priceCents: priceCentsSchema.optional(),
   pickupNote: typedText(MAX_PICKUP_NOTE_LENGTH).optional(),
   blockedSeats: z

@@ -12,3 +12,10 @@ export function formatMoney(cents: number): string {
 export const formatPrice = (cents: number): string => formatMoney(cents).replace(/\.00$/, '');
 
 export const PRICE_RANGE_MESSAGE = `A seat must cost between ${formatPrice(MIN_PRICE_CENTS)} and ${formatPrice(MAX_PRICE_CENTS)}`;
+
+export const nearestLegalPrice = (cents: number): number =>
+  Math.min(MAX_PRICE_CENTS, Math.max(MIN_PRICE_CENTS, cents));
+
+/** The next whole dollar up or down, stopping at the ends of the range. */
+export const stepPrice = (cents: number, direction: 1 | -1): number =>
+  nearestLegalPrice(((direction > 0 ? Math.floor : Math.ceil)(cents / 100) + direction) * 100);
