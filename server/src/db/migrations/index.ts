@@ -3,6 +3,7 @@ import accounts from './002-accounts';
 import routes from './003-routes';
 import trips from './004-trips';
 import bookings from './005-bookings';
+import people from './007-people';
 import notices from './010-notices';
 
 /** Applied in name order. A released migration never changes: add a new one. */
@@ -12,5 +13,6 @@ export const migrations: Record<string, string> = {
   '003-routes': routes,
   '004-trips': trips,
   '005-bookings': bookings,
+  '007-people': people,
   '010-notices': notices,
 };

@@ -2,6 +2,7 @@ import type {AccountTables} from './accounts';
 import type {BookingTables} from './bookings';
 import type {FoundationTables} from './foundation';
 import type {NoticeTables} from './notices';
+import type {PeopleTables} from './people';
 import type {RouteTables} from './routes';
 import type {TripTables} from './trips';
 
@@ -10,4 +11,5 @@ export type Tables = FoundationTables &
   RouteTables &
   TripTables &
   BookingTables &
+  PeopleTables &
   NoticeTables;

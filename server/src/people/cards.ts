@@ -1,0 +1,54 @@
+import {DAY, shift, type PersonCard} from '@carpool/core';
+import {sql} from 'kysely';
+import {jsonObjectFrom} from 'kysely/helpers/postgres';
+import type {Db} from '../db/database';
+import {monthOf, selectReviews, toReview} from '../ratings/reviews';
+import type {Services} from '../services';
+import {selectPeople} from './person';
+
+const CANCELLATIONS_COUNT_FOR = 365 * DAY;
+
+/**
+ * Cancelling a trip that nobody had booked lets nobody down, so it isn't counted.
+ * `offset 0` keeps the planner looking up each trip's bookings rather than hashing them all.
+ */
+const cancelledTripsSince = (since: Date) => sql<number>`(
+  select count(*) from trips
+  where driver_id = users.id and cancelled_at > ${since} and exists (
+    select from bookings
+    where trip_id = trips.id and status = 'cancelled_driver' and held_at is not null offset 0))`;
+
+const rodeWith = (viewerId: string) => sql<boolean>`exists (
+  select from companions
+  where first_id = least(users.id, ${viewerId}) and second_id = greatest(users.id, ${viewerId}))`;
+
+const latestWrittenReview = (db: Db) =>
+  jsonObjectFrom(
+    selectReviews(db, sql.ref<string>('users.id'))
+      .where('ratings.comment', 'is not', null)
+      .limit(1),
+  );
+
+/** Full cards as one viewer sees them, in one query however many there are. */
+export async function loadCards(
+  {db, clock}: Services,
+  userIds: string[],
+  viewerId: string,
+): Promise<Map<string, PersonCard>> {
+  if (userIds.length === 0) return new Map();
+  const rows = await selectPeople(db)
+    .select([
+      monthOf('users.createdAt', 'schools.timeZone').as('memberSince'),
+      cancelledTripsSince(shift(clock.now(), -CANCELLATIONS_COUNT_FOR)).as('cancelledTrips'),
+      rodeWith(viewerId).as('rodeTogether'),
+      latestWrittenReview(db).as('latestReview'),
+    ])
+    .where('users.id', 'in', [...new Set(userIds)])
+    .execute();
+  return new Map(
+    rows.map(row => [
+      row.id,
+      {...row, latestReview: row.latestReview && toReview(row.latestReview)},
+    ]),
+  );
+}
