@@ -2,7 +2,9 @@ import {accounts} from './accounts';
 import {cars} from './cars';
 import {health} from './health';
 import type {Feature} from './http/feature';
+import {people} from './people';
 import {placeSearch} from './place-search';
+import {ratings} from './ratings';
 import {trips} from './trips';
 
 // prettier-ignore
@@ -10,6 +12,8 @@ export const features: Feature[] = [
   health,
   accounts,
   placeSearch,
+  people,
+  ratings,
   cars,
   trips,
 ];

@@ -1,0 +1,88 @@
+import {HOUR, MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS, meSchema} from '@carpool/core';
+import multipart from '@fastify/multipart';
+import type {FastifyRequest} from 'fastify';
+import * as z from 'zod';
+import {spendAllowance, type Allowance} from '../http/allowance';
+import {PUBLIC} from '../http/authentication';
+import {ApiError, invalid} from '../http/errors';
+import type {Api} from '../http/feature';
+import type {Services} from '../services';
+import {loadMe} from './person';
+import {loadPhoto, replacePhoto} from './photos';
+import {preparePhoto} from './prepare-photo';
+
+const TOO_LARGE = `Choose a photo of at most ${MAX_PHOTO_MEGABYTES} MB`;
+const NO_PHOTO = 'Send the photo as the multipart file field "photo"';
+
+const UPLOADS: Allowance = {
+  name: 'photo-upload',
+  limit: 20,
+  window: HOUR,
+  message: "You've changed your photo many times. Try again in an hour.",
+};
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const part = await request.file();
+    if (part?.fieldname === 'photo') return await part.toBuffer();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new ApiError(413, 'too_large', TOO_LARGE, {photo: TOO_LARGE});
+    }
+  }
+  throw invalid({photo: NO_PHOTO});
+}
+
+/** Register these in a scope of their own: no other route takes multipart bodies. */
+export async function addPhotoRoutes(app: Api, services: Services): Promise<void> {
+  await app.register(multipart, {
+    limits: {fileSize: MAX_PHOTO_MEGABYTES * 1024 * 1024, files: 1, fields: 4, fieldSize: 1024},
+  });
+
+  async function setPhoto(userId: string, jpeg: Buffer | null) {
+    await services.db.transaction().execute(trx => replacePhoto(trx, userId, jpeg));
+    return loadMe(services, userId);
+  }
+
+  app.put(
+    '/me/photo',
+    {
+      schema: {
+        summary: 'Set your photo',
+        description: `The multipart file field \`photo\`: a JPEG, PNG or WebP of at most ${MAX_PHOTO_MEGABYTES} MB and ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
+        consumes: ['multipart/form-data'],
+        response: {200: meSchema},
+      },
+    },
+    async request => {
+      await spendAllowance(services, UPLOADS, request.viewer.id);
+      return setPhoto(request.viewer.id, await preparePhoto(await readUpload(request)));
+    },
+  );
+
+  app.delete(
+    '/me/photo',
+    {schema: {summary: 'Remove your photo', response: {200: meSchema}}},
+    ({viewer}) => setPhoto(viewer.id, null),
+  );
+
+  app.get(
+    '/photos/:token',
+    {
+      ...PUBLIC,
+      schema: {
+        summary: "Load a photo from the unguessable path in a person's photoUrl",
+        params: z.object({token: z.string().regex(/^[\w-]+$/)}),
+        produces: ['image/jpeg'],
+        response: {200: z.unknown().meta({type: 'string', format: 'binary'})},
+      },
+    },
+    async ({params}, reply) => {
+      const jpeg = await loadPhoto(services.db, params.token);
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=31536000, immutable')
+        .send(jpeg);
+    },
+  );
+}
