@@ -1,0 +1,100 @@
+import {DRIVER_SEAT, type Layout, type Seat} from '@carpool/core';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {useHaptics} from '../../hooks/useHaptics';
+import {t} from '../../i18n';
+import {Divider, Row, Stack} from '../layout';
+import {Tag} from '../Tag';
+import {Text} from '../Text';
+import {carLength, seatPositions} from './cabin';
+import {CarBody} from './CarBody';
+import type {SeatKind} from './looks';
+import {SeatKey} from './SeatKey';
+import {SeatShape} from './SeatShape';
+
+type Mode = 'pick' | 'block' | 'view';
+
+interface Props {
+  layout: Layout;
+  seats: readonly Seat[];
+  /** `pick` offers free seats, `block` free and blocked ones, and `view` none. */
+  mode: Mode;
+  selectedSeat?: number;
+  onPressSeat?: (seatNo: number) => void;
+}
+
+const PRESSABLE: Record<Mode, SeatKind[]> = {
+  pick: ['available', 'selected'],
+  block: ['available', 'blocked'],
+  view: [],
+};
+
+const aboutRider = ({year, school}: NonNullable<Seat['rider']>) =>
+  `${t(`drive.seats.years.${year}`)}, ${school}`;
+
+function labelOf({seatNo, rider}: Seat, kind: SeatKind) {
+  return rider && kind === 'booked'
+    ? t('drive.seats.bookedBy', {seatNo, name: rider.firstName, about: aboutRider(rider)})
+    : t(`drive.seats.label.${kind}`, {seatNo});
+}
+
+export function SeatMap({layout, seats, mode, selectedSeat, onPressSeat}: Props) {
+  const haptic = useHaptics();
+  const kindOf = ({seatNo, state}: Seat): SeatKind => {
+    if (seatNo === DRIVER_SEAT) return 'driver';
+    return seatNo === selectedSeat && state === 'available' ? 'selected' : state;
+  };
+  const riders = seats.flatMap(({seatNo, rider}) => (rider ? [{seatNo, ...rider}] : []));
+
+  return (
+    <Stack>
+      <View role="group" aria-label={t('drive.seats.map')} style={styles.car}>
+        <CarBody length={carLength(layout)} />
+        {seatPositions(layout).map(({seatNo, ...position}) => {
+          const seat = seats.find(each => each.seatNo === seatNo) ?? {seatNo, state: 'blocked'};
+          const kind = kindOf(seat);
+          const caption = seat.rider?.firstName ?? t(`drive.seats.kind.${kind}`);
+          return (
+            <Pressable
+              key={seatNo}
+              role="button"
+              aria-label={labelOf(seat, kind)}
+              disabled={!PRESSABLE[mode].includes(kind)}
+              onPress={() => {
+                haptic('selection');
+                onPressSeat?.(seatNo);
+              }}
+              style={({pressed}) => [styles.seat, position, pressed && styles.pressed]}>
+              <SeatShape kind={kind} seatNo={seatNo} caption={caption} />
+            </Pressable>
+          );
+        })}
+      </View>
+      <SeatKey
+        kinds={[
+          'available',
+          'booked',
+          'blocked',
+          ...(mode === 'pick' ? ['selected' as const] : []),
+        ]}
+      />
+      {riders.length > 0 && <Divider />}
+      {riders.map(rider => (
+        <Row key={rider.seatNo} gap="md">
+          <Stack grow gap="none">
+            <Text variant="bodyStrong">{rider.firstName}</Text>
+            <Text variant="meta" color="muted">
+              {aboutRider(rider)}
+            </Text>
+          </Stack>
+          <Tag tone="info" label={t('drive.seats.number', {seatNo: rider.seatNo})} />
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  car: {alignSelf: 'center'},
+  seat: {position: 'absolute'},
+  pressed: {opacity: 0.8, transform: [{scale: 0.95}]},
+});
