@@ -1,7 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
-import {palettes} from './src/theme/palettes.ts';
 import {fonts} from './web/build/fonts.mts';
 import {worklets} from './web/build/worklets.mts';
 
@@ -45,8 +44,8 @@ export default defineConfig(({mode}) => {
           name: 'Carpool',
           short_name: 'Carpool',
           description: 'Verified college students share intercity car trips.',
-          theme_color: palettes.light.page,
-          background_color: palettes.light.page,
+          theme_color: 'white',
+          background_color: 'white',
           icons: [192, 512].map(size => ({
             src: `icon-${size}.png`,
             sizes: `${size}x${size}`,

@@ -25,3 +25,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* Focusing a field in a sheet that is still sliding up would scroll the sheet's hidden frame. */
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

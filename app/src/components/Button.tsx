@@ -53,7 +53,8 @@ export function Button({
     if (loading || last.current.running || now - last.current.at < DOUBLE_TAP_MS) return;
     last.current = {at: now, running: true};
     try {
-      await onPress();
+      // A form that refused its input did nothing, so it may be sent again at once.
+      if ((await onPress()) === false) last.current.at = -Infinity;
     } finally {
       last.current.running = false;
     }

@@ -63,7 +63,7 @@ export function CodeBoxes({
   return (
     <Stack gap="sm">
       <Animated.View {...spoken} style={{transform: [{translateX}]}}>
-        <Row aria-hidden gap="sm">
+        <Row aria-hidden align="stretch">
           {Array.from({length}, (_, index) => (
             <View
               key={index}

@@ -59,7 +59,13 @@ export function Screen({
           <View style={styles.slot}>
             {goBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />}
           </View>
-          <Text grow role="heading" variant="heading" align="center" numberOfLines={2}>
+          <Text
+            grow
+            role="heading"
+            aria-level={1}
+            variant="heading"
+            align="center"
+            numberOfLines={2}>
             {title}
           </Text>
           <View style={styles.slot}>{action && <IconButton {...action} />}</View>

@@ -120,6 +120,6 @@ const useStyles = makeStyles(({colors, radius}) => ({
     borderRadius: 2,
     backgroundColor: colors.borderStrong,
   },
-  header: {marginRight: -space.sm, marginBottom: -space.sm},
+  header: {marginTop: space.xxs, marginRight: -space.sm, marginBottom: -space.sm},
   content: {gap: space.lg, paddingHorizontal: space.lg},
 }));

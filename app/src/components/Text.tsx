@@ -32,6 +32,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      aria-level={rest.role === 'heading' ? 2 : undefined}
       {...rest}
       style={[
         type[variant],

@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useGetMeQuery} from '../api/me';
 import {showToast} from '../components';
 import {t} from '../i18n';
@@ -37,9 +37,11 @@ export function Navigation() {
   const userId = useAppSelector(state => state.session.user?.id);
   const expired = useAppSelector(state => state.session.expired);
   const signedIn = userId !== undefined;
+  const shownUserId = useRef(userId);
 
   useEffect(() => {
-    if (!navigationRef.isReady()) return;
+    if (shownUserId.current === userId) return;
+    shownUserId.current = userId;
     navigationRef.resetRoot({routes: [{name: userId ? 'Tabs' : 'Welcome'}]});
     // The reset has to be drawn before a link can open on top of it.
     const timer = setTimeout(openWaitingPath);

@@ -17,40 +17,42 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const tripsUnread = useTripsBadge();
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
-        const active = index === state.index;
-        const color = active ? 'brand' : 'muted';
-        const label = t(`common.tabs.${name}`);
-        const unread = name === 'Trips' && tripsUnread;
-        const open = () => {
-          const press = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!active && !press.defaultPrevented) navigation.navigate(name, route.params);
-        };
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={active}
-            label={unread ? t('common.unreadTab', {tab: label}) : label}
-            onPress={open}
-            style={styles.tab}>
-            {active && <View style={styles.marker} />}
-            <View>
-              <Icon name={ICONS[name][active ? 'active' : 'idle']} size={26} color={color} />
-              {unread && <UnreadDot style={styles.dot} />}
-            </View>
-            <Text variant="tab" color={color} numberOfLines={1}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View role="navigation">
+      <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const active = index === state.index;
+          const color = active ? 'brand' : 'muted';
+          const label = t(`common.tabs.${name}`);
+          const unread = name === 'Trips' && tripsUnread;
+          const open = () => {
+            const press = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!active && !press.defaultPrevented) navigation.navigate(name, route.params);
+          };
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={active}
+              label={unread ? t('common.unreadTab', {tab: label}) : label}
+              onPress={open}
+              style={styles.tab}>
+              {active && <View style={styles.marker} />}
+              <View>
+                <Icon name={ICONS[name][active ? 'active' : 'idle']} size={26} color={color} />
+                {unread && <UnreadDot style={styles.dot} />}
+              </View>
+              <Text variant="tab" color={color} numberOfLines={1}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import {
   createNavigationContainerRef,
   getActionFromState,
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
   type PathConfigMap,
@@ -73,16 +74,20 @@ export const navigationRef = createNavigationContainerRef<StackParams>();
 /** A link that is waiting for sign-in, or for the app to start. */
 let waitingPath: string | undefined;
 
-const prefixes = ['carpool://', settings.webAppUrl];
+const shared: LinkingOptions<StackParams> = {
+  prefixes: ['carpool://', settings.webAppUrl],
+  // Without its slash, the home address lies outside what the browser keeps for offline use.
+  getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/app$/, '/app/'),
+};
 
 export const studentLinking: LinkingOptions<StackParams> = {
-  prefixes,
+  ...shared,
   config: student,
   getStateFromPath: path => stateFor(path, student),
 };
 
 export const guestLinking: LinkingOptions<StackParams> = {
-  prefixes,
+  ...shared,
   config: guest,
   getStateFromPath(path) {
     const state = stateFor(path, guest);

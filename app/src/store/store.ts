@@ -1,6 +1,6 @@
 import {configureStore, type ThunkAction, type UnknownAction} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
-import {PERSIST, REHYDRATE} from 'redux-persist';
+import {FLUSH, PERSIST, REHYDRATE} from 'redux-persist';
 import {api} from '../api/api';
 import {effects} from './effects';
 import {reducer, type RootState} from './reducer';
@@ -11,7 +11,7 @@ export const createStore = () =>
     // The state holds the token, and actions carry passwords and pickup codes.
     devTools: __DEV__,
     middleware: defaults =>
-      defaults({serializableCheck: {ignoredActions: [PERSIST, REHYDRATE]}})
+      defaults({serializableCheck: {ignoredActions: [FLUSH, PERSIST, REHYDRATE]}})
         .prepend(effects.middleware)
         .concat(api.middleware),
   });
