@@ -1,5 +1,6 @@
 import axios from 'axios';
 import {settings} from '../device/settings';
+import {noteServerTime} from './serverClock';
 
 export interface ApiRequest {
   url: string;
@@ -34,5 +35,6 @@ export async function send(request: ApiRequest, token: string | null, signal?: A
       ...request.headers,
     },
   });
+  noteServerTime(response.headers?.date);
   return response.data;
 }
