@@ -1,0 +1,32 @@
+import {tones} from '../../theme';
+import {Icon} from '../Icon';
+import {Row, Stack} from '../layout';
+import {Tag} from '../Tag';
+import {Text} from '../Text';
+import type {Fact} from './facts';
+
+export function FactList({facts}: {facts: Fact[]}) {
+  return (
+    <Stack gap="sm">
+      {facts.map(({label, icon, tone}) => (
+        <Row key={label}>
+          {icon && <Icon name={icon} size={18} color={tones[tone ?? 'neutral'].ink} />}
+          <Text grow variant="meta" color={tone ? tones[tone].ink : 'text'}>
+            {label}
+          </Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+export function TagList({tags, centered}: {tags: Fact[]; centered?: boolean}) {
+  if (tags.length === 0) return null;
+  return (
+    <Row wrap justify={centered ? 'center' : 'flex-start'}>
+      {tags.map(tag => (
+        <Tag key={tag.label} {...tag} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,50 @@
+import type {Person, Role} from '@carpool/core';
+import {t} from '../../i18n';
+import {useLargeText} from '../../theme';
+import {Avatar} from '../Avatar';
+import {Icon} from '../Icon';
+import {Row, Stack} from '../layout';
+import {Tag} from '../Tag';
+import {Text} from '../Text';
+import {yearLabel, type Fact} from './facts';
+import {RatingLine} from './RatingLine';
+
+interface Props {
+  person: Person;
+  role: Role;
+  /** Set beside the rating. */
+  tags?: Fact[];
+  large?: boolean;
+  chevron?: boolean;
+}
+
+/** Name, year, university and rating. They wrap rather than shorten, so none is ever lost. */
+export function PersonRow({person, role, tags = [], large, chevron}: Props) {
+  const stacked = useLargeText();
+  const words = (
+    <Stack grow={!stacked} gap="xxs">
+      <Text variant={large ? 'heading' : 'name'} weight={800} align="left">
+        {person.name}
+      </Text>
+      <Text variant="meta" color="muted" align="left">
+        {`${yearLabel(person)} · ${person.school}`}
+      </Text>
+      <Row wrap style={{rowGap: 4}}>
+        <RatingLine of={person} whenNone={t(`profile.card.new.${role}`)} />
+        {tags.map(tag => (
+          <Tag key={tag.label} {...tag} />
+        ))}
+      </Row>
+    </Stack>
+  );
+  return (
+    <Stack gap="sm">
+      <Row gap="md" justify="space-between">
+        <Avatar name={person.name} photoUrl={person.photoUrl} size={large ? 56 : 40} />
+        {!stacked && words}
+        {chevron && <Icon name="chevron-right" color="muted" />}
+      </Row>
+      {stacked && words}
+    </Stack>
+  );
+}

@@ -1,0 +1,42 @@
+import {STARS, type Review} from '@carpool/core';
+import {t} from '../../i18n';
+import {Icon} from '../Icon';
+import {Row, Stack} from '../layout';
+import {Text} from '../Text';
+import {formatMonth} from './facts';
+
+export const countStars = (count: number) => t('profile.person.stars', {count});
+
+export function StarRow({stars, size = 16}: {stars: number; size?: number}) {
+  return (
+    <Row gap="none" accessible role="img" aria-label={countStars(stars)}>
+      {STARS.map(star => (
+        <Icon
+          key={star}
+          name={star <= stars ? 'star' : 'star-outline'}
+          size={size}
+          color={star <= stars ? 'star' : 'borderStrong'}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function ReviewBody({review, maxLines}: {review: Review; maxLines?: number}) {
+  const {stars, role, comment, reviewer, month} = review;
+  return (
+    <Stack gap="xs">
+      <Row wrap justify="space-between">
+        <StarRow stars={stars} />
+        <Text variant="caption" color="muted">
+          {t(`profile.person.as.${role}`)}
+        </Text>
+      </Row>
+      {comment !== null && <Text numberOfLines={maxLines}>{comment}</Text>}
+      <Text variant="caption" color="muted" align="left">
+        {/* The marks keep a right-to-left name from reordering what follows it. */}
+        {`\u200E${reviewer.firstName}\u200E · ${reviewer.school} · ${formatMonth(month)}`}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {t} from '../../i18n';
+import {makeStyles} from '../../theme';
+import {Banner} from '../Banner';
+import {Button} from '../Button';
+import {Icon} from '../Icon';
+import {Sheet} from '../Sheet';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+
+/** A tap says what the badge does and doesn't vouch for. */
+export function VerifiedBadge({school, style}: {school: string; style?: StyleProp<ViewStyle>}) {
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <Touchable
+        label={t('profile.verified.badge')}
+        accessibilityHint={t('profile.verified.opensHelp')}
+        onPress={() => setOpen(true)}
+        style={[styles.badge, style]}>
+        <Icon name="check-decagram" size={18} color="money" />
+        <Text variant="metaStrong" color="money" style={styles.words}>
+          {t('profile.verified.badge')}
+        </Text>
+        <Icon name="information-outline" size={18} color="muted" />
+      </Touchable>
+      <Sheet
+        visible={open}
+        onClose={close}
+        title={t('profile.verified.badge')}
+        footer={<Button label={t('profile.verified.understood')} onPress={close} />}>
+        <Banner
+          tone="success"
+          title={t('profile.verified.means')}
+          message={t('profile.verified.meansDetail', {school})}
+        />
+        <Banner
+          tone="warning"
+          title={t('profile.verified.meansNot')}
+          message={t('profile.verified.meansNotDetail')}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  badge: {flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%'},
+  words: {flexGrow: 1},
+}));

@@ -1,0 +1,101 @@
+import {
+  formatRating,
+  type Average,
+  type Person,
+  type PersonCard,
+  type Role,
+  type TripSummary,
+} from '@carpool/core';
+import moment from 'moment';
+import {t} from '../../i18n';
+import type {Tone} from '../../theme';
+import type {IconName} from '../Icon';
+
+export interface Fact {
+  label: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+export type CarLook = Pick<TripSummary['car'], 'color' | 'model'>;
+
+/** Takes YYYY-MM. */
+export const formatMonth = (month: string) => moment.utc(month, 'YYYY-MM').format('MMMM YYYY');
+
+export const yearLabel = ({year}: Pick<Person, 'year'>) => t(`profile.years.${year}`);
+
+export const countRatings = (count: number) => t('profile.card.ratings', {count});
+
+/** A rating earned only as a passenger says nothing about someone's driving. */
+const hasOnlyRidden = (person: Person) =>
+  person.ridesAsDriver === 0 && person.ridesAsRider + person.ratingCount > 0;
+
+/** The tags that every card carries, whoever is looking. */
+export function personTags(person: Person, role?: Role): Fact[] {
+  const tags: Fact[] = [];
+  if (role === 'driver' && hasOnlyRidden(person)) {
+    tags.push({label: t('profile.card.firstDrive'), tone: 'warning'});
+  }
+  if (person.isSample) tags.push({label: t('profile.card.sample')});
+  return tags;
+}
+
+/** What the viewer has in common with someone else. */
+export function sharedTags(person: PersonCard, viewer: Person): Fact[] {
+  const tags: Fact[] = [];
+  if (person.id === viewer.id) return tags;
+  if (person.schoolId === viewer.schoolId) {
+    tags.push({label: t('profile.card.yourSchool'), tone: 'info', icon: 'school-outline'});
+  }
+  if (person.rodeTogether) {
+    tags.push({label: t('profile.card.rodeTogether'), tone: 'success', icon: 'handshake-outline'});
+  }
+  return tags;
+}
+
+export const memberSince = (person: PersonCard): Fact => ({
+  icon: 'calendar-account-outline',
+  label: t('profile.card.memberSince', {month: formatMonth(person.memberSince)}),
+});
+
+/** Left out for someone who has never driven or cancelled, where a clean record would be unearned. */
+export function cancellations({cancelledTrips: count, ridesAsDriver}: PersonCard): Fact[] {
+  if (count === 0 && ridesAsDriver === 0) return [];
+  const label = t('profile.card.cancelled', {count});
+  return count === 0
+    ? [{label, icon: 'calendar-check-outline'}]
+    : [{label, icon: 'calendar-remove-outline', tone: 'warning'}];
+}
+
+export function trackRecord(person: PersonCard, role: Role, car?: CarLook): Fact[] {
+  const facts: Fact[] =
+    role === 'driver'
+      ? [
+          {icon: 'steering', label: t('profile.card.driven', {count: person.ridesAsDriver})},
+          ...cancellations(person),
+        ]
+      : [{icon: 'seat-passenger', label: t('profile.card.ridden', {count: person.ridesAsRider})}];
+  facts.push(memberSince(person));
+  if (car) {
+    const label = t('profile.card.car', {color: car.color, model: car.model});
+    facts.push({icon: 'car-outline', label});
+  }
+  return facts;
+}
+
+export const describeRating = ({ratingAvg, ratingCount}: Average, whenNone: string) =>
+  ratingAvg === null
+    ? whenNone
+    : t('profile.card.spokenRating', {
+        average: formatRating(ratingAvg),
+        ratings: countRatings(ratingCount),
+      });
+
+/** The compact card as one sentence. A ride card with its own label should include it. */
+export const describePerson = (person: Person, role: Role): string =>
+  [
+    person.name,
+    t('profile.card.spokenStudy', {year: yearLabel(person), school: person.school}),
+    describeRating(person, t(`profile.card.new.${role}`)),
+    ...personTags(person, role).map(({label}) => label),
+  ].join(', ');
