@@ -7,6 +7,7 @@ export * from './CodeBoxes';
 export * from './ConfirmDialog';
 export * from './EmptyState';
 export * from './Field';
+export * from './GoodPriceTag';
 export * from './Icon';
 export * from './layout';
 export * from './MenuRow';

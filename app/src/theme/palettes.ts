@@ -32,6 +32,9 @@ const light = {
   shadow: 'rgba(15, 23, 42, 0.08)',
   glow: 'rgba(21, 45, 94, 0.3)',
   sweep: 'rgba(255, 255, 255, 0.55)',
+  mapLand: '#F3F5EF',
+  mapWater: '#D9E8F7',
+  mapBorder: '#CBD3CC',
   clear: 'transparent',
 };
 
@@ -64,6 +67,9 @@ const dark: Palette = {
   shadow: 'rgba(0, 0, 0, 0.3)',
   glow: 'rgba(147, 197, 253, 0.25)',
   sweep: 'rgba(26, 36, 56, 0.55)',
+  mapLand: '#1E2A3F',
+  mapWater: '#101B2D',
+  mapBorder: '#36445E',
 };
 
 export const palettes = {light, dark};

@@ -1,1 +1,30 @@
-export const find = {} as const;
+export const find = {
+  miles: '{{miles}} mi',
+  goodPrice: 'Good price',
+  time: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    estimate: '~{{time}}',
+    about: 'about',
+    to: 'to',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} hr',
+    hoursAndMinutes: '{{hours}} hr {{minutes}} min',
+  },
+  day: {choose: 'Choose a day', other: 'Or pick any day'},
+  place: {
+    choose: 'Choose a place',
+    search: 'Search places',
+    examples: 'Town, campus, airport or ZIP',
+    clear: 'Clear the search',
+    yourCampus: 'Your campus',
+    recent: 'Recent',
+    kinds: {town: 'Town', campus: 'Campus · {{state}}', airport: 'Airport · {{state}}'},
+    none: 'No place matches “{{text}}”',
+    noneHelp: 'Check the spelling, or try a nearby town or a ZIP code.',
+    locate: 'Use my location',
+    locating: 'Finding the nearest place…',
+    denied: "Carpool isn't allowed to see your location. Type a place, or allow it in Settings.",
+    unavailable: "We couldn't find where you are. Type a place instead.",
+  },
+} as const;

@@ -1,0 +1,13 @@
+import type {Place, Places, PlacesQuery} from '@carpool/core';
+import {api} from './api';
+
+const placesApi = api.injectEndpoints({
+  endpoints: build => ({
+    findPlaces: build.query<Place[], PlacesQuery>({
+      query: params => ({url: '/places', params}),
+      transformResponse: ({places}: Places) => places,
+    }),
+  }),
+});
+
+export const {useFindPlacesQuery, useLazyFindPlacesQuery} = placesApi;

@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {space, type Tone} from '../theme';
+import {IconDisc, type IconName} from './Icon';
+import {Row, Stack} from './layout';
+import {Text} from './Text';
+import {Touchable, type TouchableProps} from './Touchable';
+
+interface Props extends Pick<TouchableProps, 'label' | 'disabled' | 'style'> {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  detail?: string;
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+/** A row that can be tapped, led by an icon on a tinted disc. */
+export function DiscRow({icon, tone = 'neutral', title, detail, trailing, style, ...press}: Props) {
+  return (
+    <Touchable {...press} style={[{paddingVertical: space.sm}, style]}>
+      <Row gap="md">
+        <IconDisc name={icon} tone={tone} />
+        <Stack grow gap="none">
+          <Text variant="name" weight={700}>
+            {title}
+          </Text>
+          {Boolean(detail) && (
+            <Text variant="meta" color="muted">
+              {detail}
+            </Text>
+          )}
+        </Stack>
+        {trailing}
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,89 @@
+import {addDays, dayIn, type Place} from '@carpool/core';
+import moment from 'moment-timezone';
+import {serverNow} from '../api/serverClock';
+import {t} from '../i18n';
+
+export * from './places';
+
+type Instant = Date | string;
+
+interface TimeOptions {
+  /** Marks the time with "~". Every time after a trip's start is an estimate. */
+  estimate?: boolean;
+}
+
+/** Today's YYYY-MM-DD in a place's zone, or on the phone when none is given. */
+export const today = (timeZone?: string): string =>
+  timeZone ? dayIn(serverNow(), timeZone) : moment(serverNow()).format('YYYY-MM-DD');
+
+/** "Thu, Feb 4" for a YYYY-MM-DD, with the year when it isn't this one. */
+export const formatCalendarDay = (day: string): string =>
+  moment
+    .utc(day)
+    .format(day.slice(0, 4) === today().slice(0, 4) ? 'ddd, MMM D' : 'ddd, MMM D, YYYY');
+
+/** "Today", "Tomorrow" or "Thu, Feb 4" for a YYYY-MM-DD at a place. */
+export function formatDay(day: string, timeZone?: string): string {
+  const current = today();
+  // Around midnight the phone and the place disagree on which day is today.
+  if (today(timeZone) === current) {
+    if (day === current) return t('find.time.today');
+    if (day === addDays(current, 1)) return t('find.time.tomorrow');
+  }
+  return formatCalendarDay(day);
+}
+
+/** The day that an instant falls on at a place, as `formatDay` writes it. */
+export const formatDate = (instant: Instant, timeZone: string): string =>
+  formatDay(dayIn(instant, timeZone), timeZone);
+
+/** "3:00 PM" at a place, or "3:00 PM CST" when the phone's clock would show another time. */
+export function formatTime(instant: Instant, timeZone: string, {estimate}: TimeOptions = {}) {
+  const there = moment.tz(instant, timeZone);
+  const sameClock = there.utcOffset() === -new Date(instant).getTimezoneOffset();
+  const time = there.format(sameClock ? 'h:mm A' : 'h:mm A z');
+  return estimate ? t('find.time.estimate', {time}) : time;
+}
+
+/** "Thu, Feb 4 • 3:00 PM" */
+export const formatDateTime = (instant: Instant, timeZone: string, options?: TimeOptions): string =>
+  `${formatDate(instant, timeZone)} • ${formatTime(instant, timeZone, options)}`;
+
+interface Call {
+  place: Pick<Place, 'timeZone'>;
+  at: string;
+}
+
+const dayOf = ({at, place}: Call) => dayIn(at, place.timeZone);
+
+/**
+ * When a trip that leaves at `departAt` reaches a stop. Given the stop that the reader counts
+ * `from`, it names the weekday once midnight has passed: "~1:10 AM Fri".
+ */
+export function formatStopTime(stop: Call, departAt: string, from?: Call): string {
+  const estimate = Date.parse(stop.at) !== Date.parse(departAt);
+  const time = formatTime(stop.at, stop.place.timeZone, {estimate});
+  const day = dayOf(stop);
+  return from && dayOf(from) !== day ? `${time} ${moment.utc(day).format('ddd')}` : time;
+}
+
+/** "Thu, Feb 4 • ~4:05 PM" for a stop of a trip that leaves at `departAt`. */
+export const formatStopDateTime = (stop: Call, departAt: string): string =>
+  `${formatDate(stop.at, stop.place.timeZone)} • ${formatStopTime(stop, departAt)}`;
+
+/** "45 min", "4 hr" or "4 hr 5 min" */
+export function formatDuration(totalMinutes: number): string {
+  const whole = Math.round(totalMinutes);
+  const [hours, minutes] = [Math.floor(whole / 60), whole % 60];
+  if (hours === 0) return t('find.time.minutes', {minutes});
+  return minutes === 0
+    ? t('find.time.hours', {hours})
+    : t('find.time.hoursAndMinutes', {hours, minutes});
+}
+
+/** Text for a screen reader, which would otherwise say "tilde" and "right arrow". */
+export const spoken = (text: string): string =>
+  text
+    .replace(/~/g, `${t('find.time.about')} `)
+    .replace(/→/g, t('find.time.to'))
+    .replace(/ [•·]/g, ',');
