@@ -1,8 +1,8 @@
 import type {Place} from '@carpool/core';
 import {LRUCache} from 'lru-cache';
 import {Directory, type Campus} from './places/directory';
-import {once} from './places/geo-files';
 import {townList} from './places/place-list';
+import {cached, once} from './places/remember';
 import {MAX_RESULTS, searchDirectory} from './places/search';
 import type {Point} from './roads/distance';
 import {placesByRoad, type NearbyPlace} from './roads/nearby';
@@ -32,7 +32,7 @@ export interface Geography {
 
 const HERE_MILES = 60;
 /** Each cache is bounded by the places its entries list, which is what takes the memory. */
-const CACHED_PLACES = 100_000;
+const CACHED_PLACES = 50_000;
 
 const towns = once(() => townList().listings.map(({place, size}) => ({place, population: size})));
 
@@ -80,16 +80,4 @@ export function loadGeography(): Geography {
       ),
     towns,
   };
-}
-
-function cached<Value extends object, Result extends Value | undefined>(
-  cache: LRUCache<string, Value>,
-  key: string,
-  compute: () => Result,
-): Value | Result {
-  const known = cache.get(key);
-  if (known) return known;
-  const value = compute();
-  cache.set(key, value);
-  return value;
 }

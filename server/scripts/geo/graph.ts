@@ -37,6 +37,18 @@ function mainland(edges: Edge[]): Set<string> {
   return largest;
 }
 
+/** Keeps one edge between any two nodes, since a route would never take the slower. */
+function quickestOnly(edges: Edge[]): Edge[] {
+  const hours = ({points, mph}: Edge) => lengthOf(points) / mph;
+  const byEnds = new Map<string, Edge>();
+  for (const edge of edges) {
+    const ends = [edge.from, edge.to].sort().join();
+    const rival = byEnds.get(ends);
+    if (!rival || hours(edge) < hours(rival)) byEnds.set(ends, edge);
+  }
+  return [...byEnds.values()];
+}
+
 export function buildGraph(
   pieces: Highway[],
   mphAt: (point: Point, openMph: number) => number,
@@ -46,7 +58,7 @@ export function buildGraph(
     .filter(({from, to}) => from !== to);
   const nodes = [...mainland(edges)];
   const numbers = new Map(nodes.map((key, node) => [key, node]));
-  const kept = edges
+  const kept = quickestOnly(edges)
     .filter(({from}) => numbers.has(from))
     .sort((a, b) => numbers.get(a.from)! - numbers.get(b.from)!);
   const roadNames = [...new Set(['', ...kept.map(({name}) => name)])];
@@ -65,8 +77,10 @@ export function buildGraph(
     ),
     roads: kept.map(({name}) => roadNumbers.get(name)!),
     roadNames,
-    bends: kept.map(({points}) =>
-      encodePolyline(simplifyLine(points, BEND_TOLERANCE_MILES).slice(1, -1)),
-    ),
+    bends: kept
+      .map(
+        ({points}) => `${encodePolyline(simplifyLine(points, BEND_TOLERANCE_MILES).slice(1, -1))} `,
+      )
+      .join(''),
   };
 }

@@ -34,7 +34,7 @@ function nearestOn({from, to, step}: Segment, point: Point): Position {
 
 /** Cuts highways into pieces that end wherever they meet each other or pass a place. */
 export function cutAtJunctions(highways: Highway[], places: Point[]): Highway[] {
-  const index = new SegmentIndex(highways.map(({points}) => points));
+  const index = new SegmentIndex(highways.length, line => highways[line]!.points);
   const cuts = highways.map(({points}) => new Set<Position>([0, points.length - 1]));
 
   /** The nearest spot on each line within `radius`, nearest first. */
@@ -50,7 +50,7 @@ export function cutAtJunctions(highways: Highway[], places: Point[]): Highway[] 
       .filter(({line, miles}) => miles <= radius && !seen.has(line) && seen.add(line));
   }
 
-  for (const {line, step, from, to} of index.segments) {
+  for (const {line, step, from, to} of index) {
     for (const {segment, along, alongSegment} of index.crossings(from, to)) {
       if (segment.line <= line) continue;
       cuts[line]!.add(step + along);

@@ -63,6 +63,7 @@ export const NICKNAMES: Record<string, string[]> = {
   'airport:LAS': ['Harry Reid', 'McCarran'],
   'airport:LAX': ['LA Airport'],
   'airport:LGA': ['LaGuardia'],
+  'airport:MDW': ['Midway'],
   'airport:ORD': ["O'Hare"],
   'airport:SEA': ['Sea-Tac Airport'],
 };

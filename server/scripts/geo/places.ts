@@ -10,7 +10,9 @@ import {airports, cities, timeZoneAt, zipCodes} from './sources';
 /** County seats are listed even when their population is unknown. */
 const MIN_SIZE = 100;
 /** An airport ranks like a town of this many people. */
-const AIRPORT_SIZE = {large: 100_000, other: 8_000};
+const AIRPORT_SIZE = {main: 110_000, large: 100_000, other: 8_000};
+/** The first choice in cities that have several large airports. */
+const MAIN_AIRPORTS = ['DFW', 'IAH', 'JFK', 'LAX', 'MCO', 'ORD', 'PHX'];
 /** A namesake farther than this from a ZIP code is some other town. */
 const ZIP_TOWN_MILES = 40;
 
@@ -22,20 +24,32 @@ function rowOf(id: string, name: string, state: string, at: Point, size: number)
   return [id, name, state, rounded(at.lat), rounded(at.lng), timeZoneAt(at), size, ...nicknames];
 }
 
-/** Largest first. Of two namesakes in a state, which nobody could tell apart, the larger is kept. */
+/**
+ * Largest first. Nobody could tell two namesakes in one state apart, so one is kept: the one that
+ * the post office knows by that name, or else the larger.
+ */
 export function townRows(): PlaceRow[] {
-  const rows = new Map<string, PlaceRow>();
-  const american = cities
+  const postOffices = new Map(zipCodes.map(zip => [nameKey(zip.town, zip.state), zip]));
+  const towns = cities
     .filter(({country, adminCode}) => country === 'US' && STATE_CODES.includes(adminCode))
-    .sort((a, b) => b.population - a.population || a.cityId - b.cityId);
-  for (const {cityId, name: sourceName, adminCode: state, population, loc} of american) {
-    const name = RENAMED[sourceName] ?? sourceName;
-    const [lng, lat] = loc.coordinates;
-    const key = nameKey(name, state);
-    if (rows.has(key)) continue;
-    rows.set(key, rowOf(`town:${cityId}`, name, state, {lat, lng}, Math.max(population, MIN_SIZE)));
+    .map(({cityId, name: sourceName, adminCode: state, population, loc}) => {
+      const name = RENAMED[sourceName] ?? sourceName;
+      const at = {lat: loc.coordinates[1], lng: loc.coordinates[0]};
+      const key = nameKey(name, state);
+      const postOffice = postOffices.get(key);
+      const postal = postOffice !== undefined && straightMiles(postOffice, at) <= ZIP_TOWN_MILES;
+      return {cityId, name, state, at, key, postal, size: Math.max(population, MIN_SIZE)};
+    })
+    .sort((a, b) => b.size - a.size || a.cityId - b.cityId);
+
+  const chosen = new Map<string, (typeof towns)[number]>();
+  for (const town of towns) {
+    const rival = chosen.get(town.key);
+    if (!rival || (town.postal && !rival.postal)) chosen.set(town.key, town);
   }
-  return [...rows.values()];
+  return towns
+    .filter(town => chosen.get(town.key) === town)
+    .map(({cityId, name, state, at, size}) => rowOf(`town:${cityId}`, name, state, at, size));
 }
 
 export function airportRows(): PlaceRow[] {
@@ -45,7 +59,8 @@ export function airportRows(): PlaceRow[] {
     .map(airport => {
       const at = {lat: Number(airport.latitude_deg), lng: Number(airport.longitude_deg)};
       const state = airport.iso_region.slice('US-'.length);
-      const size = AIRPORT_SIZE[airport.type === 'large_airport' ? 'large' : 'other'];
+      const large = MAIN_AIRPORTS.includes(airport.iata_code) ? 'main' : 'large';
+      const size = AIRPORT_SIZE[airport.type === 'large_airport' ? large : 'other'];
       const row = rowOf(`airport:${airport.iata_code}`, airport.name, state, at, size);
       for (const town of airport.municipality.split('/')) row.push(`${town.trim()} Airport`);
       return row;

@@ -6,7 +6,7 @@ import {inContiguousUs, readShapes, type Shape} from './sources';
 
 const TOLERANCE_MILES = 0.15;
 /** Natural Earth ranks rivers from 0, the greatest. Lesser ones than this have bridges aplenty. */
-const MAX_RIVER_RANK = 5;
+const MAX_RIVER_RANK = 7;
 
 /** The stretches of a line that lie in or beside the contiguous US. */
 function clip(line: Point[]): Point[][] {

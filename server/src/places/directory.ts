@@ -1,6 +1,6 @@
 import type {Place} from '@carpool/core';
 import type {Point} from '../roads/distance';
-import {streets} from '../roads/road-map';
+import {accessAt} from '../roads/road-map';
 import type {Access} from '../roads/streets';
 import type {Listing} from './listing';
 import {gazetteer, PlaceList} from './place-list';
@@ -51,7 +51,7 @@ export class Directory {
   /** Works for a place that is no longer listed too, such as a removed campus on an old trip. */
   accessOf(place: Place): Access[] {
     const list = this.lists.find(({positions}) => positions.has(place.id));
-    return list ? list.access().of(list.positions.get(place.id)!) : streets().accessFrom(place);
+    return list ? list.access().of(list.positions.get(place.id)!) : accessAt(place);
   }
 
   /** Visits the places that join the highways at `node`, with their street miles from it. */

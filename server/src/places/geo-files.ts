@@ -9,9 +9,3 @@ export const geoFilePath = (name: GeoFileName) => dataFile(`${name}.json.gz`);
 /** Reads a file written by `npm run generate:geo`. */
 export const readGeoFile = <Contents>(name: GeoFileName): Contents =>
   JSON.parse(gunzipSync(readFileSync(geoFilePath(name))).toString());
-
-/** Builds a value on first use and keeps it. */
-export function once<Value extends object>(build: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= build());
-}

@@ -1,4 +1,4 @@
-import SearchableMap from 'minisearch/SearchableMap';
+import {distance} from 'fastest-levenshtein';
 import type {Listing} from './listing';
 import {keysOf, plainWords, slipsOf, wordsOf} from './spelling';
 
@@ -6,15 +6,18 @@ import {keysOf, plainWords, slipsOf, wordsOf} from './spelling';
 export type Role = 'name' | 'alias' | 'short' | 'code' | 'part';
 
 export interface Entry {
+  key: string;
   listing: Listing;
   role: Role;
 }
 
-/** `whole` is false when the text only begins the entry's key. */
-export type OnMatch = (entry: Entry, whole: boolean) => void;
+/** `untyped` counts the letters of the entry's key that are still to come. */
+export type OnMatch = (entry: Entry, untyped: number) => void;
 
-/** Two slips are forgiven only in text this long; in less they make any name of any other. */
+// In shorter text, slips would make any name of any other. In longer, they are too many to try.
+const ONE_SLIP_LENGTH = 4;
 const TWO_SLIP_LENGTH = 8;
+const MAX_SLIP_LENGTH = 32;
 const SCHOOL_WORDS = new Set(['university', 'college']);
 
 function* keysFor({place, aliases}: Listing): Generator<[string, Role]> {
@@ -38,33 +41,46 @@ function* keysFor({place, aliases}: Listing): Generator<[string, Role]> {
 
 /** Finds places by the start of any of their names, or of any word in them. */
 export class NameIndex {
-  private readonly entries = new SearchableMap<Entry[]>();
+  /** In key order. */
+  private readonly entries: Entry[] = [];
 
   constructor(listings: readonly Listing[]) {
     for (const listing of listings) {
-      for (const [key, role] of keysFor(listing)) {
-        if (key) this.entries.update(key, (others = []) => others.concat({listing, role}));
-      }
+      for (const [key, role] of keysFor(listing)) this.entries.push({key, listing, role});
     }
+    this.entries.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
   }
 
   eachMatch(text: string, onMatch: OnMatch): void {
-    const whole = this.entries.get(text);
-    for (const entries of this.entries.atPrefix(text).values()) {
-      for (const entry of entries) onMatch(entry, entries === whole);
+    for (let at = this.firstFrom(text); this.entries[at]?.key.startsWith(text); at++) {
+      const entry = this.entries[at]!;
+      onMatch(entry, entry.key.length - text.length);
     }
   }
 
   /** Matches for text with one slip in it, even if it is unfinished. */
   eachNearMatch(text: string, onMatch: OnMatch): void {
+    if (text.length < ONE_SLIP_LENGTH || text.length > MAX_SLIP_LENGTH) return;
     for (const slip of slipsOf(text)) this.eachMatch(slip, onMatch);
   }
 
-  /** Whole names two slips away, such as Cincinnati from "cincinatti". */
+  /** Whole names with the same initial, two slips away, such as Cincinnati from "cincinatti". */
   eachFarMatch(text: string, onMatch: OnMatch): void {
     if (text.length < TWO_SLIP_LENGTH) return;
-    for (const [entries] of this.entries.fuzzyGet(text, 2).values()) {
-      for (const entry of entries) onMatch(entry, true);
+    this.eachMatch(text[0]!, entry => {
+      if (Math.abs(entry.key.length - text.length) > 2) return;
+      if (distance(entry.key, text) <= 2) onMatch(entry, 0);
+    });
+  }
+
+  private firstFrom(text: string): number {
+    let low = 0;
+    let high = this.entries.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.entries[middle]!.key < text) low = middle + 1;
+      else high = middle;
     }
+    return low;
   }
 }

@@ -1,9 +1,10 @@
 import {AccessTable, packAccess, type AccessFile} from '../roads/access-table';
 import {PointIndex} from '../roads/point-index';
-import {network, streets} from '../roads/road-map';
-import {once, readGeoFile} from './geo-files';
+import {accessAt, network} from '../roads/road-map';
+import {readGeoFile} from './geo-files';
 import {listingOf, type Listing, type PlaceRow} from './listing';
 import {NameIndex} from './name-index';
+import {once} from './remember';
 
 /** A fixed list of places, with indexes that are built on first use. */
 export class PlaceList {
@@ -16,7 +17,7 @@ export class PlaceList {
 
   constructor(
     readonly listings: readonly Listing[],
-    findAccess = () => packAccess(listings.map(({place}) => streets().accessFrom(place))),
+    findAccess = () => packAccess(listings.map(({place}) => accessAt(place))),
   ) {
     this.positions = new Map(listings.map(({place}, at) => [place.id, at]));
     this.access = once(() => new AccessTable(findAccess(), network().nodeCount));

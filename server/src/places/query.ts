@@ -19,6 +19,7 @@ export interface Query {
   /** Set when the text is a state and nothing more. */
   state?: string;
   readings: Reading[];
+  words: string[];
 }
 
 export function parseQuery(typed: string): Query {
@@ -28,13 +29,23 @@ export function parseQuery(typed: string): Query {
     .replace(/^(downtown|city of|town of) /, '');
   const zip = /(?:^| )(\d{5})(?: ?\d{1,4})?$|^(\d{2,4})$/.exec(text);
   const words = wordsOf(text.slice(0, zip?.index));
-  return {zip: zip?.[1] ?? zip?.[2], state: stateCalled(words.join('')), readings: read(words)};
+  return {
+    zip: zip?.[1] ?? zip?.[2],
+    state: stateCalled(words.join('')),
+    readings: read(words),
+    words,
+  };
 }
+
+/** Readings of every run of `length` words, for a name with other text around it. */
+export const readRuns = (words: string[], length: number): Reading[] =>
+  words.slice(length - 1).flatMap((_, from) => read(words.slice(from, from + length)));
 
 function read(words: string[]): Reading[] {
   if (words.length === 0) return [];
   const readings: Reading[] = keysOf(words).map(key => ({key}));
   for (let split = Math.max(1, words.length - MAX_STATE_WORDS); split < words.length; split++) {
+    if (words[split - 1] === 'of') continue;
     const tail = words.slice(split).join('');
     const state = stateCalled(tail);
     const states = state ? [state] : statesBeginning(tail);

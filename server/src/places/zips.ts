@@ -1,6 +1,7 @@
-import {once, readGeoFile} from './geo-files';
+import {readGeoFile} from './geo-files';
 import type {Listing} from './listing';
 import {townList} from './place-list';
+import {once} from './remember';
 
 /** Each ZIP code with its town's position in the list of towns. */
 export type ZipsFile = [zip: number, town: number][];

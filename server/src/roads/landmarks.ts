@@ -15,6 +15,9 @@ const RIM: Point[] = [
   {lat: 46.5, lng: -84.4},
 ];
 
+/** Tenths, which keep a coast-to-coast cost within 16 bits. */
+const UNITS_PER_COST = 10;
+
 /** Every node's cost from each landmark, rounded down: `RIM.length` numbers a node. */
 export function measureLandmarks(network: RoadNetwork): Uint16Array {
   const costs = new Uint16Array(network.nodeCount * RIM.length);
@@ -32,8 +35,6 @@ export function measureLandmarks(network: RoadNetwork): Uint16Array {
   );
   return costs;
 }
-
-const UNITS_PER_COST = 10;
 
 /** A floor on the cost from any node to a goal, by the triangle inequality over each landmark. */
 export function estimateTo(costs: Uint16Array, goals: {node: number; total: number}[]) {

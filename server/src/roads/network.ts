@@ -13,8 +13,8 @@ export interface RoadsFile {
   /** Each edge's road as a position in `roadNames`, where 0 is an unnamed road. */
   roads: number[];
   roadNames: string[];
-  /** Each edge's bends between its ends, as an encoded polyline. */
-  bends: string[];
+  /** Each edge's bends between its ends, as an encoded polyline followed by a space. */
+  bends: string;
 }
 
 /** A mile counts as this many minutes, since drivers won't go far round to save a little time. */
@@ -37,7 +37,8 @@ export class RoadNetwork {
   private readonly lngs: Float32Array;
   private readonly roads: Uint16Array;
   private readonly roadNames: string[];
-  private readonly bends: string[];
+  private readonly bends: string;
+  private readonly bendStarts: Uint32Array;
 
   constructor(file: RoadsFile) {
     this.nodeCount = file.lats.length;
@@ -51,6 +52,10 @@ export class RoadNetwork {
     this.roads = new Uint16Array(file.roads);
     this.roadNames = file.roadNames;
     this.bends = file.bends;
+    this.bendStarts = new Uint32Array(file.miles.length + 1);
+    for (let edge = 0; edge < file.miles.length; edge++) {
+      this.bendStarts[edge + 1] = file.bends.indexOf(' ', this.bendStarts[edge]) + 1;
+    }
   }
 
   readonly nodeAt = (node: number): Point => ({lat: this.lats[node]!, lng: this.lngs[node]!});
@@ -61,7 +66,10 @@ export class RoadNetwork {
   }
 
   bendsOf(arc: number): Point[] {
-    const points = decodePolyline(this.bends[arc >> 1]!);
+    const edge = arc >> 1;
+    const points = decodePolyline(
+      this.bends.slice(this.bendStarts[edge], this.bendStarts[edge + 1]! - 1),
+    );
     return arc & 1 ? points.reverse() : points;
   }
 }

@@ -33,11 +33,11 @@ export class PointIndex {
       .sort((a, b) => a.miles - b.miles || a.at - b.at);
   }
 
-  /** The list must not be empty. */
-  nearest(point: Point): Neighbour {
+  /** The list must not be empty. When all is beyond `careMiles`, a rough answer is given quickly. */
+  nearest(point: Point, careMiles = Infinity): Neighbour {
     // Nearest in degrees is not always nearest in miles, but it bounds the search.
     const guess = this.boxes.neighbors(point.lng, point.lat, 1)[0]!;
     const miles = straightMiles(point, this.pointAt(guess));
-    return this.within(point, miles)[0] ?? {at: guess, miles};
+    return this.within(point, Math.min(miles, careMiles))[0] ?? {at: guess, miles};
   }
 }

@@ -1,7 +1,10 @@
-import {once, readGeoFile} from '../places/geo-files';
+import {LRUCache} from 'lru-cache';
+import {readGeoFile} from '../places/geo-files';
+import {cached, once} from '../places/remember';
+import type {Point} from './distance';
 import {measureLandmarks} from './landmarks';
 import {RoadNetwork, type RoadsFile} from './network';
-import {Streets} from './streets';
+import {Streets, type Access} from './streets';
 import {Sweep} from './sweep';
 import {Waters, type WatersFile} from './waters';
 
@@ -13,3 +16,9 @@ export const streets = once(() => {
   const waters = new Waters(readGeoFile<WatersFile>('waters'));
   return new Streets(network().nodeCount, network().nodeAt, waters);
 });
+
+const knownAccess = new LRUCache<string, Access[]>({max: 10_000});
+
+/** Remembered, so that changing one campus doesn't mean joining thousands to the roads again. */
+export const accessAt = ({lat, lng}: Point): Access[] =>
+  cached(knownAccess, `${lat} ${lng}`, () => streets().accessFrom({lat, lng}));

@@ -27,6 +27,8 @@ export interface RoadRoute {
 
 /** The drawn line may stray from the road by this share of the trip's length. */
 const LINE_TOLERANCE = 1 / 2000;
+/** A drive this short may keep to the streets, which are drawn as a straight line. */
+const CROSS_TOWN_MILES = 5;
 
 export function planRoute(origin: Place, dest: Place, directory: Directory): RoadRoute | undefined {
   const path = bestPath(origin, dest, directory);
@@ -52,8 +54,8 @@ function bestPath(origin: Place, dest: Place, directory: Directory): Path | unde
   if (origin.id === dest.id) return undefined;
   const byHighway = findPath(directory.accessOf(origin), directory.accessOf(dest));
   if (!byHighway) return undefined;
-  const miles = streets().milesBetween(origin, dest);
-  if (miles === undefined || streetMinutes(miles) >= byHighway.minutes) return byHighway;
+  const miles = streets().milesBetween(origin, dest) ?? Infinity;
+  if (miles > CROSS_TOWN_MILES || streetMinutes(miles) >= byHighway.minutes) return byHighway;
   return {arcs: [], steps: [], miles, minutes: streetMinutes(miles)};
 }
 

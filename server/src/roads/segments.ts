@@ -23,21 +23,43 @@ const boxOf = (a: Point, b: Point): [number, number, number, number] => [
   Math.max(a.lat, b.lat),
 ];
 
+const NUMBERS_PER_SEGMENT = 6;
+
+/** Takes its lines one at a time and keeps only numbers, so that it costs little heap. */
 export class SegmentIndex {
-  readonly segments: Segment[];
+  private readonly numbers: Float64Array;
   private readonly boxes: Flatbush;
 
-  constructor(lines: Point[][]) {
-    this.segments = lines.flatMap((points, line) =>
-      points.slice(1).map((to, step) => ({line, step, from: points[step]!, to})),
-    );
-    this.boxes = new Flatbush(this.segments.length);
-    for (const {from, to} of this.segments) this.boxes.add(...boxOf(from, to));
+  constructor(lineCount: number, lineAt: (line: number) => Point[]) {
+    const numbers: number[] = [];
+    for (let line = 0; line < lineCount; line++) {
+      lineAt(line).forEach((from, step, points) => {
+        const to = points[step + 1];
+        if (to) numbers.push(line, step, from.lat, from.lng, to.lat, to.lng);
+      });
+    }
+    this.numbers = new Float64Array(numbers);
+    this.boxes = new Flatbush(numbers.length / NUMBERS_PER_SEGMENT);
+    for (const {from, to} of this) this.boxes.add(...boxOf(from, to));
     this.boxes.finish();
   }
 
+  *[Symbol.iterator](): Generator<Segment> {
+    for (let at = 0; at < this.boxes.numItems; at++) yield this.segmentAt(at);
+  }
+
+  private segmentAt(at: number): Segment {
+    const field = (offset: number) => this.numbers[at * NUMBERS_PER_SEGMENT + offset]!;
+    return {
+      line: field(0),
+      step: field(1),
+      from: {lat: field(2), lng: field(3)},
+      to: {lat: field(4), lng: field(5)},
+    };
+  }
+
   inBox(box: [number, number, number, number]): Segment[] {
-    return this.boxes.search(...box).map(at => this.segments[at]!);
+    return this.boxes.search(...box).map(at => this.segmentAt(at));
   }
 
   crossings(a: Point, b: Point): Crossing[] {

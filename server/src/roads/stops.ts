@@ -1,8 +1,10 @@
 import type {Directory} from '../places/directory';
 import type {Listing} from '../places/listing';
+import {once} from '../places/remember';
 import type {Path, Progress} from './path';
-import {network, sweep} from './road-map';
+import {network} from './road-map';
 import {streetMinutes} from './streets';
+import {NO_ARC, Sweep} from './sweep';
 
 export interface Stop extends Progress {
   listing: Listing;
@@ -10,53 +12,72 @@ export interface Stop extends Progress {
 
 const MAX_DETOUR_MINUTES = 10;
 /** A parallel highway may be nearly as quick, but its towns are not on this car's way. */
-const MAX_MINUTES_OFF_ROUTE = 12;
+const MAX_MINUTES_OFF_ROUTE = 10;
 /** Stops no closer than this come out about 12 miles apart. */
-const MIN_SPACING_MILES = 8.5;
+const MIN_SPACING_MILES = 8;
 /** Riders look for a city by name, so it stays a stop beside its own campus or airport. */
 const CITY_POPULATION = 30_000;
 
+const scratch = once(() => ({
+  aside: new Sweep(network()),
+  forwards: new Sweep(network()),
+  backwards: new Sweep(network()),
+  milesTo: new Float32Array(network().nodeCount),
+}));
+
 /** The places to stop at between a path's ends, in driving order. */
 export function stopsAlong(path: Path, directory: Directory): Stop[] {
-  const fromStart = reachFrom(path.steps, directory);
-  const toEnd = reachFrom(
-    path.steps.map(({node, miles, minutes}) => ({
-      node,
-      miles: path.miles - miles,
-      minutes: path.minutes - minutes,
-    })),
-    directory,
-  );
-  const onTheWay = [...fromStart.values()].filter(stop => {
-    const onward = toEnd.get(stop.listing)?.minutes ?? Infinity;
-    return stop.minutes + onward - path.minutes <= MAX_DETOUR_MINUTES;
-  });
-  return thin(onTheWay, path).sort((a, b) => a.miles - b.miles);
+  return thin(withinDetour(path, directory), path).sort((a, b) => a.miles - b.miles);
 }
 
-/** The quickest way to each place beside the route, leaving it at any step. */
-function reachFrom(steps: Path['steps'], directory: Directory): Map<Listing, Stop> {
-  const reached = new Map<Listing, Stop>();
-  const roads = network();
-  const search = sweep();
-  search.run({
-    weights: roads.minutes,
-    starts: steps.map(({node, minutes}) => ({node, total: minutes})),
-    visit(node, total, start) {
-      const turnOff = steps[start]!;
-      const latest = turnOff.minutes + MAX_MINUTES_OFF_ROUTE;
-      if (total > latest) return 'skip';
+/**
+ * A detour may leave the route at one step and rejoin it at a later one. So this marks the roads
+ * beside the route, times them back from the destination, then times them from the origin.
+ */
+function withinDetour(path: Path, directory: Directory): Stop[] {
+  const {aside, forwards, backwards, milesTo} = scratch();
+  const {minutes: weights, miles: lengths, ends} = network();
+  const longest = path.minutes + MAX_DETOUR_MINUTES;
+
+  aside.run({
+    weights,
+    starts: path.steps.map(({node}) => ({node, total: 0})),
+    visit: (_node, total) => (total > MAX_MINUTES_OFF_ROUTE ? 'stop' : 'expand'),
+  });
+  backwards.run({
+    weights,
+    starts: path.steps.map(({node, minutes}) => ({node, total: path.minutes - minutes})),
+    visit: node => (aside.totalAt(node) > MAX_MINUTES_OFF_ROUTE ? 'skip' : 'expand'),
+  });
+
+  const visits = new Map<Listing, Stop & {onward: number}>();
+  forwards.run({
+    weights,
+    starts: path.steps.map(({node, minutes}) => ({node, total: minutes})),
+    visit(node, total, start, arc) {
+      const rest = backwards.totalAt(node);
+      if (total + rest > longest) return 'skip';
+      milesTo[node] =
+        arc === NO_ARC ? path.steps[start]!.miles : milesTo[ends[arc]!]! + lengths[arc >> 1]!;
       directory.eachAt(node, (listing, streetMiles) => {
-        const minutes = total + streetMinutes(streetMiles);
-        if (minutes > latest || minutes >= (reached.get(listing)?.minutes ?? Infinity)) return;
-        let miles = turnOff.miles + streetMiles;
-        for (const arc of search.arcsTo(node)) miles += roads.miles[arc >> 1]!;
-        reached.set(listing, {listing, miles, minutes});
+        const street = streetMinutes(streetMiles);
+        if (aside.totalAt(node) + street > MAX_MINUTES_OFF_ROUTE) return;
+        const visit = visits.get(listing) ?? {
+          listing,
+          miles: 0,
+          minutes: Infinity,
+          onward: Infinity,
+        };
+        visits.set(listing, visit);
+        visit.onward = Math.min(visit.onward, street + rest);
+        if (total + street >= visit.minutes) return;
+        visit.minutes = total + street;
+        visit.miles = milesTo[node]! + streetMiles;
       });
       return 'expand';
     },
   });
-  return reached;
+  return [...visits.values()].filter(({minutes, onward}) => minutes + onward <= longest);
 }
 
 const KIND_ORDER = {campus: 0, airport: 1, town: 2};

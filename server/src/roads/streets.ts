@@ -1,5 +1,6 @@
 import {eastWestScale, straightMiles, type Point} from './distance';
-import {PointIndex} from './point-index';
+import {isCutOff} from './islands';
+import {PointIndex, type Neighbour} from './point-index';
 import type {Waters} from './waters';
 
 /** A drive over unmapped streets between a place and a node of the highway network. */
@@ -11,18 +12,25 @@ export interface Access {
 /** Street miles for each straight-line mile. */
 const WINDING = 1.25;
 /** Places this close need no highway to reach each other. */
-export const NEIGHBOURHOOD_MILES = 5;
+export const NEIGHBOURHOOD_MILES = 8;
 /** A place farther than this from any highway has no road. */
 export const MAX_ACCESS_MILES = 25;
 /** How much farther than the nearest way onto the highways another may be. */
 export const ACCESS_SPREAD_MILES = 3;
-/** Shores are drawn no more exactly than this, so they can't cut a place off from a road so near. */
-const SHORE_ERROR_MILES = 1;
+/** A seaside place that coarse shores cut off still joins a highway this near. */
+const CAUSEWAY_MILES = 8;
+/** Shores are drawn no more exactly than this. */
+const SHORE_ERROR_MILES = 0.6;
 const COMPASS_SECTORS = 8;
 
-/** The first miles are town streets at 25 mph; a longer way is a country road at 40. */
+/** The first miles are town streets at 28 mph; a longer way is a country road at 40. */
 export const streetMinutes = (miles: number) =>
-  Math.min(miles, 4) * (60 / 25) + Math.max(miles - 4, 0) * (60 / 40);
+  Math.min(miles, 4) * (60 / 28) + Math.max(miles - 4, 0) * (60 / 40);
+
+const accessTo = ({at, miles}: Neighbour): Access => ({
+  node: at,
+  miles: Math.round(miles * WINDING * 100) / 100,
+});
 
 function sectorOf(from: Point, to: Point): number {
   const angle = Math.atan2(to.lat - from.lat, (to.lng - from.lng) * eastWestScale(from));
@@ -43,10 +51,13 @@ export class Streets {
 
   /** The nearest way onto the highways in each direction; none from an island. */
   accessFrom(point: Point): Access[] {
-    const nearest = this.nodes.nearest(point).miles;
-    if (nearest > MAX_ACCESS_MILES) return [];
-    const close = this.accessWithin(point, nearest + ACCESS_SPREAD_MILES, nearest);
-    return close.length > 0 ? close : this.accessWithin(point, MAX_ACCESS_MILES, nearest);
+    const nearest = this.nodes.nearest(point, MAX_ACCESS_MILES);
+    if (nearest.miles > MAX_ACCESS_MILES || isCutOff(point)) return [];
+    for (const radius of [nearest.miles + ACCESS_SPREAD_MILES, MAX_ACCESS_MILES]) {
+      const access = this.overLand(point, radius);
+      if (access.length > 0) return access;
+    }
+    return nearest.miles <= CAUSEWAY_MILES ? [accessTo(nearest)] : [];
   }
 
   /** Street miles between neighbours, or undefined when they are far apart or across water. */
@@ -56,15 +67,14 @@ export class Streets {
     return miles * WINDING;
   }
 
-  private accessWithin(point: Point, radius: number, nearest: number): Access[] {
+  private overLand(point: Point, radius: number): Access[] {
     const bySector = new Map<number, Access>();
-    for (const {at: node, miles} of this.nodes.within(point, radius)) {
-      const target = this.nodeAt(node);
+    for (const neighbour of this.nodes.within(point, radius)) {
+      const target = this.nodeAt(neighbour.at);
       const sector = sectorOf(point, target);
       if (bySector.has(sector)) continue;
-      const onDoorstep = miles === nearest && miles <= SHORE_ERROR_MILES;
-      if (!onDoorstep && this.waters.separate(point, target)) continue;
-      bySector.set(sector, {node, miles: Math.round(miles * WINDING * 100) / 100});
+      if (neighbour.miles > SHORE_ERROR_MILES && this.waters.separate(point, target)) continue;
+      bySector.set(sector, accessTo(neighbour));
     }
     return [...bySector.values()];
   }

@@ -1,7 +1,8 @@
 import FlatQueue from 'flatqueue';
 import type {RoadNetwork} from './network';
 
-const NO_ARC = -1;
+/** The arc by which a sweep arrives at one of its starts. */
+export const NO_ARC = -1;
 
 export interface SweepRules {
   /** Each edge's price: its miles, minutes or cost. */
@@ -10,7 +11,7 @@ export interface SweepRules {
   /** Never more than what is still to pay from a node. It steers the sweep towards a goal. */
   estimate?: (node: number) => number;
   /** Called once for each node, cheapest first. A skipped node's neighbours are not explored. */
-  visit: (node: number, total: number, start: number) => 'expand' | 'skip' | 'stop';
+  visit: (node: number, total: number, start: number, arc: number) => 'expand' | 'skip' | 'stop';
 }
 
 /**
@@ -55,7 +56,7 @@ export class Sweep {
       marks[node] = visited;
       const total = totals[node]!;
       const start = startOf[node]!;
-      const next = visit(node, total, start);
+      const next = visit(node, total, start, arrivedBy[node]!);
       if (next === 'stop') return;
       if (next === 'skip') continue;
       for (let at = arcsFrom.start[node]!; at < arcsFrom.start[node + 1]!; at++) {
@@ -63,6 +64,11 @@ export class Sweep {
         offer(ends[arc ^ 1]!, total + weights[arc >> 1]!, arc, start);
       }
     }
+  }
+
+  /** The total at a node that the last sweep visited, or Infinity. */
+  totalAt(node: number): number {
+    return this.marks[node] === this.round + 1 ? this.totals[node]! : Infinity;
   }
 
   /** The arcs from a start to a node that the last sweep visited. */

@@ -1,4 +1,5 @@
 import type {Point} from './distance';
+import {isCutOff} from './islands';
 import {decodePolyline} from './polyline';
 import {SegmentIndex} from './segments';
 
@@ -8,17 +9,21 @@ export interface WatersFile {
   rivers: string[];
 }
 
+const indexOf = (lines: string[]) =>
+  new SegmentIndex(lines.length, line => decodePolyline(lines[line]!));
+
 /** Coasts, lakes and large rivers: what only a mapped road can cross. */
 export class Waters {
   private readonly shores: SegmentIndex;
   private readonly rivers: SegmentIndex;
 
   constructor(file: WatersFile) {
-    this.shores = new SegmentIndex(file.shores.map(decodePolyline));
-    this.rivers = new SegmentIndex(file.rivers.map(decodePolyline));
+    this.shores = indexOf(file.shores);
+    this.rivers = indexOf(file.rivers);
   }
 
   separate(a: Point, b: Point): boolean {
+    if (isCutOff(a) !== isCutOff(b)) return true;
     // One shore is not a crossing: the map is coarse enough to put a seaside town in the sea.
     // A river crossed twice is a bend, with both points on the same bank.
     return this.shores.crossings(a, b).length > 1 || this.rivers.crossings(a, b).length % 2 === 1;

@@ -20,7 +20,7 @@ type Row = [
 const ROWS: Row[] = [
   ['Arizona State University', 'AZ', 33.4212, -111.9333, 'asu.edu', 'ASU'],
   ['Auburn University', 'AL', 32.601, -85.488, 'auburn.edu'],
-  ['Binghamton University', 'NY', 42.0888, -75.969, 'binghamton.edu', 'SUNY Binghamton', 'Bing'],
+  ['Binghamton University', 'NY', 42.0888, -75.969, 'binghamton.edu', 'SUNY Binghamton'],
   ['Boston University', 'MA', 42.3505, -71.1054, 'bu.edu', 'BU'],
   ['Brigham Young University', 'UT', 40.2518, -111.6493, 'byu.edu', 'BYU'],
   [

@@ -1,0 +1,171 @@
+import fc from 'fast-check';
+import {describe, expect, it} from 'vitest';
+import {sampleGeography} from '../places/sample-geography';
+import {straightMiles} from './distance';
+import {decodePolyline} from './polyline';
+
+const {geography, find} = sampleGeography();
+const route = (from, to) => geography.route(find(from), find(to));
+const stopNames = (from, to) => route(from, to).stops.map(({place}) => place.name);
+const roadGap = (from, to, limit = 20) =>
+  geography.placesWithin(find(from), limit).find(({place}) => place === find(to))?.miles;
+
+describe('a route', () => {
+  it.each([
+    ['Ithaca NY', 'New York City', 225, 245],
+    ['Boston', 'New York City', 215, 225],
+    ['Los Angeles', 'San Francisco', 382, 355],
+    ['Austin', 'Houston', 163, 155],
+    ['Ann Arbor', 'Chicago', 240, 220],
+    ['Seattle', 'Pullman', 285, 275],
+    ['Gainesville FL', 'Miami', 337, 290],
+    ['State College', 'Philadelphia', 193, 195],
+    ['Blacksburg', 'Washington DC', 268, 250],
+    ['Madison WI', 'Minneapolis', 270, 245],
+    ['Milwaukee', 'Grand Rapids MI', 270, 255],
+    ['Boulder', 'Salt Lake City', 500, 460],
+    ['Saint Paul MN', 'Pierre SD', 396, 380],
+    ['Dallas', 'Houston', 239, 210],
+    ['San Antonio', 'Austin', 80, 80],
+    ['Buffalo', 'New York City', 373, 365],
+    ['Providence', 'Boston', 50, 58],
+    ['State College', 'Pittsburgh', 137, 150],
+    ['Chapel Hill', 'Charlotte', 141, 132],
+    ['Athens GA', 'Atlanta', 72, 82],
+    ['Gainesville FL', 'Tampa', 130, 120],
+    ['Oxford MS', 'Memphis', 82, 80],
+    ['Athens OH', 'Columbus OH', 74, 80],
+    ['East Lansing', 'Detroit', 88, 85],
+    ['Columbia MO', 'St. Louis', 126, 115],
+    ['Fayetteville AR', 'Little Rock', 190, 170],
+    ['Flagstaff', 'Phoenix', 145, 130],
+    ['Santa Barbara', 'Los Angeles', 95, 100],
+    ['Reno', 'San Francisco', 218, 215],
+    ['Moscow ID', 'Boise', 296, 330],
+    ['Norfolk VA', 'Salisbury MD', 133, 145],
+    ['Boston', 'Provincetown', 116, 130],
+    ['Seattle', 'Bremerton', 65, 72],
+    ['Detroit', 'Buffalo', 360, 325],
+    ['New York City', 'Los Angeles', 2790, 2460],
+  ])('from %s to %s is about %i miles and %i minutes', (from, to, miles, minutes) => {
+    expect(Math.abs(route(from, to).miles / miles - 1)).toBeLessThan(0.1);
+    expect(Math.abs(route(from, to).minutes / minutes - 1)).toBeLessThan(0.15);
+  });
+
+  it.each([
+    ['Honolulu', 'Hilo'],
+    ['Boston', 'Nantucket'],
+    ['Boston', 'Edgartown'],
+    ['Providence', 'New Shoreham'],
+    ['Los Angeles', 'Avalon CA'],
+    ['Seattle', 'Anchorage'],
+    ['Ithaca', 'Ithaca'],
+  ])('does not exist from %s to %s', (from, to) => {
+    expect(route(from, to)).toBeUndefined();
+    expect(route(to, from)).toBeUndefined();
+  });
+
+  it('names its main road', () => {
+    expect(route('Ithaca', 'nyc').via).toBe('I-81');
+    expect(route('Austin', 'Dallas').via).toBe('I-35');
+  });
+
+  it('keeps to the streets across a town', () => {
+    expect(route('Cornell', 'Ithaca').miles).toBeLessThan(2);
+  });
+
+  it.each(['Ithaca', 'Cornell'])(
+    'from %s to New York reaches Binghamton in about an hour',
+    from => {
+      const {minutes} = route(from, 'nyc').stops.find(({place}) => place.name === 'Binghamton');
+      expect(Math.abs(minutes - 60)).toBeLessThan(10);
+    },
+  );
+
+  it.each([
+    ['Ithaca', 'nyc', ['Binghamton', 'Scranton']],
+    ['Cornell', 'nyc', ['Binghamton', 'Scranton']],
+    ['nyc', 'Ithaca', ['Scranton', 'Binghamton']],
+    ['Boston', 'nyc', ['Hartford', 'New Haven']],
+    ['Austin', 'Dallas', ['Round Rock', 'Temple', 'Waco']],
+  ])('from %s to %s stops at %j', (from, to, towns) => {
+    expect(stopNames(from, to).filter(name => towns.includes(name))).toEqual(towns);
+  });
+
+  it('runs from its origin to its destination, through stops that add little to the drive', () => {
+    const cities = geography
+      .towns()
+      .slice(0, 1000)
+      .map(({place}) => place)
+      .filter(({state}) => state !== 'AK' && state !== 'HI');
+    const trips = fc
+      .constantFrom(...cities)
+      .chain(origin =>
+        fc.tuple(
+          fc.constant(origin),
+          fc.constantFrom(...cities.filter(it => it !== origin && straightMiles(origin, it) < 450)),
+        ),
+      );
+    fc.assert(
+      fc.property(trips, fc.nat(), ([origin, dest], pick) => {
+        const {miles, minutes, polyline, stops} = geography.route(origin, dest);
+        expect(miles).toBeGreaterThan(straightMiles(origin, dest) - 0.2);
+        expect(stops[0]).toEqual({place: origin, miles: 0, minutes: 0});
+        expect(stops.at(-1)).toEqual({place: dest, miles, minutes});
+        expect(new Set(stops.map(({place}) => place.id)).size).toBe(stops.length);
+        stops.slice(1).forEach((stop, before) => {
+          expect(stop.miles).toBeGreaterThan(stops[before].miles);
+          expect(stop.minutes).toBeGreaterThan(stops[before].minutes);
+        });
+
+        const line = decodePolyline(polyline);
+        expect(line.length).toBeLessThan(500);
+        expect(straightMiles(line[0], origin) + straightMiles(line.at(-1), dest)).toBeLessThan(
+          0.01,
+        );
+
+        const stop = stops[pick % stops.length].place;
+        const leg = (from, to) => (from === to ? 0 : geography.route(from, to).minutes);
+        // Each leg is routed afresh and rounded, and may trade a few minutes for fewer miles.
+        expect(leg(origin, stop) + leg(stop, dest) - minutes).toBeLessThanOrEqual(15);
+      }),
+      {seed: 7, numRuns: 150},
+    );
+  });
+});
+
+describe('places within road miles', () => {
+  it.each([
+    ['Brooklyn', 'nyc', 4, 10],
+    ['Hoboken', 'nyc', 2, 6],
+    ['Newark', 'nyc', 9, 14],
+    ['Cambridge MA', 'Boston', 2, 5],
+    ['Irving', 'Dallas', 9, 14],
+    ['Mason OH', 'Monroe OH', 6, 11],
+    ['Northport NY', 'Norwalk CT', 55, 75],
+    ['Bristol RI', 'Warwick RI', 20, 30],
+  ])('%s is from %s between %i and %i miles, either way', (from, to, least, most) => {
+    expect(roadGap(from, to, 80)).toBeGreaterThanOrEqual(least);
+    expect(roadGap(from, to, 80)).toBeLessThanOrEqual(most);
+    expect(roadGap(to, from, 80)).toBeCloseTo(roadGap(from, to, 80), 0);
+  });
+
+  it.each([
+    ['Northport NY', 'Boston', 'nyc'],
+    ['Syracuse', 'Ithaca', 'nyc'],
+    ['Philadelphia', 'Ithaca', 'nyc'],
+    ['College Station', 'Austin', 'Dallas'],
+  ])('%s is near no stop from %s to %s', (town, from, to) => {
+    const near = new Set(geography.placesWithin(find(town), 20).map(({place}) => place));
+    expect(route(from, to).stops.filter(({place}) => near.has(place))).toEqual([]);
+  });
+
+  it('start with the place itself and run outwards to the limit', () => {
+    const near = geography.placesWithin(find('Ithaca'), 20);
+    const miles = near.map(it => it.miles);
+    expect(near[0]).toEqual({place: find('Ithaca'), miles: 0});
+    expect(near.map(({place}) => place)).toContain(find('Cornell'));
+    expect(miles).toEqual(miles.toSorted((a, b) => a - b));
+    expect(miles.at(-1)).toBeLessThanOrEqual(20);
+  });
+});
