@@ -3,15 +3,19 @@ import {cars} from './cars';
 import {health} from './health';
 import type {Feature} from './http/feature';
 import {people} from './people';
+import {payouts} from './payouts';
 import {placeSearch} from './place-search';
 import {ratings} from './ratings';
+import {safety} from './safety';
 import {trips} from './trips';
 
 // prettier-ignore
 export const features: Feature[] = [
   health,
   accounts,
+  safety,
   placeSearch,
+  payouts,
   people,
   ratings,
   cars,

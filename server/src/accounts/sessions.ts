@@ -49,8 +49,16 @@ export async function resumeSession(
   return session;
 }
 
-/** The push token goes too, so that the phone's next user gets none of this student's news. */
+/** So that the phone's next user gets none of this student's news. */
+const dropPushToken = (db: Db, userId: string) =>
+  db.updateTable('users').set({pushToken: null}).where('id', '=', userId).execute();
+
 export async function endSession(db: Db, userId: string, token: string): Promise<void> {
-  await db.updateTable('users').set({pushToken: null}).where('id', '=', userId).execute();
+  await dropPushToken(db, userId);
   await db.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
+}
+
+export async function endAllSessions(db: Db, userId: string): Promise<void> {
+  await dropPushToken(db, userId);
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
 }

@@ -33,6 +33,32 @@ create table sessions (
   last_used_at timestamptz not null
 );
 create index sessions_user on sessions (user_id);
+create index sessions_last_use on sessions (last_used_at);
+
+-- One row for each link sent. An address may have many, so a sign-up reserves nothing.
+create table sign_ups (
+  id bigint generated always as identity primary key,
+  token_hash text not null unique,
+  email text not null,
+  email_key text not null,
+  password_hash text not null,
+  name text not null,
+  year study_year not null,
+  school_id uuid not null references schools on delete cascade,
+  dob date not null,
+  created_at timestamptz not null
+);
+create index sign_ups_address on sign_ups (email_key, id);
+
+create table password_resets (
+  token_hash text primary key,
+  user_id text not null references users,
+  created_at timestamptz not null
+);
+create index password_resets_user on password_resets (user_id);
+
+-- The first run of a deadline that then schedules itself.
+insert into deadlines (kind, subject_id, due_at) values ('tidy_accounts', 'all', 'epoch');
 
 create table blocks (
   blocker_id text not null references users,

@@ -3,8 +3,10 @@ import accounts from './002-accounts';
 import routes from './003-routes';
 import trips from './004-trips';
 import bookings from './005-bookings';
+import payments from './006-payments';
 import people from './007-people';
 import notices from './010-notices';
+import safety from './011-safety';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -13,6 +15,8 @@ export const migrations: Record<string, string> = {
   '003-routes': routes,
   '004-trips': trips,
   '005-bookings': bookings,
+  '006-payments': payments,
   '007-people': people,
   '010-notices': notices,
+  '011-safety': safety,
 };

@@ -29,5 +29,18 @@ export interface AccountTables {
     createdAt: Date;
   };
   sessions: {tokenHash: string; userId: string; lastUsedAt: Date};
+  signUps: {
+    id: GeneratedAlways<number>;
+    tokenHash: string;
+    email: string;
+    emailKey: string;
+    passwordHash: string;
+    name: string;
+    year: Year;
+    schoolId: string;
+    dob: string;
+    createdAt: Date;
+  };
+  passwordResets: {tokenHash: string; userId: string; createdAt: Date};
   blocks: {blockerId: string; blockedId: string; createdAt: Date};
 }

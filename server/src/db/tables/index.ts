@@ -3,13 +3,17 @@ import type {BookingTables} from './bookings';
 import type {FoundationTables} from './foundation';
 import type {NoticeTables} from './notices';
 import type {PeopleTables} from './people';
+import type {PaymentTables} from './payments';
 import type {RouteTables} from './routes';
+import type {SafetyTables} from './safety';
 import type {TripTables} from './trips';
 
 export type Tables = FoundationTables &
   AccountTables &
   RouteTables &
+  SafetyTables &
   TripTables &
   BookingTables &
+  PaymentTables &
   PeopleTables &
   NoticeTables;

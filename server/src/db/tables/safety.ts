@@ -1,0 +1,16 @@
+import type {ReportReason} from '@carpool/core';
+import type {Generated} from 'kysely';
+
+export interface SafetyTables {
+  reports: {
+    id: Generated<string>;
+    reporterId: string;
+    reportedId: string;
+    bookingId: string | null;
+    reason: ReportReason;
+    details: Generated<string>;
+    createdAt: Date;
+    closedAt: Date | null;
+  };
+  formerAddresses: {userId: string; addressHash: string};
+}
