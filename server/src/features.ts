@@ -7,6 +7,7 @@ import {payouts} from './payouts';
 import {placeSearch} from './place-search';
 import {ratings} from './ratings';
 import {safety} from './safety';
+import {pricing} from './pricing';
 import {trips} from './trips';
 
 // prettier-ignore
@@ -20,4 +21,5 @@ export const features: Feature[] = [
   ratings,
   cars,
   trips,
+  pricing,
 ];

@@ -6,7 +6,8 @@ import {isBlockedBetween} from '../safety/blocks';
 import type {Services} from '../services';
 import {timedStop, toTripSummary} from './summary';
 
-const SEATED = ['held', 'boarded', 'completed'] as const;
+/** Bookings whose rider has a seat and has paid for it. */
+export const SEATED = ['held', 'boarded', 'completed'] as const;
 
 /** A trip as one student may see it. A block hides it, unless they have a booking on it. */
 export async function loadTrip(

@@ -8,6 +8,7 @@ import {
   type Trip,
 } from '@carpool/core';
 import {announceTrip} from '../alerts/announce-trip';
+import {scheduleTripDeadlines} from '../bookings/trip-deadlines';
 import {listCars} from '../cars/garage';
 import type {Db, Trx} from '../db/database';
 import type {RoadRoute} from '../geography';
@@ -106,6 +107,7 @@ async function createTrip(
       .insertInto('seats')
       .values(unbookedSeats(car.layout, blockedSeats).map(seat => ({...seat, tripId: trip.id})))
       .execute();
+    await scheduleTripDeadlines(trx, trip);
     await announceTrip(trx, trip.id);
     return trip.id;
   });

@@ -7,6 +7,7 @@ import payments from './006-payments';
 import people from './007-people';
 import notices from './010-notices';
 import safety from './011-safety';
+import fares from './013-fares';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -19,4 +20,5 @@ export const migrations: Record<string, string> = {
   '007-people': people,
   '010-notices': notices,
   '011-safety': safety,
+  '013-fares': fares,
 };

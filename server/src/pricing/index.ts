@@ -1,0 +1,26 @@
+import {directionsQuerySchema, directionsSchema} from '@carpool/core';
+import type {Feature} from '../http/feature';
+import {knownPlace} from '../place-search/known-place';
+import {findRoute} from '../trips/find-route';
+import {suggestPrice} from './suggest-price';
+
+export const pricing: Feature = {
+  routes(app, services) {
+    app.get(
+      '/directions',
+      {
+        schema: {
+          summary: 'Plan a drive, with its stops and a suggested seat price',
+          querystring: directionsQuerySchema,
+          response: {200: directionsSchema},
+        },
+      },
+      async ({query}) => {
+        const origin = knownPlace(services, query.origin, 'origin');
+        const dest = knownPlace(services, query.dest, 'dest');
+        const route = findRoute(services, origin, dest, 'dest');
+        return {...route, ...(await suggestPrice(services, route))};
+      },
+    );
+  },
+};
