@@ -25,6 +25,7 @@ export * from './rules/price';
 export * from './rules/ratings';
 export * from './rules/seats';
 export * from './rules/splits';
+export * from './rules/top-rated';
 export * from './rules/typed-price';
 export * from './rules/windows';
 export * from './rules/year-confirmation';

@@ -1,4 +1,5 @@
 import {accounts} from './accounts';
+import {alerts} from './alerts';
 import {cars} from './cars';
 import {health} from './health';
 import type {Feature} from './http/feature';
@@ -8,6 +9,7 @@ import {placeSearch} from './place-search';
 import {ratings} from './ratings';
 import {safety} from './safety';
 import {pricing} from './pricing';
+import {search} from './search';
 import {trips} from './trips';
 
 // prettier-ignore
@@ -22,4 +24,6 @@ export const features: Feature[] = [
   cars,
   trips,
   pricing,
+  search,
+  alerts,
 ];

@@ -81,3 +81,5 @@ export const alertSchema = z.object({
 export type Alert = z.infer<typeof alertSchema>;
 
 export const alertsSchema = z.object({alerts: z.array(alertSchema)});
+
+export const MAX_ALERTS = 20;

@@ -5,6 +5,7 @@ import trips from './004-trips';
 import bookings from './005-bookings';
 import payments from './006-payments';
 import people from './007-people';
+import search from './008-search';
 import notices from './010-notices';
 import safety from './011-safety';
 import fares from './013-fares';
@@ -18,6 +19,7 @@ export const migrations: Record<string, string> = {
   '005-bookings': bookings,
   '006-payments': payments,
   '007-people': people,
+  '008-search': search,
   '010-notices': notices,
   '011-safety': safety,
   '013-fares': fares,

@@ -6,11 +6,13 @@ import type {PeopleTables} from './people';
 import type {PaymentTables} from './payments';
 import type {RouteTables} from './routes';
 import type {SafetyTables} from './safety';
+import type {SearchTables} from './search';
 import type {TripTables} from './trips';
 
 export type Tables = FoundationTables &
   AccountTables &
   RouteTables &
+  SearchTables &
   SafetyTables &
   TripTables &
   BookingTables &

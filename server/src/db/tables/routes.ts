@@ -1,4 +1,5 @@
-import type {Generated, JSONColumnType} from 'kysely';
+import type {Place} from '@carpool/core';
+import type {Generated, GeneratedAlways, JSONColumnType} from 'kysely';
 import type {RouteStop} from '../../geography';
 
 export interface RouteTables {
@@ -10,5 +11,8 @@ export interface RouteTables {
     via: string | null;
     polyline: string;
     stops: JSONColumnType<RouteStop[]>;
+    stopIds: GeneratedAlways<string[]>;
+    stopMinutes: GeneratedAlways<number[]>;
+    endPlaces: GeneratedAlways<[Place, Place]>;
   };
 }

@@ -1,0 +1,71 @@
+import type {Place} from '@carpool/core';
+import {straightMiles} from '../roads/distance';
+
+export const NEAR_MILES = 20;
+
+/** A gap is the road distance from a stop to a place asked for, in whole tenths of a mile. */
+export const toGap = (miles: number) => Math.round(miles * 10);
+export const toMiles = (gap: number) => gap / 10;
+
+/** The gap of a stop that is not near: more than any two places allow. */
+export const FAR = 1_000_000;
+const OWN_END_ADVANTAGE = toGap(5);
+
+/** The two gaps together may be at most half the rider's own straight-line distance. */
+export const gapAllowance = (origin: Place, dest: Place) =>
+  Math.floor((straightMiles(origin, dest) / 2) * 10);
+
+/** What a rider asks for, as the gaps of each numbered place. */
+export interface Wish {
+  fromOrigin: readonly number[];
+  toDest: readonly number[];
+  allowance: number;
+}
+
+export interface NumberedRoute {
+  /** The place number of each stop, in driving order. */
+  stops: readonly number[];
+  /** Riders can join at this many of the first stops. */
+  pickupCount: number;
+}
+
+/** Positions among a route's stops, with their gaps. */
+export interface StopPair {
+  pickup: number;
+  dropoff: number;
+  pickupGap: number;
+  dropoffGap: number;
+}
+
+/** Where a rider would join and leave a route, or undefined if it isn't heading their way. */
+export function bestPair({stops, pickupCount}: NumberedRoute, wish: Wish): StopPair | undefined {
+  const {fromOrigin, toDest, allowance} = wish;
+  let best: StopPair | undefined;
+  let toBeat = allowance + 1;
+  let pickup = 0;
+  let pickupGap = FAR;
+  for (let at = 0; at < stops.length; at++) {
+    const dropoffGap = toDest[stops[at]!]!;
+    if (pickupGap + dropoffGap < toBeat) {
+      toBeat = pickupGap + dropoffGap;
+      best = {pickup, dropoff: at, pickupGap, dropoffGap};
+    }
+    if (at < pickupCount && fromOrigin[stops[at]!]! < pickupGap) {
+      pickup = at;
+      pickupGap = fromOrigin[stops[at]!]!;
+    }
+  }
+  if (!best) return undefined;
+
+  const startGap = fromOrigin[stops[0]!]!;
+  if (startGap <= Math.min(best.pickupGap + OWN_END_ADVANTAGE, allowance - best.dropoffGap)) {
+    best.pickup = 0;
+    best.pickupGap = startGap;
+  }
+  const endGap = toDest[stops[stops.length - 1]!]!;
+  if (endGap <= Math.min(best.dropoffGap + OWN_END_ADVANTAGE, allowance - best.pickupGap)) {
+    best.dropoff = stops.length - 1;
+    best.dropoffGap = endGap;
+  }
+  return best;
+}

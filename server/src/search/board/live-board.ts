@@ -1,0 +1,73 @@
+import type {Viewer} from '../../accounts/sessions';
+import type {Services} from '../../services';
+import {Board} from './board';
+import {MAX_CHANGES, readNews, type News} from './queries';
+
+/** The board as one student may see it. Row numbers shift, so use it without awaiting. */
+export interface BoardView {
+  board: Board;
+  viewer: Viewer;
+  /** Whether a driver is the viewer, suspended, or blocked either way. */
+  hides(driverNo: number): boolean;
+}
+
+export interface LiveBoard {
+  /** Calls `look` on a board that includes everything committed before this call. */
+  view<Result>(viewer: Viewer, look: (view: BoardView) => Result): Promise<Result>;
+}
+
+const nextTransaction = (snapshot: string) => BigInt(snapshot.split(':')[1]!);
+
+/** Reads the open trips once, then catches up with the database before every search. */
+export async function openLiveBoard(services: Services): Promise<LiveBoard> {
+  let board = await Board.read(services);
+  let lastRound: Promise<unknown> = Promise.resolve();
+  let nextRound: {viewerIds: string[]; blocks: Promise<News['blocks']>} | undefined;
+
+  async function catchUp(viewerIds: string[]): Promise<News['blocks']> {
+    const news = await readNews(services, board.snapshot, viewerIds);
+    const [trips, userIds] = [news.trips ?? [], news.userIds ?? []];
+    const wentBack = nextTransaction(news.snapshot) < nextTransaction(board.snapshot);
+    if (wentBack || Math.max(trips.length, userIds.length) === MAX_CHANGES) {
+      board = await Board.read(services);
+      return news.blocks;
+    }
+    if (news.trips || news.userIds) {
+      await board.update(
+        trips,
+        trips.flatMap(({now}) => now ?? []),
+        userIds,
+      );
+    }
+    board.snapshot = news.snapshot;
+    return news.blocks;
+  }
+
+  /** A round in progress may have missed a commit, so arrivals share the one after it. */
+  function joinNextRound(viewerId: string): Promise<News['blocks']> {
+    if (!nextRound) {
+      const viewerIds: string[] = [];
+      const blocks = lastRound.then(() => {
+        nextRound = undefined;
+        return catchUp(viewerIds);
+      });
+      // Its failure goes to those who waited for it, and the next round tries again.
+      lastRound = blocks.catch(() => undefined);
+      nextRound = {viewerIds, blocks};
+    }
+    nextRound.viewerIds.push(viewerId);
+    return nextRound.blocks;
+  }
+
+  return {
+    async view(viewer, look) {
+      const blocks = await joinNextRound(viewer.id);
+      const {numbers, barred} = board.drivers;
+      const avoided = new Set([numbers.find(viewer.id)]);
+      for (const pair of blocks ?? []) {
+        if (pair.includes(viewer.id)) pair.forEach(id => avoided.add(numbers.find(id)));
+      }
+      return look({board, viewer, hides: no => avoided.has(no) || barred.has(no)});
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type {Place} from '@carpool/core';
+import type {Geography, RouteStop} from '../geography';
+import {bestPair, FAR, gapAllowance, NEAR_MILES, toGap} from './best-pair';
+import {pickupStops} from './pickup-stops';
+import type {Journey} from './wanted-ride';
+
+/** Search's rule, for one route that is already at hand. */
+export function matchStops(geography: Geography, stops: RouteStop[], {origin, dest}: Journey) {
+  const gapsAround = (centre: Place) => {
+    const near = geography.placesWithin(centre, NEAR_MILES);
+    const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
+    return stops.map(({place}) => gaps.get(place.id) ?? FAR);
+  };
+  const pair = bestPair(
+    {stops: [...stops.keys()], pickupCount: pickupStops(stops).length},
+    {
+      fromOrigin: gapsAround(origin),
+      toDest: gapsAround(dest),
+      allowance: gapAllowance(origin, dest),
+    },
+  );
+  return pair && {pickup: stops[pair.pickup]!, dropoff: stops[pair.dropoff]!};
+}

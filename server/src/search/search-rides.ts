@@ -1,0 +1,17 @@
+import type {SearchQuery, SearchResults} from '@carpool/core';
+import type {Viewer} from '../accounts/sessions';
+import type {Services} from '../services';
+import type {LiveBoard} from './board/live-board';
+import {findRides} from './find-rides';
+import {checkWantedRide} from './wanted-ride';
+
+/** The whole of a search, from checking what was asked to the page of cards. */
+export function searchRides(
+  services: Services,
+  board: LiveBoard,
+  viewer: Viewer,
+  query: SearchQuery,
+): Promise<SearchResults> {
+  const journey = checkWantedRide(services, query);
+  return board.view(viewer, view => findRides(services, view, journey, query));
+}
