@@ -6,9 +6,13 @@ import {ratingSummarySchema, reviewsSchema} from './ratings';
 export const MAX_NAME_LENGTH = 100;
 export const MAX_BIO_LENGTH = 300;
 export const MAX_PHOTO_MEGABYTES = 10;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 export const MAX_PHOTO_MEGAPIXELS = 50;
 /** Photos are kept as squares of this many pixels a side. */
 export const PHOTO_SIDE = 512;
+
+export const PHOTO_TOO_LARGE = `Choose a photo of at most ${MAX_PHOTO_MEGABYTES} MB`;
+export const NAME_LOCKED = "Your name can't change while you have an upcoming trip or booking";
 
 const NAME_MESSAGE = 'Enter your name';
 // The listed characters count as letters or symbols, yet draw nothing.

@@ -1,9 +1,7 @@
-import type {ProfileChanges} from '@carpool/core';
+import {NAME_LOCKED, type ProfileChanges} from '@carpool/core';
 import type {Db} from '../db/database';
 import {ApiError} from '../http/errors';
 import type {Services} from '../services';
-
-const NAME_LOCKED = "Your name can't change while you have an upcoming trip or booking";
 
 /** A departed trip still counts: riders may be waiting further along the road. */
 export async function hasUpcomingRide(db: Db, userId: string): Promise<boolean> {

@@ -1,4 +1,11 @@
-import {HOUR, MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS, meSchema} from '@carpool/core';
+import {
+  HOUR,
+  MAX_PHOTO_BYTES,
+  MAX_PHOTO_MEGABYTES,
+  MAX_PHOTO_MEGAPIXELS,
+  meSchema,
+  PHOTO_TOO_LARGE,
+} from '@carpool/core';
 import multipart from '@fastify/multipart';
 import type {FastifyRequest} from 'fastify';
 import * as z from 'zod';
@@ -11,7 +18,6 @@ import {loadMe} from './person';
 import {loadPhoto, replacePhoto} from './photos';
 import {preparePhoto} from './prepare-photo';
 
-const TOO_LARGE = `Choose a photo of at most ${MAX_PHOTO_MEGABYTES} MB`;
 const NO_PHOTO = 'Send the photo as the multipart file field "photo"';
 
 const UPLOADS: Allowance = {
@@ -27,7 +33,7 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
     if (part?.fieldname === 'photo') return await part.toBuffer();
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError(413, 'too_large', TOO_LARGE, {photo: TOO_LARGE});
+      throw new ApiError(413, 'too_large', PHOTO_TOO_LARGE, {photo: PHOTO_TOO_LARGE});
     }
   }
   throw invalid({photo: NO_PHOTO});
@@ -36,7 +42,7 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
 /** Register these in a scope of their own: no other route takes multipart bodies. */
 export async function addPhotoRoutes(app: Api, services: Services): Promise<void> {
   await app.register(multipart, {
-    limits: {fileSize: MAX_PHOTO_MEGABYTES * 1024 * 1024, files: 1, fields: 4, fieldSize: 1024},
+    limits: {fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024},
   });
 
   async function setPhoto(userId: string, jpeg: Buffer | null) {

@@ -6,7 +6,7 @@ import {Icon} from '../Icon';
 import {Row, Stack} from '../layout';
 import {Tag} from '../Tag';
 import {Text} from '../Text';
-import {yearLabel, type Fact} from './facts';
+import {studyLine, type Fact} from './facts';
 import {RatingLine} from './RatingLine';
 
 interface Props {
@@ -27,7 +27,7 @@ export function PersonRow({person, role, tags = [], large, chevron}: Props) {
         {person.name}
       </Text>
       <Text variant="meta" color="muted" align="left">
-        {`${yearLabel(person)} · ${person.school}`}
+        {studyLine(person)}
       </Text>
       <Row wrap style={{rowGap: 4}}>
         <RatingLine of={person} whenNone={t(`profile.card.new.${role}`)} />

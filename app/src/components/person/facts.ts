@@ -24,6 +24,8 @@ export const formatMonth = (month: string) => moment.utc(month, 'YYYY-MM').forma
 
 export const yearLabel = ({year}: Pick<Person, 'year'>) => t(`profile.years.${year}`);
 
+export const studyLine = (person: Person) => `${yearLabel(person)} · ${person.school}`;
+
 export const countRatings = (count: number) => t('profile.card.ratings', {count});
 
 /** A rating earned only as a passenger says nothing about someone's driving. */
@@ -83,7 +85,7 @@ export function trackRecord(person: PersonCard, role: Role, car?: CarLook): Fact
   return facts;
 }
 
-export const describeRating = ({ratingAvg, ratingCount}: Average, whenNone: string) =>
+const describeRating = ({ratingAvg, ratingCount}: Average, whenNone: string) =>
   ratingAvg === null
     ? whenNone
     : t('profile.card.spokenRating', {

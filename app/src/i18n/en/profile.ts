@@ -42,8 +42,10 @@ export const profile = {
   },
   person: {
     title: 'Profile',
-    driven: 'Rides as driver',
-    ridden: 'Rides as rider',
+    driven_one: 'Ride as driver',
+    driven_other: 'Rides as driver',
+    ridden_one: 'Ride as rider',
+    ridden_other: 'Rides as rider',
     noAverage: 'New',
     noRatings: 'No ratings yet',
     about: 'About',
@@ -56,11 +58,11 @@ export const profile = {
     noReviews: 'No reviews yet',
     noReviewsHelp: 'Riders and drivers rate each other after a ride they shared.',
     moreReviews: 'Show more reviews',
-    safety: 'Report or block',
     report: 'Report {{name}}',
   },
   menu: {
     edit: 'Edit profile',
+    addPhoto: 'Add a photo so people know you at pickup',
     reviews: 'Your ratings and reviews',
     payouts: 'Payouts',
     payoutSettings: 'Payout settings',
@@ -76,7 +78,6 @@ export const profile = {
   },
   edit: {
     name: 'Legal name',
-    nameLocked: "Your name can't change while you have an upcoming trip or booking.",
     year: 'Year',
     bio: 'Bio',
     bioPlaceholder: 'Your major, your music, how you like to travel',
@@ -93,7 +94,6 @@ export const profile = {
     saved: 'Photo saved',
     removed: 'Photo removed',
     unreadable: "We can't read that file. Choose another photo.",
-    tooLarge: 'Choose a photo of at most {{megabytes}} MB',
     deniedTitle: "Carpool can't open your photos",
     denied:
       'Allow photo access in Settings to choose one. We use only the photo you pick, for your profile.',
@@ -105,7 +105,7 @@ export const profile = {
     route: '{{from}} to {{to}}',
     stars: 'Stars',
     choose: 'Tap a star',
-    words: {1: 'Bad', 2: 'Not great', 3: 'Okay', 4: 'Good', 5: 'Great'},
+    words: {stars1: 'Bad', stars2: 'Not great', stars3: 'Okay', stars4: 'Good', stars5: 'Great'},
     comment: 'Comment (optional)',
     placeholder: {
       driver: 'What should other riders know?',

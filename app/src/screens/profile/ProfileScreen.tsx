@@ -1,5 +1,80 @@
-import {Screen} from '../../components';
+import {useState} from 'react';
+import {useGetMeQuery} from '../../api/me';
+import {Card, ConfirmDialog, MenuRow, Screen} from '../../components';
+import {TagList} from '../../components/person/FactList';
+import {personTags} from '../../components/person/facts';
+import {useMe, useRefetchOnFocus} from '../../hooks';
+import {t} from '../../i18n';
+import type {TabProps} from '../../navigation/routes';
+import {signOut, useAppDispatch} from '../../store';
+import {ProfileHeader} from './ProfileHeader';
 
-export function ProfileScreen() {
-  return <Screen title="Profile" />;
+const SETTINGS = [
+  {screen: 'Payouts', text: 'payouts', icon: 'wallet-outline'},
+  {screen: 'PayoutSettings', text: 'payoutSettings', icon: 'bank-outline'},
+  {screen: 'Alerts', text: 'alerts', icon: 'map-marker-alert-outline'},
+  {screen: 'Notices', text: 'notices', icon: 'bell-outline'},
+  {screen: 'Blocked', text: 'blocked', icon: 'account-cancel-outline'},
+  {screen: 'Terms', text: 'terms', icon: 'file-document-outline'},
+] as const;
+
+export function ProfileScreen({navigation}: TabProps<'Profile'>) {
+  const me = useMe();
+  const dispatch = useAppDispatch();
+  const query = useGetMeQuery();
+  const [signingOut, setSigningOut] = useState(false);
+  useRefetchOnFocus(query);
+
+  return (
+    <Screen title={t('profile.person.title')} onRefresh={query.refetch}>
+      <ProfileHeader person={me}>
+        <TagList centered tags={personTags(me)} />
+      </ProfileHeader>
+      <Card padded={false}>
+        <MenuRow
+          icon="pencil-outline"
+          label={t('profile.menu.edit')}
+          detail={me.photoUrl ? undefined : t('profile.menu.addPhoto')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <MenuRow
+          icon="star-outline"
+          label={t('profile.menu.reviews')}
+          onPress={() => navigation.navigate('Person', {userId: me.id})}
+        />
+      </Card>
+      <Card padded={false}>
+        {SETTINGS.map(({screen, text, icon}) => (
+          <MenuRow
+            key={screen}
+            icon={icon}
+            label={t(`profile.menu.${text}`)}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </Card>
+      <Card padded={false}>
+        <MenuRow
+          icon="logout"
+          label={t('profile.menu.signOut')}
+          onPress={() => setSigningOut(true)}
+        />
+        <MenuRow
+          danger
+          icon="trash-can-outline"
+          label={t('profile.menu.deleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Card>
+      <ConfirmDialog
+        visible={signingOut}
+        icon="logout"
+        title={t('profile.menu.signOutTitle')}
+        message={t('profile.menu.signOutMessage')}
+        confirmLabel={t('profile.menu.signOut')}
+        onConfirm={() => dispatch(signOut())}
+        onCancel={() => setSigningOut(false)}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,89 @@
+import {
+  firstName,
+  MAX_COMMENT_LENGTH,
+  newRatingSchema,
+  type Booking,
+  type Role,
+} from '@carpool/core';
+import {useRateBookingMutation} from '../../api/people';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  Screen,
+  showToast,
+  Stack,
+  Text,
+  TextField,
+} from '../../components';
+import {useForm, useHaptics, useUnsavedGuard} from '../../hooks';
+import {t} from '../../i18n';
+import {StarPicker} from './StarPicker';
+
+interface Props {
+  booking: Booking;
+  /** The role of the person being rated. */
+  role: Role;
+  onDone: () => void;
+}
+
+export function RateForm({booking, role, onDone}: Props) {
+  const haptic = useHaptics();
+  const [rateBooking] = useRateBookingMutation();
+  const form = useForm(newRatingSchema, {bookingId: booking.id, stars: 0, comment: ''});
+  const guard = useUnsavedGuard(form.values.comment.trim() !== '');
+  const person = booking[role];
+  const name = firstName(person.name);
+
+  const submit = () =>
+    form.submit(async rating => {
+      await rateBooking(rating).unwrap();
+      guard.allowLeaving();
+      haptic('success');
+      showToast(t('profile.rate.thanks', {name}));
+      onDone();
+    });
+
+  return (
+    <Screen
+      title={t('profile.rate.title')}
+      footer={
+        <>
+          <Banner tone="danger" message={form.formError?.message} />
+          <Button label={t('profile.rate.submit')} loading={form.submitting} onPress={submit} />
+        </>
+      }>
+      <Card>
+        <Stack align="center">
+          <Avatar name={person.name} photoUrl={person.photoUrl} size={72} />
+        </Stack>
+        <Stack gap="xxs">
+          <Text role="heading" variant="title" align="center">
+            {t('profile.rate.question', {name})}
+          </Text>
+          <Text color="muted" align="center">
+            {t('profile.rate.route', {
+              from: booking.pickup.place.name,
+              to: booking.dropoff.place.name,
+            })}
+          </Text>
+        </Stack>
+        <StarPicker
+          value={form.values.stars}
+          error={form.errors.stars}
+          onChange={stars => form.set('stars', stars)}
+        />
+      </Card>
+      <TextField
+        multiline
+        label={t('profile.rate.comment')}
+        placeholder={t(`profile.rate.placeholder.${role}`)}
+        hint={t('profile.rate.commentHint')}
+        counter={MAX_COMMENT_LENGTH}
+        {...form.field('comment')}
+      />
+      {guard.dialog}
+    </Screen>
+  );
+}
