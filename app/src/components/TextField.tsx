@@ -56,7 +56,7 @@ export function TextField({
       error={error}
       hint={hint}
       noteId={noteId}
-      counter={counter ? `${input.value?.length ?? 0}/${counter}` : undefined}>
+      counter={counter ? `${[...(input.value ?? '')].length}/${counter}` : undefined}>
       <View
         style={[
           frame.box,
