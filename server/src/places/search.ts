@@ -69,7 +69,7 @@ function match(indexes: NameIndex[], {readings, state, words}: Query): Map<Listi
     const fit = ONLY_A_STATE[words.join('').length > state.length ? 'byName' : 'byCode'];
     for (const town of largestTownsIn(state)) offer(town, fit);
   }
-  if (exact || state) return fits;
+  if (exact || fits.size >= MAX_RESULTS) return fits;
   tryEach(readings, (index, it) => index.eachNearMatch(it.key, scorer(it, SLIP)));
   if (fits.size > 0) return fits;
   tryEach(readings, (index, it) => index.eachFarMatch(it.key, scorer(it, 0)));
