@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import type {ReactNode, Ref} from 'react';
+import {View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardScroll} from '../device/KeyboardScroll';
 import {usePullToRefresh} from '../hooks/usePullToRefresh';
@@ -21,6 +21,7 @@ interface Props {
   padded?: boolean;
   footer?: ReactNode;
   onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -32,6 +33,7 @@ export function Screen({
   padded = scroll,
   footer,
   onRefresh,
+  scrollRef,
   children,
 }: Props) {
   const styles = useStyles();
@@ -63,6 +65,7 @@ export function Screen({
             grow
             role="heading"
             aria-level={1}
+            aria-hidden={!title}
             variant="heading"
             align="center"
             numberOfLines={2}>
@@ -73,6 +76,7 @@ export function Screen({
       )}
       {scroll ? (
         <KeyboardScroll
+          ref={scrollRef}
           style={styles.fill}
           contentContainerStyle={[styles.content, body]}
           keyboardShouldPersistTaps="handled"

@@ -20,7 +20,7 @@ export type StackParams = {
   SignUp: undefined;
   CheckInbox: {email: string};
   SignIn: undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: {email: string} | undefined;
 
   Verify: {token: string};
   ResetPassword: {token: string};

@@ -6,6 +6,7 @@ export const DAY = 24 * HOUR;
 export const MIN_POSTING_LEAD = HOUR;
 export const MAX_POSTING_LEAD = 365 * DAY;
 export const PAYMENT_WINDOW = 10 * MINUTE;
+export const FREE_CANCELLATION_HOURS = 48;
 export const MAX_WRONG_CODES = 5;
 export const CODE_LOCK = 15 * MINUTE;
 
@@ -15,7 +16,7 @@ export const shift = (instant: Date, milliseconds: number) =>
 /** A trip's windows, in elapsed time so that daylight saving never moves them. */
 export const tripWindows = (departAt: Date) => ({
   holdRenewsAt: shift(departAt, -72 * HOUR),
-  freeCancellationEndsAt: shift(departAt, -48 * HOUR),
+  freeCancellationEndsAt: shift(departAt, -FREE_CANCELLATION_HOURS * HOUR),
   codeOpensAt: shift(departAt, -2 * HOUR),
   codeClosesAt: shift(departAt, 12 * HOUR),
   chatClosesAt: shift(departAt, 7 * DAY),

@@ -1,5 +1,19 @@
-import {Screen} from '../../components';
+import {HOUR, VERIFY_LINK_LIFE} from '@carpool/core';
+import {useResendLinkMutation} from '../../api/accounts';
+import {t} from '../../i18n';
+import type {ScreenProps} from '../../navigation';
+import {InboxPrompt} from './InboxPrompt';
 
-export function CheckInboxScreen() {
-  return <Screen title="CheckInbox" />;
+export function CheckInboxScreen({route}: ScreenProps<'CheckInbox'>) {
+  const email = route.params?.email ?? '';
+  const [resend, resending] = useResendLinkMutation();
+  return (
+    <InboxPrompt
+      email={email}
+      message={t('auth.inbox.verify', {hours: VERIFY_LINK_LIFE / HOUR})}
+      signInLabel={t('auth.inbox.verified')}
+      resend={() => resend({email})}
+      resending={resending}
+    />
+  );
 }

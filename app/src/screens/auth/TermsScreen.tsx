@@ -1,5 +1,46 @@
-import {Screen} from '../../components';
+import {
+  formatPrice,
+  FREE_CANCELLATION_HOURS,
+  LATE_REFUND_PERCENT,
+  MAX_PRICE_CENTS,
+  MIN_AGE,
+  MIN_PRICE_CENTS,
+  PLATFORM_FEE_PERCENT,
+} from '@carpool/core';
+import {Screen, Stack, Text} from '../../components';
+import {t} from '../../i18n';
+
+const SECTIONS = [
+  'platform',
+  'members',
+  'driving',
+  'paying',
+  'cancelling',
+  'conduct',
+  'data',
+] as const;
+
+const FIGURES = {
+  age: MIN_AGE,
+  min: formatPrice(MIN_PRICE_CENTS),
+  max: formatPrice(MAX_PRICE_CENTS),
+  fee: PLATFORM_FEE_PERCENT,
+  share: 100 - PLATFORM_FEE_PERCENT,
+  hours: FREE_CANCELLATION_HOURS,
+  refund: LATE_REFUND_PERCENT,
+};
 
 export function TermsScreen() {
-  return <Screen title="Terms" />;
+  return (
+    <Screen title={t('auth.terms.title')}>
+      {SECTIONS.map(section => (
+        <Stack key={section} gap="xs">
+          <Text role="heading" variant="subheading">
+            {t(`auth.terms.${section}.title`)}
+          </Text>
+          <Text color="muted">{t(`auth.terms.${section}.text`, FIGURES)}</Text>
+        </Stack>
+      ))}
+    </Screen>
+  );
 }

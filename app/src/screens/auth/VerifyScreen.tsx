@@ -1,5 +1,51 @@
-import {Screen} from '../../components';
+import {verificationSchema} from '@carpool/core';
+import {useVerifyMutation} from '../../api/accounts';
+import {Button, showToast, TextField} from '../../components';
+import {SubmitButton} from '../../components/SubmitButton';
+import {useForm} from '../../hooks';
+import {t} from '../../i18n';
+import type {ScreenProps} from '../../navigation';
+import {signedIn, useAppDispatch} from '../../store';
+import {AuthScreen} from './AuthScreen';
+import {DeadLink} from './DeadLink';
+import {useIsSignedIn} from './useIsSignedIn';
 
-export function VerifyScreen() {
-  return <Screen title="Verify" />;
+const formSchema = verificationSchema.omit({token: true});
+
+export function VerifyScreen({route, navigation}: ScreenProps<'Verify'>) {
+  const token = route.params?.token;
+  const dispatch = useAppDispatch();
+  const guest = !useIsSignedIn();
+  const form = useForm(formSchema, {password: ''});
+  const [verify] = useVerifyMutation();
+  const submit = () =>
+    form.submit(async ({password}) => {
+      await dispatch(signedIn(await verify({token, password}).unwrap()));
+      showToast(t('auth.verify.done'));
+    });
+
+  if (!token || form.errors.token) {
+    return <DeadLink help={t('auth.verify.deadHelp')} label={t('auth.toSignIn')} screen="SignIn" />;
+  }
+  return (
+    <AuthScreen title={t('auth.verify.title')} intro={t('auth.verify.intro')}>
+      <TextField
+        password
+        label={t('auth.password')}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+        {...form.field('password')}
+      />
+      <SubmitButton form={form} label={t('auth.verify.submit')} onPress={submit} />
+      {guest && (
+        <Button
+          compact
+          variant="text"
+          label={t('auth.verify.signUpAgain')}
+          onPress={() => navigation.popTo('SignUp')}
+        />
+      )}
+    </AuthScreen>
+  );
 }

@@ -1,5 +1,75 @@
-import {Screen} from '../../components';
+import {MAX_REPORT_LENGTH, newReportSchema, REPORT_REASONS, type ReportReason} from '@carpool/core';
+import {useGetProfileQuery} from '../../api/people';
+import {useReportMutation} from '../../api/safety';
+import {Banner, Button, Card, EmptyState, Screen, TextField} from '../../components';
+import {ChoiceField} from '../../components/ChoiceField';
+import {SubmitButton} from '../../components/SubmitButton';
+import {useForm, useUnsavedGuard} from '../../hooks';
+import {t} from '../../i18n';
+import type {ScreenProps} from '../../navigation';
+import {BlockButton} from './BlockButton';
+import {NameRow} from './NameRow';
 
-export function ReportScreen() {
-  return <Screen title="Report" />;
+export function ReportScreen({route, navigation}: ScreenProps<'Report'>) {
+  const {userId, bookingId} = route.params;
+  // The report can be sent without the profile, which a deleted account no longer has.
+  const person = useGetProfileQuery(userId).data;
+  const form = useForm(newReportSchema, {
+    userId,
+    bookingId,
+    reason: undefined as ReportReason | undefined,
+    details: '',
+  });
+  const [report, {isSuccess: sent}] = useReportMutation();
+  const guard = useUnsavedGuard(form.values.details !== '' && !sent);
+
+  if (sent) {
+    return (
+      <Screen
+        title={t('safety.report.title')}
+        footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+        <EmptyState
+          icon="shield-check-outline"
+          tone="success"
+          title={t('safety.report.sentTitle')}
+          message={t('safety.report.sentMessage')}>
+          {person && <BlockButton person={person} />}
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('safety.report.title')}
+      footer={
+        <SubmitButton
+          form={form}
+          label={t('safety.report.send')}
+          onPress={() => form.submit(body => report(body).unwrap())}
+        />
+      }>
+      <Banner tone="warning" icon="phone-alert-outline" message={t('safety.report.emergency')} />
+      {person && (
+        <Card>
+          <NameRow person={person} />
+        </Card>
+      )}
+      <Banner tone="danger" message={form.errors.userId ?? form.errors.bookingId} />
+      <ChoiceField
+        label={t('safety.report.reason')}
+        options={REPORT_REASONS.map(value => ({value, label: t(`safety.report.reasons.${value}`)}))}
+        value={form.values.reason}
+        onChange={reason => form.set('reason', reason)}
+        error={form.errors.reason}
+      />
+      <TextField
+        multiline
+        label={t('safety.report.details')}
+        hint={t('safety.report.detailsHint')}
+        counter={MAX_REPORT_LENGTH}
+        {...form.field('details')}
+      />
+      {guard.dialog}
+    </Screen>
+  );
 }

@@ -1,0 +1,63 @@
+import {toApiError} from '../../api';
+import {Banner, Button, EmptyState, Screen, showToast, Text} from '../../components';
+import {t} from '../../i18n';
+import {useAppNavigation} from '../../navigation';
+import {useIsDemo} from './useIsDemo';
+
+interface Props {
+  email: string;
+  message: string;
+  signInLabel: string;
+  resend: () => Promise<{error?: unknown}>;
+  resending: {isLoading: boolean; error?: unknown};
+  onBack?: () => void;
+}
+
+/** Shown once a link has been e-mailed. */
+export function InboxPrompt({email, message, signInLabel, resend, resending, onBack}: Props) {
+  const navigation = useAppNavigation();
+  const demo = useIsDemo();
+
+  async function sendAgain() {
+    const {error} = await resend();
+    if (!error) showToast(t('auth.inbox.resent'));
+  }
+
+  return (
+    <Screen title="" onBack={onBack}>
+      <EmptyState icon="email-fast-outline" title={t('auth.inbox.title')} message={message}>
+        <Text variant="subheading" color="brand" align="center" style={{maxWidth: '100%'}}>
+          {email}
+        </Text>
+        {!demo && (
+          <Text variant="meta" color="muted" align="center">
+            {t('auth.inbox.help')}
+          </Text>
+        )}
+      </EmptyState>
+      <Banner
+        tone="danger"
+        message={resending.error ? toApiError(resending.error).message : undefined}
+      />
+      {demo && (
+        <Button
+          icon="email-open-outline"
+          label={t('auth.demo.openMailbox')}
+          onPress={() => navigation.navigate('DemoMail')}
+        />
+      )}
+      <Button
+        variant="outline"
+        label={t('auth.inbox.resend')}
+        loading={resending.isLoading}
+        onPress={sendAgain}
+      />
+      <Button
+        compact
+        variant="text"
+        label={signInLabel}
+        onPress={() => navigation.popTo('SignIn')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import {Row, Text, Touchable} from '../../components';
+import {t} from '../../i18n';
+import {useAppNavigation} from '../../navigation';
+
+export function TermsLine({lead}: {lead: string}) {
+  const navigation = useAppNavigation();
+  return (
+    <Row wrap gap="xs" justify="center">
+      <Text variant="meta" color="muted" align="center">
+        {lead}
+      </Text>
+      <Touchable role="link" onPress={() => navigation.navigate('Terms')}>
+        <Text variant="metaStrong" color="link">
+          {t('auth.welcome.terms')}
+        </Text>
+      </Touchable>
+    </Row>
+  );
+}
