@@ -1,5 +1,4 @@
 import {firstName, type Profile} from '@carpool/core';
-import type {PropsWithChildren} from 'react';
 import {useGetProfileQuery} from '../../api/people';
 import {
   Button,
@@ -15,23 +14,14 @@ import {
 import {FactList, TagList} from '../../components/person/FactList';
 import {cancellations, memberSince, personTags, sharedTags} from '../../components/person/facts';
 import {VerifiedBadge} from '../../components/person/VerifiedBadge';
+import {Section} from '../../components/Section';
 import {useMe} from '../../hooks';
 import {t} from '../../i18n';
 import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {BlockButton} from '../safety/BlockButton';
 import {ProfileHeader} from './ProfileHeader';
 import {RatingBreakdown} from './RatingBreakdown';
 import {ReviewList} from './ReviewList';
-
-function Section({title, children}: PropsWithChildren<{title: string}>) {
-  return (
-    <Stack gap="sm">
-      <Text role="heading" variant="subheading">
-        {title}
-      </Text>
-      {children}
-    </Stack>
-  );
-}
 
 function Ratings({profile}: {profile: Profile}) {
   if (profile.ratingCount === 0) {
@@ -66,6 +56,7 @@ function SafetyActions({profile}: {profile: Profile}) {
         label={t('profile.person.report', {name: firstName(profile.name)})}
         onPress={() => navigation.navigate('Report', {userId: profile.id})}
       />
+      <BlockButton person={profile} />
     </Stack>
   );
 }

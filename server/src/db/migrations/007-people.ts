@@ -73,8 +73,6 @@ create trigger bookings_boarded after insert or update of boarded_at on bookings
 
 create index trips_cancelled_by on trips (driver_id, cancelled_at) where cancelled_at is not null;
 create index trips_still_to_drive on trips (driver_id) where status in ('open', 'full', 'departed');
-create index bookings_still_to_board on bookings (rider_id)
-  where status in ('pending_payment', 'held');
 
 create table photos (
   user_id text primary key references users,
