@@ -1,5 +1,17 @@
 import {Screen} from '../../components';
+import {Results} from './Results';
+import {Start} from './Start';
+import {useDraft} from './useDraft';
 
 export function FindScreen() {
-  return <Screen title="Find" />;
+  const {draft, search, change} = useDraft();
+  return (
+    <Screen scroll={false}>
+      {search ? (
+        <Results search={search} onChange={change} onLeave={() => change({dest: undefined})} />
+      ) : (
+        <Start draft={draft} onChange={change} />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,104 @@
-import {Screen} from '../../components';
+import type {Trip} from '@carpool/core';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {ScrollView} from 'react-native';
+import {toApiError} from '../../api';
+import {useBookingQuery} from '../../api/bookings';
+import {serverNow} from '../../api/serverClock';
+import {useTripQuery} from '../../api/trips';
+import {Banner, Button, QueryState, Screen} from '../../components';
+import {RouteMap} from '../../components/map/RouteMap';
+import {PersonCard} from '../../components/person/PersonCard';
+import {Section} from '../../components/Section';
+import {useMe, usePullToRefresh, useRefetchOnFocus} from '../../hooks';
+import {t} from '../../i18n';
+import type {ScreenProps} from '../../navigation';
+import {space} from '../../theme';
+import {Itinerary} from './Itinerary';
+import {chooseLeg, standingOf} from './leg';
+import {NextStep} from './NextStep';
+import {Seats} from './Seats';
+import {shareTrip} from './shareTrip';
+import {Summary} from './Summary';
+import {useSeatsInView} from './useSeatsInView';
 
-export function TripDetailScreen() {
-  return <Screen title="TripDetail" />;
+const BANNERS = {
+  own: {tone: 'info', icon: 'steering'},
+  booked: {tone: 'success'},
+  full: {tone: 'warning'},
+  departed: {tone: 'warning', icon: 'clock-outline'},
+  cancelled: {tone: 'danger'},
+} as const;
+
+export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>) {
+  const {tripId, ...asked} = route.params;
+  const me = useMe();
+  const query = useTripQuery(tripId);
+  const gone = query.isError && [403, 404].includes(toApiError(query.error).status);
+  const trip = gone ? undefined : query.currentData;
+  const booking = useBookingQuery(trip?.myBookingId ?? skipToken).currentData;
+  const refreshControl = usePullToRefresh(query.refetch);
+  const seats = useSeatsInView();
+  useRefetchOnFocus(query);
+
+  const standing = trip && standingOf(trip, me.id, serverNow());
+  const open = standing === 'open';
+  const chosen = booking
+    ? {pickupId: booking.pickup.place.id, dropoffId: booking.dropoff.place.id}
+    : asked;
+
+  function details(trip: Trip) {
+    const leg = chooseLeg(trip.stops, chosen);
+    const stops = {pickupId: leg.pickup.place.id, dropoffId: leg.dropoff.place.id};
+    const checkOut = (seatNo: number) =>
+      navigation.navigate('Checkout', {tripId, seatNo, ...stops});
+    return (
+      <>
+        {standing && !open && (
+          <Banner
+            {...BANNERS[standing]}
+            title={t(`trip.standing.${standing}.title`)}
+            message={t(`trip.standing.${standing}.message`)}
+          />
+        )}
+        <Summary trip={trip} leg={leg} open={open} fareCents={booking?.fareCents} />
+        <RouteMap polyline={trip.route.polyline} stops={trip.stops} {...stops} />
+        <Itinerary trip={trip} leg={leg} onChange={open ? navigation.setParams : undefined} />
+        <Section title={t('trip.driver')}>
+          <PersonCard variant="full" role="driver" person={trip.driver} car={trip.car} />
+        </Section>
+        {standing !== 'cancelled' && (
+          <Seats trip={trip} onLayout={seats.onLayout} onChoose={open ? checkOut : undefined} />
+        )}
+      </>
+    );
+  }
+
+  const footer = open
+    ? !seats.inView && <Button label={t('trip.seats.choose')} onPress={seats.scrollIntoView} />
+    : (trip || gone) && <NextStep trip={trip} />;
+
+  return (
+    <Screen
+      title={t('trip.title')}
+      scroll={false}
+      footer={footer}
+      action={
+        trip && standing !== 'cancelled' && standing !== 'departed'
+          ? {
+              icon: 'share-variant-outline',
+              label: t('trip.share.action'),
+              onPress: () => shareTrip(trip),
+            }
+          : undefined
+      }>
+      <ScrollView
+        {...seats.scroller}
+        refreshControl={refreshControl}
+        contentContainerStyle={CONTENT}>
+        <QueryState query={query}>{details}</QueryState>
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const CONTENT = {flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm};

@@ -1,0 +1,18 @@
+import type {SearchQuery, SearchResults, Suggestions} from '@carpool/core';
+import {api} from './api';
+
+const searchApi = api.injectEndpoints({
+  endpoints: build => ({
+    searchRides: build.infiniteQuery<SearchResults, Omit<SearchQuery, 'cursor'>, string | null>({
+      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      query: ({queryArg, pageParam: cursor}) => ({url: '/trips', params: {...queryArg, cursor}}),
+      providesTags: ['Search'],
+    }),
+    getSuggestions: build.query<Suggestions, void>({
+      query: () => '/trips/suggested',
+      providesTags: ['Search'],
+    }),
+  }),
+});
+
+export const {useSearchRidesInfiniteQuery, useGetSuggestionsQuery} = searchApi;

@@ -1,0 +1,120 @@
+import {formatPrice, type Place} from '@carpool/core';
+import {View} from 'react-native';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  Divider,
+  Field,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  ToggleRow,
+} from '../../components';
+import {useMe} from '../../hooks';
+import {t} from '../../i18n';
+import {countFilters, type Filters} from './search';
+import type {Rides} from './useRides';
+
+interface Props {
+  origin: Place;
+  found: Pick<Rides, 'total' | 'hidden'>;
+  filters: Filters;
+  onChange: (filters: Filters) => void;
+  onClose: () => void;
+}
+
+const TIMES = ['morning', 'afternoon', 'evening'] as const;
+const PRICES = [2000, 2500, 3000, 4000, 5000];
+const RATINGS = [4, 4.5, 4.8];
+
+/** Each change applies at once, so the button can say how many rides are left. */
+export function FilterSheet({origin, found: {total, hidden}, filters, onChange, onClose}: Props) {
+  const {school} = useMe();
+
+  /** A chip that sets a filter, and lifts it when tapped again. */
+  const choice = <Name extends keyof Filters>(name: Name, value: Filters[Name]) => {
+    const selected = filters[name] === value;
+    const onPress = () => onChange({...filters, [name]: selected ? undefined : value});
+    return {role: 'checkbox' as const, selected, onPress};
+  };
+  const toggle = (name: 'mySchool' | 'startsAtOrigin') => ({
+    label: t(`find.filters.${name}`),
+    value: Boolean(filters[name]),
+    onChange: (on: boolean) => onChange({...filters, [name]: on || undefined}),
+  });
+
+  const footer = (
+    <Stack gap="xs">
+      <Row wrap gap="none" justify="space-between">
+        <Text aria-live="polite" variant="meta" color="muted">
+          {hidden > 0 && t('find.filters.hidden', {count: hidden})}
+        </Text>
+        <Button
+          compact
+          variant="text"
+          label={t('find.filters.clear')}
+          disabled={countFilters(filters) === 0}
+          onPress={() => onChange({})}
+        />
+      </Row>
+      <Button
+        label={total === undefined ? t('find.form.show') : t('find.filters.show', {count: total})}
+        onPress={onClose}
+      />
+    </Stack>
+  );
+
+  return (
+    <Sheet visible title={t('find.filters.title')} onClose={onClose} footer={footer}>
+      <Field label={t('find.filters.timeOfDay')}>
+        <ChipRow wrap>
+          {TIMES.map(time => (
+            <Chip
+              key={time}
+              label={t(`find.filters.times.${time}.label`)}
+              detail={t(`find.filters.times.${time}.detail`)}
+              {...choice('timeOfDay', time)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <Field label={t('find.filters.maxPrice')}>
+        <ChipRow wrap>
+          {PRICES.map(cents => (
+            <Chip
+              key={cents}
+              label={formatPrice(cents)}
+              accessibilityLabel={t('find.filters.upTo', {price: formatPrice(cents)})}
+              {...choice('maxPriceCents', cents)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <Field label={t('find.filters.minRating')} hint={t('find.filters.ratingHelp')}>
+        <ChipRow wrap>
+          {RATINGS.map(stars => (
+            <Chip
+              key={stars}
+              icon="star"
+              label={t('find.filters.rating', {stars: stars.toFixed(1)})}
+              accessibilityLabel={t('find.filters.ratedAtLeast', {stars})}
+              {...choice('minRating', stars)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <View>
+        <Divider />
+        <ToggleRow {...toggle('mySchool')} detail={school} />
+        <Divider />
+        <ToggleRow
+          {...toggle('startsAtOrigin')}
+          detail={t('find.filters.startsAtOriginHelp', {place: origin.name})}
+        />
+        <Divider />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,106 @@
+import {SORTS, type Place, type Sort} from '@carpool/core';
+import {useState} from 'react';
+import {Banner, Button, Chip, OptionSheet, Row, Text} from '../../components';
+import {t} from '../../i18n';
+import {FilterSheet} from './FilterSheet';
+import {countFilters, type Filters} from './search';
+import type {Rides} from './useRides';
+
+interface Props {
+  origin: Place;
+  found: Rides;
+  sort: Sort;
+  filters: Filters;
+  onSort: (sort: Sort) => void;
+  onFilter: (filters: Filters) => void;
+}
+
+const SORT_ICONS = {
+  best: 'map-marker-check-outline',
+  earliest: 'clock-outline',
+  cheapest: 'tag-outline',
+  top_rated: 'star-outline',
+} as const;
+
+const SORT_OPTIONS = SORTS.map(value => ({
+  value,
+  icon: SORT_ICONS[value],
+  label: t(`find.sort.${value}.label`),
+  detail: t(`find.sort.${value}.detail`),
+}));
+
+/** What stands above the rides: their number, their order and what the filters leave out. */
+export function Refinements({origin, found, sort, filters, onSort, onFilter}: Props) {
+  const [sheet, setSheet] = useState<'sort' | 'filters'>();
+  const close = () => setSheet(undefined);
+  const {total, hidden, query} = found;
+  const active = countFilters(filters);
+  const sortName = t(`find.sort.${sort}.label`);
+  const stale = Boolean(total) && query.isError && !query.isFetchNextPageError && !query.isFetching;
+
+  return (
+    <>
+      {(total !== 0 || active > 0) && (
+        <Row wrap justify="space-between">
+          <Text role="heading" aria-live="polite" variant="subheading" weight={800}>
+            {total === undefined ? t('find.searching') : t('find.rides', {count: total})}
+          </Text>
+          <Row wrap style={{flexShrink: 1}}>
+            <Chip
+              icon="swap-vertical"
+              label={sortName}
+              accessibilityLabel={t('find.sort.label', {sort: sortName})}
+              onPress={() => setSheet('sort')}
+            />
+            <Chip
+              role="button"
+              icon="tune-variant"
+              label={t('find.filters.title')}
+              accessibilityLabel={t('find.filters.label', {count: active})}
+              count={active || undefined}
+              selected={active > 0}
+              onPress={() => setSheet('filters')}
+            />
+          </Row>
+        </Row>
+      )}
+      {Boolean(total) && hidden > 0 && (
+        <Row wrap gap="none" justify="space-between" style={{marginVertical: -8}}>
+          <Text variant="meta" color="muted">
+            {t('find.filters.hidden', {count: hidden})}
+          </Text>
+          <Button
+            compact
+            variant="text"
+            label={t('find.filters.clear')}
+            onPress={() => onFilter({})}
+          />
+        </Row>
+      )}
+      {stale && (
+        <Banner
+          tone="warning"
+          message={t('common.refreshFailed')}
+          action={{label: t('common.retry'), onPress: found.refresh}}
+        />
+      )}
+      <OptionSheet
+        visible={sheet === 'sort'}
+        title={t('find.sort.title')}
+        options={SORT_OPTIONS}
+        value={sort}
+        onSelect={onSort}
+        onClose={close}
+      />
+      {sheet === 'filters' && (
+        <FilterSheet
+          origin={origin}
+          found={found}
+          filters={filters}
+          onChange={onFilter}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import type {Match, Sort} from '@carpool/core';
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {Button, Sheet, Stack} from '../../components';
+import {usePullToRefresh} from '../../hooks';
+import {t} from '../../i18n';
+import {makeStyles, useLargeText} from '../../theme';
+import {DayStrip} from './DayStrip';
+import {ListEnd} from './ListEnd';
+import {NoRides} from './NoRides';
+import {Refinements} from './Refinements';
+import {RideCard} from './RideCard';
+import type {Filters, Search} from './search';
+import {SearchBar} from './SearchBar';
+import {SearchForm, type SearchFormProps} from './SearchForm';
+import {useRides} from './useRides';
+
+interface Props extends Pick<SearchFormProps, 'onChange'> {
+  search: Search;
+  onLeave: () => void;
+}
+
+const idOf = ({id}: Match) => id;
+// A new order must start at its top, not follow the card that was in view.
+const FREE_POSITION = {disabled: true};
+
+export function Results({search, onChange, onLeave}: Props) {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  const [sort, setSort] = useState<Sort>('best');
+  const [filters, setFilters] = useState<Filters>({});
+  const [editing, setEditing] = useState(false);
+  const found = useRides(search, sort, filters);
+  const refreshControl = usePullToRefresh(found.refresh);
+
+  const list = useRef<FlashListRef<Match>>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [found.key]);
+
+  const {origin, dest} = search;
+  const renderRide = useCallback(
+    ({item}: {item: Match}) => (
+      <View style={styles.ride}>
+        <RideCard ride={item} origin={origin} dest={dest} />
+      </View>
+    ),
+    [styles, origin, dest],
+  );
+
+  const pickDay = (date: string) => onChange({date});
+  const dayStrip = <DayStrip search={search} days={found.days} onPick={pickDay} />;
+
+  return (
+    <>
+      <Stack gap="sm" style={styles.top}>
+        <SearchBar search={search} onEdit={() => setEditing(true)} onLeave={onLeave} />
+        {!largeText && dayStrip}
+      </Stack>
+      <FlashList
+        ref={list}
+        testID="ride-list"
+        data={found.rides}
+        keyExtractor={idOf}
+        renderItem={renderRide}
+        maintainVisibleContentPosition={FREE_POSITION}
+        onEndReached={found.loadMore}
+        onEndReachedThreshold={2}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Stack style={styles.refinements}>
+            {largeText && dayStrip}
+            <Refinements
+              origin={origin}
+              found={found}
+              sort={sort}
+              filters={filters}
+              onSort={setSort}
+              onFilter={setFilters}
+            />
+          </Stack>
+        }
+        ListFooterComponent={
+          found.rides.length > 0 ? (
+            <ListEnd search={search} query={found.query} />
+          ) : (
+            <NoRides
+              search={search}
+              found={found}
+              onPickDay={pickDay}
+              onEdit={() => setEditing(true)}
+              onClearFilters={() => setFilters({})}
+            />
+          )
+        }
+      />
+      <Sheet
+        visible={editing}
+        title={t('find.form.change')}
+        onClose={() => setEditing(false)}
+        footer={<Button label={t('find.form.show')} onPress={() => setEditing(false)} />}>
+        <SearchForm draft={search} onChange={onChange} />
+      </Sheet>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({colors, space}) => ({
+  top: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  list: {paddingHorizontal: space.lg, paddingBottom: space.lg},
+  refinements: {paddingVertical: space.md},
+  ride: {paddingBottom: space.md},
+}));

@@ -1,0 +1,74 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+import {ScrollView} from 'react-native';
+import {useGetSuggestionsQuery} from '../../api/search';
+import {EmptyState, IconButton, QueryState, Row, Stack, Text} from '../../components';
+import {Section} from '../../components/Section';
+import {useMe, usePullToRefresh, useRefetchOnFocus} from '../../hooks';
+import {t} from '../../i18n';
+import {useAppNavigation} from '../../navigation';
+import {space} from '../../theme';
+import {RecentSearches} from './RecentSearches';
+import {RideCard} from './RideCard';
+import {RouteTiles} from './RouteTiles';
+import {SearchForm, type SearchFormProps} from './SearchForm';
+
+/** Find before any search. */
+export function Start({draft, onChange}: SearchFormProps) {
+  const {campus} = useMe();
+  const navigation = useAppNavigation();
+  const suggestions = useGetSuggestionsQuery();
+  const refreshControl = usePullToRefresh(suggestions.refetch);
+  const scroller = useRef<ScrollView>(null);
+  useRefetchOnFocus(suggestions);
+  useScrollToTop(scroller);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{padding: space.lg, gap: space.xl}}>
+      <Stack>
+        <Row gap="none">
+          <Text grow role="heading" aria-level={1} variant="hero">
+            {t('find.title')}
+          </Text>
+          <IconButton
+            icon="bookmark-outline"
+            label={t('find.alerts.title')}
+            onPress={() => navigation.navigate('Alerts')}
+          />
+        </Row>
+        <SearchForm draft={draft} onChange={onChange} />
+      </Stack>
+      <RecentSearches onPick={onChange} />
+      <QueryState query={suggestions}>
+        {({trips, routes}) => (
+          <>
+            {routes.length > 0 && (
+              <RouteTiles routes={routes} onPick={route => onChange({...route, seats: 1})} />
+            )}
+            {trips.length > 0 ? (
+              <Section title={t('find.start.upcoming', {campus: campus.name})}>
+                {trips.map(ride => (
+                  <RideCard key={ride.id} ride={ride} origin={campus} />
+                ))}
+              </Section>
+            ) : (
+              <EmptyState
+                icon="car-outline"
+                title={t('find.start.none')}
+                message={t('find.start.noneHelp')}
+                action={{
+                  label: t('find.start.offer'),
+                  onPress: () => navigation.navigate('Tabs', {screen: 'Drive'}),
+                }}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,30 @@
+import type {Place, SearchQuery, WantedRide} from '@carpool/core';
+import {formatDay, routeLabel} from '../../format/time';
+import {t} from '../../i18n';
+import type {RecentSearch} from '../../store';
+
+export type Search = RecentSearch;
+
+/** A search that may still lack a place. */
+export type Draft = Omit<Search, 'origin' | 'dest'> & {origin?: Place; dest?: Place};
+
+export type Filters = Pick<
+  SearchQuery,
+  'timeOfDay' | 'maxPriceCents' | 'minRating' | 'mySchool' | 'startsAtOrigin'
+>;
+
+export const countFilters = (filters: Filters) => Object.values(filters).filter(Boolean).length;
+
+export const toWantedRide = ({origin, dest, date, seats}: Search): WantedRide => ({
+  origin: origin.id,
+  dest: dest.id,
+  date,
+  seats,
+});
+
+/** "Thu, Feb 4 · 2 seats" */
+export const dayAndSeats = ({origin, date, seats}: Search) =>
+  `${formatDay(date, origin.timeZone)} · ${t('common.seats', {count: seats})}`;
+
+export const describeSearch = (search: Search) =>
+  `${routeLabel(search.origin, search.dest)} · ${dayAndSeats(search)}`;

@@ -1,0 +1,54 @@
+import type {Sort} from '@carpool/core';
+import {useEffect, useMemo, useState} from 'react';
+import {useSearchRidesInfiniteQuery} from '../../api/search';
+import {useRefetchOnFocus} from '../../hooks';
+import {toWantedRide, type Filters, type Search} from './search';
+
+/** Coming back reloads every page in turn, which is only worth it while there are few. */
+const MAX_PAGES_RELOADED = 5;
+
+/** Each search has its own cache entry, so a late answer can't replace a newer one. */
+export function useRides(search: Search, sort: Sort, filters: Filters) {
+  const asked = {...toWantedRide(search), sort, ...filters};
+  const query = useSearchRidesInfiniteQuery(asked);
+  const {hasNextPage, isFetching, isError, fetchNextPage, refetch} = query;
+  const pages = query.currentData?.pages;
+  const key = JSON.stringify(asked);
+
+  // A ride that is repriced between two pages can be on both.
+  const rides = useMemo(
+    () => [...new Map(pages?.flatMap(page => page.trips).map(ride => [ride.id, ride])).values()],
+    [pages],
+  );
+
+  // The end of the list can be reached during a reload, when the next page has to wait.
+  const end = `${key} ${pages?.length}`;
+  const [endReached, setEndReached] = useState<string>();
+  useEffect(() => {
+    if (endReached === end && hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [endReached, end, hasNextPage, isFetching, isError, fetchNextPage]);
+
+  useRefetchOnFocus({refetch, isUninitialized: (pages?.length ?? 0) > MAX_PAGES_RELOADED});
+
+  // Another day or order has the same nearby days, so the strip keeps them while it loads.
+  const route = JSON.stringify({...asked, date: null, sort: null});
+  const first = pages?.[0];
+  const [known, setKnown] = useState({route, days: first?.days});
+  if (first && first.days !== known.days) setKnown({route, days: first.days});
+  const days = (known.route === route && known.days) || [];
+
+  const counted = days.find(({date}) => date === search.date)?.count ?? 0;
+  return {
+    query,
+    key,
+    rides,
+    days,
+    /** Undefined until the first page has come. */
+    total: first && (hasNextPage ? Math.max(counted, rides.length) : rides.length),
+    hidden: first?.hiddenByFilters ?? 0,
+    loadMore: () => setEndReached(end),
+    refresh: () => refetch({refetchCachedPages: false}),
+  };
+}
+
+export type Rides = ReturnType<typeof useRides>;

@@ -1,0 +1,57 @@
+import {formatPrice, type Trip} from '@carpool/core';
+import {GoodPriceTag, Icon, Row, Stack, Text} from '../../components';
+import {formatStopDateTime, routeLabel, spoken} from '../../format/time';
+import {t} from '../../i18n';
+import {makeStyles, useLargeText} from '../../theme';
+import type {Leg} from './leg';
+import {SeatsLeftTag} from './SeatsLeftTag';
+
+interface Props {
+  trip: Trip;
+  leg: Leg;
+  open: boolean;
+  /** What the viewer booked at, which a later price doesn't change. */
+  fareCents?: number;
+}
+
+export function Summary({trip, leg: {pickup, dropoff}, open, fareCents}: Props) {
+  const styles = useStyles();
+  const stacked = useLargeText();
+  const Pair = stacked ? Stack : Row;
+  const route = routeLabel(pickup.place, dropoff.place);
+  return (
+    <Stack>
+      <Row style={styles.band}>
+        <Icon name="calendar-blank-outline" color="link" />
+        <Text grow variant="name" color="link">
+          {formatStopDateTime(pickup, trip.departAt)}
+        </Text>
+      </Row>
+      <Pair gap="md" align="flex-start">
+        <Stack grow={!stacked} gap="sm">
+          <Text role="heading" aria-level={2} aria-label={spoken(route)} variant="title">
+            {route}
+          </Text>
+          {open && (
+            <Row wrap gap="xs">
+              <SeatsLeftTag count={trip.seatsFree} />
+              {trip.goodPrice && <GoodPriceTag />}
+            </Row>
+          )}
+        </Stack>
+        <Stack gap="none" align={stacked ? 'flex-start' : 'flex-end'}>
+          <Text variant="amount" color="money">
+            {formatPrice(fareCents ?? trip.priceCents)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t(fareCents ? 'trip.yourFare' : 'trip.perSeat')}
+          </Text>
+        </Stack>
+      </Pair>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, space}) => ({
+  band: {padding: space.md, borderRadius: radius.control, backgroundColor: colors.linkTint},
+}));
