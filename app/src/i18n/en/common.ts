@@ -6,6 +6,7 @@ export const common = {
   done: 'Done',
   save: 'Save',
   retry: 'Try again',
+  showMore: 'Show more',
   loading: 'Loading',
   offline: "You're offline",
   offlineHelp: 'This will load when you are connected again.',

@@ -1,1 +1,33 @@
-export const trips = {} as const;
+export const trips = {
+  title: 'Trips',
+  kind: {bookings: 'Bookings', posted: 'Posted trips'},
+  when: {upcoming: 'Upcoming', past: 'Past'},
+  status: {
+    open: 'Open',
+    full: 'Full',
+    departed: 'On the road',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+  },
+  riders_one: '{{count}} rider',
+  riders_other: '{{count}} riders',
+  noRiders: 'No riders',
+  free_one: '{{count}} seat free',
+  free_other: '{{count}} seats free',
+  needsCard: 'Needs another card',
+  unread: 'New message',
+  empty: {
+    bookings: {
+      upcoming: 'Nothing booked yet',
+      past: 'No past rides',
+      message: 'Seats you book show here, with their pickup codes.',
+      action: 'Find a ride',
+    },
+    posted: {
+      upcoming: 'No trips posted',
+      past: 'No past trips',
+      message: 'Driving somewhere? Post your empty seats and share the cost.',
+      action: 'Post a trip',
+    },
+  },
+} as const;

@@ -1,5 +1,80 @@
-import {Screen} from '../../components';
+import {formatMoney, type Payouts} from '@carpool/core';
+import {usePayoutsInfiniteQuery} from '../../api/payouts';
+import {EmptyState, Screen, Text} from '../../components';
+import {PagedList} from '../../components/PagedList';
+import {Gradient} from '../../device/Gradient';
+import {useRefetchOnFocus} from '../../hooks';
+import {t} from '../../i18n';
+import {TestModeNotice} from '../../payments/TestModeNotice';
+import {makeStyles, useTheme} from '../../theme';
+import {BankCard} from './BankCard';
+import {PayoutRow} from './PayoutRow';
+
+const POLL_MS = 5000;
 
 export function PayoutsScreen() {
-  return <Screen title="Payouts" />;
+  const query = usePayoutsInfiniteQuery();
+  useRefetchOnFocus(query);
+  const summary = query.currentData?.pages[0];
+  // Transfers run in the background, so one that is under way or being retried soon changes.
+  const unsettled = summary?.payouts.some(
+    ({status}) => status === 'scheduled' || (status === 'failed' && summary.bank === 'connected'),
+  );
+  usePayoutsInfiniteQuery(undefined, {
+    skip: !unsettled,
+    pollingInterval: POLL_MS,
+    skipPollingIfUnfocused: true,
+  });
+
+  return (
+    <Screen title={t('payouts.title')} scroll={false}>
+      <PagedList
+        query={query}
+        itemsOf={page => page.payouts}
+        renderItem={payout => <PayoutRow payout={payout} />}
+        header={summary && <Summary {...summary} />}
+        empty={
+          <EmptyState
+            icon="cash-multiple"
+            title={t('payouts.empty.title')}
+            message={t('payouts.empty.message')}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+function Summary({paidCents, owedCents, bank, payouts}: Payouts) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <>
+      <Gradient colors={[colors.gradientStart, colors.gradientEnd]} style={styles.earnings}>
+        <Text weight={600} color="onDark">
+          {t('payouts.paid')}
+        </Text>
+        <Text variant="balance" color="onDark" maxFontSizeMultiplier={1.4}>
+          {formatMoney(paidCents)}
+        </Text>
+        <Text weight={600} color="onDark" tabular>
+          {owedCents > 0
+            ? t('payouts.owed', {amount: formatMoney(owedCents)})
+            : t('payouts.nothingOwed')}
+        </Text>
+      </Gradient>
+      <TestModeNotice />
+      <BankCard bank={bank} />
+      {payouts.length > 0 && (
+        <Text role="heading" variant="heading" style={styles.history}>
+          {t('payouts.history')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({radius, space}) => ({
+  earnings: {gap: space.xs, padding: space.xl, borderRadius: radius.pill},
+  history: {marginTop: space.sm},
+}));

@@ -1,0 +1,22 @@
+import type {Me, Payouts} from '@carpool/core';
+import {api} from './api';
+
+const payoutsApi = api.injectEndpoints({
+  endpoints: build => ({
+    getPayouts: build.infiniteQuery<Payouts, void, string | undefined>({
+      infiniteQueryOptions: {
+        initialPageParam: undefined,
+        getNextPageParam: page => page.nextCursor,
+      },
+      query: ({pageParam}) => ({url: '/payouts', params: {cursor: pageParam}}),
+      providesTags: ['Payouts'],
+    }),
+    connectBank: build.mutation<Me, {bankToken: string}>({
+      query: body => ({url: '/me/payout-account', method: 'PUT', body}),
+      invalidatesTags: ['Me', 'Payouts'],
+    }),
+  }),
+});
+
+export const {useGetPayoutsInfiniteQuery: usePayoutsInfiniteQuery, useConnectBankMutation} =
+  payoutsApi;

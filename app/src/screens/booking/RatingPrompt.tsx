@@ -1,0 +1,55 @@
+import {firstName, type Booking} from '@carpool/core';
+import {Button, Card, Icon, IconDisc, Row, Stack, Text} from '../../components';
+import {t} from '../../i18n';
+import {useAppNavigation} from '../../navigation/routes';
+
+type Props = {booking: Booking};
+
+/** The first name of the other person in a booking. */
+export const otherName = ({role, driver, rider}: Booking) =>
+  firstName((role === 'rider' ? driver : rider).name);
+
+export function RateButton({booking}: Props) {
+  const navigation = useAppNavigation();
+  if (!booking.canRate) return null;
+  return (
+    <Button
+      compact
+      icon="star-outline"
+      label={t('booking.rating.action', {name: otherName(booking)})}
+      onPress={() => navigation.navigate('Rate', {bookingId: booking.id})}
+    />
+  );
+}
+
+export function StarsGiven({booking}: Props) {
+  if (booking.myStars === null) return null;
+  return (
+    <Row>
+      <Icon name="star" color="star" size={18} />
+      <Text grow>
+        {t('booking.rating.given', {name: otherName(booking), count: booking.myStars})}
+      </Text>
+    </Row>
+  );
+}
+
+export function RatingPrompt({booking, detail}: Props & {detail?: string}) {
+  if (!booking.canRate) return null;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconDisc name="star" tone="warning" />
+        <Stack grow gap="none">
+          <Text variant="name">{t('booking.rating.ask', {name: otherName(booking)})}</Text>
+          {detail !== undefined && (
+            <Text variant="meta" color="muted">
+              {detail}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+      <RateButton booking={booking} />
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import {boardingSplit, formatMoney, type Booking} from '@carpool/core';
+import {Card, Divider, RouteTimeline, Row, Tag, Text} from '../../../components';
+import {PersonCard} from '../../../components/person/PersonCard';
+import {t} from '../../../i18n';
+import {useAppNavigation} from '../../../navigation/routes';
+import {RateButton, StarsGiven} from '../RatingPrompt';
+import {STATUS_LOOKS} from '../status';
+import {legStops} from '../stops';
+import {CodeEntry} from './CodeEntry';
+
+function describeMoney({status, fareCents, driverShareCents, platformShareCents}: Booking) {
+  if (status === 'held') {
+    const share = formatMoney(boardingSplit(fareCents).driverShareCents);
+    return t('booking.driver.money.held', {fare: formatMoney(fareCents), share});
+  }
+  if (driverShareCents === 0) return t('booking.driver.money.none');
+  const share = formatMoney(driverShareCents);
+  return status === 'cancelled_rider'
+    ? t('booking.driver.money.lateFee', {share})
+    : t('booking.driver.money.credited', {share, fee: formatMoney(platformShareCents)});
+}
+
+export function RiderCard({booking, now}: {booking: Booking; now: Date}) {
+  const navigation = useAppNavigation();
+  const {status, rider, seatNo} = booking;
+  const earned = status !== 'held' && booking.driverShareCents > 0;
+  const statusLabel =
+    status === 'cancelled_driver' ? t('booking.driver.refunded') : t(`booking.status.${status}`);
+  return (
+    <Card testID="rider-booking">
+      <Row wrap justify="space-between">
+        <Text variant="label" color="muted">
+          {t('booking.seat', {seatNo})}
+        </Text>
+        <Tag label={statusLabel} {...STATUS_LOOKS[status]} />
+      </Row>
+      <PersonCard
+        variant="compact"
+        role="rider"
+        person={rider}
+        onPress={() => navigation.navigate('Person', {userId: rider.id})}
+      />
+      {(status === 'held' || status === 'boarded') && (
+        <RouteTimeline compact stops={legStops(booking)} />
+      )}
+      <Divider />
+      <Text weight={earned ? 700 : 500} color={earned ? 'money' : 'muted'}>
+        {describeMoney(booking)}
+      </Text>
+      {status === 'held' && <CodeEntry booking={booking} now={now} />}
+      <StarsGiven booking={booking} />
+      <RateButton booking={booking} />
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import type {Stop, TripSummary} from '@carpool/core';
+import type {TimelineStop} from '../../components';
+import {formatStopTime, placeLabel} from '../../format/time';
+import {t} from '../../i18n';
+
+export interface Leg {
+  trip: TripSummary;
+  pickup: Stop;
+  dropoff: Stop;
+}
+
+/** A rider's two stops, for a RouteTimeline. */
+export const legStops = ({trip, pickup, dropoff}: Leg): TimelineStop[] => [
+  {
+    label: `${t('booking.ride.pickup')} • ${formatStopTime(pickup, trip.departAt)}`,
+    title: placeLabel(pickup.place),
+    // The driver's note describes the start of the trip and no other stop.
+    detail: (pickup.place.id === trip.origin.id && trip.pickupNote) || t('booking.ride.agreeSpot'),
+  },
+  {
+    label: `${t('booking.ride.dropoff')} • ${formatStopTime(dropoff, trip.departAt, pickup)}`,
+    title: placeLabel(dropoff.place),
+  },
+];

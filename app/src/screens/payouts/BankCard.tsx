@@ -1,0 +1,35 @@
+import type {Payouts} from '@carpool/core';
+import {useState} from 'react';
+import {Button, Card, IconDisc, Row, Stack, Text} from '../../components';
+import {t} from '../../i18n';
+import {PayoutAccountSheet} from './PayoutAccountSheet';
+
+const LOOKS = {
+  missing: {name: 'bank-plus', tone: 'info'},
+  connected: {name: 'bank-check', tone: 'success'},
+  failing: {name: 'bank-remove', tone: 'danger'},
+} as const;
+
+export function BankCard({bank}: Pick<Payouts, 'bank'>) {
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <Card dashed={bank === 'missing'}>
+      <Row gap="md">
+        <IconDisc {...LOOKS[bank]} size={48} />
+        <Stack grow gap="xxs">
+          <Text variant="subheading">{t(`payouts.bank.${bank}.title`)}</Text>
+          <Text variant="meta" color="muted">
+            {t(`payouts.bank.${bank}.detail`)}
+          </Text>
+        </Stack>
+      </Row>
+      <Button
+        compact
+        variant={bank === 'connected' ? 'quiet' : 'primary'}
+        label={t(`payouts.bank.${bank}.action`)}
+        onPress={() => setChoosing(true)}
+      />
+      <PayoutAccountSheet visible={choosing} onClose={() => setChoosing(false)} />
+    </Card>
+  );
+}

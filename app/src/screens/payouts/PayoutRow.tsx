@@ -1,0 +1,42 @@
+import {formatMoney, type Payout} from '@carpool/core';
+import moment from 'moment-timezone';
+import {Card, IconDisc, Row, Stack, Tag, Text} from '../../components';
+import {formatDay} from '../../format/time';
+import {t} from '../../i18n';
+import {useLargeText} from '../../theme';
+
+const LOOKS = {
+  scheduled: {name: 'clock-outline', tone: 'warning'},
+  paid: {name: 'arrow-bottom-left', tone: 'success'},
+  failed: {name: 'alert-circle-outline', tone: 'danger'},
+} as const;
+
+export function PayoutRow({payout}: {payout: Payout}) {
+  const stacked = useLargeText();
+  const look = LOOKS[payout.status];
+  const day = formatDay(moment(payout.createdAt).format('YYYY-MM-DD'));
+  const Line = stacked ? Stack : Row;
+  return (
+    <Card testID="payout">
+      <Line accessible gap="md">
+        {!stacked && <IconDisc {...look} />}
+        <Stack grow={!stacked} gap="xxs">
+          <Text variant="bodyStrong">
+            {t('payouts.route', {from: payout.originName, to: payout.destName})}
+          </Text>
+          <Text variant="meta" color="muted">
+            {`${t(`payouts.reason.${payout.reason}`)} • ${day}`}
+          </Text>
+        </Stack>
+        <Stack gap="xs" align={stacked ? 'flex-start' : 'flex-end'}>
+          <Text variant="price" color={payout.status === 'paid' ? 'money' : 'text'}>
+            {formatMoney(payout.amountCents)}
+          </Text>
+          <Row>
+            <Tag label={t(`payouts.status.${payout.status}`)} tone={look.tone} />
+          </Row>
+        </Stack>
+      </Line>
+    </Card>
+  );
+}
