@@ -1,5 +1,6 @@
 import {migrate} from './db/migrate';
 import {loadGeography} from './geography';
+import {createLocalGateway} from './payments/local-gateway';
 import {followCampuses} from './schools/campuses';
 import {createSecrets} from './secrets';
 import type {Services} from './services';
@@ -17,6 +18,7 @@ export async function createServices({secret, ...parts}: Parts): Promise<Service
     db,
     secrets: createSecrets(secret),
     geography: loadGeography(),
+    gateway: createLocalGateway(db, parts.clock),
   };
   await followCampuses(services);
   return services;

@@ -1,9 +1,11 @@
 import {accounts} from './accounts';
 import {alerts} from './alerts';
+import {bookings} from './bookings';
 import {cars} from './cars';
 import {health} from './health';
 import type {Feature} from './http/feature';
 import {people} from './people';
+import {payments} from './payments';
 import {payouts} from './payouts';
 import {placeSearch} from './place-search';
 import {ratings} from './ratings';
@@ -18,6 +20,8 @@ export const features: Feature[] = [
   accounts,
   safety,
   placeSearch,
+  bookings,
+  payments,
   payouts,
   people,
   ratings,

@@ -3,6 +3,7 @@ import type {Clock} from './clock';
 import type {Database, Db} from './db/database';
 import type {Geography} from './geography';
 import type {Mailer} from './mail/mailer';
+import type {PaymentGateway} from './payments/gateway';
 import type {Secrets} from './secrets';
 
 export interface Settings {
@@ -23,6 +24,7 @@ export interface Services {
   clock: Clock;
   secrets: Secrets;
   geography: Geography;
+  gateway: PaymentGateway;
   mailer: Mailer;
   log: Logger;
 }

@@ -11,6 +11,7 @@ import {randomToken} from '../secrets';
 import {DEFAULT_CENTS_PER_MILE} from '../services';
 import {addClockRoute} from './clock-route';
 import {addFaults} from './faults';
+import {addGatewayRoute} from './gateway-route';
 import {addOutboxRoute} from './outbox-route';
 
 export interface StandInOptions {
@@ -44,6 +45,7 @@ export async function createStandIn({databaseUrl, secret, webRoot}: StandInOptio
     extend(api) {
       addFaults(api);
       addClockRoute(api, clock, workers);
+      addGatewayRoute(api, services);
       addOutboxRoute(api, mailer, workers);
     },
   });

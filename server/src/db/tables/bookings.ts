@@ -1,11 +1,13 @@
 import type {BookingStatus} from '@carpool/core';
-import type {Generated} from 'kysely';
+import type {Generated, GeneratedAlways} from 'kysely';
 
 export interface BookingTables {
   bookings: {
     id: Generated<string>;
     tripId: string;
     riderId: string;
+    driverId: GeneratedAlways<string>;
+    departAt: GeneratedAlways<Date>;
     seatNo: number;
     pickupId: string;
     dropoffId: string;
@@ -13,6 +15,7 @@ export interface BookingTables {
     pickupCodeHash: string;
     sealedPickupCode: string;
     status: BookingStatus;
+    /** The hold that stands for this booking. Any other is released. */
     paymentIntentId: string | null;
     refundCents: Generated<number>;
     driverShareCents: Generated<number>;
@@ -22,5 +25,13 @@ export interface BookingTables {
     /** Null for an attempt whose payment never went through. */
     heldAt: Date | null;
     boardedAt: Date | null;
+    wrongCodes: Generated<number>;
+    codeLockedUntil: Date | null;
+    needsCardBy: Date | null;
+    /** How often the gateway has declined to settle the present shares. */
+    paymentFailures: Generated<number>;
+    paymentRetryAt: Date | null;
+    /** Where to pay a driver who deleted their account while still owed for this booking. */
+    lastPayoutAccountId: string | null;
   };
 }
