@@ -3,6 +3,7 @@ import {useEffect, useMemo, useRef} from 'react';
 import {useGetMeQuery} from '../api/me';
 import {showToast} from '../components';
 import {t} from '../i18n';
+import {OfflineBookings} from '../screens/booking/OfflineBookings';
 import {NoticeWatcher} from '../screens/notices/NoticeWatcher';
 import {YearPrompt} from '../screens/profile/YearPrompt';
 import {useAppSelector} from '../store';
@@ -15,6 +16,7 @@ function WhileSignedIn() {
   return (
     <>
       <NoticeWatcher />
+      <OfflineBookings />
       <YearPrompt />
     </>
   );

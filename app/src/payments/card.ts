@@ -88,5 +88,5 @@ export const cardTokenSchema = z
     expiry: checkedBy(expiryProblem),
     cvc: checkedBy(cvcProblem),
   })
-  .transform(card => tokenFor(card.number))
+  .transform((card): string | undefined => tokenFor(card.number))
   .pipe(z.string());

@@ -3,7 +3,6 @@ export const trips = {
   kind: {bookings: 'Bookings', posted: 'Posted trips'},
   when: {upcoming: 'Upcoming', past: 'Past'},
   status: {
-    open: 'Open',
     full: 'Full',
     departed: 'On the road',
     completed: 'Completed',

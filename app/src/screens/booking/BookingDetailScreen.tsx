@@ -1,5 +1,83 @@
-import {Screen} from '../../components';
+import type {Booking} from '@carpool/core';
+import {useEffect} from 'react';
+import {Banner, Button, QueryState, Screen, SkeletonCards} from '../../components';
+import {PersonCard} from '../../components/person/PersonCard';
+import {useServerNow} from '../../hooks/useServerNow';
+import {t} from '../../i18n';
+import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {BookingReceipt} from './detail/BookingReceipt';
+import {CancelBooking} from './detail/CancelBooking';
+import {ReplaceCard} from './detail/ReplaceCard';
+import {StatusCard} from './detail/StatusCard';
+import {useLiveBooking} from './detail/useLiveBooking';
+import {RatingPrompt} from './RatingPrompt';
+import {RideCard} from './RideCard';
 
-export function BookingDetailScreen() {
-  return <Screen title="BookingDetail" />;
+export function BookingDetailScreen({route, navigation}: ScreenProps<'BookingDetail'>) {
+  const now = useServerNow();
+  const query = useLiveBooking(route.params.bookingId, now);
+
+  // A driver who follows a link to a booking finds that rider in My trip.
+  const drivenTripId = query.currentData?.role === 'driver' && query.currentData.tripId;
+  useEffect(() => {
+    if (drivenTripId) navigation.replace('MyTrip', {tripId: drivenTripId});
+  }, [drivenTripId, navigation]);
+
+  return (
+    <Screen title={t('booking.detail.title')} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {booking =>
+          drivenTripId ? (
+            <SkeletonCards />
+          ) : (
+            <Details key={booking.id} booking={booking} now={now} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+function Details({booking, now}: {booking: Booking; now: Date}) {
+  const navigation = useAppNavigation();
+  const {trip, status, pickup, dropoff, seatNo, needsCardBy, cancelRefundCents} = booking;
+  const held = status === 'held';
+  const departed = now >= new Date(trip.departAt);
+  const openTrip = () =>
+    navigation.navigate('TripDetail', {
+      tripId: trip.id,
+      pickupId: pickup.place.id,
+      dropoffId: dropoff.place.id,
+    });
+
+  return (
+    <>
+      {held && needsCardBy && <ReplaceCard booking={booking} by={needsCardBy} />}
+      <StatusCard booking={booking} />
+      <RatingPrompt booking={booking} />
+      {status === 'expired' && trip.status === 'open' && (
+        <Button label={t('booking.detail.bookAgain')} onPress={openTrip} />
+      )}
+      {status === 'cancelled_driver' && (
+        <Button
+          label={t('booking.checkout.findRide')}
+          onPress={() => navigation.popTo('Tabs', {screen: 'Find'})}
+        />
+      )}
+      <RideCard
+        {...{trip, pickup, dropoff, seatNo}}
+        action={
+          <Button compact variant="text" label={t('booking.detail.viewTrip')} onPress={openTrip} />
+        }
+      />
+      <PersonCard variant="full" role="driver" person={booking.driver} />
+      <BookingReceipt booking={booking} />
+      {held &&
+        (departed || cancelRefundCents === null ? (
+          <Banner icon="shield-lock-outline" message={t('booking.detail.afterDeparture')} />
+        ) : (
+          <CancelBooking booking={booking} refundCents={cancelRefundCents} />
+        ))}
+    </>
+  );
 }

@@ -1,5 +1,94 @@
-import {Screen} from '../../components';
+import {formatMoney, type Trip} from '@carpool/core';
+import {useTripQuery} from '../../api/trips';
+import {Button, Card, QueryState, Receipt, ReceiptRow, Screen} from '../../components';
+import {PersonCard} from '../../components/person/PersonCard';
+import {useMe} from '../../hooks';
+import {t} from '../../i18n';
+import type {ScreenProps} from '../../navigation';
+import {TestModeNotice} from '../../payments/TestModeNotice';
+import {Assurance, CancellationPolicy} from './Assurance';
+import {CheckoutSheet, SeatProblem} from './checkout/CheckoutSheet';
+import {PriceChange} from './checkout/PriceChange';
+import {Unbookable, whyUnbookable} from './checkout/Unbookable';
+import {useCheckout, type Checkout, type Choice} from './checkout/useCheckout';
+import {RideCard} from './RideCard';
 
-export function CheckoutScreen() {
-  return <Screen title="Checkout" />;
+export function CheckoutScreen({route: {params}}: ScreenProps<'Checkout'>) {
+  const query = useTripQuery(params.tripId);
+  const trip = query.currentData;
+  if (trip) return <Order key={trip.id} trip={trip} choice={params} refresh={query.refetch} />;
+  return (
+    <Screen title={t('booking.checkout.title')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: () => unknown}) {
+  const checkout = useCheckout(trip, choice);
+  const {pickup, dropoff, seatNo, fareCents} = checkout;
+  const fare = formatMoney(fareCents);
+  const unbookable = whyUnbookable(trip, useMe().id);
+
+  if (unbookable && !checkout.busy) {
+    return (
+      <Screen title={t('booking.checkout.title')} onRefresh={refresh}>
+        <Unbookable trip={trip} reason={unbookable} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('booking.checkout.title')}
+      onRefresh={refresh}
+      footer={<NextStep checkout={checkout} />}>
+      {!checkout.sheet && <SeatProblem checkout={checkout} />}
+      <PersonCard variant="full" role="driver" person={trip.driver} />
+      <RideCard
+        {...{trip, pickup, dropoff}}
+        seatNo={checkout.seatProblem ? undefined : seatNo}
+        action={
+          <Button
+            compact
+            variant="text"
+            label={t('booking.checkout.changeSeat')}
+            onPress={() => checkout.showSheet('seat')}
+          />
+        }
+      />
+      <Card>
+        <Receipt
+          rows={[
+            {label: t('booking.checkout.fare'), value: fare},
+            {label: t('booking.checkout.fees'), value: t('booking.checkout.noFees')},
+          ]}
+          total={{label: t('booking.checkout.total'), value: fare}}
+        />
+      </Card>
+      <Card gap="lg">
+        <Assurance
+          icon="shield-lock-outline"
+          title={t('booking.checkout.heldTitle')}
+          detail={t('booking.checkout.heldDetail')}
+        />
+        <CancellationPolicy trip={trip} fareCents={fareCents} />
+      </Card>
+      <TestModeNotice />
+      <CheckoutSheet checkout={checkout} />
+    </Screen>
+  );
+}
+
+function NextStep({checkout}: {checkout: Checkout}) {
+  const {seatProblem, priceMoved, sheet, showSheet, fareCents} = checkout;
+  if (priceMoved && !sheet) return <PriceChange checkout={checkout} />;
+  return (
+    <>
+      <ReceiptRow total label={t('booking.checkout.heldToday')} value={formatMoney(fareCents)} />
+      <Button
+        label={t(seatProblem ? 'booking.checkout.chooseAnother' : 'booking.checkout.toPayment')}
+        onPress={() => showSheet(seatProblem ? 'seat' : 'card')}
+      />
+    </>
+  );
 }

@@ -1,5 +1,87 @@
-import {Screen} from '../../components';
+import type {PeriodQuery} from '@carpool/core';
+import {useState} from 'react';
+import {useMyBookingsInfiniteQuery} from '../../api/bookings';
+import {usePostedTripsInfiniteQuery} from '../../api/trips';
+import {Chip, ChipRow, EmptyState, Screen, Segments} from '../../components';
+import {PagedList} from '../../components/PagedList';
+import {useRefetchOnFocus} from '../../hooks';
+import {t} from '../../i18n';
+import type {TabProps} from '../../navigation';
+import {BookingCard} from './BookingCard';
+import {PostedTripCard} from './PostedTripCard';
+import {RatingsOwed} from './RatingsOwed';
 
-export function TripsScreen() {
-  return <Screen title="Trips" />;
+const KINDS = ['bookings', 'posted'] as const;
+const PERIODS = ['upcoming', 'past'] as const;
+
+type Kind = (typeof KINDS)[number];
+
+export function TripsScreen({navigation}: TabProps<'Trips'>) {
+  const [chosenKind, setKind] = useState<Kind>();
+  const [when, setWhen] = useState<PeriodQuery['when']>('upcoming');
+  const bookings = useMyBookingsInfiniteQuery(when);
+  const posted = usePostedTripsInfiniteQuery(when);
+  useRefetchOnFocus(bookings);
+  useRefetchOnFocus(posted);
+
+  // Someone who is only driving lands on their own trips.
+  const onlyDriving =
+    bookings.currentData?.pages[0]?.bookings.length === 0 &&
+    Boolean(posted.currentData?.pages[0]?.trips.length);
+  const kind = chosenKind ?? (onlyDriving ? 'posted' : 'bookings');
+
+  const header = (
+    <>
+      <Segments
+        options={KINDS.map(value => ({value, label: t(`trips.kind.${value}`)}))}
+        value={kind}
+        onChange={setKind}
+      />
+      <ChipRow wrap>
+        {PERIODS.map(period => (
+          <Chip
+            key={period}
+            label={t(`trips.when.${period}`)}
+            selected={period === when}
+            onPress={() => {
+              setKind(kind);
+              setWhen(period);
+            }}
+          />
+        ))}
+      </ChipRow>
+      <RatingsOwed />
+    </>
+  );
+  const empty = (
+    <EmptyState
+      icon={kind === 'bookings' ? 'ticket-confirmation-outline' : 'steering'}
+      title={t(`trips.empty.${kind}.${when}`)}
+      message={t(`trips.empty.${kind}.message`)}
+      action={{
+        label: t(`trips.empty.${kind}.action`),
+        onPress: () => navigation.navigate(kind === 'bookings' ? 'Find' : 'Drive'),
+      }}
+    />
+  );
+
+  return (
+    <Screen title={t('trips.title')} scroll={false}>
+      {kind === 'bookings' ? (
+        <PagedList
+          {...{header, empty}}
+          query={bookings}
+          itemsOf={page => page.bookings}
+          renderItem={booking => <BookingCard booking={booking} />}
+        />
+      ) : (
+        <PagedList
+          {...{header, empty}}
+          query={posted}
+          itemsOf={page => page.trips}
+          renderItem={trip => <PostedTripCard trip={trip} />}
+        />
+      )}
+    </Screen>
+  );
 }

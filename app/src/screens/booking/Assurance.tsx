@@ -1,0 +1,51 @@
+import {
+  formatMoney,
+  isFreeCancellation,
+  lateCancellationSplit,
+  tripWindows,
+  type TripSummary,
+} from '@carpool/core';
+import {IconDisc, Row, Stack, Text, type IconName} from '../../components';
+import {useServerNow} from '../../hooks/useServerNow';
+import {t} from '../../i18n';
+import {formatDeadline} from './deadline';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail: string;
+}
+
+/** One promise about the rider's money. */
+export function Assurance({icon, title, detail}: Props) {
+  return (
+    <Row gap="md" align="flex-start">
+      <IconDisc name={icon} size={36} />
+      <Stack grow gap="xxs">
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="meta" color="muted">
+          {detail}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+/** The cancellation rule, in this fare's dollars and this trip's deadline. */
+export function CancellationPolicy({trip, fareCents}: {trip: TripSummary; fareCents: number}) {
+  const departAt = new Date(trip.departAt);
+  const stage = isFreeCancellation(departAt, useServerNow()) ? 'free' : 'late';
+  const {refundCents} = lateCancellationSplit(fareCents);
+  const terms = {
+    deadline: formatDeadline(tripWindows(departAt).freeCancellationEndsAt, trip),
+    refund: formatMoney(refundCents),
+    fee: formatMoney(fareCents - refundCents),
+  };
+  return (
+    <Assurance
+      icon="calendar-remove-outline"
+      title={t(`booking.policy.${stage}`, terms)}
+      detail={`${t(`booking.policy.${stage}Detail`, terms)} ${t('booking.policy.driverCancels')}`}
+    />
+  );
+}

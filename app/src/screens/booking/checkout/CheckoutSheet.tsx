@@ -1,0 +1,111 @@
+import {firstName, formatMoney, SECOND} from '@carpool/core';
+import {useEffect, useState} from 'react';
+import {ActivityIndicator} from 'react-native';
+import {Banner, Button, Sheet, Stack, Text} from '../../../components';
+import {SeatMap} from '../../../components/seats/SeatMap';
+import {t} from '../../../i18n';
+import {CardFields} from '../../../payments/CardFields';
+import {makeStyles, useTheme} from '../../../theme';
+import {PriceChange} from './PriceChange';
+import type {Checkout} from './useCheckout';
+
+type Props = {checkout: Checkout};
+
+/** One sheet serves both steps, since a phone can't close one modal as it opens another. */
+export function CheckoutSheet({checkout}: Props) {
+  const {sheet, busy, checking} = checkout;
+  return (
+    <Sheet
+      visible={sheet !== undefined}
+      dismissible={!busy}
+      onClose={() => checkout.showSheet(undefined)}
+      title={t(sheet === 'seat' ? 'booking.checkout.chooseSeat' : 'booking.card.title')}>
+      {sheet === 'seat' && <SeatStep checkout={checkout} />}
+      {sheet === 'card' && (checking ? <Checking /> : <CardStep checkout={checkout} />)}
+    </Sheet>
+  );
+}
+
+export function SeatProblem({checkout: {seatProblem}}: Props) {
+  if (!seatProblem) return null;
+  return (
+    <Banner
+      tone="danger"
+      title={t(`booking.checkout.${seatProblem}`)}
+      message={t(`booking.checkout.${seatProblem}Detail`)}
+    />
+  );
+}
+
+function SeatStep({checkout}: Props) {
+  const {trip, seatNo, seatProblem, chooseSeat} = checkout;
+  return (
+    <>
+      <SeatProblem checkout={checkout} />
+      <SeatMap
+        mode="pick"
+        layout={trip.car.layout}
+        seats={trip.seats}
+        selectedSeat={seatProblem ? undefined : seatNo}
+        onPressSeat={chooseSeat}
+      />
+    </>
+  );
+}
+
+function CardStep({checkout}: Props) {
+  const {trip, card, seatNo, busy, priceMoved} = checkout;
+  const amount = formatMoney(checkout.fareCents);
+  const justRepriced = useJustRepriced(priceMoved);
+  return (
+    <>
+      <Text color="muted">
+        {t('booking.checkout.summary', {seatNo, name: firstName(trip.driver.name), amount})}
+      </Text>
+      <CardFields form={card} />
+      {priceMoved ? (
+        <PriceChange checkout={checkout} />
+      ) : (
+        <>
+          <Banner tone="danger" message={card.formError?.message} />
+          <Button
+            icon="lock-outline"
+            label={t('booking.checkout.pay', {amount})}
+            loading={busy}
+            disabled={justRepriced}
+            onPress={checkout.pay}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+/** Pay appears where Accept was, so it waits out the second half of a double tap. */
+function useJustRepriced(priceMoved: boolean) {
+  const [recently, setRecently] = useState(false);
+  useEffect(() => {
+    if (priceMoved) return setRecently(true);
+    const timer = setTimeout(() => setRecently(false), SECOND / 2);
+    return () => clearTimeout(timer);
+  }, [priceMoved]);
+  return recently;
+}
+
+function Checking() {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <Stack role="status" aria-live="polite" align="center" style={styles.checking}>
+      <ActivityIndicator aria-hidden size="large" color={colors.brand} />
+      <Text variant="heading" align="center">
+        {t('booking.checkout.checking')}
+      </Text>
+      <Text color="muted" align="center">
+        {t('booking.checkout.checkingDetail')}
+      </Text>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({checking: {padding: space.xxl}}));

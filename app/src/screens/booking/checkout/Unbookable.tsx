@@ -1,0 +1,48 @@
+import type {Trip} from '@carpool/core';
+import {EmptyState} from '../../../components';
+import {t} from '../../../i18n';
+import {useAppNavigation} from '../../../navigation/routes';
+
+const ICONS = {
+  booked: 'ticket-confirmation-outline',
+  own: 'steering',
+  cancelled: 'car-off',
+  departed: 'clock-outline',
+  full: 'car-seat',
+} as const;
+
+type Reason = keyof typeof ICONS;
+
+export function whyUnbookable(trip: Trip, viewerId: string): Reason | undefined {
+  if (trip.myBookingId) return 'booked';
+  if (trip.driver.id === viewerId) return 'own';
+  if (trip.status === 'open') return undefined;
+  return trip.status === 'completed' ? 'departed' : trip.status;
+}
+
+export function Unbookable({trip, reason}: {trip: Trip; reason: Reason}) {
+  const navigation = useAppNavigation();
+  const {id: tripId, myBookingId: bookingId} = trip;
+  const action = bookingId
+    ? {
+        label: t('booking.checkout.viewBooking'),
+        onPress: () => navigation.replace('BookingDetail', {bookingId}),
+      }
+    : reason === 'own'
+      ? {
+          label: t('booking.checkout.viewTrip'),
+          onPress: () => navigation.replace('MyTrip', {tripId}),
+        }
+      : {
+          label: t('booking.checkout.findRide'),
+          onPress: () => navigation.popTo('Tabs', {screen: 'Find'}),
+        };
+  return (
+    <EmptyState
+      icon={ICONS[reason]}
+      title={t(`booking.checkout.closed.${reason}.title`)}
+      message={t(`booking.checkout.closed.${reason}.message`)}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import type {Trip} from '@carpool/core';
+import {useState} from 'react';
+import {toApiError} from '../../../api';
+import {useHaptics} from '../../../hooks';
+import {useAppNavigation, type StackParams} from '../../../navigation/routes';
+import {useCardForm} from '../../../payments/CardFields';
+import {usePayment} from './usePayment';
+
+export type Choice = StackParams['Checkout'];
+
+/** The stops that were asked for, or the trip's own ends. What is shown is what gets booked. */
+function chosenStops({stops}: Trip, {pickupId, dropoffId}: Choice) {
+  const indexOf = (id?: string) => stops.findIndex(({place}) => place.id === id);
+  const from = Math.min(Math.max(indexOf(pickupId), 0), stops.length - 2);
+  const to = indexOf(dropoffId) > from ? indexOf(dropoffId) : stops.length - 1;
+  const [pickup, dropoff] = [stops[from], stops[to]];
+  if (!pickup || !dropoff) throw new Error('A trip has at least two stops.');
+  return {pickup, dropoff};
+}
+
+export function useCheckout(trip: Trip, choice: Choice) {
+  const navigation = useAppNavigation();
+  const haptic = useHaptics();
+  const card = useCardForm();
+  const payment = usePayment(trip.id);
+  const [sheet, setSheet] = useState<'card' | 'seat'>();
+  // Only a fare that the rider has seen and agreed to is ever sent.
+  const [fareCents, setFareCents] = useState(trip.priceCents);
+  const [seatLost, setSeatLost] = useState(false);
+  const [paid, setPaid] = useState(false);
+
+  const stops = chosenStops(trip, choice);
+  const busy = card.submitting || paid;
+  const seat = trip.seats.find(({seatNo}) => seatNo === choice.seatNo);
+  // The rider's own payment takes the seat too, so the map says nothing while one is under way.
+  const seatProblem = busy
+    ? undefined
+    : seatLost || seat?.state === 'booked'
+      ? ('seatTaken' as const)
+      : seat?.state === 'available'
+        ? undefined
+        : ('seatGone' as const);
+
+  const pay = () =>
+    card.submit(async cardToken => {
+      try {
+        const booking = await payment.pay({
+          seat: choice.seatNo,
+          cardToken,
+          fareCents,
+          pickupId: stops.pickup.place.id,
+          dropoffId: stops.dropoff.place.id,
+        });
+        if (!booking) return;
+        setPaid(true);
+        if (booking.status === 'held') haptic('success');
+        navigation.replace('BookingDetail', {bookingId: booking.id});
+      } catch (error) {
+        if (toApiError(error).code !== 'seat_taken') throw error;
+        haptic('warning');
+        setSeatLost(true);
+        setSheet('seat');
+      }
+    });
+
+  return {
+    trip,
+    ...stops,
+    card,
+    busy,
+    checking: payment.checking,
+    sheet: sheet && seatProblem ? 'seat' : sheet,
+    showSheet: setSheet,
+    seatNo: choice.seatNo,
+    seatProblem,
+    chooseSeat(seatNo: number) {
+      navigation.setParams({seatNo});
+      setSeatLost(false);
+      setSheet(seatProblem && card.values.number ? 'card' : undefined);
+    },
+    fareCents,
+    priceMoved: !busy && trip.priceCents !== fareCents,
+    acceptPrice() {
+      setFareCents(trip.priceCents);
+      card.reset(card.values);
+    },
+    pay,
+  };
+}
+
+export type Checkout = ReturnType<typeof useCheckout>;

@@ -1,0 +1,47 @@
+import {firstName, formatMoney, type Booking} from '@carpool/core';
+import {Card, CodeBoxes, Divider, IconDisc, Row, Stack, Text} from '../../../components';
+import {t} from '../../../i18n';
+import {useLargeText} from '../../../theme';
+import {StarsGiven} from '../RatingPrompt';
+import {STATUS_LOOKS} from '../status';
+
+/** Where the booking and its money stand, and the code for as long as it is good. */
+export function StatusCard({booking}: {booking: Booking}) {
+  const {status, pickupCode} = booking;
+  const {icon, tone} = STATUS_LOOKS[status];
+  const name = firstName(booking.driver.name);
+  return (
+    <Card gap="lg">
+      <Row gap="md">
+        {!useLargeText() && <IconDisc name={icon} tone={tone} size={48} />}
+        <Stack grow gap="xxs" aria-live="polite">
+          <Text role="heading" variant="title">
+            {t(`booking.detail.headline.${status}`)}
+          </Text>
+          <Text color="muted">
+            {t(`booking.detail.meaning.${status}`, {
+              name,
+              fare: formatMoney(booking.fareCents),
+              refund: formatMoney(booking.refundCents),
+            })}
+          </Text>
+        </Stack>
+      </Row>
+      <StarsGiven booking={booking} />
+      {pickupCode !== undefined && (
+        <>
+          <Divider dashed />
+          <Stack gap="sm">
+            <Text variant="label" color="muted" align="center">
+              {t('booking.detail.code')}
+            </Text>
+            <CodeBoxes label={t('booking.detail.code')} value={pickupCode} />
+            <Text variant="meta" color="muted" align="center">
+              {t('booking.detail.codeHelp', {name})}
+            </Text>
+          </Stack>
+        </>
+      )}
+    </Card>
+  );
+}

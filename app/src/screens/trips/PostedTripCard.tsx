@@ -1,0 +1,39 @@
+import type {PostedTrips, TripStatus} from '@carpool/core';
+import {formatDateTime} from '../../format/time';
+import {t} from '../../i18n';
+import {useAppNavigation} from '../../navigation/routes';
+import type {Tone} from '../../theme';
+import {TripCard, type TagProps} from './TripCard';
+
+const TONES: Record<TripStatus, Tone> = {
+  open: 'success',
+  full: 'info',
+  departed: 'warning',
+  completed: 'brand',
+  cancelled: 'neutral',
+};
+
+export function PostedTripCard({trip}: {trip: PostedTrips['trips'][number]}) {
+  const navigation = useAppNavigation();
+  const {status, seatsBooked, seatsFree} = trip;
+  const tags: TagProps[] = [
+    {
+      label: status === 'open' ? t('trips.free', {count: seatsFree}) : t(`trips.status.${status}`),
+      tone: TONES[status],
+    },
+  ];
+  if (status !== 'cancelled') {
+    const label = seatsBooked > 0 ? t('trips.riders', {count: seatsBooked}) : t('trips.noRiders');
+    tags.push({label, icon: 'account-multiple-outline'});
+  }
+  return (
+    <TripCard
+      when={formatDateTime(trip.departAt, trip.origin.timeZone)}
+      from={trip.origin}
+      to={trip.dest}
+      priceCents={trip.priceCents}
+      tags={tags}
+      onPress={() => navigation.navigate('MyTrip', {tripId: trip.id})}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import {formatPrice, type Place} from '@carpool/core';
+import type {ComponentProps, ReactNode} from 'react';
+import {Card, Divider, Icon, RouteTimeline, Row, Tag, Text} from '../../components';
+import {placeLabel, routeLabel, spoken} from '../../format/time';
+
+export type TagProps = ComponentProps<typeof Tag>;
+
+interface Props {
+  when: string;
+  from: Place;
+  to: Place;
+  priceCents: number;
+  tags: TagProps[];
+  /** Who it is with, to look at and to hear. */
+  person?: {view: ReactNode; sentence: string};
+  onPress: () => void;
+}
+
+export function TripCard({when, from, to, priceCents, tags, person, onPress}: Props) {
+  const price = formatPrice(priceCents);
+  const facts = [routeLabel(from, to), when, price, ...tags.map(tag => tag.label)];
+  return (
+    <Card
+      onPress={onPress}
+      label={spoken([...facts, ...(person ? [person.sentence] : [])].join(', '))}>
+      <Row>
+        <Icon name="calendar-blank-outline" size={16} color="link" />
+        <Text grow variant="metaStrong" color="link">
+          {when}
+        </Text>
+        <Text variant="price" color="money" style={{flexShrink: 0}}>
+          {price}
+        </Text>
+      </Row>
+      <RouteTimeline compact stops={[{title: placeLabel(from)}, {title: placeLabel(to)}]} />
+      <Row wrap>
+        {tags.map(tag => (
+          <Tag key={tag.label} {...tag} />
+        ))}
+      </Row>
+      {person && <Divider />}
+      {person?.view}
+    </Card>
+  );
+}
