@@ -90,5 +90,5 @@ function FullCard({person, role, car, onPress}: FullProps) {
 const useStyles = makeStyles(({colors, radius, space}) => ({
   body: {gap: space.md, padding: space.lg},
   review: {padding: space.md, borderRadius: radius.control, backgroundColor: colors.fill},
-  badge: {paddingHorizontal: space.lg, paddingVertical: space.xs},
+  badge: {paddingHorizontal: space.lg},
 }));

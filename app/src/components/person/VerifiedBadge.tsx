@@ -48,6 +48,6 @@ export function VerifiedBadge({school, style}: {school: string; style?: StylePro
 }
 
 const useStyles = makeStyles(({space}) => ({
-  badge: {flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%'},
+  badge: {flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm},
   words: {flexGrow: 1},
 }));

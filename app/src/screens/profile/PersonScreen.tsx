@@ -70,17 +70,24 @@ const LOADING = (
 
 export function PersonScreen({route, navigation}: ScreenProps<'Person'>) {
   const me = useMe();
-  const query = useGetProfileQuery(route.params.userId);
-  const isMine = route.params.userId === me.id;
+  const {userId} = route.params;
+  const query = useGetProfileQuery(userId);
+  const isMine = userId === me.id;
   const edit = {
     icon: 'pencil-outline',
     label: t('profile.menu.edit'),
     onPress: () => navigation.navigate('EditProfile'),
   } as const;
+  // A long list of reviews would otherwise bury the way to report someone.
+  const flag = {
+    icon: 'flag-outline',
+    label: t('profile.person.flag'),
+    onPress: () => navigation.navigate('Report', {userId}),
+  } as const;
   return (
     <Screen
       title={t('profile.person.title')}
-      action={isMine ? edit : undefined}
+      action={isMine ? edit : query.currentData && flag}
       onRefresh={query.refetch}>
       <QueryState query={query} skeleton={LOADING}>
         {profile => (

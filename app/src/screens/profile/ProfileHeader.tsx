@@ -28,7 +28,7 @@ function RoadBanner() {
           strokeDasharray="10 10"
           strokeLinecap="round"
         />
-        <Circle cx={66} cy={26} r={11} fill={colors.star} />
+        <Circle cx={284} cy={22} r={10} fill={colors.star} />
       </Svg>
     </View>
   );
