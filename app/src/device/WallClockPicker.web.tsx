@@ -32,5 +32,5 @@ const field: CSSProperties = {
   color: 'CanvasText',
   backgroundColor: 'transparent',
   borderStyle: 'solid',
-  borderColor: 'color-mix(in srgb, CanvasText 16%, transparent)',
+  borderColor: 'color-mix(in srgb, CanvasText 42%, transparent)',
 };

@@ -1,6 +1,6 @@
 // What each phone module and its browser twin have in common.
-import type {ReactNode} from 'react';
-import type {ScrollViewProps, StyleProp, ViewStyle} from 'react-native';
+import type {ReactNode, Ref} from 'react';
+import type {ScrollView, ScrollViewProps, StyleProp, ViewStyle} from 'react-native';
 
 export interface Settings {
   /** The server's origin, with no slash at the end. */
@@ -77,6 +77,7 @@ export interface WallClockPickerProps extends DatePickerProps {
 }
 
 export interface KeyboardScrollProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   /** Room kept between the focused field and the keyboard. */
   bottomOffset?: number;
 }

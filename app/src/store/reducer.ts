@@ -6,11 +6,19 @@ import {connectionSlice} from './connection';
 import {offlineCacheSlice} from './offlineCache';
 import {recentsSlice} from './recents';
 import {sessionCleared, sessionSlice, type SessionState} from './session';
+import {tripDraftSlice} from './tripDraft';
 
 /** Raise this when a saved shape changes. What another version saved is dropped and fetched again. */
 const CACHE_VERSION = 1;
 
-const slices = combineSlices(api, sessionSlice, connectionSlice, offlineCacheSlice, recentsSlice);
+const slices = combineSlices(
+  api,
+  sessionSlice,
+  connectionSlice,
+  offlineCacheSlice,
+  recentsSlice,
+  tripDraftSlice,
+);
 export type RootState = ReturnType<typeof slices>;
 
 function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
@@ -33,7 +41,7 @@ export const reducer = persistReducer<RootState, UnknownAction>(
     key: 'carpool',
     version: CACHE_VERSION,
     storage: AsyncStorage,
-    whitelist: ['session', 'offlineCache', 'recents'],
+    whitelist: ['session', 'offlineCache', 'recents', 'tripDraft'],
     transforms: [withoutToken],
     migrate: async saved => (saved?._persist.version === CACHE_VERSION ? saved : undefined),
     timeout: 0,

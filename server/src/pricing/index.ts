@@ -2,6 +2,7 @@ import {directionsQuerySchema, directionsSchema} from '@carpool/core';
 import type {Feature} from '../http/feature';
 import {knownPlace} from '../place-search/known-place';
 import {findRoute} from '../trips/find-route';
+import {otherPrices} from './other-prices';
 import {suggestPrice} from './suggest-price';
 
 export const pricing: Feature = {
@@ -15,11 +16,16 @@ export const pricing: Feature = {
           response: {200: directionsSchema},
         },
       },
-      async ({query}) => {
+      async ({query, viewer}) => {
         const origin = knownPlace(services, query.origin, 'origin');
         const dest = knownPlace(services, query.dest, 'dest');
         const route = findRoute(services, origin, dest, 'dest');
-        return {...route, ...(await suggestPrice(services, route))};
+        const {date} = query;
+        const [suggested, others] = await Promise.all([
+          suggestPrice(services, route),
+          date ? otherPrices(services, viewer.id, {origin, dest, date}) : undefined,
+        ]);
+        return {...route, ...suggested, otherPrices: others};
       },
     );
   },

@@ -1,5 +1,6 @@
 import {
   blockedSeatsProblem,
+  chosenStops,
   DAY,
   departureProblem,
   offeredSeats,
@@ -11,7 +12,6 @@ import {announceTrip} from '../alerts/announce-trip';
 import {scheduleTripDeadlines} from '../bookings/trip-deadlines';
 import {listCars} from '../cars/garage';
 import type {Db, Trx} from '../db/database';
-import type {RoadRoute} from '../geography';
 import {spendAllowance, type Allowance} from '../http/allowance';
 import {forbidden, invalid, unauthenticated} from '../http/errors';
 import {knownPlace} from '../place-search/known-place';
@@ -64,7 +64,7 @@ async function createTrip(
   const departAt = new Date(newTrip.departAt);
   const origin = knownPlace(services, newTrip.originId, 'originId');
   const dest = knownPlace(services, newTrip.destId, 'destId');
-  const route = withChosenStops(findRoute(services, origin, dest, 'destId'), newTrip);
+  const route = findRoute(services, origin, dest, 'destId');
   const car = (await listCars(services.db, driverId)).find(({id}) => id === newTrip.carId);
   if (!car) throw invalid({carId: 'Choose one of your cars'});
   refuseProblems({
@@ -86,7 +86,7 @@ async function createTrip(
         carModel: car.model,
         carColor: car.color,
         carLayout: car.layout,
-        routeId: await saveRoute(trx, route),
+        routeId: await saveRoute(trx, {...route, stops: chosenStops(route.stops, newTrip)}),
         originName: origin.name,
         originLat: origin.lat,
         originLng: origin.lng,
@@ -111,16 +111,6 @@ async function createTrip(
     await announceTrip(trx, trip.id);
     return trip.id;
   });
-}
-
-function withChosenStops(route: RoadRoute, {stopsOnTheWay = true, skippedStopIds}: NewTrip) {
-  const stops = route.stops.filter(
-    ({place}, index) =>
-      index === 0 ||
-      index === route.stops.length - 1 ||
-      (stopsOnTheWay && !skippedStopIds?.includes(place.id)),
-  );
-  return {...route, stops};
 }
 
 /** Makes a double tap take turns, and keeps a trip from slipping past a suspension or deletion. */

@@ -1,4 +1,4 @@
-import {instantSchema, shift, tripWindows, type PeriodQuery, type PostedTrips} from '@carpool/core';
+import {shift, tripWindows, type PeriodQuery, type PostedTrips} from '@carpool/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../db/paging';
@@ -6,7 +6,7 @@ import type {Services} from '../services';
 import {SEATED} from './load-trip';
 import {toTripSummary} from './summary';
 
-const positionSchema = z.tuple([instantSchema, z.guid()]);
+const positionSchema = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), z.guid()]);
 
 /** A trip stays upcoming while codes can be entered, unless it is completed or cancelled first. */
 export async function listPostedTrips(
@@ -47,7 +47,7 @@ export async function listPostedTrips(
     .orderBy('trips.id', order)
     .limit(PAGE_SIZE + 1)
     .execute();
-  const {page, nextCursor} = toPage(rows, ({departAt, id}) => [departAt, id]);
+  const {page, nextCursor} = toPage(rows, ({departAt, id}) => [departAt.getTime(), id]);
   return {
     trips: page.map(trip => ({...toTripSummary(trip), seatsBooked: trip.seatsBooked ?? 0})),
     nextCursor,

@@ -29,7 +29,7 @@ const PRESSABLE: Record<Mode, SeatKind[]> = {
 };
 
 const aboutRider = ({year, school}: NonNullable<Seat['rider']>) =>
-  `${t(`drive.seats.years.${year}`)}, ${school}`;
+  `${t(`profile.years.${year}`)}, ${school}`;
 
 function labelOf({seatNo, rider}: Seat, kind: SeatKind) {
   return rider && kind === 'booked'

@@ -1,5 +1,86 @@
-import {Screen} from '../../components';
+import {useEffect, useRef, useState} from 'react';
+import type {ScrollView} from 'react-native';
+import {Banner, Button, ConfirmDialog, Screen} from '../../components';
+import {t} from '../../i18n';
+import type {TabProps} from '../../navigation/routes';
+import {PayoutAccountSheet} from '../payouts/PayoutAccountSheet';
+import {PriceStep} from './post/PriceStep';
+import {ProblemScroll} from './post/ProblemScroll';
+import {Progress} from './post/Progress';
+import {Repost} from './post/Repost';
+import {ReviewStep} from './post/ReviewStep';
+import {RouteStep} from './post/RouteStep';
+import {SeatsStep} from './post/SeatsStep';
+import {LAST_STEP, STEPS} from './post/steps';
+import {useHardwareBack} from './post/useHardwareBack';
+import {usePosting} from './post/usePosting';
 
-export function DriveScreen() {
-  return <Screen title="Drive" />;
+const BODIES = {route: RouteStep, seats: SeatsStep, price: PriceStep, review: ReviewStep};
+
+export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
+  const posting = usePosting();
+  const {draft, refused, edit, start} = posting;
+  const {step} = draft;
+  const {name} = STEPS[step] ?? STEPS[0];
+  const Body = BODIES[name];
+  const scroll = useRef<ScrollView>(null);
+  const [restarting, setRestarting] = useState(false);
+  useHardwareBack(step);
+  useEffect(() => {
+    scroll.current?.scrollTo({y: 0, animated: false});
+  }, [step]);
+
+  return (
+    <Screen
+      title={t('drive.title')}
+      scrollRef={scroll}
+      onBack={step > 0 ? () => edit({step: step - 1}) : undefined}
+      action={
+        draft.dest
+          ? {icon: 'restart', label: t('drive.restart.action'), onPress: () => setRestarting(true)}
+          : undefined
+      }
+      footer={
+        <>
+          <Banner tone="danger" message={refused.message} />
+          <Button
+            label={t(step === LAST_STEP ? 'drive.publish' : 'drive.next')}
+            loading={posting.publishing}
+            onPress={posting.advance}
+          />
+        </>
+      }>
+      <ProblemScroll scroll={scroll} refused={refused}>
+        <Progress step={step} name={name} />
+        <Body {...posting} />
+      </ProblemScroll>
+      <PayoutAccountSheet
+        visible={posting.askingForBank}
+        onClose={() => posting.setAskingForBank(false)}
+      />
+      <ConfirmDialog
+        visible={restarting}
+        tone="danger"
+        icon="restart"
+        title={t('drive.restart.title')}
+        message={t('drive.restart.message')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.keep')}
+        onCancel={() => setRestarting(false)}
+        onConfirm={() => {
+          setRestarting(false);
+          start({});
+        }}
+      />
+      {params?.fromTripId && (
+        <Repost
+          tripId={params.fromTripId}
+          reverse={Boolean(params.reverse)}
+          draft={draft}
+          start={start}
+          onDone={() => navigation.setParams({fromTripId: undefined, reverse: undefined})}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,94 @@
-import {Screen} from '../../components';
+import type {Trip} from '@carpool/core';
+import {useEffect, type PropsWithChildren} from 'react';
+import {useTripQuery} from '../../api/trips';
+import {Card, Divider, MenuRow, QueryState, Screen, Stack, Text} from '../../components';
+import {SeatMap} from '../../components/seats/SeatMap';
+import {routeLabel} from '../../format/places';
+import {useMe, useRefetchOnFocus} from '../../hooks';
+import {t} from '../../i18n';
+import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {shareTrip} from '../trip/shareTrip';
+import {EditMenu} from './posted/EditMenu';
+import {Overview} from './posted/Overview';
+import {RouteDetails} from './posted/RouteDetails';
 
-export function MyTripScreen() {
-  return <Screen title="MyTrip" />;
+export function MyTripScreen({navigation, route: {params}}: ScreenProps<'MyTrip'>) {
+  const {tripId} = params;
+  const me = useMe();
+  const query = useTripQuery(tripId);
+  useRefetchOnFocus(query);
+  const trip = query.currentData;
+  const someoneElses = trip !== undefined && trip.driver.id !== me.id;
+
+  // A driver may send riders the address of this screen.
+  useEffect(() => {
+    if (someoneElses) navigation.replace('TripDetail', {tripId});
+  }, [someoneElses, navigation, tripId]);
+
+  return (
+    <Screen
+      title={t('drive.trip.title')}
+      onRefresh={query.refetch}
+      action={
+        trip?.status === 'open'
+          ? {
+              icon: 'share-variant-outline',
+              label: t('drive.trip.share'),
+              onPress: () => shareTrip(trip),
+            }
+          : undefined
+      }>
+      <QueryState query={query}>{loaded => !someoneElses && <Details trip={loaded} />}</QueryState>
+    </Screen>
+  );
+}
+
+function Details({trip}: {trip: Trip}) {
+  const navigation = useAppNavigation();
+  const repost = (reverse: boolean) =>
+    navigation.popTo('Tabs', {screen: 'Drive', params: {fromTripId: trip.id, reverse}});
+  return (
+    <>
+      <Overview trip={trip} />
+      {(trip.status === 'open' || trip.status === 'full') && (
+        <Section title={t('drive.trip.edit')}>
+          <EditMenu trip={trip} />
+        </Section>
+      )}
+      <Section title={t('drive.trip.seatsHeading')}>
+        <Card>
+          <SeatMap mode="view" layout={trip.car.layout} seats={trip.seats} />
+        </Card>
+      </Section>
+      <Section title={t('drive.trip.routeHeading')}>
+        <RouteDetails trip={trip} />
+      </Section>
+      <Card padded={false}>
+        <MenuRow
+          icon="repeat"
+          label={t('drive.trip.again')}
+          detail={t('drive.trip.againDetail')}
+          onPress={() => repost(false)}
+        />
+        <Divider />
+        <MenuRow
+          icon="keyboard-return"
+          label={t('drive.trip.return')}
+          detail={routeLabel(trip.dest, trip.origin)}
+          onPress={() => repost(true)}
+        />
+      </Card>
+    </>
+  );
+}
+
+function Section({title, children}: PropsWithChildren<{title: string}>) {
+  return (
+    <Stack>
+      <Text role="heading" variant="subheading">
+        {title}
+      </Text>
+      {children}
+    </Stack>
+  );
 }

@@ -7,6 +7,10 @@ create function map_cell(lat double precision, lng double precision) returns big
 create function corridor_of(one bigint, other bigint) returns bigint
   language sql immutable as 'select least(one, other) * 1000000 + greatest(one, other)';
 
+create index trips_on_corridor
+  on trips (corridor_of(map_cell(origin_lat, origin_lng), map_cell(dest_lat, dest_lng)), depart_at)
+  where status in ('open', 'full');
+
 -- What boarded riders paid, filed so that a price suggestion reads only its own corridor's recent past.
 create table carried_fares (
   booking_id uuid primary key references bookings on delete cascade,

@@ -1,0 +1,74 @@
+import {instantsAt, type Place} from '@carpool/core';
+import moment from 'moment-timezone';
+import {Chip, Field, FieldError, Row, Stack, Text} from '../../components';
+import {DayField} from '../../components/DayField';
+import {TimePicker} from '../../device/TimePicker';
+import {today} from '../../format/time';
+import {t} from '../../i18n';
+import type {Departure} from '../../store/tripDraft';
+import {useFontScale, useTheme} from '../../theme';
+import {formatClockTime} from './departure';
+
+interface Props {
+  origin: Place;
+  value: Departure;
+  onChange: (departure: Departure) => void;
+  error?: string;
+}
+
+export function DepartureFields({origin, value, onChange, error}: Props) {
+  const {dark} = useTheme();
+  const fontScale = useFontScale();
+  const atLeast = (width: number) => ({flexGrow: 1, flexShrink: 1, flexBasis: width * fontScale});
+  const {timeZone} = origin;
+  const instants = instantsAt(value.day || today(timeZone), value.time, timeZone);
+  const zoneAt = (instant?: Date) => moment(instant).tz(timeZone).format('z');
+  const time = formatClockTime(value.time);
+
+  return (
+    <Stack gap="sm">
+      <Row wrap gap="md" align="flex-start">
+        <Stack style={atLeast(184)}>
+          <DayField
+            label={t('drive.when.day')}
+            value={value.day}
+            min={today(timeZone)}
+            onChange={day => onChange({...value, day, occurrence: null})}
+          />
+        </Stack>
+        <Stack style={atLeast(146)}>
+          <Field label={t('drive.when.time')}>
+            <TimePicker
+              label={t('drive.when.time')}
+              value={value.time}
+              dark={dark}
+              onChange={chosen => onChange({...value, time: chosen, occurrence: null})}
+            />
+          </Field>
+        </Stack>
+      </Row>
+      {instants.length > 1 && (
+        <Stack gap="sm" role="radiogroup" aria-label={t('drive.when.repeated', {time})}>
+          <Text>{t('drive.when.repeated', {time})}</Text>
+          <Row wrap>
+            {instants.map((instant, occurrence) => (
+              <Chip
+                key={occurrence}
+                label={`${t(occurrence ? 'drive.when.second' : 'drive.when.first', {time})} ${zoneAt(instant)}`}
+                detail={t(occurrence ? 'drive.when.afterChange' : 'drive.when.beforeChange')}
+                selected={value.occurrence === occurrence}
+                onPress={() => onChange({...value, occurrence})}
+              />
+            ))}
+          </Row>
+        </Stack>
+      )}
+      <FieldError>{error}</FieldError>
+      {!error && instants.length === 1 && (
+        <Text variant="meta" color="muted">
+          {t('drive.when.zone', {zone: zoneAt(instants[0])})}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,22 @@
+import type {CarDetails, Directions, Place} from '@carpool/core';
+import {formatDuration, formatMiles} from '../../format/time';
+import {t} from '../../i18n';
+
+export const carName = ({color, model}: CarDetails) => t('drive.car.name', {color, model});
+
+/** "223 mi · 3 hr 51 min · via I-81" */
+export const routeFacts = ({miles, minutes, via}: Pick<Directions, 'miles' | 'minutes' | 'via'>) =>
+  [formatMiles(miles), formatDuration(minutes), via && t('drive.route.via', {road: via})]
+    .filter(Boolean)
+    .join(' · ');
+
+const NAMED_STOPS = 4;
+
+export function stopNames(stops: {place: Place}[]) {
+  const names = stops
+    .slice(0, NAMED_STOPS)
+    .map(({place}) => place.name)
+    .join(', ');
+  const more = stops.length - NAMED_STOPS;
+  return more > 0 ? t('drive.route.andMore', {names, more}) : names;
+}

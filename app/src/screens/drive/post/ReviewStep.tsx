@@ -1,0 +1,74 @@
+import {formatPrice, parsePrice} from '@carpool/core';
+import {Card, Divider, MenuRow, Stack, Text} from '../../../components';
+import {PersonCard} from '../../../components/person/PersonCard';
+import {formatDateTime, routeLabel} from '../../../format/time';
+import {useMe} from '../../../hooks';
+import {t} from '../../../i18n';
+import {readDeparture} from '../departure';
+import {carName} from '../describe';
+import {PickupNoteField} from '../PickupNoteField';
+import {earningsLine} from '../price/Earnings';
+import {Anchor} from './ProblemScroll';
+import type {Posting} from './usePosting';
+
+export function ReviewStep({draft, car, seats, refused, edit, setAskingForBank}: Posting) {
+  const me = useMe();
+  const {origin, dest} = draft;
+  const {departAt, problem} = readDeparture(draft.departure, origin.timeZone);
+  const {cents} = parsePrice(draft.price);
+
+  return (
+    <>
+      <Card padded={false}>
+        <MenuRow
+          icon="map-marker-path"
+          label={dest ? routeLabel(origin, dest) : t('drive.route.chooseDest')}
+          detail={departAt ? formatDateTime(departAt, origin.timeZone) : problem}
+          onPress={() => edit({step: 0})}
+        />
+        <Divider />
+        <MenuRow
+          icon="car-seat"
+          label={car ? t('drive.seats.offered', {count: seats}) : t('drive.car.notLoaded')}
+          detail={car && carName(car)}
+          onPress={() => edit({step: 1})}
+        />
+        <Divider />
+        <MenuRow
+          icon="cash"
+          label={
+            cents ? `${formatPrice(cents)} ${t('drive.price.perSeat')}` : t('drive.steps.price')
+          }
+          detail={cents ? earningsLine(cents, seats) : undefined}
+          onPress={() => edit({step: 2})}
+        />
+      </Card>
+      {!me.hasPayoutAccount && (
+        <Card dashed padded={false}>
+          <MenuRow
+            icon="bank-outline"
+            label={t('drive.review.payoutMissing')}
+            detail={t('drive.review.payoutHelp')}
+            onPress={() => setAskingForBank(true)}
+          />
+        </Card>
+      )}
+      <Anchor field="pickupNote">
+        <PickupNoteField
+          value={draft.pickupNote}
+          error={refused.fields.pickupNote}
+          onChangeText={pickupNote => edit({pickupNote})}
+        />
+      </Anchor>
+      <Stack gap="xs">
+        <Text variant="metaStrong">{t('drive.review.seenAs')}</Text>
+        <Card>
+          <PersonCard variant="compact" role="driver" person={me} />
+        </Card>
+      </Stack>
+      <Text variant="meta" color="muted">
+        {t('drive.review.terms')}
+      </Text>
+    </>
+  );
+}

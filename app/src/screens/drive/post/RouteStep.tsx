@@ -1,0 +1,57 @@
+import {formatPrice, MAX_PRICE_CENTS, MIN_PRICE_CENTS, PLATFORM_FEE_PERCENT} from '@carpool/core';
+import {Banner, QueryState, Skeleton} from '../../../components';
+import {PlaceField} from '../../../components/places/PlaceField';
+import {t} from '../../../i18n';
+import {DepartureFields} from '../DepartureFields';
+import {Anchor} from './ProblemScroll';
+import {RoutePreview} from './RoutePreview';
+import type {Posting} from './usePosting';
+
+export function RouteStep({draft, route, refusal, refused, edit}: Posting) {
+  return (
+    <>
+      <Anchor field="originId">
+        <PlaceField
+          canLocate
+          label={t('drive.route.from')}
+          value={draft.origin}
+          error={refused.fields.originId ?? refusal.origin}
+          onChange={origin => edit({origin})}
+        />
+      </Anchor>
+      <Anchor field="destId">
+        <PlaceField
+          label={t('drive.route.to')}
+          value={draft.dest}
+          error={refused.fields.destId ?? refusal.dest}
+          onChange={dest => edit({dest})}
+        />
+      </Anchor>
+      <Anchor field="departAt">
+        <DepartureFields
+          origin={draft.origin}
+          value={draft.departure}
+          error={refused.fields.departAt}
+          onChange={departure => edit({departure})}
+        />
+      </Anchor>
+      {!draft.dest && (
+        <Banner
+          tone="success"
+          icon="hand-coin-outline"
+          title={t('drive.route.pitch')}
+          message={t('drive.route.pitchDetail', {
+            min: formatPrice(MIN_PRICE_CENTS),
+            max: formatPrice(MAX_PRICE_CENTS),
+            percent: 100 - PLATFORM_FEE_PERCENT,
+          })}
+        />
+      )}
+      {draft.dest && !refusal.origin && !refusal.dest && (
+        <QueryState query={route} skeleton={<Skeleton height={210} />}>
+          {directions => <RoutePreview directions={directions} draft={draft} edit={edit} />}
+        </QueryState>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import type {NewTrip, Trip} from '@carpool/core';
+import {nanoid} from 'nanoid';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import {toApiError} from '../../../api';
+import {usePostTripMutation} from '../../../api/trips';
+import {showToast} from '../../../components';
+import {useHaptics, useMe, useOnline} from '../../../hooks';
+import {t} from '../../../i18n';
+import {useAppNavigation} from '../../../navigation/routes';
+import {useAppDispatch} from '../../../store';
+import {draftEdited, draftStarted, type TripDraft} from '../../../store/tripDraft';
+import {firstProblem, LAST_STEP, type Problems, type TripField} from './steps';
+import {useTripDraft} from './useTripDraft';
+
+/** What stopped the last tap on Next or Publish. */
+interface Refusal {
+  fields: Problems;
+  /** The field to scroll to. */
+  at?: TripField;
+  message?: string;
+}
+
+const NO_REFUSAL: Refusal = {fields: {}};
+
+/** After a time-out the first try may have gone through, and the server then answers with that one. */
+const isAsSent = (posted: Trip, sent: NewTrip, seats: number) =>
+  posted.origin.id === sent.originId &&
+  posted.dest.id === sent.destId &&
+  posted.departAt === sent.departAt &&
+  posted.carId === sent.carId &&
+  posted.priceCents === sent.priceCents &&
+  posted.pickupNote === sent.pickupNote?.trim() &&
+  posted.seats.filter(({state}) => state !== 'blocked').length === seats;
+
+export function usePosting() {
+  const state = useTripDraft();
+  const {draft, check} = state;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const haptic = useHaptics();
+  const online = useOnline();
+  const {hasPayoutAccount} = useMe();
+  const [postTrip, {isLoading: publishing}] = usePostTripMutation();
+  const [refused, setRefused] = useState(NO_REFUSAL);
+  const [askingForBank, setAskingForBank] = useState(false);
+
+  function edit(changes: Partial<TripDraft>) {
+    setRefused(NO_REFUSAL);
+    dispatch(draftEdited(changes));
+  }
+
+  function start(fresh: Partial<TripDraft>) {
+    setRefused(NO_REFUSAL);
+    dispatch(draftStarted(fresh));
+  }
+
+  function refuse(fields: Problems, message?: string) {
+    const first = firstProblem(fields);
+    haptic('error');
+    setRefused(first ? {fields, at: first.field} : {fields, message});
+    if (first) dispatch(draftEdited({step: first.step}));
+    return false;
+  }
+
+  async function publish(trip: NewTrip) {
+    const idempotencyKey = draft.idempotencyKey ?? nanoid();
+    edit({idempotencyKey});
+    try {
+      const posted = await postTrip({trip, idempotencyKey}).unwrap();
+      navigation.navigate('MyTrip', {tripId: posted.id});
+      if (isAsSent(posted, trip, state.seats)) {
+        haptic('success');
+        showToast(t('drive.published'), 'success');
+        start({carId: trip.carId});
+      } else {
+        showToast(t('drive.publishedEarlier'), 'info');
+        edit({idempotencyKey: null});
+      }
+    } catch (thrown) {
+      const {code, fields, message} = toApiError(thrown);
+      if (code === 'payout_account_required') setAskingForBank(true);
+      else refuse(fields, message);
+    }
+  }
+
+  /** Goes on to the next step, or publishes from the last, if nothing so far has a problem. */
+  function advance() {
+    Keyboard.dismiss();
+    const {problems, trip} = check();
+    if ((firstProblem(problems)?.step ?? Infinity) <= draft.step) return refuse(problems);
+    if (draft.step < LAST_STEP || !trip) return edit({step: draft.step + 1});
+    return online && !hasPayoutAccount ? setAskingForBank(true) : publish(trip);
+  }
+
+  return {...state, refused, publishing, askingForBank, setAskingForBank, edit, start, advance};
+}
+
+export type Posting = ReturnType<typeof usePosting>;

@@ -1,0 +1,66 @@
+import {
+  blockedSeatsProblem,
+  offeredSeats,
+  parsePrice,
+  tripChangesSchema,
+  type NewTrip,
+} from '@carpool/core';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {toApiError} from '../../../api';
+import {useCarsQuery} from '../../../api/cars';
+import {useDirectionsQuery} from '../../../api/trips';
+import {useMe} from '../../../hooks';
+import {t} from '../../../i18n';
+import {useAppSelector} from '../../../store';
+import {readDeparture} from '../departure';
+import {priceText} from '../price/usePriceControl';
+import type {Problems} from './steps';
+
+/** The saved draft with its defaults filled in, and what it would publish. */
+export function useTripDraft() {
+  const me = useMe();
+  const draft = useAppSelector(state => state.tripDraft);
+  const {dest, blockedSeats, pickupNote} = draft;
+  const origin = draft.origin ?? me.campus;
+
+  const route = useDirectionsQuery(dest ? {origin: origin.id, dest: dest.id} : skipToken);
+  const refusal = route.error && !route.isFetching ? toApiError(route.error).fields : {};
+  const directions = route.currentData;
+
+  const garage = useCarsQuery();
+  const cars = garage.data?.cars ?? [];
+  const car = cars.find(({id}) => id === draft.carId) ?? cars[0];
+  const price = draft.price ?? (directions ? priceText(directions.suggestedPriceCents) : '');
+
+  /** Called at the moment of a tap, since a time that was far enough ahead may no longer be. */
+  function check(): {problems: Problems; trip?: NewTrip} {
+    const {departAt, problem: timeProblem} = readDeparture(draft.departure, origin.timeZone);
+    const {cents: priceCents, problem: priceProblem} = parsePrice(price);
+    const problems = {
+      originId: refusal.origin,
+      destId: dest ? refusal.dest : t('drive.route.chooseDest'),
+      departAt: timeProblem,
+      carId: car ? undefined : t(garage.data ? 'drive.car.required' : 'drive.car.notLoaded'),
+      blockedSeats: car && blockedSeatsProblem(car.layout, blockedSeats),
+      priceCents: priceProblem,
+      pickupNote: tripChangesSchema.safeParse({pickupNote}).error?.issues[0]?.message,
+    };
+    if (!dest || !departAt || !car || !priceCents) return {problems};
+    const {stopsOnTheWay, skippedStopIds} = draft;
+    const ids = {originId: origin.id, destId: dest.id, carId: car.id};
+    return {
+      problems,
+      trip: {...ids, departAt, priceCents, pickupNote, blockedSeats, stopsOnTheWay, skippedStopIds},
+    };
+  }
+
+  return {
+    draft: {...draft, origin, price},
+    route,
+    refusal,
+    garage,
+    car,
+    seats: car ? offeredSeats(car.layout, blockedSeats).length : 0,
+    check,
+  };
+}

@@ -1,0 +1,40 @@
+import type {Trip} from '@carpool/core';
+import {useState} from 'react';
+import {Card, MenuRow, RouteTimeline, Sheet, Text} from '../../../components';
+import {RouteMap} from '../../../components/map/RouteMap';
+import {formatStopTime, placeLabel} from '../../../format/time';
+import {t} from '../../../i18n';
+import {routeFacts, stopNames} from '../describe';
+
+export function RouteDetails({trip: {route, stops, departAt}}: {trip: Trip}) {
+  const [listing, setListing] = useState(false);
+  const onTheWay = stops.slice(1, -1);
+  return (
+    <>
+      <RouteMap polyline={route.polyline} stops={stops} />
+      <Text variant="metaStrong" color="muted" align="center">
+        {routeFacts(route)}
+      </Text>
+      <Card padded={false}>
+        <MenuRow
+          icon="map-marker-path"
+          label={t('drive.route.stops', {count: onTheWay.length})}
+          detail={stopNames(onTheWay)}
+          onPress={() => setListing(true)}
+        />
+      </Card>
+      <Sheet
+        visible={listing}
+        title={t('drive.route.stopsTitle')}
+        onClose={() => setListing(false)}>
+        <RouteTimeline
+          compact
+          stops={stops.map(stop => ({
+            title: placeLabel(stop.place),
+            detail: formatStopTime(stop, departAt, stops[0]),
+          }))}
+        />
+      </Sheet>
+    </>
+  );
+}

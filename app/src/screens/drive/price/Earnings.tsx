@@ -1,0 +1,57 @@
+import {
+  CENTS_PER_GALLON,
+  earningsAt,
+  estimateFuelCents,
+  formatMoney,
+  formatPrice,
+  MILES_PER_GALLON,
+  PLATFORM_FEE_PERCENT,
+} from '@carpool/core';
+import {Card, Divider, ReceiptRow, Text} from '../../../components';
+import {formatMiles} from '../../../format/places';
+import {t} from '../../../i18n';
+
+export function earningsLine(cents: number, seats: number) {
+  const {perSeatCents, totalCents} = earningsAt(cents, seats);
+  const perSeat = formatMoney(perSeatCents);
+  return seats > 1
+    ? t('drive.earnings.upTo', {perSeat, total: formatMoney(totalCents), count: seats})
+    : t('drive.earnings.perSeat', {perSeat});
+}
+
+const NO_AMOUNT = '—';
+
+/** It keeps its shape while the price is half typed, so that nothing below it jumps. */
+export function Earnings({cents, seats, miles}: {cents?: number; seats: number; miles?: number}) {
+  return (
+    <Card gap="sm">
+      <Text variant="subheading" color={cents ? 'money' : 'muted'}>
+        {cents ? earningsLine(cents, seats) : t('drive.earnings.waiting')}
+      </Text>
+      <Divider dashed />
+      <ReceiptRow
+        label={t('drive.earnings.riderPays')}
+        value={cents ? formatMoney(cents) : NO_AMOUNT}
+      />
+      <ReceiptRow
+        label={t('drive.earnings.fee', {percent: PLATFORM_FEE_PERCENT})}
+        value={cents ? `−${formatMoney(earningsAt(cents, seats).feeCents)}` : NO_AMOUNT}
+      />
+      {miles !== undefined && (
+        <>
+          <ReceiptRow
+            label={t('drive.earnings.fuel')}
+            value={t('drive.earnings.about', {amount: formatPrice(estimateFuelCents(miles))})}
+          />
+          <Text variant="caption" weight={500} color="muted">
+            {t('drive.earnings.fuelBasis', {
+              miles: formatMiles(miles),
+              mpg: MILES_PER_GALLON,
+              gallon: formatMoney(CENTS_PER_GALLON),
+            })}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import {parsePrice, type Directions, type DirectionsQuery} from '@carpool/core';
+import {useDirectionsQuery} from '../../../api/trips';
+import {Banner, Skeleton, Stack} from '../../../components';
+import {t} from '../../../i18n';
+import {Earnings} from './Earnings';
+import {PriceAdvice} from './PriceAdvice';
+import {PriceControl} from './PriceControl';
+import {priceText} from './usePriceControl';
+
+interface Props {
+  ride: Required<DirectionsQuery>;
+  /** Shown until the day's own answer comes. */
+  known?: Directions;
+  seats: number;
+  value: string;
+  onChange: (text: string) => void;
+  error?: string;
+}
+
+/** The price control with what it earns and what others ask: the same for posting and repricing. */
+export function PriceEditor({ride, known, seats, ...field}: Props) {
+  const query = useDirectionsQuery(ride);
+  const directions = query.currentData ?? known;
+  const {cents} = parsePrice(field.value);
+  return (
+    <Stack>
+      <PriceControl
+        {...field}
+        suggestedCents={directions?.suggestedPriceCents}
+        band={directions?.suggestion}
+      />
+      <Earnings cents={cents} seats={seats} miles={directions?.miles} />
+      {directions ? (
+        <PriceAdvice
+          directions={directions}
+          cents={cents}
+          onUse={suggested => field.onChange(priceText(suggested))}
+        />
+      ) : query.isError ? (
+        <Banner
+          message={t('drive.price.noSuggestion')}
+          action={{label: t('common.retry'), onPress: query.refetch}}
+        />
+      ) : (
+        <Skeleton height={136} />
+      )}
+    </Stack>
+  );
+}
