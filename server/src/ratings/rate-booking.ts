@@ -8,7 +8,6 @@ import type {Services} from '../services';
 async function findOwnBooking(db: Db, bookingId: string, userId: string) {
   const booking = await db
     .selectFrom('bookings')
-    .innerJoin('trips', 'trips.id', 'bookings.tripId')
     .innerJoin('users', user => user.on('users.id', '=', userId))
     .select(['riderId', 'driverId', 'boardedAt', 'departAt', 'users.name as raterName'])
     .where('bookings.id', '=', bookingId)

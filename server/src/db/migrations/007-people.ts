@@ -61,7 +61,7 @@ begin
   insert into companions
     select least(new.rider_id, aboard.id), greatest(new.rider_id, aboard.id), new.trip_id
     from (
-      select driver_id as id from trips where id = new.trip_id
+      select new.driver_id as id
       union select rider_id from bookings where trip_id = new.trip_id and boarded_at is not null
     ) aboard
     where aboard.id <> new.rider_id
