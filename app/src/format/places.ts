@@ -15,4 +15,4 @@ export const routeLabel = (origin: Named, dest: Named): string =>
 
 /** "225 mi", and never "0 mi" for a distance that there is. */
 export const formatMiles = (miles: number): string =>
-  t('find.miles', {miles: miles > 0 ? Math.max(1, Math.round(miles)) : 0});
+  t('find.miles', {miles: Math.max(Math.sign(miles), Math.round(miles)).toLocaleString('en-US')});

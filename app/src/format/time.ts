@@ -8,7 +8,7 @@ export * from './places';
 type Instant = Date | string;
 
 interface TimeOptions {
-  /** Marks the time with "~". Every time after a trip's start is an estimate. */
+  /** Says "about". Every time after a trip's start is an estimate. */
   estimate?: boolean;
 }
 
@@ -58,7 +58,7 @@ const dayOf = ({at, place}: Call) => dayIn(at, place.timeZone);
 
 /**
  * When a trip that leaves at `departAt` reaches a stop. Given the stop that the reader counts
- * `from`, it names the weekday once midnight has passed: "~1:10 AM Fri".
+ * `from`, it names the weekday once midnight has passed: "about 1:10 AM Fri".
  */
 export function formatStopTime(stop: Call, departAt: string, from?: Call): string {
   const estimate = Date.parse(stop.at) !== Date.parse(departAt);
@@ -67,7 +67,7 @@ export function formatStopTime(stop: Call, departAt: string, from?: Call): strin
   return from && dayOf(from) !== day ? `${time} ${moment.utc(day).format('ddd')}` : time;
 }
 
-/** "Thu, Feb 4 • ~4:05 PM" for a stop of a trip that leaves at `departAt`. */
+/** "Thu, Feb 4 • about 4:05 PM" for a stop of a trip that leaves at `departAt`. */
 export const formatStopDateTime = (stop: Call, departAt: string): string =>
   `${formatDate(stop.at, stop.place.timeZone)} • ${formatStopTime(stop, departAt)}`;
 
@@ -81,9 +81,6 @@ export function formatDuration(totalMinutes: number): string {
     : t('find.time.hoursAndMinutes', {hours, minutes});
 }
 
-/** Text for a screen reader, which would otherwise say "tilde" and "right arrow". */
+/** Text for a screen reader, which would otherwise say "right arrow" and "bullet". */
 export const spoken = (text: string): string =>
-  text
-    .replace(/~/g, `${t('find.time.about')} `)
-    .replace(/→/g, t('find.time.to'))
-    .replace(/ [•·]/g, ',');
+  text.replace(/→/g, t('find.time.to')).replace(/ [•·]/g, ',');

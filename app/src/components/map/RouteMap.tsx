@@ -16,7 +16,7 @@ interface Props {
   dropoffId?: string;
 }
 
-const HEIGHT = 210;
+const HEIGHT = 232;
 
 export function RouteMap({polyline, stops, pickupId, dropoffId}: Props) {
   const styles = useStyles();

@@ -12,7 +12,7 @@ export const END_FONT_SIZE = 12;
 export const TOWN_FONT_SIZE = 10;
 
 // SVG text can't be measured before it is drawn, so this is a generous average letter.
-const LETTER_WIDTH = 0.6;
+const LETTER_WIDTH = 0.56;
 const EDGE = 6;
 const MAX_TOWNS = 7;
 const MAX_NAME_LENGTH = 24;
@@ -40,6 +40,10 @@ function boxesBeside({x, y}: Point, {width, height}: Size, gap: number): Box[] {
     {x: left, y: level},
     {x: centre, y: above},
     {x: centre, y: below},
+    {x: x - width, y: below},
+    {x: x - width, y: above},
+    {x, y: below},
+    {x, y: above},
   ].map(corner => ({...corner, width, height}));
 }
 
@@ -76,7 +80,7 @@ export function placeLabels(view: Size, route: readonly Point[], ends: Spot[], t
 
   const endLabels = ends.map((end): Label => {
     const name = shortened(end.name);
-    const size = {width: name.length * END_FONT_SIZE * LETTER_WIDTH + 14, height: 24};
+    const size = {width: name.length * END_FONT_SIZE * LETTER_WIDTH + 16, height: 24};
     const cost = (box: Box) => hits(box, taken) * road.length + hits(box, road);
     const box = boxesBeside(end, size, 13)
       .map(option => keptIn(option, view))

@@ -12,7 +12,7 @@ export interface MappedRoute {
   dropoff: Place;
 }
 
-const MARGIN = 32;
+const MARGIN = 42;
 
 /** Everything that the drawn map shows, in the view's own points. */
 export function composeScene(route: MappedRoute, outlines: Outlines | undefined, view: Size) {

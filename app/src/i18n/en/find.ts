@@ -4,8 +4,7 @@ export const find = {
   time: {
     today: 'Today',
     tomorrow: 'Tomorrow',
-    estimate: '~{{time}}',
-    about: 'about',
+    estimate: 'about {{time}}',
     to: 'to',
     minutes: '{{minutes}} min',
     hours: '{{hours}} hr',
@@ -101,9 +100,8 @@ export const find = {
   },
   empty: {
     title: 'No rides yet for this route',
-    tryNearby: 'Nothing for {{day}} so far, but these days have rides.',
-    nothingNear:
-      'Nothing for {{day}} so far. Set an alert, or try another day or a larger town nearby.',
+    tryNearby: 'Nothing on {{day}}. Try a nearby day.',
+    nothingNear: 'Nothing on {{day}}. Set an alert, or try another day or a larger town nearby.',
   },
   searching: 'Rides',
   refused: "We can't search for that",
@@ -111,7 +109,7 @@ export const find = {
   alerts: {
     title: 'Alerts',
     add: 'Alert me',
-    pitch: 'Get a notice when a ride is posted for this route and day.',
+    pitch: 'Hear about new rides on this route and day.',
     on: 'Alert is on',
     onHelp: 'You will get a notice for each new ride on this route and day.',
     manage: 'Manage alerts',

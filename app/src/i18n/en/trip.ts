@@ -21,7 +21,6 @@ export const trip = {
     note: '“{{note}}”',
     showAll: 'Show all {{count}} stops',
     showFewer: 'Show fewer stops',
-    estimates: 'Times marked ~ are estimates.',
     onePrice: 'The price is the same from any stop.',
   },
   driver: 'Driver',

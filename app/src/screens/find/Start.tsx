@@ -2,12 +2,13 @@ import {useScrollToTop} from '@react-navigation/native';
 import {useRef} from 'react';
 import {ScrollView} from 'react-native';
 import {useGetSuggestionsQuery} from '../../api/search';
-import {EmptyState, IconButton, QueryState, Row, Stack, Text} from '../../components';
+import {EmptyState, QueryState, Stack} from '../../components';
 import {Section} from '../../components/Section';
 import {useMe, usePullToRefresh, useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation';
 import {space} from '../../theme';
+import {Heading} from './Heading';
 import {RecentSearches} from './RecentSearches';
 import {RideCard} from './RideCard';
 import {RouteTiles} from './RouteTiles';
@@ -30,16 +31,7 @@ export function Start({draft, onChange}: SearchFormProps) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{padding: space.lg, gap: space.xl}}>
       <Stack>
-        <Row gap="none">
-          <Text grow role="heading" aria-level={1} variant="hero">
-            {t('find.title')}
-          </Text>
-          <IconButton
-            icon="bookmark-outline"
-            label={t('find.alerts.title')}
-            onPress={() => navigation.navigate('Alerts')}
-          />
-        </Row>
+        <Heading />
         <SearchForm draft={draft} onChange={onChange} />
       </Stack>
       <RecentSearches onPick={onChange} />

@@ -101,9 +101,6 @@ export function Itinerary({trip, leg, onChange}: Props) {
           {facts.filter(Boolean).join('  ·  ')}
         </Text>
       </Row>
-      <Text variant="caption" weight={500} color="muted" align="center">
-        {t('trip.stops.estimates')}
-      </Text>
       {changing && (
         <OptionSheet
           visible

@@ -4,7 +4,7 @@ import {t} from '../../i18n';
 export function SeatsLeftTag({count}: {count: number}) {
   return (
     <Tag
-      icon="car-seat"
+      icon="seat-outline"
       tone={count === 1 ? 'warning' : 'neutral'}
       label={t('find.card.seatsLeft', {count})}
     />

@@ -1,0 +1,23 @@
+import {useGetAlertsQuery} from '../../api/alerts';
+import {Chip, Row, Text} from '../../components';
+import {t} from '../../i18n';
+import {useAppNavigation} from '../../navigation';
+
+export function Heading() {
+  const navigation = useAppNavigation();
+  const alerts = useGetAlertsQuery().data?.length;
+  return (
+    <Row wrap gap="xs" justify="space-between">
+      <Text role="heading" aria-level={1} variant="hero">
+        {t('find.title')}
+      </Text>
+      <Row gap="xs">
+        <Chip
+          label={t('find.alerts.title')}
+          count={alerts || undefined}
+          onPress={() => navigation.navigate('Alerts')}
+        />
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,226 @@
+import type {Page, Route} from '@playwright/test';
+import type {World} from '../server/test/world';
+import {changeSearch, dayChip, rideCards, searchFor, TRIP_DAY} from './finding';
+import {button, expect, shown, test} from './fixtures';
+import {expectAccessible} from './legibility';
+import {choosePlace} from './posting';
+
+/** The list recycles its cards, so their order is where they stand and not where the page has them. */
+const pricesInOrder = (page: Page) =>
+  rideCards(page).evaluateAll(cards =>
+    cards
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map(card => /\$[\d.]+/.exec(card.getAttribute('aria-label') ?? '')?.[0]),
+  );
+
+const expectPrices = (page: Page, prices: string[]) =>
+  expect.poll(() => pricesInOrder(page)).toEqual(prices);
+
+/** Holds back matching requests until the returned function lets them through and they have landed. */
+async function holdBack(page: Page, matches: (url: URL) => boolean) {
+  const held: Route[] = [];
+  await page.route(matches, route => void held.push(route));
+  return {
+    asked: () => expect.poll(() => held.length).toBeGreaterThan(0),
+    async release() {
+      const answer = page.waitForResponse(response => matches(new URL(response.url())));
+      await Promise.all(held.map(route => route.continue()));
+      await (await answer).finished();
+      await page.evaluate(() => new Promise(drawn => requestIdleCallback(drawn)));
+    },
+  };
+}
+
+/** Thursday's rides to New York: $40 at 10 AM, $22 at 2 PM with one seat, $30 at 7 PM from MIT. */
+async function threeRides(world: World) {
+  await world.postTrip(await world.driver());
+  await world.postTrip(await world.driver(), {
+    hoursAhead: 76,
+    priceCents: 2200,
+    blockedSeats: [3, 4, 5],
+  });
+  await world.postTrip(await world.driver({domain: 'mit.edu'}), {hoursAhead: 81, priceCents: 3000});
+}
+
+test('Find opens on rides from the campus, and a route is one tap away', async ({open, world}) => {
+  await threeRides(world);
+  const page = await open(await world.student());
+  await expect(button(page, 'From: Cornell University')).toBeVisible();
+  await expect(rideCards(page)).toHaveCount(3);
+  await expectAccessible(page, '[role=main]');
+
+  await button(page, 'Cornell University to New York City, Thu, Feb 4, from $22').click();
+  await expect(dayChip(page, /^Thu, Feb 4, 3 rides from \$22$/)).toBeChecked();
+  const cheapest = rideCards(page).filter({hasText: '$22'});
+  for (const fact of ['Thu, Feb 4 • 2:00 PM', 'Arrives about', '1 seat left', 'Good price']) {
+    await expect(cheapest).toContainText(fact);
+  }
+  await expect(cheapest).toContainText(/Dana Driver.*Junior · Cornell University.*New driver/);
+  await expectAccessible(page, '[role=main]');
+
+  await button(page, 'New search').click();
+  await page.reload();
+  await button(page, 'Cornell University to New York City, Thu, Feb 4, 1 seat').click();
+  await expectPrices(page, ['$40', '$22', '$30']);
+});
+
+test('a ride going the wrong way is not shown', async ({open, world}) => {
+  await world.postTrip(await world.driver());
+  const page = await open(await world.student());
+  await searchFor(page, 'Binghamton, NY', 'New York City');
+  await expect(rideCards(page)).toContainText('Part of Ithaca → New York City');
+
+  await changeSearch(page, () => button(page, 'Swap origin and destination').click());
+  await expect(shown(page, 'New York City → Binghamton')).toBeVisible();
+  await expect(shown(page, 'No rides yet for this route')).toBeVisible();
+  await expect(rideCards(page)).toHaveCount(0);
+});
+
+test('an empty day offers nearby days and an alert, which can be removed', async ({
+  open,
+  world,
+}) => {
+  await world.postTrip(await world.driver());
+  const rider = await world.student();
+  const page = await open(rider);
+  await searchFor(page, 'Ithaca, NY', 'New York City', /^Wed, Feb 3/);
+  await expect(shown(page, 'No rides yet for this route')).toBeVisible();
+
+  await button(page, 'Alert me').click();
+  await expect(shown(page, 'Alert is on')).toBeVisible();
+  expect((await rider.get('/alerts')).body).toMatchObject({alerts: [{date: '2027-02-03'}]});
+  await button(page, 'Manage alerts').click();
+  await button(page, 'Remove alert for Ithaca to New York City, Wed, Feb 3').click();
+  await expect(shown(page, 'No alerts')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Alert me')).toBeVisible();
+
+  await button(page, /Thu, Feb 4.*1 ride from \$40/).click();
+  await expectPrices(page, ['$40']);
+});
+
+test('sorting, filtering and changing seats keep the date', async ({open, world}) => {
+  await threeRides(world);
+  const page = await open(await world.student());
+  await searchFor(page, 'Ithaca, NY', 'New York City');
+  await expectPrices(page, ['$40', '$22', '$30']);
+
+  await button(page, /^Sort by/).click();
+  await page.getByRole('radio', {name: 'Cheapest'}).click();
+  await expectPrices(page, ['$22', '$30', '$40']);
+
+  await button(page, 'Filters').click();
+  await page.getByRole('checkbox', {name: 'Up to $30'}).click();
+  await expect(button(page, 'Show 2 rides')).toBeVisible();
+  await page.getByRole('switch', {name: 'Drivers from my school'}).click();
+  await button(page, 'Show 1 ride').click();
+  await expectPrices(page, ['$22']);
+  await expect(shown(page, 'Filters hide 2 rides')).toBeVisible();
+
+  await button(page, 'Filters, 2 on').click();
+  await page.getByRole('checkbox', {name: 'Morning'}).click();
+  await button(page, 'No rides match').click();
+  await expect(shown(page, 'Filters hide 3 rides')).toBeVisible();
+  await button(page, 'Clear filters').click();
+  await expectPrices(page, ['$22', '$30', '$40']);
+
+  await changeSearch(page, async () => {
+    await button(page, /^Seats needed/).click();
+    await button(page, 'Increase Seats').click();
+    await button(page, 'Done').click();
+  });
+  await expectPrices(page, ['$30', '$40']);
+  await expect(dayChip(page, TRIP_DAY)).toBeChecked();
+});
+
+test('paging reaches every ride, and going back keeps the place in the list', async ({
+  open,
+  world,
+}) => {
+  const prices = Array.from({length: 45}, (_, index) => 15 + index);
+  const driver = await world.driver();
+  for (const dollars of prices) {
+    await world.postTrip(driver, {hoursAhead: 72 + dollars / 10, priceCents: dollars * 100});
+  }
+  const page = await open(await world.student());
+  await searchFor(page, 'Ithaca, NY', 'New York City');
+  await expect(page.getByRole('heading', {name: '45 rides'})).toBeVisible();
+
+  const seen = new Set<string | undefined>();
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    const drawn = await pricesInOrder(page);
+    expect(new Set(drawn).size).toBe(drawn.length);
+    drawn.forEach(price => seen.add(price));
+    await page.mouse.wheel(0, 500);
+    expect(seen.size).toBe(prices.length);
+  }).toPass({intervals: [100]});
+  expect([...seen].sort()).toEqual(prices.map(dollars => `$${dollars}`));
+
+  const last = rideCards(page).filter({hasText: '$59'});
+  await button(page, 'Alert me').scrollIntoViewIfNeeded();
+  await last.hover();
+  const before = await last.boundingBox();
+  await last.click();
+  await button(page, 'Back').click();
+  await expect(dayChip(page, TRIP_DAY)).toBeChecked();
+  await expect.poll(() => last.boundingBox()).toEqual(before);
+});
+
+test('a late answer never replaces a newer one', async ({open, world}) => {
+  await world.postTrip(await world.driver());
+  await world.postTrip(await world.driver(), {hoursAhead: 48, priceCents: 2500});
+  const page = await open(await world.student());
+
+  const boston = await holdBack(page, url => url.searchParams.get('q') === 'boston');
+  await button(page, /^To:/).click();
+  await page.getByLabel('Search places').fill('boston');
+  await boston.asked();
+  await page.getByLabel('Search places').fill('nyc');
+  await expect(button(page, /^New York City, NY/)).toBeVisible();
+  await boston.release();
+  await expect(button(page, /^Boston/)).toHaveCount(0);
+  await page.keyboard.press('Enter');
+
+  const wednesday = await holdBack(page, url => url.searchParams.get('date') === '2027-02-03');
+  await dayChip(page, /^Wed, Feb 3/).click();
+  await wednesday.asked();
+  await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
+  await dayChip(page, TRIP_DAY).click();
+  await expectPrices(page, ['$40']);
+  await wednesday.release();
+  await expectPrices(page, ['$40']);
+});
+
+test('location only prefills the origin, and a refusal is explained', async ({open, world}) => {
+  const page = await open(await world.student());
+  await page.context().grantPermissions([]);
+  await button(page, /^From:/).click();
+  await button(page, 'Use my location').click();
+  await expect(shown(page, "isn't allowed to see your location")).toBeVisible();
+
+  await page.context().setGeolocation({latitude: 41.409, longitude: -75.662});
+  await page.context().grantPermissions(['geolocation']);
+  await button(page, 'Use my location').click();
+  await expect(button(page, 'From: Scranton, PA')).toBeVisible();
+
+  await choosePlace(page, 'To', 'Scranton, PA');
+  await expect(shown(page, 'Choose a destination that differs')).toBeVisible();
+});
+
+test('a search made offline says so, and a refused one says why', async ({open, world}) => {
+  await world.postTrip(await world.driver());
+  const page = await open(await world.student());
+  await searchFor(page, 'Ithaca, NY', 'New York City', /^Tomorrow/);
+  await expect(shown(page, 'No rides yet for this route')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await dayChip(page, TRIP_DAY).click();
+  await expect(page.getByRole('heading', {name: "You're offline"})).toBeVisible();
+  await page.context().setOffline(false);
+  await expectPrices(page, ['$40']);
+
+  await world.guest.post('/dev/faults', {route: 'GET /trips', respond: 422, times: 1});
+  await dayChip(page, /^Fri, Feb 5/).click();
+  await expect(shown(page, "We can't search for that")).toBeVisible();
+});

@@ -1,0 +1,134 @@
+import type {Bookings} from '@carpool/core';
+import {accountCalls, PASSWORD} from '../server/test/accounts';
+import {rideCards, searchFor} from './finding';
+import {button, expect, shown, test} from './fixtures';
+import {expectAccessible} from './legibility';
+
+const NOTE = 'Outside the library';
+
+test('acceptance check 4: a blocked seat is not selectable', async ({open, world}) => {
+  const trip = await world.postTrip(await world.driver(), {blockedSeats: [3]});
+  await world.book(await world.student({name: 'Priya Shah'}), trip, {seat: 4});
+  const page = await open(await world.student(), `trips/${trip.id}`);
+
+  await button(page, 'Choose a seat').click();
+  const blocked = button(page, 'Seat 3, blocked');
+  await expect(blocked).toBeInViewport();
+  await expect(blocked).toBeDisabled();
+  await blocked.click({force: true});
+  await expect(button(page, /^Seat 4.*Priya.*Junior, Cornell University/)).toBeDisabled();
+  await expect(page).toHaveURL(new RegExp(`${trip.id}$`));
+  await expectAccessible(page, '[role=main]');
+
+  await button(page, 'Seat 2, free').click();
+  await expect(page).toHaveURL(/checkout\/2/);
+});
+
+test('the stops can be changed, and the note belongs to the origin', async ({open, world}) => {
+  const trip = await world.postTrip(await world.driver(), {pickupNote: NOTE});
+  const page = await open(await world.student(), `trips/${trip.id}?pickupId=nowhere`);
+  await expect(shown(page, NOTE)).toBeVisible();
+  await expect(shown(page, 'via I-81')).toBeVisible();
+
+  await button(page, 'Change drop-off').click();
+  await page.getByRole('radio', {name: 'Scranton, PA'}).click();
+  await button(page, 'Change pickup').click();
+  await expect(page.getByRole('radio', {name: 'Ithaca, NY'})).toBeChecked();
+  await expect(page.getByRole('radio', {name: /Scranton, PA|New York City/})).toHaveCount(0);
+  await page.getByRole('radio', {name: 'Binghamton, NY'}).click();
+
+  await expect(page.getByRole('img', {name: 'route from Binghamton to Scranton'})).toBeVisible();
+  await expect(shown(page, 'Agree the spot in chat')).toBeVisible();
+  await expect(shown(page, NOTE)).toBeHidden();
+});
+
+test('the seat map is fresh on return from Checkout', async ({open, world}) => {
+  const trip = await world.postTrip(await world.driver());
+  const page = await open(await world.student(), `trips/${trip.id}`);
+  await button(page, 'Seat 2, free').click();
+  await expect(page.getByRole('heading', {name: 'Checkout'})).toBeVisible();
+  await world.book(await world.student({name: 'Priya Shah'}), trip);
+  await button(page, 'Back').click();
+  await expect(button(page, /^Seat 2.*Priya/)).toBeDisabled();
+});
+
+test('a trip that cannot be booked says why and where to go', async ({open, world}) => {
+  const [driver, rider, stranger] = [
+    await world.driver(),
+    await world.student(),
+    await world.student(),
+  ];
+  const trip = await world.postTrip(driver, {blockedSeats: [3, 4, 5]});
+  const calledOff = await world.postTrip(driver, {hoursAhead: 96});
+  await world.book(rider, trip);
+  await world.succeeded(driver.post(`/trips/${calledOff.id}/cancel`));
+
+  async function expectStanding(who: typeof rider, id: string, title: string, next: string) {
+    const page = await open(who, `trips/${id}`);
+    await expect(shown(page, title)).toBeVisible();
+    await expect(button(page, next)).toBeVisible();
+    await expect(button(page, /^Choose a seat|^Change/)).toHaveCount(0);
+  }
+  await expectStanding(driver, trip.id, 'This is your trip', 'Manage trip');
+  await expectStanding(rider, trip.id, 'You have a seat on this ride', 'View booking');
+  await expectStanding(stranger, trip.id, 'This ride is full', 'Find another ride');
+  await expectStanding(stranger, calledOff.id, 'This ride was cancelled', 'Find another ride');
+  await expectStanding(stranger, crypto.randomUUID(), "We couldn't load this", 'Find another ride');
+  await world.setClock(trip.departAt);
+  await expectStanding(stranger, trip.id, 'This ride has left', 'Find another ride');
+});
+
+test('a shared link opens the trip after sign-in', async ({open, otherPhone, world}) => {
+  const trip = await world.postTrip(await world.driver());
+  await accountCalls(world).join('ann@cornell.edu');
+  const page = await open(await world.student(), `trips/${trip.id}`);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'Share this ride').click();
+  await expect(shown(page, 'Link copied')).toBeVisible();
+  const shared = await page.evaluate(() => navigator.clipboard.readText());
+  expect(shared).toContain('Ithaca → New York City, Thu, Feb 4, 10:00 AM EST, $40');
+
+  const friend = await otherPhone();
+  await friend.goto(/http\S+/.exec(shared)?.[0] ?? '');
+  await button(friend, /sign in/i).click();
+  await friend.getByLabel('School e-mail').fill('ann@cornell.edu');
+  await friend.getByLabel('Password', {exact: true}).fill(PASSWORD);
+  await friend.keyboard.press('Enter');
+  await expect(friend.getByRole('heading', {name: 'Ithaca to New York City'})).toBeVisible();
+});
+
+test('a trip that has been seen stays readable offline', async ({open, world}) => {
+  const trip = await world.postTrip(await world.driver(), {pickupNote: NOTE});
+  const page = await open(await world.student());
+  await rideCards(page).click();
+  await expect(shown(page, 'Dana Driver')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(trip.id);
+
+  await page.route(
+    url => !url.pathname.startsWith('/app/'),
+    route => route.abort(),
+  );
+  await page.reload();
+  await expect(shown(page, 'Showing saved details')).toBeVisible();
+  await expect(shown(page, NOTE)).toBeVisible();
+  await expect(shown(page, 'Dana Driver')).toBeVisible();
+});
+
+test.describe('viewed from Los Angeles', () => {
+  test.use({timezoneId: 'America/Los_Angeles'});
+
+  test('Chicago to Indianapolis leaves in Central time and arrives in Eastern', async ({
+    open,
+    world,
+  }) => {
+    await world.postTrip(await world.driver(), {from: 'Chicago, IL', to: 'Indianapolis, IN'});
+    const page = await open(await world.student({domain: 'ucla.edu'}));
+    await searchFor(page, 'Chicago, IL', 'Indianapolis, IN');
+    await expect(rideCards(page)).toContainText('Thu, Feb 4 • 9:00 AM CST');
+    await expect(rideCards(page)).toContainText(/Arrives about (12|1):\d\d PM EST/);
+
+    await rideCards(page).click();
+    await expect(shown(page, 'Pickup · 9:00 AM CST')).toBeVisible();
+    await expect(shown(page, /Drop-off · about (12|1):\d\d PM EST/)).toBeVisible();
+  });
+});
