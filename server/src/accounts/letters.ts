@@ -58,3 +58,9 @@ export const suspendedLetter = () =>
     'Your Carpool account is suspended',
     "The Carpool account for this address is suspended, so it can't sign in or sign up again. Its upcoming trips and bookings are cancelled, with full refunds.",
   );
+
+export const deletedLetter = () =>
+  letter(
+    'Your Carpool account was deleted',
+    'Your details are erased, and your upcoming trips and bookings are cancelled. You can sign up again with this address.',
+  );

@@ -1,4 +1,5 @@
 import {
+  accountDeletionSchema,
   blockedPeopleSchema,
   blockParamsSchema,
   emptySchema,
@@ -7,7 +8,9 @@ import {
 } from '@carpool/core';
 import type {Feature} from '../http/feature';
 import {block, listBlocked, unblock} from './blocks';
+import {deleteAccount, finishDeletion} from './deletion';
 import {fileReport} from './reports';
+import {finishSuspension} from './suspension';
 
 export const safety: Feature = {
   routes(app, services) {
@@ -50,5 +53,21 @@ export const safety: Feature = {
       async ({viewer, body}, reply) =>
         reply.status(201).send(await fileReport(services, viewer.id, body)),
     );
+
+    app.delete(
+      '/me',
+      {
+        schema: {
+          summary: 'Delete your account',
+          body: accountDeletionSchema,
+          response: {200: emptySchema},
+        },
+      },
+      async ({viewer, body, ip}) => {
+        await deleteAccount(services, viewer.id, body.password, ip);
+        return {};
+      },
+    );
   },
+  deadlines: {finish_deletion: finishDeletion, finish_suspension: finishSuspension},
 };

@@ -6,7 +6,7 @@ export const auth = {
   toSignIn: 'Sign in',
   toSignUp: 'Create account',
   welcome: {
-    headline: 'Share the ride with students going your way',
+    headline: 'Ride with students going your way',
     pitch:
       'Every rider and driver has a verified school e-mail. Seats cost {{min}} to {{max}}, and you pay when you board.',
     legal: 'For students {{age}} and over.',

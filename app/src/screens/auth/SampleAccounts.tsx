@@ -50,6 +50,6 @@ export function SampleAccounts() {
 }
 
 const useStyles = makeStyles(({space}) => ({
-  account: {flexGrow: 1, flexBasis: 150, padding: space.md},
+  account: {flexGrow: 1, flexBasis: 140, padding: space.md, paddingRight: space.xs},
   wide: {flexBasis: '100%'},
 }));

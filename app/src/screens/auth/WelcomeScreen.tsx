@@ -67,7 +67,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
 
 const useStyles = makeStyles(({colors, radius}) => ({
   page: {flex: 1, overflow: 'hidden'},
-  top: {minHeight: MIN_TARGET, flexWrap: 'wrap'},
+  top: {minHeight: MIN_TARGET, flexWrap: 'wrap', alignContent: 'center'},
   art: {flexGrow: 1, minHeight: 120},
   glow: {boxShadow: `0 6px 16px ${colors.glow}`},
   circle: {

@@ -1,0 +1,49 @@
+import type {Page} from '@playwright/test';
+import {accountCalls, PASSWORD} from '../server/test/accounts';
+import {button, expect, shown, test} from './fixtures';
+
+const confirm = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
+
+test('a student reports someone, blocks them, and later unblocks them', async ({open, world}) => {
+  const sam = await world.student();
+  const dana = await world.student({name: 'Dana Driver'});
+  const page = await open(sam, `people/${dana.id}`);
+  await button(page, /^Report/).click();
+  await page.getByRole('radio', {name: 'Something else'}).click();
+  await button(page, 'Send report').click();
+  const details = page.getByLabel('Details');
+  await expect(details).toHaveAccessibleDescription('Tell us what happened');
+  await details.fill('<b>Asked for cash</b>');
+  await button(page, 'Send report').click({delay: 300});
+  await expect(shown(page, 'Report sent')).toBeVisible();
+  expect(await world.services.db.selectFrom('reports').selectAll().execute()).toMatchObject([
+    {reporterId: sam.id, reportedId: dana.id, reason: 'other', details: '<b>Asked for cash</b>'},
+  ]);
+
+  await button(page, 'Block Dana').click();
+  await confirm(page, 'Block');
+  await expect(shown(page, 'Dana is blocked')).toBeVisible();
+
+  await open(sam, 'profile/blocked');
+  await button(page, 'Unblock Dana').click();
+  await confirm(page, 'Unblock');
+  await expect(shown(page, "You haven't blocked anyone")).toBeVisible();
+});
+
+test('deleting an account takes its password and ends at Welcome', async ({open, world}) => {
+  const {join, signIn} = accountCalls(world);
+  const ann = await join();
+  const page = await open(ann, 'profile/delete');
+  const password = page.getByLabel('Password', {exact: true});
+  await password.fill('a typing slip');
+  await button(page, 'Delete my account').click();
+  await confirm(page, 'Delete');
+  await expect(password).toHaveAccessibleDescription("That isn't your password");
+
+  await password.fill(PASSWORD);
+  await password.press('Enter');
+  await confirm(page, 'Delete');
+  await expect(button(page, 'Create account')).toBeVisible();
+  expect((await signIn(ann.email)).status).toBe(401);
+});
