@@ -1,0 +1,113 @@
+import {startSession} from '../../src/accounts/sessions';
+import {accountCalls, newAddress, PASSWORD} from '../accounts';
+import type {Scene, ViewerName} from './scene';
+
+export interface Call {
+  /** Fills the route's one path parameter. */
+  id?: string;
+  query?: Record<string, string>;
+  body?: object;
+  /** Another session of the viewer's. */
+  token?: string;
+}
+
+type Viewer = Scene['people'][ViewerName];
+type Calls = (scene: Scene, viewer: Viewer) => Call[] | Promise<Call[]>;
+
+const plain =
+  (body?: object): Calls =>
+  () => [{body}];
+const everyone = ({people}: Scene) => Object.values(people);
+const eachPerson: Calls = scene => everyone(scene).map(({id}) => ({id}));
+const eachAddress =
+  (body?: object): Calls =>
+  scene =>
+    everyone(scene).map(({email}) => ({body: {email, ...body}}));
+const eachTrip =
+  (body?: object): Calls =>
+  ({trip, past}) =>
+    [trip, past.trip].map(({id}) => ({id, body}));
+const eachBooking =
+  (body?: object): Calls =>
+  ({booking, fellowsBooking, past}) =>
+    [booking.id, fellowsBooking.id, ...past.bookingIds].map(id => ({id, body}));
+const eachPeriod: Calls = () => ['upcoming', 'past'].map(when => ({query: {when}}));
+
+/**
+ * What to send to each route, aimed at other people's things as well as the viewer's own.
+ * They run in this order, so those that end a booking, a trip or a session come last.
+ */
+export const CALLS: Record<string, Calls> = {
+  'GET /health': plain(),
+  'GET /auth/schools': scene => everyone(scene).map(({email}) => ({query: {email}})),
+  'POST /auth/signup': eachAddress({
+    password: PASSWORD,
+    name: 'A',
+    year: 'grad',
+    dob: '1999-01-01',
+  }),
+  'POST /auth/resend': eachAddress(),
+  'POST /auth/reset': eachAddress(),
+  'POST /auth/verify': async ({world}) => {
+    const {signUp, mailedToken} = accountCalls(world);
+    const email = newAddress();
+    await signUp(email);
+    return [{body: {token: await mailedToken(email), password: PASSWORD}}];
+  },
+  'POST /auth/signin': ({people}, {email}) => [
+    {body: {email: people.rider.email, password: 'not their password'}},
+    {body: {email, password: PASSWORD}},
+  ],
+
+  'GET /me': plain(),
+  'PATCH /me': plain({bio: 'Hello'}),
+  'PUT /me/photo': ({photo}) => [{body: photo}],
+  'GET /photos/{token}': async ({world}) =>
+    world.services.db.selectFrom('photos').select('token as id').execute(),
+  'DELETE /me/photo': plain(),
+  'GET /users/{id}': eachPerson,
+  'GET /users/{id}/reviews': eachPerson,
+  'GET /me/ratings-owed': plain(),
+  'POST /ratings': ({past}) => past.bookingIds.map(bookingId => ({body: {bookingId, stars: 4}})),
+
+  'GET /places': () => [{query: {q: 'Ithaca'}}],
+  'GET /directions': ({wanted}) => [{query: wanted}],
+  'GET /trips': ({wanted}) => [{query: wanted}],
+  'GET /trips/suggested': plain(),
+  'POST /alerts': ({wanted}) => [{body: wanted}],
+  'POST /cars': plain({model: 'Mazda 3', color: 'Red', layout: 5}),
+  'GET /cars': plain(),
+  'POST /trips': ({world, people}, {carId}) =>
+    [people.rider.carId, carId].map(id => ({body: world.tripBody(id, {hoursAhead: 30})})),
+  'GET /alerts': plain(),
+  'DELETE /alerts/{id}': ({world}) => world.services.db.selectFrom('alerts').select('id').execute(),
+  'GET /trips/{id}': eachTrip(),
+  'PATCH /trips/{id}': eachTrip({pickupNote: 'By the library'}),
+  'GET /me/trips': eachPeriod,
+
+  'GET /trips/{id}/bookings': eachTrip(),
+  'GET /bookings/{id}': eachBooking(),
+  'GET /me/bookings': eachPeriod,
+  'PUT /bookings/{id}/card': eachBooking({cardToken: 'tok_ok'}),
+  'PUT /me/payout-account': plain({bankToken: 'btok_ok'}),
+  'GET /payouts': plain(),
+  'POST /reports': ({people, booking}) =>
+    [booking.id, undefined].map(bookingId => ({
+      body: {userId: people.rider.id, bookingId, reason: 'no_show'},
+    })),
+
+  'POST /trips/{id}/bookings': ({trip}) =>
+    [2, 4].map(seat => ({id: trip.id, body: {seat, cardToken: 'tok_ok'}})),
+  'POST /bookings/{id}/code': ({booking: {id, pickupCode}}) =>
+    [pickupCode === '000000' ? '111111' : '000000', pickupCode].map(code => ({id, body: {code}})),
+  'POST /bookings/{id}/cancel': eachBooking(),
+  'POST /trips/{id}/complete': eachTrip(),
+  'POST /trips/{id}/cancel': eachTrip(),
+  'PUT /blocks/{id}': eachPerson,
+  'GET /blocks': plain(),
+  'DELETE /blocks/{id}': eachPerson,
+  'POST /auth/signout': async ({world}, {id}) => [
+    {token: await startSession(world.services.db, id, world.clock.now())},
+  ],
+  'DELETE /me': plain({password: PASSWORD}),
+};
