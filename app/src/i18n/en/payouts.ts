@@ -9,7 +9,7 @@ export const payouts = {
   status: {scheduled: 'Scheduled', paid: 'Paid', failed: 'Failed'},
   empty: {
     title: 'No payouts yet',
-    message: 'Enter a rider’s pickup code and complete the trip, and your share appears here.',
+    message: "Enter a rider's pickup code and complete the trip, and your share appears here.",
   },
   testMode: 'Test mode: no real money moves.',
   bank: {
@@ -32,7 +32,7 @@ export const payouts = {
   settings: {
     title: 'Payout settings',
     how: 'How you get paid',
-    held: 'A rider’s fare is held when they book.',
+    held: "A rider's fare is held when they book.",
     code: 'Entering their pickup code earns you {{percent}}% of it.',
     sent: 'It goes to your bank when you mark the trip complete, or 12 hours after departure.',
     seePayouts: 'See your payouts',

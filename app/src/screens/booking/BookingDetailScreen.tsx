@@ -70,7 +70,7 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
           <Button compact variant="text" label={t('booking.detail.viewTrip')} onPress={openTrip} />
         }
       />
-      <PersonCard variant="full" role="driver" person={booking.driver} />
+      <PersonCard variant="full" role="driver" person={booking.driver} car={trip.car} />
       <BookingReceipt booking={booking} />
       {held &&
         (departed || cancelRefundCents === null ? (

@@ -43,7 +43,7 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
       onRefresh={refresh}
       footer={<NextStep checkout={checkout} />}>
       {!checkout.sheet && <SeatProblem checkout={checkout} />}
-      <PersonCard variant="full" role="driver" person={trip.driver} />
+      <PersonCard variant="full" role="driver" person={trip.driver} car={trip.car} />
       <RideCard
         {...{trip, pickup, dropoff}}
         seatNo={checkout.seatProblem ? undefined : seatNo}

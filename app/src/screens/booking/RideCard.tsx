@@ -11,7 +11,7 @@ interface Props extends Leg {
   action?: ReactNode;
 }
 
-/** When and where the rider gets in and out, and which seat in which car. */
+/** When and where the rider gets in and out, and in which seat. */
 export function RideCard({seatNo, action, ...leg}: Props) {
   const styles = useStyles();
   return (
@@ -29,14 +29,9 @@ export function RideCard({seatNo, action, ...leg}: Props) {
       <Row wrap justify="space-between" style={styles.seat}>
         <Row gap="md" style={styles.shrinks}>
           <Icon name="car-seat" color="brand" />
-          <Stack gap="none" style={styles.shrinks}>
-            <Text variant="name">
-              {seatNo ? t('booking.seat', {seatNo}) : t('booking.checkout.noSeat')}
-            </Text>
-            <Text variant="meta" color="muted">
-              {t('booking.ride.car', leg.trip.car)}
-            </Text>
-          </Stack>
+          <Text variant="name">
+            {seatNo ? t('booking.seat', {seatNo}) : t('booking.checkout.noSeat')}
+          </Text>
         </Row>
         {action}
       </Row>
@@ -47,6 +42,6 @@ export function RideCard({seatNo, action, ...leg}: Props) {
 const useStyles = makeStyles(({colors, space}) => ({
   band: {paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: colors.linkTint},
   stops: {padding: space.lg},
-  seat: {paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm},
+  seat: {paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.xs},
   shrinks: {flexShrink: 1},
 }));

@@ -17,9 +17,7 @@ export function PayoutsScreen() {
   useRefetchOnFocus(query);
   const summary = query.currentData?.pages[0];
   // Transfers run in the background, so one that is under way or being retried soon changes.
-  const unsettled = summary?.payouts.some(
-    ({status}) => status === 'scheduled' || (status === 'failed' && summary.bank === 'connected'),
-  );
+  const unsettled = summary?.payouts.some(({status}) => status !== 'paid');
   usePayoutsInfiniteQuery(undefined, {
     skip: !unsettled,
     pollingInterval: POLL_MS,

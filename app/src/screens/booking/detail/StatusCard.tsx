@@ -23,6 +23,7 @@ export function StatusCard({booking}: {booking: Booking}) {
               name,
               fare: formatMoney(booking.fareCents),
               refund: formatMoney(booking.refundCents),
+              paid: formatMoney(booking.fareCents - booking.refundCents),
             })}
           </Text>
         </Stack>
