@@ -15,6 +15,7 @@ test('a student reports someone, blocks them, and later unblocks them', async ({
   const details = page.getByLabel('Details');
   await expect(details).toHaveAccessibleDescription('Tell us what happened');
   await details.fill('<b>Asked for cash</b>');
+  // The delay keeps this from counting as a double tap.
   await button(page, 'Send report').click({delay: 300});
   await expect(shown(page, 'Report sent')).toBeVisible();
   expect(await world.services.db.selectFrom('reports').selectAll().execute()).toMatchObject([
