@@ -165,6 +165,10 @@ test('paging reaches every ride, and going back keeps the place in the list', as
   await button(page, 'Back').click();
   await expect(dayChip(page, TRIP_DAY)).toBeChecked();
   await expect.poll(() => last.boundingBox()).toEqual(before);
+
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await page.getByRole('tab', {name: 'Find'}).click();
+  await expect.poll(() => last.boundingBox()).toEqual(before);
 });
 
 test('a late answer never replaces a newer one', async ({open, world}) => {

@@ -6,6 +6,33 @@ import {expectAccessible} from './legibility';
 
 const NOTE = 'Outside the library';
 
+test('a rider in Binghamton books the car from Ithaca to New York', async ({open, world}) => {
+  const driver = await world.driver();
+  const trip = await world.postTrip(driver, {pickupNote: NOTE});
+  const page = await open(await world.student());
+  await searchFor(page, 'Binghamton, NY', 'Brooklyn, NY');
+  await expect(rideCards(page)).toContainText(/Thu, Feb 4 • about (10:5|11:[01])\d AM/);
+  await expect(rideCards(page)).toContainText(/\d mi from Brooklyn/);
+
+  await rideCards(page).click();
+  const map = page.getByRole('img', {name: 'route from Binghamton to New York City'});
+  await expect(map.getByText('Scranton').first()).toBeVisible();
+  await expect(shown(page, 'Agree the spot in chat')).toBeVisible();
+  await button(page, 'Seat 2, free').click();
+  await button(page, 'Continue to payment').click();
+  await button(page, 'Use test card').click();
+  await button(page, /^Pay \$40/).click();
+  await expect(page).toHaveURL(/bookings\//);
+  await expect(shown(page, 'Binghamton, NY')).toBeVisible();
+
+  const {bookings} = await world.succeeded(driver.get<Bookings>(`/trips/${trip.id}/bookings`));
+  expect(bookings).toMatchObject([
+    {pickup: {place: {name: 'Binghamton'}}, dropoff: {place: {name: 'New York City'}}},
+  ]);
+  await open(driver, `drive/${trip.id}`);
+  await expect(shown(page, /Binghamton/)).toBeVisible();
+});
+
 test('acceptance check 4: a blocked seat is not selectable', async ({open, world}) => {
   const trip = await world.postTrip(await world.driver(), {blockedSeats: [3]});
   await world.book(await world.student({name: 'Priya Shah'}), trip, {seat: 4});

@@ -44,6 +44,8 @@ export function RootStack({signedIn}: {signedIn: boolean}) {
         headerShown: false,
         cardStyle: {flex: 1},
         animation: still ? 'none' : 'default',
+        // Without animation a covered screen would lose its size, and its list its scroll position.
+        detachPreviousScreen: !still,
       }}>
       {signedIn ? (
         <>

@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {Platform} from 'react-native';
 import {DriveScreen} from '../screens/drive/DriveScreen';
 import {FindScreen} from '../screens/find/FindScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
@@ -12,6 +13,8 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs() {
   return (
     <Tab.Navigator
+      // A browser detaches a tab by taking away its size, which resets its list.
+      detachInactiveScreens={Platform.OS !== 'web'}
       screenOptions={{headerShown: false}}
       screenLayout={screenLayout}
       tabBar={props => <TabBar {...props} />}>
