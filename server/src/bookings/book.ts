@@ -6,9 +6,9 @@ import {settleBooking} from '../payments/settle';
 import {isBlockedBetween} from '../safety/blocks';
 import type {Services} from '../services';
 import {acceptCard, cardDeclined} from './cards';
-import {withTrip, type Locked} from './locked';
+import {bookingsOf, withTrip, type Locked} from './locked';
 import {newPickupCode} from './pickup-code';
-import {SEATED} from './rules';
+import {isSeated} from './rules';
 import {chooseStops, stopsOf} from './stops';
 import {setSeat} from './transitions';
 
@@ -121,21 +121,15 @@ async function checkTrip({trx, trip, now}: Locked, riderId: string): Promise<voi
   }
 }
 
-async function checkSeat({trx, trip}: Locked, riderId: string, seatNo: number): Promise<void> {
-  const seats = await trx
+async function checkSeat(locked: Locked, riderId: string, seatNo: number): Promise<void> {
+  const seat = await locked.trx
     .selectFrom('seats')
-    .leftJoin('bookings', booking =>
-      booking
-        .onRef('bookings.tripId', '=', 'seats.tripId')
-        .onRef('bookings.seatNo', '=', 'seats.seatNo')
-        .on('bookings.status', 'in', SEATED),
-    )
-    .select(['seats.seatNo', 'state', 'riderId'])
-    .where('seats.tripId', '=', trip.id)
-    .execute();
-  const seat = seats.find(each => each.seatNo === seatNo);
+    .select('state')
+    .where('tripId', '=', locked.trip.id)
+    .where('seatNo', '=', seatNo)
+    .executeTakeFirst();
   if (!seat || seatNo === DRIVER_SEAT) throw invalid({seat: 'Choose a passenger seat in this car'});
-  if (seats.some(each => each.riderId === riderId)) {
+  if ((await bookingsOf(locked)).some(each => each.riderId === riderId && isSeated(each))) {
     throw conflict('already_booked', 'You already have a seat on this trip');
   }
   if (seat.state !== 'available') throw conflict('seat_taken', 'Seat just taken');

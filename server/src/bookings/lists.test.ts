@@ -2,7 +2,7 @@ import {DAY} from '@carpool/core';
 import {expect, test, vi} from 'vitest';
 import {bookedScene} from '../../test/money-scene';
 import {useMoneyWorld} from '../../test/use-money-world';
-import {PAGE_SIZE} from '../db/paging';
+import {encodeCursor, PAGE_SIZE} from '../db/paging';
 
 const world = useMoneyWorld();
 
@@ -45,7 +45,9 @@ test('pages come in order, whole, and in a fixed number of queries', async () =>
   expect(await allIds(rider, '/me/bookings?when=upcoming')).toEqual(ids);
   expect(forOne).toBeGreaterThan(0);
   expect(await queriesFor(rider, '/me/bookings')).toBe(forOne);
-  expect((await rider.get('/me/bookings?cursor=nonsense')).status).toBe(422);
+  for (const cursor of ['nonsense', encodeCursor(['0000-01-01T00:00:00Z', booking.id])]) {
+    expect((await rider.get(`/me/bookings?cursor=${cursor}`)).status).toBe(422);
+  }
 
   for (const each of booked) await world.board(driver, each);
   await world.advance(DAY);

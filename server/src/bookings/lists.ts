@@ -16,7 +16,11 @@ import {isSeated, SEATED, UPCOMING} from './rules';
 
 const RATING_PERIOD = tripWindows(new Date(0)).ratingClosesAt.getTime();
 
-const timePosition = z.tuple([instantSchema.transform(text => new Date(text)), idSchema]);
+const storedTime = z.date().min(new Date(0)).max(new Date('9999-01-01'));
+const timePosition = z.tuple([
+  instantSchema.transform(text => new Date(text)).pipe(storedTime),
+  idSchema,
+]);
 const seatPosition = z.tuple([z.boolean(), z.int32(), idSchema]);
 
 /** The rider's own: upcoming soonest first, past latest first. */
