@@ -28,6 +28,7 @@ export const booking = {
     toPayment: 'Continue to payment',
     pay: 'Pay {{amount}}',
     summary: 'Seat {{seatNo}} with {{name}}. {{amount}} is held until your code is entered.',
+    cancelling: 'Change of plans? {{terms}}.',
     priceChanged: 'The price changed',
     priceChangedDetail: "This seat was {{was}} and is now {{now}}. You haven't been charged.",
     acceptPrice: 'Accept {{amount}}',
@@ -74,7 +75,7 @@ export const booking = {
       month: 'The month must be 01 to 12',
       year: 'Check the year',
       expired: 'This card has expired',
-      cvc: 'Enter the 3 or 4 digits on the card',
+      cvc: 'Enter 3 or 4 digits',
     },
   },
   status: {

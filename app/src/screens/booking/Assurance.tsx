@@ -8,6 +8,7 @@ import {
 import {IconDisc, Row, Stack, Text, type IconName} from '../../components';
 import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
+import {useLargeText} from '../../theme';
 import {formatDeadline} from './deadline';
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
 export function Assurance({icon, title, detail}: Props) {
   return (
     <Row gap="md" align="flex-start">
-      <IconDisc name={icon} size={36} />
+      {!useLargeText() && <IconDisc name={icon} size={36} />}
       <Stack grow gap="xxs">
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="meta" color="muted">
@@ -32,7 +33,7 @@ export function Assurance({icon, title, detail}: Props) {
 }
 
 /** The cancellation rule, in this fare's dollars and this trip's deadline. */
-export function CancellationPolicy({trip, fareCents}: {trip: TripSummary; fareCents: number}) {
+export function useCancellationTerms(trip: TripSummary, fareCents: number) {
   const departAt = new Date(trip.departAt);
   const stage = isFreeCancellation(departAt, useServerNow()) ? 'free' : 'late';
   const {refundCents} = lateCancellationSplit(fareCents);
@@ -41,11 +42,12 @@ export function CancellationPolicy({trip, fareCents}: {trip: TripSummary; fareCe
     refund: formatMoney(refundCents),
     fee: formatMoney(fareCents - refundCents),
   };
-  return (
-    <Assurance
-      icon="calendar-remove-outline"
-      title={t(`booking.policy.${stage}`, terms)}
-      detail={`${t(`booking.policy.${stage}Detail`, terms)} ${t('booking.policy.driverCancels')}`}
-    />
-  );
+  return {
+    title: t(`booking.policy.${stage}`, terms),
+    detail: `${t(`booking.policy.${stage}Detail`, terms)} ${t('booking.policy.driverCancels')}`,
+  };
+}
+
+export function CancellationPolicy({trip, fareCents}: {trip: TripSummary; fareCents: number}) {
+  return <Assurance icon="calendar-remove-outline" {...useCancellationTerms(trip, fareCents)} />;
 }

@@ -6,6 +6,7 @@ import {useMe} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../navigation';
 import {TestModeNotice} from '../../payments/TestModeNotice';
+import {useLargeText} from '../../theme';
 import {Assurance, CancellationPolicy} from './Assurance';
 import {CheckoutSheet, SeatProblem} from './checkout/CheckoutSheet';
 import {PriceChange} from './checkout/PriceChange';
@@ -81,10 +82,13 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
 
 function NextStep({checkout}: {checkout: Checkout}) {
   const {seatProblem, priceMoved, sheet, showSheet, fareCents} = checkout;
+  const roomy = !useLargeText();
   if (priceMoved && !sheet) return <PriceChange checkout={checkout} />;
   return (
     <>
-      <ReceiptRow total label={t('booking.checkout.heldToday')} value={formatMoney(fareCents)} />
+      {roomy && (
+        <ReceiptRow total label={t('booking.checkout.heldToday')} value={formatMoney(fareCents)} />
+      )}
       <Button
         label={t(seatProblem ? 'booking.checkout.chooseAnother' : 'booking.checkout.toPayment')}
         onPress={() => showSheet(seatProblem ? 'seat' : 'card')}

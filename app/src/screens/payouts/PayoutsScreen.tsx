@@ -1,4 +1,5 @@
 import {formatMoney, type Payouts} from '@carpool/core';
+import {useIsFocused} from '@react-navigation/native';
 import {usePayoutsInfiniteQuery} from '../../api/payouts';
 import {EmptyState, Screen, Text} from '../../components';
 import {PagedList} from '../../components/PagedList';
@@ -10,7 +11,7 @@ import {makeStyles, useTheme} from '../../theme';
 import {BankCard} from './BankCard';
 import {PayoutRow} from './PayoutRow';
 
-const POLL_MS = 5000;
+const POLL_MS = 8000;
 
 export function PayoutsScreen() {
   const query = usePayoutsInfiniteQuery();
@@ -19,7 +20,7 @@ export function PayoutsScreen() {
   // Transfers run in the background, so one that is under way or being retried soon changes.
   const unsettled = summary?.payouts.some(({status}) => status !== 'paid');
   usePayoutsInfiniteQuery(undefined, {
-    skip: !unsettled,
+    skip: !useIsFocused() || !unsettled,
     pollingInterval: POLL_MS,
     skipPollingIfUnfocused: true,
   });

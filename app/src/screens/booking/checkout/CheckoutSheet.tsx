@@ -6,6 +6,7 @@ import {SeatMap} from '../../../components/seats/SeatMap';
 import {t} from '../../../i18n';
 import {CardFields} from '../../../payments/CardFields';
 import {makeStyles, useTheme} from '../../../theme';
+import {useCancellationTerms} from '../Assurance';
 import {PriceChange} from './PriceChange';
 import type {Checkout} from './useCheckout';
 
@@ -56,6 +57,7 @@ function SeatStep({checkout}: Props) {
 function CardStep({checkout}: Props) {
   const {trip, card, seatNo, busy, priceMoved} = checkout;
   const amount = formatMoney(checkout.fareCents);
+  const policy = useCancellationTerms(trip, checkout.fareCents);
   const justRepriced = useJustRepriced(priceMoved);
   return (
     <>
@@ -75,6 +77,9 @@ function CardStep({checkout}: Props) {
             disabled={justRepriced}
             onPress={checkout.pay}
           />
+          <Text variant="meta" color="muted" align="center">
+            {t('booking.checkout.cancelling', {terms: policy.title})}
+          </Text>
         </>
       )}
     </>

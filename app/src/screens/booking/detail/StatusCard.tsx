@@ -1,9 +1,10 @@
 import {firstName, formatMoney, type Booking} from '@carpool/core';
-import {Card, CodeBoxes, Divider, IconDisc, Row, Stack, Text} from '../../../components';
+import {Card, IconDisc, Row, Stack, Text} from '../../../components';
 import {t} from '../../../i18n';
 import {useLargeText} from '../../../theme';
 import {StarsGiven} from '../RatingPrompt';
 import {STATUS_LOOKS} from '../status';
+import {PickupCode} from './PickupCode';
 
 /** Where the booking and its money stand, and the code for as long as it is good. */
 export function StatusCard({booking}: {booking: Booking}) {
@@ -29,20 +30,7 @@ export function StatusCard({booking}: {booking: Booking}) {
         </Stack>
       </Row>
       <StarsGiven booking={booking} />
-      {pickupCode !== undefined && (
-        <>
-          <Divider dashed />
-          <Stack gap="sm">
-            <Text variant="label" color="muted" align="center">
-              {t('booking.detail.code')}
-            </Text>
-            <CodeBoxes label={t('booking.detail.code')} value={pickupCode} />
-            <Text variant="meta" color="muted" align="center">
-              {t('booking.detail.codeHelp', {name})}
-            </Text>
-          </Stack>
-        </>
-      )}
+      {pickupCode !== undefined && <PickupCode code={pickupCode} driverName={name} />}
     </Card>
   );
 }
