@@ -40,7 +40,7 @@ export const formatDate = (instant: Instant, timeZone: string): string =>
 /** "3:00 PM" at a place, or "3:00 PM CST" when the phone's clock would show another time. */
 export function formatTime(instant: Instant, timeZone: string, {estimate}: TimeOptions = {}) {
   const there = moment.tz(instant, timeZone);
-  const sameClock = there.utcOffset() === -new Date(instant).getTimezoneOffset();
+  const sameClock = there.utcOffset() === moment(instant).utcOffset();
   const time = there.format(sameClock ? 'h:mm A' : 'h:mm A z');
   return estimate ? t('find.time.estimate', {time}) : time;
 }

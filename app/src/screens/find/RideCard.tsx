@@ -13,6 +13,7 @@ import {
 } from '../../format/time';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation';
+import {useLargeText} from '../../theme';
 import {SeatsLeftTag} from '../trip/SeatsLeftTag';
 
 interface Props {
@@ -32,6 +33,7 @@ const distanceFrom = (asked: Place | undefined, {place, milesAway}: Match['picku
 
 export const RideCard = memo(function RideCard({ride, origin, dest}: Props) {
   const navigation = useAppNavigation();
+  const largeText = useLargeText();
   const {pickup, dropoff, departAt} = ride;
   const when = formatStopDateTime(pickup, departAt);
   const price = formatPrice(ride.priceCents);
@@ -65,9 +67,9 @@ export const RideCard = memo(function RideCard({ride, origin, dest}: Props) {
           dropoffId: dropoff.place.id,
         })
       }>
-      <Row>
+      <Row wrap={largeText}>
         <Icon name="calendar-blank-outline" size={18} color="link" />
-        <Text grow variant="bodyStrong" color="link">
+        <Text grow variant="bodyStrong" color="link" style={largeText && {minWidth: '80%'}}>
           {when}
         </Text>
         <Text variant="total" color="money" style={{flexShrink: 0}}>

@@ -57,7 +57,7 @@ export function SearchForm({draft, onChange}: SearchFormProps) {
               value={origin && placeLabel(origin)}
               placeholder={t('find.place.choose')}
             />
-            <View style={styles.between}>
+            <View style={!stacked && styles.between}>
               <Divider />
             </View>
             <Slot

@@ -1,6 +1,6 @@
 import type {StyleProp, ViewStyle} from 'react-native';
 import {Icon, Row, Stack, Text, Touchable, type Action, type IconName} from '../../components';
-import {space, type ColorName} from '../../theme';
+import {space, useLargeText, type ColorName} from '../../theme';
 
 interface Props extends Action {
   icon: IconName;
@@ -12,6 +12,7 @@ interface Props extends Action {
 
 /** One field of the search card. */
 export function Slot({label, icon, color = 'link', value, placeholder, style, onPress}: Props) {
+  const largeText = useLargeText();
   const shown = value ?? placeholder;
   return (
     <Touchable
@@ -19,7 +20,7 @@ export function Slot({label, icon, color = 'link', value, placeholder, style, on
       onPress={onPress}
       style={[{paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md}, style]}>
       <Row gap="md">
-        <Icon name={icon} color={color} />
+        {!largeText && <Icon name={icon} color={color} />}
         <Stack gap="none" style={{flexShrink: 1}}>
           <Text variant="label" color="muted">
             {label}
