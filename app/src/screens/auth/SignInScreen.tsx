@@ -9,7 +9,7 @@ import type {ScreenProps} from '../../navigation';
 import {signedIn, useAppDispatch} from '../../store';
 import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
-import {useFieldFocus} from './useFieldFocus';
+import {useFieldFocus} from '../../hooks/useFieldFocus';
 
 const FIELDS = ['email', 'password'] as const;
 

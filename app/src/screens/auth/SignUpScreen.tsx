@@ -18,7 +18,7 @@ import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
 import {TermsLine} from './TermsLine';
 import {useCampuses} from './useCampuses';
-import {useFieldFocus} from './useFieldFocus';
+import {useFieldFocus} from '../../hooks/useFieldFocus';
 
 const TYPED_FIELDS = ['email', 'password', 'name', 'dob'] as const;
 
