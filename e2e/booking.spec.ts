@@ -10,6 +10,7 @@ import {
   holdsOf,
   injectFault,
   shownCode,
+  tapSeat,
   tripOnOffer,
 } from './paying';
 
@@ -34,7 +35,7 @@ test('a rider sees the terms, pays with a double tap and gets one booking', asyn
   const {rider, trip} = await tripOnOffer(world, {pickupNote: 'By the clock tower'});
   const page = await open(rider, `trips/${trip.id}`);
   const sent = watchPayments(page);
-  await button(page, 'Seat 2, free').click();
+  await tapSeat(page, 2);
   await expect(shown(page, 'Free until Tue 10:00 AM, then $28.00 back')).toBeVisible();
   await expect(shown(page, 'By the clock tower')).toBeVisible();
 
@@ -45,6 +46,7 @@ test('a rider sees the terms, pays with a double tap and gets one booking', asyn
   await button(page, 'Pay $40.00').click();
   await expect(cardField(page, 'Card number')).toHaveAccessibleDescription(/Only test cards/);
   await expect(cardField(page, 'Expiry')).toHaveAccessibleDescription(/MM\/YY/);
+  await expect(cardField(page, 'Card number')).toBeFocused();
   await expectAccessible(page, '[role=dialog]');
 
   await cardField(page, 'Card number').fill('4242-4242-4242-4242');

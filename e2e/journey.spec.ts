@@ -3,7 +3,7 @@ import {PASSWORD} from '../server/test/accounts';
 import type {World} from '../server/test/world';
 import {rideCards, searchFor} from './finding';
 import {button, expect, shown, test} from './fixtures';
-import {codeField, fillTestCard, heading, shownCode} from './paying';
+import {codeField, fillTestCard, heading, shownCode, tapSeat} from './paying';
 import {chooseDeparture, choosePlace, nextUntil, priceField} from './posting';
 
 const field = (page: Page, label: string) =>
@@ -76,8 +76,7 @@ test('two students sign up, then post, find, book, board and rate a ride', async
     await expect(rideCards(rider)).toContainText(/Maya Chen.*Senior.*Cornell.*New driver/);
     await rideCards(rider).click();
     await expect(button(rider, 'Seat 3, blocked')).toBeDisabled();
-    await button(rider, 'Seat 2, free').click();
-    await expect(heading(rider, 'Checkout')).toBeVisible();
+    await tapSeat(rider, 2);
     await fillTestCard(rider);
     await button(rider, 'Pay $40.00').click();
     await expect(heading(rider, "You're booked")).toBeVisible();

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Button, Chip, ChipRow, Row, Stack, TextField} from '../components';
 import {useForm} from '../hooks';
 import {t} from '../i18n';
+import {useFieldFocus} from '../hooks/useFieldFocus';
 import {useLargeText} from '../theme';
 import {
   cardTokenSchema,
@@ -15,8 +16,13 @@ import {
 } from './card';
 import {TestModeNotice} from './TestModeNotice';
 
+const FIELDS = ['number', 'expiry', 'cvc'] as const;
+
 /** Its `submit` hands over a token. Hold it outside the sheet, so that closing loses nothing. */
-export const useCardForm = () => useForm(cardTokenSchema, EMPTY_CARD);
+export function useCardForm(onToken: (cardToken: string) => Promise<void>) {
+  const form = useForm(cardTokenSchema, EMPTY_CARD);
+  return {...form, ...useFieldFocus(FIELDS, form.errors, () => form.submit(onToken))};
+}
 export type CardForm = ReturnType<typeof useCardForm>;
 
 const DIGITS = {inputMode: 'numeric', autoCorrect: false} as const;
@@ -30,6 +36,7 @@ export function CardFields({form}: {form: CardForm}) {
       <TextField
         {...DIGITS}
         {...form.field('number')}
+        {...form.keyboard('number')}
         label={t('booking.card.number')}
         icon="credit-card-outline"
         autoComplete="cc-number"
@@ -40,6 +47,7 @@ export function CardFields({form}: {form: CardForm}) {
           <TextField
             {...DIGITS}
             {...form.field('expiry')}
+            {...form.keyboard('expiry')}
             label={t('booking.card.expiry')}
             placeholder={t('booking.card.expiryShape')}
             autoComplete="cc-exp"
@@ -50,6 +58,7 @@ export function CardFields({form}: {form: CardForm}) {
           <TextField
             {...DIGITS}
             {...form.field('cvc')}
+            {...form.keyboard('cvc')}
             label={t('booking.card.cvc')}
             autoComplete="cc-csc"
             onChangeText={text => form.set('cvc', digitsOf(text).slice(0, 4))}

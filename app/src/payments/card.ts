@@ -36,7 +36,7 @@ export const tidyCardNumber = (text: string) =>
 
 /** Shapes "429", "4/29", "04-29" or "04/2029" as it is typed. A four-digit year stays whole. */
 export function tidyExpiry(text: string) {
-  const typed = text.normalize('NFKC').trim();
+  const typed = text.normalize('NFKC').replace(/^\D+/, '');
   const digits = digitsOf(typed);
   const shortMonth = /^([2-9]|1\D)/.test(typed);
   return `${shortMonth ? '0' : ''}${digits}`.slice(0, 6).replace(/^\d\d(?=\d)/, '$&/');

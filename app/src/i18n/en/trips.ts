@@ -4,7 +4,7 @@ export const trips = {
   when: {upcoming: 'Upcoming', past: 'Past'},
   status: {
     full: 'Full',
-    departed: 'On the road',
+    departed: 'Departed',
     completed: 'Completed',
     cancelled: 'Cancelled',
   },

@@ -2,6 +2,7 @@ import type {Booking, Trip} from '@carpool/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useTripBookingsQuery} from '../../api/bookings';
 import {Card, IconDisc, QueryState, Row, SkeletonCards, Stack, Text} from '../../components';
+import {Section} from '../../components/Section';
 import {useRefetchOnFocus} from '../../hooks';
 import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
@@ -30,10 +31,7 @@ export function DriverBookings({trip}: {trip: Trip}) {
     .sort((one, other) => one.seatNo - other.seatNo);
 
   return (
-    <Stack>
-      <Text role="heading" variant="heading">
-        {t('booking.driver.riders')}
-      </Text>
+    <Section title={t('booking.driver.riders')}>
       <QueryState query={query} skeleton={<SkeletonCards count={1} />}>
         {() =>
           riders?.length ? (
@@ -44,7 +42,7 @@ export function DriverBookings({trip}: {trip: Trip}) {
         }
       </QueryState>
       {!ended && riders && <EndTrip trip={trip} bookings={riders} now={now} />}
-    </Stack>
+    </Section>
   );
 }
 

@@ -75,7 +75,7 @@ function CardStep({checkout}: Props) {
             label={t('booking.checkout.pay', {amount})}
             loading={busy}
             disabled={justRepriced}
-            onPress={checkout.pay}
+            onPress={card.submit}
           />
           <Text variant="meta" color="muted" align="center">
             {t('booking.checkout.cancelling', {terms: policy.title})}

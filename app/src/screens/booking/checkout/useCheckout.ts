@@ -21,7 +21,7 @@ function chosenStops({stops}: Trip, {pickupId, dropoffId}: Choice) {
 export function useCheckout(trip: Trip, choice: Choice) {
   const navigation = useAppNavigation();
   const haptic = useHaptics();
-  const card = useCardForm();
+  const card = useCardForm(pay);
   const payment = usePayment(trip.id);
   const [sheet, setSheet] = useState<'card' | 'seat'>();
   // Only a fare that the rider has seen and agreed to is ever sent.
@@ -41,27 +41,26 @@ export function useCheckout(trip: Trip, choice: Choice) {
         ? undefined
         : ('seatGone' as const);
 
-  const pay = () =>
-    card.submit(async cardToken => {
-      try {
-        const booking = await payment.pay({
-          seat: choice.seatNo,
-          cardToken,
-          fareCents,
-          pickupId: stops.pickup.place.id,
-          dropoffId: stops.dropoff.place.id,
-        });
-        if (!booking) return;
-        setPaid(true);
-        if (booking.status === 'held') haptic('success');
-        navigation.replace('BookingDetail', {bookingId: booking.id});
-      } catch (error) {
-        if (toApiError(error).code !== 'seat_taken') throw error;
-        haptic('warning');
-        setSeatLost(true);
-        setSheet('seat');
-      }
-    });
+  async function pay(cardToken: string): Promise<void> {
+    try {
+      const booking = await payment.pay({
+        seat: choice.seatNo,
+        cardToken,
+        fareCents,
+        pickupId: stops.pickup.place.id,
+        dropoffId: stops.dropoff.place.id,
+      });
+      if (!booking) return;
+      setPaid(true);
+      if (booking.status === 'held') haptic('success');
+      navigation.replace('BookingDetail', {bookingId: booking.id});
+    } catch (error) {
+      if (toApiError(error).code !== 'seat_taken') throw error;
+      haptic('warning');
+      setSeatLost(true);
+      setSheet('seat');
+    }
+  }
 
   return {
     trip,
@@ -84,7 +83,6 @@ export function useCheckout(trip: Trip, choice: Choice) {
       setFareCents(trip.priceCents);
       card.reset(card.values);
     },
-    pay,
   };
 }
 

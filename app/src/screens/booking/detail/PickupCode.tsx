@@ -35,6 +35,6 @@ export function PickupCode({code, driverName}: {code: string; driverName: string
 
 const useStyles = makeStyles(({colors, radius, space}) => ({
   ticket: {padding: space.lg, borderRadius: radius.card, backgroundColor: colors.brand},
-  groups: {columnGap: space.lg, rowGap: 0},
+  groups: {columnGap: space.xl, rowGap: 0},
   digits: {letterSpacing: 6},
 }));

@@ -9,15 +9,12 @@ import {formatDeadline} from '../deadline';
 export function ReplaceCard({booking, by}: {booking: Booking; by: string}) {
   const [changeCard] = useChangeCardMutation();
   const [open, setOpen] = useState(false);
-  const card = useCardForm();
-
-  const save = () =>
-    card.submit(async cardToken => {
-      const {needsCardBy} = await changeCard({id: booking.id, cardToken}).unwrap();
-      setOpen(false);
-      if (needsCardBy) showToast(t('booking.checkout.checking'), 'info');
-      else showToast(t('booking.newCard.done'));
-    });
+  const card = useCardForm(async cardToken => {
+    const {needsCardBy} = await changeCard({id: booking.id, cardToken}).unwrap();
+    setOpen(false);
+    if (needsCardBy) showToast(t('booking.checkout.checking'), 'info');
+    else showToast(t('booking.newCard.done'));
+  });
 
   return (
     <>
@@ -39,7 +36,7 @@ export function ReplaceCard({booking, by}: {booking: Booking; by: string}) {
           icon="lock-outline"
           label={t('booking.newCard.confirm', {amount: formatMoney(booking.fareCents)})}
           loading={card.submitting}
-          onPress={save}
+          onPress={card.submit}
         />
       </Sheet>
     </>
