@@ -2,6 +2,9 @@ import {HOUR} from '@carpool/core';
 import {button, expect, shown, test} from './fixtures';
 import {heading, heldBooking, holdsOf, injectFault} from './paying';
 
+/** Slow enough not to be taken for the second half of a double tap. */
+const UNHURRIED = {delay: 300};
+
 test('acceptance check 9: cancelling 72 hours ahead refunds $40', async ({open, world}) => {
   const {rider} = await heldBooking(world, {hoursAhead: 72});
   const page = await open(rider, 'trips');
@@ -45,12 +48,12 @@ test('a refund that changes after its preview is asked about again', async ({ope
   await expect(shown(page, 'That just changed')).toBeVisible();
   await button(page, 'Keep it').click();
 
-  await button(page, 'Cancel booking').click();
+  await button(page, 'Cancel booking').click(UNHURRIED);
   await world.advance(HOUR);
   await button(page, 'Yes, cancel').click();
   await expect(shown(page, 'The refund changed from $40.00 to $28.00')).toBeVisible();
   expect(await holdsOf(world)).toMatchObject([{state: 'held'}]);
-  await button(page, 'Yes, cancel').click();
+  await button(page, 'Yes, cancel').click(UNHURRIED);
   await expect(shown(page, '$28.00 of $40.00 went back')).toBeVisible();
 });
 

@@ -17,7 +17,11 @@ export function useFieldFocus<Name extends string>(
     if (first) inputs.current[first]?.focus();
   }, [refused, names, errors]);
 
-  const submit = async () => setRefused(!(await send()));
+  async function submit() {
+    const sent = await send();
+    setRefused(!sent);
+    return sent;
+  }
 
   function keyboard(name: Name) {
     const next = names[names.indexOf(name) + 1];

@@ -5,7 +5,7 @@ import {useBookSeatMutation} from '../../../api/bookings';
 import {useIdempotencyKey} from '../../../hooks';
 import {t} from '../../../i18n';
 
-const RETRY_DELAYS = [1, 2, 4, 8].map(seconds => seconds * SECOND);
+const RETRY_DELAYS = [2, 3, 5, 8].map(seconds => seconds * SECOND);
 
 /** Only the server's own refusal proves that no booking was made. A rate limit proves nothing. */
 const wasRefused = ({status}: ApiError) => status >= 400 && status < 500 && status !== 429;
