@@ -27,6 +27,8 @@ test('acceptance check 6: the right code boards the rider and credits $36', asyn
 
   await expect(heading(riderPhone, "You're on board")).toBeVisible();
   await expect(button(riderPhone, 'Cancel booking')).toBeHidden();
+  await button(riderPhone, 'Message Dana').click();
+  await expect(riderPhone).toHaveURL(new RegExp(`${detail}/chat$`));
 });
 
 test('acceptance check 7: five wrong codes lock entry for 15 minutes', async ({open, world}) => {

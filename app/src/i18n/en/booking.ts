@@ -1,5 +1,6 @@
 export const booking = {
   seat: 'Seat {{seatNo}}',
+  message: 'Message {{name}}',
   ride: {
     pickup: 'Pickup',
     dropoff: 'Drop-off',

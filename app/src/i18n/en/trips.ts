@@ -14,7 +14,6 @@ export const trips = {
   free_one: '{{count}} seat free',
   free_other: '{{count}} seats free',
   needsCard: 'Needs another card',
-  unread: 'New message',
   empty: {
     bookings: {
       upcoming: 'Nothing booked yet',

@@ -5,6 +5,7 @@ import {PersonCard} from '../../components/person/PersonCard';
 import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
 import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {BookingChat} from './BookingChat';
 import {BookingReceipt} from './detail/BookingReceipt';
 import {CancelBooking} from './detail/CancelBooking';
 import {ReplaceCard} from './detail/ReplaceCard';
@@ -64,6 +65,7 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
           onPress={() => navigation.popTo('Tabs', {screen: 'Find'})}
         />
       )}
+      <BookingChat booking={booking} now={now} />
       <RideCard
         {...{trip, pickup, dropoff, seatNo}}
         action={

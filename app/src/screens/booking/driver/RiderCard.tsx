@@ -3,6 +3,7 @@ import {Card, Divider, RouteTimeline, Row, Tag, Text} from '../../../components'
 import {PersonCard} from '../../../components/person/PersonCard';
 import {t} from '../../../i18n';
 import {useAppNavigation} from '../../../navigation/routes';
+import {BookingChat} from '../BookingChat';
 import {RateButton, StarsGiven} from '../RatingPrompt';
 import {STATUS_LOOKS} from '../status';
 import {legStops} from '../stops';
@@ -50,6 +51,7 @@ export function RiderCard({booking, now}: {booking: Booking; now: Date}) {
       {status === 'held' && <CodeEntry booking={booking} now={now} />}
       <StarsGiven booking={booking} />
       <RateButton booking={booking} />
+      <BookingChat booking={booking} now={now} />
     </Card>
   );
 }
