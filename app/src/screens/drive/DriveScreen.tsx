@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
-import {Banner, Button, ConfirmDialog, Screen} from '../../components';
+import {Banner, ConfirmDialog, Screen} from '../../components';
 import {t} from '../../i18n';
 import type {TabProps} from '../../navigation/routes';
 import {PayoutAccountSheet} from '../payouts/PayoutAccountSheet';
@@ -11,7 +11,8 @@ import {Repost} from './post/Repost';
 import {ReviewStep} from './post/ReviewStep';
 import {RouteStep} from './post/RouteStep';
 import {SeatsStep} from './post/SeatsStep';
-import {LAST_STEP, STEPS} from './post/steps';
+import {StepButton} from './post/StepButton';
+import {STEPS} from './post/steps';
 import {useHardwareBack} from './post/useHardwareBack';
 import {usePosting} from './post/usePosting';
 
@@ -43,11 +44,7 @@ export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
       footer={
         <>
           <Banner tone="danger" message={refused.message} />
-          <Button
-            label={t(step === LAST_STEP ? 'drive.publish' : 'drive.next')}
-            loading={posting.publishing}
-            onPress={posting.advance}
-          />
+          <StepButton step={step} loading={posting.publishing} onPress={posting.advance} />
         </>
       }>
       <ProblemScroll scroll={scroll} refused={refused}>

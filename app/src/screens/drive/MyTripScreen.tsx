@@ -1,4 +1,5 @@
 import type {Trip} from '@carpool/core';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type PropsWithChildren} from 'react';
 import {useTripQuery} from '../../api/trips';
 import {Card, Divider, MenuRow, QueryState, Screen, Stack, Text} from '../../components';
@@ -7,15 +8,22 @@ import {routeLabel} from '../../format/places';
 import {useMe, useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
 import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {DriverBookings} from '../booking/DriverBookings';
 import {shareTrip} from '../trip/shareTrip';
 import {EditMenu} from './posted/EditMenu';
 import {Overview} from './posted/Overview';
 import {RouteDetails} from './posted/RouteDetails';
 
+/** Seats fill while the driver watches. */
+const POLL_MS = 15_000;
+
 export function MyTripScreen({navigation, route: {params}}: ScreenProps<'MyTrip'>) {
   const {tripId} = params;
   const me = useMe();
-  const query = useTripQuery(tripId);
+  const query = useTripQuery(tripId, {
+    pollingInterval: useIsFocused() ? POLL_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
   useRefetchOnFocus(query);
   const trip = query.currentData;
   const someoneElses = trip !== undefined && trip.driver.id !== me.id;
@@ -50,6 +58,7 @@ function Details({trip}: {trip: Trip}) {
   return (
     <>
       <Overview trip={trip} />
+      <DriverBookings trip={trip} />
       {(trip.status === 'open' || trip.status === 'full') && (
         <Section title={t('drive.trip.edit')}>
           <EditMenu trip={trip} />
@@ -85,7 +94,7 @@ function Details({trip}: {trip: Trip}) {
 function Section({title, children}: PropsWithChildren<{title: string}>) {
   return (
     <Stack>
-      <Text role="heading" variant="subheading">
+      <Text role="heading" variant="heading">
         {title}
       </Text>
       {children}
