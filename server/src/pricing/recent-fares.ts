@@ -6,7 +6,6 @@ import {
   shift,
   type Place,
 } from '@carpool/core';
-import {sql} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import type {Services} from '../services';
 import {corridorBetween} from './corridor';
@@ -31,15 +30,24 @@ export async function medianRecentFare(services: Services, origin: Place, dest: 
   return medianCents;
 }
 
-async function readFares({db, geography, clock}: Services, origin: Place, dest: Place) {
-  const {from, to, keys} = corridorBetween(geography, origin, dest);
-  const {rows} = await sql<{fares: number; median: number}>`
+const RECENT_FARES = {
+  name: 'recent-fares',
+  text: `
     select count(*) as fares, percentile_cont(0.5) within group (order by fare_cents) as median
     from carried_fares
-    where corridor = any(${keys})
-      and boarded_at >= ${shift(clock.now(), -FARE_HISTORY_DAYS * DAY)}
-      and (pickup_id = any(${from.ids}) and dropoff_id = any(${to.ids})
-        or pickup_id = any(${to.ids}) and dropoff_id = any(${from.ids}))
-    having count(distinct driver_id) >= ${MIN_DRIVERS_FOR_MEDIAN}`.execute(db);
-  return rows[0];
+    where corridor = any($1::bigint[]) and boarded_at >= $2
+      and (pickup_id in (select unnest($3::text[])) and dropoff_id in (select unnest($4::text[]))
+        or pickup_id in (select unnest($4::text[])) and dropoff_id in (select unnest($3::text[])))
+    having count(distinct driver_id) >= ${MIN_DRIVERS_FOR_MEDIAN}`,
+};
+
+async function readFares({database, geography, clock}: Services, origin: Place, dest: Place) {
+  const {from, to, keys} = corridorBetween(geography, origin, dest);
+  const [found] = await database.prepared<{fares: number; median: number}>(RECENT_FARES, [
+    keys,
+    shift(clock.now(), -FARE_HISTORY_DAYS * DAY),
+    from.map(({id}) => id),
+    to.map(({id}) => id),
+  ]);
+  return found;
 }

@@ -12,14 +12,14 @@ interface Props {
   errorId: string;
 }
 
-/** Text longer than "$19.99" is set smaller, so that all of it can be seen and corrected. */
-const LARGE_CHARACTERS = 6;
+/** Longer or enlarged text is set smaller, so that all of it can be seen and corrected. */
+const variantFor = (room: number) => (room > 8 ? 'total' : room > 5 ? 'amount' : 'balance');
 
 export function AmountInput({value, onChangeText, onBlur, error, errorId}: Props) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [signWidth, setSignWidth] = useState(0);
-  const variant = value.length * useFontScale() > LARGE_CHARACTERS ? 'amount' : 'balance';
+  const variant = variantFor(value.length * useFontScale());
   const color = error ? 'dangerText' : 'money';
   return (
     <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
@@ -79,6 +79,7 @@ const useStyles = makeStyles(({colors, radius, space, type}) => ({
   // A line height would push the text of a one-line input off centre on iOS.
   balance: {...type.balance, lineHeight: undefined},
   amount: {...type.amount, lineHeight: undefined},
+  total: {...type.total, lineHeight: undefined},
   money: {color: colors.money},
   dangerText: {color: colors.dangerText},
 }));
