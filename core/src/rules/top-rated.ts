@@ -1,3 +1,5 @@
+import {formatRating} from './ratings';
+
 const ASSUMED_STARS = 4;
 const ASSUMED_RATINGS = 3;
 
@@ -10,6 +12,6 @@ export const topRatedScore = (ratingAvg: number | null, ratingCount: number): nu
     ? 0
     : (ratingAvg * ratingCount + ASSUMED_STARS * ASSUMED_RATINGS) / (ratingCount + ASSUMED_RATINGS);
 
-/** Compares the average as a card shows it, so "4.5 and up" never hides a card that reads 4.5. */
-export const meetsRating = (ratingAvg: number | null, minRating: number): boolean =>
-  ratingAvg !== null && Math.round(ratingAvg * 10) / 10 >= minRating;
+/** What the rating filter compares, so that "4.5 and up" never hides a card that reads 4.5. */
+export const shownRating = (ratingAvg: number | null): number =>
+  Number(formatRating(ratingAvg ?? 0));

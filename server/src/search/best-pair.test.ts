@@ -6,7 +6,7 @@ const _ = undefined;
 function pairOf(stops, {allowance = 100, pickupCount = stops.length - 1} = {}) {
   const gaps = side => stops.map(stop => (stop[side] === _ ? FAR : toGap(stop[side])));
   const pair = bestPair(
-    {stops: [...stops.keys()], pickupCount},
+    {places: [...stops.keys()], start: 0, stopCount: stops.length, pickupCount},
     {fromOrigin: gaps(0), toDest: gaps(1), allowance: toGap(allowance)},
   );
   return pair && [pair.pickup, pair.dropoff];

@@ -17,14 +17,16 @@ export const gapAllowance = (origin: Place, dest: Place) =>
 
 /** What a rider asks for, as the gaps of each numbered place. */
 export interface Wish {
-  fromOrigin: readonly number[];
-  toDest: readonly number[];
+  fromOrigin: Int32Array;
+  toDest: Int32Array;
   allowance: number;
 }
 
 export interface NumberedRoute {
-  /** The place number of each stop, in driving order. */
-  stops: readonly number[];
+  /** From `start` on, the place number of each stop in driving order. */
+  places: Int32Array;
+  start: number;
+  stopCount: number;
   /** Riders can join at this many of the first stops. */
   pickupCount: number;
 }
@@ -38,33 +40,34 @@ export interface StopPair {
 }
 
 /** Where a rider would join and leave a route, or undefined if it isn't heading their way. */
-export function bestPair({stops, pickupCount}: NumberedRoute, wish: Wish): StopPair | undefined {
+export function bestPair(route: NumberedRoute, wish: Wish): StopPair | undefined {
+  const {places, start, stopCount, pickupCount} = route;
   const {fromOrigin, toDest, allowance} = wish;
   let best: StopPair | undefined;
   let toBeat = allowance + 1;
   let pickup = 0;
   let pickupGap = FAR;
-  for (let at = 0; at < stops.length; at++) {
-    const dropoffGap = toDest[stops[at]!]!;
+  for (let at = 0; at < stopCount; at++) {
+    const dropoffGap = toDest[places[start + at]!]!;
     if (pickupGap + dropoffGap < toBeat) {
       toBeat = pickupGap + dropoffGap;
       best = {pickup, dropoff: at, pickupGap, dropoffGap};
     }
-    if (at < pickupCount && fromOrigin[stops[at]!]! < pickupGap) {
+    if (at < pickupCount && fromOrigin[places[start + at]!]! < pickupGap) {
       pickup = at;
-      pickupGap = fromOrigin[stops[at]!]!;
+      pickupGap = fromOrigin[places[start + at]!]!;
     }
   }
   if (!best) return undefined;
 
-  const startGap = fromOrigin[stops[0]!]!;
+  const startGap = fromOrigin[places[start]!]!;
   if (startGap <= Math.min(best.pickupGap + OWN_END_ADVANTAGE, allowance - best.dropoffGap)) {
     best.pickup = 0;
     best.pickupGap = startGap;
   }
-  const endGap = toDest[stops[stops.length - 1]!]!;
+  const endGap = toDest[places[start + stopCount - 1]!]!;
   if (endGap <= Math.min(best.dropoffGap + OWN_END_ADVANTAGE, allowance - best.pickupGap)) {
-    best.dropoff = stops.length - 1;
+    best.dropoff = stopCount - 1;
     best.dropoffGap = endGap;
   }
   return best;

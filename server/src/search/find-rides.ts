@@ -1,27 +1,18 @@
-import {
-  HOUR,
-  meetsRating,
-  MINUTE,
-  SORTS,
-  type SearchQuery,
-  type SearchResults,
-  type Sort,
-} from '@carpool/core';
+import {MINUTE, SORTS, type SearchQuery, type SearchResults, type Sort} from '@carpool/core';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../db/paging';
-import type {Services} from '../services';
 import {toGap} from './best-pair';
+import type {Board} from './board/board';
 import type {BoardView} from './board/live-board';
-import type {Leg, ListedRoute} from './board/route-index';
-import {MAX_PICKUP_MINUTES} from './pickup-stops';
-import {precedes, toMatch, tripIdOf, type Ride} from './ride';
-import {Shortlist} from './shortlist';
+import type {Leg} from './board/route-index';
+import {ROW} from './board/timetables';
+import {firstRides, toMatch, tripIdOf, type Ride} from './ride';
+import type {Shortlist} from './shortlist';
 import type {Journey} from './wanted-ride';
 import {DAYS_EITHER_SIDE, DAYS_IN_STRIP, weekAround, type Week} from './week';
 
 const GAP_STEP = toGap(5);
-/** More than the clocks of any two nearby places can differ. */
-const ZONE_MARGIN = 24 * HOUR;
+const NO_PRICE = 1_000_000;
 
 const cursorSchemas = Object.fromEntries(
   SORTS.map(sort => [sort, z.tuple([z.literal(sort), z.number(), z.number(), z.string()])]),
@@ -30,95 +21,90 @@ type Position = [sort: Sort, rank: number, pickupAt: number, tripId: string];
 
 /** A page of the searched day's rides, and every day's count, from one pass over the matches. */
 export function findRides(
-  {geography, clock}: Services,
   view: BoardView,
   {origin, dest}: Journey,
   query: SearchQuery,
 ): SearchResults {
   const {board} = view;
-  const week = weekAround(query.date, origin.timeZone);
-  const tally = new Tally(view, query, clock.now().getTime(), week);
-  const earliest = week.midnights[0]! - ZONE_MARGIN - MAX_PICKUP_MINUTES * MINUTE;
-  const latest = week.midnights[DAYS_IN_STRIP]! + ZONE_MARGIN;
-  const runsThatWeek = ({trips}: ListedRoute) => {
-    const row = trips.firstFrom(earliest);
-    return row < trips.length && trips.departAt(row) < latest;
-  };
-
-  for (const leg of board.routes.legsBetween(origin, dest, runsThatWeek)) {
-    const {timeZone} = board.routes.places.place(leg.route.stops[leg.pickup]!);
-    tally.add(leg, timeZone === origin.timeZone ? week : weekAround(query.date, timeZone));
+  const {routes} = board;
+  const tally = new Tally(view, query);
+  const weeksByZone: Week[] = [];
+  const legs = routes.legsBetween(origin, dest);
+  board.trips.prefetch(legs.map(({routeNo}) => routeNo));
+  for (const leg of legs) {
+    const placeNo = routes.placeNoAt(leg.routeNo, leg.pickup);
+    const week = (weeksByZone[routes.places.zoneNo(placeNo)] ??= weekAround(
+      query.date,
+      routes.places.place(placeNo).timeZone,
+    ));
+    tally.add(leg, week);
   }
   const {page, nextCursor} = toPage(tally.rides.items, (ride): Position => [
     query.sort,
     ride.rank,
     ride.pickupAt,
-    tripIdOf(ride),
+    tripIdOf(board, ride),
   ]);
   return {
-    trips: page.map(ride => toMatch(geography, board, ride)),
-    days: tally.days,
+    trips: page.map(ride => toMatch(board, ride)),
+    days: weekAround(query.date, origin.timeZone).dates.map((date, day) => {
+      const count = tally.counts[day]!;
+      return {date, count, fromCents: count > 0 ? tally.lowestPrices[day]! : null};
+    }),
     hiddenByFilters: tally.hiddenByFilters,
     nextCursor,
   };
 }
 
 class Tally {
-  readonly rides = new Shortlist(PAGE_SIZE + 1, precedes);
-  readonly days: SearchResults['days'];
+  readonly rides: Shortlist<Ride>;
+  readonly counts = Array<number>(DAYS_IN_STRIP).fill(0);
+  readonly lowestPrices = Array<number>(DAYS_IN_STRIP).fill(NO_PRICE);
   hiddenByFilters = 0;
+  private readonly board: Board;
+  private readonly now: number;
+  private readonly seats: number;
+  private readonly sort: Sort;
   private readonly after?: Position;
+  /** Absent when no filter is on. */
+  private readonly passes?: ReturnType<typeof filtersOf>;
 
-  constructor(
-    private readonly view: BoardView,
-    private readonly query: SearchQuery,
-    private readonly now: number,
-    {dates}: Week,
-  ) {
-    this.days = dates.map(date => ({date, count: 0, fromCents: null}));
+  constructor(view: BoardView, query: SearchQuery) {
+    this.board = view.board;
+    this.now = view.now;
+    this.seats = query.seats;
+    this.sort = query.sort;
+    this.rides = firstRides(view.board, PAGE_SIZE + 1);
     this.after = query.cursor ? decodeCursor(query.cursor, cursorSchemas[query.sort]!) : undefined;
+    this.passes = filtersOf(view, query);
   }
 
   /** `week` is in the pickup stop's time zone. */
   add(leg: Leg, week: Week): void {
-    const {trips, minutes} = leg.route;
+    const {counts, lowestPrices, seats, passes} = this;
+    const {trips, routes, drivers} = this.board;
     const {midnights} = week;
-    const toPickup = minutes[leg.pickup]! * MINUTE;
-    let row = trips.firstFrom(Math.max(this.now + 1, midnights[0]! - toPickup));
-    for (let day = 0; row < trips.length; row++) {
+    const toPickup = routes.minutesTo(leg.routeNo, leg.pickup) * MINUTE;
+    const end = trips.end(leg.routeNo);
+    let row = trips.firstFrom(leg.routeNo, Math.max(this.now + 1, midnights[0]! - toPickup));
+    for (let day = 0; row < end; row += ROW) {
       const pickupAt = trips.departAt(row) + toPickup;
       if (pickupAt >= midnights[DAYS_IN_STRIP]!) return;
       while (pickupAt >= midnights[day + 1]!) day++;
-      if (trips.seatsFree(row) < this.query.seats || this.view.hides(trips.driverNo(row))) continue;
-      if (!this.passesFilters(leg, row, pickupAt, week, day)) {
+      if (trips.seatsFree(row) < seats || drivers.hidden[trips.driverNo(row)]! > 0) continue;
+      if (passes && !passes(leg, row, pickupAt, week, day)) {
         if (day === DAYS_EITHER_SIDE) this.hiddenByFilters++;
         continue;
       }
-      const total = this.days[day]!;
-      const priceCents = trips.priceCents(row);
-      total.count++;
-      if (total.fromCents === null || priceCents < total.fromCents) total.fromCents = priceCents;
-      if (day === DAYS_EITHER_SIDE) this.list({leg, row, pickupAt, rank: this.rankOf(leg, row)});
+      counts[day]!++;
+      lowestPrices[day] = Math.min(lowestPrices[day]!, trips.priceCents(row));
+      if (day === DAYS_EITHER_SIDE) this.list(leg, row, pickupAt);
     }
   }
 
-  private passesFilters(leg: Leg, row: number, pickupAt: number, week: Week, day: number) {
-    const {timeOfDay, maxPriceCents, minRating, mySchool, startsAtOrigin} = this.query;
-    const {trips} = leg.route;
-    if (startsAtOrigin && leg.pickup !== 0) return false;
-    if (maxPriceCents !== undefined && trips.priceCents(row) > maxPriceCents) return false;
-    if (timeOfDay) {
-      const span = week.parts[timeOfDay][day]!;
-      if (pickupAt < span[0] || pickupAt >= span[1]) return false;
-    }
-    if (minRating === undefined && !mySchool) return true;
-    const driver = this.view.board.drivers.cards[trips.driverNo(row)]!;
-    if (mySchool && driver.schoolId !== this.view.viewer.schoolId) return false;
-    return minRating === undefined || meetsRating(driver.ratingAvg, minRating);
-  }
-
-  private rankOf({route: {trips}, pickupGap, dropoffGap}: Leg, row: number): number {
-    switch (this.query.sort) {
+  private rankOf({pickupGap, dropoffGap}: Leg, row: number): number {
+    const {trips, drivers} = this.board;
+    switch (this.sort) {
       case 'best':
         return Math.floor((pickupGap + dropoffGap) / GAP_STEP);
       case 'earliest':
@@ -126,16 +112,36 @@ class Tally {
       case 'cheapest':
         return trips.priceCents(row);
       case 'top_rated':
-        return -this.view.board.drivers.scores[trips.driverNo(row)]!;
+        return -drivers.scores[trips.driverNo(row)]!;
     }
   }
 
-  private list(ride: Ride): void {
+  private list(leg: Leg, row: number, pickupAt: number): void {
+    const rank = this.rankOf(leg, row);
+    const {cutoff} = this.rides;
+    if (cutoff && (rank - cutoff.rank || pickupAt - cutoff.pickupAt) > 0) return;
+    const ride: Ride = {leg, row, rank, pickupAt, tripId: undefined};
     if (this.after) {
-      const [, rank, pickupAt, tripId] = this.after;
-      const ahead = ride.rank - rank || ride.pickupAt - pickupAt;
-      if (ahead < 0 || (ahead === 0 && tripIdOf(ride) <= tripId)) return;
+      const [, lastRank, lastPickupAt, lastTripId] = this.after;
+      const ahead = rank - lastRank || pickupAt - lastPickupAt;
+      if (ahead < 0 || (ahead === 0 && tripIdOf(this.board, ride) <= lastTripId)) return;
     }
     this.rides.offer(ride);
   }
+}
+
+function filtersOf({board: {trips, drivers}, viewer}: BoardView, query: SearchQuery) {
+  const {timeOfDay, maxPriceCents = NO_PRICE, minRating, mySchool, startsAtOrigin} = query;
+  if (!(timeOfDay || maxPriceCents < NO_PRICE || minRating || mySchool || startsAtOrigin)) {
+    return undefined;
+  }
+  const schoolNo = drivers.schools.find(viewer.schoolId);
+  return (leg: Leg, row: number, pickupAt: number, week: Week, day: number): boolean => {
+    if (startsAtOrigin && leg.pickup !== 0) return false;
+    if (trips.priceCents(row) > maxPriceCents) return false;
+    const span = timeOfDay && week.days[day]![timeOfDay];
+    if (span && (pickupAt < span.from || pickupAt >= span.until)) return false;
+    if (mySchool && drivers.schoolNos[trips.driverNo(row)] !== schoolNo) return false;
+    return !minRating || drivers.shownRatings[trips.driverNo(row)]! >= minRating;
+  };
 }

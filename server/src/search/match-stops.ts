@@ -9,10 +9,15 @@ export function matchStops(geography: Geography, stops: RouteStop[], {origin, de
   const gapsAround = (centre: Place) => {
     const near = geography.placesWithin(centre, NEAR_MILES);
     const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
-    return stops.map(({place}) => gaps.get(place.id) ?? FAR);
+    return Int32Array.from(stops, ({place}) => gaps.get(place.id) ?? FAR);
   };
   const pair = bestPair(
-    {stops: [...stops.keys()], pickupCount: pickupStops(stops).length},
+    {
+      places: Int32Array.from(stops.keys()),
+      start: 0,
+      stopCount: stops.length,
+      pickupCount: pickupStops(stops).length,
+    },
     {
       fromOrigin: gapsAround(origin),
       toDest: gapsAround(dest),

@@ -64,12 +64,10 @@ function changes() {
     fc.record({status: fc.constantFrom('open', 'full', 'departed', 'cancelled')}),
   );
   const userChange = fc.oneof(
-    fc
-      .tuple(fc.nat(40), fc.integer({min: 30, max: 50}))
-      .map(([count, tenths]) => ({
-        ratingCount: count,
-        ratingSum: Math.round((count * tenths) / 10),
-      })),
+    fc.tuple(fc.nat(40), fc.integer({min: 30, max: 50})).map(([count, tenths]) => ({
+      ratingCount: count,
+      ratingSum: Math.round((count * tenths) / 10),
+    })),
     fc.record({suspendedAt: fc.constantFrom(START, null, null)}),
   );
   return fc.oneof(

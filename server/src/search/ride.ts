@@ -1,9 +1,8 @@
-import {MINUTE, type Match} from '@carpool/core';
-import type {Geography} from '../geography';
-import {campusId} from '../schools/campuses';
+import {DAY, HOUR, MINUTE, type Match} from '@carpool/core';
 import {toMiles} from './best-pair';
 import type {Board} from './board/board';
 import type {Leg} from './board/route-index';
+import {Shortlist} from './shortlist';
 
 /** One trip on the board, as a rider would take it. Lower ranks come first. */
 export interface Ride {
@@ -11,41 +10,58 @@ export interface Ride {
   row: number;
   rank: number;
   pickupAt: number;
+  tripId?: string;
 }
 
-export const tripIdOf = ({leg, row}: Ride) => leg.route.trips.id(row);
+export const tripIdOf = ({trips}: Board, ride: Ride) =>
+  (ride.tripId ??= trips.id(ride.leg.routeNo, ride.row));
 
 /** Trip ids settle ties, so that every server pages in the same order. */
-export function precedes(one: Ride, other: Ride): boolean {
-  if (one.rank !== other.rank) return one.rank < other.rank;
-  if (one.pickupAt !== other.pickupAt) return one.pickupAt < other.pickupAt;
-  return tripIdOf(one) < tripIdOf(other);
-}
-
-export function toMatch(geography: Geography, board: Board, {leg, row}: Ride): Match {
-  const {stops, minutes, trips} = leg.route;
-  const {places} = board.routes;
-  const departAt = trips.departAt(row);
-  const timeAt = (position: number) =>
-    new Date(departAt + minutes[position]! * MINUTE).toISOString();
-  const stopAt = (position: number, gap: number) => ({
-    place: places.place(stops[position]!),
-    at: timeAt(position),
-    milesAway: toMiles(gap),
+export const firstRides = (board: Board, size: number) =>
+  new Shortlist<Ride>(size, (one, other) => {
+    if (one.rank !== other.rank) return one.rank < other.rank;
+    if (one.pickupAt !== other.pickupAt) return one.pickupAt < other.pickupAt;
+    return tripIdOf(board, one) < tripIdOf(board, other);
   });
-  const driver = board.drivers.cards[trips.driverNo(row)]!;
-  // Renaming a school changes no student's row, so its name comes from the list of campuses.
-  driver.school = geography.place(campusId(driver.schoolId))?.name ?? driver.school;
+
+export function toMatch(board: Board, ride: Ride): Match {
+  const {routes, trips, drivers} = board;
+  const {leg, row} = ride;
+  const {routeNo} = leg;
+  const departAt = trips.departAt(row);
   return {
-    id: trips.id(row),
-    departAt: timeAt(0),
-    origin: places.place(stops[0]!),
-    dest: places.place(stops.at(-1)!),
+    id: tripIdOf(board, ride),
+    departAt: toInstant(departAt),
+    origin: routes.placeAt(routeNo, 0),
+    dest: routes.placeAt(routeNo, routes.lastStop(routeNo)),
     priceCents: trips.priceCents(row),
     goodPrice: trips.goodPrice(row),
     seatsFree: trips.seatsFree(row),
-    driver,
-    pickup: stopAt(leg.pickup, leg.pickupGap),
-    dropoff: stopAt(leg.dropoff, leg.dropoffGap),
+    driver: drivers.card(trips.driverNo(row)),
+    pickup: {
+      place: routes.placeAt(routeNo, leg.pickup),
+      at: toInstant(ride.pickupAt),
+      milesAway: toMiles(leg.pickupGap),
+    },
+    dropoff: {
+      place: routes.placeAt(routeNo, leg.dropoff),
+      at: toInstant(departAt + routes.minutesTo(routeNo, leg.dropoff) * MINUTE),
+      milesAway: toMiles(leg.dropoffGap),
+    },
   };
+}
+
+const dayPrefixes = new Map<number, string>();
+const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+
+/** What `toISOString` gives. Sixty calls of that would cost as much as the rest of a search. */
+function toInstant(instant: number): string {
+  if (instant % MINUTE !== 0) return new Date(instant).toISOString();
+  const time = instant % DAY;
+  let prefix = dayPrefixes.get(instant - time);
+  if (!prefix) {
+    prefix = new Date(instant).toISOString().slice(0, 'YYYY-MM-DDT'.length);
+    dayPrefixes.set(instant - time, prefix);
+  }
+  return `${prefix}${twoDigits(time / HOUR)}:${twoDigits((time % HOUR) / MINUTE)}:00.000Z`;
 }

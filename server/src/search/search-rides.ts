@@ -13,5 +13,5 @@ export function searchRides(
   query: SearchQuery,
 ): Promise<SearchResults> {
   const journey = checkWantedRide(services, query);
-  return board.view(viewer, view => findRides(services, view, journey, query));
+  return board.view(viewer, view => findRides(view, journey, query));
 }

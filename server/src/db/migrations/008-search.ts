@@ -1,5 +1,5 @@
 export default `
-create index trips_open on trips (id) where status = 'open';
+create index trips_open on trips (route_id, id) where status = 'open';
 
 -- Which transaction last changed each trip and person: how a server keeps its copy for search exact.
 -- A row is written only under its subject's own row lock, so these add no waits between writers.

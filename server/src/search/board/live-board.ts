@@ -3,12 +3,11 @@ import type {Services} from '../../services';
 import {Board} from './board';
 import {MAX_CHANGES, readNews, type News} from './queries';
 
-/** The board as one student may see it. Row numbers shift, so use it without awaiting. */
+/** The board with the viewer and those blocked either way hidden. Use it without awaiting. */
 export interface BoardView {
   board: Board;
   viewer: Viewer;
-  /** Whether a driver is the viewer, suspended, or blocked either way. */
-  hides(driverNo: number): boolean;
+  now: number;
 }
 
 export interface LiveBoard {
@@ -62,12 +61,9 @@ export async function openLiveBoard(services: Services): Promise<LiveBoard> {
   return {
     async view(viewer, look) {
       const blocks = await joinNextRound(viewer.id);
-      const {numbers, barred} = board.drivers;
-      const avoided = new Set([numbers.find(viewer.id)]);
-      for (const pair of blocks ?? []) {
-        if (pair.includes(viewer.id)) pair.forEach(id => avoided.add(numbers.find(id)));
-      }
-      return look({board, viewer, hides: no => avoided.has(no) || barred.has(no)});
+      const avoided = (blocks ?? []).filter(pair => pair.includes(viewer.id)).flat();
+      const now = services.clock.now().getTime();
+      return board.drivers.hiding([viewer.id, ...avoided], () => look({board, viewer, now}));
     },
   };
 }

@@ -7,6 +7,10 @@ export class Numbering<Key> {
     return this.numbers.get(key);
   }
 
+  all(): Iterable<number> {
+    return this.numbers.values();
+  }
+
   assign(key: Key): number {
     let number = this.numbers.get(key);
     if (number === undefined) {

@@ -28,7 +28,7 @@ export interface News {
 
 /** Past this many changes of one kind, a fresh copy is quicker than catching up. */
 export const MAX_CHANGES = 20_000;
-export const TRIPS_PER_READ = 5000;
+export const TRIPS_PER_READ = 2000;
 
 const slotColumns = (id: string, table: string) =>
   `${id} as id, ${table}.route_id as "routeId",
@@ -66,7 +66,8 @@ const READ_SNAPSHOT = {name: 'search-snapshot', text: 'select pg_current_snapsho
 
 const READ_TRIPS = {
   name: 'search-open-trips',
-  text: `${OPEN_TRIPS} and t.id > $1 order by t.id limit ${TRIPS_PER_READ}`,
+  text: `${OPEN_TRIPS} and (t.route_id, t.id) > ($1, $2)
+    order by t.route_id, t.id limit ${TRIPS_PER_READ}`,
 };
 
 export async function readSnapshot({database}: Services): Promise<string> {
@@ -78,8 +79,8 @@ export async function readNews({database}: Services, since: string, viewerIds: s
   return (await database.prepared<News>(READ_NEWS, [since, viewerIds]))[0]!;
 }
 
-export const readOpenTrips = ({database}: Services, afterId: string) =>
-  database.prepared<OpenTrip>(READ_TRIPS, [afterId]);
+export const readOpenTrips = ({database}: Services, after: Omit<TripSlot, 'departAt'>) =>
+  database.prepared<OpenTrip>(READ_TRIPS, [after.routeId, after.id]);
 
 export const readRoutes = ({db}: Services, ids: number[]): Promise<RouteRow[]> =>
   db

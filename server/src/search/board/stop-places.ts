@@ -12,6 +12,8 @@ export class StopPlaces {
   private readonly numbers = new Numbering<string>();
   private readonly places: (Place | undefined)[] = [];
   private readonly surroundings = new Map<string, Surroundings>();
+  private readonly zones = new Numbering<string>();
+  private readonly zoneNos: number[] = [];
   private version: number;
 
   constructor(private readonly geography: Geography) {
@@ -21,7 +23,7 @@ export class StopPlaces {
   /** `stored` stands in for a campus that is no longer listed. */
   numberOf(id: string, stored?: Place): number {
     const no = this.numbers.assign(id);
-    this.places[no] ??= this.geography.place(id) ?? stored;
+    if (!this.places[no]) this.store(no, this.geography.place(id) ?? stored);
     this.count = this.places.length;
     return no;
   }
@@ -29,6 +31,10 @@ export class StopPlaces {
   /** Takes a route's end, or a stop found through `around`. */
   place(no: number): Place {
     return this.places[no]!;
+  }
+
+  zoneNo(no: number): number {
+    return this.zoneNos[no]!;
   }
 
   around(centre: Place): Surroundings {
@@ -45,11 +51,16 @@ export class StopPlaces {
     return near;
   }
 
+  private store(no: number, place: Place | undefined): void {
+    this.places[no] = place;
+    this.zoneNos[no] = this.zones.assign(place?.timeZone ?? '');
+  }
+
   private followCampuses(): void {
     this.version = this.geography.version;
     this.surroundings.clear();
     this.places.forEach((place, no) => {
-      this.places[no] = (place && this.geography.place(place.id)) ?? place;
+      if (place) this.store(no, this.geography.place(place.id) ?? place);
     });
   }
 }
