@@ -28,7 +28,7 @@ export interface News {
 
 /** Past this many changes of one kind, a fresh copy is quicker than catching up. */
 export const MAX_CHANGES = 20_000;
-export const TRIPS_PER_READ = 2000;
+export const TRIPS_PER_READ = 1000;
 
 const slotColumns = (id: string, table: string) =>
   `${id} as id, ${table}.route_id as "routeId",
