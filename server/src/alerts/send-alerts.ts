@@ -1,4 +1,4 @@
-import {dayIn, describeInstant, formatPrice} from '@carpool/core';
+import {pickupStops, dayIn, describeInstant, formatPrice} from '@carpool/core';
 import {sql} from 'kysely';
 import type {RouteStop} from '../geography';
 import {notify} from '../notices/notify';
@@ -6,7 +6,6 @@ import {straightMiles} from '../roads/distance';
 import {isBlockedBetween} from '../safety/blocks';
 import {NEAR_MILES} from '../search/best-pair';
 import {matchStops} from '../search/match-stops';
-import {pickupStops} from '../search/pickup-stops';
 import type {Services} from '../services';
 import {timeAtStop} from '../trips/summary';
 

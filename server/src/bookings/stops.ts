@@ -1,7 +1,6 @@
-import {describeInstant, type NewBooking} from '@carpool/core';
+import {pickupStops, describeInstant, type NewBooking} from '@carpool/core';
 import type {RouteStop} from '../geography';
 import {invalid} from '../http/errors';
-import {pickupStops} from '../search/pickup-stops';
 import {endsOf, timeAtStop} from '../trips/summary';
 import type {BookingRow, Locked} from './locked';
 

@@ -3,6 +3,7 @@ import {deletedLetter} from '../accounts/letters';
 import {PASSWORD_GUESSES, spendTry} from '../accounts/limits';
 import {passwordMatches} from '../accounts/passwords';
 import {endAllSessions} from '../accounts/sessions';
+import {forgetAlerts} from '../alerts/forget';
 import {withdrawFromRides} from '../bookings/withdraw';
 import {schedule} from '../deadlines/schedule';
 import {forbidden, invalid} from '../http/errors';
@@ -62,6 +63,7 @@ export async function finishDeletion(services: Services, userId: string): Promis
       .where('id', '=', userId)
       .execute();
     await forgetProfile(trx, userId);
+    await forgetAlerts(trx, userId);
     for (const table of ['notices', 'alerts', 'sessions', 'passwordResets'] as const) {
       await trx.deleteFrom(table).where('userId', '=', userId).execute();
     }

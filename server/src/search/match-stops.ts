@@ -1,7 +1,6 @@
-import type {Place} from '@carpool/core';
+import {pickupStops, type Place} from '@carpool/core';
 import type {Geography, RouteStop} from '../geography';
 import {bestPair, FAR, gapAllowance, NEAR_MILES, toGap} from './best-pair';
-import {pickupStops} from './pickup-stops';
 import type {Journey} from './wanted-ride';
 
 /** Search's rule, for one route that is already at hand. */

@@ -7,7 +7,7 @@ import type {Services} from '../services';
 import {timedStop, toTripSummary} from './summary';
 
 /** Bookings whose rider has a seat and has paid for it. */
-export const SEATED = ['held', 'boarded', 'completed'] as const;
+export const PAID_FOR = ['held', 'boarded', 'completed'] as const;
 
 /** A trip as one student may see it. A block hides it, unless they have a booking on it. */
 export async function loadTrip(
@@ -42,7 +42,7 @@ export async function loadTrip(
 
   const {miles, minutes, via, polyline} = trip;
   const myBooking = myBookings.find(
-    ({status}) => status === 'pending_payment' || SEATED.some(seated => seated === status),
+    ({status}) => status === 'pending_payment' || PAID_FOR.some(seated => seated === status),
   );
   return {
     ...toTripSummary(trip),
@@ -64,7 +64,7 @@ async function loadSeats(db: Db, tripId: string): Promise<Seat[]> {
       booking
         .onRef('bookings.tripId', '=', 'seats.tripId')
         .onRef('bookings.seatNo', '=', 'seats.seatNo')
-        .on('bookings.status', 'in', SEATED),
+        .on('bookings.status', 'in', PAID_FOR),
     )
     .leftJoin('users', 'users.id', 'bookings.riderId')
     .leftJoin('schools', 'schools.id', 'users.schoolId')

@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../db/paging';
 import type {Services} from '../services';
-import {SEATED} from './load-trip';
+import {PAID_FOR} from './load-trip';
 import {toTripSummary} from './summary';
 
 const positionSchema = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), z.guid()]);
@@ -29,7 +29,7 @@ export async function listPostedTrips(
       selectFrom('bookings')
         .select(({fn}) => fn.countAll<number>().as('count'))
         .whereRef('bookings.tripId', '=', 'trips.id')
-        .where('bookings.status', 'in', SEATED)
+        .where('bookings.status', 'in', PAID_FOR)
         .as('seatsBooked'),
     ])
     .where('driverId', '=', driverId)

@@ -1,7 +1,6 @@
-import type {Place} from '@carpool/core';
+import {pickupStops, type Place} from '@carpool/core';
 import type {Geography} from '../../geography';
 import {bestPair, FAR, gapAllowance, type StopPair, type Wish} from '../best-pair';
-import {pickupStops} from '../pickup-stops';
 import {Lists, withRoom} from './lists';
 import {Numbering} from './numbering';
 import {StopPlaces, type Surroundings} from './stop-places';
