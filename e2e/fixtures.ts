@@ -2,7 +2,8 @@ import {test as base, expect, type Page} from '@playwright/test';
 import {fileURLToPath} from 'node:url';
 import {createWorld, type Student, type World} from '../server/test/world';
 
-const webRoot = process.env.WEB_ROOT ?? fileURLToPath(new URL('../app/dist/web', import.meta.url));
+export const webRoot =
+  process.env.WEB_ROOT ?? fileURLToPath(new URL('../app/dist/web', import.meta.url));
 
 interface Fixtures {
   /** A fresh server for each test, its clock held at TEST_START. Set the scene through it. */

@@ -100,6 +100,10 @@ export const auth = {
       title: 'Cancelling',
       text: 'Cancel a seat more than {{hours}} hours before departure for a full refund. After that you get {{refund}}% back, and most of the rest goes to the driver. If the driver cancels, every rider is refunded in full.',
     },
+    credits: {
+      title: 'Map data',
+      text: 'Places come from GeoNames (CC BY 4.0) and OurAirports, roads from Natural Earth, and state outlines from the US Census Bureau. Time zone boundaries are © OpenStreetMap contributors.',
+    },
     conduct: {
       title: 'Behavior',
       text: 'Harassment, unsafe driving and false details are not allowed. You can block or report anyone from their profile. We may suspend an account that breaks these terms, which cancels its upcoming rides with full refunds.',

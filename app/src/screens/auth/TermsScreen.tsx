@@ -18,6 +18,7 @@ const SECTIONS = [
   'cancelling',
   'conduct',
   'data',
+  'credits',
 ] as const;
 
 const FIGURES = {
