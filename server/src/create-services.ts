@@ -1,5 +1,6 @@
 import {migrate} from './db/migrate';
 import {loadGeography} from './geography';
+import {createLocalPush} from './notices/push';
 import {createLocalGateway} from './payments/local-gateway';
 import {followCampuses} from './schools/campuses';
 import {createSecrets} from './secrets';
@@ -19,6 +20,7 @@ export async function createServices({secret, ...parts}: Parts): Promise<Service
     secrets: createSecrets(secret),
     geography: loadGeography(),
     gateway: createLocalGateway(db, parts.clock),
+    push: createLocalPush(parts.log),
   };
   await followCampuses(services);
   return services;

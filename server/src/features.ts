@@ -2,8 +2,10 @@ import {accounts} from './accounts';
 import {alerts} from './alerts';
 import {bookings} from './bookings';
 import {cars} from './cars';
+import {chat} from './chat';
 import {health} from './health';
 import type {Feature} from './http/feature';
+import {notices} from './notices';
 import {people} from './people';
 import {payments} from './payments';
 import {payouts} from './payouts';
@@ -30,4 +32,6 @@ export const features: Feature[] = [
   pricing,
   search,
   alerts,
+  chat,
+  notices,
 ];

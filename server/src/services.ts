@@ -3,6 +3,7 @@ import type {Clock} from './clock';
 import type {Database, Db} from './db/database';
 import type {Geography} from './geography';
 import type {Mailer} from './mail/mailer';
+import type {Push} from './notices/push';
 import type {PaymentGateway} from './payments/gateway';
 import type {Secrets} from './secrets';
 
@@ -26,5 +27,6 @@ export interface Services {
   geography: Geography;
   gateway: PaymentGateway;
   mailer: Mailer;
+  push: Push;
   log: Logger;
 }

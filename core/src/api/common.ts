@@ -20,6 +20,10 @@ export const typedLine = (maxLength: number, whenEmpty: string) =>
     .pipe(typedText(maxLength).min(1, whenEmpty));
 
 export const idSchema = z.guid('That id is not valid');
+/** The id of a message or a notice. */
+export const serialIdSchema = z
+  .string('That id is not valid')
+  .regex(/^\d{1,15}$/, 'That id is not valid');
 export const idParamsSchema = z.object({id: idSchema});
 export const instantSchema = z.iso.datetime({offset: true, error: 'Enter a date and time'});
 export const daySchema = z.iso.date('Enter a real date as YYYY-MM-DD');

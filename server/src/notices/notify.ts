@@ -1,4 +1,6 @@
+import type {NoticeKind} from '@carpool/core';
 import type {Db} from '../db/database';
+import {schedule} from '../deadlines/schedule';
 import {appLink} from '../mail/links';
 import {queueMail} from '../mail/outbox';
 import type {Services} from '../services';
@@ -6,7 +8,7 @@ import type {Services} from '../services';
 export interface NewNotice {
   userId: string;
   /** Notices about bookings and money are also e-mailed. */
-  kind: 'booking' | 'money' | 'alert' | 'message' | 'rating';
+  kind: NoticeKind;
   title: string;
   body: string;
   /** The screen that a tap opens, such as `bookings/<id>`, `drive/<tripId>` or `payouts`. */
@@ -17,15 +19,18 @@ export interface NewNotice {
 export async function notify(services: Services, db: Db, notice: NewNotice): Promise<void> {
   const user = await db
     .selectFrom('users')
-    .select('email')
+    .select(['email', 'pushToken'])
     .where('id', '=', notice.userId)
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
   if (!user) return;
-  await db
+  const now = services.clock.now();
+  const {id} = await db
     .insertInto('notices')
-    .values({...notice, createdAt: services.clock.now()})
-    .execute();
+    .values({...notice, createdAt: now})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  if (user.pushToken) await schedule(db, 'push_notice', String(id), now);
   if (notice.kind === 'booking' || notice.kind === 'money') {
     await queueMail(services, db, {
       to: user.email,

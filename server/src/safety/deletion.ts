@@ -5,6 +5,7 @@ import {passwordMatches} from '../accounts/passwords';
 import {endAllSessions} from '../accounts/sessions';
 import {forgetAlerts} from '../alerts/forget';
 import {withdrawFromRides} from '../bookings/withdraw';
+import {forgetMessages} from '../chat/forget';
 import {schedule} from '../deadlines/schedule';
 import {forbidden, invalid} from '../http/errors';
 import {queueMail} from '../mail/outbox';
@@ -63,6 +64,7 @@ export async function finishDeletion(services: Services, userId: string): Promis
       .where('id', '=', userId)
       .execute();
     await forgetProfile(trx, userId);
+    await forgetMessages(trx, userId);
     await forgetAlerts(trx, userId);
     for (const table of ['notices', 'alerts', 'sessions', 'passwordResets'] as const) {
       await trx.deleteFrom(table).where('userId', '=', userId).execute();

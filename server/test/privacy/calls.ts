@@ -91,6 +91,13 @@ export const CALLS: Record<string, Calls> = {
   'PUT /bookings/{id}/card': eachBooking({cardToken: 'tok_ok'}),
   'PUT /me/payout-account': plain({bankToken: 'btok_ok'}),
   'GET /payouts': plain(),
+  'GET /bookings/{id}/messages': eachBooking(),
+  'POST /bookings/{id}/messages/read': eachBooking({upTo: '1'}),
+  'POST /bookings/{id}/chat-ticket': eachBooking(),
+  'GET /me/unread': plain(),
+  'GET /notices': plain(),
+  'POST /notices/read': plain({upTo: '1'}),
+  'PUT /me/push-token': () => [{body: {pushToken: crypto.randomUUID()}}],
   'POST /reports': ({people, booking}) =>
     [booking.id, undefined].map(bookingId => ({
       body: {userId: people.rider.id, bookingId, reason: 'no_show'},

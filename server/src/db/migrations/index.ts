@@ -6,6 +6,7 @@ import bookings from './005-bookings';
 import payments from './006-payments';
 import people from './007-people';
 import search from './008-search';
+import chat from './009-chat';
 import notices from './010-notices';
 import safety from './011-safety';
 import fares from './013-fares';
@@ -20,6 +21,7 @@ export const migrations: Record<string, string> = {
   '006-payments': payments,
   '007-people': people,
   '008-search': search,
+  '009-chat': chat,
   '010-notices': notices,
   '011-safety': safety,
   '013-fares': fares,

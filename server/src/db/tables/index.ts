@@ -1,5 +1,6 @@
 import type {AccountTables} from './accounts';
 import type {BookingTables} from './bookings';
+import type {ChatTables} from './chat';
 import type {FoundationTables} from './foundation';
 import type {NoticeTables} from './notices';
 import type {PeopleTables} from './people';
@@ -18,4 +19,5 @@ export type Tables = FoundationTables &
   BookingTables &
   PaymentTables &
   PeopleTables &
+  ChatTables &
   NoticeTables;
