@@ -20,6 +20,8 @@ const MAX_BODY_BYTES = 64 * 1024;
 export interface AppOptions {
   /** The folder of the browser build. */
   webRoot?: string;
+  /** Addresses or ranges of the proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string[];
   /** Adds hooks and routes ahead of the product's own. */
   extend?(app: Api): void | Promise<void>;
 }
@@ -30,6 +32,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
     loggerInstance: services.log as FastifyBaseLogger,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendError,
+    trustProxy: options.trustProxy,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(compileSerializer);

@@ -1,0 +1,12 @@
+import {Command} from 'commander';
+import {addServeCommand} from './serve';
+
+const program = new Command('carpool').description(
+  'Runs and looks after a Carpool server. Settings come from the environment: see docs/operating.md.',
+);
+addServeCommand(program);
+
+await program.parseAsync().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
