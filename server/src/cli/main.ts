@@ -1,10 +1,12 @@
 import {Command} from 'commander';
+import {addDisputeCommands} from './disputes';
 import {addServeCommand} from './serve';
 
 const program = new Command('carpool').description(
   'Runs and looks after a Carpool server. Settings come from the environment: see docs/operating.md.',
 );
 addServeCommand(program);
+addDisputeCommands(program);
 
 await program.parseAsync().catch((error: Error) => {
   console.error(error.message);

@@ -10,6 +10,7 @@ import chat from './009-chat';
 import notices from './010-notices';
 import safety from './011-safety';
 import fares from './013-fares';
+import operator from './014-operator';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '010-notices': notices,
   '011-safety': safety,
   '013-fares': fares,
+  '014-operator': operator,
 };

@@ -1,0 +1,39 @@
+import {emailKey, formatMoney, idSchema} from '@carpool/core';
+import {findAccount} from '../accounts/find-account';
+import {refundBooking} from '../bookings/operator-refund';
+import {notFound} from '../http/errors';
+import {hideRating} from '../ratings/hide-rating';
+import {reinstateUser, suspendUser} from '../safety/suspension';
+import type {Services} from '../services';
+
+/** A deleted account has no address left, so its id serves too. */
+async function userIdOf({db}: Services, emailOrId: string): Promise<string> {
+  if (!emailOrId.includes('@')) return emailOrId;
+  const account = await findAccount(db, emailKey(emailOrId));
+  if (!account) throw new Error(`No account has the address ${emailOrId}`);
+  return account.id;
+}
+
+export async function refund(services: Services, bookingId: string): Promise<string> {
+  if (!idSchema.safeParse(bookingId).success) throw notFound('booking');
+  const {refundedCents, paidOutCents} = await refundBooking(services, bookingId);
+  const refunded = `The rider gets back ${formatMoney(refundedCents)}.`;
+  return paidOutCents > 0
+    ? `${refunded} The driver keeps the ${formatMoney(paidOutCents)} already paid out, at the platform's cost.`
+    : refunded;
+}
+
+export async function suspend(services: Services, emailOrId: string): Promise<string> {
+  await suspendUser(services, await userIdOf(services, emailOrId));
+  return `${emailOrId} is suspended and signed out, and their upcoming rides are cancelled.`;
+}
+
+export async function reinstate(services: Services, emailOrId: string): Promise<string> {
+  await reinstateUser(services, await userIdOf(services, emailOrId));
+  return `${emailOrId} is no longer suspended. Cancelled rides stay cancelled.`;
+}
+
+export async function hide(services: Services, ratingId: string): Promise<string> {
+  await hideRating(services, ratingId);
+  return 'The rating is hidden.';
+}
