@@ -1,5 +1,6 @@
 import {Command} from 'commander';
 import {addDisputeCommands} from './disputes';
+import {addSchoolCommands} from './schools';
 import {addServeCommand} from './serve';
 
 const program = new Command('carpool').description(
@@ -7,6 +8,7 @@ const program = new Command('carpool').description(
 );
 addServeCommand(program);
 addDisputeCommands(program);
+addSchoolCommands(program);
 
 await program.parseAsync().catch((error: Error) => {
   console.error(error.message);
