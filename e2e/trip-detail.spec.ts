@@ -2,6 +2,7 @@ import type {Bookings} from '@carpool/core';
 import {accountCalls, PASSWORD} from '../server/test/accounts';
 import {rideCards, searchFor} from './finding';
 import {button, expect, shown, test} from './fixtures';
+import {tapSeat} from './paying';
 import {expectAccessible} from './legibility';
 
 const NOTE = 'Outside the library';
@@ -18,7 +19,7 @@ test('a rider in Binghamton books the car from Ithaca to New York', async ({open
   const map = page.getByRole('img', {name: 'route from Binghamton to New York City'});
   await expect(map.getByText('Scranton').first()).toBeVisible();
   await expect(shown(page, 'Agree the spot in chat')).toBeVisible();
-  await button(page, 'Seat 2, free').click();
+  await tapSeat(page, 2);
   await button(page, 'Continue to payment').click();
   await button(page, 'Use test card').click();
   await button(page, /^Pay \$40/).click();
@@ -47,7 +48,7 @@ test('acceptance check 4: a blocked seat is not selectable', async ({open, world
   await expect(page).toHaveURL(new RegExp(`${trip.id}$`));
   await expectAccessible(page, '[role=main]');
 
-  await button(page, 'Seat 2, free').click();
+  await tapSeat(page, 2);
   await expect(page).toHaveURL(/checkout\/2/);
 });
 
@@ -72,7 +73,7 @@ test('the stops can be changed, and the note belongs to the origin', async ({ope
 test('the seat map is fresh on return from Checkout', async ({open, world}) => {
   const trip = await world.postTrip(await world.driver());
   const page = await open(await world.student(), `trips/${trip.id}`);
-  await button(page, 'Seat 2, free').click();
+  await tapSeat(page, 2);
   await expect(page.getByRole('heading', {name: 'Checkout'})).toBeVisible();
   await world.book(await world.student({name: 'Priya Shah'}), trip);
   await button(page, 'Back').click();
