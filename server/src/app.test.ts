@@ -36,3 +36,16 @@ test('an injected fault fails only the next calls', async () => {
   expect((await student.get('/places?q=ithaca')).status).toBe(409);
   expect((await student.get('/places?q=ithaca')).body.places[0].name).toBe('Ithaca');
 });
+
+test('an empty body under a JSON content type counts as no fields', async () => {
+  const driver = await world.driver();
+  const trip = await world.postTrip(driver);
+  const json = {'content-type': 'application/json'};
+  const {body} = await driver.post(`/trips/${trip.id}/cancel`, undefined, json);
+  expect(body.status).toBe('cancelled');
+});
+
+test('an instant may leave out its seconds', async () => {
+  const trip = await world.postTrip(await world.driver(), {departAt: '2027-02-11T10:00-05:00'});
+  expect(trip.departAt).toBe('2027-02-11T15:00:00.000Z');
+});

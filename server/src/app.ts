@@ -11,6 +11,7 @@ import {PUBLIC, requireSessions} from './http/authentication';
 import {sendError} from './http/error-handler';
 import {notFound} from './http/errors';
 import type {Api} from './http/feature';
+import {acceptMissingBodies} from './http/missing-bodies';
 import {compileSerializer} from './http/serializer';
 import {serveWebApp} from './http/web-app';
 import type {Services} from './services';
@@ -37,6 +38,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
+  acceptMissingBodies(app);
   app.setNotFoundHandler(() => {
     throw notFound('page');
   });
@@ -64,11 +66,6 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   app.addHook('onRequest', (_request, reply, done) => {
     // The app measures deadlines on this clock, since a phone's own may be wrong.
     reply.header('date', services.clock.now().toUTCString()).header('cache-control', 'no-store');
-    done();
-  });
-  // Calls whose fields are all optional may leave the body out.
-  app.addHook('preValidation', (request, _reply, done) => {
-    request.body ??= {};
     done();
   });
   await options.extend?.(app);

@@ -26,12 +26,24 @@ export const wantedRideSchema = z.object({
 });
 export type WantedRide = z.infer<typeof wantedRideSchema>;
 
+const PRICE_MESSAGE = 'Give the highest price in whole cents';
+const RATING_MESSAGE = 'Give a rating from 1 to 5';
+
 export const searchQuerySchema = wantedRideSchema.extend({
   sort: z.enum(SORTS, `Sort by ${SORTS.join(', ')}`).default('best'),
   cursor: cursorSchema.optional(),
   timeOfDay: z.enum(['morning', 'afternoon', 'evening']).optional(),
-  maxPriceCents: z.coerce.number().int().min(0).max(1_000_000).optional(),
-  minRating: z.coerce.number().min(1).max(5).optional(),
+  maxPriceCents: z.coerce
+    .number(PRICE_MESSAGE)
+    .int(PRICE_MESSAGE)
+    .min(0, PRICE_MESSAGE)
+    .max(1_000_000, PRICE_MESSAGE)
+    .optional(),
+  minRating: z.coerce
+    .number(RATING_MESSAGE)
+    .min(1, RATING_MESSAGE)
+    .max(5, RATING_MESSAGE)
+    .optional(),
   mySchool: z.stringbool().optional(),
   startsAtOrigin: z.stringbool().optional(),
 });

@@ -16,10 +16,16 @@ export const seatNoSchema = z
   .min(1, 'Choose a seat in this car')
   .max(MAX_PASSENGERS + 1, 'Choose a seat in this car');
 
+/** ISO 8601 lets a caller leave the seconds out. */
+const departureSchema = z
+  .string('Enter a date and time')
+  .overwrite(text => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .pipe(instantSchema);
+
 export const MAX_PICKUP_NOTE_LENGTH = 300;
 
 export const tripChangesSchema = z.object({
-  departAt: instantSchema.optional().describe('Fixed once someone has booked'),
+  departAt: departureSchema.optional().describe('Fixed once someone has booked'),
   priceCents: priceCentsSchema.optional(),
   pickupNote: typedText(MAX_PICKUP_NOTE_LENGTH).optional(),
   blockedSeats: z
@@ -32,7 +38,7 @@ export type TripChanges = z.infer<typeof tripChangesSchema>;
 export const newTripSchema = tripChangesSchema.extend({
   originId: placeIdSchema,
   destId: placeIdSchema,
-  departAt: instantSchema,
+  departAt: departureSchema,
   priceCents: priceCentsSchema,
   carId: z.guid('Choose one of your cars'),
   stopsOnTheWay: z.boolean().default(true),
