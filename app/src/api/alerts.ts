@@ -1,7 +1,7 @@
 import type {Alert, WantedRide} from '@carpool/core';
 import {api} from './api';
 
-const alertsApi = api.injectEndpoints({
+export const alertsApi = api.injectEndpoints({
   endpoints: build => ({
     getAlerts: build.query<Alert[], void>({
       query: () => '/alerts',

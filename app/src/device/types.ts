@@ -93,3 +93,9 @@ export interface GoogleRouteMapProps {
   label: string;
   style?: StyleProp<ViewStyle>;
 }
+
+/** A phone sends the token as a header. A browser can't, and asks for a ticket. */
+export interface SocketCredentials {
+  token: string;
+  getTicket(): Promise<string>;
+}

@@ -1,4 +1,4 @@
+import {useUnread} from './useUnread';
+
 /** Whether the Trips tab shows its unread dot. */
-export function useTripsBadge(): boolean {
-  return false;
-}
+export const useTripsBadge = (): boolean => useUnread().bookingIds.length > 0;

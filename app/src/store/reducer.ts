@@ -7,6 +7,7 @@ import {offlineCacheSlice} from './offlineCache';
 import {recentsSlice} from './recents';
 import {sessionCleared, sessionSlice, type SessionState} from './session';
 import {tripDraftSlice} from './tripDraft';
+import {unsentChatSlice} from './unsentChat';
 
 /** Raise this when a saved shape changes. What another version saved is dropped and fetched again. */
 const CACHE_VERSION = 1;
@@ -18,6 +19,7 @@ const slices = combineSlices(
   offlineCacheSlice,
   recentsSlice,
   tripDraftSlice,
+  unsentChatSlice,
 );
 export type RootState = ReturnType<typeof slices>;
 
@@ -41,7 +43,7 @@ export const reducer = persistReducer<RootState, UnknownAction>(
     key: 'carpool',
     version: CACHE_VERSION,
     storage: AsyncStorage,
-    whitelist: ['session', 'offlineCache', 'recents', 'tripDraft'],
+    whitelist: ['session', 'offlineCache', 'recents', 'tripDraft', 'unsentChat'],
     transforms: [withoutToken],
     migrate: async saved => (saved?._persist.version === CACHE_VERSION ? saved : undefined),
     timeout: 0,

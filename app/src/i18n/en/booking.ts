@@ -1,6 +1,5 @@
 export const booking = {
   seat: 'Seat {{seatNo}}',
-  message: 'Message {{name}}',
   ride: {
     pickup: 'Pickup',
     dropoff: 'Drop-off',

@@ -1,1 +1,25 @@
-export const chat = {} as const;
+export const chat = {
+  title: 'Chat',
+  open: 'Message {{name}}',
+  openUnread: 'New message from {{name}}',
+  unreadTag: 'New message',
+  field: 'Message',
+  send: 'Send',
+  you: 'You',
+  said: '{{name}}: {{body}}',
+  earlier: 'Show earlier messages',
+  reconnecting: 'Reconnecting…',
+  emptyTitle: 'No messages yet',
+  emptyMessage: 'Say hello to {{name}} and agree where to meet.',
+  status: {sending: 'Sending', sent: 'Sent', failed: 'Not sent'},
+  retry: 'Retry',
+  discard: 'Delete',
+  options: 'Report or block',
+  report: 'Report {{name}}',
+  closed: {
+    not_booked: 'Chat opens once the seat is booked.',
+    ended: 'This chat closed 7 days after departure.',
+    blocked: 'You blocked {{name}}, so this chat is closed.',
+    unavailable: 'This chat is closed.',
+  },
+} as const;

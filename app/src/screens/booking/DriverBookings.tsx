@@ -5,6 +5,7 @@ import {Card, IconDisc, QueryState, Row, SkeletonCards, Stack, Text} from '../..
 import {Section} from '../../components/Section';
 import {useRefetchOnFocus} from '../../hooks';
 import {useServerNow} from '../../hooks/useServerNow';
+import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import {EndTrip} from './driver/EndTrip';
 import {RiderCard} from './driver/RiderCard';
@@ -26,8 +27,10 @@ export function DriverBookings({trip}: {trip: Trip}) {
     skipPollingIfUnfocused: true,
   });
   useRefetchOnFocus(query);
+  // Someone who cancelled can still write, and their card is the way to the thread.
+  const unread = useUnread().bookingIds;
   const riders = query.currentData?.bookings
-    .filter(concernsDriver)
+    .filter(booking => concernsDriver(booking) || unread.includes(booking.id))
     .sort((one, other) => one.seatNo - other.seatNo);
 
   return (

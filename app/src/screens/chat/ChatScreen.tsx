@@ -1,5 +1,80 @@
-import {Screen} from '../../components';
+import {firstName} from '@carpool/core';
+import {useState} from 'react';
+import {useBookingQuery} from '../../api/bookings';
+import {Button, QueryState, Screen, Sheet, Skeleton, Stack} from '../../components';
+import {t} from '../../i18n';
+import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {space} from '../../theme';
+import {BlockButton} from '../safety/BlockButton';
+import {Conversation} from './Conversation';
+import {useThread} from './useThread';
 
-export function ChatScreen() {
-  return <Screen title="Chat" />;
+// A tap on a notice can turn an open chat to another booking, which must start from nothing.
+export const ChatScreen = ({route: {params}}: ScreenProps<'Chat'>) => (
+  <Chat key={params.bookingId} bookingId={params.bookingId} />
+);
+
+function Chat({bookingId}: {bookingId: string}) {
+  const navigation = useAppNavigation();
+  const [showingOptions, setShowingOptions] = useState(false);
+  const {thread, state} = useThread(bookingId);
+  const booking = useBookingQuery(bookingId);
+  const other = booking.currentData?.[booking.currentData.role === 'rider' ? 'driver' : 'rider'];
+  const name = firstName(other?.name ?? '');
+  const ready = state.loaded && other !== undefined;
+
+  const query = {
+    currentData: ready ? state : undefined,
+    error: ready ? undefined : (state.error ?? booking.error),
+    isFetching: false,
+    refetch() {
+      thread.connect();
+      void booking.refetch();
+    },
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      title={other?.name ?? t('chat.title')}
+      action={
+        other && {
+          icon: 'dots-vertical',
+          label: t('chat.options'),
+          onPress: () => setShowingOptions(true),
+        }
+      }>
+      <QueryState query={query} skeleton={<LoadingBubbles />}>
+        {() => <Conversation bookingId={bookingId} name={name} thread={thread} state={state} />}
+      </QueryState>
+      {other && (
+        <Sheet
+          visible={showingOptions}
+          onClose={() => setShowingOptions(false)}
+          title={t('chat.options')}>
+          <Button
+            compact
+            variant="quiet"
+            icon="flag-outline"
+            label={t('chat.report', {name})}
+            onPress={() => {
+              setShowingOptions(false);
+              navigation.navigate('Report', {userId: other.id, bookingId});
+            }}
+          />
+          <BlockButton person={other} />
+        </Sheet>
+      )}
+    </Screen>
+  );
 }
+
+const LoadingBubbles = () => (
+  <Stack role="progressbar" aria-label={t('common.loading')} style={{padding: space.lg}}>
+    <Skeleton width={200} height={52} />
+    <Stack align="flex-end">
+      <Skeleton width={160} height={52} />
+    </Stack>
+    <Skeleton width={230} height={52} />
+  </Stack>
+);

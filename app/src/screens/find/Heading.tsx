@@ -2,6 +2,7 @@ import {useGetAlertsQuery} from '../../api/alerts';
 import {Chip, Row, Text} from '../../components';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation';
+import {NoticeBell} from '../notices/NoticeBell';
 
 export function Heading() {
   const navigation = useAppNavigation();
@@ -17,6 +18,7 @@ export function Heading() {
           count={alerts || undefined}
           onPress={() => navigation.navigate('Alerts')}
         />
+        <NoticeBell />
       </Row>
     </Row>
   );

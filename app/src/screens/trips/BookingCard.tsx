@@ -1,13 +1,15 @@
 import type {Booking} from '@carpool/core';
 import {describePerson, PersonCard} from '../../components/person/PersonCard';
 import {formatStopDateTime} from '../../format/time';
+import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation/routes';
 import {STATUS_LOOKS} from '../booking/status';
-import {TripCard, type TagProps} from './TripCard';
+import {TripCard, unreadTag, type TagProps} from './TripCard';
 
 export function BookingCard({booking}: {booking: Booking}) {
   const navigation = useAppNavigation();
+  const unread = useUnread();
   const {id, status, trip, pickup, dropoff, driver, seatNo} = booking;
   const tags: TagProps[] = [
     status === 'held' && booking.needsCardBy
@@ -15,6 +17,7 @@ export function BookingCard({booking}: {booking: Booking}) {
       : {label: t(`booking.status.${status}`), ...STATUS_LOOKS[status]},
     {label: t('booking.seat', {seatNo})},
   ];
+  if (unread.bookingIds.includes(id)) tags.push(unreadTag());
   return (
     <TripCard
       when={formatStopDateTime(pickup, trip.departAt)}

@@ -1,9 +1,10 @@
 import type {PostedTrips, TripStatus} from '@carpool/core';
 import {formatDateTime} from '../../format/time';
+import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation/routes';
 import type {Tone} from '../../theme';
-import {TripCard, type TagProps} from './TripCard';
+import {TripCard, unreadTag, type TagProps} from './TripCard';
 
 const TONES: Record<TripStatus, Tone> = {
   open: 'success',
@@ -15,6 +16,7 @@ const TONES: Record<TripStatus, Tone> = {
 
 export function PostedTripCard({trip}: {trip: PostedTrips['trips'][number]}) {
   const navigation = useAppNavigation();
+  const unread = useUnread();
   const {status, seatsBooked, seatsFree} = trip;
   const tags: TagProps[] = [
     {
@@ -26,6 +28,7 @@ export function PostedTripCard({trip}: {trip: PostedTrips['trips'][number]}) {
     const label = seatsBooked > 0 ? t('trips.riders', {count: seatsBooked}) : t('trips.noRiders');
     tags.push({label, icon: 'account-multiple-outline'});
   }
+  if (unread.tripIds.includes(trip.id)) tags.push(unreadTag());
   return (
     <TripCard
       when={formatDateTime(trip.departAt, trip.origin.timeZone)}

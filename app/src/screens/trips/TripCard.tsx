@@ -2,8 +2,15 @@ import {formatPrice, type Place} from '@carpool/core';
 import type {ComponentProps, ReactNode} from 'react';
 import {Card, Divider, Icon, RouteTimeline, Row, Tag, Text} from '../../components';
 import {placeLabel, routeLabel, spoken} from '../../format/time';
+import {t} from '../../i18n';
 
 export type TagProps = ComponentProps<typeof Tag>;
+
+export const unreadTag = (): TagProps => ({
+  label: t('chat.unreadTag'),
+  tone: 'danger',
+  icon: 'message-text-outline',
+});
 
 interface Props {
   when: string;

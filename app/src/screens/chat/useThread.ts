@@ -1,0 +1,48 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useStore} from 'react-redux';
+import {createChatLink, useMarkThreadReadMutation} from '../../api/chat';
+import {useBlockedPeopleQuery} from '../../api/safety';
+import {useMe, useOnline} from '../../hooks';
+import {useAppDispatch, useAppSelector, type RootState} from '../../store';
+import {unsentChanged} from '../../store/unsentChat';
+import {unsentOf} from './thread/state';
+import {createThread} from './thread/thread';
+
+/** Keeps a thread connected and marked read while the student is looking at it. */
+export function useThread(bookingId: string) {
+  const me = useMe();
+  const store = useStore<RootState>();
+  const dispatch = useAppDispatch();
+  const [thread] = useState(() => {
+    const {session, unsentChat} = store.getState();
+    const link = createChatLink(dispatch, session.token ?? '', bookingId);
+    return createThread(bookingId, link, unsentChat[bookingId]?.messages);
+  });
+  const state = useSyncExternalStore(thread.subscribe, thread.getState);
+
+  const appInFront = useAppSelector(({api}) => api.config.focused);
+  const watching = useIsFocused() && appInFront;
+  const online = useOnline();
+  const blocks = useBlockedPeopleQuery().data;
+  const blocked = state.closedReason === 'blocked' ? blocks : undefined;
+
+  // The network's return, or lifting a block, starts afresh without waiting.
+  useEffect(() => {
+    if (!watching) return;
+    thread.connect();
+    return thread.disconnect;
+  }, [thread, watching, online, blocked]);
+
+  useEffect(() => {
+    dispatch(unsentChanged({bookingId, messages: unsentOf(state.outgoing)}));
+  }, [dispatch, bookingId, state.outgoing]);
+
+  const [markRead] = useMarkThreadReadMutation();
+  const upTo = state.messages.filter(({senderId}) => senderId !== me.id).at(-1)?.id;
+  useEffect(() => {
+    if (upTo && watching && !state.reconnecting) void markRead({bookingId, upTo});
+  }, [markRead, bookingId, upTo, watching, state.reconnecting]);
+
+  return {thread, state};
+}
