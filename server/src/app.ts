@@ -7,22 +7,24 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import {features} from './features';
-import {PUBLIC, requireSessions} from './http/authentication';
+import {identifyViewers, PUBLIC, requireSessions} from './http/authentication';
 import {sendError} from './http/error-handler';
 import {notFound} from './http/errors';
 import type {Api} from './http/feature';
-import {acceptMissingBodies} from './http/missing-bodies';
+import {readJsonBodies} from './http/json-bodies';
+import {limitRates} from './http/rate-limits';
+import {REQUEST_LIMITS} from './http/request-limits';
 import {compileSerializer} from './http/serializer';
 import {serveWebApp} from './http/web-app';
 import type {Services} from './services';
-
-const MAX_BODY_BYTES = 64 * 1024;
 
 export interface AppOptions {
   /** The folder of the browser build. */
   webRoot?: string;
   /** Addresses or ranges of the proxies whose X-Forwarded-For is believed. */
   trustProxy?: string[];
+  /** Limits each student's and each network's requests by the minute. */
+  limitRates?: boolean;
   /** Adds hooks and routes ahead of the product's own. */
   extend?(app: Api): void | Promise<void>;
 }
@@ -31,14 +33,16 @@ export interface AppOptions {
 export async function buildApp(services: Services, options: AppOptions = {}): Promise<Api> {
   const app = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
-    bodyLimit: MAX_BODY_BYTES,
+    ...REQUEST_LIMITS,
+    // A request that arrives during a shutdown is served, where Fastify would refuse it in its own shape.
+    return503OnClosing: false,
     frameworkErrors: sendError,
     trustProxy: options.trustProxy,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
-  acceptMissingBodies(app);
+  readJsonBodies(app);
   app.setNotFoundHandler(() => {
     throw notFound('page');
   });
@@ -69,7 +73,9 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
     done();
   });
   await options.extend?.(app);
-  requireSessions(app, services);
+  identifyViewers(app, services);
+  if (options.limitRates) await limitRates(app);
+  requireSessions(app);
   for (const feature of features) await feature.routes?.(app, services);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   return app;

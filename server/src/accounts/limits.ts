@@ -1,5 +1,6 @@
 import {HOUR, MINUTE} from '@carpool/core';
 import {restoreAllowance, spendAllowance, type Allowance} from '../http/allowance';
+import {networkOf} from '../http/rate-limits';
 import type {Services} from '../services';
 
 /**
@@ -8,12 +9,15 @@ import type {Services} from '../services';
  */
 interface AccountLimit extends Allowance {
   limitPerCaller: number;
+  /** For all e-mail addresses together: room for a campus that joins on one day. */
+  limitPerNetwork: number;
 }
 
 export const PASSWORD_GUESSES: AccountLimit = {
   name: 'password-guesses',
   limit: 30,
   limitPerCaller: 10,
+  limitPerNetwork: 6000,
   window: 10 * MINUTE,
   message: 'Too many tries. Wait 10 minutes, or reset your password.',
 };
@@ -22,18 +26,27 @@ const mailLimit = (name: string): AccountLimit => ({
   name,
   limit: 12,
   limitPerCaller: 5,
+  limitPerNetwork: 6000,
   window: HOUR,
   message: 'Too many e-mails were asked for. Check your inbox and spam, or try again in an hour.',
 });
 export const SIGN_UP_MAILS = mailLimit('sign-up-mails');
 export const RESET_MAILS = mailLimit('reset-mails');
 
+const BUSY_NETWORK = 'Too many tries from your network. Try again later, or use mobile data.';
+
 export async function spendTry(services: Services, whole: AccountLimit, key: string, ip: string) {
-  await spendAllowance(services, {...whole, limit: whole.limitPerCaller}, `${key} ${ip}`);
+  const network = networkOf(ip);
+  await spendAllowance(services, {...whole, limit: whole.limitPerCaller}, `${key} ${network}`);
+  await spendAllowance(
+    services,
+    {...whole, limit: whole.limitPerNetwork, message: BUSY_NETWORK},
+    network,
+  );
   await spendAllowance(services, whole, key);
 }
 
 export async function forgiveGuesses(services: Services, key: string, ip: string) {
-  await restoreAllowance(services, PASSWORD_GUESSES, `${key} ${ip}`);
+  await restoreAllowance(services, PASSWORD_GUESSES, `${key} ${networkOf(ip)}`);
   await restoreAllowance(services, PASSWORD_GUESSES, key);
 }

@@ -1,6 +1,6 @@
 import {boardingSplit, CODE_LOCK, MAX_WRONG_CODES, MINUTE, shift, tripWindows} from '@carpool/core';
 import {sql} from 'kysely';
-import {ApiError, conflict, invalid} from '../http/errors';
+import {conflict, invalid, TryLater, type ApiError} from '../http/errors';
 import {settleBooking} from '../payments/settle';
 import type {Services} from '../services';
 import {bookingsOf, updateBooking, withBooking, type BookingRow, type Locked} from './locked';
@@ -51,9 +51,9 @@ async function checkEntryIsOpen(locked: Locked, booking: BookingRow): Promise<vo
     );
   }
   if (booking.codeLockedUntil && now < booking.codeLockedUntil) {
-    const minutes = Math.ceil((booking.codeLockedUntil.getTime() - now.getTime()) / MINUTE);
-    const wait = counted(minutes, 'minute', 'minutes');
-    throw new ApiError(429, 'code_locked', `Too many wrong codes. Try again in ${wait}.`);
+    const timeLeft = booking.codeLockedUntil.getTime() - now.getTime();
+    const wait = counted(Math.ceil(timeLeft / MINUTE), 'minute', 'minutes');
+    throw new TryLater(429, 'code_locked', `Too many wrong codes. Try again in ${wait}.`, timeLeft);
   }
 }
 

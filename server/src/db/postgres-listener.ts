@@ -15,7 +15,7 @@ export function createListener(connection: pg.ClientConfig, log: Logger) {
     client.query(`listen ${pg.escapeIdentifier(channel)}`);
 
   async function connect() {
-    const client = new pg.Client({...connection, keepAlive: true});
+    const client = new pg.Client(connection);
     client.on('error', err => log.warn({err}, 'Lost the notification connection'));
     client.on('end', reconnectSoon);
     client.on('notification', message => {

@@ -3,12 +3,19 @@ import type {Logger} from 'pino';
 import {columnParsers, queryBuilderOn, type Database, type PreparedStatement} from './database';
 import {createListener} from './postgres-listener';
 
-const CONNECT_TIMEOUT_MS = 10_000;
+const TIMEOUTS = {
+  connectionTimeoutMillis: 10_000,
+  // A database host that vanishes closes none of its connections.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // Nor does a server that freezes, which would keep a trip locked for all the others.
+  idle_in_transaction_session_timeout: 60_000,
+};
 
 export function openPostgres(url: string, log: Logger, poolSize = 10): Database {
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(columnParsers)) types.setTypeParser(Number(oid), parse);
-  const connection = {connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS};
+  const connection = {connectionString: url, ...TIMEOUTS};
   const pool = new pg.Pool({...connection, max: poolSize, types});
   // Unheard, these events would end the process whenever PostgreSQL restarts.
   pool.on('error', err => log.warn({err}, 'Lost an idle database connection'));

@@ -18,7 +18,7 @@ const keyOf = ({secrets}: Services, {name}: Allowance, subject: string) =>
 export async function spendAllowance(services: Services, allowance: Allowance, subject: string) {
   const now = services.clock.now();
   const lapsed = sql`allowances.resets_at <= ${now}`;
-  const {used} = await services.db
+  const {used, resetsAt} = await services.db
     .insertInto('allowances')
     .values({
       key: keyOf(services, allowance, subject),
@@ -31,9 +31,9 @@ export async function spendAllowance(services: Services, allowance: Allowance, s
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else allowances.resets_at end`,
       }),
     )
-    .returning('used')
+    .returning(['used', 'resetsAt'])
     .executeTakeFirstOrThrow();
-  if (used > allowance.limit) throw tooFast(allowance.message);
+  if (used > allowance.limit) throw tooFast(allowance.message, resetsAt.getTime() - now.getTime());
 }
 
 export async function restoreAllowance(services: Services, allowance: Allowance, subject: string) {

@@ -19,14 +19,21 @@ export const PUBLIC = {config: {public: true}};
 export const bearerToken = (request: FastifyRequest): string | undefined =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-/** Every route needs a session unless it opts out. */
-export function requireSessions(app: FastifyInstance, services: Services): void {
+const needsSession = ({is404, routeOptions}: FastifyRequest) =>
+  !is404 && !routeOptions.config.public;
+
+export function identifyViewers(app: FastifyInstance, services: Services): void {
   app.decorateRequest('viewer');
   app.addHook('onRequest', async request => {
-    if (request.is404 || request.routeOptions.config.public) return;
-    const token = bearerToken(request);
+    const token = needsSession(request) && bearerToken(request);
     const viewer = token && (await resumeSession(services, token));
-    if (!viewer) throw unauthenticated();
-    request.viewer = viewer;
+    if (viewer) request.viewer = viewer;
   });
+}
+
+/** Every route needs a session unless it opts out. */
+export function requireSessions(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, _reply, done) =>
+    done(needsSession(request) && !request.viewer ? unauthenticated() : undefined),
+  );
 }

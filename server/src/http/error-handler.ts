@@ -1,13 +1,20 @@
-import type {ErrorBody} from '@carpool/core';
+import {SECOND} from '@carpool/core';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {ApiError, invalid, notFound, type FieldErrors} from './errors';
+import {isOutage} from '../db/outage';
+import {ApiError, invalid, notFound, TryLater, type FieldErrors} from './errors';
 
 const CODES_BY_STATUS: Record<number, string> = {
   404: 'not_found',
   413: 'too_large',
   415: 'unsupported_media_type',
-  429: 'rate_limited',
 };
+
+const OUTAGE = new TryLater(
+  503,
+  'unavailable',
+  'Carpool is unavailable for a moment. Please try again.',
+  2 * SECOND,
+);
 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -19,15 +26,16 @@ function toApiError(error: FastifyError): ApiError {
     }
     return invalid(fields);
   }
-  const status = error.statusCode ?? 500;
+  const status = error.statusCode ?? (isOutage(error) ? 503 : 500);
+  if (status === 503) return OUTAGE;
   return status < 500
     ? new ApiError(status, CODES_BY_STATUS[status] ?? 'bad_request', error.message)
     : new ApiError(500, 'server_error', 'Something went wrong on our side. Please try again.');
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const {status, code, message, fields} = toApiError(error);
-  if (status >= 500) request.log.error({err: error}, 'Request failed');
-  const body: ErrorBody = {error: {code, message, fields}};
-  void reply.status(status).send(body);
+  const refusal = toApiError(error);
+  if (refusal.status >= 500) request.log.error({err: error}, 'Request failed');
+  if (refusal instanceof TryLater) reply.header('retry-after', Math.ceil(refusal.wait / SECOND));
+  void reply.status(refusal.status).send(refusal.toBody());
 }

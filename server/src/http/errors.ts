@@ -1,3 +1,5 @@
+import {MINUTE, type ErrorBody} from '@carpool/core';
+
 export type FieldErrors = Record<string, string>;
 
 /** A refusal meant for the caller. Its message is shown to students as it stands. */
@@ -9,6 +11,22 @@ export class ApiError extends Error {
     readonly fields?: FieldErrors,
   ) {
     super(message);
+  }
+
+  toBody(): ErrorBody {
+    return {error: {code: this.code, message: this.message, fields: this.fields}};
+  }
+}
+
+/** A refusal that time will lift. `wait` is in milliseconds, and is sent as Retry-After. */
+export class TryLater extends ApiError {
+  constructor(
+    status: number,
+    code: string,
+    message: string,
+    readonly wait: number,
+  ) {
+    super(status, code, message);
   }
 }
 
@@ -25,4 +43,5 @@ export const conflict = (code: string, message: string) => new ApiError(409, cod
 export const invalid = (fields: FieldErrors, code = 'invalid') =>
   new ApiError(422, code, Object.values(fields)[0] ?? 'Check what you entered', fields);
 
-export const tooFast = (message: string) => new ApiError(429, 'rate_limited', message);
+export const tooFast = (message: string, wait = MINUTE) =>
+  new TryLater(429, 'rate_limited', message, wait);

@@ -7,12 +7,13 @@ import {
   PHOTO_TOO_LARGE,
 } from '@carpool/core';
 import multipart from '@fastify/multipart';
-import type {FastifyRequest} from 'fastify';
+import type {FastifyReply, FastifyRequest} from 'fastify';
 import * as z from 'zod';
 import {spendAllowance, type Allowance} from '../http/allowance';
 import {PUBLIC} from '../http/authentication';
 import {ApiError, invalid} from '../http/errors';
 import type {Api} from '../http/feature';
+import {MAX_BODY_BYTES} from '../http/request-limits';
 import type {Services} from '../services';
 import {loadMe} from './person';
 import {loadPhoto, replacePhoto} from './photos';
@@ -27,16 +28,21 @@ const UPLOADS: Allowance = {
   message: "You've changed your photo many times. Try again in an hour.",
 };
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'photo') return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError(413, 'too_large', PHOTO_TOO_LARGE, {photo: PHOTO_TOO_LARGE});
-    }
+const tooLarge = () => new ApiError(413, 'too_large', PHOTO_TOO_LARGE, {photo: PHOTO_TOO_LARGE});
+
+async function readUpload(request: FastifyRequest, reply: FastifyReply): Promise<Buffer> {
+  if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + MAX_BODY_BYTES)
+    throw tooLarge();
+  const part = await request.file().catch(() => undefined);
+  if (part?.fieldname === 'photo') {
+    // Left alone, the parser reads an oversized file to its end before it says so.
+    part.file.on('limit', () => part.file.destroy());
+    const file = await part.toBuffer().catch(() => undefined);
+    if (file && !part.file.truncated) return file;
   }
-  throw invalid({photo: NO_PHOTO});
+  // The rest of the body stays unread, so the connection can carry nothing more.
+  reply.header('connection', 'close');
+  throw part?.file.truncated ? tooLarge() : invalid({photo: NO_PHOTO});
 }
 
 /** Register these in a scope of their own: no other route takes multipart bodies. */
@@ -60,9 +66,9 @@ export async function addPhotoRoutes(app: Api, services: Services): Promise<void
         response: {200: meSchema},
       },
     },
-    async request => {
+    async (request, reply) => {
       await spendAllowance(services, UPLOADS, request.viewer.id);
-      return setPhoto(request.viewer.id, await preparePhoto(await readUpload(request)));
+      return setPhoto(request.viewer.id, await preparePhoto(await readUpload(request, reply)));
     },
   );
 
