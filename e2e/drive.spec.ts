@@ -1,5 +1,6 @@
 import type {PostedTrips, Trip} from '@carpool/core';
 import type {Student} from '../server/test/world';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 import {chooseDeparture, choosePlace, nextUntil, priceField, reachPrice} from './posting';
 
@@ -50,6 +51,26 @@ test('a first-time driver adds a car and a bank, and publishes once', async ({wo
   const stops = trips[0]?.stops.map(({place}) => place.name);
   expect(stops).toContain('Binghamton');
   expect(stops).not.toContain('Scranton');
+});
+
+test('a saved car can be removed, and the next one takes its place', async ({world, open}) => {
+  const driver = await world.driver();
+  await world.advance(1000);
+  await driver.post('/cars', {model: 'Kia Carnival', color: 'Gray', layout: 7});
+  const page = await open(driver, 'drive');
+  await choosePlace(page, 'To', 'New York City');
+  await chooseDeparture(page, '2027-02-04', '15:00');
+  await nextUntil(page, 'Which seats can riders book?');
+  await button(page, 'Seat 7, free').click();
+
+  await button(page, 'Car: Gray Kia Carnival').click();
+  await button(page, 'Remove Gray Kia Carnival').click();
+  await expectAccessible(page);
+  await button(page, /^Remove$/).click();
+  await expect(button(page, 'Car: Blue Honda Civic')).toBeVisible();
+  await nextUntil(page, 'Ready to publish?');
+  await expect(shown(page, '4 seats for riders')).toBeVisible();
+  expect((await driver.get('/cars')).body).toMatchObject({cars: [{id: driver.carId}]});
 });
 
 test("times are the origin's, and daylight saving is explained", async ({world, open}) => {

@@ -8,7 +8,11 @@ const carsApi = api.injectEndpoints({
       query: body => ({url: '/cars', method: 'POST', body}),
       invalidatesTags: ['Cars'],
     }),
+    removeCar: build.mutation<unknown, string>({
+      query: id => ({url: `/cars/${id}`, method: 'DELETE'}),
+      invalidatesTags: ['Cars'],
+    }),
   }),
 });
 
-export const {useGetCarsQuery: useCarsQuery, useAddCarMutation} = carsApi;
+export const {useGetCarsQuery: useCarsQuery, useAddCarMutation, useRemoveCarMutation} = carsApi;

@@ -1,6 +1,6 @@
 import type {Car, NewCar} from '@carpool/core';
 import type {Db} from '../db/database';
-import {conflict} from '../http/errors';
+import {conflict, notFound} from '../http/errors';
 import type {Services} from '../services';
 
 const MAX_CARS = 20;
@@ -34,3 +34,13 @@ export const addCar = ({db, clock}: Services, ownerId: string, car: NewCar): Pro
       .returning(CAR_COLUMNS)
       .executeTakeFirstOrThrow();
   });
+
+/** Trips posted with the car keep its details. */
+export async function removeCar(db: Db, ownerId: string, id: string): Promise<void> {
+  await db
+    .deleteFrom('cars')
+    .where('id', '=', id)
+    .where('ownerId', '=', ownerId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => notFound('car'));
+}

@@ -1,6 +1,6 @@
-import {carSchema, carsSchema, newCarSchema} from '@carpool/core';
+import {carSchema, carsSchema, emptySchema, idParamsSchema, newCarSchema} from '@carpool/core';
 import type {Feature} from '../http/feature';
-import {addCar, listCars} from './garage';
+import {addCar, listCars, removeCar} from './garage';
 
 export const cars: Feature = {
   routes(app, services) {
@@ -14,6 +14,14 @@ export const cars: Feature = {
       {schema: {summary: 'Add a car', body: newCarSchema, response: {201: carSchema}}},
       async ({body, viewer}, reply) =>
         reply.status(201).send(await addCar(services, viewer.id, body)),
+    );
+    app.delete(
+      '/cars/:id',
+      {schema: {summary: 'Remove a car', params: idParamsSchema, response: {200: emptySchema}}},
+      async ({params, viewer}) => {
+        await removeCar(services.db, viewer.id, params.id);
+        return {};
+      },
     );
   },
 };

@@ -79,6 +79,7 @@ export const CALLS: Record<string, Calls> = {
   'GET /cars': plain(),
   'POST /trips': ({world, people}, {carId}) =>
     [people.rider.carId, carId].map(id => ({body: world.tripBody(id, {hoursAhead: 30})})),
+  'DELETE /cars/{id}': ({people}, {carId}) => [people.rider.carId, carId].map(id => ({id})),
   'GET /alerts': plain(),
   'DELETE /alerts/{id}': ({world}) => world.services.db.selectFrom('alerts').select('id').execute(),
   'GET /trips/{id}': eachTrip(),

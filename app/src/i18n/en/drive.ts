@@ -71,6 +71,9 @@ export const drive = {
     colorExample: 'Blue',
     layout: 'Seats, counting yours',
     save: 'Save car',
+    remove: 'Remove {{car}}',
+    removeHelp: 'Trips that you have already posted still show this car.',
+    removeConfirm: 'Remove',
   },
   seats: {
     map: 'Seat map',

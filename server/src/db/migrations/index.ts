@@ -11,6 +11,8 @@ import notices from './010-notices';
 import safety from './011-safety';
 import fares from './013-fares';
 import operator from './014-operator';
+import secret from './015-secret';
+import cars from './020-cars';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -27,4 +29,6 @@ export const migrations: Record<string, string> = {
   '011-safety': safety,
   '013-fares': fares,
   '014-operator': operator,
+  '015-secret': secret,
+  '020-cars': cars,
 };

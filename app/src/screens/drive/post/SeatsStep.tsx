@@ -16,6 +16,7 @@ import {carName} from '../describe';
 import {SeatBlocker} from '../SeatBlocker';
 import {AddCarSheet} from './AddCarSheet';
 import {Anchor} from './ProblemScroll';
+import {RemoveCar} from './RemoveCar';
 import type {Posting} from './usePosting';
 
 export function SeatsStep({draft, garage, car, refused, edit}: Posting) {
@@ -82,12 +83,23 @@ export function SeatsStep({draft, garage, car, refused, edit}: Posting) {
         }))}
         onSelect={carId => choose(cars.find(({id}) => id === carId))}
         footer={
-          <Button
-            variant="outline"
-            icon="plus"
-            label={t('drive.car.addAnother')}
-            onPress={() => setSheet('add')}
-          />
+          <Stack gap="sm">
+            <Button
+              variant="outline"
+              icon="plus"
+              label={t('drive.car.addAnother')}
+              onPress={() => setSheet('add')}
+            />
+            {car && (
+              <RemoveCar
+                car={car}
+                onRemoved={() => {
+                  close();
+                  choose(cars.find(({id}) => id !== car.id));
+                }}
+              />
+            )}
+          </Stack>
         }
       />
       <AddCarSheet visible={sheet === 'add'} onClose={close} onAdded={choose} />
