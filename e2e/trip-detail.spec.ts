@@ -52,6 +52,27 @@ test('acceptance check 4: a blocked seat is not selectable', async ({open, world
   await expect(page).toHaveURL(/checkout\/2/);
 });
 
+test('a seat stays under a finger that lands as the page stops scrolling', async ({
+  open,
+  world,
+}) => {
+  const trip = await world.postTrip(await world.driver());
+  const page = await open(await world.student(), `trips/${trip.id}`);
+  await expect(button(page, 'Choose a seat')).toBeVisible();
+  const scrollToEnd = (seat: Element) => {
+    seat.scrollIntoView();
+    return seat.getBoundingClientRect().toJSON() as DOMRect;
+  };
+  const {x, y} = await button(page, 'Seat 2, free').evaluate(scrollToEnd);
+  await page.mouse.move(x + 20, y + 20);
+  await page.mouse.down();
+  await expect(button(page, 'Choose a seat')).toBeHidden();
+  await page.mouse.up();
+  await expect(page).toHaveURL(/checkout\/2/);
+  await button(page, 'Back').click();
+  expect(await button(page, 'Seat 2, free').boundingBox()).toMatchObject({x, y});
+});
+
 test('the stops can be changed, and the note belongs to the origin', async ({open, world}) => {
   const trip = await world.postTrip(await world.driver(), {pickupNote: NOTE});
   const page = await open(await world.student(), `trips/${trip.id}?pickupId=nowhere`);

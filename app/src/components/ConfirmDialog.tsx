@@ -4,11 +4,11 @@ import {t} from '../i18n';
 import {makeStyles, useLargeText, type Tone} from '../theme';
 import {Banner} from './Banner';
 import {Button} from './Button';
+import {Headline} from './Headline';
 import {IconDisc, type IconName} from './Icon';
 import {Stack} from './layout';
 import {useSpring} from './motion';
 import {Backdrop, Overlay} from './Overlay';
-import {Text} from './Text';
 
 export interface ConfirmDialogProps {
   visible: boolean;
@@ -54,16 +54,9 @@ function OpenDialog({
       <View style={styles.centre}>
         <Animated.View style={[styles.card, {transform: [{scale}]}]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            <Stack align="center" gap="sm">
+            <Stack align="center">
               <IconDisc name={icon} tone={tone} size={56} />
-              <Text role="heading" variant="heading" align="center">
-                {title}
-              </Text>
-              {Boolean(message) && (
-                <Text color="muted" align="center">
-                  {message}
-                </Text>
-              )}
+              <Headline title={title} message={message} />
             </Stack>
             {children}
             <Banner tone="danger" message={error} />

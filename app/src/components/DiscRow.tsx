@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {space, type Tone} from '../theme';
 import {IconDisc, type IconName} from './Icon';
-import {Row, Stack} from './layout';
-import {Text} from './Text';
+import {Row} from './layout';
+import {Titled} from './Titled';
 import {Touchable, type TouchableProps} from './Touchable';
 
 interface Props extends Pick<TouchableProps, 'label' | 'disabled' | 'style'> {
@@ -20,16 +20,7 @@ export function DiscRow({icon, tone = 'neutral', title, detail, trailing, style,
     <Touchable {...press} style={[{paddingVertical: space.sm}, style]}>
       <Row gap="md">
         <IconDisc name={icon} tone={tone} />
-        <Stack grow gap="none">
-          <Text variant="name" weight={700}>
-            {title}
-          </Text>
-          {Boolean(detail) && (
-            <Text variant="meta" color="muted">
-              {detail}
-            </Text>
-          )}
-        </Stack>
+        <Titled variant="name" weight={700} title={title} detail={detail} />
         {trailing}
       </Row>
     </Touchable>

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {makeStyles, type Tone} from '../theme';
 import {Button, type Action} from './Button';
+import {Headline} from './Headline';
 import {IconDisc, type IconName} from './Icon';
 import {Stack} from './layout';
-import {Text} from './Text';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -19,16 +19,7 @@ export function EmptyState({icon, title, message, tone, action, children}: Empty
   return (
     <Stack align="center" justify="center" gap="lg" style={styles.empty}>
       <IconDisc name={icon} tone={tone} size={80} />
-      <Stack gap="xs" style={styles.words}>
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        {Boolean(message) && (
-          <Text color="muted" align="center">
-            {message}
-          </Text>
-        )}
-      </Stack>
+      <Headline title={title} message={message} />
       {children}
       {action && <Button compact variant="outline" {...action} style={styles.action} />}
     </Stack>
@@ -37,6 +28,5 @@ export function EmptyState({icon, title, message, tone, action, children}: Empty
 
 const useStyles = makeStyles(({space}) => ({
   empty: {flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.xxl},
-  words: {alignSelf: 'stretch'},
   action: {maxWidth: '100%', paddingHorizontal: space.xl},
 }));

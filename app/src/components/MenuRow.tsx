@@ -3,9 +3,9 @@ import {Animated, View} from 'react-native';
 import {useHaptics} from '../hooks/useHaptics';
 import {makeStyles} from '../theme';
 import {Icon, type IconName} from './Icon';
-import {Stack, UnreadDot} from './layout';
+import {UnreadDot} from './layout';
 import {useSpring} from './motion';
-import {Text} from './Text';
+import {Titled} from './Titled';
 import {Touchable} from './Touchable';
 
 interface RowProps {
@@ -27,16 +27,13 @@ function Words({
   return (
     <>
       {icon && <Icon name={icon} size={22} color={danger ? 'dangerText' : 'brand'} />}
-      <Stack grow gap="none">
-        <Text variant="name" weight={600} color={danger ? 'dangerText' : 'text'}>
-          {label}
-        </Text>
-        {Boolean(detail) && (
-          <Text variant="meta" color="muted">
-            {detail}
-          </Text>
-        )}
-      </Stack>
+      <Titled
+        variant="name"
+        weight={600}
+        color={danger ? 'dangerText' : 'text'}
+        title={label}
+        detail={detail}
+      />
     </>
   );
 }

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {useHaptics} from '../hooks/useHaptics';
 import {makeStyles} from '../theme';
 import {Icon, type IconName} from './Icon';
-import {Divider, Stack} from './layout';
+import {Divider} from './layout';
 import {Sheet, type SheetProps} from './Sheet';
-import {Text} from './Text';
+import {Titled} from './Titled';
 import {Touchable} from './Touchable';
 
 export interface Option<Value> {
@@ -50,19 +50,13 @@ export function OptionSheet<Value extends string | number>({
                 {option.icon && (
                   <Icon name={option.icon} size={22} color={chosen ? 'brand' : 'muted'} />
                 )}
-                <Stack grow gap="none">
-                  <Text
-                    variant="bodyLarge"
-                    weight={chosen ? 800 : 500}
-                    color={chosen ? 'brand' : 'text'}>
-                    {option.label}
-                  </Text>
-                  {Boolean(option.detail) && (
-                    <Text variant="meta" color="muted">
-                      {option.detail}
-                    </Text>
-                  )}
-                </Stack>
+                <Titled
+                  variant="bodyLarge"
+                  weight={chosen ? 800 : 500}
+                  color={chosen ? 'brand' : 'text'}
+                  title={option.label}
+                  detail={option.detail}
+                />
                 {chosen && <Icon name="check-circle" size={22} color="brand" />}
               </Touchable>
             </Fragment>

@@ -20,6 +20,8 @@ interface Props {
   /** Gutters, and gaps between children. On by default when the body scrolls. */
   padded?: boolean;
   footer?: ReactNode;
+  /** Lays the footer over the body, so that one which comes and goes moves nothing under a finger. */
+  floatingFooter?: boolean;
   onRefresh?: () => unknown;
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
@@ -32,6 +34,7 @@ export function Screen({
   scroll = true,
   padded = scroll,
   footer,
+  floatingFooter,
   onRefresh,
   scrollRef,
   children,
@@ -46,7 +49,7 @@ export function Screen({
   const homeBar = inTab ? 0 : insets.bottom;
   const body = [
     padded && styles.padded,
-    {paddingBottom: (footer ? 0 : homeBar) + (padded ? space.xl : 0)},
+    {paddingBottom: (footer && !floatingFooter ? 0 : homeBar) + (padded ? space.xl : 0)},
   ];
 
   return (
@@ -87,7 +90,14 @@ export function Screen({
         <View style={[styles.fill, body]}>{children}</View>
       )}
       {Boolean(footer) && (
-        <View style={[styles.footer, {paddingBottom: Math.max(homeBar, space.md)}]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            floatingFooter && styles.floating,
+            {paddingBottom: Math.max(homeBar, space.md)},
+          ]}>
+          {footer}
+        </View>
       )}
     </View>
   );
@@ -114,4 +124,5 @@ const useStyles = makeStyles(({colors}) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
+  floating: {position: 'absolute', right: 0, bottom: 0, left: 0},
 }));

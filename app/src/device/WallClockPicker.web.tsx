@@ -1,4 +1,5 @@
 import {useState, type CSSProperties} from 'react';
+import {fontStack, textSize} from '../theme/fontUnits';
 import {pickerField, pickerText} from './pickerField';
 import type {WallClockPickerProps} from './types';
 
@@ -26,7 +27,8 @@ export function WallClockPicker(props: WallClockPickerProps) {
 
 const field: CSSProperties = {
   ...pickerField,
-  ...pickerText,
+  fontFamily: fontStack(pickerText.fontFamily),
+  fontSize: textSize(pickerText.fontSize),
   boxSizing: 'border-box',
   width: '100%',
   color: 'CanvasText',

@@ -1,7 +1,6 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {ConfirmDialog} from '../components/ConfirmDialog';
-import {t} from '../i18n';
+import {DiscardDialog} from '../components/DiscardDialog';
 
 /** Asks before leaving a screen with typed text. Render `dialog`; call `allowLeaving` once saved. */
 export function useUnsavedGuard(dirty: boolean) {
@@ -14,14 +13,8 @@ export function useUnsavedGuard(dirty: boolean) {
   );
 
   const dialog = (
-    <ConfirmDialog
+    <DiscardDialog
       visible={blocked !== undefined}
-      tone="danger"
-      icon="pencil-off-outline"
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.keep')}
       onCancel={() => setBlocked(undefined)}
       onConfirm={() => {
         setBlocked(undefined);

@@ -4,7 +4,7 @@ import {useHaptics} from '../../hooks/useHaptics';
 import {t} from '../../i18n';
 import {Divider, Row, Stack} from '../layout';
 import {Tag} from '../Tag';
-import {Text} from '../Text';
+import {Titled} from '../Titled';
 import {carLength, seatPositions} from './cabin';
 import {CarBody} from './CarBody';
 import type {SeatKind} from './looks';
@@ -80,12 +80,7 @@ export function SeatMap({layout, seats, mode, selectedSeat, onPressSeat}: Props)
       {riders.length > 0 && <Divider />}
       {riders.map(rider => (
         <Row key={rider.seatNo} gap="md">
-          <Stack grow gap="none">
-            <Text variant="bodyStrong">{rider.firstName}</Text>
-            <Text variant="meta" color="muted">
-              {aboutRider(rider)}
-            </Text>
-          </Stack>
+          <Titled title={rider.firstName} detail={aboutRider(rider)} />
           <Tag tone="info" label={t('drive.seats.number', {seatNo: rider.seatNo})} />
         </Row>
       ))}

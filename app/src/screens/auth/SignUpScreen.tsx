@@ -7,6 +7,7 @@ import {
   YEARS,
   type Year,
 } from '@carpool/core';
+import {Platform, type TextInputProps} from 'react-native';
 import {useSignUpMutation} from '../../api/accounts';
 import {TextField} from '../../components';
 import {ChoiceField} from '../../components/ChoiceField';
@@ -30,6 +31,11 @@ const BLANK = {
   year: undefined as Year | undefined,
   schoolId: undefined as string | undefined,
 };
+
+// Browsers have their own name for this, which React Native's types don't list.
+const BIRTHDAY = (
+  Platform.OS === 'web' ? 'bday' : 'birthdate-full'
+) as TextInputProps['autoComplete'];
 
 export function SignUpScreen({navigation}: ScreenProps<'SignUp'>) {
   const form = useForm(typedSignUpSchema, BLANK);
@@ -101,7 +107,7 @@ export function SignUpScreen({navigation}: ScreenProps<'SignUp'>) {
         placeholder={t('auth.signUp.dobFormat')}
         hint={birthDay ? describeBirthDate(birthDay) : t('auth.signUp.dobHint', {age: MIN_AGE})}
         keyboardType="numbers-and-punctuation"
-        autoComplete="birthdate-full"
+        autoComplete={BIRTHDAY}
         autoCorrect={false}
         {...form.field('dob')}
         {...keyboard('dob')}

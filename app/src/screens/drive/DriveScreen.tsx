@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
-import {Banner, ConfirmDialog, Screen} from '../../components';
+import {Banner, DiscardDialog, Screen} from '../../components';
 import {t} from '../../i18n';
 import type {TabProps} from '../../navigation/routes';
 import {PayoutAccountSheet} from '../payouts/PayoutAccountSheet';
@@ -55,14 +55,11 @@ export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
         visible={posting.askingForBank}
         onClose={() => posting.setAskingForBank(false)}
       />
-      <ConfirmDialog
+      <DiscardDialog
         visible={restarting}
-        tone="danger"
         icon="restart"
         title={t('drive.restart.title')}
         message={t('drive.restart.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.keep')}
         onCancel={() => setRestarting(false)}
         onConfirm={() => {
           setRestarting(false);

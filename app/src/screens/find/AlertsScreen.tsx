@@ -12,6 +12,7 @@ import {
   showToast,
   Stack,
   Text,
+  Titled,
 } from '../../components';
 import {routeLabel, spoken} from '../../format/time';
 import {t} from '../../i18n';
@@ -61,12 +62,11 @@ function AlertCard({alert}: {alert: Alert}) {
     <Card>
       <Row gap="md">
         <IconDisc name="bell-ring-outline" tone="info" />
-        <Stack grow gap="none">
-          <Text variant="name">{routeLabel(alert.origin, alert.dest)}</Text>
-          <Text variant="meta" color="muted">
-            {dayAndSeats(alert)}
-          </Text>
-        </Stack>
+        <Titled
+          variant="name"
+          title={routeLabel(alert.origin, alert.dest)}
+          detail={dayAndSeats(alert)}
+        />
         <IconButton
           icon="trash-can-outline"
           color="dangerText"

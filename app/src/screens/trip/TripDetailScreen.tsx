@@ -82,6 +82,7 @@ export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>)
       title={t('trip.title')}
       scroll={false}
       footer={footer}
+      floatingFooter={open}
       action={
         trip && standing !== 'cancelled' && standing !== 'departed'
           ? {

@@ -8,33 +8,33 @@ import type {
 import {useReducedMotion} from 'react-native-reanimated';
 import {space} from '../../theme';
 
-/** This much of the section shows its heading and the front seats. */
-const ENOUGH_SHOWING = 280;
+/** Once this much of the section shows, the footer would cover its front seats. */
+const ENOUGH_SHOWING = 180;
 
 /** Follows whether the seats, which end the page, have been scrolled into view. */
 export function useSeatsInView() {
   const page = useRef<ScrollView>(null);
-  const height = useRef({page: 0, seats: 0});
+  const sizes = useRef({content: 0, seats: 0, window: 0, scrolled: 0});
   const [inView, setInView] = useState(false);
   const still = useReducedMotion();
-  const seatsTop = () => height.current.page - space.lg - height.current.seats;
+  const seatsTop = () => sizes.current.content - space.lg - sizes.current.seats;
+
+  function measured(change: Partial<typeof sizes.current>) {
+    const {seats, window, scrolled} = Object.assign(sizes.current, change);
+    setInView(seats > 0 && scrolled + window > seatsTop() + ENOUGH_SHOWING);
+  }
 
   return {
     inView,
     scrollIntoView: () => page.current?.scrollTo({y: seatsTop() - space.sm, animated: !still}),
-    onLayout: ({nativeEvent}: LayoutChangeEvent) => {
-      height.current.seats = nativeEvent.layout.height;
-    },
+    onLayout: ({nativeEvent}: LayoutChangeEvent) => measured({seats: nativeEvent.layout.height}),
     scroller: {
       ref: page,
-      scrollEventThrottle: 100,
-      onContentSizeChange: (_width: number, contentHeight: number) => {
-        height.current.page = contentHeight;
-      },
-      onScroll: ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) => {
-        const bottom = nativeEvent.contentOffset.y + nativeEvent.layoutMeasurement.height;
-        setInView(bottom > seatsTop() + ENOUGH_SHOWING);
-      },
+      scrollEventThrottle: 16,
+      onLayout: ({nativeEvent}: LayoutChangeEvent) => measured({window: nativeEvent.layout.height}),
+      onContentSizeChange: (_width: number, content: number) => measured({content}),
+      onScroll: ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) =>
+        measured({scrolled: nativeEvent.contentOffset.y}),
     },
   };
 }

@@ -1,7 +1,7 @@
 import type {Trip, TripChanges} from '@carpool/core';
 import {useState, type PropsWithChildren} from 'react';
 import {useChangeTripMutation} from '../../../api/trips';
-import {Banner, Button, ConfirmDialog, Sheet, showToast} from '../../../components';
+import {Banner, Button, DiscardDialog, Sheet, showToast} from '../../../components';
 import {useHaptics, type useForm} from '../../../hooks';
 import {t} from '../../../i18n';
 
@@ -40,16 +40,7 @@ export function ChangeSheet({trip, title, form, onClose, children}: PropsWithChi
       footer={<Button label={t('common.save')} loading={form.submitting} onPress={save} />}>
       {children}
       <Banner tone="danger" message={form.formError?.message} />
-      <ConfirmDialog
-        visible={asking}
-        tone="danger"
-        icon="pencil-off-outline"
-        title={t('common.discard.title')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.keep')}
-        onCancel={() => setAsking(false)}
-        onConfirm={onClose}
-      />
+      <DiscardDialog visible={asking} onCancel={() => setAsking(false)} onConfirm={onClose} />
     </Sheet>
   );
 }

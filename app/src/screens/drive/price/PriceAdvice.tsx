@@ -1,5 +1,5 @@
 import {formatPrice, type Directions} from '@carpool/core';
-import {Button, Card, Divider, Icon, Row, Stack, Text, type IconName} from '../../../components';
+import {Button, Card, Divider, Icon, Row, Stack, Titled, type IconName} from '../../../components';
 import {t} from '../../../i18n';
 import {useLargeText} from '../../../theme';
 import {amongOthers, suggestionReason} from './advice';
@@ -41,12 +41,7 @@ function Point({icon, title, detail}: {icon: IconName; title: string; detail?: s
   return (
     <Row gap="md" align="flex-start" style={{flexGrow: 1, flexShrink: 1}}>
       <Icon name={icon} color="brand" />
-      <Stack grow gap="none">
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="meta" color="muted">
-          {detail}
-        </Text>
-      </Stack>
+      <Titled title={title} detail={detail} />
     </Row>
   );
 }
