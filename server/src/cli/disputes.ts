@@ -1,19 +1,28 @@
 import type {Command} from 'commander';
 import {hide, refund, reinstate, suspend} from '../operator/disputes';
-import {withServices} from './with-services';
-
-const COMMANDS = [
-  ['refund <bookingId>', 'give the rider back all that a booking cost them', refund],
-  ['suspend <email>', 'sign a student out and cancel their rides (or give a user id)', suspend],
-  ['reinstate <email>', 'lift a suspension (or give a user id)', reinstate],
-  ['hide-rating <id>', 'take a rating off a profile and out of its average', hide],
-] as const;
+import {databaseSettings, ledgerSettings} from '../production/settings';
+import {settingsHelp} from './settings-help';
+import {withDatabase, withServices} from './with-services';
 
 export function addDisputeCommands(program: Command): void {
-  for (const [usage, description, run] of COMMANDS) {
-    program
-      .command(usage)
-      .description(description)
-      .action((subject: string) => withServices(services => run(services, subject.trim())));
-  }
+  program
+    .command('refund <bookingId>')
+    .description('give the rider back all that a booking cost them')
+    .addHelpText('after', settingsHelp(ledgerSettings))
+    .action((id: string) => withServices(services => refund(services, id.trim())));
+  program
+    .command('suspend <email-or-id>')
+    .description('sign a student out, bar them and cancel their rides')
+    .addHelpText('after', settingsHelp(ledgerSettings))
+    .action((who: string) => withServices(services => suspend(services, who.trim())));
+  program
+    .command('reinstate <email-or-id>')
+    .description('lift a suspension')
+    .addHelpText('after', settingsHelp(databaseSettings))
+    .action((who: string) => withDatabase(parts => reinstate(parts, who.trim())));
+  program
+    .command('hide-rating <ratingId>')
+    .description('take a rating off a profile and out of its average')
+    .addHelpText('after', settingsHelp(databaseSettings))
+    .action((id: string) => withDatabase(parts => hide(parts, id.trim())));
 }

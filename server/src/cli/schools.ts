@@ -1,44 +1,53 @@
 import type {Command} from 'commander';
 import {readFile, stat} from 'node:fs/promises';
 import {resolve} from 'node:path';
-import {saveSchools, type SchoolChange} from '../operator/save-schools';
+import {loadGeography} from '../geography';
+import {reportImport} from '../operator/import-report';
+import {saveSchools} from '../operator/save-schools';
 import {MAX_SHEET_BYTES, readSchoolSheet} from '../operator/school-sheet';
 import {describeSchool, listSchools, setSchoolActive} from '../operator/schools';
-import {withServices} from './with-services';
+import {isInTerritory} from '../operator/territories';
+import {databaseSettings} from '../production/settings';
+import {settingsHelp} from './settings-help';
+import {withDatabase} from './with-services';
 
-function summarize(changes: SchoolChange[]): string {
-  const notes = changes
-    .filter(({needsReview, outcome}) => needsReview || outcome === 'updated')
-    .map(({needsReview, school: {name, domains}}) => {
-      const note = needsReview ? 'Outside .edu, so inactive until you activate it' : 'Updated';
-      return `${note}: ${name} (${domains.join(' ')})`;
-    });
-  const counts = ['added', 'updated', 'unchanged'].map(
-    counted => `${changes.filter(({outcome}) => outcome === counted).length} ${counted}`,
-  );
-  return [...notes, counts.join(', ')].join('\n');
-}
-
-async function importSheet(file: string, {dryRun}: {dryRun?: boolean}) {
+async function readSheetFile(file: string) {
   // npm runs scripts in the project's root, and keeps the operator's own folder in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '', file);
-  if ((await stat(path)).size > MAX_SHEET_BYTES) throw new Error('The file is over 5 MB.');
-  const typed = readSchoolSheet(await readFile(path));
-  await withServices(async services => {
-    const summary = summarize(await saveSchools(services, typed, {dryRun}));
-    return dryRun ? `${summary}\nThis was a dry run: nothing was saved.` : summary;
+  const stats = await stat(path).catch(() => undefined);
+  if (!stats?.isFile()) throw new Error(`There is no file at ${path}`);
+  if (stats.size > MAX_SHEET_BYTES) throw new Error('The file is over 5 MB.');
+  return readFile(path);
+}
+
+async function importSheet(file: string, {dryRun, encoding}: {dryRun?: boolean; encoding: string}) {
+  const rows = readSchoolSheet(await readSheetFile(file), encoding);
+  await withDatabase(async ({db}) => {
+    const covered = rows.filter(row => !isInTerritory(row));
+    const changes = await saveSchools({db, geography: loadGeography()}, covered, {dryRun});
+    const report = reportImport(changes, rows.filter(isInTerritory));
+    return dryRun ? `${report}\nThis was a dry run: nothing was saved.` : report;
   });
 }
 
 type AddOptions = Record<'domain' | 'state' | 'lat' | 'lng', string> & {aliases?: string};
 
+const addSchool = (name: string, {domain, ...cells}: AddOptions) =>
+  withDatabase(async ({db}) => {
+    const school = {label: 'School', cells: {...cells, name, domains: domain}};
+    return reportImport(await saveSchools({db, geography: loadGeography()}, [school]));
+  });
+
 export function addSchoolCommands(program: Command): void {
-  const schools = program.command('schools').description('manage the participating schools');
+  const schools = program
+    .command('schools')
+    .description('list, add, import, activate and deactivate schools')
+    .addHelpText('afterAll', settingsHelp(databaseSettings));
   schools
     .command('list')
     .description('print id, standing, name, state and domains, separated by tabs')
     .action(() =>
-      withServices(
+      withDatabase(
         async ({db}) => (await listSchools(db)).map(describeSchool).join('\n') || 'No schools yet.',
       ),
     );
@@ -50,26 +59,22 @@ export function addSchoolCommands(program: Command): void {
     .requiredOption('--lat <degrees>', 'latitude of the campus')
     .requiredOption('--lng <degrees>', 'longitude of the campus')
     .option('--aliases <names>', 'other names to find it by, separated by |')
-    .action((name: string, {domain, ...cells}: AddOptions) =>
-      withServices(async services =>
-        summarize(
-          await saveSchools(services, [
-            {label: 'School', cells: {...cells, name, domains: domain}},
-          ]),
-        ),
-      ),
-    );
+    .action(addSchool);
   for (const active of [true, false]) {
     schools
       .command(`${active ? 'activate' : 'deactivate'} <school>`)
       .description(`${active ? 'allow' : 'stop'} sign-ups at a school, by id, name or domain`)
       .action((query: string) =>
-        withServices(async ({db}) => describeSchool(await setSchoolActive(db, query, active))),
+        withDatabase(async ({db}) => describeSchool(await setSchoolActive(db, query, active))),
       );
   }
   schools
     .command('import <file>')
-    .description('add and update schools from a CSV or TSV file')
+    .description(
+      'add and update schools from a CSV or TSV file with the columns name, domain, state, lat and lng',
+    )
+    .summary('add and update schools from a CSV or TSV file')
     .option('--dry-run', 'check the file and report, without saving')
+    .option('--encoding <name>', 'of a file with no byte order mark, such as windows-1252', 'utf-8')
     .action(importSheet);
 }

@@ -1,17 +1,38 @@
+import type {Logger} from 'pino';
+import {systemClock} from '../clock';
+import type {Database} from '../db/database';
+import type {Mailer} from '../mail/mailer';
 import {createLog} from '../production/log';
-import {openServices} from '../production/open-services';
-import {readSettings} from '../production/settings';
+import {openDatabase, openServices} from '../production/open-services';
+import {databaseSettings, ledgerSettings, readSettings} from '../production/settings';
 import type {Services} from '../services';
 
-/** Runs one command and prints its answer. Mail that it queues is sent by a running server. */
-export async function withServices(work: (services: Services) => Promise<string>): Promise<void> {
-  const log = createLog(process.stderr);
-  const services = await openServices(readSettings(process.env), log);
+type Work<Parts> = (parts: Parts) => Promise<string>;
+
+const noMailer: Mailer = {
+  send: () => Promise.reject(new Error('A command only queues mail, for a server to send')),
+};
+
+async function printAnswer(answer: Promise<string>, database: Database, log: Logger) {
   try {
-    console.log(await work(services));
+    console.log(await answer);
   } finally {
-    // A change to the schools starts a reload of campuses, which closing cuts short to no harm.
+    // Closing may cut short a reload of campuses, to no harm.
     log.level = 'silent';
-    await services.database.close();
+    await database.close();
   }
+}
+
+/** Runs a command that needs nothing but the database. */
+export async function withDatabase(work: Work<Pick<Services, 'db' | 'clock'>>): Promise<void> {
+  const log = createLog(process.stderr);
+  const database = await openDatabase(readSettings(databaseSettings).DATABASE_URL, log);
+  await printAnswer(work({db: database.db, clock: systemClock}), database, log);
+}
+
+/** Runs a command that moves money or queues mail. */
+export async function withServices(work: Work<Services>): Promise<void> {
+  const log = createLog(process.stderr);
+  const services = await openServices(readSettings(ledgerSettings), noMailer, log);
+  await printAnswer(work(services), services.database, log);
 }

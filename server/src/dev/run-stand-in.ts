@@ -1,7 +1,5 @@
-import {fileURLToPath} from 'node:url';
+import {WEB_ROOT} from '../data-files';
 import {createStandIn} from './stand-in';
 
-const webRoot =
-  process.env.WEB_ROOT ?? fileURLToPath(new URL('../../../app/dist/web', import.meta.url));
-const standIn = await createStandIn({webRoot});
+const standIn = await createStandIn({webRoot: process.env.WEB_ROOT ?? WEB_ROOT});
 console.log(`The stand-in is ready at ${await standIn.listen(Number(process.env.PORT ?? 4000))}`);

@@ -1,10 +1,8 @@
 import {pino} from 'pino';
-import {buildApp} from '../app';
 import {createSettableClock} from '../clock';
 import {createServices} from '../create-services';
 import {openEmbeddedDatabase} from '../db/embedded';
 import {openPostgres} from '../db/postgres';
-import {createWorkers} from '../deadlines/workers';
 import {createLocalMailer} from '../mail/local-mailer';
 import {addStarterSchools} from '../schools/add-starter-schools';
 import {randomToken} from '../secrets';
@@ -12,6 +10,7 @@ import {DEFAULT_CENTS_PER_MILE} from '../services';
 import {addClockRoute} from './clock-route';
 import {addFaults} from './faults';
 import {addGatewayRoute} from './gateway-route';
+import {createLocalServer} from './local-server';
 import {addOutboxRoute} from './outbox-route';
 
 export interface StandInOptions {
@@ -39,35 +38,13 @@ export async function createStandIn({databaseUrl, secret, webRoot}: StandInOptio
     log,
   });
   await addStarterSchools(services);
-  const workers = createWorkers(services);
-  const app = await buildApp(services, {
-    webRoot,
-    extend(api) {
-      addFaults(api);
-      addClockRoute(api, clock, workers);
-      addGatewayRoute(api, services);
-      addOutboxRoute(api, mailer, workers);
-    },
+  const server = await createLocalServer(services, webRoot, (api, workers) => {
+    addFaults(api);
+    addClockRoute(api, clock, workers);
+    addGatewayRoute(api, services);
+    addOutboxRoute(api, mailer, workers);
   });
-  return {
-    app,
-    services,
-    clock,
-    workers,
-    /** Listens on loopback, starts the deadlines and gives the address. */
-    async listen(port = 0): Promise<string> {
-      services.settings.publicUrl = await app.listen({host: '127.0.0.1', port});
-      workers.start();
-      return services.settings.publicUrl;
-    },
-    async close(): Promise<void> {
-      const closing = app.close();
-      app.server.closeAllConnections();
-      await closing;
-      await workers.stop();
-      await services.database.close();
-    },
-  };
+  return {...server, services, clock};
 }
 
 export type StandIn = Awaited<ReturnType<typeof createStandIn>>;

@@ -7,8 +7,8 @@ import {reinstateUser, suspendUser} from '../safety/suspension';
 import type {Services} from '../services';
 
 /** A deleted account has no address left, so its id serves too. */
-async function userIdOf({db}: Services, emailOrId: string): Promise<string> {
-  if (!emailOrId.includes('@')) return emailOrId;
+async function userIdOf({db}: Pick<Services, 'db'>, emailOrId: string): Promise<string> {
+  if (idSchema.safeParse(emailOrId).success) return emailOrId;
   const account = await findAccount(db, emailKey(emailOrId));
   if (!account) throw new Error(`No account has the address ${emailOrId}`);
   return account.id;
@@ -28,12 +28,18 @@ export async function suspend(services: Services, emailOrId: string): Promise<st
   return `${emailOrId} is suspended and signed out, and their upcoming rides are cancelled.`;
 }
 
-export async function reinstate(services: Services, emailOrId: string): Promise<string> {
+export async function reinstate(
+  services: Pick<Services, 'db'>,
+  emailOrId: string,
+): Promise<string> {
   await reinstateUser(services, await userIdOf(services, emailOrId));
   return `${emailOrId} is no longer suspended. Cancelled rides stay cancelled.`;
 }
 
-export async function hide(services: Services, ratingId: string): Promise<string> {
+export async function hide(
+  services: Pick<Services, 'db' | 'clock'>,
+  ratingId: string,
+): Promise<string> {
   await hideRating(services, ratingId);
   return 'The rating is hidden.';
 }

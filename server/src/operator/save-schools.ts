@@ -57,7 +57,7 @@ async function store(trx: Trx, {domains, ...row}: ListedSchool) {
 
 /** Saves all of the schools or none. Schools that aren't mentioned stay as they are. */
 export async function saveSchools(
-  {db, geography}: Services,
+  {db, geography}: Pick<Services, 'db' | 'geography'>,
   typed: TypedSchool[],
   {dryRun = false} = {},
 ): Promise<SchoolChange[]> {

@@ -1,9 +1,10 @@
+import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
 import {parse} from 'csv-parse/sync';
-import {isUtf8} from 'node:buffer';
 import type {SchoolField, TypedSchool} from './school-entry';
 
 export const MAX_SHEET_BYTES = 5 * 1024 * 1024;
 const MAX_ROWS_ABOVE_HEADER = 20;
+const LINE_END = /\r\n|\n|\r/;
 
 const HEADINGS: Record<SchoolField, string[]> = {
   name: ['name', 'school', 'schoolname'],
@@ -15,9 +16,23 @@ const HEADINGS: Record<SchoolField, string[]> = {
 };
 const FIELDS = Object.keys(HEADINGS) as SchoolField[];
 
-function decode(bytes: Uint8Array): string {
-  if (!isUtf8(bytes)) throw new Error('The file is not UTF-8 text. Save it as "CSV UTF-8".');
-  return new TextDecoder().decode(bytes);
+/** A byte order mark, as on Excel's "CSV UTF-8" and "Unicode Text", outranks the encoding given. */
+function decode(bytes: Uint8Array, label: string): string {
+  const encoding = normalizeEncoding(label);
+  if (!encoding) throw new Error(`"${label}" is not an encoding. Try windows-1252 or macintosh.`);
+  const text = legacyHookDecode(bytes, encoding);
+  if (text.includes('\0')) {
+    throw new Error(
+      'This is a workbook, or UTF-16 with no byte order mark. Save it as "CSV UTF-8".',
+    );
+  }
+  const garbledAt = text.split(LINE_END).findIndex(line => line.includes('\uFFFD'));
+  if (garbledAt >= 0) {
+    throw new Error(
+      `Line ${garbledAt + 1} is not ${encoding} text. Save the file as "CSV UTF-8", or add --encoding windows-1252 if Excel saved it as plain "CSV".`,
+    );
+  }
+  return text;
 }
 
 const readRows = (text: string, delimiter: string): string[][] =>
@@ -41,7 +56,7 @@ function columnsIn(row: string[]) {
 
 function findHeader(text: string) {
   for (const delimiter of ['\t', ';', ',']) {
-    const lines = text.split(/\r\n|\n|\r/, MAX_ROWS_ABOVE_HEADER + 1);
+    const lines = text.split(LINE_END, MAX_ROWS_ABOVE_HEADER + 1);
     if (!lines.some(line => columnsIn(line.split(delimiter)))) continue;
     const rows = readRows(text, delimiter);
     const at = rows.findIndex(columnsIn);
@@ -52,8 +67,8 @@ function findHeader(text: string) {
 }
 
 /** The rows below the header, numbered as a spreadsheet shows them. */
-export function readSchoolSheet(bytes: Uint8Array): TypedSchool[] {
-  const {rows, at: headerAt, columns} = findHeader(decode(bytes));
+export function readSchoolSheet(bytes: Uint8Array, encoding = 'utf-8'): TypedSchool[] {
+  const {rows, at: headerAt, columns} = findHeader(decode(bytes, encoding));
   const schools = rows.flatMap((row, index) => {
     if (index <= headerAt || row.every(cell => !cell.trim())) return [];
     const cells = Object.fromEntries(columns.map(({field, at}) => [field, row[at] ?? '']));

@@ -1,38 +1,66 @@
 import type {Logger} from 'pino';
 import {systemClock} from '../clock';
 import {createServices} from '../create-services';
+import type {Database, Db} from '../db/database';
+import {migrate} from '../db/migrate';
 import {openPostgres} from '../db/postgres';
-import type {Services} from '../services';
-import type {ProductionSettings} from './settings';
-import {createSmtpMailer} from './smtp-mailer';
+import type {Mailer} from '../mail/mailer';
+import {DEFAULT_CENTS_PER_MILE, type Services} from '../services';
+import {ownsSecret} from './secret-check';
+import type {LedgerSettings} from './settings';
 
-/** Connects and migrates. The caller closes `database`. */
-export async function openServices(settings: ProductionSettings, log: Logger): Promise<Services> {
-  const database = openPostgres(settings.DATABASE_URL, log);
+export const holdsSamples = async (db: Db): Promise<boolean> =>
+  (await db.selectFrom('users').select('id').where('isSample', '=', true).limit(1).execute())
+    .length > 0;
+
+/** Closes the database if the work fails, so that the process can end. */
+export async function closingOnFailure<Result>(database: Database, work: () => Promise<Result>) {
   try {
+    return await work();
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+/** Connects and migrates. The caller closes it. */
+export function openDatabase(url: string, log: Logger): Promise<Database> {
+  const database = openPostgres(url, log);
+  return closingOnFailure(database, async () => {
+    await migrate(database.db);
+    if (await holdsSamples(database.db)) {
+      throw new Error('It holds sample users. Give production a database of its own.');
+    }
+    return database;
+  }).catch((cause: NodeJS.ErrnoException) => {
+    const reason = cause.message || cause.code;
+    throw new Error(`Cannot use the database at DATABASE_URL: ${reason}`, {cause});
+  });
+}
+
+/** The caller closes `database`. */
+export async function openServices(
+  settings: LedgerSettings & {CENTS_PER_MILE?: number},
+  mailer: Mailer,
+  log: Logger,
+): Promise<Services> {
+  const database = await openDatabase(settings.DATABASE_URL, log);
+  return closingOnFailure(database, async () => {
     const services = await createServices({
       settings: {
         mode: 'production',
         publicUrl: settings.PUBLIC_URL,
-        centsPerMile: settings.CENTS_PER_MILE,
+        centsPerMile: settings.CENTS_PER_MILE ?? DEFAULT_CENTS_PER_MILE,
       },
       database,
       secret: settings.SECRET,
       clock: systemClock,
-      mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+      mailer,
       log,
     });
-    const sample = await services.db
-      .selectFrom('users')
-      .select('id')
-      .where('isSample', '=', true)
-      .limit(1)
-      .executeTakeFirst();
-    if (sample) throw new Error('It holds sample users. Give production a database of its own.');
-    return services;
-  } catch (cause) {
-    await database.close();
-    const {message, code} = cause as NodeJS.ErrnoException;
-    throw new Error(`Cannot use the database at DATABASE_URL: ${message || code}`, {cause});
-  }
+    if (await ownsSecret(services)) return services;
+    throw new Error(
+      'SECRET is not the one this database was first used with, so it cannot read pickup codes, cards or waiting mail.',
+    );
+  });
 }

@@ -7,7 +7,7 @@ import {freePort, startPostgres} from '../../test/postgres';
 import {createWorld} from '../../test/world';
 import {addStarterSchools} from '../schools/add-starter-schools';
 import {createLog} from './log';
-import {readSettings, type ProductionSettings} from './settings';
+import {readSettings, serverSettings, type ProductionSettings} from './settings';
 import {startServer} from './start-server';
 
 const logged: string[] = [];
@@ -20,7 +20,7 @@ let smtpPort: number;
 beforeAll(async () => {
   postgres = await startPostgres();
   smtpPort = await freePort();
-  settings = readSettings({
+  settings = readSettings(serverSettings, {
     DATABASE_URL: await postgres.createDatabase(),
     SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
     MAIL_FROM: 'Carpool <carpool@example.edu>',
@@ -38,7 +38,8 @@ afterAll(async () => {
 });
 
 test('every missing or wrong setting is named, without its value', () => {
-  const read = () => readSettings({SECRET: 'hunter2', MAIL_FROM: ' ', TRUST_PROXY: 'true'});
+  const read = () =>
+    readSettings(serverSettings, {SECRET: 'hunter2', MAIL_FROM: ' ', TRUST_PROXY: 'true'});
   expect(read).toThrow(
     /DATABASE_URL is missing.*SMTP_URL is missing.*MAIL_FROM is missing.*PUBLIC_URL is missing.*SECRET must.*TRUST_PROXY must/s,
   );

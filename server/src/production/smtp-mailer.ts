@@ -1,6 +1,6 @@
 import {SECOND} from '@carpool/core';
 import {createTransport} from 'nodemailer';
-import type {Mailer} from '../mail/mailer';
+import type {Mail} from '../mail/mailer';
 
 /** Nodemailer's own run to minutes, which would stall the outbox and a shutdown. */
 const TIMEOUTS = {
@@ -9,11 +9,15 @@ const TIMEOUTS = {
   socketTimeout: 20 * SECOND,
 };
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+export function createSmtpMailer(smtpUrl: string, from: string) {
   const url = new URL(smtpUrl);
   for (const [name, milliseconds] of Object.entries(TIMEOUTS)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(milliseconds));
   }
   const transport = createTransport(url.href);
-  return {send: async mail => void (await transport.sendMail({...mail, from}))};
+  return {
+    send: async (mail: Mail) => void (await transport.sendMail({...mail, from})),
+    /** Connects and signs in, and sends nothing. */
+    check: () => transport.verify(),
+  };
 }

@@ -3,7 +3,10 @@ import {notFound} from '../http/errors';
 import type {Services} from '../services';
 
 /** Takes a rating out of averages and reviews. Its author can't give another, and repeats are harmless. */
-export async function hideRating({db, clock}: Services, ratingId: string): Promise<void> {
+export async function hideRating(
+  {db, clock}: Pick<Services, 'db' | 'clock'>,
+  ratingId: string,
+): Promise<void> {
   if (!idSchema.safeParse(ratingId).success) throw notFound('rating');
   await db
     .updateTable('ratings')

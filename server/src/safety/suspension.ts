@@ -37,7 +37,7 @@ export async function finishSuspension(services: Services, userId: string): Prom
 }
 
 /** Lets them sign in, or sign up, again. Cancelled rides stay cancelled. */
-export async function reinstateUser({db}: Services, userId: string): Promise<void> {
+export async function reinstateUser({db}: Pick<Services, 'db'>, userId: string): Promise<void> {
   await db
     .updateTable('users')
     .set({suspendedAt: null})

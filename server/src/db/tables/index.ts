@@ -3,6 +3,7 @@ import type {BookingTables} from './bookings';
 import type {ChatTables} from './chat';
 import type {FoundationTables} from './foundation';
 import type {NoticeTables} from './notices';
+import type {OperatorTables} from './operator';
 import type {PeopleTables} from './people';
 import type {PaymentTables} from './payments';
 import type {RouteTables} from './routes';
@@ -20,4 +21,5 @@ export type Tables = FoundationTables &
   PaymentTables &
   PeopleTables &
   ChatTables &
+  OperatorTables &
   NoticeTables;

@@ -1,0 +1,3 @@
+export interface OperatorTables {
+  secretCheck: {fingerprint: string};
+}
