@@ -6,5 +6,5 @@ const inPackage = (path: string) => fileURLToPath(new URL(`../../${path}`, impor
 /** The path of a generated road or place file. */
 export const dataFile = (name: string): string => inPackage(`server/data/${name}`);
 
-export const WEB_ROOT = inPackage('app/dist/web');
+export const WEB_ROOT = process.env.WEB_ROOT ?? inPackage('app/dist/web');
 export const OPERATING_MANUAL = inPackage('docs/operating.md');
