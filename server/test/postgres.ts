@@ -54,6 +54,7 @@ export async function startPostgres(settings: Record<string, string> = {fsync: '
   return {
     start,
     crash,
+    stop: () => void run('pg_ctl', 'stop', '-m', 'fast'),
     /** Makes an empty database and gives its URL. */
     async createDatabase(): Promise<string> {
       const name = `carpool_${randomUUID().replaceAll('-', '')}`;
