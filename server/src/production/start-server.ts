@@ -1,29 +1,13 @@
-import {MINUTE, SECOND} from '@carpool/core';
-import rateLimit from '@fastify/rate-limit';
+import {SECOND} from '@carpool/core';
 import type {Logger} from 'pino';
 import {buildApp} from '../app';
 import {createWorkers} from '../deadlines/workers';
-import {tooFast} from '../http/errors';
-import type {Api} from '../http/feature';
 import {addAppLinks} from './app-links';
 import {closingOnFailure, openServices} from './open-services';
 import type {ProductionSettings} from './settings';
 import {createSmtpMailer} from './smtp-mailer';
 
-/** A whole campus may share one address. Passwords and mail have tighter limits of their own. */
-const REQUESTS_PER_MINUTE = 12_000;
 const SHUTDOWN_GRACE = 10 * SECOND;
-
-async function limitByAddress(app: Api) {
-  await app.register(rateLimit, {
-    global: false,
-    max: REQUESTS_PER_MINUTE,
-    timeWindow: MINUTE,
-    errorResponseBuilder: () => tooFast('Too many requests from your network. Wait a minute.'),
-  });
-  // The plugin's own hooks would run after the session check, and so miss every 401.
-  app.addHook('onRequest', app.rateLimit());
-}
 
 function warnOfRisks({PUBLIC_URL, TRUST_PROXY}: ProductionSettings, log: Logger) {
   if (!PUBLIC_URL.startsWith('https:')) {
@@ -41,10 +25,8 @@ export async function startServer(settings: ProductionSettings, log: Logger, web
     const app = await buildApp(services, {
       webRoot,
       trustProxy: settings.TRUST_PROXY,
-      async extend(api) {
-        await limitByAddress(api);
-        addAppLinks(api, settings);
-      },
+      limitRates: true,
+      extend: api => addAppLinks(api, settings),
     });
     const address = await app.listen({host: settings.HOST, port: settings.PORT});
     const workers = createWorkers(services);

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import type {Services} from '../services';
 import {loadCampuses} from './campuses';
@@ -6,13 +7,15 @@ import {starterSchools} from './starter-schools';
 /** Fills an empty list of schools, and leaves any other alone. */
 export async function addStarterSchools(services: Services): Promise<void> {
   const {db, geography} = services;
-  if (await db.selectFrom('schools').select('id').limit(1).executeTakeFirst()) return;
   const schools = starterSchools.map(school => ({
     ...school,
     id: randomUUID(),
     timeZone: geography.nearestTown(school).timeZone,
   }));
   await db.transaction().execute(async trx => {
+    // Processes that start at once take turns, and only the first finds the list empty.
+    await sql`lock table schools in share row exclusive mode`.execute(trx);
+    if (await trx.selectFrom('schools').select('id').limit(1).executeTakeFirst()) return;
     await trx
       .insertInto('schools')
       .values(schools.map(({domains, ...row}) => row))
