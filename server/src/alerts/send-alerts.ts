@@ -3,7 +3,6 @@ import {sql} from 'kysely';
 import type {RouteStop} from '../geography';
 import {notify} from '../notices/notify';
 import {straightMiles} from '../roads/distance';
-import {isBlockedBetween} from '../safety/blocks';
 import {NEAR_MILES} from '../search/best-pair';
 import {matchStops} from '../search/match-stops';
 import type {Services} from '../services';
@@ -45,6 +44,10 @@ async function alertsAlong({db, geography}: Services, trip: BookableTrip) {
     .where('originId', '=', sql<string>`any(${besideRoute})`)
     .where('seats', '<=', trip.seatsFree)
     .where('userId', '<>', trip.driverId)
+    .where(
+      sql<boolean>`not exists (select from blocks
+      where (blocker_id, blocked_id) in ((user_id, ${trip.driverId}), (${trip.driverId}, user_id)))`,
+    )
     .execute();
 }
 
@@ -57,7 +60,6 @@ export async function sendAlerts(services: Services, tripId: string): Promise<vo
     const [origin, dest] = [geography.place(originId), geography.place(destId)];
     const match = origin && dest && matchStops(geography, trip.stops, {origin, dest});
     if (!match || dayAtStop(trip, match.pickup) !== date) continue;
-    if (await isBlockedBetween(db, userId, trip.driverId)) continue;
 
     const {place} = match.pickup;
     const when = describeInstant(timeAtStop(trip.departAt, match.pickup), place.timeZone);

@@ -1,5 +1,5 @@
 import {DAY, type Profile, type Reviews} from '@carpool/core';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {addPastRatings} from '../../test/past-ratings';
 import {shareRide} from '../../test/shared-ride';
 import {useWorld} from '../../test/use-world';
@@ -68,14 +68,11 @@ test('cancellations count booked trips, once each, for a year', async () => {
 
 test('twenty cards cost one query, as one card does', async () => {
   const students = await Promise.all(Array.from({length: 20}, () => world.student()));
-  let queries = 0;
-  const db = world.services.db.withPlugin({
-    transformQuery: ({node}) => node,
-    transformResult: async ({result}) => (queries++, result),
-  });
+  const queries = vi.spyOn(world.services.database, 'prepared');
   const ids = students.map(({id}) => id);
-  expect((await loadCards({...world.services, db}, ids, 'viewer')).size).toBe(20);
-  expect(queries).toBe(1);
+  expect((await loadCards(world.services, ids, 'viewer')).size).toBe(20);
+  expect(queries).toHaveBeenCalledOnce();
+  queries.mockRestore();
 });
 
 test('reviews page newest first, naming only a first name, school and month', async () => {

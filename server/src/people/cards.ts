@@ -2,21 +2,17 @@ import {DAY, shift, type PersonCard} from '@carpool/core';
 import {sql} from 'kysely';
 import {jsonObjectFrom} from 'kysely/helpers/postgres';
 import type {Db} from '../db/database';
+import {runPrepared} from '../db/run-prepared';
 import {monthOf, selectReviews, toReview} from '../ratings/reviews';
 import type {Services} from '../services';
 import {selectPeople} from './person';
 
 const CANCELLATIONS_COUNT_FOR = 365 * DAY;
 
-/**
- * Cancelling a trip that nobody had booked lets nobody down, so it isn't counted.
- * `offset 0` keeps the planner looking up each trip's bookings rather than hashing them all.
- */
+/** Cancelling a trip that nobody had booked lets nobody down, so it isn't counted. */
 const cancelledTripsSince = (since: Date) => sql<number>`(
   select count(*) from trips
-  where driver_id = users.id and cancelled_at > ${since} and exists (
-    select from bookings
-    where trip_id = trips.id and status = 'cancelled_driver' and held_at is not null offset 0))`;
+  where driver_id = users.id and let_riders_down and cancelled_at > ${since})`;
 
 const rodeWith = (viewerId: string) => sql<boolean>`exists (
   select from companions
@@ -26,25 +22,26 @@ const latestWrittenReview = (db: Db) =>
   jsonObjectFrom(
     selectReviews(db, sql.ref<string>('users.id'))
       .where('ratings.comment', 'is not', null)
-      .limit(1),
+      .limit(sql.lit(1)),
   );
 
 /** Full cards as one viewer sees them, in one query however many there are. */
 export async function loadCards(
-  {db, clock}: Services,
+  {db, database, clock}: Services,
   userIds: string[],
   viewerId: string,
 ): Promise<Map<string, PersonCard>> {
   if (userIds.length === 0) return new Map();
-  const rows = await selectPeople(db)
+  // The subquery hides how many ids there are, so that one plan serves every call.
+  const query = selectPeople(db)
     .select([
       monthOf('users.createdAt', 'schools.timeZone').as('memberSince'),
       cancelledTripsSince(shift(clock.now(), -CANCELLATIONS_COUNT_FOR)).as('cancelledTrips'),
       rodeWith(viewerId).as('rodeTogether'),
       latestWrittenReview(db).as('latestReview'),
     ])
-    .where('users.id', 'in', [...new Set(userIds)])
-    .execute();
+    .where('users.id', '=', sql<string>`any((select ${userIds}::text[])::text[])`);
+  const rows = await runPrepared(database, 'load-cards', query);
   return new Map(
     rows.map(row => [
       row.id,

@@ -8,6 +8,7 @@ export async function forgetProfile(trx: Db, userId: string): Promise<void> {
   await trx
     .updateTable('ratings')
     .set({comment: null})
+    .where('comment', 'is not', null)
     .where(rating => rating('raterId', '=', userId).or('rateeId', '=', userId))
     .execute();
 }

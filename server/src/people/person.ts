@@ -1,5 +1,6 @@
 import {shouldConfirmYear, type Me} from '@carpool/core';
 import type {Db} from '../db/database';
+import {runPrepared} from '../db/run-prepared';
 import {campusOf} from '../schools/campuses';
 import type {Services} from '../services';
 
@@ -23,10 +24,12 @@ export const selectPeople = (db: Db) =>
     ]);
 
 export async function loadMe(services: Services, userId: string): Promise<Me> {
-  const {payoutAccountId, yearConfirmedAt, ...me} = await selectPeople(services.db)
+  const query = selectPeople(services.db)
     .select(['email', 'emailVerified', 'dob', 'bio', 'payoutAccountId', 'yearConfirmedAt'])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .where('users.id', '=', userId);
+  const [found] = await runPrepared(services.database, 'load-me', query);
+  if (!found) throw new Error(`No student has the id ${userId}`);
+  const {payoutAccountId, yearConfirmedAt, ...me} = found;
   return {
     ...me,
     campus: campusOf(services, me.schoolId),

@@ -3,9 +3,11 @@ import type {Feature} from '../http/feature';
 import {knownPlace} from '../place-search/known-place';
 import {findRoute} from '../trips/find-route';
 import {otherPrices} from './other-prices';
+import {FORGET_OLD_FARES, forgetOldFares} from './recent-fares';
 import {suggestPrice} from './suggest-price';
 
 export const pricing: Feature = {
+  deadlines: {[FORGET_OLD_FARES]: forgetOldFares},
   routes(app, services) {
     app.get(
       '/directions',

@@ -1,80 +1,73 @@
-import {firstName, isGoodPrice, type Seat, type Trip} from '@carpool/core';
-import type {Db} from '../db/database';
+import {firstName, isGoodPrice, type Seat, type Trip, type Year} from '@carpool/core';
+import {sql} from 'kysely';
+import {runPrepared} from '../db/run-prepared';
 import {notFound} from '../http/errors';
 import {loadCards} from '../people/cards';
-import {isBlockedBetween} from '../safety/blocks';
 import type {Services} from '../services';
-import {timedStop, toTripSummary} from './summary';
+import {SUMMARY_COLUMNS, timedStop, toTripSummary} from './summary';
 
-/** Bookings whose rider has a seat and has paid for it. */
-export const PAID_FOR = ['held', 'boarded', 'completed'] as const;
+/** Of bookings whose rider has a seat and has paid for it. */
+export const isPaidFor = sql<boolean>`bookings.status in ('held', 'boarded', 'completed')`;
 
-/** A trip as one student may see it. A block hides it, unless they have a booking on it. */
+type SeatRow = Omit<Seat, 'rider'> & {rider: {name: string; year: Year; school: string} | null};
+
+/** A seat awaiting payment is taken, but by nobody with a name yet. */
+const seatRows = sql<SeatRow[]>`array(
+  select json_build_object('seatNo', seat_no, 'state', state, 'rider', (
+    select json_build_object('name', users.name, 'year', year, 'school', schools.name)
+    from bookings join users on users.id = rider_id join schools on schools.id = school_id
+    where trip_id = trips.id and seat_no = seats.seat_no and ${isPaidFor}))
+  from seats where trip_id = trips.id order by seat_no)`;
+
+const seatedBookingOf = (viewerId: string) => sql<string | null>`(
+  select id from bookings
+  where trip_id = trips.id and rider_id = ${viewerId} and (status = 'pending_payment' or ${isPaidFor}))`;
+
+/** A block hides a trip, unless the viewer has had a booking on it. */
+const isShownTo = (viewerId: string) => sql<boolean>`(
+  not exists (select from blocks where blocker_id = trips.driver_id and blocked_id = ${viewerId})
+  and not exists (select from blocks where blocker_id = ${viewerId} and blocked_id = trips.driver_id)
+  or exists (select from bookings where trip_id = trips.id and rider_id = ${viewerId}
+    and (held_at is not null or status <> 'expired') offset 0))`;
+
+/** A trip as one student may see it. */
 export async function loadTrip(
   services: Services,
   tripId: string,
   viewerId: string,
 ): Promise<Trip> {
-  const {db} = services;
-  const trip = await db
-    .selectFrom('trips')
-    .innerJoin('routes', 'routes.id', 'trips.routeId')
-    .selectAll('trips')
-    .select(['miles', 'minutes', 'via', 'polyline', 'stops'])
-    .where('trips.id', '=', tripId)
-    .executeTakeFirst();
-  if (!trip) throw notFound('trip');
-
-  const [seats, cards, myBookings, isBlocked] = await Promise.all([
-    loadSeats(db, tripId),
-    loadCards(services, [trip.driverId], viewerId),
-    db
-      .selectFrom('bookings')
-      .select(['id', 'status'])
-      .where('tripId', '=', tripId)
-      .where('riderId', '=', viewerId)
-      .where(({or, eb}) => or([eb('heldAt', 'is not', null), eb('status', '!=', 'expired')]))
-      .execute(),
-    isBlockedBetween(db, trip.driverId, viewerId),
-  ]);
-  const driver = cards.get(trip.driverId);
-  if (!driver || (isBlocked && myBookings.length === 0)) throw notFound('trip');
+  const [trip] = await runPrepared(
+    services.database,
+    'load-trip',
+    services.db
+      .selectFrom('trips')
+      .innerJoin('routes', 'routes.id', 'trips.routeId')
+      .select([...SUMMARY_COLUMNS, 'driverId', 'carId', 'suggestedPriceCents'])
+      .select(['miles', 'minutes', 'via', 'polyline', 'stops'])
+      .select([seatRows.as('seats'), seatedBookingOf(viewerId).as('myBookingId')])
+      .where('trips.id', '=', tripId)
+      .where(isShownTo(viewerId)),
+  );
+  const driver = trip && (await loadCards(services, [trip.driverId], viewerId)).get(trip.driverId);
+  if (!trip || !driver) throw notFound('trip');
 
   const {miles, minutes, via, polyline} = trip;
-  const myBooking = myBookings.find(
-    ({status}) => status === 'pending_payment' || PAID_FOR.some(seated => seated === status),
-  );
   return {
     ...toTripSummary(trip),
     driver,
-    seats,
+    seats: trip.seats.map(toSeat),
     route: {miles, minutes, via, polyline},
     stops: trip.stops.map(stop => timedStop(trip.departAt, stop)),
     goodPrice: isGoodPrice(trip.priceCents, trip.suggestedPriceCents),
     carId: trip.driverId === viewerId ? trip.carId : undefined,
-    myBookingId: myBooking?.id ?? null,
+    myBookingId: trip.myBookingId,
   };
 }
 
-/** A seat awaiting payment is taken, but by nobody with a name yet. */
-async function loadSeats(db: Db, tripId: string): Promise<Seat[]> {
-  const rows = await db
-    .selectFrom('seats')
-    .leftJoin('bookings', booking =>
-      booking
-        .onRef('bookings.tripId', '=', 'seats.tripId')
-        .onRef('bookings.seatNo', '=', 'seats.seatNo')
-        .on('bookings.status', 'in', PAID_FOR),
-    )
-    .leftJoin('users', 'users.id', 'bookings.riderId')
-    .leftJoin('schools', 'schools.id', 'users.schoolId')
-    .select(['seats.seatNo', 'seats.state', 'users.name', 'users.year', 'schools.name as school'])
-    .where('seats.tripId', '=', tripId)
-    .orderBy('seats.seatNo')
-    .execute();
-  return rows.map(({seatNo, state, name, year, school}) => ({
-    seatNo,
-    state,
-    rider: name && year && school ? {firstName: firstName(name), year, school} : undefined,
-  }));
-}
+const toSeat = ({seatNo, state, rider}: SeatRow): Seat => ({
+  seatNo,
+  state,
+  rider: rider
+    ? {firstName: firstName(rider.name), year: rider.year, school: rider.school}
+    : undefined,
+});

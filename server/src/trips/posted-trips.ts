@@ -1,10 +1,10 @@
-import {shift, tripWindows, type PeriodQuery, type PostedTrips} from '@carpool/core';
+import {shift, tripWindows, type PeriodQuery, type Place, type PostedTrips} from '@carpool/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../db/paging';
 import type {Services} from '../services';
-import {PAID_FOR} from './load-trip';
-import {toTripSummary} from './summary';
+import {isPaidFor} from './load-trip';
+import {SUMMARY_COLUMNS, toTripSummary} from './summary';
 
 const positionSchema = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), z.guid()]);
 
@@ -23,13 +23,13 @@ export async function listPostedTrips(
   let query = db
     .selectFrom('trips')
     .innerJoin('routes', 'routes.id', 'trips.routeId')
-    .selectAll('trips')
+    .select(SUMMARY_COLUMNS)
     .select(({selectFrom}) => [
-      'stops',
+      sql<Place[]>`end_places`.as('ends'),
       selectFrom('bookings')
         .select(({fn}) => fn.countAll<number>().as('count'))
         .whereRef('bookings.tripId', '=', 'trips.id')
-        .where('bookings.status', 'in', PAID_FOR)
+        .where(isPaidFor)
         .as('seatsBooked'),
     ])
     .where('driverId', '=', driverId)
@@ -49,7 +49,10 @@ export async function listPostedTrips(
     .execute();
   const {page, nextCursor} = toPage(rows, ({departAt, id}) => [departAt.getTime(), id]);
   return {
-    trips: page.map(trip => ({...toTripSummary(trip), seatsBooked: trip.seatsBooked ?? 0})),
+    trips: page.map(trip => ({
+      ...toTripSummary({...trip, stops: trip.ends.map(place => ({place}))}),
+      seatsBooked: trip.seatsBooked ?? 0,
+    })),
     nextCursor,
   };
 }

@@ -11,14 +11,27 @@ export const timedStop = (departAt: Date, stop: RouteStop): Stop => ({
   at: timeAtStop(departAt, stop).toISOString(),
 });
 
-export function endsOf(stops: RouteStop[]): {first: RouteStop; last: RouteStop} {
+export function endsOf<Item>(stops: Item[]): {first: Item; last: Item} {
   const [first, last] = [stops[0], stops.at(-1)];
   if (!first || !last) throw new Error('A route has at least its two ends');
   return {first, last};
 }
 
-/** Takes a trip joined to its route's stops. */
-export function toTripSummary(trip: TripRow & {stops: RouteStop[]}): TripSummary {
+const OWN_COLUMNS = [
+  'status',
+  'departAt',
+  'priceCents',
+  'seatsFree',
+  'pickupNote',
+  'carModel',
+  'carColor',
+  'carLayout',
+] as const;
+export const SUMMARY_COLUMNS = ['trips.id', ...OWN_COLUMNS] as const;
+type SummaryRow = Pick<TripRow, 'id' | (typeof OWN_COLUMNS)[number]>;
+
+/** Takes a trip joined to its route's stops, of which the two ends are enough. */
+export function toTripSummary(trip: SummaryRow & {stops: Pick<RouteStop, 'place'>[]}): TripSummary {
   const {first, last} = endsOf(trip.stops);
   return {
     id: trip.id,

@@ -12,6 +12,7 @@ import safety from './011-safety';
 import fares from './013-fares';
 import operator from './014-operator';
 import secret from './015-secret';
+import history from './018-history';
 import cars from './020-cars';
 
 /** Applied in name order. A released migration never changes: add a new one. */
@@ -30,5 +31,6 @@ export const migrations: Record<string, string> = {
   '013-fares': fares,
   '014-operator': operator,
   '015-secret': secret,
+  '018-history': history,
   '020-cars': cars,
 };
