@@ -5,16 +5,24 @@ import {stateCalled} from '../places/states';
 const MAX_NAME_LENGTH = 200;
 
 const tidy = (text: string) => text.replace(/\s+/g, ' ').trim();
+const squeeze = (text: string) => text.normalize('NFKC').replace(/\s/g, '');
 
-const degrees = (name: string, limit: number) => {
-  const error = `${name} must be a number from -${limit} to ${limit}`;
-  return z
-    .string()
-    .trim()
-    .regex(/^[+-]?\d+([.,]\d+)?$/, error)
-    .transform(text => Number(text.replace(',', '.')))
-    .refine(value => Math.abs(value) <= limit, error);
+/** Takes "-76.47", "−76,47", "-7.647E+01" and, as maps give it, "76.47° W". */
+const degrees = (name: string, limit: number, [positive, negative]: string) => {
+  const number = String.raw`\d+(?:\.\d+)?(?:E[+-]?\d+)?`;
+  const pattern = new RegExp(`^(?:([+-]?${number})°?|(${number})°?([${positive}${negative}]))$`);
+  return z.string().transform((text, context) => {
+    const plain = squeeze(text).toUpperCase().replace(/[−–]/, '-').replace(',', '.');
+    const [, signed, unsigned, side] = pattern.exec(plain) ?? [];
+    const value = Number(signed ?? unsigned) * (side === negative ? -1 : 1);
+    if (Math.abs(value) <= limit) return value;
+    const wrong = `${name} "${tidy(text)}" is not decimal degrees from -${limit} to ${limit}`;
+    context.addIssue(plain ? wrong : `the ${name} is missing`);
+    return z.NEVER;
+  });
 };
+
+export const stateKey = (text: string) => squeeze(text).toLowerCase().replaceAll('.', '');
 
 /** Takes "@school.edu" and "https://www.school.edu/" too. */
 const domainSchema = z.string().transform((text, context) => {
@@ -34,12 +42,14 @@ export const schoolEntrySchema = z.object({
     .transform(tidy)
     .pipe(z.string().min(1, 'the name is missing').max(MAX_NAME_LENGTH, 'the name is too long')),
   state: z.string().transform((text, context) => {
-    const code = stateCalled(text.toLowerCase().replace(/[\s.]/g, ''));
-    if (!code) context.addIssue(`"${text}" is not one of the 50 states or DC`);
-    return code ?? z.NEVER;
+    const code = stateCalled(stateKey(text));
+    if (code) return code;
+    const wrong = `"${tidy(text)}" is not one of the 50 states or DC`;
+    context.addIssue(tidy(text) ? wrong : 'the state is missing');
+    return z.NEVER;
   }),
-  lat: degrees('latitude', 90),
-  lng: degrees('longitude', 180),
+  lat: degrees('latitude', 90, 'NS'),
+  lng: degrees('longitude', 180, 'EW'),
   domains: z
     .string()
     .transform(text =>

@@ -4,17 +4,20 @@ import type {SchoolField, TypedSchool} from './school-entry';
 
 export const MAX_SHEET_BYTES = 5 * 1024 * 1024;
 const MAX_ROWS_ABOVE_HEADER = 20;
+const DELIMITERS = ['\t', ';', ','];
 const LINE_END = /\r\n|\n|\r/;
 
+/** Where a file has several headings for a field, the earliest here counts. */
 const HEADINGS: Record<SchoolField, string[]> = {
-  name: ['name', 'school', 'schoolname'],
-  domains: ['domain', 'domains', 'emaildomain', 'emaildomains', 'webdomain'],
+  name: ['schoolname', 'name', 'school'],
+  domains: ['emaildomain', 'emaildomains', 'domain', 'domains', 'webdomain'],
   state: ['state'],
   lat: ['lat', 'latitude'],
   lng: ['lng', 'lon', 'long', 'longitude'],
   aliases: ['aliases', 'alias'],
 };
 const FIELDS = Object.keys(HEADINGS) as SchoolField[];
+const REQUIRED = FIELDS.filter(field => field !== 'aliases');
 
 /** A byte order mark, as on Excel's "CSV UTF-8" and "Unicode Text", outranks the encoding given. */
 function decode(bytes: Uint8Array, label: string): string {
@@ -43,27 +46,47 @@ const readRows = (text: string, delimiter: string): string[][] =>
     relax_quotes: true,
   });
 
-/** Where each field is, if the row names all that are required. */
-function columnsIn(row: string[]) {
-  const headings = row.map(cell => cell.toLowerCase().replace(/[^a-z]/g, ''));
-  const columns = FIELDS.map(field => ({
-    field,
-    at: headings.findIndex(heading => HEADINGS[field].includes(heading)),
-  }));
-  const complete = columns.every(({field, at}) => at >= 0 || field === 'aliases');
-  return complete ? columns.filter(({at}) => at >= 0) : undefined;
+const headingsOf = (row: string[]) =>
+  row.map(cell =>
+    cell
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[^a-z]/g, ''),
+  );
+
+const missingFrom = (row: string[]) =>
+  REQUIRED.filter(field => !headingsOf(row).some(heading => HEADINGS[field].includes(heading)));
+
+function columnsIn(header: string[]) {
+  const headings = headingsOf(header);
+  return FIELDS.flatMap(field => {
+    const heading = HEADINGS[field].find(known => headings.includes(known));
+    if (!heading) return [];
+    const at = headings.indexOf(heading);
+    if (at !== headings.lastIndexOf(heading)) {
+      throw new Error(`Two columns are headed "${header[at]?.trim()}". Keep one.`);
+    }
+    return [{field, at}];
+  });
 }
 
+/** The header is the line, and gives the delimiter, that names the most fields. */
 function findHeader(text: string) {
-  for (const delimiter of ['\t', ';', ',']) {
-    const lines = text.split(LINE_END, MAX_ROWS_ABOVE_HEADER + 1);
-    if (!lines.some(line => columnsIn(line.split(delimiter)))) continue;
-    const rows = readRows(text, delimiter);
-    const at = rows.findIndex(columnsIn);
-    const columns = columnsIn(rows[at] ?? []);
-    if (columns) return {rows, at, columns};
-  }
-  throw new Error('No header row was found. It needs name, domain, state, lat and lng.');
+  const [{delimiter, missing} = {delimiter: ',', missing: REQUIRED}] = text
+    .split(LINE_END, MAX_ROWS_ABOVE_HEADER + 1)
+    .flatMap(line =>
+      DELIMITERS.map(delimiter => ({delimiter, missing: missingFrom(line.split(delimiter))})),
+    )
+    .sort((one, other) => one.missing.length - other.missing.length);
+  const rows = missing.length === 0 ? readRows(text, delimiter) : [];
+  const at = rows.findIndex(row => missingFrom(row).length === 0);
+  const header = rows[at];
+  if (header) return {rows, at, columns: columnsIn(header)};
+  throw new Error(
+    missing.length > 0 && missing.length < REQUIRED.length
+      ? `The header has no column for: ${missing.join(', ')}.`
+      : 'No header row was found. It needs name, domain, state, lat and lng.',
+  );
 }
 
 /** The rows below the header, numbered as a spreadsheet shows them. */

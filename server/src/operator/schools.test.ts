@@ -64,7 +64,43 @@ test('a domain outside .edu admits nobody until the school is activated', async 
   expect(await schoolsFor(db, 'clerk@pa.gov')).toHaveLength(1);
 });
 
-test('a file in another encoding is refused, not misread', () => {
-  const bytes = Buffer.from(`${HEADER}Café,cafe.edu,NY,42.4,-76.5`, 'latin1');
-  expect(() => readSchoolSheet(bytes)).toThrow('CSV UTF-8');
+const CAFE = `${HEADER}Café’s,cafe.edu,NY,42.4,-76.5`;
+const nameIn = (bytes: Buffer, encoding?: string) =>
+  readSchoolSheet(bytes, encoding)[0]?.cells.name;
+
+test('"Unicode Text" is read in either byte order', () => {
+  const bytes = Buffer.from(`\uFEFF${CAFE.replaceAll(',', '\t')}`, 'utf16le');
+  expect(nameIn(bytes)).toBe('Café’s');
+  expect(nameIn(bytes.swap16())).toBe('Café’s');
+});
+
+test('Windows-1252 is read when named, and never misread', () => {
+  const bytes = Buffer.from(CAFE.replace('’', '\x92'), 'latin1');
+  expect(() => nameIn(bytes)).toThrow(/Line 2 .*--encoding windows-1252/);
+  expect(nameIn(bytes, 'Windows-1252')).toBe('Café’s');
+  expect(() => nameIn(bytes, 'excel')).toThrow('not an encoding');
+});
+
+test.each([
+  ['PK\x03\x04\0\0', 'workbook'],
+  ['', 'No header row'],
+  ['Name,Domain,State,Lat\n', 'no column for: lng'],
+  ['name,domain,Domain,state,lat,lng\n', 'Two columns'],
+  [HEADER, 'no schools'],
+  [`${HEADER}A,a.edu,NY,42.4,n/a`, 'Row 2 (A): longitude "n/a"'],
+  [`${HEADER}A,a.edu,NY,42.4,-76.5 W`, 'longitude "-76.5 W"'],
+  [`${HEADER}A,a.edu,NY,,-76.5`, 'the latitude is missing'],
+])('%j is refused with its cause', async (sheet, cause) => {
+  await expect(async () => load(sheet)).rejects.toThrow(cause);
+});
+
+test.each(['−76.5', '-7.65E+01', '76.5° W', '"-76,5"'])('%s is a longitude', async lng => {
+  expect(await load(`${HEADER}A,a.edu,NY,42.4 N,${lng}`, true)).toMatchObject([
+    {school: {lat: 42.4, lng: -76.5}},
+  ]);
+});
+
+test('an e-mail domain outranks a web domain', () => {
+  const sheet = 'name,web domain,e-mail domain,state,lat,lng\nA,a.com,a.edu,NY,1,2';
+  expect(readSchoolSheet(Buffer.from(sheet))[0]?.cells.domains).toBe('a.edu');
 });

@@ -1,4 +1,4 @@
-import type {TypedSchool} from './school-entry';
+import {stateKey, type TypedSchool} from './school-entry';
 
 /** Postal codes and names of the territories and freely associated states in US lists of colleges. */
 const TERRITORY =
@@ -6,4 +6,4 @@ const TERRITORY =
 
 /** Carpool has no towns, roads or time zones there, so its students could not share a ride. */
 export const isInTerritory = ({cells: {state = ''}}: TypedSchool): boolean =>
-  TERRITORY.test(state.toLowerCase().replace(/[\s.]/g, ''));
+  TERRITORY.test(stateKey(state));
