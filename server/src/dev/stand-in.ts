@@ -1,6 +1,7 @@
 import {pino} from 'pino';
 import {createSettableClock} from '../clock';
 import {createServices} from '../create-services';
+import type {Database} from '../db/database';
 import {openEmbeddedDatabase} from '../db/embedded';
 import {openPostgres} from '../db/postgres';
 import {createLocalMailer} from '../mail/local-mailer';
@@ -16,12 +17,14 @@ import {addOutboxRoute} from './outbox-route';
 export interface StandInOptions {
   /** PostgreSQL in place of the in-memory database. */
   databaseUrl?: string;
+  /** An open database, which the stand-in closes. */
+  database?: Database;
   secret?: string;
   webRoot?: string;
 }
 
 /** The real server with starter schools, no people, and controls for its clock, mail and faults. */
-export async function createStandIn({databaseUrl, secret, webRoot}: StandInOptions = {}) {
+export async function createStandIn({database, databaseUrl, secret, webRoot}: StandInOptions = {}) {
   const log = pino({level: 'error'});
   const clock = createSettableClock();
   const mailer = createLocalMailer();
@@ -31,7 +34,8 @@ export async function createStandIn({databaseUrl, secret, webRoot}: StandInOptio
       publicUrl: 'http://127.0.0.1',
       centsPerMile: DEFAULT_CENTS_PER_MILE,
     },
-    database: databaseUrl ? openPostgres(databaseUrl, log) : await openEmbeddedDatabase(),
+    database:
+      database ?? (databaseUrl ? openPostgres(databaseUrl, log) : await openEmbeddedDatabase()),
     secret: secret ?? randomToken(),
     clock,
     mailer,
