@@ -15,11 +15,13 @@ test('a first-time driver adds a car and a bank, and publishes once', async ({wo
   await expect(button(page, 'From: Cornell University')).toBeVisible();
   await button(page, 'Next').click();
   await expect(shown(page, "Choose where you're going")).toBeInViewport();
+  await expectAccessible(page);
 
   await choosePlace(page, 'To', 'New York City');
   await chooseDeparture(page, '2027-02-04', '15:00');
   await button(page, /stops on the way/).click();
   await page.getByRole('switch', {name: 'Scranton'}).click();
+  await expectAccessible(page);
   await button(page, 'Done').click();
   await nextUntil(page, 'Which seats can riders book?');
 
@@ -27,22 +29,26 @@ test('a first-time driver adds a car and a bank, and publishes once', async ({wo
   await page.getByLabel('Make and model').fill('Honda Fit');
   await page.getByLabel('Color').fill('Red');
   await page.getByRole('radio', {name: '4 seats'}).click();
+  await expectAccessible(page);
   await button(page, 'Save car').click();
   await expect(button(page, 'Seat 1, driver')).toBeDisabled();
   for (const seat of [2, 3, 4]) await button(page, `Seat ${seat}, free`).click();
   await button(page, 'Next').click();
   await expect(shown(page, 'Leave at least one seat for riders')).toBeInViewport();
+  await expectAccessible(page);
   for (const seat of [2, 4]) await button(page, `Seat ${seat}, blocked`).click();
 
   await nextUntil(page, 'Ready to publish?');
   await expect(page.getByTestId('person-card')).toContainText('Maya Chen');
   await page.getByLabel('Pickup note').fill('Outside Olin Library');
+  await expectAccessible(page);
   await button(page, 'Connect a payout account').click();
   await button(page, 'Connect bank').click();
   await expect(button(page, 'Connect a payout account')).toBeHidden();
   await button(page, 'Publish').dblclick();
   await expect(shown(page, 'My trip')).toBeVisible();
   await expect(button(page, 'Seat 3, blocked')).toBeVisible();
+  await expectAccessible(page);
 
   const trips = await tripsOf(student);
   expect(trips).toMatchObject([
@@ -51,6 +57,20 @@ test('a first-time driver adds a car and a bank, and publishes once', async ({wo
   const stops = trips[0]?.stops.map(({place}) => place.name);
   expect(stops).toContain('Binghamton');
   expect(stops).not.toContain('Scranton');
+});
+
+test('a weekly driver repeats a route, in the week after its latest trip', async ({
+  world,
+  open,
+}) => {
+  const driver = await world.driver();
+  await world.postTrip(driver, {priceCents: 3000});
+  await world.postTrip(driver, {priceCents: 3200, hoursAhead: 72 + 7 * 24});
+  const page = await open(driver, 'drive');
+  await button(page, /^Ithaca to New York City, Thursday, 10:00 AM/).click();
+  await expect(button(page, 'Day: Thu, Feb 18')).toBeVisible();
+  await nextUntil(page, 'Set your seat price');
+  await expect(priceField(page)).toHaveValue('32');
 });
 
 test('a saved car can be removed, and the next one takes its place', async ({world, open}) => {

@@ -8,13 +8,11 @@ export const cardField = (page: Page, label: 'Card number' | 'Expiry' | 'CVC') =
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', {name}).filter({visible: true});
 
-/** From Trip detail to Checkout. A tap that lands while the page still scrolls is ignored. */
-export const tapSeat = (page: Page, seatNo: number) =>
-  expect(async () => {
-    const seat = button(page, `Seat ${seatNo}, free`);
-    if (await seat.isVisible()) await seat.click();
-    await expect(heading(page, 'Checkout')).toBeVisible({timeout: 2000});
-  }).toPass({timeout: 20_000});
+/** From Trip detail to Checkout. */
+export async function tapSeat(page: Page, seatNo: number) {
+  await button(page, `Seat ${seatNo}, free`).click();
+  await expect(heading(page, 'Checkout')).toBeVisible();
+}
 
 /** From Checkout to a card sheet that is ready to pay. */
 export async function fillTestCard(page: Page) {

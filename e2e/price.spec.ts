@@ -1,4 +1,5 @@
 import type {Booking, PostedTrips} from '@carpool/core';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 import {nextUntil, priceField, reachPrice} from './posting';
 
@@ -15,6 +16,7 @@ test('acceptance check 3: $12 is refused beside the price, and $25 publishes', a
   await expect(shown(page, RANGE)).toBeVisible();
   await button(page, 'Next').click();
   await expect(button(page, 'Use $15')).toBeVisible();
+  await expectAccessible(page);
   await expect(priceField(page)).toHaveValue('12');
 
   await priceField(page).fill('25');
@@ -73,7 +75,7 @@ test('steps, slider and keyboard stay in range, and earnings follow', async ({wo
   await expect(shown(page, '2 other rides that day, at $30–$45')).toBeVisible();
 
   await field.fill('40');
-  await expect(shown(page, 'You get $36.00 a seat, up to $108.00 for 3 seats')).toBeVisible();
+  await expect(shown(page, /You get, per seat\$36\.00With 3 seats booked\$108\.00/)).toBeVisible();
   await expect(shown(page, '−$4.00')).toBeVisible();
   await expect(shown(page, '1 is cheaper than yours')).toBeVisible();
 
@@ -113,7 +115,8 @@ test('repricing from My trip keeps booked fares', async ({world, open}) => {
   await button(page, 'Save').click();
   await expect(shown(page, RANGE)).toBeInViewport();
   await priceField(page).fill('22,50');
-  await expect(shown(page, 'You get $20.25 a seat, up to $60.75 for 3 seats')).toBeVisible();
+  await expect(shown(page, /You get, per seat\$20\.25With 3 seats booked\$60\.75/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(button(page, 'Change price')).toContainText('$22.50 a seat');
   expect((await rider.get<Booking>(`/bookings/${booking.id}`)).body.fareCents).toBe(4000);

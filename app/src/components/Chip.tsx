@@ -1,7 +1,7 @@
 import type {PropsWithChildren, Ref} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useHaptics} from '../hooks/useHaptics';
-import {makeStyles} from '../theme';
+import {makeStyles, type ColorName} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Row} from './layout';
 import {Text} from './Text';
@@ -11,9 +11,12 @@ export interface ChipProps extends Pick<TouchableProps, 'disabled' | 'onLayout' 
   label: string;
   /** A second, smaller line. */
   detail?: string;
+  detailColor?: ColorName;
   icon?: IconName;
   count?: number;
   selected?: boolean;
+  /** Shares the width of a wrapping row with its neighbours. */
+  grow?: boolean;
   /** A chip with `selected` is one choice among several, unless this says otherwise. */
   role?: 'radio' | 'checkbox' | 'button';
   accessibilityLabel?: string;
@@ -23,9 +26,11 @@ export interface ChipProps extends Pick<TouchableProps, 'disabled' | 'onLayout' 
 export function Chip({
   label,
   detail,
+  detailColor = 'muted',
   icon,
   count,
   selected,
+  grow,
   role = selected === undefined ? 'button' : 'radio',
   accessibilityLabel,
   onPress,
@@ -44,14 +49,14 @@ export function Chip({
         haptic('selection');
         onPress();
       }}
-      style={[styles.chip, selected && styles.selected]}>
+      style={[styles.chip, grow && styles.grown, selected && styles.selected]}>
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <View style={styles.words}>
+      <View style={[styles.words, grow && styles.centred]}>
         <Text variant="meta" weight={600} color={ink}>
           {label}
         </Text>
         {Boolean(detail) && (
-          <Text variant="caption" color={selected ? 'onBrand' : 'muted'} tabular>
+          <Text variant="caption" color={selected ? 'onBrand' : detailColor} tabular>
             {detail}
           </Text>
         )}
@@ -105,7 +110,9 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
     flexShrink: 1,
   },
   selected: {borderColor: colors.brand, backgroundColor: colors.brand},
+  grown: {flexGrow: 1, paddingHorizontal: 6},
   words: {flexShrink: 1},
+  centred: {alignItems: 'center'},
   bubble: {
     minWidth: 20,
     paddingHorizontal: 6,

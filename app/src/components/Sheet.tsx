@@ -3,10 +3,11 @@ import {createContext, useEffect, useRef, useState, type ReactNode} from 'react'
 import {View, type ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {t} from '../i18n';
-import {makeStyles, space} from '../theme';
+import {makeStyles, space, useLargeText} from '../theme';
 import {IconButton} from './Button';
 import {Row} from './layout';
 import {Backdrop, Overlay} from './Overlay';
+import {Pinned, PinnedFooter} from './PinnedFooter';
 import {Text} from './Text';
 
 export const InSheet = createContext(false);
@@ -21,6 +22,8 @@ export interface SheetProps {
   dismissible?: boolean;
   /** Buttons, set after the content. */
   footer?: ReactNode;
+  /** Keeps the footer in view under content that may be longer than the screen. */
+  pinFooter?: boolean;
   children?: ReactNode;
 }
 
@@ -37,12 +40,16 @@ function OpenSheet({
   tall,
   dismissible = true,
   footer,
+  pinFooter,
   children,
 }: Omit<SheetProps, 'visible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const [swipes, setSwipes] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  // With large text a pinned footer would leave no room for the rest.
+  const pinned = !useLargeText() && pinFooter;
   const close = () => dismissible && onClose();
 
   // Still mounted after a swipe down means that the owner chose to keep it open.
@@ -53,45 +60,52 @@ function OpenSheet({
   return (
     <Overlay label={title} onClose={close}>
       <Backdrop onPress={close} />
-      <BottomSheet
-        ref={sheet}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        snapPoints={tall ? TALL : undefined}
-        enableDynamicSizing={!tall}
-        enablePanDownToClose={dismissible}
-        animationConfigs={{duration: 220}}
-        topInset={insets.top + space.xxl}
-        keyboardBehavior={tall ? 'extend' : 'interactive'}
-        keyboardBlurBehavior="restore"
-        backgroundComponent={Surface}
-        handleComponent={Handle}
-        onClose={() => {
-          onClose();
-          setSwipes(count => count + 1);
-        }}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, {paddingBottom: insets.bottom + space.lg}]}>
-            <Row style={styles.header}>
-              <Text grow role="heading" variant="title">
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                color="muted"
-                label={t('common.close')}
-                disabled={!dismissible}
-                onPress={close}
-              />
-            </Row>
-            <InSheet value>
-              {children}
-              {footer}
-            </InSheet>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <Pinned value={{content: footer, onHeight: setFooterHeight}}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={tall ? TALL : undefined}
+          enableDynamicSizing={!tall}
+          enablePanDownToClose={dismissible}
+          animationConfigs={{duration: 220}}
+          topInset={insets.top + space.xxl}
+          keyboardBehavior={tall ? 'extend' : 'interactive'}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={Surface}
+          handleComponent={Handle}
+          footerComponent={pinned ? PinnedFooter : undefined}
+          onClose={() => {
+            onClose();
+            setSwipes(count => count + 1);
+          }}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                styles.content,
+                {paddingBottom: (pinned ? footerHeight : insets.bottom) + space.lg},
+              ]}>
+              <Row style={styles.header}>
+                <Text grow role="heading" variant="title">
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  color="muted"
+                  label={t('common.close')}
+                  disabled={!dismissible}
+                  onPress={close}
+                />
+              </Row>
+              <InSheet value>
+                {children}
+                {!pinned && footer}
+              </InSheet>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Pinned>
     </Overlay>
   );
 }

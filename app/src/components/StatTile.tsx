@@ -33,7 +33,7 @@ export function StatTile({icon, value, label, tone}: StatTileProps) {
 const useStyles = makeStyles(({colors, radius, space}) => ({
   tile: {
     flexGrow: 1,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xxs,
     paddingVertical: space.md,
     borderWidth: 1,
     borderRadius: radius.card,

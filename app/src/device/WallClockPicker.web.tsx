@@ -1,4 +1,5 @@
 import {useState, type CSSProperties} from 'react';
+import {useTheme} from '../theme';
 import {fontStack, textSize} from '../theme/fontUnits';
 import {pickerField, pickerText} from './pickerField';
 import type {WallClockPickerProps} from './types';
@@ -7,6 +8,8 @@ export function WallClockPicker(props: WallClockPickerProps) {
   const {mode, value, min, max, onChange, label, dark} = props;
   // Typing passes through empty and out-of-range values, which the caller must never be given.
   const [draft, setDraft] = useState<string | null>(null);
+  const [focused, setFocused] = useState(false);
+  const {colors} = useTheme();
   return (
     <input
       type={mode}
@@ -19,8 +22,19 @@ export function WallClockPicker(props: WallClockPickerProps) {
         setDraft(target.validity.valid ? null : target.value);
         if (target.validity.valid) onChange(target.value);
       }}
-      onBlur={() => setDraft(null)}
-      style={{...field, colorScheme: dark ? 'dark' : 'light'}}
+      onFocus={() => setFocused(true)}
+      onBlur={() => {
+        setFocused(false);
+        setDraft(null);
+      }}
+      style={{
+        ...field,
+        colorScheme: dark ? 'dark' : 'light',
+        color: colors.text,
+        backgroundColor: colors.card,
+        borderColor: focused ? colors.brand : colors.borderStrong,
+        boxShadow: focused ? `0 0 0 1px ${colors.brand}` : undefined,
+      }}
     />
   );
 }
@@ -31,8 +45,5 @@ const field: CSSProperties = {
   fontSize: textSize(pickerText.fontSize),
   boxSizing: 'border-box',
   width: '100%',
-  color: 'CanvasText',
-  backgroundColor: 'transparent',
   borderStyle: 'solid',
-  borderColor: 'color-mix(in srgb, CanvasText 42%, transparent)',
 };

@@ -3,8 +3,8 @@ export const pickerField = {
   minHeight: 53,
   borderRadius: 12,
   borderWidth: 1,
-  paddingLeft: 16,
-  paddingRight: 16,
+  paddingLeft: 12,
+  paddingRight: 12,
 } as const;
 
-export const pickerText = {fontFamily: 'PlusJakartaSans-SemiBold', fontSize: 16} as const;
+export const pickerText = {fontFamily: 'PlusJakartaSans-Medium', fontSize: 16} as const;

@@ -99,7 +99,7 @@ export function placeLabels(view: Size, route: readonly Point[], ends: Spot[], t
     const box = boxesBeside(town, size, 7).find(option => {
       const {x, y} = keptIn(option, view);
       const fits = x === option.x && y === option.y;
-      return fits && hits(grown(option, 4), taken) === 0 && hits(option, road) === 0;
+      return fits && hits(grown(option, 9), taken) === 0 && hits(option, road) === 0;
     });
     if (!box) continue;
     named.add(town.name);

@@ -26,6 +26,7 @@ export function composeScene(route: MappedRoute, outlines: Outlines | undefined,
   const towns = (outlines?.towns ?? [])
     .map(toSpot)
     .filter(town => overlaps({...town, width: 0, height: 0}, frame));
+  const stopNames = new Set(places.map(({name}) => name));
   const road = line.map(project);
   const ends = [toSpot(pickup), toSpot(dropoff)];
 
@@ -42,6 +43,8 @@ export function composeScene(route: MappedRoute, outlines: Outlines | undefined,
     dropoff: project(dropoff),
     ...placeLabels(view, road, ends, [
       ...otherEnds,
+      // Towns that the car stops in say more than larger ones that it passes far from.
+      ...towns.filter(({name}) => stopNames.has(name)),
       ...towns,
       ...places.filter(({kind}) => kind === 'town').map(toSpot),
     ]),

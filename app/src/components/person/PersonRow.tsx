@@ -18,12 +18,18 @@ interface Props {
   chevron?: boolean;
 }
 
+/** A longer name is set smaller, so that its words stay whole on a narrow phone. */
+const ROOMY_NAME = 24;
+
 /** Name, year, university and rating. They wrap rather than shorten, so none is ever lost. */
 export function PersonRow({person, role, tags = [], large, chevron}: Props) {
   const stacked = useLargeText();
   const words = (
     <Stack grow={!stacked} gap="xxs">
-      <Text variant={large ? 'heading' : 'name'} weight={800} align="left">
+      <Text
+        variant={large && person.name.length <= ROOMY_NAME ? 'heading' : 'name'}
+        weight={800}
+        align="left">
         {person.name}
       </Text>
       <Text variant="meta" color="muted" align="left">

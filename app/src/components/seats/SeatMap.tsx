@@ -28,6 +28,8 @@ const PRESSABLE: Record<Mode, SeatKind[]> = {
   view: [],
 };
 
+const KEYED: SeatKind[] = ['available', 'booked', 'blocked', 'selected'];
+
 const aboutRider = ({year, school}: NonNullable<Seat['rider']>) =>
   `${t(`profile.years.${year}`)}, ${school}`;
 
@@ -43,6 +45,12 @@ export function SeatMap({layout, seats, mode, selectedSeat, onPressSeat}: Props)
     if (seatNo === DRIVER_SEAT) return 'driver';
     return seatNo === selectedSeat && state === 'available' ? 'selected' : state;
   };
+  // Blocking needs both of its kinds explained, and a key that stays put while seats change.
+  const keyed = KEYED.filter(
+    kind =>
+      (mode === 'block' && PRESSABLE.block.includes(kind)) ||
+      seats.some(seat => kindOf(seat) === kind),
+  );
   const riders = seats.flatMap(({seatNo, rider}) => (rider ? [{seatNo, ...rider}] : []));
 
   return (
@@ -69,14 +77,7 @@ export function SeatMap({layout, seats, mode, selectedSeat, onPressSeat}: Props)
           );
         })}
       </View>
-      <SeatKey
-        kinds={[
-          'available',
-          'booked',
-          'blocked',
-          ...(mode === 'pick' ? ['selected' as const] : []),
-        ]}
-      />
+      <SeatKey kinds={keyed} />
       {riders.length > 0 && <Divider />}
       {riders.map(rider => (
         <Row key={rider.seatNo} gap="md">

@@ -8,7 +8,7 @@ export const auth = {
   welcome: {
     headline: 'Ride with students going your way',
     pitch:
-      'Every rider and driver has a verified school e-mail. Seats cost {{min}} to {{max}}, and you pay when you board.',
+      'Everyone here has a verified school address. Seats cost {{min}} to {{max}}, and you pay when you board.',
     legal: 'For students {{age}} and over.',
     terms: 'Terms',
   },
@@ -50,8 +50,8 @@ export const auth = {
     backToSignIn: 'Back to sign in',
   },
   verify: {
-    title: 'One last step',
-    intro: 'Enter the password you chose when you signed up, so we know it was you.',
+    title: 'Verify your e-mail',
+    intro: 'One last step: enter the password you chose when you signed up, so we know it was you.',
     submit: 'Verify and continue',
     done: 'Your school e-mail is verified',
     deadHelp: "Sign in to continue. If you haven't verified yet, you can get a new link there.",

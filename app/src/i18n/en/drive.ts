@@ -14,7 +14,7 @@ export const drive = {
   restart: {
     action: 'Start over',
     title: 'Start over?',
-    message: "This clears the trip you've been filling in.",
+    message: 'This clears your unfinished trip.',
   },
   replace: {
     title: 'Replace your unfinished trip?',
@@ -27,6 +27,7 @@ export const drive = {
     to: 'To',
     chooseDest: "Choose where you're going",
     via: 'via {{road}}',
+    usual: 'Or repeat a trip',
     pitch: 'Share the cost of your drive',
     pitchDetail:
       'You set the price, from {{min}} to {{max}} a seat, and keep {{percent}}%. Only students can book.',
@@ -62,7 +63,7 @@ export const drive = {
     none: 'What do you drive?',
     add: 'Add your car',
     addAnother: 'Add another car',
-    addHelp: 'Riders look for it at pickup. You only do this once.',
+    addHelp: 'Riders look for it at pickup.',
     required: 'Add your car to continue',
     notLoaded: "Your cars haven't loaded yet",
     model: 'Make and model',
@@ -136,10 +137,11 @@ export const drive = {
   earnings: {
     perSeat: 'You get {{perSeat}} a seat',
     upTo: 'You get {{perSeat}} a seat, up to {{total}} for {{count}} seats',
-    waiting: 'Set a price to see what you get.',
+    yours: 'You get, per seat',
+    allBooked: 'With {{count}} seats booked',
     riderPays: 'Each rider pays',
     fee: 'Carpool fee ({{percent}}%)',
-    fuel: 'Your fuel, estimated',
+    fuel: 'Fuel for the trip',
     about: 'about {{amount}}',
     fuelBasis: '{{miles}} at {{mpg}} mpg and {{gallon}} a gallon, without tolls.',
   },

@@ -93,6 +93,7 @@ export const find = {
     hidden_one: 'Filters hide {{count}} ride',
     hidden_other: 'Filters hide {{count}} rides',
     clear: 'Clear filters',
+    clearAll: 'Clear',
     show_zero: 'No rides match',
     show_one: 'Show {{count}} ride',
     show_other: 'Show {{count}} rides',

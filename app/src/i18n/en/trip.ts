@@ -24,6 +24,7 @@ export const trip = {
     onePrice: 'The price is the same from any stop.',
   },
   driver: 'Driver',
+  route: 'Route',
   seats: {
     choose: 'Choose a seat',
     tap: 'Tap a free seat to book it',

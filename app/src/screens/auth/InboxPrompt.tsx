@@ -1,5 +1,5 @@
 import {toApiError} from '../../api';
-import {Banner, Button, EmptyState, Screen, showToast, Text} from '../../components';
+import {Banner, Button, EmptyState, Row, Screen, showToast, Text} from '../../components';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation';
 import {useIsDemo} from './useIsDemo';
@@ -26,9 +26,14 @@ export function InboxPrompt({email, message, signInLabel, resend, resending, onB
   return (
     <Screen title="" onBack={onBack}>
       <EmptyState icon="email-fast-outline" title={t('auth.inbox.title')} message={message}>
-        <Text variant="subheading" color="brand" align="center" style={{maxWidth: '100%'}}>
-          {email}
-        </Text>
+        {/* A long address breaks before its domain. */}
+        <Row wrap accessible gap="none" justify="center" style={{maxWidth: '100%'}}>
+          {email.split(/(?=@)/).map((part, index) => (
+            <Text key={index} variant="subheading" color="brand" align="center">
+              {part}
+            </Text>
+          ))}
+        </Row>
         {!demo && (
           <Text variant="meta" color="muted" align="center">
             {t('auth.inbox.help')}

@@ -1,9 +1,10 @@
 import type {Trip} from '@carpool/core';
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, type PropsWithChildren} from 'react';
+import {useEffect} from 'react';
 import {useTripQuery} from '../../api/trips';
-import {Card, Divider, MenuRow, QueryState, Screen, Stack, Text} from '../../components';
+import {Card, Divider, MenuRow, QueryState, Screen} from '../../components';
 import {SeatMap} from '../../components/seats/SeatMap';
+import {Section} from '../../components/Section';
 import {routeLabel} from '../../format/places';
 import {useMe, useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
@@ -64,14 +65,6 @@ function Details({trip}: {trip: Trip}) {
           <EditMenu trip={trip} />
         </Section>
       )}
-      <Section title={t('drive.trip.seatsHeading')}>
-        <Card>
-          <SeatMap mode="view" layout={trip.car.layout} seats={trip.seats} />
-        </Card>
-      </Section>
-      <Section title={t('drive.trip.routeHeading')}>
-        <RouteDetails trip={trip} />
-      </Section>
       <Card padded={false}>
         <MenuRow
           icon="repeat"
@@ -87,17 +80,14 @@ function Details({trip}: {trip: Trip}) {
           onPress={() => repost(true)}
         />
       </Card>
+      <Section title={t('drive.trip.seatsHeading')}>
+        <Card>
+          <SeatMap mode="view" layout={trip.car.layout} seats={trip.seats} />
+        </Card>
+      </Section>
+      <Section title={t('drive.trip.routeHeading')}>
+        <RouteDetails trip={trip} />
+      </Section>
     </>
-  );
-}
-
-function Section({title, children}: PropsWithChildren<{title: string}>) {
-  return (
-    <Stack>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      {children}
-    </Stack>
   );
 }

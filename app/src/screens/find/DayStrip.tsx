@@ -58,6 +58,7 @@ export function DayStrip({search: {origin, date: chosen}, days, onPick}: Props) 
               key={date}
               label={label}
               detail={priceLine(day)}
+              detailColor={day?.count ? 'money' : 'muted'}
               count={day?.count || undefined}
               accessibilityLabel={day ? `${label}, ${describeRides(day)}` : label}
               selected={date === chosen}

@@ -9,17 +9,17 @@ import {
   Row,
   Sheet,
   Stack,
-  Text,
   ToggleRow,
 } from '../../components';
 import {useMe} from '../../hooks';
 import {t} from '../../i18n';
+import {useLargeText} from '../../theme';
 import {countFilters, type Filters} from './search';
 import type {Rides} from './useRides';
 
 interface Props {
   origin: Place;
-  found: Pick<Rides, 'total' | 'hidden'>;
+  found: Pick<Rides, 'total'>;
   filters: Filters;
   onChange: (filters: Filters) => void;
   onClose: () => void;
@@ -30,14 +30,14 @@ const PRICES = [2000, 2500, 3000, 4000, 5000];
 const RATINGS = [4, 4.5, 4.8];
 
 /** Each change applies at once, so the button can say how many rides are left. */
-export function FilterSheet({origin, found: {total, hidden}, filters, onChange, onClose}: Props) {
+export function FilterSheet({origin, found: {total}, filters, onChange, onClose}: Props) {
   const {school} = useMe();
 
   /** A chip that sets a filter, and lifts it when tapped again. */
   const choice = <Name extends keyof Filters>(name: Name, value: Filters[Name]) => {
     const selected = filters[name] === value;
     const onPress = () => onChange({...filters, [name]: selected ? undefined : value});
-    return {role: 'checkbox' as const, selected, onPress};
+    return {role: 'checkbox' as const, grow: true, selected, onPress};
   };
   const toggle = (name: 'mySchool' | 'startsAtOrigin') => ({
     label: t(`find.filters.${name}`),
@@ -45,29 +45,25 @@ export function FilterSheet({origin, found: {total, hidden}, filters, onChange, 
     onChange: (on: boolean) => onChange({...filters, [name]: on || undefined}),
   });
 
+  const Pair = useLargeText() ? Stack : Row;
   const footer = (
-    <Stack gap="xs">
-      <Row wrap gap="none" justify="space-between">
-        <Text aria-live="polite" variant="meta" color="muted">
-          {hidden > 0 && t('find.filters.hidden', {count: hidden})}
-        </Text>
-        <Button
-          compact
-          variant="text"
-          label={t('find.filters.clear')}
-          disabled={countFilters(filters) === 0}
-          onPress={() => onChange({})}
-        />
-      </Row>
+    <Pair>
+      <Button
+        variant="quiet"
+        label={t('find.filters.clearAll')}
+        disabled={countFilters(filters) === 0}
+        onPress={() => onChange({})}
+      />
       <Button
         label={total === undefined ? t('find.form.show') : t('find.filters.show', {count: total})}
         onPress={onClose}
+        style={{flexGrow: 1, flexShrink: 1}}
       />
-    </Stack>
+    </Pair>
   );
 
   return (
-    <Sheet visible title={t('find.filters.title')} onClose={onClose} footer={footer}>
+    <Sheet visible pinFooter title={t('find.filters.title')} onClose={onClose} footer={footer}>
       <Field label={t('find.filters.timeOfDay')}>
         <ChipRow wrap>
           {TIMES.map(time => (
@@ -113,7 +109,6 @@ export function FilterSheet({origin, found: {total, hidden}, filters, onChange, 
           {...toggle('startsAtOrigin')}
           detail={t('find.filters.startsAtOriginHelp', {place: origin.name})}
         />
-        <Divider />
       </View>
     </Sheet>
   );

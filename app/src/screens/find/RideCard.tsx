@@ -1,6 +1,6 @@
 import {formatPrice, MINUTE, type Match, type Place} from '@carpool/core';
 import {memo} from 'react';
-import {Card, Divider, GoodPriceTag, Icon, RouteTimeline, Row, Tag, Text} from '../../components';
+import {Card, Divider, GoodPriceTag, Icon, RouteTimeline, Row, Text} from '../../components';
 import {describePerson, PersonCard} from '../../components/person/PersonCard';
 import {
   formatDuration,
@@ -25,6 +25,9 @@ interface Props {
 
 const joined = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(' · ');
 
+/** A narrow card never wraps between "2:34" and "PM". */
+const withWholeTime = (text: string) => text.replace(/ (?=[AP]M)/, '\u00a0');
+
 const distanceFrom = (asked: Place | undefined, {place, milesAway}: Match['pickup']) =>
   asked &&
   asked.id !== place.id &&
@@ -38,10 +41,11 @@ export const RideCard = memo(function RideCard({ride, origin, dest}: Props) {
   const when = formatStopDateTime(pickup, departAt);
   const price = formatPrice(ride.priceCents);
   const arrives = t('find.card.arrives', {time: formatStopTime(dropoff, departAt, pickup)});
+  const duration = formatDuration((Date.parse(dropoff.at) - Date.parse(pickup.at)) / MINUTE);
   const start = {title: placeLabel(pickup.place), detail: joined(distanceFrom(origin, pickup))};
   const end = {
     title: placeLabel(dropoff.place),
-    detail: joined(arrives, distanceFrom(dest, dropoff)),
+    detail: joined(arrives, duration, distanceFrom(dest, dropoff)),
   };
   const partWay = pickup.place.id !== ride.origin.id || dropoff.place.id !== ride.dest.id;
   const wholeRoute = partWay && t('find.card.partOf', {route: routeLabel(ride.origin, ride.dest)});
@@ -67,24 +71,27 @@ export const RideCard = memo(function RideCard({ride, origin, dest}: Props) {
           dropoffId: dropoff.place.id,
         })
       }>
-      <Row wrap={largeText}>
-        <Icon name="calendar-blank-outline" size={18} color="link" />
+      <Row wrap={largeText} gap="md">
+        <Icon name="calendar-blank-outline" color="link" />
         <Text grow variant="bodyStrong" color="link" style={largeText && {minWidth: '80%'}}>
-          {when}
+          {withWholeTime(when)}
         </Text>
         <Text variant="total" color="money" style={{flexShrink: 0}}>
           {price}
         </Text>
       </Row>
       <RouteTimeline compact stops={[start, end]} />
+      {wholeRoute && (
+        <Row gap="md" align="flex-start">
+          <Icon name="map-marker-path" color="muted" />
+          <Text grow variant="meta" color="muted">
+            {wholeRoute}
+          </Text>
+        </Row>
+      )}
       <Row wrap gap="xs">
         <SeatsLeftTag count={ride.seatsFree} />
-        <Tag
-          icon="clock-outline"
-          label={formatDuration((Date.parse(dropoff.at) - Date.parse(pickup.at)) / MINUTE)}
-        />
         {ride.goodPrice && <GoodPriceTag />}
-        {wholeRoute && <Tag tone="info" icon="map-marker-path" label={wholeRoute} />}
       </Row>
       <Divider />
       <PersonCard variant="compact" role="driver" person={ride.driver} />

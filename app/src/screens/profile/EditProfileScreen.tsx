@@ -1,6 +1,6 @@
 import {MAX_BIO_LENGTH, NAME_LOCKED, profileChangesSchema} from '@carpool/core';
 import {useEditProfileMutation, useGetProfileQuery} from '../../api/people';
-import {Banner, Button, Field, Icon, Screen, showToast, Text, TextField} from '../../components';
+import {Banner, Button, Field, Screen, showToast, Text, TextField} from '../../components';
 import {useForm, useMe, useUnsavedGuard} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../navigation/routes';
@@ -40,7 +40,7 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
         autoCorrect={false}
         readOnly={locked}
         hint={locked ? NAME_LOCKED : undefined}
-        trailing={locked ? <Icon name="lock-outline" color="muted" /> : undefined}
+        icon={locked ? 'lock-outline' : undefined}
         {...form.field('name')}
       />
       <Field label={t('profile.edit.year')}>

@@ -2,7 +2,7 @@ import {formatPrice, type Trip} from '@carpool/core';
 import {GoodPriceTag, Icon, Row, Stack, Text} from '../../components';
 import {formatStopDateTime, routeLabel, spoken} from '../../format/time';
 import {t} from '../../i18n';
-import {makeStyles, useLargeText} from '../../theme';
+import {makeStyles, space, useLargeText} from '../../theme';
 import type {Leg} from './leg';
 import {SeatsLeftTag} from './SeatsLeftTag';
 
@@ -29,9 +29,24 @@ export function Summary({trip, leg: {pickup, dropoff}, open, fareCents}: Props) 
       </Row>
       <Pair gap="md" align="flex-start">
         <Stack grow={!stacked} gap="sm">
-          <Text role="heading" aria-level={2} aria-label={spoken(route)} variant="title">
-            {route}
-          </Text>
+          {/* In two parts, so that the line breaks at the arrow and not inside a name. */}
+          <Row
+            wrap
+            accessible
+            role="heading"
+            aria-level={2}
+            aria-label={spoken(route)}
+            gap="none"
+            style={{columnGap: space.xs}}>
+            {route
+              .replace('→ ', '→\n')
+              .split('\n')
+              .map(part => (
+                <Text key={part} variant="title">
+                  {part}
+                </Text>
+              ))}
+          </Row>
           {open && (
             <Row wrap gap="xs">
               <SeatsLeftTag count={trip.seatsFree} />
@@ -52,6 +67,6 @@ export function Summary({trip, leg: {pickup, dropoff}, open, fareCents}: Props) 
   );
 }
 
-const useStyles = makeStyles(({colors, radius, space}) => ({
+const useStyles = makeStyles(({colors, radius}) => ({
   band: {padding: space.md, borderRadius: radius.control, backgroundColor: colors.linkTint},
 }));

@@ -61,10 +61,12 @@ export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>)
           />
         )}
         <Summary trip={trip} leg={leg} open={open} fareCents={booking?.fareCents} />
-        <RouteMap polyline={trip.route.polyline} stops={trip.stops} {...stops} />
-        <Itinerary trip={trip} leg={leg} onChange={open ? navigation.setParams : undefined} />
         <Section title={t('trip.driver')}>
           <PersonCard variant="full" role="driver" person={trip.driver} car={trip.car} />
+        </Section>
+        <Section title={t('trip.route')}>
+          <RouteMap polyline={trip.route.polyline} stops={trip.stops} {...stops} />
+          <Itinerary trip={trip} leg={leg} onChange={open ? navigation.setParams : undefined} />
         </Section>
         {standing !== 'cancelled' && (
           <Seats trip={trip} onLayout={seats.onLayout} onChoose={open ? checkOut : undefined} />

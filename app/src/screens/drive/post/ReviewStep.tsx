@@ -1,4 +1,4 @@
-import {formatPrice, parsePrice} from '@carpool/core';
+import {chosenStops, formatPrice, parsePrice} from '@carpool/core';
 import {Card, Divider, MenuRow, Stack, Text} from '../../../components';
 import {PersonCard} from '../../../components/person/PersonCard';
 import {formatDateTime, routeLabel} from '../../../format/time';
@@ -11,11 +11,16 @@ import {earningsLine} from '../price/Earnings';
 import {Anchor} from './ProblemScroll';
 import type {Posting} from './usePosting';
 
-export function ReviewStep({draft, car, seats, refused, edit, setAskingForBank}: Posting) {
+export function ReviewStep({draft, route, car, seats, refused, edit, setAskingForBank}: Posting) {
   const me = useMe();
   const {origin, dest} = draft;
   const {departAt, problem} = readDeparture(draft.departure, origin.timeZone);
   const {cents} = parsePrice(draft.price);
+  const stops = route.currentData && chosenStops(route.currentData.stops, draft);
+  const schedule = [
+    departAt ? formatDateTime(departAt, origin.timeZone) : problem,
+    stops && t('drive.route.stops', {count: stops.length - 2}),
+  ];
 
   return (
     <>
@@ -23,7 +28,7 @@ export function ReviewStep({draft, car, seats, refused, edit, setAskingForBank}:
         <MenuRow
           icon="map-marker-path"
           label={dest ? routeLabel(origin, dest) : t('drive.route.chooseDest')}
-          detail={departAt ? formatDateTime(departAt, origin.timeZone) : problem}
+          detail={schedule.filter(Boolean).join('\n')}
           onPress={() => edit({step: 0})}
         />
         <Divider />

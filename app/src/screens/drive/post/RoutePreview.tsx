@@ -48,6 +48,7 @@ export function RoutePreview({directions, draft: {stopsOnTheWay, skippedStopIds}
         </Card>
       )}
       <Sheet
+        pinFooter
         visible={choosing}
         title={t('drive.route.stopsTitle')}
         onClose={close}

@@ -6,6 +6,7 @@ import {DepartureFields} from '../DepartureFields';
 import {Anchor} from './ProblemScroll';
 import {RoutePreview} from './RoutePreview';
 import type {Posting} from './usePosting';
+import {UsualTrips} from './UsualTrips';
 
 export function RouteStep({draft, route, refusal, refused, edit}: Posting) {
   return (
@@ -35,23 +36,27 @@ export function RouteStep({draft, route, refusal, refused, edit}: Posting) {
           onChange={departure => edit({departure})}
         />
       </Anchor>
-      {!draft.dest && (
-        <Banner
-          tone="success"
-          icon="hand-coin-outline"
-          title={t('drive.route.pitch')}
-          message={t('drive.route.pitchDetail', {
-            min: formatPrice(MIN_PRICE_CENTS),
-            max: formatPrice(MAX_PRICE_CENTS),
-            percent: 100 - PLATFORM_FEE_PERCENT,
-          })}
-        />
-      )}
+      {!draft.dest && <UsualTrips whenNone={<Pitch />} />}
       {draft.dest && !refusal.origin && !refusal.dest && (
         <QueryState query={route} skeleton={<Skeleton height={210} />}>
           {directions => <RoutePreview directions={directions} draft={draft} edit={edit} />}
         </QueryState>
       )}
     </>
+  );
+}
+
+function Pitch() {
+  return (
+    <Banner
+      tone="success"
+      icon="hand-coin-outline"
+      title={t('drive.route.pitch')}
+      message={t('drive.route.pitchDetail', {
+        min: formatPrice(MIN_PRICE_CENTS),
+        max: formatPrice(MAX_PRICE_CENTS),
+        percent: 100 - PLATFORM_FEE_PERCENT,
+      })}
+    />
   );
 }

@@ -1,7 +1,8 @@
 import type {Trip, TripChanges} from '@carpool/core';
 import {useState, type PropsWithChildren} from 'react';
 import {useChangeTripMutation} from '../../../api/trips';
-import {Banner, Button, DiscardDialog, Sheet, showToast} from '../../../components';
+import {DiscardDialog, Sheet, showToast} from '../../../components';
+import {SubmitButton} from '../../../components/SubmitButton';
 import {useHaptics, type useForm} from '../../../hooks';
 import {t} from '../../../i18n';
 
@@ -34,12 +35,12 @@ export function ChangeSheet({trip, title, form, onClose, children}: PropsWithChi
   return (
     <Sheet
       visible
+      pinFooter
       title={title}
       dismissible={!form.submitting}
       onClose={form.dirty ? () => setAsking(true) : onClose}
-      footer={<Button label={t('common.save')} loading={form.submitting} onPress={save} />}>
+      footer={<SubmitButton form={form} label={t('common.save')} onPress={save} />}>
       {children}
-      <Banner tone="danger" message={form.formError?.message} />
       <DiscardDialog visible={asking} onCancel={() => setAsking(false)} onConfirm={onClose} />
     </Sheet>
   );

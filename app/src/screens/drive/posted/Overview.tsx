@@ -1,5 +1,5 @@
 import {formatPrice, type Trip, type TripStatus} from '@carpool/core';
-import {Card, Icon, RouteTimeline, Row, Tag, Text} from '../../../components';
+import {Card, GoodPriceTag, Icon, RouteTimeline, Row, Tag, Text} from '../../../components';
 import {formatDateTime, formatStopTime, placeLabel} from '../../../format/time';
 import {t} from '../../../i18n';
 import {makeStyles, type Tone} from '../../../theme';
@@ -25,11 +25,13 @@ export function Overview({trip}: {trip: Trip}) {
           {formatDateTime(departAt, origin.timeZone)}
         </Text>
       </Row>
-      <Row wrap>
-        <Tag tone={STATUS_TONES[status]} label={t(`drive.trip.status.${status}`)} />
-        {status === 'open' && <Tag label={t('drive.seats.free', {count: trip.seatsFree})} />}
-        {status === 'open' && trip.goodPrice && <Tag tone="success" label={t('find.goodPrice')} />}
-        <Text variant="amount" color="money" align="right" style={styles.price}>
+      <Row wrap justify="space-between">
+        <Row wrap gap="xs" style={styles.tags}>
+          <Tag tone={STATUS_TONES[status]} label={t(`drive.trip.status.${status}`)} />
+          {status === 'open' && <Tag label={t('drive.seats.free', {count: trip.seatsFree})} />}
+          {status === 'open' && trip.goodPrice && <GoodPriceTag />}
+        </Row>
+        <Text variant="amount" color="money">
           {formatPrice(trip.priceCents)}
         </Text>
       </Row>
@@ -62,5 +64,5 @@ const useStyles = makeStyles(({colors, space}) => ({
     paddingVertical: space.md,
     backgroundColor: colors.linkTint,
   },
-  price: {flexGrow: 1},
+  tags: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
 }));

@@ -8,6 +8,8 @@ interface Props {
   value: string;
   onChangeText: (text: string) => void;
   onBlur: () => void;
+  /** False while the text is not yet a price that can be set. */
+  valid: boolean;
   error?: string;
   errorId: string;
 }
@@ -15,12 +17,12 @@ interface Props {
 /** Longer or enlarged text is set smaller, so that all of it can be seen and corrected. */
 const variantFor = (room: number) => (room > 8 ? 'total' : room > 5 ? 'amount' : 'balance');
 
-export function AmountInput({value, onChangeText, onBlur, error, errorId}: Props) {
+export function AmountInput({value, onChangeText, onBlur, valid, error, errorId}: Props) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [signWidth, setSignWidth] = useState(0);
   const variant = variantFor(value.length * useFontScale());
-  const color = error ? 'dangerText' : 'money';
+  const color = error ? 'dangerText' : valid ? 'money' : 'text';
   return (
     <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
       {/* An unseen copy of the text puts the dollar sign just ahead of the centred input. */}
@@ -80,6 +82,7 @@ const useStyles = makeStyles(({colors, radius, space, type}) => ({
   balance: {...type.balance, lineHeight: undefined},
   amount: {...type.amount, lineHeight: undefined},
   total: {...type.total, lineHeight: undefined},
+  text: {color: colors.text},
   money: {color: colors.money},
   dangerText: {color: colors.dangerText},
 }));

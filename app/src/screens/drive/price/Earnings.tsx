@@ -23,20 +23,24 @@ const NO_AMOUNT = '—';
 
 /** It keeps its shape while the price is half typed, so that nothing below it jumps. */
 export function Earnings({cents, seats, miles}: {cents?: number; seats: number; miles?: number}) {
+  const earned = cents === undefined ? undefined : earningsAt(cents, seats);
+  const money = (amount?: number, sign = '') =>
+    amount === undefined ? NO_AMOUNT : sign + formatMoney(amount);
   return (
     <Card gap="sm">
-      <Text variant="subheading" color={cents ? 'money' : 'muted'}>
-        {cents ? earningsLine(cents, seats) : t('drive.earnings.waiting')}
-      </Text>
-      <Divider dashed />
-      <ReceiptRow
-        label={t('drive.earnings.riderPays')}
-        value={cents ? formatMoney(cents) : NO_AMOUNT}
-      />
+      <ReceiptRow label={t('drive.earnings.riderPays')} value={money(cents)} />
       <ReceiptRow
         label={t('drive.earnings.fee', {percent: PLATFORM_FEE_PERCENT})}
-        value={cents ? `−${formatMoney(earningsAt(cents, seats).feeCents)}` : NO_AMOUNT}
+        value={money(earned?.feeCents, '−')}
       />
+      <ReceiptRow total label={t('drive.earnings.yours')} value={money(earned?.perSeatCents)} />
+      {(seats > 1 || miles !== undefined) && <Divider dashed />}
+      {seats > 1 && (
+        <ReceiptRow
+          label={t('drive.earnings.allBooked', {count: seats})}
+          value={money(earned?.totalCents)}
+        />
+      )}
       {miles !== undefined && (
         <>
           <ReceiptRow

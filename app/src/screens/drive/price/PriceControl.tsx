@@ -41,6 +41,7 @@ export function PriceControl({value, onChange, suggestedCents, band, error}: Pro
           value={value}
           onChangeText={price.type}
           onBlur={price.finishTyping}
+          valid={cents !== undefined}
           error={problem}
           errorId={errorId}
         />

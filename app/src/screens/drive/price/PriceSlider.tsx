@@ -105,8 +105,8 @@ export function PriceSlider({cents, band, onChange, onStep}: Props) {
         {band && (
           <Text variant="caption" color="money" align="center">
             {t('drive.price.band', {
-              low: formatPrice(band.lowCents),
-              high: formatPrice(band.highCents),
+              low: formatPrice(Math.ceil(band.lowCents / 100) * 100),
+              high: formatPrice(Math.floor(band.highCents / 100) * 100),
             })}
           </Text>
         )}
