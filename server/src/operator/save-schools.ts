@@ -7,6 +7,8 @@ import {checkSchools, nameKey, siteKey, type CheckedSchool} from './check-school
 import type {TypedSchool} from './school-entry';
 import {listSchools, type ListedSchool} from './schools';
 
+const SCHOOLS_PER_STATEMENT = 500;
+
 export interface SchoolChange {
   outcome: 'added' | 'updated' | 'unchanged';
   school: ListedSchool;
@@ -14,17 +16,20 @@ export interface SchoolChange {
   needsReview: boolean;
 }
 
+const repeatedNames = (schools: {name: string; state: string}[]) =>
+  schools
+    .map(nameKey)
+    .sort()
+    .filter((name, at, names) => name === names[at - 1]);
+
 /** A name and state identify a school. Where several share both, the position tells them apart. */
 function matchStored(schools: CheckedSchool[], stored: ListedSchool[]) {
   const bySite = new Map(stored.map(school => [siteKey(school), school]));
-  const [givenNames, storedNames] = [schools.map(nameKey), stored.map(nameKey)];
-  const isSole = (names: string[], name: string) => names.indexOf(name) === names.lastIndexOf(name);
-  return (school: CheckedSchool): ListedSchool | undefined => {
-    const name = nameKey(school);
-    const atSite = bySite.get(siteKey(school));
-    if (atSite || !isSole(givenNames, name) || !isSole(storedNames, name)) return atSite;
-    return stored[storedNames.indexOf(name)];
-  };
+  const byName = new Map(stored.map(school => [nameKey(school), school]));
+  const shared = new Set([...repeatedNames(schools), ...repeatedNames(stored)]);
+  return (school: CheckedSchool): ListedSchool | undefined =>
+    bySite.get(siteKey(school)) ??
+    (shared.has(nameKey(school)) ? undefined : byName.get(nameKey(school)));
 }
 
 function planChange(given: CheckedSchool, before?: ListedSchool): SchoolChange {
@@ -42,16 +47,28 @@ function planChange(given: CheckedSchool, before?: ListedSchool): SchoolChange {
   return {outcome: same ? 'unchanged' : 'updated', school, needsReview};
 }
 
-async function store(trx: Trx, {domains, ...row}: ListedSchool) {
+async function store(trx: Trx, schools: ListedSchool[]) {
+  const ids = schools.map(({id}) => id);
   await trx
     .insertInto('schools')
-    .values(row)
-    .onConflict(known => known.column('id').doUpdateSet(row))
+    .values(schools.map(({domains, ...row}) => row))
+    .onConflict(known =>
+      known.column('id').doUpdateSet(({ref}) => ({
+        name: ref('excluded.name'),
+        active: ref('excluded.active'),
+        lat: ref('excluded.lat'),
+        lng: ref('excluded.lng'),
+        timeZone: ref('excluded.timeZone'),
+        aliases: ref('excluded.aliases'),
+      })),
+    )
     .execute();
-  await trx.deleteFrom('schoolDomains').where('schoolId', '=', row.id).execute();
+  await trx.deleteFrom('schoolDomains').where('schoolId', 'in', ids).execute();
   await trx
     .insertInto('schoolDomains')
-    .values(domains.map(emailDomain => ({emailDomain, schoolId: row.id})))
+    .values(
+      schools.flatMap(({id, domains}) => domains.map(emailDomain => ({emailDomain, schoolId: id}))),
+    )
     .execute();
 }
 
@@ -67,8 +84,12 @@ export async function saveSchools(
     await sql`lock table schools in share row exclusive mode`.execute(trx);
     const storedAs = matchStored(schools, await listSchools(trx));
     const changes = schools.map(school => planChange(school, storedAs(school)));
-    for (const {outcome, school} of changes) {
-      if (!dryRun && outcome !== 'unchanged') await store(trx, school);
+    if (dryRun) return changes;
+    const changed = changes
+      .filter(({outcome}) => outcome !== 'unchanged')
+      .map(({school}) => school);
+    for (let at = 0; at < changed.length; at += SCHOOLS_PER_STATEMENT) {
+      await store(trx, changed.slice(at, at + SCHOOLS_PER_STATEMENT));
     }
     return changes;
   });

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import {stateCalled} from '../places/states';
 
 const MAX_NAME_LENGTH = 200;
+const MAX_DOMAINS = 50;
 
 const tidy = (text: string) => text.replace(/\s+/g, ' ').trim();
 const squeeze = (text: string) => text.normalize('NFKC').replace(/\s/g, '');
@@ -58,7 +59,12 @@ export const schoolEntrySchema = z.object({
         .split(/[\s,;|]+/)
         .filter(Boolean),
     )
-    .pipe(z.array(domainSchema).min(1, 'the domain is missing'))
+    .pipe(
+      z
+        .array(domainSchema)
+        .min(1, 'the domain is missing')
+        .max(MAX_DOMAINS, `it has over ${MAX_DOMAINS} domains`),
+    )
     .transform(domains => [...new Set(domains)].sort()),
   aliases: z
     .string()

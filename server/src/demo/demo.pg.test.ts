@@ -1,0 +1,48 @@
+import {DAY, HOUR} from '@carpool/core';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {pino} from 'pino';
+import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
+import {checkMoney} from '../../test/money-invariants';
+import {startPostgres} from '../../test/postgres';
+import {createWorld} from '../../test/world';
+import {openPostgres} from '../db/postgres';
+import {startDemo} from './start-demo';
+
+const dataFolder = mkdtempSync(join(tmpdir(), 'carpool-demo-'));
+let postgres: Awaited<ReturnType<typeof startPostgres>>;
+beforeAll(async () => {
+  postgres = await startPostgres();
+});
+afterAll(() => {
+  postgres?.remove();
+  rmSync(dataFolder, {recursive: true});
+});
+
+test('the demo runs on PostgreSQL, and posts more rides as days pass', async () => {
+  const databaseUrl = await postgres.createDatabase();
+  const {db, close} = openPostgres(databaseUrl, pino({level: 'silent'}));
+  onTestFinished(close);
+  const trips = () => db.selectFrom('trips').select('id').execute();
+  const intervals = vi.spyOn(globalThis, 'setInterval');
+
+  const demo = await startDemo({dataFolder, databaseUrl, port: 0});
+  const atStart = await trips();
+  vi.setSystemTime(Date.now() + DAY);
+  onTestFinished(() => void vi.useRealTimers());
+  for (const [tick, period] of intervals.mock.calls) if (period === HOUR) tick();
+  await demo.close();
+
+  expect((await trips()).length).toBeGreaterThan(atStart.length);
+  await checkMoney(db);
+  await expect(
+    startDemo({dataFolder: join(dataFolder, 'other'), databaseUrl, port: 0}),
+  ).rejects.toThrow('another secret');
+});
+
+test("the demo keeps out of a database that has an operator's schools", async () => {
+  const databaseUrl = await postgres.createDatabase();
+  await (await createWorld({databaseUrl})).close();
+  await expect(startDemo({dataFolder, databaseUrl, port: 0})).rejects.toThrow('real schools');
+});
