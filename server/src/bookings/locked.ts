@@ -1,9 +1,8 @@
 import type {Selectable, Updateable} from 'kysely';
 import type {Trx} from '../db/database';
 import type {Tables} from '../db/tables';
-import {notFound} from '../http/errors';
 import type {Services} from '../services';
-import {lockTrip, type TripRow} from '../trips/lock';
+import {lockTrip, lockTripOf, type TripRow} from '../trips/lock';
 
 export type BookingRow = Selectable<Tables['bookings']>;
 
@@ -25,28 +24,20 @@ export const withTrip = <Result>(
     return work({services, trx, trip, now: services.clock.now()});
   });
 
-export async function withBooking<Result>(
+export const withBooking = <Result>(
   services: Services,
   bookingId: string,
   work: (locked: Locked, booking: BookingRow) => Promise<Result>,
-): Promise<Result> {
-  const found = await services.db
-    .selectFrom('bookings')
-    .select('tripId')
-    .where('id', '=', bookingId)
-    .executeTakeFirst();
-  if (!found) throw notFound('booking');
-  return withTrip(services, found.tripId, async locked =>
-    work(
-      locked,
-      await locked.trx
-        .selectFrom('bookings')
-        .selectAll()
-        .where('id', '=', bookingId)
-        .executeTakeFirstOrThrow(),
-    ),
-  );
-}
+): Promise<Result> =>
+  services.db.transaction().execute(async trx => {
+    const trip = await lockTripOf(trx, bookingId);
+    const booking = await trx
+      .selectFrom('bookings')
+      .selectAll()
+      .where('id', '=', bookingId)
+      .executeTakeFirstOrThrow();
+    return work({services, trx, trip, now: services.clock.now()}, booking);
+  });
 
 export const bookingsOf = ({trx, trip}: Locked): Promise<BookingRow[]> =>
   trx.selectFrom('bookings').selectAll().where('tripId', '=', trip.id).orderBy('seatNo').execute();

@@ -52,10 +52,13 @@ export const notices: Feature = {
           response: {200: unreadSchema},
         },
       },
-      async ({viewer}) => ({
-        ...(await listUnreadThreads(services, viewer.id)),
-        ...(await countUnreadNotices(db, viewer.id)),
-      }),
+      async ({viewer}) => {
+        const [threads, count] = await Promise.all([
+          listUnreadThreads(services, viewer.id),
+          countUnreadNotices(db, viewer.id),
+        ]);
+        return {...threads, ...count};
+      },
     );
 
     app.put(

@@ -1,4 +1,5 @@
 import type {NoticeKind} from '@carpool/core';
+import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {schedule} from '../deadlines/schedule';
 import {appLink} from '../mail/links';
@@ -17,25 +18,23 @@ export interface NewNotice {
 
 /** Call it in the transaction that makes the news true. */
 export async function notify(services: Services, db: Db, notice: NewNotice): Promise<void> {
-  const user = await db
-    .selectFrom('users')
-    .select(['email', 'pushToken'])
-    .where('id', '=', notice.userId)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
-  if (!user) return;
+  const {userId, kind, title, body, path} = notice;
   const now = services.clock.now();
-  const {id} = await db
-    .insertInto('notices')
-    .values({...notice, createdAt: now})
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  if (user.pushToken) await schedule(db, 'push_notice', String(id), now);
-  if (notice.kind === 'booking' || notice.kind === 'money') {
+  const {rows} = await sql<{id: number; email: string; pushToken: string | null}>`
+    with recipient as (select id, email, push_token from users where id = ${userId} and deleted_at is null),
+    added as (
+      insert into notices (user_id, kind, title, body, path, created_at)
+      select id, ${kind}, ${title}, ${body}, ${path}, ${now} from recipient returning id)
+    select added.id, email, push_token from added, recipient`.execute(db);
+  const [told] = rows;
+  if (!told) return;
+
+  if (told.pushToken) await schedule(db, 'push_notice', String(told.id), now);
+  if (kind === 'booking' || kind === 'money') {
     await queueMail(services, db, {
-      to: user.email,
-      subject: notice.title,
-      text: `${notice.body}\n\n${appLink(services, notice.path)}`,
+      to: told.email,
+      subject: title,
+      text: `${body}\n\n${appLink(services, path)}`,
     });
   }
 }

@@ -1,10 +1,11 @@
 import {directionsQuerySchema, directionsSchema} from '@carpool/core';
+import {setImmediate} from 'node:timers/promises';
 import type {Feature} from '../http/feature';
 import {knownPlace} from '../place-search/known-place';
 import {findRoute} from '../trips/find-route';
 import {otherPrices} from './other-prices';
-import {FORGET_OLD_FARES, forgetOldFares} from './recent-fares';
-import {suggestPrice} from './suggest-price';
+import {FORGET_OLD_FARES, forgetOldFares, medianRecentFare} from './recent-fares';
+import {toSuggestion} from './suggest-price';
 
 export const pricing: Feature = {
   deadlines: {[FORGET_OLD_FARES]: forgetOldFares},
@@ -21,13 +22,14 @@ export const pricing: Feature = {
       async ({query, viewer}) => {
         const origin = knownPlace(services, query.origin, 'origin');
         const dest = knownPlace(services, query.dest, 'dest');
-        const route = findRoute(services, origin, dest, 'dest');
         const {date} = query;
-        const [suggested, others] = await Promise.all([
-          suggestPrice(services, route),
+        const [median, others, route] = await Promise.all([
+          medianRecentFare(services, origin, dest),
           date ? otherPrices(services, viewer.id, {origin, dest, date}) : undefined,
+          // Once the queries are on their way, so that the database works while the route is planned.
+          setImmediate().then(() => findRoute(services, origin, dest, 'dest')),
         ]);
-        return {...route, ...suggested, otherPrices: others};
+        return {...route, ...toSuggestion(services, route.miles, median), otherPrices: others};
       },
     );
   },

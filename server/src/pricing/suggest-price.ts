@@ -4,16 +4,21 @@ import type {Services} from '../services';
 import {endsOf} from '../trips/summary';
 import {medianRecentFare} from './recent-fares';
 
+type Suggested = Pick<Directions, 'suggestedPriceCents' | 'suggestion'>;
+
 export async function suggestPrice(
   services: Services,
-  route: Pick<RoadRoute, 'miles' | 'stops'>,
-): Promise<Pick<Directions, 'suggestedPriceCents' | 'suggestion'>> {
-  const {centsPerMile} = services.settings;
-  const {first, last} = endsOf(route.stops);
-  const median = await medianRecentFare(services, first.place, last.place);
+  {miles, stops}: Pick<RoadRoute, 'miles' | 'stops'>,
+): Promise<Suggested> {
+  const {first, last} = endsOf(stops);
+  return toSuggestion(services, miles, await medianRecentFare(services, first.place, last.place));
+}
+
+export function toSuggestion({settings}: Services, miles: number, median?: number): Suggested {
+  const {centsPerMile} = settings;
   const {priceCents, limit} = median
     ? {priceCents: median, limit: null}
-    : priceByDistance(route.miles, centsPerMile);
+    : priceByDistance(miles, centsPerMile);
   const reason = median ? 'recent_fares' : 'distance';
   return {
     suggestedPriceCents: priceCents,

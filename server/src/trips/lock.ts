@@ -5,17 +5,19 @@ import {notFound} from '../http/errors';
 
 export type TripRow = Selectable<Tables['trips']>;
 
+const selectLocked = (trx: Trx) => trx.selectFrom('trips').selectAll().forNoKeyUpdate();
+
 /** Every change to a trip, its seats or its bookings takes this lock first, and so takes turns. */
-export async function lockTrip(trx: Trx, tripId: string): Promise<TripRow> {
-  const trip = await trx
-    .selectFrom('trips')
-    .selectAll()
+export const lockTrip = (trx: Trx, tripId: string): Promise<TripRow> =>
+  selectLocked(trx)
     .where('id', '=', tripId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!trip) throw notFound('trip');
-  return trip;
-}
+    .executeTakeFirstOrThrow(() => notFound('trip'));
+
+/** The same lock, found from a booking, which never changes its trip. */
+export const lockTripOf = (trx: Trx, bookingId: string): Promise<TripRow> =>
+  selectLocked(trx)
+    .where('id', '=', trx.selectFrom('bookings').select('tripId').where('id', '=', bookingId))
+    .executeTakeFirstOrThrow(() => notFound('booking'));
 
 /** After changing seats under the lock: recounts them, and moves the trip between open and full. */
 export async function recountSeats(trx: Trx, tripId: string): Promise<void> {
