@@ -1,5 +1,6 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
 import {loadGeography} from './geography';
+import {streets} from './roads/road-map';
 import {starterSchools} from './schools/starter-schools';
 
 const ITHACA = 'town:5122432';
@@ -42,6 +43,15 @@ describe('geography', () => {
     expect(geography.place(campus.id)).toBeUndefined();
     expect(stopIds()).not.toContain(campus.id);
     expect(geography.route(listed, geography.place(NEW_YORK)).miles).toBeGreaterThan(180);
+  });
+
+  it('once warmed, joins new campuses to the roads before anyone asks', () => {
+    const geography = loadGeography();
+    const joining = vi.spyOn(streets(), 'accessFrom');
+    geography.warmUp();
+    geography.setCampuses([{...campus, lat: 42.34}]);
+    expect(joining).toHaveBeenCalledOnce();
+    joining.mockRestore();
   });
 
   it('names the places at a position, and none abroad', () => {

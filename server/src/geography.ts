@@ -1,6 +1,7 @@
 import type {Place} from '@carpool/core';
 import {LRUCache} from 'lru-cache';
-import {Directory, type Campus} from './places/directory';
+import type {Campus} from './places/campus-listing';
+import {Directory} from './places/directory';
 import {townList} from './places/place-list';
 import {cached, once} from './places/remember';
 import {MAX_RESULTS, searchDirectory} from './places/search';
@@ -16,6 +17,8 @@ export interface Geography {
   setCampuses(campuses: Campus[]): void;
   /** Rises on `setCampuses`, for callers' own caches. */
   readonly version: number;
+  /** Builds every index now and after each `setCampuses`, so that no request waits for one. */
+  warmUp(): void;
   place(id: string): Place | undefined;
   /** Best first, at most 8. */
   searchPlaces(query: string, near?: Point): Place[];
@@ -45,6 +48,7 @@ function nearestTown(point: Point): Place {
 export function loadGeography(): Geography {
   let directory = new Directory([]);
   let version = 0;
+  let keptWarm = false;
   const routes = new LRUCache<string, RoadRoute>({
     maxSize: CACHED_PLACES,
     sizeCalculation: ({stops}) => stops.length,
@@ -60,6 +64,15 @@ export function loadGeography(): Geography {
       routes.clear();
       surroundings.clear();
       version++;
+      if (keptWarm) directory.warmUp();
+    },
+    warmUp() {
+      keptWarm = true;
+      directory.warmUp();
+      // One real drive loads the roads and compiles the router.
+      const [first, second] = townList().listings;
+      planRoute(first!.place, second!.place, directory);
+      nearestTown(first!.place);
     },
     get version() {
       return version;

@@ -8,6 +8,7 @@ import {packAccess} from '../../src/roads/access-table';
 import {RoadNetwork} from '../../src/roads/network';
 import {Streets} from '../../src/roads/streets';
 import {Waters} from '../../src/roads/waters';
+import {cityAreas} from './areas';
 import {buildGraph} from './graph';
 import {readHighways} from './highways';
 import {cutAtJunctions} from './junctions';
@@ -34,10 +35,13 @@ const points = places.map(row => listingOf(row).place);
 const roads = buildGraph(cutAtJunctions(highways, points), speedModel(townListings));
 const network = new RoadNetwork(roads);
 const streets = new Streets(network.nodeCount, network.nodeAt, new Waters(waters));
-const access = packAccess(points.map(point => streets.accessFrom(point)));
+const accessByPlace = points.map(point => streets.accessFrom(point));
+const access = packAccess(accessByPlace);
+const areas = packAccess(cityAreas(townListings, accessByPlace, network));
+const zips = zipTable(towns);
 
 // The files refer to each other by position, so none is written until all are ready.
-const files: Record<GeoFileName, object> = {places, zips: zipTable(towns), roads, access, waters};
+const files: Record<GeoFileName, object> = {places, zips, roads, access, areas, waters};
 for (const [name, contents] of Object.entries(files)) {
   writeFileSync(geoFilePath(name as GeoFileName), gzipSync(JSON.stringify(contents), {level: 9}));
 }

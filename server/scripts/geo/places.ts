@@ -52,6 +52,12 @@ export function townRows(): PlaceRow[] {
     .map(({cityId, name, state, at, size}) => rowOf(`town:${cityId}`, name, state, at, size));
 }
 
+/** An airport's city may be listed under a nickname, as New York is. */
+const nicknamesOf = (town: string, state: string) =>
+  Object.entries(NICKNAMES).find(
+    ([key, names]) => key === `${town}, ${state}` || (key.endsWith(state) && names.includes(town)),
+  )?.[1] ?? [];
+
 export function airportRows(): PlaceRow[] {
   return airports
     .filter(it => it.iso_country === 'US' && it.scheduled_service === 'yes' && it.iata_code)
@@ -62,7 +68,9 @@ export function airportRows(): PlaceRow[] {
       const large = MAIN_AIRPORTS.includes(airport.iata_code) ? 'main' : 'large';
       const size = AIRPORT_SIZE[airport.type === 'large_airport' ? large : 'other'];
       const row = rowOf(`airport:${airport.iata_code}`, airport.name, state, at, size);
-      for (const town of airport.municipality.split('/')) row.push(`${town.trim()} Airport`);
+      for (const town of airport.municipality.split('/').map(name => name.trim())) {
+        for (const name of [town, ...nicknamesOf(town, state)]) row.push(`${name} Airport`);
+      }
       return row;
     });
 }

@@ -5,6 +5,10 @@ import {campusOf} from '../schools/campuses';
 export const placeSearch: Feature = {
   routes(app, services) {
     const {geography} = services;
+    app.addHook('onListen', done => {
+      geography.warmUp();
+      done();
+    });
     app.get(
       '/places',
       {

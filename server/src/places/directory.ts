@@ -2,28 +2,9 @@ import type {Place} from '@carpool/core';
 import type {Point} from '../roads/distance';
 import {accessAt} from '../roads/road-map';
 import type {Access} from '../roads/streets';
+import {campusListing, type Campus} from './campus-listing';
 import type {Listing} from './listing';
-import {gazetteer, PlaceList} from './place-list';
-
-export interface Campus {
-  /** `campus:<school id>` */
-  id: string;
-  name: string;
-  state: string;
-  lat: number;
-  lng: number;
-  timeZone: string;
-  aliases: string[];
-}
-
-/** A campus ranks like a town of this many people. */
-const CAMPUS_SIZE = 25_000;
-
-const campusListing = ({id, name, state, lat, lng, timeZone, aliases}: Campus): Listing => ({
-  place: {id, name, state, kind: 'campus', lat, lng, timeZone},
-  size: CAMPUS_SIZE,
-  aliases,
-});
+import {gazetteer, PlaceList, townAreas} from './place-list';
 
 /** Every listed place: the towns and airports that ship with the server, and a set of campuses. */
 export class Directory {
@@ -31,6 +12,12 @@ export class Directory {
 
   constructor(campuses: Campus[]) {
     this.lists = [gazetteer(), new PlaceList(campuses.map(campusListing))];
+  }
+
+  /** Builds the indexes that would otherwise wait for their first use. */
+  warmUp(): void {
+    for (const {names, points, access} of this.lists)
+      for (const build of [names, points, access]) build();
   }
 
   get(id: string): Place | undefined {
@@ -57,7 +44,12 @@ export class Directory {
   /** Visits the places that join the highways at `node`, with their street miles from it. */
   eachAt(node: number, visit: (listing: Listing, miles: number) => void): void {
     for (const {access, listings} of this.lists) {
-      access().eachAt(node, (at, miles) => visit(listings[at]!, miles));
+      access().eachAt(node, listings, visit);
     }
+  }
+
+  /** Visits the other towns that `node` lies inside, with the road miles to their centres. */
+  eachAround(node: number, visit: (listing: Listing, miles: number) => void): void {
+    townAreas().eachAt(node, gazetteer().listings, visit);
   }
 }

@@ -1,9 +1,9 @@
 import {distance} from 'fastest-levenshtein';
 import type {Listing} from './listing';
-import {keysOf, plainWords, slipsOf, wordsOf} from './spelling';
+import {keysOf, plainWords, shortName, slipsOf, wordsOf} from './spelling';
 
 /** What a key is to its place. */
-export type Role = 'name' | 'alias' | 'short' | 'code' | 'part';
+export type Role = 'name' | 'label' | 'word' | 'alias' | 'short' | 'code' | 'part';
 
 export interface Entry {
   key: string;
@@ -18,9 +18,8 @@ export type OnMatch = (entry: Entry, untyped: number) => void;
 const ONE_SLIP_LENGTH = 4;
 const TWO_SLIP_LENGTH = 8;
 const MAX_SLIP_LENGTH = 32;
-const SCHOOL_WORDS = new Set(['university', 'college']);
 
-function* keysFor({place, aliases}: Listing): Generator<[string, Role]> {
+function* keysFor({place, aliases, labels}: Listing): Generator<[string, Role]> {
   const words = wordsOf(place.name);
   const plain = plainWords(words);
   for (const key of keysOf(words)) yield [key, 'name'];
@@ -32,11 +31,17 @@ function* keysFor({place, aliases}: Listing): Generator<[string, Role]> {
     for (const word of [code, ...plain]) yield [`${word}airport`, 'part'];
   }
   if (place.kind === 'campus') {
-    const short = plain.filter(word => !SCHOOL_WORDS.has(word)).join('');
+    const short = shortName(plain);
     yield [short, 'short'];
     for (const key of [`${short}university`, `university${short}`]) yield [key, 'part'];
   }
-  for (const alias of aliases) for (const key of keysOf(wordsOf(alias))) yield [key, 'alias'];
+  // A label that is a word of the name, as in buffalo.edu, may be a town's name as well.
+  for (const label of labels) yield [label, plain.includes(label) ? 'word' : 'label'];
+  for (const alias of aliases) {
+    const aliasWords = wordsOf(alias);
+    for (const key of keysOf(aliasWords)) yield [key, 'alias'];
+    if (place.kind === 'campus') yield [shortName(plainWords(aliasWords)), 'short'];
+  }
 }
 
 /** Finds places by the start of any of their names, or of any word in them. */

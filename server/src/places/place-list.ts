@@ -37,6 +37,11 @@ export const gazetteer = once(
     ),
 );
 
+/** The highway nodes inside each town, by its position in the gazetteer. */
+export const townAreas = once(
+  () => new AccessTable(readGeoFile<AccessFile>('areas'), network().nodeCount),
+);
+
 export const townList = once(
   () => new PlaceList(gazetteer().listings.filter(({place}) => place.kind === 'town')),
 );

@@ -25,7 +25,7 @@ export interface Query {
 export function parseQuery(typed: string): Query {
   const text = wordsOf(typed.trim().slice(0, MAX_QUERY_LENGTH))
     .join(' ')
-    .replace(/ (usa?|united states( of america)?)$/, '')
+    .replace(/ (edu|usa?|united states( of america)?)$/, '')
     .replace(/^(downtown|city of|town of) /, '');
   const zip = /(?:^| )(\d{5})(?: ?\d{1,4})?$|^(\d{2,4})$/.exec(text);
   const words = wordsOf(text.slice(0, zip?.index));

@@ -5,9 +5,9 @@ import {starterSchools} from '../schools/starter-schools';
 export function sampleGeography() {
   const geography = loadGeography();
   geography.setCampuses(
-    starterSchools.map(({domains, ...school}) => ({
+    starterSchools.map(school => ({
       ...school,
-      id: `campus:${domains[0]}`,
+      id: `campus:${school.domains[0]}`,
       timeZone: geography.nearestTown(school).timeZone,
     })),
   );

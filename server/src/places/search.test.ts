@@ -18,10 +18,11 @@ const SPELLINGS = {
     'new yrok',
     '10001',
     'new york new york',
+    'penn station',
   ],
   'St. Louis, MO': ['saint louis', 'st louis', 'St. Louis', 'stlouis', 'st l', 'stl'],
   'Winston-Salem, NC': ['winston salem'],
-  'San Jose, CA': ['San José'],
+  'San Jose, CA': ['San José', 'silicon valley'],
   'Philadelphia, PA': ['philly', 'philadelpia', 'phila'],
   'Washington, DC': ['dc', 'D.C.', 'washington d.c.', 'washington'],
   'Portland, ME': ['portland me', 'Portland, Maine', 'portland mai', 'maine'],
@@ -38,7 +39,7 @@ const SPELLINGS = {
   'Cambridge, MA': ['02139', 'Cambridge, Mass.'],
   'Ann Arbor, MI': ['annarbor', 'Ann Arbor, Michigan, USA'],
   'Los Angeles, CA': ['la', 'L.A.', 'los angelos'],
-  'San Francisco, CA': ['sf', 'san fran', 'san fransisco'],
+  'San Francisco, CA': ['sf', 'san fran', 'san fransisco', 'bay area', 'the bay'],
   'Las Vegas, NV': ['vegas'],
   'North Las Vegas, NV': ['N. Las Vegas'],
   'Atlanta, GA': ['atl'],
@@ -48,7 +49,7 @@ const SPELLINGS = {
   'Kansas City, KS': ['kansas city kansas'],
   "Coeur d'Alene, ID": ['coeur dalene', 'Coeur d’Alene'],
   'The Bronx, NY': ['bronx'],
-  'Boston, MA': ['bos', 'bsoton', 'downtown boston'],
+  'Boston, MA': ['bos', 'bsoton', 'downtown boston', 'massachusets'],
   'Cincinnati, OH': ['cincinatti'],
   'Pittsburgh, PA': ['pittsburg', 'pitsbu'],
   'Binghamton, NY': ['binghamton'],
@@ -56,6 +57,12 @@ const SPELLINGS = {
   'Cornell University, NY': ['cornell', 'cornel', 'cornell univ'],
   'University of Michigan, MI': ['umich', 'u of michigan', 'michigan university'],
   'University of Florida, FL': ['univ of florida'],
+  'University of Texas at Austin, TX': ['utexas', 'utexas.edu', 'university of texas'],
+  'Georgia Institute of Technology, GA': ['gatech'],
+  'Michigan State University, MI': ['mich state'],
+  'Buffalo, NY': ['buffalo'],
+  'Grand Rapids, MI': ['grand'],
+  'Philadelphia International Airport, PA': ['phl', 'philly airport'],
   'Ohio State University, OH': ['ohio st', 'The Ohio State University'],
   'Texas A&M University, TX': ['texas a&m', 'texas a and m'],
   'John F Kennedy International Airport, NY': ['jfk', 'JFK airport'],
@@ -84,12 +91,19 @@ describe('searching for a place', () => {
     expect(firstNear('ithaca', 'msu')).toBe('Ithaca, NY');
   });
 
-  it.each(['', '   ', '...', '00000', 'xyzzyq', "'; --", '李明', 'constructor'])(
-    'finds nothing for %j',
-    typed => {
-      expect(geography.searchPlaces(typed)).toEqual([]);
-    },
-  );
+  it.each([
+    '',
+    '   ',
+    '...',
+    '00000',
+    'xyzzyq',
+    "'; --",
+    '李明',
+    'constructor',
+    'tiananmen square',
+  ])('finds nothing for %j', typed => {
+    expect(geography.searchPlaces(typed)).toEqual([]);
+  });
 
   it('puts any town first when it is typed with its state', () => {
     const towns = geography.towns();

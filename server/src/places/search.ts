@@ -5,6 +5,7 @@ import type {Listing} from './listing';
 import type {NameIndex, OnMatch, Role} from './name-index';
 import {townList} from './place-list';
 import {parseQuery, readRuns, type Query, type Reading} from './query';
+import {stateNearly} from './states';
 import {townsForZip} from './zips';
 
 export const MAX_RESULTS = 8;
@@ -12,6 +13,8 @@ export const MAX_RESULTS = 8;
 // A score is in powers of ten of population: one point is worth being ten times the size.
 const FIT: Record<Role, {whole: number; begun: number}> = {
   name: {whole: 2, begun: 0},
+  label: {whole: 2.3, begun: -1.2},
+  word: {whole: 1.8, begun: -1.2},
   alias: {whole: 2, begun: -1.2},
   short: {whole: 1.4, begun: -0.3},
   code: {whole: 0.5, begun: -2},
@@ -19,7 +22,7 @@ const FIT: Record<Role, {whole: number; begun: number}> = {
 };
 /** Added when only the last letter of a longer name is missing: "pittsburg", "cornel". */
 const NEARLY_WHOLE = {fit: 1.4, keyLength: 7};
-const ONLY_A_STATE = {byName: 1, byCode: -0.7};
+const ONLY_A_STATE = {byName: 1, byCode: -0.7, bySlip: -2};
 const IN_GUESSED_STATE = -1.5;
 const SLIP = -3;
 /** A shorter name found among other words is likely to be chance. */
@@ -57,6 +60,8 @@ function match(indexes: NameIndex[], {readings, state, words}: Query): Map<Listi
     ({states, guessed}: Reading, penalty: number, wholeOnly = guessed): OnMatch =>
     ({key, listing, role}, untyped) => {
       if (wholeOnly && untyped > 0) return;
+      // "grand" is not yet New York's Grand Central.
+      if (role === 'alias' && listing.place.kind === 'town' && untyped * 2 > key.length) return;
       if (states && !states.includes(listing.place.state)) return;
       exact ||= untyped === 0 && !guessed && role !== 'part';
       offer(listing, fitOf(role, key, untyped) + penalty + (guessed ? IN_GUESSED_STATE : 0));
@@ -70,15 +75,24 @@ function match(indexes: NameIndex[], {readings, state, words}: Query): Map<Listi
     for (const town of largestTownsIn(state)) offer(town, fit);
   }
   if (exact || fits.size >= MAX_RESULTS) return fits;
+  const misspelt = state ? undefined : stateNearly(words.join(''));
+  if (misspelt) for (const town of largestTownsIn(misspelt)) offer(town, ONLY_A_STATE.bySlip);
   tryEach(readings, (index, it) => index.eachNearMatch(it.key, scorer(it, SLIP)));
   if (fits.size > 0) return fits;
   tryEach(readings, (index, it) => index.eachFarMatch(it.key, scorer(it, 0)));
   for (let length = words.length - 1; length > 0 && fits.size === 0; length--) {
     const runs = readRuns(words, length).filter(({key}) => key.length >= MIN_EMBEDDED_LENGTH);
-    tryEach(runs, (index, it) => index.eachMatch(it.key, scorer(it, 0, true)));
+    tryEach(runs, (index, it) => index.eachMatch(it.key, exceptParts(scorer(it, 0, true))));
   }
   return fits;
 }
+
+/** One word in common, as "Times Square" has with Logan Square, is no likeness. */
+const exceptParts =
+  (onMatch: OnMatch): OnMatch =>
+  (entry, untyped) => {
+    if (entry.role !== 'part') onMatch(entry, untyped);
+  };
 
 function fitOf(role: Role, key: string, untyped: number): number {
   if (untyped === 0) return FIT[role].whole;

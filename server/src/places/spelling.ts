@@ -39,6 +39,12 @@ export const wordsOf = (text: string): string[] =>
 export const plainWords = (words: string[]): string[] =>
   words.filter(word => !FILLERS.has(word)).map(word => LONG_FORMS.get(word) ?? word);
 
+const SCHOOL_WORDS = new Set(['university', 'college']);
+
+/** A school's plain words as people say them: `ohiostate` for Ohio State University. */
+export const shortName = (plain: string[]): string =>
+  plain.filter(word => !SCHOOL_WORDS.has(word)).join('');
+
 /** A name as written and in plain words, both without spaces, so "La Crosse" is "Lacrosse". */
 export function keysOf(words: string[]): string[] {
   const written = words.join('');

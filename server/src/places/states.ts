@@ -1,10 +1,12 @@
-/** Each state's name, then any customary abbreviation that doesn't simply begin the name. */
+import {distance} from 'fastest-levenshtein';
+
+/** Each state's name, then any customary short form that names it outright. */
 const STATE_NAMES = Object.entries({
   AL: 'alabama',
   AK: 'alaska',
   AZ: 'arizona',
   AR: 'arkansas',
-  CA: 'california',
+  CA: 'california cali',
   CO: 'colorado',
   CT: 'connecticut',
   DE: 'delaware',
@@ -65,3 +67,12 @@ export const statesBeginning = (text: string): string[] =>
     ({code, names}) =>
       code.startsWith(text.toUpperCase()) || names.some(name => name.startsWith(text)),
   ).map(({code}) => code);
+
+/** In shorter text, one wrong letter could as well be another word. */
+const MIN_MISSPELT_LENGTH = 7;
+
+/** The state whose name is one letter away: "massachusets", "conneticut". */
+export const stateNearly = (text: string): string | undefined =>
+  text.length < MIN_MISSPELT_LENGTH
+    ? undefined
+    : STATE_NAMES.find(({names}) => distance(names[0]!, text) === 1)?.code;

@@ -23,3 +23,8 @@ export function townsForZip(digits: string): Listing[] {
     .filter(town => town !== NO_TOWN)
     .map(town => townList().listings[town]!);
 }
+
+const postalTowns = once(() => new Set(townsForZip('')));
+
+/** Neighbourhoods and census districts have no ZIP code of their own. */
+export const hasZip = (town: Listing) => postalTowns().has(town);

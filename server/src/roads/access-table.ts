@@ -1,4 +1,4 @@
-import {bucketsOf, type Buckets} from './buckets';
+import {bucketsOf} from './buckets';
 import type {Access} from './streets';
 
 /** Place `p` owns the entries from `start[p]` up to `start[p + 1]`. */
@@ -20,16 +20,21 @@ export class AccessTable {
   private readonly start: Uint32Array;
   private readonly nodes: Uint32Array;
   private readonly miles: Float32Array;
-  private readonly owners: Uint32Array;
-  private readonly byNode: Buckets;
+  /** The same entries again, in order of node. */
+  private readonly byNode: {start: Uint32Array; places: Uint32Array; miles: Float32Array};
 
   constructor(file: AccessFile, nodeCount: number) {
     this.start = new Uint32Array(file.start);
     this.nodes = new Uint32Array(file.nodes);
     this.miles = new Float32Array(file.miles);
-    this.owners = new Uint32Array(file.nodes.length);
-    file.start.forEach((first, place) => this.owners.fill(place, first, file.start[place + 1]));
-    this.byNode = bucketsOf(this.nodes, nodeCount);
+    const owners = new Uint32Array(file.nodes.length);
+    file.start.forEach((first, place) => owners.fill(place, first, file.start[place + 1]));
+    const {start, items} = bucketsOf(this.nodes, nodeCount);
+    this.byNode = {
+      start,
+      places: items.map(entry => owners[entry]!),
+      miles: Float32Array.from(items, entry => this.miles[entry]!),
+    };
   }
 
   of(place: number): Access[] {
@@ -40,10 +45,9 @@ export class AccessTable {
     }));
   }
 
-  eachAt(node: number, visit: (place: number, miles: number) => void): void {
-    const {start, items} = this.byNode;
-    for (let at = start[node]!; at < start[node + 1]!; at++) {
-      visit(this.owners[items[at]!]!, this.miles[items[at]!]!);
-    }
+  /** Visits those of `list`, the places that the table is about, that join at `node`. */
+  eachAt<Item>(node: number, list: readonly Item[], visit: (item: Item, miles: number) => void) {
+    const {start, places, miles} = this.byNode;
+    for (let at = start[node]!; at < start[node + 1]!; at++) visit(list[places[at]!]!, miles[at]!);
   }
 }

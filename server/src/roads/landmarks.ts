@@ -52,7 +52,11 @@ export function estimateTo(costs: Uint16Array, goals: {node: number; total: numb
     let floor = 0;
     for (let landmark = 0; landmark < RIM.length; landmark++) {
       const cost = costs[node * RIM.length + landmark]!;
-      floor = Math.max(floor, beyond[landmark]! - cost, cost - behind[landmark]!);
+      // Comparing is much quicker here than Math.max, which must look out for NaN and -0.
+      const ahead = beyond[landmark]! - cost;
+      const back = cost - behind[landmark]!;
+      if (ahead > floor) floor = ahead;
+      if (back > floor) floor = back;
     }
     return floor / UNITS_PER_COST;
   };

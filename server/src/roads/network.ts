@@ -30,6 +30,8 @@ export class RoadNetwork {
   readonly nodeCount: number;
   readonly ends: Uint32Array;
   readonly arcsFrom: Buckets;
+  /** The node that each arc of `arcsFrom` leads to, in the same order. */
+  readonly heads: Uint32Array;
   readonly miles: Float32Array;
   readonly minutes: Float32Array;
   readonly costs: Float32Array;
@@ -46,6 +48,7 @@ export class RoadNetwork {
     this.lngs = new Float32Array(file.lngs);
     this.ends = new Uint32Array(file.ends);
     this.arcsFrom = bucketsOf(this.ends, this.nodeCount);
+    this.heads = this.arcsFrom.items.map(arc => this.ends[arc ^ 1]!);
     this.miles = new Float32Array(file.miles);
     this.minutes = new Float32Array(file.minutes);
     this.costs = this.miles.map((miles, edge) => driveCost(miles, this.minutes[edge]!));

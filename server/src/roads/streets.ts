@@ -9,6 +9,8 @@ export interface Access {
   miles: number;
 }
 
+type Located = Point & {state?: string};
+
 /** Street miles for each straight-line mile. */
 const WINDING = 1.25;
 /** Places this close need no highway to reach each other. */
@@ -61,9 +63,11 @@ export class Streets {
   }
 
   /** Street miles between neighbours, or undefined when they are far apart or across water. */
-  milesBetween(a: Point, b: Point): number | undefined {
+  milesBetween(a: Located, b: Located): number | undefined {
     const miles = straightMiles(a, b);
     if (miles > NEIGHBOURHOOD_MILES || this.waters.separate(a, b)) return undefined;
+    // A riverside town may be drawn on the wrong bank, but its state tells which one it is on.
+    if (a.state !== b.state && this.waters.riverAlong(a, b, SHORE_ERROR_MILES)) return undefined;
     return miles * WINDING;
   }
 

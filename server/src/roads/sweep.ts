@@ -25,9 +25,11 @@ export class Sweep {
   /** `round` once a node is reached and `round + 1` once visited; anything less is stale. */
   private readonly marks: Float64Array;
   private round = 0;
-  private readonly queue = new FlatQueue<number>();
+  private readonly queue: FlatQueue<number>;
 
   constructor(private readonly network: RoadNetwork) {
+    // Each arc and each start is offered at most once.
+    this.queue = new FlatQueue(network.ends.length + network.nodeCount);
     this.totals = new Float64Array(network.nodeCount);
     this.arrivedBy = new Int32Array(network.nodeCount);
     this.startOf = new Int32Array(network.nodeCount);
@@ -36,11 +38,11 @@ export class Sweep {
 
   run({weights, starts, estimate, visit}: SweepRules): void {
     const {totals, arrivedBy, startOf, marks, queue} = this;
-    const {ends, arcsFrom} = this.network;
+    const {heads, arcsFrom} = this.network;
     const reached = (this.round += 2);
     const visited = reached + 1;
     const offer = (node: number, total: number, arc: number, start: number) => {
-      if (marks[node] === visited || (marks[node] === reached && totals[node]! <= total)) return;
+      if (marks[node] === reached && totals[node]! <= total) return;
       marks[node] = reached;
       totals[node] = total;
       arrivedBy[node] = arc;
@@ -59,9 +61,11 @@ export class Sweep {
       const next = visit(node, total, start, arrivedBy[node]!);
       if (next === 'stop') return;
       if (next === 'skip') continue;
-      for (let at = arcsFrom.start[node]!; at < arcsFrom.start[node + 1]!; at++) {
+      for (let at = arcsFrom.start[node]!, end = arcsFrom.start[node + 1]!; at < end; at++) {
+        const head = heads[at]!;
+        if (marks[head] === visited) continue;
         const arc = arcsFrom.items[at]!;
-        offer(ends[arc ^ 1]!, total + weights[arc >> 1]!, arc, start);
+        offer(head, total + weights[arc >> 1]!, arc, start);
       }
     }
   }

@@ -1,4 +1,4 @@
-import type {Point} from './distance';
+import {straightMiles, type Point} from './distance';
 import {isCutOff} from './islands';
 import {decodePolyline} from './polyline';
 import {SegmentIndex} from './segments';
@@ -27,5 +27,15 @@ export class Waters {
     // One shore is not a crossing: the map is coarse enough to put a seaside town in the sea.
     // A river crossed twice is a bend, with both points on the same bank.
     return this.shores.crossings(a, b).length > 1 || this.rivers.crossings(a, b).length % 2 === 1;
+  }
+
+  /** Whether a river meets the line from `a` to `b`, lengthened by `miles` at each end. */
+  riverAlong(a: Point, b: Point, miles: number): boolean {
+    const share = miles / Math.max(straightMiles(a, b), miles);
+    const beyond = (end: Point, other: Point) => ({
+      lat: end.lat + (end.lat - other.lat) * share,
+      lng: end.lng + (end.lng - other.lng) * share,
+    });
+    return this.rivers.crossings(beyond(a, b), beyond(b, a)).length > 0;
   }
 }

@@ -1,4 +1,5 @@
 import type {Place} from '@carpool/core';
+import {sql} from 'kysely';
 import type {Services} from '../services';
 
 export const campusId = (schoolId: string) => `campus:${schoolId}`;
@@ -15,6 +16,11 @@ export async function loadCampuses({db, geography}: Services): Promise<void> {
   const schools = await db
     .selectFrom('schools')
     .select(['id', 'name', 'state', 'lat', 'lng', 'timeZone', 'aliases'])
+    .select(
+      sql<string[]>`array(select email_domain from school_domains where school_id = schools.id)`.as(
+        'domains',
+      ),
+    )
     .orderBy('id')
     .execute();
   geography.setCampuses(schools.map(school => ({...school, id: campusId(school.id)})));

@@ -1,0 +1,31 @@
+import type {Listing} from '../../src/places/listing';
+import type {RoadNetwork} from '../../src/roads/network';
+import {PointIndex} from '../../src/roads/point-index';
+import type {Access} from '../../src/roads/streets';
+import {NO_ARC, Sweep} from '../../src/roads/sweep';
+
+/**
+ * The highway nodes inside each town, besides those it joins directly, with their road miles from
+ * its centre. A town ends at its state line, which the nearest town to each node stands in for.
+ */
+export function cityAreas(towns: Listing[], access: Access[][], network: RoadNetwork): Access[][] {
+  const sweep = new Sweep(network);
+  const index = new PointIndex(towns.length, at => towns[at]!.place);
+  const stateAt = (node: number) => towns[index.nearest(network.nodeAt(node)).at]!.place.state;
+
+  return towns.map(({place, milesToEdge}, at) => {
+    const inside: Access[] = [];
+    sweep.run({
+      weights: network.miles,
+      starts: access[at]!.map(({node, miles}) => ({node, total: miles})),
+      visit(node, total, _start, arc) {
+        if (total > milesToEdge) return 'stop';
+        if (arc !== NO_ARC && stateAt(node) === place.state) {
+          inside.push({node, miles: Math.round(total * 100) / 100});
+        }
+        return 'expand';
+      },
+    });
+    return inside;
+  });
+}

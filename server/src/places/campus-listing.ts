@@ -1,0 +1,84 @@
+import {parse} from 'tldts';
+import {CAMPUS_NICKNAMES} from './campus-nicknames';
+import type {Listing} from './listing';
+import {gazetteer} from './place-list';
+import {plainWords, shortName, wordsOf} from './spelling';
+
+export interface Campus {
+  /** `campus:<school id>` */
+  id: string;
+  name: string;
+  state: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+  aliases: string[];
+  /** E-mail domains, whose labels are names too: `utexas` for utexas.edu. */
+  domains?: string[];
+}
+
+/** Enrolment is unknown, so a campus ranks like a town of a size that its name suggests. */
+const SIZE = {main: 45_000, flagship: 35_000, university: 25_000, college: 12_000, minor: 5000};
+const UNIVERSITY = /universit|polytechnic|institute of technology|\btech$/i;
+const MINOR = /community|technical|seminary|theolog|online|global|health|medic|nursing|school of/i;
+const MAIN_CAMPUS = /^main campus$/i;
+/** Splits "University of Texas at Austin" into its system and its site. */
+const SITE_OF_SYSTEM = /^(.*?\bUniversity\b.*?|.*?)(?: ?[-–,] ?| at | in )(.+)$/;
+/** The length of "Mich", "Penn" and "Mass". */
+const CLIPPED_LENGTH = 4;
+const LARGE_AIRPORT_SIZE = 100_000;
+
+const initialsOf = (words: string[]) => words.map(word => word[0]).join('');
+
+/** "MSP" is an airport to far more people than it is a school. */
+const isNoAirport = (name: string) =>
+  (gazetteer().get(`airport:${name.toUpperCase()}`)?.size ?? 0) < LARGE_AIRPORT_SIZE;
+
+export function campusListing({aliases, domains = [], ...campus}: Campus): Listing {
+  const {id, name, state, lat, lng, timeZone} = campus;
+  const [, system = name, site = ''] = SITE_OF_SYSTEM.exec(name) ?? [];
+  const words = plainWords(wordsOf(system));
+  const hosts = domains.map(domain => parse(domain));
+  const labelOf = (host: (typeof hosts)[number]) =>
+    wordsOf(host.domainWithoutSuffix ?? '').join('');
+  const labels = hosts.filter(host => !host.subdomain).map(labelOf);
+
+  const rank = rankByName(name);
+  const leads = labels.some(label => standsFor(label, words));
+  const main = MAIN_CAMPUS.test(site) || (leads && site === '' && rank === 'university');
+  const flagship = site !== '' && (main || leads);
+  const names = [
+    ...aliases,
+    ...domains.flatMap(domain => CAMPUS_NICKNAMES.get(domain) ?? []),
+    ...hosts.filter(host => host.subdomain).map(host => `${labelOf(host)} ${host.subdomain}`),
+    ...(flagship ? [system] : []),
+    ...clippedNames(words, main ? '' : site),
+  ];
+  return {
+    place: {id, name, state, kind: 'campus', lat, lng, timeZone},
+    size: SIZE[main ? 'main' : flagship ? 'flagship' : rank],
+    milesToEdge: 0,
+    aliases: names.filter(isNoAirport),
+    labels: labels.filter(isNoAirport),
+  };
+}
+
+const rankByName = (name: string) =>
+  MINOR.test(name) ? 'minor' : UNIVERSITY.test(name) ? 'university' : 'college';
+
+/** The campus whose domain is named for its whole system, as unc.edu and utexas.edu are, leads it. */
+const standsFor = (label: string, system: string[]) =>
+  label === initialsOf(system) ||
+  [label, label.replace(/^u/, '')].some(
+    start => start.length >= CLIPPED_LENGTH && shortName(system).startsWith(start),
+  );
+
+/** "UW Madison", "UMass Boston" and "Mich State". */
+function clippedNames(system: string[], site: string): string[] {
+  const [first = '', second = ''] = system;
+  const names = site && system.length > 1 ? [initialsOf(system)] : [];
+  if (first === 'university' && system.length === 2)
+    names.push(`U${second.slice(0, CLIPPED_LENGTH)}`);
+  if (second === 'state') names.push(`${first.slice(0, CLIPPED_LENGTH)} State`);
+  return names.map(name => `${name} ${site}`);
+}

@@ -1,0 +1,25 @@
+/** What students call a school, by its domain, where neither its name nor the domain says so. */
+export const CAMPUS_NICKNAMES = new Map(
+  Object.entries({
+    'berkeley.edu': ['Cal'],
+    'colorado.edu': ['CU Boulder'],
+    'cpp.edu': ['Cal Poly Pomona'],
+    'gatech.edu': ['Georgia Tech'],
+    'illinois.edu': ['UIUC', 'U of I', 'University of Illinois'],
+    'jhu.edu': ['Hopkins'],
+    'missouri.edu': ['Mizzou'],
+    'ncsu.edu': ['NC State'],
+    'sc.edu': ['USC'],
+    'tamu.edu': ['A&M'],
+    'ua.edu': ['Bama'],
+    'upenn.edu': ['Penn'],
+    'utexas.edu': ['UT'],
+    'vanderbilt.edu': ['Vandy'],
+    'villanova.edu': ['Nova'],
+    'vt.edu': ['Virginia Tech', 'VA Tech'],
+    'washington.edu': ['UW', 'UDub'],
+    'wm.edu': ['W&M'],
+    'wsu.edu': ['Wazzu'],
+    'wustl.edu': ['WashU'],
+  }),
+);
