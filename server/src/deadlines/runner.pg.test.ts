@@ -56,3 +56,19 @@ test('a deadline that schedules itself again is kept', async () => {
   await runner.runDue();
   expect(runs).toBe(2);
 });
+
+test('a steady stream of urgent work does not keep dated work waiting', async () => {
+  const done = [];
+  const runner = createDeadlineRunner(world.services, {
+    dated: async () => void done.push('dated'),
+    async urgent({db}, id) {
+      done.push('urgent');
+      if (Number(id) < 20) await schedule(db, 'urgent', String(Number(id) + 1), AT_ONCE);
+    },
+  });
+  await schedule(world.services.db, 'dated', 'x', world.clock.now());
+  await schedule(world.services.db, 'urgent', '1', AT_ONCE);
+  await runner.runDue();
+  expect(done.slice(0, 3)).toEqual(['urgent', 'dated', 'urgent']);
+  expect(done).toHaveLength(21);
+});

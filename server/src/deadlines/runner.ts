@@ -32,7 +32,7 @@ export function createDeadlineRunner(
   let stopped = false;
 
   // A lease, on the database's own clock, lets another process take over from one that died.
-  const claimNext = () =>
+  const claimNext = (upToId = Number.MAX_SAFE_INTEGER) =>
     db
       .updateTable('deadlines')
       .set({leasedUntil: sql`now() + interval '30 seconds'`})
@@ -41,6 +41,7 @@ export function createDeadlineRunner(
           .selectFrom('deadlines')
           .select('id')
           .where('dueAt', '<=', clock.now())
+          .where('id', '<=', upToId)
           .where('kind', '=', sql<string>`any(${kinds})`)
           .where(sql<boolean>`(leased_until is null or leased_until < now())`)
           .orderBy('dueAt')
@@ -50,12 +51,16 @@ export function createDeadlineRunner(
           .skipLocked(),
       )
       .returningAll()
+      .returning(sql<number>`(select max(id) from deadlines)`.as('newestId'))
       .executeTakeFirst();
 
-  async function drain() {
+  /** Leaves work added meanwhile to the next round, or urgent work would starve all that is dated. */
+  async function runRound(): Promise<boolean> {
+    let upToId: number | undefined;
     while (!stopped) {
-      const deadline = await claimNext();
-      if (!deadline) return;
+      const deadline = await claimNext(upToId);
+      if (!deadline) break;
+      upToId ??= deadline.newestId;
       const {id, kind, subjectId, revision, failures} = deadline;
       // A changed revision means that it was scheduled again meanwhile, and that stands.
       const unchanged = sql<boolean>`id = ${id} and revision = ${revision}`;
@@ -74,6 +79,11 @@ export function createDeadlineRunner(
       }
       await db.updateTable('deadlines').set({leasedUntil: null}).where('id', '=', id).execute();
     }
+    return upToId !== undefined;
+  }
+
+  async function drain() {
+    for (let foundWork = true; foundWork;) foundWork = await runRound();
   }
 
   const runDue = () => (latestRun = latestRun.then(drain, drain));

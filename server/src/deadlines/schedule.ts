@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 
-/** Due whatever the clock says, and ahead of dated work. */
+/** Due whatever the clock says, and ahead of the dated work in its round. */
 export const AT_ONCE = new Date(0);
 
 /**
