@@ -26,7 +26,10 @@ export const serialIdSchema = z
   .regex(/^\d{1,15}$/, 'That id is not valid');
 export const idParamsSchema = z.object({id: idSchema});
 export const instantSchema = z.iso.datetime({offset: true, error: 'Enter a date and time'});
-export const daySchema = z.iso.date('Enter a real date as YYYY-MM-DD');
+/** PostgreSQL has no year 0, and the days around 9999-12-31 don't fit the format. */
+export const daySchema = z.iso
+  .date({error: 'Enter a real date as YYYY-MM-DD', abort: true})
+  .refine(day => /^[12]/.test(day), 'Check the year');
 export const cursorSchema = typedText(400);
 export const emptySchema = z.object({});
 
