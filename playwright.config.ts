@@ -6,8 +6,6 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  // A busy machine can lose a tap. A test that needed its retry is still reported as flaky.
-  retries: process.env.CI ? 2 : 0,
   workers: Math.min(4, availableParallelism()),
   timeout: 90_000,
   expect: {timeout: 10_000},

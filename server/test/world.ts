@@ -14,6 +14,7 @@ import {
 import {randomUUID} from 'node:crypto';
 import {startSession} from '../src/accounts/sessions';
 import {createStandIn, type StandInOptions} from '../src/dev/stand-in';
+import {openFreshDatabase} from './fresh-database';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 type Headers = Record<string, string>;
@@ -35,7 +36,8 @@ export const TEST_START = new Date('2027-02-01T15:00:00Z');
 
 /** The whole server, with its clock held, and short ways to set a scene through its API. */
 export async function createWorld(options: StandInOptions = {}) {
-  const standIn = await createStandIn(options);
+  const database = options.databaseUrl ? undefined : await openFreshDatabase();
+  const standIn = await createStandIn({database, ...options});
   const {app, services, clock, workers} = standIn;
   clock.set(TEST_START);
 
