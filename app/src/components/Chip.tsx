@@ -1,9 +1,10 @@
 import type {PropsWithChildren, Ref} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useHaptics} from '../hooks/useHaptics';
+import {t} from '../i18n';
 import {makeStyles, type ColorName} from '../theme';
 import {Icon, type IconName} from './Icon';
-import {Row} from './layout';
+import {Row, UnreadDot} from './layout';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -14,6 +15,8 @@ export interface ChipProps extends Pick<TouchableProps, 'disabled' | 'onLayout' 
   detailColor?: ColorName;
   icon?: IconName;
   count?: number;
+  /** Marks unread messages behind this choice. */
+  dot?: boolean;
   selected?: boolean;
   /** Shares the width of a wrapping row with its neighbours. */
   grow?: boolean;
@@ -29,6 +32,7 @@ export function Chip({
   detailColor = 'muted',
   icon,
   count,
+  dot,
   selected,
   grow,
   role = selected === undefined ? 'button' : 'radio',
@@ -43,7 +47,7 @@ export function Chip({
     <Touchable
       {...rest}
       role={role}
-      label={accessibilityLabel}
+      label={accessibilityLabel ?? (dot ? t('common.unreadTab', {tab: label}) : undefined)}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       onPress={() => {
         haptic('selection');
@@ -61,6 +65,7 @@ export function Chip({
           </Text>
         )}
       </View>
+      {dot && <UnreadDot />}
       {count !== undefined && (
         <View style={[styles.bubble, selected && styles.selectedBubble]}>
           <Text variant="caption" weight={700} color="brand" align="center" tabular>

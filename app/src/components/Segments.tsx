@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {Animated, View} from 'react-native';
 import {useHaptics} from '../hooks/useHaptics';
+import {t} from '../i18n';
 import {makeStyles, useLargeText} from '../theme';
+import {UnreadDot} from './layout';
 import {useSpring} from './motion';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -9,7 +11,7 @@ import {Touchable} from './Touchable';
 const INSET = 3;
 
 interface Props<Value> {
-  options: readonly {value: Value; label: string; count?: number}[];
+  options: readonly {value: Value; label: string; count?: number; dot?: boolean}[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -42,6 +44,7 @@ export function Segments<Value extends string | number>({options, value, onChang
             key={option.value}
             role="tab"
             aria-selected={active}
+            label={option.dot ? t('common.unreadTab', {tab: option.label}) : undefined}
             onPress={() => {
               haptic('selection');
               onChange(option.value);
@@ -50,6 +53,7 @@ export function Segments<Value extends string | number>({options, value, onChang
             <Text weight={active ? 700 : 600} color={active ? 'brand' : 'muted'} align="center">
               {option.count === undefined ? option.label : `${option.label} (${option.count})`}
             </Text>
+            {option.dot && <UnreadDot />}
           </Touchable>
         );
       })}
@@ -62,6 +66,6 @@ const useStyles = makeStyles(({colors, radius, space, shadow}) => ({
   across: {flexDirection: 'row'},
   thumb: {borderRadius: radius.control - INSET, backgroundColor: colors.raised, boxShadow: shadow},
   sliding: {position: 'absolute', top: INSET, bottom: INSET, left: INSET},
-  segment: {padding: space.xs},
+  segment: {flexDirection: 'row', alignItems: 'center', gap: 6, padding: space.xs},
   equal: {flex: 1},
 }));

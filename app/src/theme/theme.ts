@@ -1,7 +1,8 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {radius, space} from './metrics';
 import {palettes} from './palettes';
 import {type} from './typography';
+import {useIsDark} from './useIsDark';
 
 const themeFor = (scheme: keyof typeof palettes) => ({
   dark: scheme === 'dark',
@@ -16,7 +17,7 @@ export type Theme = ReturnType<typeof themeFor>;
 
 const themes = {light: themeFor('light'), dark: themeFor('dark')};
 
-export const useTheme = (): Theme => themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+export const useTheme = (): Theme => themes[useIsDark() ? 'dark' : 'light'];
 
 /** Makes a hook that gives styles for the current theme, each built once. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
