@@ -101,11 +101,11 @@ const envelopeChange: Change = fc.oneof(
   })),
 );
 
-/** A valid call with one or two things wrong: mostly its fields, and otherwise how it is sent. */
-export function oddRequests(operation: Operation, valid: Draft): fc.Arbitrary<Draft> {
-  const ofFields = fieldChanges(operation, valid).map(arbitrary => ({weight: 2, arbitrary}));
-  const change = fc.oneof(envelopeChange, ...ofFields);
-  return fc
-    .tuple(change, fc.oneof(fc.constant(undefined), fc.constant(undefined), change))
-    .map(([first, second]) => (second ? second(first(valid)) : first(valid)));
+/** For each field, and for how the call is sent: a valid call with that wrong, and at times more. */
+export function oddRequests(operation: Operation, valid: Draft): fc.Arbitrary<Draft>[] {
+  const changes = [envelopeChange, ...fieldChanges(operation, valid)];
+  const atTimes = fc.oneof({weight: 3, arbitrary: fc.constant(undefined)}, fc.oneof(...changes));
+  return changes.map(change =>
+    fc.tuple(change, atTimes).map(([spoil, first]) => spoil(first?.(valid) ?? valid)),
+  );
 }

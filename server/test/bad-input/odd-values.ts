@@ -3,7 +3,7 @@ import {encodeCursor} from '../../src/db/paging';
 
 // prettier-ignore
 const TEXTS = [
-  '', ' ', '\0', 'a\0b', '\ud800', 'a\udfffb', '\uffff', '\u202e', '\u200b', '\r\nBcc: a@b.edu', 'İ', 'ß',
+  '', ' ', '\0', '\ud800', '\uffff', '\u202e', '\u200b', '\r\nBcc: a@b.edu', 'İ', 'ß',
   '%', '%00', '_', '\\', '"', "'; --", '{a,b}', '(', '[', '*', '$&', '../..', '<b>', '=1+1', '٣', '𠮷',
   '__proto__', 'constructor', 'toString', 'null', 'true', 'campus:', 'campus:x', '00000', '@', 'a@b',
   '00000000-0000-0000-0000-000000000000', 'FFFFFFFF-FFFF-FFFF-FFFF-FFFFFFFFFFFF',
@@ -11,13 +11,13 @@ const TEXTS = [
 ];
 // prettier-ignore
 const NUMBERS = [
-  0, -1, 1, 0.5, 4.5, 8, 90, -180, 2 ** 15, 2 ** 31 - 1, 2 ** 31, -(2 ** 31) - 1, 1e15 - 1, 8.64e15 + 1,
-  2 ** 53 - 1, 1 - 2 ** 53, 2 ** 63, 1e308, -1e308, 5e-324,
+  0, -1, 1, 0.5, 4.5, 8, 90, -180, 2 ** 15, 2 ** 31 - 1, -(2 ** 31) - 1, 1e15 - 1, 8.64e15 + 1,
+  2 ** 63, 1e308, -1e308, 5e-324,
 ];
 // prettier-ignore
 const DAYS = [
-  '0000-01-01', '0000-02-29', '0001-01-01', '0099-12-31', '1582-10-10', '1883-11-18', '1900-01-01',
-  '1969-12-31', '2027-02-29', '2027-03-14', '2027-11-07', '2038-01-19', '2999-12-31', '9999-12-31',
+  '0000-02-29', '0001-01-01', '0099-12-31', '1582-10-10', '1883-11-18', '1900-01-01',
+  '1969-12-31', '2027-02-29', '2027-03-14', '2027-11-07', '2038-01-19', '2999-12-31',
 ];
 // prettier-ignore
 const TIMES = [
@@ -25,17 +25,23 @@ const TIMES = [
   'T12:00:00.123456789012Z', 'T12:00:00',
 ];
 
+// What PostgreSQL can't hold is drawn most often, so that even a short run tries it on each field.
+const unstorableText = fc.constantFrom('a\0b', 'a\0b', 'a\udfffb');
+const unstorableNumber = fc.constantFrom(2 ** 31, 2 ** 53 - 1, 1 - 2 ** 53);
+const unstorableDay = fc.constantFrom('0000-01-01', '9999-12-31');
+
 export const oddText = fc.oneof(
+  {weight: 3, arbitrary: unstorableText},
   {weight: 3, arbitrary: fc.constantFrom(...TEXTS)},
   fc.string({unit: 'binary'}),
   fc.string({unit: 'grapheme'}),
 );
-const number = fc.constantFrom(...NUMBERS);
+const number = fc.oneof(unstorableNumber, fc.constantFrom(...NUMBERS));
 const numeral = fc.oneof(
   number.map(String),
   fc.constantFrom('NaN', 'Infinity', '1e999', '0x10', '-0', '007', '9'.repeat(30)),
 );
-const day = fc.constantFrom(...DAYS);
+const day = fc.oneof(unstorableDay, fc.constantFrom(...DAYS));
 const instant = fc.tuple(day, fc.constantFrom(...TIMES)).map(parts => parts.join(''));
 
 const key = fc.oneof(number, instant, fc.constantFrom('\0', 'x'), fc.uuid());

@@ -32,7 +32,7 @@ function faultIn(reply?: LightMyRequestResponse): string | undefined {
   return isJson && errorSchema.safeParse(reply.json()).success ? undefined : 'a misshapen error';
 }
 
-/** Sends each route of the OpenAPI document its valid calls, spoiled, in a new scene. */
+/** Sends each route of the OpenAPI document its valid calls, spoiled `calls` times a field. */
 export async function tryRoutes(world: World, {seed, calls}: {seed: number; calls: number}) {
   const {db} = world.services;
   const scene = await setScene(world);
@@ -46,14 +46,19 @@ export async function tryRoutes(world: World, {seed, calls}: {seed: number; call
   for (const [index, [route, callsOf]] of Object.entries(CALLS).entries()) {
     const [method = '', path = ''] = route.split(' ');
     const operation = paths[path]?.[method.toLowerCase()] ?? {};
-    const requests: fc.Arbitrary<Draft>[] = [];
+    const requests: fc.Arbitrary<Draft>[][] = [];
     for (const viewer of VIEWERS.map(name => scene.people[name])) {
       for (const call of await callsOf(scene, viewer)) {
         requests.push(oddRequests(operation, await draftOf({token: viewer.token, ...call})));
       }
     }
-    if (requests.length === 0) continue;
-    const drafts = fc.sample(fc.oneof(...requests), {seed: seed * 1000 + index, numRuns: calls});
+    const drafts = (requests[0] ?? []).flatMap((_, field) =>
+      fc.sample(fc.oneof(...requests.map(ofCall => ofCall[field]!)), {
+        seed: seed * 100_000 + index * 100 + field,
+        numRuns: calls,
+        unbiased: true,
+      }),
+    );
     for (const draft of drafts) {
       const sent = world.app.inject({
         method: method as InjectOptions['method'],
