@@ -51,8 +51,9 @@ export function campusListing({aliases, domains = [], ...campus}: Campus): Listi
     ...aliases,
     ...domains.flatMap(domain => CAMPUS_NICKNAMES.get(domain) ?? []),
     ...hosts.filter(host => host.subdomain).map(host => `${labelOf(host)} ${host.subdomain}`),
-    ...(flagship ? [system] : []),
-    ...clippedNames(words, main ? '' : site),
+    ...(flagship ? [system, ...clippedNames(words, '')] : []),
+    ...(flagship && main ? [] : clippedNames(words, site)),
+    ...(words[1] === 'state' && site && !main ? [`${site} State`] : []),
   ];
   return {
     place: {id, name, state, kind: 'campus', lat, lng, timeZone},

@@ -37,13 +37,15 @@ function withinDetour(path: Path, directory: Directory): Stop[] {
   backwards.run({
     weights,
     starts: path.steps.map(({node, minutes}) => ({node, total: path.minutes - minutes})),
-    visit: node => (aside.totalAt(node) > MAX_MINUTES_OFF_ROUTE ? 'skip' : 'expand'),
+    within: aside,
+    visit: () => 'expand',
   });
 
   const finder = new StopFinder(longest);
   forwards.run({
     weights,
     starts: path.steps.map(({node, minutes}) => ({node, total: minutes})),
+    within: aside,
     visit(node, minutes, start, arc) {
       const minutesToGo = backwards.totalAt(node);
       if (minutes + minutesToGo > longest) return 'skip';

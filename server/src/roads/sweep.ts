@@ -10,6 +10,8 @@ export interface SweepRules {
   starts: {node: number; total: number}[];
   /** Never more than what is still to pay from a node. It steers the sweep towards a goal. */
   estimate?: (node: number) => number;
+  /** Keeps to the nodes that this other sweep last visited. */
+  within?: Sweep;
   /** Called once for each node, cheapest first. A skipped node's neighbours are not explored. */
   visit: (node: number, total: number, start: number, arc: number) => 'expand' | 'skip' | 'stop';
 }
@@ -25,18 +27,16 @@ export class Sweep {
   /** `round` once a node is reached and `round + 1` once visited; anything less is stale. */
   private readonly marks: Float64Array;
   private round = 0;
-  private readonly queue: FlatQueue<number>;
+  private readonly queue = new FlatQueue<number>();
 
   constructor(private readonly network: RoadNetwork) {
-    // Each arc and each start is offered at most once.
-    this.queue = new FlatQueue(network.ends.length + network.nodeCount);
     this.totals = new Float64Array(network.nodeCount);
     this.arrivedBy = new Int32Array(network.nodeCount);
     this.startOf = new Int32Array(network.nodeCount);
     this.marks = new Float64Array(network.nodeCount);
   }
 
-  run({weights, starts, estimate, visit}: SweepRules): void {
+  run({weights, starts, estimate, within, visit}: SweepRules): void {
     const {totals, arrivedBy, startOf, marks, queue} = this;
     const {heads, arcsFrom} = this.network;
     const reached = (this.round += 2);
@@ -63,7 +63,7 @@ export class Sweep {
       if (next === 'skip') continue;
       for (let at = arcsFrom.start[node]!, end = arcsFrom.start[node + 1]!; at < end; at++) {
         const head = heads[at]!;
-        if (marks[head] === visited) continue;
+        if (marks[head] === visited || within?.totalAt(head) === Infinity) continue;
         const arc = arcsFrom.items[at]!;
         offer(head, total + weights[arc >> 1]!, arc, start);
       }
