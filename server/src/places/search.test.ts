@@ -83,6 +83,10 @@ describe('searching for a place', () => {
     );
   });
 
+  it('offers no typos of a name that is just begun', () => {
+    for (const {name} of geography.searchPlaces('bing')) expect(name).toMatch(/Bing/);
+  });
+
   it('prefers a namesake near the student, unless it is only a village', () => {
     const firstNear = (typed, campus) => label(geography.searchPlaces(typed, find(campus))[0]);
     expect(firstNear('springfield', 'mit')).toBe('Springfield, MA');

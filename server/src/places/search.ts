@@ -25,6 +25,8 @@ const NEARLY_WHOLE = {fit: 1.4, keyLength: 7};
 const ONLY_A_STATE = {byName: 1, byCode: -0.7, bySlip: -2};
 const IN_GUESSED_STATE = -1.5;
 const SLIP = -3;
+/** Text this short that begins a name is no typo: "bing" is not King. */
+const JUST_BEGUN_LENGTH = 4;
 /** A shorter name found among other words is likely to be chance. */
 const MIN_EMBEDDED_LENGTH = 3;
 const NEARNESS = 1.5;
@@ -74,7 +76,8 @@ function match(indexes: NameIndex[], {readings, state, words}: Query): Map<Listi
     const fit = ONLY_A_STATE[words.join('').length > state.length ? 'byName' : 'byCode'];
     for (const town of largestTownsIn(state)) offer(town, fit);
   }
-  if (exact || fits.size >= MAX_RESULTS) return fits;
+  const enough = words.join('').length <= JUST_BEGUN_LENGTH ? 1 : MAX_RESULTS;
+  if (exact || fits.size >= enough) return fits;
   const misspelt = state ? undefined : stateNearly(words.join(''));
   if (misspelt) for (const town of largestTownsIn(misspelt)) offer(town, ONLY_A_STATE.bySlip);
   tryEach(readings, (index, it) => index.eachNearMatch(it.key, scorer(it, SLIP)));

@@ -71,6 +71,7 @@ describe('a route', () => {
     ['Philadelphia', 'Albany NY', 'New York City', 'a city that it bypasses'],
     ['Trenton', 'Paramus', 'New York City', 'a city across the river and the state line'],
     ['nyu', 'Boston', 'New York City', 'the city that it starts in'],
+    ['Ithaca', 'nyc', 'Chinchilla', 'a village beside a stop'],
     ['Boston', 'nyc', 'North Stamford', 'a district in place of a town'],
   ])('from %s to %s does not stop at %s, %s', (from, to, town) => {
     expect(stopNames(from, to)).not.toContain(town);

@@ -9,6 +9,8 @@ const MIN_SPACING_MILES = 8;
 const CLOSE_SPACING_MILES = 4;
 /** A stretch this long without a stop takes a place that was too near its neighbour. */
 const LONG_GAP_MILES = 16;
+/** A village has too few riders to be worth a second stop so close. */
+const VILLAGE_POPULATION = 2500;
 /** Riders look for a town by name, so one this large stays a stop beside a campus or airport. */
 const NAMED_POPULATION = 30_000;
 const CITY_POPULATION = 75_000;
@@ -54,7 +56,8 @@ function crowdsOut(kept: Candidate, {miles, kind, size}: Candidate): boolean {
   return kept.kind === kind && (size < CITY_POPULATION || apart < CLOSE_SPACING_MILES);
 }
 
-function splitsLongGap({miles}: Candidate, kept: Candidate[], whole: Progress): boolean {
+function splitsLongGap({miles, size}: Candidate, kept: Candidate[], whole: Progress): boolean {
+  if (size < VILLAGE_POPULATION) return false;
   let behind = miles;
   let ahead = whole.miles - miles;
   for (const other of kept) {
