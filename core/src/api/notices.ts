@@ -26,9 +26,16 @@ export const readMarkSchema = z.object({upTo: serialIdSchema});
 
 export const pushTokenSchema = z.object({pushToken: typedLine(1000, 'Give a push token')});
 
+export const tripListSchema = z.object({
+  kind: z.enum(['bookings', 'posted']),
+  when: z.enum(['upcoming', 'past']),
+});
+export type TripList = z.infer<typeof tripListSchema>;
+
 export const unreadSchema = z.object({
   bookingIds: z.array(z.string()).describe('Threads with unread messages'),
   tripIds: z.array(z.string()).describe('The trips of those threads'),
+  lists: z.array(tripListSchema).describe('Where Trips lists each of those threads'),
   notices: z.int().describe('Unread notices, counted up to 99'),
   latestNoticeId: z.string().nullable().describe('The newest unread notice'),
 });

@@ -10,7 +10,7 @@ import type {Api, Feature} from '../http/feature';
 import {issueTicket, visitorOf} from './admission';
 import {readMessages} from './messages';
 import {addSocketRoute} from './socket-route';
-import {loadThread} from './thread';
+import {loadReadableThread} from './thread';
 import {markThreadRead} from './unread';
 
 export const chat: Feature = {
@@ -29,7 +29,7 @@ export const chat: Feature = {
       },
       async request => {
         const visitor = visitorOf(request);
-        const {closedReason} = await loadThread(services, visitor);
+        const {closedReason} = await loadReadableThread(services, visitor);
         const page = await readMessages(services.db, visitor, request.query);
         return {...page, open: closedReason === null, closedReason};
       },
@@ -46,7 +46,7 @@ export const chat: Feature = {
         },
       },
       async request => {
-        const thread = await loadThread(services, visitorOf(request));
+        const thread = await loadReadableThread(services, visitorOf(request));
         await markThreadRead(services, thread, Number(request.body.upTo));
         return {};
       },

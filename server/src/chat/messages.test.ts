@@ -155,3 +155,14 @@ test('unread messages make one dot and one notice, which reading clears', async 
   expect(await messageNotices()).toMatchObject([{read: true}]);
   expect(await world.mailTo(driver.email)).toEqual(mailBefore);
 });
+
+test('an unread thread names the list that holds it, for each side', async () => {
+  const {id, driver, rider, riderChat, driverChat} = await talking();
+  const lists = async student => (await student.get('/me/unread')).body.lists;
+  await riderChat.send('Sorry');
+  await driverChat.send('No matter');
+  expect(await lists(rider)).toEqual([{kind: 'bookings', when: 'upcoming'}]);
+  await world.succeeded(rider.post(`/bookings/${id}/cancel`));
+  expect(await lists(rider)).toEqual([{kind: 'bookings', when: 'past'}]);
+  expect(await lists(driver)).toEqual([{kind: 'posted', when: 'upcoming'}]);
+});

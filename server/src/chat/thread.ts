@@ -64,7 +64,7 @@ function whyClosed({booked, blocked, otherGone}: Standing, ended: boolean): Clos
   return otherGone ? 'unavailable' : null;
 }
 
-export async function loadThread({database, clock}: Services, visitor: Visitor): Promise<Thread> {
+async function loadThread({database, clock}: Services, visitor: Visitor): Promise<Thread> {
   const {bookingId, viewerId, sessionHash} = visitor;
   const [found] = await database.prepared<Standing>(FIND_STANDING, [
     bookingId,
@@ -84,9 +84,18 @@ export async function loadThread({database, clock}: Services, visitor: Visitor):
   };
 }
 
+const refusal = (reason: ClosedReason) => forbidden('chat_closed', CLOSED_MESSAGES[reason]);
+
+/** A thread that closed early can be read until its time is up, so that it can be reported. */
+export async function loadReadableThread(services: Services, visitor: Visitor): Promise<Thread> {
+  const thread = await loadThread(services, visitor);
+  if (thread.closedReason === 'ended') throw refusal('ended');
+  return thread;
+}
+
 export async function loadOpenThread(services: Services, visitor: Visitor): Promise<Thread> {
   const thread = await loadThread(services, visitor);
-  if (thread.closedReason) throw forbidden('chat_closed', CLOSED_MESSAGES[thread.closedReason]);
+  if (thread.closedReason) throw refusal(thread.closedReason);
   return thread;
 }
 

@@ -1,3 +1,5 @@
+import type {TripList} from '@carpool/core';
+import {UPCOMING} from '../bookings/rules';
 import type {Db} from '../db/database';
 import {markNoticesRead} from '../notices/list';
 import {notify} from '../notices/notify';
@@ -68,7 +70,8 @@ export async function listUnreadThreads({db, clock}: Services, userId: string) {
   const threads = await db
     .selectFrom('unreadThreads')
     .innerJoin('bookings', 'bookings.id', 'unreadThreads.bookingId')
-    .select(['bookingId', 'tripId'])
+    .innerJoin('trips', 'trips.id', 'bookings.tripId')
+    .select(['bookingId', 'tripId', 'riderId', 'bookings.status', 'trips.status as tripStatus'])
     .where('userId', '=', userId)
     .where('closesAt', '>', clock.now())
     .orderBy('closesAt')
@@ -77,5 +80,12 @@ export async function listUnreadThreads({db, clock}: Services, userId: string) {
   return {
     bookingIds: threads.map(({bookingId}) => bookingId),
     tripIds: [...new Set(threads.map(({tripId}) => tripId))],
+    lists: threads.map(({riderId, status, tripStatus}): TripList => {
+      const riding = riderId === userId;
+      const over = riding
+        ? !UPCOMING.some(upcoming => upcoming === status)
+        : tripStatus === 'completed' || tripStatus === 'cancelled';
+      return {kind: riding ? 'bookings' : 'posted', when: over ? 'past' : 'upcoming'};
+    }),
   };
 }
