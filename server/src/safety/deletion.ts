@@ -69,6 +69,7 @@ export async function finishDeletion(services: Services, userId: string): Promis
     for (const table of ['notices', 'alerts', 'sessions', 'passwordResets'] as const) {
       await trx.deleteFrom(table).where('userId', '=', userId).execute();
     }
+    await trx.deleteFrom('cars').where('ownerId', '=', userId).execute();
     await trx
       .deleteFrom('blocks')
       .where(block => block('blockerId', '=', userId).or('blockedId', '=', userId))

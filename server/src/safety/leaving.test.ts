@@ -67,6 +67,7 @@ describe('deleting an account', () => {
       refundCents: 4000,
     });
     expect(await tablesHolding('Private Lane')).toEqual([]);
+    expect(await tablesHolding(dana.carId)).not.toContain('cars');
   });
 
   test("cancels a rider's seat under the normal rules, and keeps the ledger", async () => {
