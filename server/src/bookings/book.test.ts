@@ -161,3 +161,11 @@ test('a ride out in the morning and back that evening can both be booked', async
   const {body} = await rider.get('/me/bookings');
   expect(body.bookings.map(({id}) => id)).toEqual([booking.id, evening.id]);
 });
+
+test.each(['<b>hi</b>', "';--", '=1+1'])('the name %s stays text in mail', async name => {
+  const {driver, pay} = await postedScene(world);
+  await world.succeeded(pay({}, await world.student({name})));
+  expect(await world.mailTo(driver.email)).toMatchObject([
+    {subject: `${name} booked seat 2`, text: expect.stringContaining(`${name} is riding`)},
+  ]);
+});

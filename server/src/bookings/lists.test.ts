@@ -82,3 +82,14 @@ test('a rating is owed by each side from boarding until given or 14 days pass', 
   await world.advance(14 * DAY + 1);
   expect(await owedBy(driver)).toEqual([]);
 });
+
+test('acceptance check 12: the answers that a phone saves hold the code, and it still works', async () => {
+  const {rider, booking, read, goTo, enterCode} = await bookedScene(world);
+  const {bookings} = await world.succeeded(rider.get('/me/bookings?when=upcoming'));
+  const saved = await read();
+  expect(saved).toMatchObject({pickupCode: booking.pickupCode, trip: booking.trip});
+  expect(bookings).toMatchObject([{id: booking.id, pickupCode: saved.pickupCode}]);
+  // The rider's phone makes no further call.
+  await goTo(0);
+  expect((await enterCode(saved.pickupCode)).body.status).toBe('boarded');
+});
