@@ -1,4 +1,5 @@
 import {HOUR, MINUTE} from '@carpool/core';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 import {codeField, heading, heldBooking, holdsOf, shownCode} from './paying';
 
@@ -19,6 +20,7 @@ test('acceptance check 6: the right code boards the rider and credits $36', asyn
   await codeField(page).pressSequentially(await shownCode(riderPhone));
   await expect(shown(page, '$36.00 credited to you, after a $4.00 fee')).toBeVisible();
   await expect(button(page, 'Rate Sam')).toBeVisible();
+  await expectAccessible(page);
   expect((await driver.get(`/bookings/${booking.id}`)).body).toMatchObject({
     status: 'boarded',
     driverShareCents: 3600,
@@ -47,6 +49,7 @@ test('acceptance check 7: five wrong codes lock entry for 15 minutes', async ({o
   await world.advance(14 * MINUTE);
   await page.reload();
   await expect(shown(page, 'Code entry is locked')).toBeVisible();
+  await expectAccessible(page);
   await world.advance(MINUTE);
   await page.reload();
   await button(page, 'Enter code').click();
@@ -79,6 +82,7 @@ test('Mark complete warns of a rider without a code, which can still be entered'
   const page = await open(driver, myTrip);
   await button(page, 'Mark complete').click();
   await expect(shown(page, /entered a code for Sam.* by Thu 10:00 PM/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, /^Complete$/).click();
   await expect(button(page, 'Cancel trip')).toBeHidden();
 

@@ -1,7 +1,8 @@
 import {HOUR, type Trip} from '@carpool/core';
 import type {Page} from '@playwright/test';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
-import {expectAccessible} from './legibility';
+import {useLargeText} from './legibility';
 import {
   cardField,
   fillTestCard,
@@ -36,8 +37,9 @@ test('a rider sees the terms, pays with a double tap and gets one booking', asyn
   const page = await open(rider, `trips/${trip.id}`);
   const sent = watchPayments(page);
   await tapSeat(page, 2);
-  await expect(shown(page, 'Free until Tue 10:00 AM, then $28.00 back')).toBeVisible();
+  await expect(shown(page, 'Cancel free until Tue 10:00 AM, then get $28.00 back')).toBeVisible();
   await expect(shown(page, 'By the clock tower')).toBeVisible();
+  await expectAccessible(page);
 
   await button(page, 'Continue to payment').click();
   await expect(page.getByRole('dialog').getByText('no real money moves')).toBeVisible();
@@ -47,7 +49,7 @@ test('a rider sees the terms, pays with a double tap and gets one booking', asyn
   await expect(cardField(page, 'Card number')).toHaveAccessibleDescription(/Only test cards/);
   await expect(cardField(page, 'Expiry')).toHaveAccessibleDescription(/MM\/YY/);
   await expect(cardField(page, 'Card number')).toBeFocused();
-  await expectAccessible(page, '[role=dialog]');
+  await expectAccessible(page);
 
   await cardField(page, 'Card number').fill('4242-4242-4242-4242');
   await cardField(page, 'Expiry').fill('4/2030');
@@ -55,6 +57,7 @@ test('a rider sees the terms, pays with a double tap and gets one booking', asyn
   await button(page, 'Pay $40.00').dblclick();
   await expectBooked(page);
   expect(await shownCode(page)).toMatch(/^\d{6}$/);
+  await expectAccessible(page);
   expect(await holdsOf(world)).toMatchObject(ONE_HOLD);
   expect(sent.map(({body}) => JSON.parse(body))).toEqual([
     {
@@ -186,6 +189,7 @@ test('an injected 409, 422 and time-out each show the right message', async ({op
   await injectFault(world, BOOK, 409);
   await button(page, 'Pay $40.00').click();
   await expect(shown(page, 'Seat just taken')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Seat 3, free').click();
 
   await injectFault(world, BOOK, 422);
@@ -199,6 +203,44 @@ test('an injected 409, 422 and time-out each show the right message', async ({op
   expect(sent[3]).toEqual(sent[2]);
   expect(new Set(sent.map(({key}) => key)).size).toBe(3);
   expect(await holdsOf(world)).toMatchObject(ONE_HOLD);
+});
+
+test('when no retry gets an answer the rider is told, and paying again is safe', async ({
+  open,
+  page,
+  world,
+}) => {
+  const {rider, checkout} = await tripOnOffer(world);
+  await page.clock.install();
+  await open(rider, checkout);
+  const sent = watchPayments(page);
+  await page.route('**/trips/*/bookings', route => route.fulfill({status: 503}));
+  await fillTestCard(page);
+  await button(page, 'Pay $40.00').click();
+  await expect(async () => {
+    await page.clock.fastForward('00:08');
+    await expect(shown(page, "We couldn't confirm your payment")).toBeInViewport({timeout: 200});
+  }).toPass({intervals: [100]});
+
+  await page.unrouteAll();
+  await button(page, 'Pay $40.00').click();
+  await expectBooked(page);
+  expect(new Set(sent.map(({key}) => key)).size).toBe(1);
+});
+
+test('"Seat just taken" is in view on a small phone with large text', async ({
+  open,
+  page,
+  world,
+}) => {
+  const {rider, checkout} = await tripOnOffer(world);
+  await page.setViewportSize({width: 320, height: 640});
+  await useLargeText(page);
+  await open(rider, checkout);
+  await fillTestCard(page);
+  await injectFault(world, BOOK, 409);
+  await button(page, 'Pay $40.00').click();
+  await expect(page.getByRole('dialog').getByText('Seat just taken')).toBeInViewport();
 });
 
 test('a booking whose answer never arrived is found, not made again', async ({open, world}) => {
@@ -220,6 +262,7 @@ test('a rider whose hold could not be renewed gives another card', async ({open,
   await world.advance(169 * HOUR);
   const page = await open(rider, detail);
   await expect(shown(page, 'Give another card by Tue 10:00 AM')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Give another card').click();
   await button(page, 'Use test card').click();
   await button(page, 'Hold $40.00 on this card').click();
@@ -227,10 +270,22 @@ test('a rider whose hold could not be renewed gives another card', async ({open,
   await expect(shown(page, 'Your card needs replacing')).toBeHidden();
 });
 
+test('a booking that gets no other card expires, and can be made again', async ({open, world}) => {
+  const {rider, trip, detail} = await heldBooking(world, {hoursAhead: 240}, 'tok_declines_later');
+  await world.advance(169 * HOUR);
+  await world.advance(23 * HOUR);
+  const page = await open(rider, detail);
+  await expect(heading(page, 'This booking expired')).toBeVisible();
+  await expect(page.getByTestId('receipt')).toContainText('You paid$0.00');
+  await button(page, 'Book a seat again').click();
+  await expect(page).toHaveURL(new RegExp(`/trips/${trip.id}`));
+});
+
 test('Trips starts empty, then pages through every booking', async ({open, world}) => {
   const [driver, rider] = [await world.driver(), await world.student()];
   const page = await open(rider, 'trips');
   await expect(shown(page, 'Nothing booked yet')).toBeVisible();
+  await expectAccessible(page);
   for (let index = 0; index < 22; index++) {
     const options = {hoursAhead: 24 * (index + 1), priceCents: 2000 + index * 100};
     await world.book(rider, await world.postTrip(driver, options));

@@ -1,4 +1,5 @@
 import {HOUR} from '@carpool/core';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 import {heading, heldBooking, holdsOf, injectFault} from './paying';
 
@@ -12,7 +13,7 @@ test('acceptance check 9: cancelling 72 hours ahead refunds $40', async ({open, 
   await button(page, 'Cancel booking').click();
   await expect(page.getByRole('dialog')).toContainText('Your refund$40.00');
   await button(page, 'Yes, cancel').click();
-  await expect(shown(page, '$40.00 of $40.00 went back to your card')).toBeVisible();
+  await expect(shown(page, 'The full $40.00 went back to your card')).toBeInViewport();
   await expect(page.getByRole('img', {name: /^Pickup code/})).toBeHidden();
   expect(await holdsOf(world)).toMatchObject([{state: 'voided', capturedCents: 0}]);
 
@@ -20,6 +21,7 @@ test('acceptance check 9: cancelling 72 hours ahead refunds $40', async ({open, 
   await expect(shown(page, 'Nothing booked yet')).toBeVisible();
   await page.getByRole('radio', {name: 'Past'}).click();
   await expect(button(page, /Cancelled, Seat 2/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('acceptance check 10: cancelling 24 hours ahead refunds $28', async ({open, world}) => {
@@ -27,6 +29,7 @@ test('acceptance check 10: cancelling 24 hours ahead refunds $28', async ({open,
   const page = await open(rider, detail);
   await button(page, 'Cancel booking').click();
   await expect(page.getByRole('dialog')).toContainText('Your refund$28.00');
+  await expectAccessible(page);
   await button(page, 'Yes, cancel').click();
   await expect(page.getByTestId('receipt')).toContainText('Late cancellation fee$12.00');
   expect((await rider.get(`/bookings/${booking.id}`)).body).toMatchObject({

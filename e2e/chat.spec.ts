@@ -1,7 +1,8 @@
+import {DAY, shift} from '@carpool/core';
 import type {Page, WebSocketRoute} from '@playwright/test';
 import {bookedPair, openChat} from '../server/test/chat-client';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
-import {expectAccessible} from './legibility';
 
 const field = (page: Page) => page.getByRole('textbox', {name: 'Message'});
 const bubble = (page: Page, name: RegExp) => page.getByRole('group', {name});
@@ -27,7 +28,7 @@ test('a rider and a driver talk, led there by unread dots', async ({open, otherP
   await expect(shown(driverPhone, '<b>hi</b>')).toBeVisible();
   await say(driverPhone, 'By the library at 10');
   await expect(bubble(riderPhone, /^Dana: By the library at 10/)).toBeVisible();
-  await expectAccessible(riderPhone, 'body');
+  await expectAccessible(riderPhone);
   await button(driverPhone, 'Back').click();
   await expect(button(driverPhone, 'Message Sam')).toBeVisible();
 });
@@ -79,6 +80,7 @@ test('earlier messages load, and text that is too long is kept', async ({open, w
   for (let number = 1; number <= 52; number++) await driverChat.send(`Line ${number}.`);
   const page = await open(rider, `bookings/${id}/chat`);
   await expect(shown(page, 'Line 52.')).toBeInViewport();
+  await expectAccessible(page);
   await button(page, 'Show earlier messages').click();
   await expect(shown(page, 'Line 1.')).toBeVisible();
 
@@ -106,6 +108,27 @@ test('a block closes the thread on both phones', async ({open, otherPhone, world
   await expect(shown(riderPhone, 'Say hello to Dana')).toBeVisible();
   await button(riderPhone, 'Report Dana').click();
   await expect(riderPhone).toHaveURL(/\/report\?bookingId=/);
+});
+
+test('dots lead to a message about a past ride, which can be read for 7 days', async ({
+  open,
+  world,
+}) => {
+  const {id, trip, rider, driver} = await bookedPair(world);
+  const departAt = new Date(trip.departAt);
+  await world.setClock(shift(departAt, DAY));
+  await (await openChat(world.url, id, rider)).send('I left my scarf');
+  const page = await open(driver, 'trips');
+  await page.getByRole('tab', {name: 'Posted trips, unread messages'}).click();
+  await page.getByRole('radio', {name: 'Past, unread messages'}).click();
+  await button(page, /New message/).click();
+  await button(page, 'New message from Sam').click();
+  await expect(bubble(page, /^Sam: I left my scarf/)).toBeVisible();
+
+  await world.setClock(shift(departAt, 7 * DAY));
+  await page.reload();
+  await expect(shown(page, 'This chat has ended')).toBeVisible();
+  await expect(shown(page, 'I left my scarf')).toBeHidden();
 });
 
 test("someone else's thread can't be found", async ({open, world}) => {

@@ -1,11 +1,11 @@
 import type {Page} from '@playwright/test';
 import {bookedPair, openChat} from '../server/test/chat-client';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
-import {expectAccessible} from './legibility';
 
 interface Tray {
   asked: number;
-  shown: {title: string; onclick?: () => void}[];
+  shown: {title: string; closed?: true; onclick?: () => void}[];
 }
 declare const tray: Tray;
 
@@ -17,7 +17,7 @@ const addTray = (page: Page, permission: NotificationPermission) =>
       static permission = '${permission}';
       static async requestPermission() { tray.asked += 1; return '${permission}'; }
       constructor(title) { this.title = title; tray.shown.push(this); }
-      close() {}
+      close() { this.closed = true; }
     };`);
 
 const titlesIn = (page: Page) => page.evaluate(() => tray.shown.map(({title}) => title));
@@ -27,7 +27,7 @@ test('the bell leads to the list, and a notice to its screen', async ({open, wor
   const page = await open(rider);
   await button(page, 'Notices, 1 unread').click();
   await expect(button(page, /^New, You're booked/)).toBeVisible();
-  await expectAccessible(page, 'body');
+  await expectAccessible(page);
   await button(page, /^New, You're booked/).click();
   await expect(page).toHaveURL(new RegExp(`bookings/${id}$`));
   await button(page, 'Back').click();
@@ -59,6 +59,12 @@ test('news shows once, refreshes the screen and opens on a tap', async ({open, p
   await page.evaluate(() => tray.shown[0]?.onclick?.());
   await expect(shown(page, 'Bad news')).toBeVisible();
   expect(await titlesIn(page)).toEqual(titles);
+
+  const stillShown = () => page.evaluate(() => tray.shown.filter(({closed}) => !closed).length);
+  expect(await stillShown()).toBe(1);
+  await rider.post('/auth/signout');
+  await page.clock.fastForward('00:16');
+  await expect.poll(stillShown).toBe(0);
 });
 
 test('permission waits for a reason, and refusing breaks nothing', async ({open, page, world}) => {

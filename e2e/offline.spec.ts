@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 import {
   cardField,
@@ -88,6 +89,7 @@ test('entering a code offline says so and keeps the digits', async ({open, world
   await context.setOffline(true);
   await codeField(page).fill(booking.pickupCode!);
   await expect(offlineMessage(page)).toBeVisible();
+  await expectAccessible(page);
 
   await context.setOffline(false);
   await expect(page.getByTestId('offline-strip')).toBeHidden();

@@ -1,9 +1,11 @@
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 
 test('a student connects a bank in Payout settings', async ({open, world}) => {
   const student = await world.student();
   const page = await open(student, 'payouts/settings');
   await expect(shown(page, 'No bank connected')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Connect a bank').click();
   await button(page, 'Connect bank').click();
   await expect(button(page, 'Change bank')).toBeVisible();
@@ -23,8 +25,11 @@ test('a failed payout is sent again once the bank is changed', async ({open, wor
   const page = await open(driver, 'payouts');
   await expect(page.getByTestId('payout')).toContainText('$36.00Failed');
   await expect(shown(page, 'Your bank refused a payout')).toBeVisible();
+  await expectAccessible(page);
+  await expect(shown(page, '$36.00 more is waiting for a working bank')).toBeVisible();
   await button(page, 'Change bank').click();
   await page.getByRole('radio', {name: 'Test Bank'}).click();
+  await expectAccessible(page);
   await button(page, 'Connect bank').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await world.advance(1000);

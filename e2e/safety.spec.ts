@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {accountCalls, PASSWORD} from '../server/test/accounts';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 
 const confirm = (page: Page, name: string) =>
@@ -14,6 +15,7 @@ test('a student reports someone, blocks them, and later unblocks them', async ({
   await button(page, 'Send report').click();
   const details = page.getByLabel('Details');
   await expect(details).toHaveAccessibleDescription('Tell us what happened');
+  await expectAccessible(page);
   await details.fill('<b>Asked for cash</b>');
   // The delay keeps this from counting as a double tap.
   await button(page, 'Send report').click({delay: 300});
@@ -28,6 +30,7 @@ test('a student reports someone, blocks them, and later unblocks them', async ({
 
   await open(sam, 'profile/blocked');
   await button(page, 'Unblock Dana').click();
+  await expectAccessible(page);
   await confirm(page, 'Unblock');
   await expect(shown(page, "You haven't blocked anyone")).toBeVisible();
 });
@@ -41,6 +44,7 @@ test('deleting an account takes its password and ends at Welcome', async ({open,
   await button(page, 'Delete my account').click();
   await confirm(page, 'Delete');
   await expect(password).toHaveAccessibleDescription("That isn't your password");
+  await expectAccessible(page);
 
   await password.fill(PASSWORD);
   await password.press('Enter');

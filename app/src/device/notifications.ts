@@ -35,6 +35,10 @@ export async function showNotification({id, title, body, path}: LocalNotificatio
   });
 }
 
+export const dismissNotification = (id: string) => notifee.cancelDisplayedNotification(id);
+
+export const dismissAllNotifications = () => notifee.cancelDisplayedNotifications();
+
 // Android reads a notification's text as HTML, and chat messages are written by other people.
 function asPlainText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;

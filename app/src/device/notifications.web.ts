@@ -4,6 +4,8 @@ import type {LocalNotification} from './types';
 // Safari on iPhones has no Notification outside an installed web app.
 const isSupported = 'Notification' in window;
 
+const shown = new Map<string, Notification>();
+
 export async function requestNotificationPermission(): Promise<boolean> {
   return isSupported && (await Notification.requestPermission()) === 'granted';
 }
@@ -12,6 +14,7 @@ export async function showNotification({id, title, body, path}: LocalNotificatio
   if (!isSupported || Notification.permission !== 'granted') return;
   try {
     const notification = new Notification(title, {body, tag: id});
+    shown.set(id, notification);
     notification.onclick = () => {
       window.focus();
       notification.close();
@@ -21,6 +24,15 @@ export async function showNotification({id, title, body, path}: LocalNotificatio
     // Chrome on Android grants the permission, but lets only service workers use it.
     if (!(error instanceof TypeError)) throw error;
   }
+}
+
+export async function dismissNotification(id: string): Promise<void> {
+  shown.get(id)?.close();
+  shown.delete(id);
+}
+
+export async function dismissAllNotifications(): Promise<void> {
+  await Promise.all([...shown.keys()].map(dismissNotification));
 }
 
 export const onNotificationTap = listenForTaps;

@@ -1,7 +1,7 @@
 import type {Notice} from '@carpool/core';
 import {AppState} from 'react-native';
 import {api} from '../api/api';
-import {showNotification} from '../device/notifications';
+import {dismissNotification, showNotification} from '../device/notifications';
 import {navigationRef} from '../navigation/linking';
 import type {AppDispatch} from '../store';
 
@@ -13,12 +13,17 @@ const STALE_AFTER = {
   message: [],
 } as const;
 
+const chatPath = (bookingId: string) => `bookings/${bookingId}/chat`;
+
+export const dismissMessageNotice = (bookingId: string) =>
+  void dismissNotification(chatPath(bookingId)).catch(() => undefined);
+
 function isBeingRead({path}: Notice): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   return (
     AppState.currentState === 'active' &&
     route?.name === 'Chat' &&
-    path === `bookings/${(route.params as {bookingId: string}).bookingId}/chat`
+    path === chatPath((route.params as {bookingId: string}).bookingId)
   );
 }
 

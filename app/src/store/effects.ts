@@ -1,6 +1,7 @@
 import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
 import {api} from '../api/api';
 import {meApi} from '../api/me';
+import {dismissAllNotifications} from '../device/notifications';
 import {secureStore} from '../device/secureStore';
 import {answerForgotten, answerSaved, codesKey} from './offlineCache';
 import type {RootState} from './reducer';
@@ -46,6 +47,7 @@ effects.startListening({
   actionCreator: sessionCleared,
   async effect(_, {dispatch}) {
     dispatch(api.util.resetApiState());
-    await inKeychain(() => secureStore.clear());
+    // Notifications quote messages, which the phone's next user must not find.
+    await Promise.all([inKeychain(() => secureStore.clear()), dismissAllNotifications()]);
   },
 });

@@ -6,7 +6,7 @@ export const booking = {
     agreeSpot: 'Agree the spot in chat',
   },
   policy: {
-    free: 'Free until {{deadline}}, then {{refund}} back',
+    free: 'Cancel free until {{deadline}}, then get {{refund}} back',
     freeDetail: 'Cancelling in the last 48 hours costs {{fee}}, most of which goes to your driver.',
     late: 'Cancel before departure and get {{refund}} back',
     lateDetail:
@@ -106,7 +106,8 @@ export const booking = {
       boarded: '{{name}} entered your code, and you paid {{paid}}.',
       completed: 'You rode with {{name}} and paid {{paid}}.',
       cancelled_rider: '{{refund}} of {{fare}} went back to your card.',
-      cancelled_driver: 'The full {{fare}} went back to your card.',
+      refunded: 'The full {{fare}} went back to your card.',
+      needsCard: 'Your seat is saved for now, and your code stays the same.',
       no_show: "The hold was released, and you weren't charged.",
       expired: "The fare couldn't be held, so the seat was released. You weren't charged.",
     },
@@ -188,7 +189,7 @@ export const booking = {
       action: 'Cancel trip',
       title: 'Cancel this trip?',
       message:
-        'Everyone who booked is refunded in full and told, and you earn nothing from it. Cancelling a booked trip shows on your card for a year.',
+        'Everyone who booked is refunded in full and told, and you earn nothing from it. Cancelling a booked trip shows on your profile for a year.',
       messageUnbooked: 'Riders will no longer find it. Anyone who has booked is refunded in full.',
       confirm: 'Yes, cancel',
       keep: 'Keep it',

@@ -2,6 +2,7 @@ export const payouts = {
   title: 'Payouts',
   paid: 'Paid to your bank',
   owed: '{{amount}} more on its way',
+  stuck: '{{amount}} more is waiting for a working bank',
   nothingOwed: 'Nothing waiting to be paid',
   history: 'History',
   route: '{{from}} to {{to}}',

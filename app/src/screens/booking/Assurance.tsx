@@ -5,7 +5,7 @@ import {
   tripWindows,
   type TripSummary,
 } from '@carpool/core';
-import {IconDisc, Row, Stack, Text, type IconName} from '../../components';
+import {IconDisc, Row, Titled, type IconName} from '../../components';
 import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
 import {useLargeText} from '../../theme';
@@ -22,12 +22,7 @@ export function Assurance({icon, title, detail}: Props) {
   return (
     <Row gap="md" align="flex-start">
       {!useLargeText() && <IconDisc name={icon} size={36} />}
-      <Stack grow gap="xxs">
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="meta" color="muted">
-          {detail}
-        </Text>
-      </Stack>
+      <Titled gap="xxs" title={title} detail={detail} />
     </Row>
   );
 }

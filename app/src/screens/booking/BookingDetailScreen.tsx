@@ -1,5 +1,6 @@
 import type {Booking} from '@carpool/core';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
+import type {ScrollView} from 'react-native';
 import {Banner, Button, QueryState, Screen, SkeletonCards} from '../../components';
 import {PersonCard} from '../../components/person/PersonCard';
 import {useServerNow} from '../../hooks/useServerNow';
@@ -24,8 +25,15 @@ export function BookingDetailScreen({route, navigation}: ScreenProps<'BookingDet
     if (drivenTripId) navigation.replace('MyTrip', {tripId: drivenTripId});
   }, [drivenTripId, navigation]);
 
+  // The status is at the top, and Cancel at the bottom.
+  const scroll = useRef<ScrollView>(null);
+  const status = query.currentData?.status;
+  useEffect(() => {
+    scroll.current?.scrollTo({y: 0, animated: false});
+  }, [status]);
+
   return (
-    <Screen title={t('booking.detail.title')} onRefresh={query.refetch}>
+    <Screen scrollRef={scroll} title={t('booking.detail.title')} onRefresh={query.refetch}>
       <QueryState query={query}>
         {booking =>
           drivenTripId ? (

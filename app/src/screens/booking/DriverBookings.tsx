@@ -1,7 +1,7 @@
 import type {Booking, Trip} from '@carpool/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useTripBookingsQuery} from '../../api/bookings';
-import {Card, IconDisc, QueryState, Row, SkeletonCards, Stack, Text} from '../../components';
+import {Card, IconDisc, QueryState, Row, SkeletonCards, Titled} from '../../components';
 import {Section} from '../../components/Section';
 import {useRefetchOnFocus} from '../../hooks';
 import {useServerNow} from '../../hooks/useServerNow';
@@ -54,12 +54,11 @@ function NoRiders({over}: {over: boolean}) {
     <Card dashed>
       <Row gap="md">
         <IconDisc name="account-multiple-outline" tone="neutral" />
-        <Stack grow gap="none">
-          <Text variant="name">
-            {t(over ? 'booking.driver.nobodyRode' : 'booking.driver.none')}
-          </Text>
-          {!over && <Text color="muted">{t('booking.driver.noneDetail')}</Text>}
-        </Stack>
+        <Titled
+          variant="name"
+          title={t(over ? 'booking.driver.nobodyRode' : 'booking.driver.none')}
+          detail={over ? undefined : t('booking.driver.noneDetail')}
+        />
       </Row>
     </Card>
   );

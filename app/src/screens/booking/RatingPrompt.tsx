@@ -1,5 +1,5 @@
 import {firstName, type Booking} from '@carpool/core';
-import {Button, Card, Icon, IconDisc, Row, Stack, Text} from '../../components';
+import {Button, Card, Icon, IconDisc, Row, Text, Titled} from '../../components';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation/routes';
 
@@ -40,14 +40,11 @@ export function RatingPrompt({booking, detail}: Props & {detail?: string}) {
     <Card>
       <Row gap="md">
         <IconDisc name="star" tone="warning" />
-        <Stack grow gap="none">
-          <Text variant="name">{t('booking.rating.ask', {name: otherName(booking)})}</Text>
-          {detail !== undefined && (
-            <Text variant="meta" color="muted">
-              {detail}
-            </Text>
-          )}
-        </Stack>
+        <Titled
+          variant="name"
+          title={t('booking.rating.ask', {name: otherName(booking)})}
+          detail={detail}
+        />
       </Row>
       <RateButton booking={booking} />
     </Card>

@@ -1,6 +1,6 @@
 import type {Stop, TripSummary} from '@carpool/core';
 import type {TimelineStop} from '../../components';
-import {formatStopTime, placeLabel} from '../../format/time';
+import {formatDate, formatStopTime, placeLabel, routeLabel} from '../../format/time';
 import {t} from '../../i18n';
 
 export interface Leg {
@@ -8,6 +8,10 @@ export interface Leg {
   pickup: Stop;
   dropoff: Stop;
 }
+
+/** "Ithaca → New York City • Thu, Feb 4" */
+export const describeLeg = ({pickup, dropoff}: Leg) =>
+  `${routeLabel(pickup.place, dropoff.place)} • ${formatDate(pickup.at, pickup.place.timeZone)}`;
 
 /** A rider's two stops, for a RouteTimeline. */
 export const legStops = ({trip, pickup, dropoff}: Leg): TimelineStop[] => [

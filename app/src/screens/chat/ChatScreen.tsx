@@ -7,6 +7,7 @@ import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
 import {space} from '../../theme';
 import {BlockButton} from '../safety/BlockButton';
 import {Conversation} from './Conversation';
+import {RideLine} from './RideLine';
 import {useThread} from './useThread';
 
 // A tap on a notice can turn an open chat to another booking, which must start from nothing.
@@ -44,6 +45,7 @@ function Chat({bookingId}: {bookingId: string}) {
           onPress: () => setShowingOptions(true),
         }
       }>
+      {booking.currentData && <RideLine booking={booking.currentData} />}
       <QueryState query={query} skeleton={<LoadingBubbles />}>
         {() => <Conversation bookingId={bookingId} name={name} thread={thread} state={state} />}
       </QueryState>

@@ -1,9 +1,9 @@
 import moment from 'moment-timezone';
 import {useRef, type ComponentProps} from 'react';
-import {View} from 'react-native';
-import {GiftedChat} from 'react-native-gifted-chat';
+import {MessagesContainer} from 'react-native-gifted-chat';
 import {toApiError} from '../../api';
 import {Banner, Button, EmptyState, showToast, Stack, Text} from '../../components';
+import {KeyboardLift} from '../../device/KeyboardLift';
 import {formatDay} from '../../format/time';
 import {useMe, useOnline} from '../../hooks';
 import {t} from '../../i18n';
@@ -15,7 +15,7 @@ import {toRows, type ChatRow} from './rows';
 import type {ThreadState} from './thread/state';
 import type {Thread} from './thread/thread';
 
-type ListRef = NonNullable<ComponentProps<typeof GiftedChat<ChatRow>>['messagesContainerRef']>;
+type ListRef = NonNullable<ComponentProps<typeof MessagesContainer<ChatRow>>['forwardRef']>;
 
 interface Props {
   bookingId: string;
@@ -42,65 +42,71 @@ export function Conversation({bookingId, name, thread, state}: Props) {
   const loadEarlier = () =>
     thread.loadEarlier().catch(error => showToast(toApiError(error).message, 'error'));
 
-  const toolbar = (
-    <Stack gap="xs" style={styles.toolbar}>
-      {closedReason ? (
-        <Banner icon="lock-outline" message={t(`chat.closed.${closedReason}`, {name})} />
+  if (closedReason === 'ended') {
+    return (
+      <EmptyState
+        icon="lock-outline"
+        title={t('chat.endedTitle')}
+        message={t('chat.closed.ended')}
+      />
+    );
+  }
+  return (
+    <KeyboardLift>
+      {rows.length === 0 ? (
+        <Stack style={styles.empty}>
+          <EmptyState
+            icon="message-text-outline"
+            title={t('chat.emptyTitle')}
+            message={closedReason ? undefined : t('chat.emptyMessage', {name})}
+          />
+        </Stack>
       ) : (
-        <>
-          {reconnecting && online && (
-            <Text role="status" variant="meta" color="muted" align="center">
-              {t('chat.reconnecting')}
+        // Gifted Chat's list alone: its frame would add a second KeyboardProvider to the app's.
+        <MessagesContainer<ChatRow>
+          messages={rows}
+          user={{_id: me.id}}
+          forwardRef={list}
+          isDayAnimationEnabled={false}
+          listProps={{tabIndex: 0}}
+          renderMessage={({currentMessage}) => (
+            <Bubble
+              row={currentMessage}
+              otherName={name}
+              onRetry={closedReason ? undefined : thread.retry}
+              onDiscard={thread.discard}
+            />
+          )}
+          renderDay={({createdAt}) => (
+            <Text variant="label" color="muted" align="center" style={styles.day}>
+              {formatDay(moment(createdAt).format('YYYY-MM-DD'))}
             </Text>
           )}
-          <Composer bookingId={bookingId} onSend={send} />
-        </>
-      )}
-    </Stack>
-  );
-
-  return (
-    <GiftedChat<ChatRow>
-      messages={rows}
-      user={{_id: me.id}}
-      messagesContainerRef={list}
-      isDayAnimationEnabled={false}
-      // The header and the offline strip vary in height, so the view finds its own place.
-      keyboardAvoidingViewProps={{
-        behavior: 'padding',
-        automaticOffset: true,
-        keyboardVerticalOffset: 0,
-      }}
-      renderMessage={({currentMessage}) => (
-        <Bubble
-          row={currentMessage}
-          otherName={name}
-          onRetry={closedReason ? undefined : thread.retry}
-          onDiscard={thread.discard}
+          loadEarlierMessagesProps={{
+            isAvailable: hasEarlier,
+            isLoading: false,
+            onPress: loadEarlier,
+          }}
+          renderLoadEarlier={() => (
+            <Button compact variant="text" label={t('chat.earlier')} onPress={loadEarlier} />
+          )}
         />
       )}
-      renderDay={({createdAt}) => (
-        <Text variant="label" color="muted" align="center" style={styles.day}>
-          {formatDay(moment(createdAt).format('YYYY-MM-DD'))}
-        </Text>
-      )}
-      loadEarlierMessagesProps={{isAvailable: hasEarlier, isLoading: false, onPress: loadEarlier}}
-      renderLoadEarlier={() => (
-        <Button compact variant="text" label={t('chat.earlier')} onPress={loadEarlier} />
-      )}
-      renderChatFooter={() =>
-        rows.length === 0 && (
-          <View style={styles.empty}>
-            <EmptyState
-              icon="message-text-outline"
-              title={t('chat.emptyTitle')}
-              message={closedReason ? undefined : t('chat.emptyMessage', {name})}
-            />
-          </View>
-        )
-      }
-      renderInputToolbar={() => toolbar}
-    />
+      <Stack gap="xs" style={styles.toolbar}>
+        {closedReason ? (
+          <Banner icon="lock-outline" message={t(`chat.closed.${closedReason}`, {name})} />
+        ) : (
+          <>
+            {reconnecting && online && (
+              <Text role="status" variant="meta" color="muted" align="center">
+                {t('chat.reconnecting')}
+              </Text>
+            )}
+            <Composer bookingId={bookingId} onSend={send} />
+          </>
+        )}
+      </Stack>
+    </KeyboardLift>
   );
 }
 
@@ -112,5 +118,5 @@ const useStyles = makeStyles(({colors, space}) => ({
     borderTopColor: colors.border,
   },
   day: {paddingVertical: space.md},
-  empty: {position: 'absolute', inset: 0, overflow: 'hidden'},
+  empty: {flex: 1, overflow: 'hidden'},
 }));

@@ -3,7 +3,10 @@ import {useEffect, useState, useSyncExternalStore} from 'react';
 import {useStore} from 'react-redux';
 import {createChatLink, useMarkThreadReadMutation} from '../../api/chat';
 import {useBlockedPeopleQuery} from '../../api/safety';
+import {showToast} from '../../components';
 import {useMe, useOnline} from '../../hooks';
+import {t} from '../../i18n';
+import {dismissMessageNotice} from '../../push/presentNotice';
 import {useAppDispatch, useAppSelector, type RootState} from '../../store';
 import {unsentChanged} from '../../store/unsentChat';
 import {unsentOf} from './thread/state';
@@ -31,7 +34,7 @@ export function useThread(bookingId: string) {
   useEffect(() => {
     if (!watching) return;
     thread.connect();
-    return thread.disconnect;
+    return () => thread.leave(() => showToast(t('chat.leftUnsent'), 'error'));
   }, [thread, watching, online, blocked]);
 
   useEffect(() => {
@@ -41,7 +44,9 @@ export function useThread(bookingId: string) {
   const [markRead] = useMarkThreadReadMutation();
   const upTo = state.messages.filter(({senderId}) => senderId !== me.id).at(-1)?.id;
   useEffect(() => {
-    if (upTo && watching && !state.reconnecting) void markRead({bookingId, upTo});
+    if (!upTo || !watching || state.reconnecting) return;
+    void markRead({bookingId, upTo});
+    dismissMessageNotice(bookingId);
   }, [markRead, bookingId, upTo, watching, state.reconnecting]);
 
   return {thread, state};

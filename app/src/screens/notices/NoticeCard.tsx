@@ -4,6 +4,7 @@ import {Card, IconDisc, Row, Stack, Text, UnreadDot} from '../../components';
 import {formatDateTime, spoken} from '../../format/time';
 import {t} from '../../i18n';
 import {openPath} from '../../navigation/linking';
+import {useLargeText} from '../../theme';
 
 const LOOKS = {
   booking: {name: 'car-outline', tone: 'brand'},
@@ -20,7 +21,7 @@ export function NoticeCard({notice, isNew}: {notice: Notice; isNew: boolean}) {
   return (
     <Card label={spoken(label)} onPress={() => openPath(path)}>
       <Row gap="md" align="flex-start">
-        <IconDisc {...LOOKS[kind]} />
+        {!useLargeText() && <IconDisc {...LOOKS[kind]} />}
         <Stack grow gap="xxs">
           <Text variant="name">{title}</Text>
           <Text>{body}</Text>

@@ -1,6 +1,6 @@
 import type {Payouts} from '@carpool/core';
 import {useState} from 'react';
-import {Button, Card, IconDisc, Row, Stack, Text} from '../../components';
+import {Button, Card, IconDisc, Row, Titled} from '../../components';
 import {t} from '../../i18n';
 import {PayoutAccountSheet} from './PayoutAccountSheet';
 
@@ -16,12 +16,12 @@ export function BankCard({bank}: Pick<Payouts, 'bank'>) {
     <Card dashed={bank === 'missing'}>
       <Row gap="md">
         <IconDisc {...LOOKS[bank]} size={48} />
-        <Stack grow gap="xxs">
-          <Text variant="subheading">{t(`payouts.bank.${bank}.title`)}</Text>
-          <Text variant="meta" color="muted">
-            {t(`payouts.bank.${bank}.detail`)}
-          </Text>
-        </Stack>
+        <Titled
+          gap="xxs"
+          variant="subheading"
+          title={t(`payouts.bank.${bank}.title`)}
+          detail={t(`payouts.bank.${bank}.detail`)}
+        />
       </Row>
       <Button
         compact

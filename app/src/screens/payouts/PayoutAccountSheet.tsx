@@ -9,6 +9,7 @@ import {
   showToast,
   Stack,
   Text,
+  Titled,
   Touchable,
 } from '../../components';
 import {useForm} from '../../hooks';
@@ -75,12 +76,11 @@ function BankOption({bank, chosen, onPress}: OptionProps) {
       onPress={onPress}
       style={[styles.option, chosen && styles.chosen]}>
       <IconDisc name="bank-outline" tone={chosen ? 'brand' : 'neutral'} />
-      <Stack grow gap="none">
-        <Text variant="name">{t(`payouts.sheet.${bank}.name`)}</Text>
-        <Text variant="meta" color="muted">
-          {t(`payouts.sheet.${bank}.detail`)}
-        </Text>
-      </Stack>
+      <Titled
+        variant="name"
+        title={t(`payouts.sheet.${bank}.name`)}
+        detail={t(`payouts.sheet.${bank}.detail`)}
+      />
       <Icon name={chosen ? 'check-circle' : 'circle-outline'} color={chosen ? 'brand' : 'muted'} />
     </Touchable>
   );

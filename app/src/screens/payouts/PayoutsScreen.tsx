@@ -58,7 +58,9 @@ function Summary({paidCents, owedCents, bank, payouts}: Payouts) {
         </Text>
         <Text weight={600} color="onDark" tabular>
           {owedCents > 0
-            ? t('payouts.owed', {amount: formatMoney(owedCents)})
+            ? t(bank === 'connected' ? 'payouts.owed' : 'payouts.stuck', {
+                amount: formatMoney(owedCents),
+              })
             : t('payouts.nothingOwed')}
         </Text>
       </Gradient>

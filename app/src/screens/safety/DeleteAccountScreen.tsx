@@ -10,9 +10,9 @@ import {
   Row,
   Screen,
   showToast,
-  Stack,
   Text,
   TextField,
+  Titled,
 } from '../../components';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
@@ -56,12 +56,11 @@ export function DeleteAccountScreen({navigation}: ScreenProps<'DeleteAccount'>) 
         {CONSEQUENCES.map(([key, icon]) => (
           <Row key={key} gap="md" align="flex-start">
             <IconDisc name={icon} />
-            <Stack grow gap="xxs">
-              <Text variant="bodyStrong">{t(`safety.delete.${key}.title`)}</Text>
-              <Text variant="meta" color="muted">
-                {t(`safety.delete.${key}.text`, POLICY)}
-              </Text>
-            </Stack>
+            <Titled
+              gap="xxs"
+              title={t(`safety.delete.${key}.title`)}
+              detail={t(`safety.delete.${key}.text`, POLICY)}
+            />
           </Row>
         ))}
       </Card>

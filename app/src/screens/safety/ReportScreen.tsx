@@ -39,15 +39,7 @@ export function ReportScreen({route, navigation}: ScreenProps<'Report'>) {
     );
   }
   return (
-    <Screen
-      title={t('safety.report.title')}
-      footer={
-        <SubmitButton
-          form={form}
-          label={t('safety.report.send')}
-          onPress={() => form.submit(body => report(body).unwrap())}
-        />
-      }>
+    <Screen title={t('safety.report.title')}>
       <Banner tone="warning" icon="phone-alert-outline" message={t('safety.report.emergency')} />
       {person && (
         <Card>
@@ -68,6 +60,11 @@ export function ReportScreen({route, navigation}: ScreenProps<'Report'>) {
         hint={t('safety.report.detailsHint')}
         counter={MAX_REPORT_LENGTH}
         {...form.field('details')}
+      />
+      <SubmitButton
+        form={form}
+        label={t('safety.report.send')}
+        onPress={() => form.submit(body => report(body).unwrap())}
       />
       {guard.dialog}
     </Screen>

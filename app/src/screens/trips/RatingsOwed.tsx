@@ -1,7 +1,7 @@
 import {useRatingsOwedQuery} from '../../api/bookings';
-import {formatDate, routeLabel} from '../../format/time';
 import {useRefetchOnFocus} from '../../hooks';
 import {RatingPrompt} from '../booking/RatingPrompt';
+import {describeLeg} from '../booking/stops';
 
 // More would push the trips themselves off the screen. The next ones follow as these are given.
 const MAX_PROMPTS = 2;
@@ -9,10 +9,9 @@ const MAX_PROMPTS = 2;
 export function RatingsOwed() {
   const query = useRatingsOwedQuery();
   useRefetchOnFocus(query);
-  return query.currentData?.bookings.slice(0, MAX_PROMPTS).map(booking => {
-    const {id, pickup, dropoff} = booking;
-    const day = formatDate(pickup.at, pickup.place.timeZone);
-    const detail = `${routeLabel(pickup.place, dropoff.place)} • ${day}`;
-    return <RatingPrompt key={id} booking={booking} detail={detail} />;
-  });
+  return query.currentData?.bookings
+    .slice(0, MAX_PROMPTS)
+    .map(booking => (
+      <RatingPrompt key={booking.id} booking={booking} detail={describeLeg(booking)} />
+    ));
 }

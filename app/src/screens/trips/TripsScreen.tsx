@@ -1,10 +1,11 @@
-import type {PeriodQuery} from '@carpool/core';
+import type {TripList} from '@carpool/core';
 import {useState} from 'react';
 import {useMyBookingsInfiniteQuery} from '../../api/bookings';
 import {usePostedTripsInfiniteQuery} from '../../api/trips';
 import {Chip, ChipRow, EmptyState, Screen, Segments} from '../../components';
 import {PagedList} from '../../components/PagedList';
 import {useRefetchOnFocus} from '../../hooks';
+import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import type {TabProps} from '../../navigation';
 import {BookingCard} from './BookingCard';
@@ -14,13 +15,12 @@ import {RatingsOwed} from './RatingsOwed';
 const KINDS = ['bookings', 'posted'] as const;
 const PERIODS = ['upcoming', 'past'] as const;
 
-type Kind = (typeof KINDS)[number];
-
 export function TripsScreen({navigation}: TabProps<'Trips'>) {
-  const [chosenKind, setKind] = useState<Kind>();
-  const [when, setWhen] = useState<PeriodQuery['when']>('upcoming');
+  const [chosenKind, setKind] = useState<TripList['kind']>();
+  const [when, setWhen] = useState<TripList['when']>('upcoming');
   const bookings = useMyBookingsInfiniteQuery(when);
   const posted = usePostedTripsInfiniteQuery(when);
+  const unread = useUnread().lists;
   useRefetchOnFocus(bookings);
   useRefetchOnFocus(posted);
 
@@ -33,7 +33,11 @@ export function TripsScreen({navigation}: TabProps<'Trips'>) {
   const header = (
     <>
       <Segments
-        options={KINDS.map(value => ({value, label: t(`trips.kind.${value}`)}))}
+        options={KINDS.map(value => ({
+          value,
+          label: t(`trips.kind.${value}`),
+          dot: unread.some(list => list.kind === value),
+        }))}
         value={kind}
         onChange={setKind}
       />
@@ -42,6 +46,7 @@ export function TripsScreen({navigation}: TabProps<'Trips'>) {
           <Chip
             key={period}
             label={t(`trips.when.${period}`)}
+            dot={unread.some(list => list.kind === kind && list.when === period)}
             selected={period === when}
             onPress={() => {
               setKind(kind);

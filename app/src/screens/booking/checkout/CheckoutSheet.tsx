@@ -14,7 +14,7 @@ type Props = {checkout: Checkout};
 
 /** One sheet serves both steps, since a phone can't close one modal as it opens another. */
 export function CheckoutSheet({checkout}: Props) {
-  const {sheet, busy, checking} = checkout;
+  const {sheet, busy} = checkout;
   return (
     <Sheet
       visible={sheet !== undefined}
@@ -22,7 +22,7 @@ export function CheckoutSheet({checkout}: Props) {
       onClose={() => checkout.showSheet(undefined)}
       title={t(sheet === 'seat' ? 'booking.checkout.chooseSeat' : 'booking.card.title')}>
       {sheet === 'seat' && <SeatStep checkout={checkout} />}
-      {sheet === 'card' && (checking ? <Checking /> : <CardStep checkout={checkout} />)}
+      {sheet === 'card' && <CardStep checkout={checkout} />}
     </Sheet>
   );
 }
@@ -55,7 +55,7 @@ function SeatStep({checkout}: Props) {
 }
 
 function CardStep({checkout}: Props) {
-  const {trip, card, seatNo, busy, priceMoved} = checkout;
+  const {trip, card, seatNo, busy, checking, priceMoved} = checkout;
   const amount = formatMoney(checkout.fareCents);
   const policy = useCancellationTerms(trip, checkout.fareCents);
   const justRepriced = useJustRepriced(priceMoved);
@@ -65,7 +65,9 @@ function CardStep({checkout}: Props) {
         {t('booking.checkout.summary', {seatNo, name: firstName(trip.driver.name), amount})}
       </Text>
       <CardFields form={card} />
-      {priceMoved ? (
+      {checking ? (
+        <Checking />
+      ) : priceMoved ? (
         <PriceChange checkout={checkout} />
       ) : (
         <>
@@ -97,6 +99,7 @@ function useJustRepriced(priceMoved: boolean) {
   return recently;
 }
 
+/** Takes the place of Pay, so that the outcome appears where the rider is looking. */
 function Checking() {
   const styles = useStyles();
   const {colors} = useTheme();
@@ -113,4 +116,4 @@ function Checking() {
   );
 }
 
-const useStyles = makeStyles(({space}) => ({checking: {padding: space.xxl}}));
+const useStyles = makeStyles(({space}) => ({checking: {padding: space.md}}));

@@ -2,8 +2,10 @@ import {formatMoney, type Booking} from '@carpool/core';
 import {Card, Receipt, Text} from '../../../components';
 import {t} from '../../../i18n';
 
-function outcomeOf({status, fareCents, refundCents}: Booking) {
-  if (status === 'pending_payment') return {total: 'totalPending', backCents: 0} as const;
+function outcomeOf({status, fareCents, refundCents, needsCardBy}: Booking) {
+  if (status === 'pending_payment' || (status === 'held' && needsCardBy)) {
+    return {total: 'totalPending', backCents: 0} as const;
+  }
   if (status === 'held') return {total: 'totalHeld', backCents: 0} as const;
   if (status === 'no_show' || status === 'expired') {
     return {total: 'totalPaid', backCents: fareCents, back: 'notCharged'} as const;

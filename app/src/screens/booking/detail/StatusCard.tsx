@@ -6,6 +6,12 @@ import {StarsGiven} from '../RatingPrompt';
 import {STATUS_LOOKS} from '../status';
 import {PickupCode} from './PickupCode';
 
+function meaningOf({status, needsCardBy, refundCents, fareCents}: Booking) {
+  if (status === 'held' && needsCardBy) return 'needsCard';
+  if (status === 'no_show' || status === 'expired') return status;
+  return status === 'cancelled_driver' || refundCents === fareCents ? 'refunded' : status;
+}
+
 /** Where the booking and its money stand, and the code for as long as it is good. */
 export function StatusCard({booking}: {booking: Booking}) {
   const {status, pickupCode} = booking;
@@ -20,7 +26,7 @@ export function StatusCard({booking}: {booking: Booking}) {
             {t(`booking.detail.headline.${status}`)}
           </Text>
           <Text color="muted">
-            {t(`booking.detail.meaning.${status}`, {
+            {t(`booking.detail.meaning.${meaningOf(booking)}`, {
               name,
               fare: formatMoney(booking.fareCents),
               refund: formatMoney(booking.refundCents),

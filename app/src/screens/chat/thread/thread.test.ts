@@ -69,7 +69,7 @@ test("a refused message keeps its text and the server's reason, also after a res
   thread.send('Hi');
   await wait();
   expect(thread.getState().outgoing).toMatchObject([{status: 'failed', problem: 'Too fast'}]);
-  thread.disconnect();
+  thread.leave();
   const later = await start(server, unsentOf(thread.getState().outgoing));
   expect(later.shown()).toEqual(['Hi (failed)']);
 });
@@ -92,7 +92,39 @@ test('tries grow further apart, and end when the screen is left', async () => {
   expect(fetch).toHaveBeenCalledTimes(3);
   await wait(56_000);
   expect(fetch.mock.calls.length).toBeLessThan(10);
-  thread.disconnect();
+  thread.leave();
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a message still goes when the screen is left at once, or its failure is told', async () => {
+  const {server, thread} = await start();
+  const onFailure = jest.fn();
+  server.drop();
+  thread.send('Hi');
+  thread.leave(onFailure);
+  await wait(1000);
+  expect([server.stored.length, server.sockets.size]).toEqual([1, 0]);
+  expect(onFailure).not.toHaveBeenCalled();
+
+  server.faults.unreachable = true;
+  thread.connect();
+  thread.send('Lost');
+  thread.leave(onFailure);
+  await wait(ANSWER_TIMEOUT);
+  expect(onFailure).toHaveBeenCalledTimes(1);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a thread whose 7 days are up shows nothing more', async () => {
+  const {server, thread, shown} = await start();
+  thread.send('Hi');
+  await wait();
+  jest
+    .spyOn(server.link, 'fetch')
+    .mockRejectedValue({status: 403, code: 'chat_closed', fields: {}});
+  server.drop();
+  await wait(ANSWER_TIMEOUT);
+  expect([shown(), thread.getState().closedReason]).toEqual([[], 'ended']);
   expect(jest.getTimerCount()).toBe(0);
 });
 
@@ -150,7 +182,7 @@ test('whatever the network does, each message ends up shown once, in order', () 
       await wait(60_000);
       retryAll();
       await wait();
-      thread.disconnect();
+      thread.leave();
       expect(shown()).toEqual(server.stored.map(({body}) => body));
       expect(shown().sort()).toEqual(written.sort());
     }),

@@ -13,6 +13,7 @@ export function createThread(bookingId: string, link: ChatLink, unsent: UnsentMe
   let line: Line | undefined;
   // Only HTTP moves this on: a message from the socket says nothing of those before it.
   let fetchedTo: string | undefined;
+  let onSent: (() => void) | undefined;
   let fetching: Promise<unknown> = Promise.resolve();
   const listeners = new Set<() => void>();
   const ackTimers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -20,6 +21,7 @@ export function createThread(bookingId: string, link: ChatLink, unsent: UnsentMe
   function update(change: Partial<ThreadState>) {
     state = {...state, ...change};
     listeners.forEach(listener => listener());
+    if (state.outgoing.every(({status}) => status !== 'sending')) onSent?.();
   }
 
   function mark(clientId: string, status: SendStatus, problem?: string) {
@@ -62,9 +64,11 @@ export function createThread(bookingId: string, link: ChatLink, unsent: UnsentMe
 
   function catchUp(): Promise<boolean> {
     const open = fetching.then(fetchMissed).catch((error: unknown) => {
-      update({error});
-      // Someone else's booking will never open, so there is no point in trying again.
-      if (toApiError(error).status === 404) return false;
+      const {status, code} = toApiError(error);
+      const ended = code === 'chat_closed';
+      update(ended ? {...startingState([]), loaded: true, closedReason: 'ended'} : {error});
+      // Neither a thread whose time is up nor someone else's will ever open.
+      if (ended || status === 404) return false;
       throw error;
     });
     fetching = open.catch(() => undefined);
@@ -84,7 +88,7 @@ export function createThread(bookingId: string, link: ChatLink, unsent: UnsentMe
 
   function disconnect() {
     line?.stop();
-    line = undefined;
+    [line, onSent] = [undefined, undefined];
   }
 
   return {
@@ -98,7 +102,17 @@ export function createThread(bookingId: string, link: ChatLink, unsent: UnsentMe
       disconnect();
       line = openLine(link, {catchUp, onEvent, onUp, onDown: () => update({reconnecting: true})});
     },
-    disconnect,
+    /** Disconnects once nothing is on its way, and tells if one of those messages failed. */
+    leave(onFailure?: () => void) {
+      const sending = state.outgoing.filter(({status}) => status === 'sending');
+      const failed = ({clientId}: UnsentMessage) =>
+        state.outgoing.some(one => one.clientId === clientId && one.status === 'failed');
+      if (sending.length === 0) return disconnect();
+      onSent = () => {
+        disconnect();
+        if (sending.some(failed)) onFailure?.();
+      };
+    },
     send(body: string) {
       const message = {clientId: nanoid(), body, writtenAt: serverNow().toISOString()};
       update({outgoing: [...state.outgoing, {...message, status: 'sending'}]});

@@ -1,0 +1,18 @@
+import type {Booking} from '@carpool/core';
+import {Text} from '../../components';
+import {makeStyles} from '../../theme';
+import {describeLeg} from '../booking/stops';
+
+/** Two people can share many rides, and each has its own thread. */
+export function RideLine({booking}: {booking: Booking}) {
+  const styles = useStyles();
+  return (
+    <Text variant="metaStrong" color="link" align="center" numberOfLines={2} style={styles.band}>
+      {describeLeg(booking)}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(({colors, space}) => ({
+  band: {paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.linkTint},
+}));
