@@ -9,7 +9,7 @@ import {sessionCleared, sessionSlice, type SessionState} from './session';
 import {tripDraftSlice} from './tripDraft';
 import {unsentChatSlice} from './unsentChat';
 
-/** Raise this when a saved shape changes. What another version saved is dropped and fetched again. */
+/** Raise this when a saved shape changes, and migrate what earlier releases saved. */
 const CACHE_VERSION = 1;
 
 const slices = combineSlices(
