@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import {loadCampuses} from '../server/src/schools/campuses';
 import {accountCalls, PASSWORD} from '../server/test/accounts';
 import type {World} from '../server/test/world';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 
 const EMAIL = 'ann@cornell.edu';
@@ -37,6 +38,8 @@ async function openMailedLink(page: Page, world: World) {
 
 test('acceptance check 1: an unlisted domain is blocked', async ({open}) => {
   const page = await open();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Create account').click();
   await signUp(page, {email: 'ann@example.edu'});
   await expect(field(page, 'School e-mail')).toBeFocused();
@@ -44,6 +47,7 @@ test('acceptance check 1: an unlisted domain is blocked', async ({open}) => {
     "Your school isn't participating yet",
   );
   await expect(field(page, 'Legal name')).toHaveValue("José O'Brien-Nguyễn");
+  await expectAccessible(page);
 });
 
 test('acceptance check 2: a 17-year-old is rejected', async ({open, world}) => {
@@ -63,6 +67,7 @@ test('a student signs up, verifies, signs out, resets the password and signs in'
   await signUp(page, {email: 'Ann@Cornell.EDU '});
   await button(page, 'Send the link again').click();
   await expect(shown(page, 'Another link is on its way')).toBeVisible();
+  await expectAccessible(page);
 
   await button(page, 'Already verified?').click();
   await signIn(page, PASSWORD);
@@ -72,6 +77,7 @@ test('a student signs up, verifies, signs out, resets the password and signs in'
   await field(page, 'Password').fill('a typing slip');
   await button(page, 'Verify and continue').click();
   await expect(shown(page, "That isn't the password")).toBeVisible();
+  await expectAccessible(page);
   await field(page, 'Password').fill(PASSWORD);
   await field(page, 'Password').press('Enter');
 
@@ -81,12 +87,15 @@ test('a student signs up, verifies, signs out, resets the password and signs in'
   await button(page, 'Sign in').click();
   await signIn(page, 'forgotten already');
   await expect(shown(page, "That e-mail and password don't match")).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Forgot your password?').click();
+  await expectAccessible(page);
   await button(page, 'Send reset link').click();
   await expect(shown(page, 'a reset link is on its way')).toBeVisible();
 
   await openMailedLink(page, world);
   await field(page, 'New password').fill('a new password');
+  await expectAccessible(page);
   await button(page, 'Save password').click();
   await signIn(page, 'a new password');
   await expect(findTab(page)).toBeVisible();
@@ -95,6 +104,7 @@ test('a student signs up, verifies, signs out, resets the password and signs in'
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Verify and continue').click();
   await expect(shown(page, 'This link no longer works')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Go to Carpool').click();
   await expect(findTab(page)).toBeVisible();
 });
@@ -115,6 +125,7 @@ test("an unclear date and the server's 422 show beside the field, and nothing ty
 
   await page.getByRole('link', {name: 'Terms'}).click();
   await expect(shown(page, 'owns no cars and employs no drivers')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Back').click();
   await dob.press('Enter');
   await expect(shown(page, 'Check your inbox')).toBeVisible();
@@ -151,6 +162,8 @@ test('in the demo, the mailbox opens the verification link', async ({open, world
   const page = await open(undefined, 'signup');
   await signUp(page);
   await button(page, 'Open the demo mailbox').click();
+  await expect(button(page, 'Open link')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Open link').click();
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Verify and continue').click();

@@ -2,8 +2,9 @@ import type {Locator, Page} from '@playwright/test';
 import {addPastRatings} from '../server/test/past-ratings';
 import {shareRide} from '../server/test/shared-ride';
 import type {World} from '../server/test/world';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
-import {expectAccessible, expectWhole, useLargeText} from './legibility';
+import {expectWhole, useLargeText} from './legibility';
 
 const LONG_SCHOOL = 'Virginia Polytechnic Institute and State University at Blacksburg-Roanoke';
 const CARD = '[data-testid=person-card]';
@@ -79,13 +80,14 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await cardOf(page, name).click();
         await expect(page).toHaveURL(/\/trips\//);
         await check(cardOf(page, name), facts, `trip-${index}`);
+        if (name === 'Dana Driver') await expectAccessible(page);
         await page
           .getByLabel(/^Seat 2\b/)
           .filter({visible: true})
           .click();
         await expect(page).toHaveURL(/\/checkout\//);
         await check(cardOf(page, name), facts, `checkout-${index}`);
-        if (name === 'Dana Driver') await expectAccessible(page, CARD);
+        if (name === 'Dana Driver') await expectAccessible(page);
         for (const left of [/\/checkout\//, /\/trips\//]) {
           await button(page, /^Back$/).click();
           await expect(page).not.toHaveURL(left);
@@ -112,6 +114,7 @@ test('the full card is one sentence, and explains its badge', async ({open, worl
   );
   await button(page, 'School e-mail verified').click();
   await expect(shown(page, /doesn't check .*license, insurance, car or background/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Got it').click();
   await button(page, /^Dana Driver/).click();
   await expect(page).toHaveURL(new RegExp(`/people/${driver.id}$`));

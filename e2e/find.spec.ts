@@ -1,8 +1,8 @@
 import type {Page, Route} from '@playwright/test';
 import type {World} from '../server/test/world';
+import {expectAccessible} from './accessibility';
 import {changeSearch, dayChip, rideCards, searchFor, TRIP_DAY} from './finding';
 import {button, expect, shown, test} from './fixtures';
-import {expectAccessible} from './legibility';
 import {choosePlace} from './posting';
 
 /** The list recycles its cards, so their order is where they stand and not where the page has them. */
@@ -47,7 +47,7 @@ test('Find opens on rides from the campus, and a route is one tap away', async (
   const page = await open(await world.student());
   await expect(button(page, 'From: Cornell University')).toBeVisible();
   await expect(rideCards(page)).toHaveCount(3);
-  await expectAccessible(page, '[role=main]');
+  await expectAccessible(page);
 
   await button(page, 'Cornell University to New York City, Thu, Feb 4, from $22').click();
   await expect(dayChip(page, /^Thu, Feb 4, 3 rides from \$22$/)).toBeChecked();
@@ -56,7 +56,7 @@ test('Find opens on rides from the campus, and a route is one tap away', async (
     await expect(cheapest).toContainText(fact);
   }
   await expect(cheapest).toContainText(/Dana Driver.*Junior · Cornell University.*New driver/);
-  await expectAccessible(page, '[role=main]');
+  await expectAccessible(page);
 
   await button(page, 'New search').click();
   await page.reload();
@@ -88,8 +88,10 @@ test('an empty day offers nearby days and an alert, which can be removed', async
 
   await button(page, 'Alert me').click();
   await expect(shown(page, 'Alert is on')).toBeVisible();
+  await expectAccessible(page);
   expect((await rider.get('/alerts')).body).toMatchObject({alerts: [{date: '2027-02-03'}]});
   await button(page, 'Manage alerts').click();
+  await expectAccessible(page);
   await button(page, 'Remove alert for Ithaca to New York City, Wed, Feb 3').click();
   await expect(shown(page, 'No alerts')).toBeVisible();
   await button(page, 'Back').click();
@@ -112,6 +114,7 @@ test('sorting, filtering and changing seats keep the date', async ({open, world}
   await button(page, 'Filters').click();
   await page.getByRole('checkbox', {name: 'Up to $30'}).click();
   await expect(button(page, 'Show 2 rides')).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('switch', {name: 'Drivers from my school'}).click();
   await button(page, 'Show 1 ride').click();
   await expectPrices(page, ['$22']);
@@ -202,6 +205,7 @@ test('location only prefills the origin, and a refusal is explained', async ({op
   await button(page, /^From:/).click();
   await button(page, 'Use my location').click();
   await expect(shown(page, "isn't allowed to see your location")).toBeVisible();
+  await expectAccessible(page);
 
   await page.context().setGeolocation({latitude: 41.409, longitude: -75.662});
   await page.context().grantPermissions(['geolocation']);

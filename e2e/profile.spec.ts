@@ -2,8 +2,8 @@ import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {addPastRatings} from '../server/test/past-ratings';
 import {shareRide} from '../server/test/shared-ride';
+import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
-import {expectAccessible} from './legibility';
 
 async function choosePhoto(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
@@ -31,7 +31,7 @@ test('acceptance check 11: rating the driver updates their average, once', async
   await expect(comment).toHaveAccessibleDescription('Use at most 500 characters');
   await comment.fill('<b>Smooth</b> 🚗');
   await expect(shown(page, '15/500')).toBeVisible();
-  await expectAccessible(page, '[role=radiogroup]');
+  await expectAccessible(page);
   await button(page, 'Submit rating').click();
   await expect(shown(page, 'Thanks for rating Dana')).toBeVisible();
   await expect(page).toHaveURL(/\/app\/trips$/);
@@ -60,7 +60,7 @@ test('a profile shows its breakdown and pages through reviews', async ({open, wo
   await expect(shown(page, 'I like <i>quiet</i> drives')).toBeVisible();
   await expect(shown(page, '4.9 (44 ratings)')).toBeVisible();
   await expect(page.getByRole('img', {name: '5 stars: 40 ratings'})).toBeVisible();
-  await expectAccessible(page, 'body');
+  await expectAccessible(page);
 
   const reviews = page.getByText(/^Ride \d+$/);
   for (const count of [20, 40]) {
@@ -90,11 +90,13 @@ test('a student edits their profile and photo, then signs out', async ({open, wo
   await name.fill(' ');
   await button(page, 'Save').click();
   await expect(name).toHaveAccessibleDescription('Enter your name');
+  await expectAccessible(page);
   await name.fill("José O'Brien-Nguyễn");
   await page.getByRole('radio', {name: 'Grad'}).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', {name: "José O'Brien-Nguyễn"})).toBeVisible();
   await expect(shown(page, 'Grad · Cornell University')).toBeVisible();
+  await expectAccessible(page);
 
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
@@ -119,6 +121,7 @@ test('in August the app asks for the year, until it is confirmed', async ({open,
 
   await page.reload();
   await page.getByRole('radio', {name: 'Senior'}).click();
+  await expectAccessible(page);
   await button(page, 'Confirm year').click();
   await expect(shown(page, 'Senior · Cornell University')).toBeVisible();
   expect((await student.get('/me')).body).toMatchObject({shouldConfirmYear: false});
