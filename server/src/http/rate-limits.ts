@@ -1,5 +1,5 @@
 import {MINUTE} from '@carpool/core';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance} from 'fastify';
 import {tooFast} from './errors';
 
@@ -8,7 +8,7 @@ export const SIGNED_OUT_REQUESTS_PER_NETWORK = 12_000;
 const CALLERS_REMEMBERED = 100_000;
 
 /** An IPv6 host can take any address of its /64. A connection that has gone has no address. */
-export const networkOf = (ip = ''): string => rateLimit.normalizeIP(ip);
+export const networkOf = (ip = ''): string => normalizeIP(ip);
 
 /**
  * Counts requests by the minute, in this process. A signed-in student is counted alone, so that a
