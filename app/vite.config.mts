@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
+import {compression} from './web/build/compression.mts';
 import {fonts} from './web/build/fonts.mts';
 import {worklets} from './web/build/worklets.mts';
 
@@ -60,6 +61,7 @@ export default defineConfig(({mode}) => {
           clientsClaim: true,
         },
       }),
+      compression(),
     ],
     build: {
       outDir: here('dist/web'),

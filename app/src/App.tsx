@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {StatusBar} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {OfflineStrip, ToastHost} from './components';
+import {GestureRoot} from './device/GestureRoot';
 import {KeyboardRoot} from './device/KeyboardRoot';
 import {Navigation} from './navigation/Navigation';
 import {useAppSelector} from './store';
@@ -14,7 +14,7 @@ function Frame() {
   const {dark, colors} = useTheme();
   const restored = useAppSelector(state => state.session.restored);
   return (
-    <GestureHandlerRootView style={{flex: 1, backgroundColor: colors.page}}>
+    <GestureRoot style={{flex: 1, backgroundColor: colors.page}}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardRoot>
@@ -22,7 +22,7 @@ function Frame() {
           <ToastHost />
         </KeyboardRoot>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,6 +1,6 @@
 /// <reference types="vite/client" />
 
 declare module 'virtual:fonts' {
-  const urlsByFamily: Record<string, string>;
-  export default urlsByFamily;
+  const faces: {family: string; url: string; unicodeRange?: string; rare?: boolean}[];
+  export default faces;
 }

@@ -20,6 +20,11 @@ body {
   height: 100%;
 }
 
+/* The launch screen, shown until the app's script has drawn. */
+#root:empty {
+  background: Canvas url('/favicon.svg') center / 88px no-repeat;
+}
+
 /* Fields draw their own focus ring. */
 input:focus,
 textarea:focus {

@@ -1,5 +1,5 @@
 import {TextInput} from 'react-native';
-import fontUrls from 'virtual:fonts';
+import faces from 'virtual:fonts';
 import {config} from 'zod';
 
 // The content security policy forbids the code that zod would otherwise compile.
@@ -8,6 +8,9 @@ config({jitless: true});
 // The bottom sheet calls this, and react-native-web has it only under its older name.
 Object.assign(TextInput.State, {currentlyFocusedInput: TextInput.State.currentlyFocusedField});
 
-for (const [family, url] of Object.entries(fontUrls)) {
-  document.fonts.add(new FontFace(family, `url(${url})`));
+for (const {family, url, unicodeRange, rare} of faces) {
+  const face = new FontFace(family, `url(${url})`, {unicodeRange});
+  document.fonts.add(face);
+  // Fetched while the app starts, they are there for the first text.
+  if (!rare) face.load().catch(console.warn);
 }

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from '../device/reducedMotion';
 import {makeStyles} from '../theme';
 import {FieldError, useFieldStyles} from './Field';
 import {Row, Stack} from './layout';

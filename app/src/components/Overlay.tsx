@@ -1,7 +1,7 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useCallback, useContext, useSyncExternalStore, type PropsWithChildren} from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {GestureRoot} from '../device/GestureRoot';
 import {useTheme} from '../theme';
 
 /** Like `useIsFocused`, but also for what is mounted outside any screen. */
@@ -35,9 +35,7 @@ export function Overlay({
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={onClose}>
-      <GestureHandlerRootView style={{flex: 1, backgroundColor: colors.scrim}}>
-        {children}
-      </GestureHandlerRootView>
+      <GestureRoot style={{flex: 1, backgroundColor: colors.scrim}}>{children}</GestureRoot>
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {Animated, View, type DimensionValue} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from '../device/reducedMotion';
 import {t} from '../i18n';
 import {useTheme} from '../theme';
 import {Card} from './Card';

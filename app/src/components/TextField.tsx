@@ -1,21 +1,20 @@
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useContext, useId, useState, type ReactNode, type Ref} from 'react';
+import {createContext, useContext, useId, useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {t} from '../i18n';
 import {makeStyles, useTheme} from '../theme';
 import {IconButton} from './Button';
 import {Field, useFieldStyles, type FieldProps} from './Field';
 import {Icon, type IconName} from './Icon';
-import {InSheet} from './Sheet';
 
 type InputProps = TextInputProps & {ref?: Ref<TextInput>};
+
+/** A sheet provides its own kind of input. */
+export const InputKind = createContext(TextInput);
 
 /** An unstyled input that lifts its sheet above the keyboard when it is in one. */
 export function BareInput(props: InputProps) {
   const {colors, dark} = useTheme();
-  const Input = useContext(InSheet)
-    ? (BottomSheetTextInput as unknown as typeof TextInput)
-    : TextInput;
+  const Input = useContext(InputKind);
   return (
     <Input
       maxFontSizeMultiplier={2}

@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from '../device/reducedMotion';
 import {MIN_TARGET} from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {

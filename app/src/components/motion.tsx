@@ -1,6 +1,6 @@
 import {useEffect, useState, type PropsWithChildren} from 'react';
 import {Animated, Platform, type StyleProp, type ViewStyle} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from '../device/reducedMotion';
 
 export const nativeDriver = {useNativeDriver: Platform.OS !== 'web'};
 

@@ -10,8 +10,24 @@ const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
 const ICON_FONT = require.resolve(`${ICON_PACKAGE}/fonts/MaterialDesignIcons.ttf`);
 const GLYPH_MAP = require.resolve(`${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`);
 const MODULE = 'virtual:fonts';
-/** Latin with all its accents, punctuation, currencies, arrows and mathematical signs. */
-const TEXT_CODES = Array.from({length: 0x2300}, (_, code) => code);
+
+type Range = [first: number, last: number];
+
+/** A browser fetches the rarer accents only when a name on screen has one. */
+const TEXT_PARTS: {ranges: Range[]; rare?: boolean}[] = [
+  // Western Latin; then punctuation, currencies, arrows and mathematical signs.
+  {
+    ranges: [
+      [0, 0xff],
+      [0x2000, 0x22ff],
+    ],
+  },
+  {ranges: [[0x100, 0x1fff]], rare: true},
+];
+
+const codesIn = ([first, last]: Range) =>
+  Array.from({length: last - first + 1}, (_, at) => first + at);
+const cssRange = (range: Range) => `U+${range.map(code => code.toString(16)).join('-')}`;
 
 const filesIn = (folder: string, pattern: RegExp) =>
   readdirSync(folder, {recursive: true, encoding: 'utf8'})
@@ -45,23 +61,32 @@ export function fonts(sourceFolder: string): Plugin {
       filter: {id: /virtual:fonts$|MaterialDesignIcons\.json$/},
       async handler(id) {
         if (id === GLYPH_MAP) return icons && JSON.stringify(icons);
-        const urls: Record<string, string> = {};
+        const faces = [];
         for (const file of [...filesIn(sourceFolder, /\.ttf$/), ICON_FONT]) {
           const family = basename(file, '.ttf');
           if (!icons) {
-            urls[family] = `${base}@fs${file}`;
+            faces.push({family, url: `${base}@fs${file}`});
             continue;
           }
-          const text = String.fromCodePoint(
-            ...(file === ICON_FONT ? Object.values(icons) : TEXT_CODES),
-          );
-          const source = await subsetFont(readFileSync(file), text, {targetFormat: 'woff2'});
-          const hash = createHash('sha256').update(source).digest('hex').slice(0, 8);
-          const fileName = `assets/${family}-${hash}.woff2`;
-          this.emitFile({type: 'asset', fileName, source});
-          urls[family] = base + fileName;
+          const iconPart = {
+            ranges: Object.values(icons).map((code): Range => [code, code]),
+            rare: false,
+          };
+          for (const {ranges, rare} of file === ICON_FONT ? [iconPart] : TEXT_PARTS) {
+            const text = String.fromCodePoint(...ranges.flatMap(codesIn));
+            const source = await subsetFont(readFileSync(file), text, {targetFormat: 'woff2'});
+            const hash = createHash('sha256').update(source).digest('hex').slice(0, 8);
+            const fileName = `assets/${family}-${hash}.woff2`;
+            this.emitFile({type: 'asset', fileName, source});
+            faces.push({
+              family,
+              url: base + fileName,
+              unicodeRange: ranges.map(cssRange).join(),
+              rare,
+            });
+          }
         }
-        return `export default ${JSON.stringify(urls)};`;
+        return `export default ${JSON.stringify(faces)};`;
       },
     },
   };

@@ -5,7 +5,7 @@ import type {
   NativeSyntheticEvent,
   ScrollView,
 } from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from '../../device/reducedMotion';
 import {space} from '../../theme';
 
 /** Once this much of the section shows, the footer would cover its front seats. */

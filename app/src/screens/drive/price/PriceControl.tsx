@@ -3,7 +3,7 @@ import {useId} from 'react';
 import {Button, Card, FieldError, IconButton, Row, Text} from '../../../components';
 import {t} from '../../../i18n';
 import {AmountInput} from './AmountInput';
-import {PriceSlider} from './PriceSlider';
+import {PriceSlider} from './loadSlider';
 import {usePriceControl} from './usePriceControl';
 
 interface Props {
