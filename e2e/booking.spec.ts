@@ -233,13 +233,14 @@ test('"Seat just taken" is in view on a small phone with large text', async ({
   page,
   world,
 }) => {
-  const {rider, checkout} = await tripOnOffer(world);
+  const {rider, trip, checkout} = await tripOnOffer(world);
   await page.setViewportSize({width: 320, height: 640});
   await useLargeText(page);
   await open(rider, checkout);
   await fillTestCard(page);
-  await injectFault(world, BOOK, 409);
+  await world.book(await world.student({name: 'Riley Rival'}), trip);
   await button(page, 'Pay $40.00').click();
+  await expect(page.getByRole('dialog').getByLabel(/^Seat 2, .*Riley/)).toBeVisible();
   await expect(page.getByRole('dialog').getByText('Seat just taken')).toBeInViewport();
 });
 

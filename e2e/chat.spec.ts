@@ -98,6 +98,7 @@ test('a block closes the thread on both phones', async ({open, otherPhone, world
   await expect(field(driverPhone)).toBeVisible();
   await button(riderPhone, 'Report or block').click();
   await button(riderPhone, 'Block Dana').click();
+  await expectAccessible(riderPhone);
   await button(riderPhone, /^Block$/).click();
   await expect(shown(driverPhone, 'This chat is closed.')).toBeVisible();
   await expect(field(driverPhone)).toBeHidden();

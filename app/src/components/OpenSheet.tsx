@@ -1,4 +1,8 @@
-import BottomSheet, {BottomSheetScrollView, BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import {useEffect, useRef, useState} from 'react';
 import {View, type TextInput, type ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -27,6 +31,7 @@ export function OpenSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const scroll = useRef<BottomSheetScrollViewMethods>(null);
   const [swipes, setSwipes] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   // With large text a pinned footer would leave no room for the rest.
@@ -37,6 +42,11 @@ export function OpenSheet({
   useEffect(() => {
     if (swipes > 0) sheet.current?.expand();
   }, [swipes]);
+
+  // A new title is a new step, which is read from its top.
+  useEffect(() => {
+    scroll.current?.scrollTo({y: 0, animated: false});
+  }, [title]);
 
   return (
     <Overlay label={title} onClose={close}>
@@ -61,7 +71,7 @@ export function OpenSheet({
             onClose();
             setSwipes(count => count + 1);
           }}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled">
             <View
               style={[
                 styles.content,

@@ -1,5 +1,13 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useCallback, useContext, useSyncExternalStore, type PropsWithChildren} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+} from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
 import {GestureRoot} from '../device/GestureRoot';
 import {useTheme} from '../theme';
@@ -20,6 +28,9 @@ function useScreenInFront() {
   return useSyncExternalStore(watch, () => navigation?.isFocused() ?? true);
 }
 
+/** Tells the overlay beneath, if there is one, whether it is covered. */
+const Beneath = createContext<((covered: boolean) => void) | undefined>(undefined);
+
 /** The scrim under a sheet or dialog. It holds focus, and closes on Back or Escape. */
 export function Overlay({
   label,
@@ -27,6 +38,12 @@ export function Overlay({
   children,
 }: PropsWithChildren<{label: string; onClose: () => void}>) {
   const {colors} = useTheme();
+  const [covered, setCovered] = useState(false);
+  const cover = useContext(Beneath);
+  useEffect(() => {
+    cover?.(true);
+    return () => cover?.(false);
+  }, [cover]);
   if (!useScreenInFront()) return null;
   return (
     <Modal
@@ -34,8 +51,11 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}>
-      <GestureRoot style={{flex: 1, backgroundColor: colors.scrim}}>{children}</GestureRoot>
+      <GestureRoot style={{flex: 1, backgroundColor: colors.scrim}}>
+        <Beneath value={setCovered}>{children}</Beneath>
+      </GestureRoot>
     </Modal>
   );
 }
