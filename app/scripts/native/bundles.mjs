@@ -3,7 +3,7 @@ import {readFile, stat} from 'node:fs/promises';
 import {join} from 'node:path';
 import {packageFolder, run, runReactNative} from './tools.mjs';
 
-const BYTECODE_LIMIT = 7_000_000;
+export const BYTECODE_LIMIT = 7_000_000;
 const HERMES_COMPILERS = {
   linux: 'linux64-bin/hermesc',
   darwin: 'osx-bin/hermesc',
@@ -14,7 +14,7 @@ const BROWSER_ONLY = /react-native-web[\\/]|[\\/]react-dom[\\/]|app[\\/]src[\\/]
 const megabytes = bytes => `${(bytes / 1e6).toFixed(2)} MB`;
 
 /** Makes the release bundle and its bytecode with the flags that Xcode and Gradle use. */
-export async function checkBundle(platform, scratch) {
+export async function buildRelease(platform, scratch) {
   const [bundle, map, bytecode] = ['js', 'map', 'hbc'].map(end =>
     join(scratch, `${platform}.${end}`),
   );
@@ -29,17 +29,24 @@ export async function checkBundle(platform, scratch) {
     `--assets-dest=${join(scratch, `${platform}-assets`)}`,
   ]);
   const {sources} = JSON.parse(await readFile(map, 'utf8'));
-  const stray = sources.find(source => BROWSER_ONLY.test(source));
-  assert(!stray, `the bundle holds browser code: ${stray}`);
-
   const hermesc = join(
     packageFolder('hermes-compiler'),
     'hermesc',
     HERMES_COMPILERS[process.platform],
   );
   await run(hermesc, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, bundle]);
-  const {size} = await stat(bytecode);
-  const summary = `${megabytes(size)} of Hermes bytecode (limit ${megabytes(BYTECODE_LIMIT)})`;
-  assert(size <= BYTECODE_LIMIT, summary);
-  return `${sources.length} modules, ${megabytes((await stat(bundle)).size)} of JavaScript, ${summary}`;
+  return {
+    sources,
+    scriptSize: (await stat(bundle)).size,
+    bytecodeSize: (await stat(bytecode)).size,
+  };
+}
+
+export async function checkBundle(platform, scratch) {
+  const {sources, scriptSize, bytecodeSize} = await buildRelease(platform, scratch);
+  const stray = sources.find(source => BROWSER_ONLY.test(source));
+  assert(!stray, `the bundle holds browser code: ${stray}`);
+  const summary = `${megabytes(bytecodeSize)} of Hermes bytecode (limit ${megabytes(BYTECODE_LIMIT)})`;
+  assert(bytecodeSize <= BYTECODE_LIMIT, summary);
+  return `${sources.length} modules, ${megabytes(scriptSize)} of JavaScript, ${summary}`;
 }
