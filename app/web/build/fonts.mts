@@ -69,7 +69,8 @@ export function fonts(sourceFolder: string): Plugin {
             continue;
           }
           const iconPart = {
-            ranges: Object.values(icons).map((code): Range => [code, code]),
+            // Browsers take a line's height and baseline from the first font whose range has the space.
+            ranges: [0x20, ...Object.values(icons)].map((code): Range => [code, code]),
             rare: false,
           };
           for (const {ranges, rare} of file === ICON_FONT ? [iconPart] : TEXT_PARTS) {
