@@ -10,6 +10,8 @@ const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
 const ICON_FONT = require.resolve(`${ICON_PACKAGE}/fonts/MaterialDesignIcons.ttf`);
 const GLYPH_MAP = require.resolve(`${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`);
 const MODULE = 'virtual:fonts';
+/** What browsers use unasked, and tabular digits. */
+const FEATURES = ['ccmp', 'locl', 'mark', 'mkmk', 'kern', 'liga', 'calt', 'tnum'];
 
 type Range = [first: number, last: number];
 
@@ -75,7 +77,10 @@ export function fonts(sourceFolder: string): Plugin {
           };
           for (const {ranges, rare} of file === ICON_FONT ? [iconPart] : TEXT_PARTS) {
             const text = String.fromCodePoint(...ranges.flatMap(codesIn));
-            const source = await subsetFont(readFileSync(file), text, {targetFormat: 'woff2'});
+            const source = await subsetFont(readFileSync(file), text, {
+              targetFormat: 'woff2',
+              keepFeatures: FEATURES,
+            });
             const hash = createHash('sha256').update(source).digest('hex').slice(0, 8);
             const fileName = `assets/${family}-${hash}.woff2`;
             this.emitFile({type: 'asset', fileName, source});
