@@ -1,4 +1,11 @@
-import {MINUTE, SORTS, type SearchQuery, type SearchResults, type Sort} from '@carpool/core';
+import {
+  MAX_PICKUP_MINUTES,
+  MINUTE,
+  SORTS,
+  type SearchQuery,
+  type SearchResults,
+  type Sort,
+} from '@carpool/core';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../db/paging';
 import {toGap} from './best-pair';
@@ -6,7 +13,7 @@ import type {Board} from './board/board';
 import type {BoardView} from './board/live-board';
 import type {Leg} from './board/route-index';
 import {ROW} from './board/timetables';
-import {firstRides, toMatch, tripIdOf, type Ride} from './ride';
+import {firstRides, toMatches, tripIdOf, type Ride} from './ride';
 import type {Shortlist} from './shortlist';
 import type {Journey} from './wanted-ride';
 import {DAYS_EITHER_SIDE, DAYS_IN_STRIP, weekAround, type Week} from './week';
@@ -19,18 +26,27 @@ const cursorSchemas = Object.fromEntries(
 );
 type Position = [sort: Sort, rank: number, pickupAt: number, tripId: string];
 
-/** A page of the searched day's rides, and every day's count, from one pass over the matches. */
+/** A page of the searched day's rides, and the count of each day within `reach`, in one pass. */
 export function findRides(
   view: BoardView,
   {origin, dest}: Journey,
   query: SearchQuery,
+  reach = DAYS_EITHER_SIDE,
 ): SearchResults {
   const {board} = view;
-  const {routes} = board;
-  const tally = new Tally(view, query);
+  const {routes, trips} = board;
+  const [firstDay, endDay] = [DAYS_EITHER_SIDE - reach, DAYS_EITHER_SIDE + reach + 1];
+  const tally = new Tally(view, query, firstDay, endDay);
+  const weeks = routes.places.around(origin).timeZones.map(zone => weekAround(query.date, zone));
+  const departures = {
+    from: Math.min(...weeks.map(week => week.midnights[firstDay]!)) - MAX_PICKUP_MINUTES * MINUTE,
+    until: Math.max(...weeks.map(week => week.midnights[endDay]!)),
+  };
   const weeksByZone: Week[] = [];
-  const legs = routes.legsBetween(origin, dest);
-  board.trips.prefetch(legs.map(({routeNo}) => routeNo));
+  const legs = routes.legsBetween(origin, dest, routeNos =>
+    trips.running.keepRunning(routeNos, departures),
+  );
+  trips.prefetch(legs.map(({routeNo}) => routeNo));
   for (const leg of legs) {
     const placeNo = routes.placeNoAt(leg.routeNo, leg.pickup);
     const week = (weeksByZone[routes.places.zoneNo(placeNo)] ??= weekAround(
@@ -46,10 +62,10 @@ export function findRides(
     tripIdOf(board, ride),
   ]);
   return {
-    trips: page.map(ride => toMatch(board, ride)),
-    days: weekAround(query.date, origin.timeZone).dates.map((date, day) => {
-      const count = tally.counts[day]!;
-      return {date, count, fromCents: count > 0 ? tally.lowestPrices[day]! : null};
+    trips: toMatches(board, page),
+    days: weeks[0]!.dates.slice(firstDay, endDay).map((date, at) => {
+      const count = tally.counts[firstDay + at]!;
+      return {date, count, fromCents: count > 0 ? tally.lowestPrices[firstDay + at]! : null};
     }),
     hiddenByFilters: tally.hiddenByFilters,
     nextCursor,
@@ -69,7 +85,12 @@ class Tally {
   /** Absent when no filter is on. */
   private readonly passes?: ReturnType<typeof filtersOf>;
 
-  constructor(view: BoardView, query: SearchQuery) {
+  constructor(
+    view: BoardView,
+    query: SearchQuery,
+    private readonly firstDay: number,
+    private readonly endDay: number,
+  ) {
     this.board = view.board;
     this.now = view.now;
     this.seats = query.seats;
@@ -81,15 +102,15 @@ class Tally {
 
   /** `week` is in the pickup stop's time zone. */
   add(leg: Leg, week: Week): void {
-    const {counts, lowestPrices, seats, passes} = this;
+    const {counts, lowestPrices, seats, passes, firstDay, endDay} = this;
     const {trips, routes, drivers} = this.board;
     const {midnights} = week;
     const toPickup = routes.minutesTo(leg.routeNo, leg.pickup) * MINUTE;
     const end = trips.end(leg.routeNo);
-    let row = trips.firstFrom(leg.routeNo, Math.max(this.now + 1, midnights[0]! - toPickup));
-    for (let day = 0; row < end; row += ROW) {
+    let row = trips.firstFrom(leg.routeNo, Math.max(this.now + 1, midnights[firstDay]! - toPickup));
+    for (let day = firstDay; row < end; row += ROW) {
       const pickupAt = trips.departAt(row) + toPickup;
-      if (pickupAt >= midnights[DAYS_IN_STRIP]!) return;
+      if (pickupAt >= midnights[endDay]!) return;
       while (pickupAt >= midnights[day + 1]!) day++;
       if (trips.seatsFree(row) < seats || drivers.hidden[trips.driverNo(row)]! > 0) continue;
       if (passes && !passes(leg, row, pickupAt, week, day)) {

@@ -1,4 +1,4 @@
-import {DAY, HOUR, MINUTE, type Match} from '@carpool/core';
+import {DAY, MINUTE, type Match} from '@carpool/core';
 import {toMiles} from './best-pair';
 import type {Board} from './board/board';
 import type {Leg} from './board/route-index';
@@ -24,7 +24,12 @@ export const firstRides = (board: Board, size: number) =>
     return tripIdOf(board, one) < tripIdOf(board, other);
   });
 
-export function toMatch(board: Board, ride: Ride): Match {
+export function toMatches(board: Board, rides: Ride[]): Match[] {
+  board.drivers.prefetch(rides.map(({row}) => board.trips.driverNo(row)));
+  return rides.map(ride => toMatch(board, ride));
+}
+
+function toMatch(board: Board, ride: Ride): Match {
   const {routes, trips, drivers} = board;
   const {leg, row} = ride;
   const {routeNo} = leg;
@@ -51,17 +56,21 @@ export function toMatch(board: Board, ride: Ride): Match {
   };
 }
 
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const dayPrefixes = new Map<number, string>();
-const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+const CLOCK_TIMES = Array.from({length: DAY / MINUTE}, (_, minute) =>
+  new Date(minute * MINUTE).toISOString().slice(DATE_LENGTH),
+);
 
 /** What `toISOString` gives. Sixty calls of that would cost as much as the rest of a search. */
 function toInstant(instant: number): string {
-  if (instant % MINUTE !== 0) return new Date(instant).toISOString();
-  const time = instant % DAY;
-  let prefix = dayPrefixes.get(instant - time);
+  const day = Math.floor(instant / DAY);
+  const minute = (instant - day * DAY) / MINUTE;
+  if (!Number.isInteger(minute)) return new Date(instant).toISOString();
+  let prefix = dayPrefixes.get(day);
   if (!prefix) {
-    prefix = new Date(instant).toISOString().slice(0, 'YYYY-MM-DDT'.length);
-    dayPrefixes.set(instant - time, prefix);
+    prefix = new Date(instant).toISOString().slice(0, DATE_LENGTH);
+    dayPrefixes.set(day, prefix);
   }
-  return `${prefix}${twoDigits(time / HOUR)}:${twoDigits((time % HOUR) / MINUTE)}:00.000Z`;
+  return prefix + CLOCK_TIMES[minute]!;
 }

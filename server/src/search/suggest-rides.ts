@@ -5,9 +5,8 @@ import type {BoardView} from './board/live-board';
 import type {Leg} from './board/route-index';
 import {ROW} from './board/timetables';
 import {findRides} from './find-rides';
-import {firstRides, toMatch, type Ride} from './ride';
+import {firstRides, toMatches, type Ride} from './ride';
 import {Shortlist} from './shortlist';
-import {DAYS_EITHER_SIDE} from './week';
 
 const SUGGESTED_TRIPS = 10;
 const SUGGESTED_ROUTES = 6;
@@ -19,6 +18,7 @@ export function suggestRides(services: Services, view: BoardView): Suggestions {
   const {board} = view;
   const campus = campusOf(services, view.viewer.schoolId);
   const fromCampus = board.routes.legsFrom(campus);
+  board.trips.prefetch(fromCampus.map(({routeNo}) => routeNo));
   const soonest = firstRides(board, SUGGESTED_TRIPS);
   for (const leg of fromCampus) {
     for (let ride = nextRide(view, leg); ride; ride = nextRide(view, leg, ride.row + ROW)) {
@@ -28,7 +28,7 @@ export function suggestRides(services: Services, view: BoardView): Suggestions {
   }
   const origin = soonest.items.length > 0 ? campus : undefined;
   return {
-    trips: soonest.items.map(ride => toMatch(board, ride)),
+    trips: toMatches(board, soonest.items),
     routes: toRoutes(
       services,
       view,
@@ -85,7 +85,7 @@ function toRoutes({geography}: Services, view: BoardView, rides: Ride[], from?: 
     const {timeZone} = routes.placeAt(next.leg.routeNo, next.leg.pickup);
     const date = dayIn(new Date(next.pickupAt), timeZone);
     const query = {origin: origin.id, dest: dest.id, date, seats: 1, sort: 'earliest'} as const;
-    const {fromCents} = findRides(view, {origin, dest}, query).days[DAYS_EITHER_SIDE]!;
+    const {fromCents} = findRides(view, {origin, dest}, query, 0).days[0]!;
     return fromCents === null ? [] : [{origin, dest, date, fromCents}];
   });
 }

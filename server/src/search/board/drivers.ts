@@ -1,4 +1,4 @@
-import {shownRating, topRatedScore, type Person} from '@carpool/core';
+import {shownRating, topRatedScore, YEARS, type Person} from '@carpool/core';
 import type {Geography} from '../../geography';
 import {campusId} from '../../schools/campuses';
 import {Lists, withRoom} from './lists';
@@ -6,19 +6,11 @@ import {Numbering} from './numbering';
 
 export type DriverRow = Person & {barred: boolean};
 
-/** What is left of a card without its school. */
-const pack = (card: Person) =>
-  [
-    card.id,
-    card.name,
-    card.year,
-    card.photoUrl,
-    card.ratingAvg,
-    card.ratingCount,
-    card.ridesAsDriver,
-    card.ridesAsRider,
-    card.isSample,
-  ] as const;
+// A card is these numbers, then its texts. PostgreSQL's text can't hold the separator.
+const [TEXT_BYTES, YEAR, RATINGS, DRIVEN, RIDDEN, SAMPLE, SCHOOL, AVERAGE, TEXT] = [
+  0, 1, 2, 3, 4, 5, 6, 7, 9,
+];
+const SEPARATOR = '\0';
 
 /** The people who have open trips, by number. */
 export class Drivers {
@@ -31,9 +23,8 @@ export class Drivers {
   readonly shownRatings: number[] = [];
   schoolNos: Int32Array = new Int32Array(0);
   private tripCounts: Int32Array = new Int32Array(0);
-  /** Each card's length in bytes, then its JSON. */
   private readonly cards = new Lists();
-  private readonly schoolRows: {id: string; placeId: string; name: string}[] = [];
+  private readonly schoolRows: {id: string; name: string; version?: number}[] = [];
 
   constructor(private readonly geography: Geography) {}
 
@@ -42,7 +33,6 @@ export class Drivers {
     const schoolNo = this.schools.assign(row.schoolId);
     this.schoolRows[schoolNo] ??= {
       id: row.schoolId,
-      placeId: campusId(row.schoolId),
       name: row.school,
     };
     this.makeRoom(no);
@@ -51,52 +41,51 @@ export class Drivers {
     this.scores[no] = topRatedScore(row.ratingAvg, row.ratingCount);
     this.shownRatings[no] = shownRating(row.ratingAvg);
 
-    const json = JSON.stringify(pack(row));
-    const size = Buffer.byteLength(json);
+    const text = [row.id, row.name, row.photoUrl ?? ''].join(SEPARATOR);
+    const size = Buffer.byteLength(text);
     this.cards.clear(no);
-    const at = this.cards.open(no, 0, 1 + Math.ceil(size / 4));
-    this.cards.words[at] = size;
-    this.cards.bytes.write(json, 4 * (at + 1));
+    const at = this.cards.open(no, 0, TEXT + Math.ceil(size / 4));
+    const {words, bytes} = this.cards;
+    words[at + TEXT_BYTES] = size;
+    words[at + YEAR] = YEARS.indexOf(row.year);
+    words[at + RATINGS] = row.ratingCount;
+    words[at + DRIVEN] = row.ridesAsDriver;
+    words[at + RIDDEN] = row.ridesAsRider;
+    words[at + SAMPLE] = Number(row.isSample);
+    words[at + SCHOOL] = schoolNo;
+    bytes.writeDoubleLE(row.ratingAvg ?? 0, 4 * (at + AVERAGE));
+    bytes.write(text, 4 * (at + TEXT));
+  }
+
+  prefetch(nos: number[]): void {
+    this.cards.prefetch(nos);
   }
 
   card(no: number): Person {
+    const {words, bytes} = this.cards;
     const at = this.cards.start(no);
-    const json = this.cards.bytes.toString(
-      'utf8',
-      4 * (at + 1),
-      4 * (at + 1) + this.cards.words[at]!,
-    );
-    const [
-      id,
-      name,
-      year,
-      photoUrl,
-      ratingAvg,
-      ratingCount,
-      ridesAsDriver,
-      ridesAsRider,
-      isSample,
-    ] = JSON.parse(json) as ReturnType<typeof pack>;
-    const school = this.schoolRows[this.schoolNos[no]!]!;
+    const text = bytes.toString('utf8', 4 * (at + TEXT), 4 * (at + TEXT) + words[at + TEXT_BYTES]!);
+    const idEnd = text.indexOf(SEPARATOR);
+    const nameEnd = text.lastIndexOf(SEPARATOR);
+    const school = this.school(words[at + SCHOOL]!);
     return {
-      id,
-      name,
-      year,
-      // Renaming a school changes no student's row, so its name comes from the list of campuses.
-      school: this.geography.place(school.placeId)?.name ?? school.name,
+      id: text.slice(0, idEnd),
+      name: text.slice(idEnd + 1, nameEnd),
+      year: YEARS[words[at + YEAR]!]!,
+      school: school.name,
       schoolId: school.id,
-      photoUrl,
-      ratingAvg,
-      ratingCount,
-      ridesAsDriver,
-      ridesAsRider,
-      isSample,
+      photoUrl: text.slice(nameEnd + 1) || null,
+      ratingAvg: bytes.readDoubleLE(4 * (at + AVERAGE)) || null,
+      ratingCount: words[at + RATINGS]!,
+      ridesAsDriver: words[at + DRIVEN]!,
+      ridesAsRider: words[at + RIDDEN]!,
+      isSample: words[at + SAMPLE] === 1,
     };
   }
 
   /** Runs `look` with these people hidden too. */
   hiding<Result>(userIds: string[], look: () => Result): Result {
-    const nos = [...new Set(userIds)].flatMap(id => this.numbers.find(id) ?? []);
+    const nos = userIds.map(id => this.numbers.find(id)).filter(no => no !== undefined);
     for (const no of nos) this.hidden[no]!++;
     try {
       return look();
@@ -113,6 +102,16 @@ export class Drivers {
     if (this.tripCounts[no]! > 0) return;
     this.numbers.release(this.card(no).id);
     this.cards.clear(no);
+  }
+
+  /** Renaming a school changes no student's row, so its name comes from the list of campuses. */
+  private school(schoolNo: number) {
+    const school = this.schoolRows[schoolNo]!;
+    if (school.version !== this.geography.version) {
+      school.version = this.geography.version;
+      school.name = this.geography.place(campusId(school.id))?.name ?? school.name;
+    }
+    return school;
   }
 
   private makeRoom(no: number): void {

@@ -7,10 +7,6 @@ export class Numbering<Key> {
     return this.numbers.get(key);
   }
 
-  all(): Iterable<number> {
-    return this.numbers.values();
-  }
-
   assign(key: Key): number {
     let number = this.numbers.get(key);
     if (number === undefined) {

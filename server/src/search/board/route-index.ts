@@ -1,8 +1,9 @@
 import {pickupStops, type Place} from '@carpool/core';
 import type {Geography} from '../../geography';
 import {bestPair, FAR, gapAllowance, type StopPair, type Wish} from '../best-pair';
+import {Calls} from './calls';
 import {Lists, withRoom} from './lists';
-import {Numbering} from './numbering';
+import {RouteNumbers} from './route-numbers';
 import {StopPlaces, type Surroundings} from './stop-places';
 
 export interface RouteRow {
@@ -16,30 +17,20 @@ export interface Leg extends StopPair {
   routeNo: number;
 }
 
-/**
- * A call is one route's stop at a place: the route's number, then the stop's lead. Leads count down
- * along a route and never reach 0, so a larger one is earlier and 0 can mean none.
- */
-const LEAD_BITS = 10;
-const FIRST_LEAD = (1 << LEAD_BITS) - 1;
-const callOf = (routeNo: number, position: number) =>
-  (routeNo << LEAD_BITS) | (FIRST_LEAD - position);
-
 /** The routes that have open trips, found through the places where they stop. */
 export class RouteIndex {
   readonly places: StopPlaces;
-  readonly numbers = new Numbering<number>();
+  readonly numbers = new RouteNumbers();
   /** By route: how many stops take pickups, each stop's place, then each stop's minutes. */
   private readonly stops = new Lists();
-  /** By place. */
-  private readonly calls = new Lists();
-  // Scratch space, by place and by route, which every look-up leaves as it found it.
+  private readonly calls: Calls;
+  // Gaps by place, which every look-up leaves as it found them.
   private fromOrigin: Int32Array = new Int32Array(0);
   private toDest: Int32Array = new Int32Array(0);
-  private firstPickups = new Uint16Array(0);
 
   constructor(geography: Geography) {
     this.places = new StopPlaces(geography);
+    this.calls = new Calls(this.places);
   }
 
   lastStop(routeNo: number): number {
@@ -60,36 +51,28 @@ export class RouteIndex {
 
   add({id, stopIds, stopMinutes, endPlaces}: RouteRow): void {
     for (const end of endPlaces) this.places.numberOf(end.id, end);
-    const no = this.numbers.assign(id);
+    const no = this.numbers.assign(id, endPlaces);
     const places = stopIds.map(stopId => this.places.numberOf(stopId));
     const pickupCount = pickupStops(stopMinutes.map(minutes => ({minutes}))).length;
     const words = [pickupCount, ...places, ...stopMinutes.map(Math.round)];
     const start = this.stops.open(no, 0, words.length);
     this.stops.words.set(words, start);
-    places.forEach((place, position) => {
-      const at = this.calls.open(place, this.calls.length(place), 1);
-      this.calls.words[at] = callOf(no, position);
-    });
-    if (no >= this.firstPickups.length) this.firstPickups = new Uint16Array(no + 1024);
+    this.calls.add(no, places);
   }
 
   drop(id: number): void {
     const no = this.numbers.find(id)!;
-    for (let position = 0; position <= this.lastStop(no); position++) {
-      const place = this.placeNoAt(no, position);
-      const start = this.calls.start(place);
-      this.calls.remove(place, this.calls.words.indexOf(callOf(no, position), start) - start, 1);
-    }
+    const places = Array.from({length: this.lastStop(no) + 1}, (_, at) => this.placeNoAt(no, at));
+    this.calls.drop(no, places);
     this.stops.clear(no);
     this.numbers.release(id);
   }
 
-  /** The routes heading a rider's way. */
-  legsBetween(origin: Place, dest: Place): Leg[] {
+  /** The routes heading a rider's way, among those that `narrow` keeps. */
+  legsBetween(origin: Place, dest: Place, narrow: (routeNos: number[]) => number[]): Leg[] {
     const [nearOrigin, nearDest] = [this.places.around(origin), this.places.around(dest)];
     const wish = this.emptyWish(gapAllowance(origin, dest));
-    this.markPickups(nearOrigin, wish.allowance);
-    const candidates = this.takeMarked(nearDest, wish.allowance, 0);
+    const candidates = narrow(this.calls.between(nearOrigin, nearDest, wish.allowance));
     spreadGaps(nearOrigin, this.fromOrigin);
     spreadGaps(nearDest, this.toDest);
     const legs: Leg[] = [];
@@ -106,9 +89,10 @@ export class RouteIndex {
     const wish = this.emptyWish(0);
     const allowances = new Map<number, number>();
     const legs: Leg[] = [];
-    this.markPickups(near, FAR);
     spreadGaps(near, this.fromOrigin);
-    for (const routeNo of this.takeMarked(near, FAR, 1)) {
+    const candidates = this.calls.leaving(near);
+    this.stops.prefetch(candidates);
+    for (const routeNo of candidates) {
       const end = this.placeNoAt(routeNo, this.lastStop(routeNo));
       wish.allowance = allowances.get(end) ?? gapAllowance(origin, this.places.place(end));
       allowances.set(end, wish.allowance);
@@ -138,41 +122,8 @@ export class RouteIndex {
     const {pickup, dropoff, pickupGap, dropoffGap} = pair;
     legs.push({routeNo, pickup, dropoff, pickupGap, dropoffGap});
   }
-
-  /** Marks each route with its first stop among these places. */
-  private markPickups(near: Surroundings, maxGap: number): void {
-    const {firstPickups, calls} = this;
-    const {words} = calls;
-    for (let at = 0; at < near.length && near[at + 1]! <= maxGap; at += 2) {
-      const start = calls.start(near[at]!);
-      for (let next = start, end = start + calls.length(near[at]!); next < end; next++) {
-        const no = words[next]! >>> LEAD_BITS;
-        // The larger of the two, without a branch that would be guessed wrong half the time.
-        const behind = firstPickups[no]! - (words[next]! & FIRST_LEAD);
-        firstPickups[no]! -= behind & (behind >> 31);
-      }
-    }
-  }
-
-  /** Clears the marks. Gives the routes that call here after their mark, or with `slack` 1 at it. */
-  private takeMarked(near: Surroundings, maxGap: number, slack: 0 | 1): number[] {
-    const {firstPickups, calls} = this;
-    const {words} = calls;
-    const routeNos: number[] = [];
-    for (let at = 0; at < near.length && near[at + 1]! <= maxGap; at += 2) {
-      const start = calls.start(near[at]!);
-      for (let next = start, end = start + calls.length(near[at]!); next < end; next++) {
-        const no = words[next]! >>> LEAD_BITS;
-        if (firstPickups[no]! + slack <= (words[next]! & FIRST_LEAD)) continue;
-        firstPickups[no] = 0;
-        routeNos.push(no);
-      }
-    }
-    firstPickups.fill(0);
-    return routeNos;
-  }
 }
 
-function spreadGaps(near: Surroundings, gaps: Int32Array, everyGap?: number): void {
+function spreadGaps({gaps: near}: Surroundings, gaps: Int32Array, everyGap?: number): void {
   for (let at = 0; at < near.length; at += 2) gaps[near[at]!] = everyGap ?? near[at + 1]!;
 }

@@ -3,8 +3,25 @@ import type {Geography} from '../../geography';
 import {NEAR_MILES, toGap} from '../best-pair';
 import {Numbering} from './numbering';
 
-/** Place numbers and their gaps, in turn. */
-export type Surroundings = Int32Array;
+const BANDS_PER_DEGREE = 3;
+
+/** Where some places lie, as a bit for each strip of the map. The strips repeat after 32. */
+export interface Bands {
+  latitudes: number;
+  longitudes: number;
+}
+
+const bandsOf = (place?: Place): Bands => ({
+  latitudes: 1 << Math.floor((place?.lat ?? 0) * BANDS_PER_DEGREE),
+  longitudes: 1 << Math.floor((place?.lng ?? 0) * BANDS_PER_DEGREE),
+});
+
+export interface Surroundings {
+  /** Place numbers and their gaps, in turn, nearest first. */
+  gaps: Int32Array;
+  timeZones: string[];
+  bands: Bands;
+}
 
 /** Numbers for places, and the places near each one that has been searched from or to. */
 export class StopPlaces {
@@ -14,6 +31,7 @@ export class StopPlaces {
   private readonly surroundings = new Map<string, Surroundings>();
   private readonly zones = new Numbering<string>();
   private readonly zoneNos: number[] = [];
+  private readonly firstBands: Bands[] = [];
   private version: number;
 
   constructor(private readonly geography: Geography) {
@@ -37,15 +55,27 @@ export class StopPlaces {
     return this.zoneNos[no]!;
   }
 
+  /** A campus that is moved keeps its first bands, which the routes through it were filed under. */
+  bands(no: number): Bands {
+    return this.firstBands[no]!;
+  }
+
   around(centre: Place): Surroundings {
     if (this.version !== this.geography.version) this.followCampuses();
     let near = this.surroundings.get(centre.id);
     if (!near) {
-      near = Int32Array.from(
-        this.geography
-          .placesWithin(centre, NEAR_MILES)
-          .flatMap(({place, miles}) => [this.numberOf(place.id), toGap(miles)]),
-      );
+      const nearby = this.geography.placesWithin(centre, NEAR_MILES);
+      near = {
+        gaps: Int32Array.from(
+          nearby.flatMap(({place, miles}) => [this.numberOf(place.id), toGap(miles)]),
+        ),
+        timeZones: [...new Set(nearby.map(({place}) => place.timeZone))],
+        bands: {latitudes: 0, longitudes: 0},
+      };
+      for (let at = 0; at < near.gaps.length; at += 2) {
+        near.bands.latitudes |= this.bands(near.gaps[at]!).latitudes;
+        near.bands.longitudes |= this.bands(near.gaps[at]!).longitudes;
+      }
       this.surroundings.set(centre.id, near);
     }
     return near;
@@ -53,6 +83,7 @@ export class StopPlaces {
 
   private store(no: number, place: Place | undefined): void {
     this.places[no] = place;
+    this.firstBands[no] ??= bandsOf(place);
     this.zoneNos[no] = this.zones.assign(place?.timeZone ?? '');
   }
 

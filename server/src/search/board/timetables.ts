@@ -1,5 +1,6 @@
 import {MINUTE} from '@carpool/core';
 import {Lists} from './lists';
+import {RunningTimes, slotAround} from './running-times';
 
 export interface ListedTrip {
   id: string;
@@ -18,6 +19,7 @@ const [PRICE_SHIFT, SEATS_SHIFT] = [4, 1];
 
 /** Each route's open trips in order of departure. Ids lie apart, since few rows need theirs. */
 export class Timetables {
+  readonly running = new RunningTimes();
   private readonly rows = new Lists();
   private readonly ids = new Lists();
 
@@ -84,6 +86,7 @@ export class Timetables {
       (trip.priceCents << PRICE_SHIFT) | (trip.seatsFree << SEATS_SHIFT) | Number(trip.goodPrice);
     const idAt = this.ids.open(routeNo, offset, ROW);
     this.ids.bytes.write(trip.id.replaceAll('-', ''), 4 * idAt, 'hex');
+    this.running.set(routeNo, trip.departAt, true);
   }
 
   /** Gives the removed trip's driver, or undefined if it wasn't listed at that time. */
@@ -94,6 +97,9 @@ export class Timetables {
       const [driverNo, offset] = [this.driverNo(row), row - this.rows.start(routeNo)];
       this.rows.remove(routeNo, offset, ROW);
       this.ids.remove(routeNo, offset, ROW);
+      const {from, until} = slotAround(departAt);
+      const othersRemain = this.firstFrom(routeNo, from) < this.firstFrom(routeNo, until);
+      this.running.set(routeNo, departAt, othersRemain);
       return driverNo;
     }
     return undefined;

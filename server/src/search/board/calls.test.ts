@@ -1,0 +1,35 @@
+import fc from 'fast-check';
+import {expect, it} from 'vitest';
+import {Calls} from './calls';
+
+const PLACES = 30;
+const bands = placeNo => ({latitudes: 1 << placeNo, longitudes: 1 << (placeNo * 7)});
+const only = placeNo => ({gaps: Int32Array.of(placeNo, 0), bands: bands(placeNo)});
+const place = fc.nat(PLACES - 1);
+const routes = fc.array(
+  fc.record({stops: fc.uniqueArray(place, {minLength: 2}), isDropped: fc.boolean()}),
+  {maxLength: 100, size: 'max'},
+);
+
+it('finds each route that joins two places once, and no dropped or unrelated one', () => {
+  fc.assert(
+    fc.property(routes, fc.array(fc.tuple(place, place)), (all, journeys) => {
+      const calls = new Calls({bands});
+      all.forEach(({stops}, no) => calls.add(no, stops));
+      all.forEach(({stops, isDropped}, no) => isDropped && calls.drop(no, stops));
+      for (const [from, to] of journeys) {
+        const stopAtBoth = [...all.keys()].filter(
+          no => !all[no].isDropped && all[no].stops.includes(from) && all[no].stops.includes(to),
+        );
+        const inOrder = stopAtBoth.filter(
+          no => all[no].stops.indexOf(from) < all[no].stops.indexOf(to),
+        );
+        const found = calls.between(only(from), only(to), 0);
+        expect(found).toEqual(expect.arrayContaining(inOrder));
+        expect(stopAtBoth).toEqual(expect.arrayContaining(found));
+        expect(new Set(found).size).toBe(found.length);
+      }
+    }),
+    {seed: 7, numRuns: 200, unbiased: true},
+  );
+});

@@ -1,0 +1,40 @@
+import {DAY, HOUR} from '@carpool/core';
+import fc from 'fast-check';
+import {expect, it} from 'vitest';
+import {Timetables} from './timetables';
+
+const START = Date.parse('2027-03-01T00:00:00Z');
+const ROUTE_NOS = [0, 1, 2, 500];
+const instants = fc.nat(40 * 24).map(hours => START + hours * HOUR);
+const trips = fc.uniqueArray(
+  fc.record({
+    id: fc.uuid(),
+    routeNo: fc.constantFrom(...ROUTE_NOS),
+    departAt: instants,
+    isRemoved: fc.boolean(),
+  }),
+  {selector: ({id}) => id, maxLength: 120, size: 'max'},
+);
+
+it('keeps the routes that run in a period, and none that is over half a day from it', () => {
+  const offer = {driverNo: 0, priceCents: 2000, seatsFree: 1, goodPrice: false};
+  fc.assert(
+    fc.property(trips, instants, fc.integer({min: 1, max: 8}), (all, from, days) => {
+      const timetables = new Timetables();
+      for (const trip of all) timetables.add(trip.routeNo, {...trip, ...offer});
+      for (const {routeNo, id, departAt, isRemoved} of all) {
+        if (isRemoved) timetables.remove(routeNo, id, departAt);
+      }
+      const until = from + days * DAY;
+      const runningWithin = slack =>
+        all
+          .filter(trip => !trip.isRemoved)
+          .filter(({departAt}) => departAt >= from - slack && departAt < until + slack)
+          .map(({routeNo}) => routeNo);
+      const kept = timetables.running.keepRunning(ROUTE_NOS, {from, until});
+      expect(kept).toEqual(expect.arrayContaining(runningWithin(0)));
+      expect(runningWithin(DAY / 2)).toEqual(expect.arrayContaining(kept));
+    }),
+    {seed: 7, numRuns: 300, unbiased: true},
+  );
+});
