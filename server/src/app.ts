@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, {type FastifyBaseLogger} from 'fastify';
 import {
@@ -14,6 +13,7 @@ import type {Api} from './http/feature';
 import {readJsonBodies} from './http/json-bodies';
 import {limitRates} from './http/rate-limits';
 import {REQUEST_LIMITS} from './http/request-limits';
+import {addSecurityHeaders} from './http/security-headers';
 import {compileSerializer} from './http/serializer';
 import {serveWebApp} from './http/web-app';
 import type {Services} from './services';
@@ -47,16 +47,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
     throw notFound('page');
   });
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        fontSrc: ["'self'", 'data:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  addSecurityHeaders(app);
   await app.register(swagger, {
     openapi: {
       info: {title: 'Carpool API', version: '1.0.0'},

@@ -1,4 +1,5 @@
 import {DAY, MINUTE, shift} from '@carpool/core';
+import {batched} from '../db/batched';
 import type {Db} from '../db/database';
 import {hashToken, randomToken} from '../secrets';
 import type {Services} from '../services';
@@ -19,34 +20,47 @@ export async function startSession(db: Db, userId: string, now: Date): Promise<s
   return token;
 }
 
-const FIND_SESSION = {
-  name: 'find-session',
-  text: `select u.id, u.school_id as "schoolId", s.last_used_at < $3 as stale
+const FIND_SESSIONS = {
+  name: 'find-sessions',
+  text: `select s.token_hash as "tokenHash", u.id, u.school_id as "schoolId", s.last_used_at < $3 as stale
          from sessions s join users u on u.id = s.user_id
-         where s.token_hash = $1 and s.last_used_at > $2
+         where s.token_hash = any((select $1::text[])::text[]) and s.last_used_at > $2
            and u.suspended_at is null and u.deleted_at is null`,
 };
 
-export async function resumeSession(
-  {database, db, clock}: Services,
-  token: string,
-): Promise<Viewer | undefined> {
-  const now = clock.now();
-  const tokenHash = hashToken(token);
-  const [session] = await database.prepared<Viewer & {stale: boolean}>(FIND_SESSION, [
-    tokenHash,
-    shift(now, -SESSION_LIFE),
-    shift(now, -MINUTE),
-  ]);
-  // At most one write a minute keeps reads cheap.
-  if (session?.stale) {
-    await db
-      .updateTable('sessions')
-      .set({lastUsedAt: now})
-      .where('tokenHash', '=', tokenHash)
-      .execute();
-  }
-  return session;
+type Session = Viewer & {tokenHash: string; stale: boolean};
+
+/** Gives a function that finds a token's student, and counts that as a use of the session. */
+export function sessionResumer({database, db, clock}: Services) {
+  const resumeAll = batched(async (tokenHashes: string[]) => {
+    const now = clock.now();
+    const sessions = await database.prepared<Session>(FIND_SESSIONS, [
+      tokenHashes,
+      shift(now, -SESSION_LIFE),
+      shift(now, -MINUTE),
+    ]);
+    // At most one write a minute keeps reads cheap.
+    const stale = sessions.filter(({stale}) => stale).map(({tokenHash}) => tokenHash);
+    if (stale.length > 0) {
+      // Waiting for a row would hold up the whole batch, and whoever has it is renewing or ending it.
+      const unlocked = db
+        .selectFrom('sessions')
+        .select('tokenHash')
+        .where('tokenHash', 'in', stale)
+        .forUpdate()
+        .skipLocked();
+      await db
+        .updateTable('sessions')
+        .set({lastUsedAt: now})
+        .where('tokenHash', 'in', unlocked)
+        .execute();
+    }
+    return new Map<string, Viewer>(sessions.map(session => [session.tokenHash, session]));
+  });
+  return async (token: string): Promise<Viewer | undefined> => {
+    const tokenHash = hashToken(token);
+    return (await resumeAll(tokenHash)).get(tokenHash);
+  };
 }
 
 /** So that the phone's next user gets none of this student's news. */

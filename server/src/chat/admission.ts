@@ -1,6 +1,6 @@
 import {shift, TICKET_PREFIX} from '@carpool/core';
 import type {FastifyRequest} from 'fastify';
-import {resumeSession} from '../accounts/sessions';
+import {sessionResumer} from '../accounts/sessions';
 import {spendAllowance} from '../http/allowance';
 import {bearerToken} from '../http/authentication';
 import {unauthenticated} from '../http/errors';
@@ -62,7 +62,7 @@ export async function identify(services: Services, request: ThreadRequest): Prom
   const ticket = offered?.find(name => name.startsWith(TICKET_PREFIX))?.slice(TICKET_PREFIX.length);
   if (ticket) return redeemTicket(services, ticket, request.params.id);
   const token = bearerToken(request);
-  const viewer = token && (await resumeSession(services, token));
+  const viewer = token && (await sessionResumer(services)(token));
   if (!viewer) throw unauthenticated();
   return visitorOf(request, viewer.id);
 }

@@ -1,5 +1,5 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import {resumeSession, type Viewer} from '../accounts/sessions';
+import {sessionResumer, type Viewer} from '../accounts/sessions';
 import type {Services} from '../services';
 import {unauthenticated} from './errors';
 
@@ -23,10 +23,11 @@ const needsSession = ({is404, routeOptions}: FastifyRequest) =>
   !is404 && !routeOptions.config.public;
 
 export function identifyViewers(app: FastifyInstance, services: Services): void {
+  const resumeSession = sessionResumer(services);
   app.decorateRequest('viewer');
   app.addHook('onRequest', async request => {
     const token = needsSession(request) && bearerToken(request);
-    const viewer = token && (await resumeSession(services, token));
+    const viewer = token && (await resumeSession(token));
     if (viewer) request.viewer = viewer;
   });
 }
