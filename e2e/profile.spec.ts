@@ -7,7 +7,8 @@ import {button, expect, shown, test} from './fixtures';
 
 async function choosePhoto(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, /^(Add|Change) photo/).click();
+  // Held, so that a second choice is not taken for a double tap.
+  await button(page, /^(Add|Change) photo/).click({delay: 300});
   await (await chooser).setFiles({name: 'me.jpg', mimeType: 'image/jpeg', buffer});
 }
 
