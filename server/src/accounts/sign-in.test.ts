@@ -20,6 +20,16 @@ async function guessFrom(remoteAddress: string, email: string, password = 'only 
 }
 
 describe('sessions', () => {
+  test('requests that share a query each get the student of their own token, or none', async () => {
+    const [ann, bob, gone] = [await world.student(), await world.student(), await world.student()];
+    await gone.post('/auth/signout');
+    await world.advance(2 * MINUTE);
+    const callers = [ann, gone, bob, world.clientFor('made-up'), world.guest, ann];
+    const replies = await Promise.all(callers.map(caller => caller.get('/me')));
+    const seen = replies.map(({status, body}) => body.id ?? status);
+    expect(seen).toEqual([ann.id, 401, bob.id, 401, 401, ann.id]);
+  });
+
   test('signing out ends one session and clears the push token', async () => {
     const {db} = world.services;
     const ann = await join();

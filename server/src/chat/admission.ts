@@ -1,6 +1,5 @@
 import {shift, TICKET_PREFIX} from '@carpool/core';
 import type {FastifyRequest} from 'fastify';
-import {sessionResumer} from '../accounts/sessions';
 import {spendAllowance} from '../http/allowance';
 import {bearerToken} from '../http/authentication';
 import {unauthenticated} from '../http/errors';
@@ -11,9 +10,9 @@ import {loadOpenThread, type Visitor} from './thread';
 
 type ThreadRequest = FastifyRequest<{Params: {id: string}}>;
 
-export const visitorOf = (request: ThreadRequest, viewerId = request.viewer.id): Visitor => ({
+export const visitorOf = (request: ThreadRequest): Visitor => ({
   bookingId: request.params.id.toLowerCase(),
-  viewerId,
+  viewerId: request.viewer.id,
   sessionHash: hashToken(bearerToken(request) ?? ''),
 });
 
@@ -61,8 +60,6 @@ export async function identify(services: Services, request: ThreadRequest): Prom
   const offered = request.headers['sec-websocket-protocol']?.split(/\s*,\s*/);
   const ticket = offered?.find(name => name.startsWith(TICKET_PREFIX))?.slice(TICKET_PREFIX.length);
   if (ticket) return redeemTicket(services, ticket, request.params.id);
-  const token = bearerToken(request);
-  const viewer = token && (await sessionResumer(services)(token));
-  if (!viewer) throw unauthenticated();
-  return visitorOf(request, viewer.id);
+  if (!request.viewer) throw unauthenticated();
+  return visitorOf(request);
 }

@@ -5,7 +5,7 @@ import {unauthenticated} from './errors';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** The signed-in student. Absent on public routes. */
+    /** The signed-in student. On a public route, absent unless a valid token came. */
     viewer: Viewer;
   }
   interface FastifyContextConfig {
@@ -22,11 +22,12 @@ export const bearerToken = (request: FastifyRequest): string | undefined =>
 const needsSession = ({is404, routeOptions}: FastifyRequest) =>
   !is404 && !routeOptions.config.public;
 
+/** On public routes too, so that a student's chat socket doesn't count against their network. */
 export function identifyViewers(app: FastifyInstance, services: Services): void {
   const resumeSession = sessionResumer(services);
   app.decorateRequest('viewer');
   app.addHook('onRequest', async request => {
-    const token = needsSession(request) && bearerToken(request);
+    const token = bearerToken(request);
     const viewer = token && (await resumeSession(token));
     if (viewer) request.viewer = viewer;
   });

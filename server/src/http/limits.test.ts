@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {connect} from 'node:net';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {newAddress} from '../../test/accounts';
+import {bookedPair, openChat} from '../../test/chat-client';
 import {useWorld} from '../../test/use-world';
 import {RESET_MAILS} from '../accounts/limits';
 import {buildApp} from '../app';
@@ -94,6 +95,13 @@ test("one student's flood stops that student, and nobody else at the address", a
   expect(Number(refusal.headers['retry-after'])).toBeGreaterThan(0);
   expect(await remainingFor('192.0.2.1', as(neighbour))).toBe(REQUESTS_PER_STUDENT - 1);
   expect(await remainingFor('192.0.2.1')).toBe(SIGNED_OUT_REQUESTS_PER_NETWORK - 1);
+});
+
+test("a student's chat socket spends nothing of their network's allowance", async () => {
+  const {id, rider} = await bookedPair(world);
+  const before = await remainingFor('127.0.0.1');
+  (await openChat(app.listeningOrigin, id, rider)).socket.terminate();
+  expect(await remainingFor('127.0.0.1')).toBe(before - 1);
 });
 
 test('a made-up token, a claimed address or another of one /64 earns no new allowance', async () => {
