@@ -1,4 +1,5 @@
 import {DAY, HOUR} from '@carpool/core';
+import {sql} from 'kysely';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -41,8 +42,11 @@ test('the demo runs on PostgreSQL, and posts more rides as days pass', async () 
   ).rejects.toThrow('another secret');
 });
 
-test("the demo keeps out of a database that has an operator's schools", async () => {
+test("the demo refuses a database that has an operator's schools, before it migrates", async () => {
   const databaseUrl = await postgres.createDatabase();
-  await (await createWorld({databaseUrl})).close();
+  const world = await createWorld({databaseUrl});
+  onTestFinished(world.close);
+  // Migrating would now fail, with another message.
+  await sql`delete from kysely_migration`.execute(world.services.db);
   await expect(startDemo({dataFolder, databaseUrl, port: 0})).rejects.toThrow('real schools');
 });
