@@ -73,6 +73,18 @@ test('a weekly driver repeats a route, in the week after its latest trip', async
   await expect(priceField(page)).toHaveValue('32');
 });
 
+test('a trip whose car was removed can be repeated in a smaller one', async ({world, open}) => {
+  const driver = await world.driver({layout: 7});
+  await world.postTrip(driver, {blockedSeats: [3, 7]});
+  await driver.delete(`/cars/${driver.carId}`);
+  await driver.post('/cars', {model: 'Kia Rio', color: 'Gray', layout: 5});
+  const page = await open(driver, 'drive');
+  await button(page, /^Ithaca to New York City, Thursday/).click();
+  await expect(button(page, 'Day: Thu, Feb 11')).toBeVisible();
+  await nextUntil(page, 'Ready to publish?');
+  await expect(shown(page, '3 seats for riders')).toBeVisible();
+});
+
 test('a saved car can be removed, and the next one takes its place', async ({world, open}) => {
   const driver = await world.driver();
   await world.advance(1000);

@@ -20,7 +20,7 @@ import type {Problems} from './steps';
 export function useTripDraft() {
   const me = useMe();
   const draft = useAppSelector(state => state.tripDraft);
-  const {dest, blockedSeats, pickupNote} = draft;
+  const {dest, pickupNote} = draft;
   const origin = draft.origin ?? me.campus;
 
   const route = useDirectionsQuery(dest ? {origin: origin.id, dest: dest.id} : skipToken);
@@ -30,6 +30,8 @@ export function useTripDraft() {
   const garage = useCarsQuery();
   const cars = garage.data?.cars ?? [];
   const car = cars.find(({id}) => id === draft.carId) ?? cars[0];
+  // A repeated trip's car may have been removed, and the one in its place may be smaller.
+  const blockedSeats = draft.blockedSeats.filter(seatNo => !car || seatNo <= car.layout);
   const price = draft.price ?? (directions ? priceText(directions.suggestedPriceCents) : '');
 
   /** Called at the moment of a tap, since a time that was far enough ahead may no longer be. */
@@ -55,7 +57,7 @@ export function useTripDraft() {
   }
 
   return {
-    draft: {...draft, origin, price},
+    draft: {...draft, origin, price, blockedSeats},
     route,
     refusal,
     garage,
