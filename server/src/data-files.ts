@@ -1,3 +1,4 @@
+import {resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
 // The packed command is in server/dist, as deep as this file, so these paths hold for both.
@@ -6,5 +7,5 @@ const inPackage = (path: string) => fileURLToPath(new URL(`../../${path}`, impor
 /** The path of a generated road or place file. */
 export const dataFile = (name: string): string => inPackage(`server/data/${name}`);
 
-export const WEB_ROOT = process.env.WEB_ROOT ?? inPackage('app/dist/web');
+export const WEB_ROOT = resolve(process.env.WEB_ROOT || inPackage('app/dist/web'));
 export const OPERATING_MANUAL = inPackage('docs/operating.md');

@@ -22,7 +22,7 @@ function pack(): string {
 }
 
 async function checkServer(command: string, settings: Record<string, string | number>) {
-  const {url, stop} = await carpool.start([command], settings);
+  const {url, stop} = await carpool.start([command], {...settings, PORT: await freePort()});
   try {
     const page = await (await fetch(`${url}/app/trips`)).text();
     const script = /src="(\/app\/assets\/[^"]+)"/.exec(page)?.[1];
@@ -44,9 +44,9 @@ try {
   assert.equal((await carpool.run(['--version'])).stdout.trim(), version);
 
   // The demo posts its sample rides at start, which takes the places and roads.
-  await checkServer('demo', {HOME: folder, PORT: await freePort()});
+  await checkServer('demo', {HOME: folder});
   const database = await postgres.createDatabase();
-  await checkServer('serve', productionSettings(database, await freePort(), await freePort()));
+  await checkServer('serve', productionSettings(database, await freePort()));
   console.log('The installed carpool command works.');
 } finally {
   postgres.remove();

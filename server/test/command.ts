@@ -43,19 +43,20 @@ export function commandAt([program, ...first]: [string, ...string[]], cwd?: stri
   };
 }
 
-export const carpoolFromSource = commandAt([
-  process.execPath,
+/** The arguments with which Node runs the command from its source. */
+export const FROM_SOURCE = [
   '--import',
   'tsx',
   fileURLToPath(new URL('../src/cli/main.ts', import.meta.url)),
-]);
+];
 
-/** All that `serve` requires. Nothing listens on the SMTP port. */
-export const productionSettings = (databaseUrl: string, port: number, smtpPort: number) => ({
+export const carpoolFromSource = commandAt([process.execPath, ...FROM_SOURCE]);
+
+/** All that `serve` requires. */
+export const productionSettings = (databaseUrl: string, smtpPort: number) => ({
   DATABASE_URL: databaseUrl,
   SMTP_URL: `smtp://mailer:smtp-password@127.0.0.1:${smtpPort}`,
   MAIL_FROM: 'Carpool <carpool@example.edu>',
   PUBLIC_URL: 'https://carpool.example.edu',
   SECRET: 'a secret for tests, long enough to be taken',
-  PORT: String(port),
 });

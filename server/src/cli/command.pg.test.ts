@@ -1,6 +1,6 @@
 import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {join, relative} from 'node:path';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {version} from '../../../package.json';
 import {bookedPair, openChat} from '../../test/chat-client';
@@ -20,11 +20,7 @@ const refused = (text: string) => ({code: 1, stdout: '', stderr: expect.stringCo
 
 beforeAll(async () => {
   postgres = await startPostgres();
-  settings = productionSettings(
-    await postgres.createDatabase(),
-    await freePort(),
-    await freePort(),
-  );
+  settings = productionSettings(await postgres.createDatabase(), await freePort());
   world = await createWorld({databaseUrl: settings.DATABASE_URL, secret: settings.SECRET});
   world.clock.release();
   writeFileSync(join(folder, 'index.html'), '<title>Carpool</title>');
@@ -94,7 +90,11 @@ test('serve logs JSON with no secret, and SIGTERM closes open chats and exits wi
   const {ticket} = await world.succeeded(
     rider.post<{ticket: string}>(`/bookings/${id}/chat-ticket`),
   );
-  const server = await start(['serve'], {...settings, WEB_ROOT: folder});
+  const server = await start(['serve'], {
+    ...settings,
+    PORT: await freePort(),
+    WEB_ROOT: relative('.', folder),
+  });
   const visit = async () => ({
     page: await fetch(`${server.url}/app/verify?token=link-token`),
     chat: await openChat(server.url, id, {ticket}),

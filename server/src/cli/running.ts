@@ -4,7 +4,9 @@ import {WEB_ROOT} from '../data-files';
 
 export function builtWebApp(): string {
   if (existsSync(join(WEB_ROOT, 'index.html'))) return WEB_ROOT;
-  throw new Error('The web app is not built. Run: npm run build:web -w app');
+  throw new Error(
+    `There is no web app in ${WEB_ROOT}. Check WEB_ROOT, or in a checkout run: npm run build:web -w app`,
+  );
 }
 
 /** The listeners stay, since npm and a terminal may each deliver the same signal. */

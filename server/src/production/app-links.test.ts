@@ -10,7 +10,7 @@ const FINGERPRINT = Array(32).fill('AB').join(':');
 
 function published(name: string, settings: Record<string, string> = {}) {
   const app: Api = Fastify().withTypeProvider();
-  const required = productionSettings('postgres://', 1, 1);
+  const required = productionSettings('postgres://', 1);
   addAppLinks(app, readSettings(serverSettings, {...required, ...settings}));
   return app.inject(`/.well-known/${name}`);
 }

@@ -1,8 +1,7 @@
-import {once} from 'node:events';
-import {text} from 'node:stream/consumers';
-import {SMTPServer} from 'smtp-server';
 import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
 import {PASSWORD} from '../../test/accounts';
+import {productionSettings} from '../../test/command';
+import {startMailbox} from '../../test/mailbox';
 import {freePort, startPostgres} from '../../test/postgres';
 import {createWorld} from '../../test/world';
 import {addStarterSchools} from '../schools/add-starter-schools';
@@ -21,11 +20,8 @@ beforeAll(async () => {
   postgres = await startPostgres();
   smtpPort = await freePort();
   settings = readSettings(serverSettings, {
-    DATABASE_URL: await postgres.createDatabase(),
-    SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
-    MAIL_FROM: 'Carpool <carpool@example.edu>',
+    ...productionSettings(await postgres.createDatabase(), smtpPort),
     PUBLIC_URL: 'https://carpool.example.edu/',
-    SECRET: 's'.repeat(32),
     PORT: String(await freePort()),
     TRUST_PROXY: 'loopback',
   });
@@ -63,22 +59,12 @@ test('a sign-up waits in the outbox while SMTP is down and goes out later', asyn
   await vi.waitFor(() => expect(logged.join()).toContain('ECONNREFUSED'), 20_000);
   expect(await waiting()).toHaveLength(1);
 
-  const received: string[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: (stream, _session, done) =>
-      void text(stream).then(mail => {
-        received.push(mail.replaceAll('=\r\n', ''));
-        done();
-      }),
-  });
-  onTestFinished(() => new Promise<void>(resolve => smtp.close(resolve)));
-  await once(smtp.listen(smtpPort, '127.0.0.1'), 'listening');
+  const {received, close} = await startMailbox(smtpPort);
+  onTestFinished(close);
   await vi.waitFor(async () => expect(await waiting()).toEqual([]), 30_000);
-  expect(received).toHaveLength(1);
-  expect(received[0]).toContain('To: ann@cornell.edu');
-  expect(received[0]).toContain('https://carpool.example.edu/app/');
+  expect(received).toEqual([
+    {to: ['ann@cornell.edu'], text: expect.stringContaining('https://carpool.example.edu/app/')},
+  ]);
   expect(logged.join()).not.toContain(PASSWORD);
 });
 

@@ -41,7 +41,8 @@ test('two processes send each waiting mail once', async () => {
   const students = await Promise.all(Array.from({length: 12}, () => world.student()));
   const emails = students.map(({email}) => email).sort();
   await Promise.all(emails.map(email => servers[0].call('POST /auth/reset', {body: {email}})));
-  await expect.poll(() => mailbox.recipients.toSorted(), {timeout: 30_000}).toEqual(emails);
+  const recipients = () => mailbox.received.flatMap(({to}) => to).sort();
+  await expect.poll(recipients, {timeout: 30_000}).toEqual(emails);
 });
 
 test('a killed server and a crashed database lose nothing', {timeout: 240_000}, async () => {

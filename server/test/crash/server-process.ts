@@ -1,10 +1,9 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {fileURLToPath} from 'node:url';
+import {FROM_SOURCE} from '../command';
 import {freePort} from '../postgres';
 
-const CLI = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 const PATIENCE_MS = 60_000;
 
 export interface Call {
@@ -26,7 +25,7 @@ export class ServerProcess {
 
   async start(): Promise<void> {
     const port = await freePort();
-    const child = (this.child = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], {
+    const child = (this.child = spawn(process.execPath, [...FROM_SOURCE, 'serve'], {
       env: {PATH: process.env.PATH, ...this.settings, HOST: '127.0.0.1', PORT: String(port)},
       stdio: ['ignore', 'ignore', 'inherit'],
     }));

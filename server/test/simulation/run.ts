@@ -1,14 +1,9 @@
-import {parseArgs} from 'node:util';
-import * as z from 'zod';
 import {startPostgres} from '../postgres';
+import {readCounts} from '../read-counts';
 import {createWorld} from '../world';
 import {simulate} from './simulate';
 
-const {values} = parseArgs({
-  options: {steps: {type: 'string', default: '10000'}, seed: {type: 'string', default: '1'}},
-});
-const count = z.coerce.number().int().nonnegative();
-const {steps, seed} = z.object({steps: count, seed: count}).parse(values);
+const {steps, seed} = readCounts({steps: 10_000, seed: 1});
 
 const postgres = await startPostgres({fsync: 'off', jit: 'off'});
 const world = await createWorld({databaseUrl: await postgres.createDatabase()});
