@@ -7,7 +7,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 /** Everything that draws a person, so that a new average, name or photo shows everywhere at once. */
 const CARDS = ['Me', 'Person', 'Search', 'Trip', 'Booking'] as const;
 
-export const peopleApi = api.injectEndpoints({
+const peopleApi = api.injectEndpoints({
   endpoints: build => ({
     getProfile: build.query<Profile, string>({
       query: userId => `/users/${encodeURIComponent(userId)}`,

@@ -50,5 +50,3 @@ export async function createStandIn({database, databaseUrl, secret, webRoot}: St
   });
   return {...server, services, clock};
 }
-
-export type StandIn = Awaited<ReturnType<typeof createStandIn>>;

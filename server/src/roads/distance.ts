@@ -3,8 +3,8 @@ export interface Point {
   lng: number;
 }
 
-export const EARTH_RADIUS_MILES = 3958.8;
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+const EARTH_RADIUS_MILES = 3958.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 export const MILES_PER_DEGREE = EARTH_RADIUS_MILES * RADIANS_PER_DEGREE;
 
 /** Great-circle distance. */

@@ -7,7 +7,7 @@ import {formatMonth} from './facts';
 
 export const countStars = (count: number) => t('profile.person.stars', {count});
 
-export function StarRow({stars, size = 16}: {stars: number; size?: number}) {
+function StarRow({stars, size = 16}: {stars: number; size?: number}) {
   return (
     <Row gap="none" accessible role="img" aria-label={countStars(stars)}>
       {STARS.map(star => (
