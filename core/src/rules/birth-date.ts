@@ -6,7 +6,7 @@ export type TypedBirthDate =
 const UNREADABLE = {problem: 'Type your date of birth as MM/DD/YYYY'};
 const SHORT_YEAR = {problem: 'Type the year in full, such as 2005'};
 
-const isYear = (part: string) => /^\d{4}$/.test(part);
+const isYear = (part: string) => /^[12]\d{3}$/.test(part);
 const isSmallNumber = (part: string) => /^\d{1,2}$/.test(part);
 
 /** 1 to 12 for a month's name or its first three letters or more, and otherwise 0. */

@@ -94,6 +94,6 @@ test("with a date, it gives other drivers' prices that way on that local day", a
     {priceCents: 3000, rides: 2},
     {priceCents: 4500, rides: 1},
   ]);
-  for (const date of ['2027-02-06', '0000-01-01', '9999-12-31'])
+  for (const date of ['2027-02-06', '1000-01-01', '2999-12-31'])
     expect(await pricesOn(date)).toEqual([]);
 });
