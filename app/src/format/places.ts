@@ -14,5 +14,8 @@ export const routeLabel = (origin: Named, dest: Named): string =>
     : `${origin.name} → ${dest.name}`;
 
 /** "225 mi", and never "0 mi" for a distance that there is. */
-export const formatMiles = (miles: number): string =>
-  t('find.miles', {miles: Math.max(Math.sign(miles), Math.round(miles)).toLocaleString('en-US')});
+export function formatMiles(miles: number): string {
+  const whole = Math.max(Math.sign(miles), Math.round(miles));
+  // A first use of the locale's number format is slow, and result cards never need its comma.
+  return t('find.miles', {miles: whole < 1000 ? whole : whole.toLocaleString('en-US')});
+}

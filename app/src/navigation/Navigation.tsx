@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useEffect, useMemo, useRef} from 'react';
 import {useGetMeQuery} from '../api/me';
 import {showToast} from '../components';
+import {loadDeferredSoon} from '../device/deferred';
 import {t} from '../i18n';
 import {OfflineBookings} from '../screens/booking/OfflineBookings';
 import {NoticeWatcher} from '../screens/notices/NoticeWatcher';
@@ -49,6 +50,8 @@ export function Navigation() {
     const timer = setTimeout(openWaitingPath);
     return () => clearTimeout(timer);
   }, [userId]);
+
+  useEffect(loadDeferredSoon, []);
 
   useEffect(() => {
     if (expired) showToast(t('common.sessionEnded'), 'info');

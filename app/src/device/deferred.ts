@@ -1,0 +1,2 @@
+/** A phone has all its code from the start. */
+export function loadDeferredSoon(): void {}
