@@ -7,6 +7,7 @@ import {usePullToRefresh} from '../hooks/usePullToRefresh';
 import {t} from '../i18n';
 import {makeStyles, MIN_TARGET, space} from '../theme';
 import {IconButton, type IconButtonProps} from './Button';
+import {Footer} from './Footer';
 import {Text} from './Text';
 
 interface Props {
@@ -90,14 +91,9 @@ export function Screen({
         <View style={[styles.fill, body]}>{children}</View>
       )}
       {Boolean(footer) && (
-        <View
-          style={[
-            styles.footer,
-            floatingFooter && styles.floating,
-            {paddingBottom: Math.max(homeBar, space.md)},
-          ]}>
+        <Footer homeBar={homeBar} style={floatingFooter && styles.floating}>
           {footer}
-        </View>
+        </Footer>
       )}
     </View>
   );
@@ -116,13 +112,5 @@ const useStyles = makeStyles(({colors}) => ({
   slot: {width: MIN_TARGET},
   content: {flexGrow: 1},
   padded: {paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.lg},
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
   floating: {position: 'absolute', right: 0, bottom: 0, left: 0},
 }));
