@@ -173,8 +173,13 @@ test('a card whose answer is lost shows "Checking your payment" and resolves its
   await button(page, 'Continue to payment').click();
   await button(page, 'Other test cards').click();
   await button(page, 'Slow card').click();
+  // The server asks the gateway again at once, and could have its answer before the screen is drawn.
+  const {gateway} = world.services;
+  const {lookUp} = gateway;
+  gateway.lookUp = () => Promise.reject(new Error('The gateway timed out'));
   await button(page, 'Pay $40.00').click();
   await expect(heading(page, 'Checking your payment')).toBeVisible();
+  gateway.lookUp = lookUp;
   await world.advance(1000);
   await expectBooked(page);
   expect(await holdsOf(world)).toMatchObject(ONE_HOLD);
