@@ -1,4 +1,5 @@
 import {HOUR, MINUTE} from '@carpool/core';
+import {refundBooking} from '../server/src/bookings/operator-refund';
 import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 import {codeField, heading, heldBooking, holdsOf, shownCode} from './paying';
@@ -31,6 +32,17 @@ test('acceptance check 6: the right code boards the rider and credits $36', asyn
   await expect(button(riderPhone, 'Cancel booking')).toBeHidden();
   await button(riderPhone, 'Message Dana').click();
   await expect(riderPhone).toHaveURL(new RegExp(`${detail}/chat$`));
+});
+
+test('the driver sees that a boarded fare was refunded', async ({open, world}) => {
+  const {driver, booking, myTrip} = await heldBooking(world, {hoursAhead: 2});
+  const page = await open(driver, myTrip);
+  await button(page, 'Enter code').click();
+  await codeField(page).fill(booking.pickupCode!);
+  await expect(shown(page, 'Sam is on board')).toBeVisible();
+  await refundBooking(world.services, booking.id);
+  await page.reload();
+  await expect(page.getByTestId('rider-booking')).toContainText('This fare was refunded');
 });
 
 test('acceptance check 7: five wrong codes lock entry for 15 minutes', async ({open, world}) => {

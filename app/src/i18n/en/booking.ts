@@ -161,6 +161,7 @@ export const booking = {
       credited: '{{share}} credited to you, after a {{fee}} fee',
       lateFee: 'Cancelled late, so {{share}} goes to you',
       none: 'Nothing was charged',
+      refunded: 'This fare was refunded. Anything already paid out to you stays yours.',
     },
     enterCode: 'Enter code',
     codeTitle: "{{name}}'s pickup code",

@@ -9,12 +9,13 @@ import {STATUS_LOOKS} from '../status';
 import {legStops} from '../stops';
 import {CodeEntry} from './CodeEntry';
 
-function describeMoney({status, fareCents, driverShareCents, platformShareCents}: Booking) {
+function describeMoney(booking: Booking) {
+  const {status, boardedAt, fareCents, driverShareCents, platformShareCents} = booking;
   if (status === 'held') {
     const share = formatMoney(boardingSplit(fareCents).driverShareCents);
     return t('booking.driver.money.held', {fare: formatMoney(fareCents), share});
   }
-  if (driverShareCents === 0) return t('booking.driver.money.none');
+  if (driverShareCents === 0) return t(`booking.driver.money.${boardedAt ? 'refunded' : 'none'}`);
   const share = formatMoney(driverShareCents);
   return status === 'cancelled_rider'
     ? t('booking.driver.money.lateFee', {share})
