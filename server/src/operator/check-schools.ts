@@ -23,7 +23,8 @@ export function checkSchools(geography: Geography, typed: TypedSchool[]) {
     if (!school) return refuse(error.issues.map(({message}) => message).join('; '));
     const town = geography.nearestTown(school);
     if (Math.hypot(town.lat - school.lat, town.lng - school.lng) > MAX_DEGREES_FROM_A_TOWN) {
-      return refuse(`${school.lat}, ${school.lng} is far from any town that Carpool knows`);
+      const hint = school.lng > 0 ? '; US longitudes are negative' : '';
+      return refuse(`${school.lat}, ${school.lng} is far from any town that Carpool knows${hint}`);
     }
     const earlier = labelsBySite.get(siteKey(school));
     if (earlier) return refuse(`repeats ${earlier.toLowerCase()}; list its domains in one cell`);

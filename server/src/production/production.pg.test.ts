@@ -6,7 +6,7 @@ import {freePort, startPostgres} from '../../test/postgres';
 import {createWorld} from '../../test/world';
 import {addStarterSchools} from '../schools/add-starter-schools';
 import {createLog} from './log';
-import {readSettings, serverSettings, type ProductionSettings} from './settings';
+import {databaseSettings, readSettings, serverSettings, type ProductionSettings} from './settings';
 import {startServer} from './start-server';
 
 const logged: string[] = [];
@@ -40,6 +40,15 @@ test('every missing or wrong setting is named, without its value', () => {
     /DATABASE_URL is missing.*SMTP_URL is missing.*MAIL_FROM is missing.*PUBLIC_URL is missing.*SECRET must.*TRUST_PROXY must/s,
   );
   expect(read).not.toThrow(/hunter2/);
+});
+
+test('a database password that breaks its URL is explained, and a socket URL passes', () => {
+  const read = (DATABASE_URL: string) => () => readSettings(databaseSettings, {DATABASE_URL});
+  for (const password of ['pa#ss', '12#ss', 'pa/ss', 'pa?ss']) {
+    expect(read(`postgres://ann:${password}@localhost/carpool`)).toThrow(/DATABASE_URL.*%23/);
+  }
+  expect(read('postgres://ann:pa%23ss@localhost/carpool')).not.toThrow();
+  expect(read('postgres://ann@/carpool?host=/run/postgresql')).not.toThrow();
 });
 
 test('a sign-up waits in the outbox while SMTP is down and goes out later', async () => {

@@ -17,7 +17,14 @@ const listOf = (item: z.ZodType, error: string) =>
     .transform(list => list.split(/[\s,]+/).filter(Boolean))
     .refine(items => items.every(text => item.safeParse(text).success), error);
 
-const databaseUrl = z.string().regex(/^postgres(ql)?:\/\//, 'must begin with postgres://');
+const databaseUrl = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, {error: 'must begin with postgres://', abort: true})
+  .refine(
+    // A socket's URL has no host, which only PostgreSQL allows.
+    url => !url.includes('#') && URL.canParse(url.replace('@/', '@localhost/')),
+    'must look like postgres://user:password@host:5432/name, with # / ? in the password written as %23 %2F %3F',
+  );
 
 export const serverSettings = z.object({
   DATABASE_URL: databaseUrl.describe('such as postgres://carpool@localhost/carpool'),
