@@ -15,6 +15,8 @@ export const search: Feature = {
           querystring: searchQuerySchema,
           response: {200: searchResultsSchema},
         },
+        // The board holds only public fields, so there is nothing for the slower filter to drop.
+        serializerCompiler: () => JSON.stringify,
       },
       ({viewer, query}) => searchRides(services, board, viewer, query),
     );

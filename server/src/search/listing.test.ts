@@ -1,4 +1,4 @@
-import {addDays, HOUR, shift} from '@carpool/core';
+import {addDays, HOUR, searchResultsSchema, shift} from '@carpool/core';
 import {beforeEach, describe, expect, it, vi} from 'vitest';
 import {copyTrip, searchAs, searchUrl} from '../../test/searching';
 import {useWorld} from '../../test/use-world';
@@ -24,6 +24,13 @@ const changeDriver = change =>
   db.updateTable('users').set(change).where('id', '=', driver.id).execute();
 
 describe('what is left out', () => {
+  it('any field that the schema does not name', async () => {
+    const fromCampus = await world.postTrip(driver, {from: 'Cornell', departAt: trip.departAt});
+    const results = await search();
+    expect(results.trips.map(({id}) => id).sort()).toEqual([trip.id, fromCampus.id].sort());
+    expect(results).toEqual(searchResultsSchema.parse(results));
+  });
+
   it("the rider's own trip", async () => {
     expect(await listed()).toEqual([trip.id]);
     expect(await listed({}, driver)).toEqual([]);
