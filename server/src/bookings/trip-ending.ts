@@ -5,7 +5,7 @@ import {settleSoon} from '../payments/settlement-deadline';
 import type {Services} from '../services';
 import {bookingsOf, updateBooking, withTrip, type BookingRow, type Locked} from './locked';
 import {inviteRatings} from './rating-invitations';
-import {chargeOf, isSeated} from './rules';
+import {awaitsBoarding, chargeOf, isSeated} from './rules';
 import {decideBooking} from './transitions';
 
 /** Changes a trip under its lock, then moves the money of the bookings that the change gives. */
@@ -30,7 +30,11 @@ export async function callOff(locked: Locked): Promise<BookingRow[]> {
   const affected = (await bookingsOf(locked)).filter(each => isSeated(each) || chargeOf(each) > 0);
   for (const booking of affected) {
     const status = isSeated(booking) ? 'cancelled_driver' : booking.status;
-    await decideBooking(locked, booking, {status, news: 'driverCancelled'});
+    const wasRefunded = !awaitsBoarding(booking) && chargeOf(booking) === 0;
+    await decideBooking(locked, booking, {
+      status,
+      news: wasRefunded ? undefined : 'driverCancelled',
+    });
   }
   return affected;
 }

@@ -25,6 +25,15 @@ test("a refund shows in the booking's story, and can't be given twice", async ()
   await expect(refund(world.services, booking.id)).rejects.toThrow('nothing to refund');
 });
 
+test('a refunded rider is not promised the fare again when the trip is cancelled', async () => {
+  const {booking, driver, rider, trip} = await bookedScene(world);
+  await world.board(driver, booking);
+  await refund(world.services, booking.id);
+  await world.succeeded(driver.post(`/trips/${trip.id}/cancel`));
+  const {notices} = await world.succeeded(rider.get('/notices'));
+  expect(notices.filter(({body}) => body.includes('$40.00 back'))).toHaveLength(1);
+});
+
 test('a reported student is suspended and reinstated by address', async () => {
   const {booking, driver, rider, holdStates} = await bookedScene(world);
   await world.services.db

@@ -12,7 +12,7 @@ select * from (
   union all
   select id, depart_at, 2, 'departure time', null, null from bookings
   union all
-  select id, boarded_at, 3, 'boarded', null, format('after %s wrong codes', wrong_codes)
+  select id, boarded_at, 3, 'boarded', null, format('wrong codes before it: %s', wrong_codes)
   from bookings where boarded_at is not null
   union all
   select b.id, t.cancelled_at, 4, 'trip cancelled', null, null
@@ -24,7 +24,7 @@ select * from (
   select booking_id, created_at, 6, 'ledger', amount_cents, account from ledger_entries
   union all
   select booking_id, created_at, 7, 'rating', null,
-    concat_ws('; ', id, format('%s stars for the %s', stars, role), comment,
+    concat_ws('; ', id, format('%s of 5 for the %s', stars, role), comment,
       case when hidden_at is not null then 'hidden' end)
   from ratings
   union all
