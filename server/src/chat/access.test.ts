@@ -76,6 +76,27 @@ test('a thread closes 7 days after departure, also on open sockets', async () =>
   expect((await driver.get('/me/unread')).body.bookingIds).toEqual([]);
 });
 
+test('the notices that quote a thread end with it, read or not', async () => {
+  const {id, trip, rider, driver} = await bookedPair(world);
+  const later = await world.book(rider, await world.postTrip(driver, {hoursAhead: 96}));
+  await (await openChat(url, id, rider)).send('At 12 Elm Street');
+  await (await openChat(url, id, driver)).send('See you there');
+  await (await openChat(url, later.id, rider)).send('And the day after');
+  const [{id: upTo}] = (await thread(driver, id)).messages;
+  await world.succeeded(driver.post(`/bookings/${id}/messages/read`, {upTo}));
+  const previews = async student =>
+    (await student.get('/notices')).body.notices
+      .filter(({kind}) => kind === 'message')
+      .map(({body}) => body);
+
+  await world.setClock(shift(new Date(trip.departAt), 7 * DAY - 1));
+  expect(await previews(driver)).toEqual(['And the day after', 'At 12 Elm Street']);
+  expect(await previews(rider)).toEqual(['See you there']);
+  await world.advance(1);
+  expect(await previews(driver)).toEqual(['And the day after']);
+  expect(await previews(rider)).toEqual([]);
+});
+
 test('a block closes both sockets without telling who blocked, until it is lifted', async () => {
   const {id, rider, driver} = await bookedPair(world);
   const chats = [await openChat(url, id, rider), await openChat(url, id, driver)];

@@ -11,7 +11,7 @@ import {issueTicket, visitorOf} from './admission';
 import {readMessages} from './messages';
 import {addSocketRoute} from './socket-route';
 import {loadReadableThread} from './thread';
-import {markThreadRead} from './unread';
+import {endThread, markThreadRead} from './unread';
 
 export const chat: Feature = {
   async routes(app, services) {
@@ -68,4 +68,5 @@ export const chat: Feature = {
     // In a scope of its own, since the plugin wraps every route that it can see.
     await app.register((scope: Api) => addSocketRoute(scope, services));
   },
+  deadlines: {end_thread: endThread},
 };

@@ -1,6 +1,7 @@
 import type {TripList} from '@carpool/core';
 import {UPCOMING} from '../bookings/rules';
 import type {Db} from '../db/database';
+import {schedule} from '../deadlines/schedule';
 import {markNoticesRead} from '../notices/list';
 import {notify} from '../notices/notify';
 import type {Services} from '../services';
@@ -43,6 +44,17 @@ export async function tellRecipient(
     body: preview(message.body),
     path,
   });
+  await schedule(trx, 'end_thread', bookingId, closesAt);
+}
+
+/** A notice quotes its message, so it goes when the thread can no longer be read. */
+export async function endThread({db}: Services, bookingId: string): Promise<void> {
+  await db
+    .deleteFrom('notices')
+    .where('kind', '=', 'message')
+    .where('path', '=', chatPath(bookingId))
+    .execute();
+  await db.deleteFrom('unreadThreads').where('bookingId', '=', bookingId).execute();
 }
 
 /** A message that came after `upTo` keeps the thread unread. */
