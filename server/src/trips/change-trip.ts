@@ -42,6 +42,9 @@ export async function changeTrip(
     if (moves && booked.length > 0) {
       throw conflict('time_fixed', "The time can't change now that someone has booked");
     }
+    if (moves && (await hasLateFee(trx, tripId))) {
+      throw conflict('time_fixed', "A rider paid a late fee for this time, so it can't change");
+    }
     const taken = booked.find(seatNo => blockedSeats?.includes(seatNo));
     if (taken) throw conflict('seat_taken', `Seat ${taken} is booked, so it can't be blocked`);
 
@@ -73,6 +76,17 @@ async function bookedSeats(trx: Trx, tripId: string): Promise<number[]> {
     .where('state', '=', 'booked')
     .execute();
   return seats.map(({seatNo}) => seatNo);
+}
+
+/** Moving such a trip would keep a fee that cancelling it gives back. */
+async function hasLateFee(trx: Trx, tripId: string): Promise<boolean> {
+  const charged = await trx
+    .selectFrom('bookings')
+    .select('id')
+    .where('tripId', '=', tripId)
+    .where('driverShareCents', '>', 0)
+    .executeTakeFirst();
+  return charged !== undefined;
 }
 
 /** Blocks exactly these seats, and frees the rest of those that nobody has booked. */

@@ -70,6 +70,18 @@ test('the time moves, with its deadlines, until someone has booked', async () =>
   expect((await change({priceCents: 2000})).body.error.code).toBe('trip_closed');
 });
 
+test('a free cancellation lets the time move again, and a late fee fixes it', async () => {
+  const {rider, trip, change} = await scene();
+  const bookAndCancel = async () =>
+    world.succeeded(rider.post(`/bookings/${(await world.book(rider, trip)).id}/cancel`));
+  const sooner = shift(world.clock.now(), 24 * HOUR).toISOString();
+
+  await bookAndCancel();
+  expect((await change({departAt: sooner})).status).toBe(200);
+  expect(await bookAndCancel()).toMatchObject({driverShareCents: 1000});
+  expect((await change({departAt: trip.departAt})).body.error.code).toBe('time_fixed');
+});
+
 test('only the driver changes a trip', async () => {
   const {rider, path} = await scene();
   expect((await rider.patch(path, {priceCents: 1500})).status).toBe(403);
