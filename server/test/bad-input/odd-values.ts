@@ -26,35 +26,34 @@ const TIMES = [
 ];
 
 // What PostgreSQL can't hold is drawn most often, so that even a short run tries it on each field.
-const unstorableText = fc.constantFrom('a\0b', 'a\0b', 'a\udfffb');
-const unstorableNumber = fc.constantFrom(2 ** 31, 2 ** 53 - 1, 1 - 2 ** 53);
-const unstorableDay = fc.constantFrom('0000-01-01', '9999-12-31');
+const UNSTORABLE_TEXTS = ['a\0b', 'a\0b', 'a\udfffb'];
+const UNSTORABLE_NUMBERS = [2 ** 31, 2 ** 53 - 1, 1 - 2 ** 53];
+const UNSTORABLE_DAYS = ['0000-01-01', '9999-12-31'];
+
+/** Every listed edge, for inputs that are few enough to try in full. */
+export const EDGES = {
+  texts: [...new Set([...UNSTORABLE_TEXTS, ...TEXTS])],
+  numbers: [...UNSTORABLE_NUMBERS, ...NUMBERS],
+  instants: [...UNSTORABLE_DAYS, ...DAYS].flatMap(day => TIMES.map(time => day + time)),
+};
 
 export const oddText = fc.oneof(
-  {weight: 3, arbitrary: unstorableText},
+  {weight: 3, arbitrary: fc.constantFrom(...UNSTORABLE_TEXTS)},
   {weight: 3, arbitrary: fc.constantFrom(...TEXTS)},
   fc.string({unit: 'binary'}),
   fc.string({unit: 'grapheme'}),
 );
-const number = fc.oneof(unstorableNumber, fc.constantFrom(...NUMBERS));
+const number = fc.oneof(fc.constantFrom(...UNSTORABLE_NUMBERS), fc.constantFrom(...NUMBERS));
 const numeral = fc.oneof(
   number.map(String),
   fc.constantFrom('NaN', 'Infinity', '1e999', '0x10', '-0', '007', '9'.repeat(30)),
 );
-const day = fc.oneof(unstorableDay, fc.constantFrom(...DAYS));
+const day = fc.oneof(fc.constantFrom(...UNSTORABLE_DAYS), fc.constantFrom(...DAYS));
 const instant = fc.tuple(day, fc.constantFrom(...TIMES)).map(parts => parts.join(''));
 
 const key = fc.oneof(number, instant, fc.constantFrom('\0', 'x'), fc.uuid());
-/** In the shapes of every list's real cursors, so that many are decoded and reach a query. */
-const cursor = fc
-  .oneof(
-    key,
-    fc.tuple(fc.oneof(number, instant), fc.uuid()),
-    fc.tuple(fc.boolean(), number, fc.uuid()),
-    fc.tuple(fc.constant('best'), number, number, key),
-    fc.array(key),
-  )
-  .map(encodeCursor);
+/** Of any shape. `tryCursors` has those of each list's own. */
+const cursor = fc.oneof(key, fc.array(key)).map(encodeCursor);
 
 /** Bent a little, so that it often passes a schema and reaches the logic. */
 const bent = (text: string) =>

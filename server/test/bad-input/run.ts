@@ -1,6 +1,7 @@
 import {startPostgres} from '../postgres';
 import {readCounts} from '../read-counts';
 import {createWorld} from '../world';
+import {tryCursors} from './try-cursors';
 import {tryRoutes} from './try-routes';
 import {trySocket} from './try-socket';
 
@@ -12,18 +13,22 @@ const databases = {PostgreSQL: await postgres.createDatabase(), PGlite: undefine
 const tally: Record<number, number> = {};
 let faultCount = 0;
 
+function report(label: string, faults: string[], statuses: number[]) {
+  for (const status of statuses) tally[status] = (tally[status] ?? 0) + 1;
+  faultCount += faults.length;
+  console.log([`${label}: ${faults.length} faults`, ...faults].join('\n'));
+}
+
 for (const [name, databaseUrl] of Object.entries(databases)) {
   const world = await createWorld({databaseUrl});
   const url = await world.listen();
+  const cursors = await tryCursors(world);
+  report(`${name}, ${cursors.statuses.length} cursors`, cursors.faults, cursors.statuses);
   for (let round = 0; round < rounds; round++) {
     const options = {seed: seed + round, calls};
     const routes = await tryRoutes(world, options);
     const faults = [...routes.faults, ...(await trySocket(world, url, options)).faults];
-    for (const status of Object.values(routes.statuses).flat()) {
-      tally[status] = (tally[status] ?? 0) + 1;
-    }
-    faultCount += faults.length;
-    console.log([`${name}, seed ${options.seed}: ${faults.length} faults`, ...faults].join('\n'));
+    report(`${name}, seed ${options.seed}`, faults, Object.values(routes.statuses).flat());
   }
   await world.close();
 }

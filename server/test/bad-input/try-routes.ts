@@ -22,7 +22,7 @@ async function draftOf({id = '', query = {}, body, token}: Call): Promise<Draft>
   };
 }
 
-function faultIn(reply?: LightMyRequestResponse): string | undefined {
+export function faultIn(reply?: LightMyRequestResponse): string | undefined {
   if (!reply) return 'no answer';
   const {statusCode, headers} = reply;
   if (statusCode >= 500) return String(statusCode);
