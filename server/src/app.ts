@@ -16,6 +16,7 @@ import {REQUEST_LIMITS} from './http/request-limits';
 import {addSecurityHeaders} from './http/security-headers';
 import {compileSerializer} from './http/serializer';
 import {serveWebApp} from './http/web-app';
+import {awaitWorkOnClose} from './http/work-in-hand';
 import type {Services} from './services';
 
 export interface AppOptions {
@@ -43,6 +44,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   readJsonBodies(app);
+  const awaited = awaitWorkOnClose(app);
   app.setNotFoundHandler(() => {
     throw notFound('page');
   });
@@ -64,7 +66,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
     done();
   });
   await options.extend?.(app);
-  identifyViewers(app, services);
+  identifyViewers(app, services, awaited);
   if (options.limitRates) await limitRates(app);
   requireSessions(app);
   for (const feature of features) await feature.routes?.(app, services);

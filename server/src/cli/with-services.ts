@@ -1,4 +1,3 @@
-import type {Logger} from 'pino';
 import {systemClock} from '../clock';
 import type {Database} from '../db/database';
 import type {Mailer} from '../mail/mailer';
@@ -13,12 +12,10 @@ const noMailer: Mailer = {
   send: () => Promise.reject(new Error('A command only queues mail, for a server to send')),
 };
 
-async function printAnswer(answer: Promise<string>, database: Database, log: Logger) {
+async function printAnswer(answer: Promise<string>, database: Database) {
   try {
     console.log(await answer);
   } finally {
-    // Closing may cut short a reload of campuses, to no harm.
-    log.level = 'silent';
     await database.close();
   }
 }
@@ -27,12 +24,12 @@ async function printAnswer(answer: Promise<string>, database: Database, log: Log
 export async function withDatabase(work: Work<Pick<Services, 'db' | 'clock'>>): Promise<void> {
   const log = createLog(process.stderr);
   const database = await openDatabase(readSettings(databaseSettings).DATABASE_URL, log);
-  await printAnswer(work({db: database.db, clock: systemClock}), database, log);
+  await printAnswer(work({db: database.db, clock: systemClock}), database);
 }
 
 /** Runs a command that moves money or queues mail. */
 export async function withServices(work: Work<Services>): Promise<void> {
   const log = createLog(process.stderr);
   const services = await openServices(readSettings(ledgerSettings), noMailer, log);
-  await printAnswer(work(services), services.database, log);
+  await printAnswer(work(services), services.database);
 }

@@ -21,6 +21,8 @@ export interface Subscription {
   onMessage(payload: string): void;
   /** Messages sent while the connection was down are lost, so catch up here. */
   onReconnect(): void;
+  /** Called once messages have stopped. The database stays open until it resolves. */
+  onClose?(): Promise<void>;
 }
 
 export interface Database {

@@ -53,6 +53,7 @@ export function createListener(connection: pg.ClientConfig, log: Logger) {
         client => client.end(),
         () => undefined,
       );
+      for (const {subscription} of subscriptions) await subscription.onClose?.();
     },
   };
 }

@@ -27,7 +27,8 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
       (await pool.query({...statement, values})).rows as Row[],
     listen: listener.listen,
     async close() {
-      await Promise.all([listener.close(), pool.end()]);
+      await listener.close();
+      await pool.end();
     },
   };
 }

@@ -2,6 +2,7 @@ import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {sessionResumer, type Viewer} from '../accounts/sessions';
 import type {Services} from '../services';
 import {unauthenticated} from './errors';
+import type {Awaiting} from './work-in-hand';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -23,14 +24,15 @@ const needsSession = ({is404, routeOptions}: FastifyRequest) =>
   !is404 && !routeOptions.config.public;
 
 /** On public routes too, so that a student's chat socket doesn't count against their network. */
-export function identifyViewers(app: FastifyInstance, services: Services): void {
+export function identifyViewers(app: FastifyInstance, services: Services, awaited: Awaiting): void {
   const resumeSession = sessionResumer(services);
   app.decorateRequest('viewer');
-  app.addHook('onRequest', async request => {
+  async function identify(request: FastifyRequest) {
     const token = bearerToken(request);
     const viewer = token && (await resumeSession(token));
     if (viewer) request.viewer = viewer;
-  });
+  }
+  app.addHook('onRequest', awaited(identify));
 }
 
 /** Every route needs a session unless it opts out. */

@@ -1,13 +1,11 @@
-import {SECOND} from '@carpool/core';
 import type {Logger} from 'pino';
 import {buildApp} from '../app';
 import {createWorkers} from '../deadlines/workers';
+import {SHUTDOWN_GRACE} from '../http/work-in-hand';
 import {addAppLinks} from './app-links';
 import {closingOnFailure, openServices} from './open-services';
 import type {ProductionSettings} from './settings';
 import {createSmtpMailer} from './smtp-mailer';
-
-const SHUTDOWN_GRACE = 10 * SECOND;
 
 function warnOfRisks({PUBLIC_URL, TRUST_PROXY}: ProductionSettings, log: Logger) {
   if (!PUBLIC_URL.startsWith('https:')) {

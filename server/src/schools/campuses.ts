@@ -34,6 +34,10 @@ export async function followCampuses(services: Services): Promise<void> {
       .then(() => loadCampuses(services))
       .catch(err => services.log.error({err}, 'Could not reload campuses'));
   };
-  await services.database.listen('schools_changed', {onMessage: reload, onReconnect: reload});
+  await services.database.listen('schools_changed', {
+    onMessage: reload,
+    onReconnect: reload,
+    onClose: () => latest,
+  });
   await loadCampuses(services);
 }
