@@ -1,9 +1,9 @@
 import {once} from 'node:events';
 import {text} from 'node:stream/consumers';
-import {SMTPServer} from 'smtp-server';
+import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 
 /** A real SMTP server on loopback, which keeps what it is sent. */
-export async function startMailbox(port: number) {
+export async function startMailbox(port: number, options: SMTPServerOptions = {}) {
   const received: {to: string[]; text: string}[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -15,6 +15,7 @@ export async function startMailbox(port: number) {
         received.push({to, text: mail.replaceAll('=\r\n', '')});
         done();
       }, done),
+    ...options,
   });
   // Killed servers reset their connections.
   smtp.on('error', () => undefined);

@@ -3,12 +3,13 @@ import {mailDeadlines} from '../mail/outbox';
 import type {Services} from '../services';
 import {createDeadlineRunner, type DeadlineRunner} from './runner';
 
-/** Mail has a runner of its own, so that a slow mail server never holds up money. */
-export function createWorkers(services: Services): DeadlineRunner {
+/** Mail has runners of its own, so that a slow mail server never holds up money. One keeps its order. */
+export function createWorkers(services: Services, {mailsAtOnce = 1} = {}): DeadlineRunner {
   const handlers = Object.fromEntries(
     features.flatMap(({deadlines = {}}) => Object.entries(deadlines)),
   );
-  const runners = [handlers, mailDeadlines].map(lane => createDeadlineRunner(services, lane));
+  const lanes = [handlers, ...Array.from({length: mailsAtOnce}, () => mailDeadlines)];
+  const runners = lanes.map(lane => createDeadlineRunner(services, lane));
   return {
     async runDue() {
       for (const runner of runners) await runner.runDue();

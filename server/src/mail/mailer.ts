@@ -5,6 +5,9 @@ export interface Mail {
   text: string;
 }
 
+export class NoSuchMailbox extends Error {}
+
 export interface Mailer {
+  /** One that throws is tried again, unless it throws `NoSuchMailbox`. */
   send(mail: Mail): Promise<void>;
 }

@@ -4,9 +4,11 @@ import {productionSettings} from '../../test/command';
 import {startMailbox} from '../../test/mailbox';
 import {freePort, startPostgres} from '../../test/postgres';
 import {createWorld} from '../../test/world';
+import {queueMail} from '../mail/outbox';
 import {addStarterSchools} from '../schools/add-starter-schools';
 import {createLog} from './log';
 import {databaseSettings, readSettings, serverSettings, type ProductionSettings} from './settings';
+import {SMTP_CONNECTIONS} from './smtp-mailer';
 import {startServer} from './start-server';
 
 const logged: string[] = [];
@@ -33,6 +35,10 @@ afterAll(async () => {
   postgres?.remove();
 });
 
+const waiting = () => server.services.db.selectFrom('outbox').select('id').execute();
+const queue = (to: string) =>
+  queueMail(server.services, server.services.db, {to, subject: 'Hello', text: 'Hello'});
+
 test('every missing or wrong setting is named, without its value', () => {
   const read = () =>
     readSettings(serverSettings, {SECRET: 'hunter2', MAIL_FROM: ' ', TRUST_PROXY: 'true'});
@@ -52,7 +58,6 @@ test('a database password that breaks its URL is explained, and a socket URL pas
 });
 
 test('a sign-up waits in the outbox while SMTP is down and goes out later', async () => {
-  const waiting = () => server.services.db.selectFrom('outbox').select('id').execute();
   const reply = await fetch(`${server.address}/auth/signup`, {
     method: 'POST',
     headers: {'content-type': 'application/json'},
@@ -75,6 +80,39 @@ test('a sign-up waits in the outbox while SMTP is down and goes out later', asyn
     {to: ['ann@cornell.edu'], text: expect.stringContaining('https://carpool.example.edu/app/')},
   ]);
   expect(logged.join()).not.toContain(PASSWORD);
+});
+
+test('mail goes out while the server keeps other mail waiting', async () => {
+  const keptWaiting: (() => void)[] = [];
+  const {received, close} = await startMailbox(smtpPort, {
+    onRcptTo: ({address}, _session, accept) =>
+      address.startsWith('slow') ? keptWaiting.push(accept) : accept(),
+  });
+  onTestFinished(close);
+  for (let count = 1; count < SMTP_CONNECTIONS; count++) await queue(`slow${count}@cornell.edu`);
+  await vi.waitFor(() => expect(keptWaiting).toHaveLength(SMTP_CONNECTIONS - 1), 15_000);
+  await queue('quick@cornell.edu');
+  await vi.waitFor(() => expect(received).toMatchObject([{to: ['quick@cornell.edu']}]), 15_000);
+
+  for (const accept of keptWaiting) accept();
+  await vi.waitFor(async () => expect(await waiting()).toEqual([]), 30_000);
+  expect(received).toHaveLength(SMTP_CONNECTIONS);
+});
+
+test('mail to a mailbox that does not exist is dropped, and other refused mail waits', async () => {
+  const refusals = {'typo@cornell.edu': '5.1.1 User unknown', 'bo@mit.edu': '5.7.1 Relay denied'};
+  const {close} = await startMailbox(smtpPort, {
+    onRcptTo: ({address}, _session, refuse) => refuse(new Error(refusals[address])),
+  });
+  onTestFinished(close);
+  await queue('bo@mit.edu');
+  await vi.waitFor(() => expect(logged.join()).toContain('550 5.7.1 Relay denied'), 20_000);
+  const kept = await waiting();
+  expect(kept).toHaveLength(1);
+
+  await queue('typo@cornell.edu');
+  await vi.waitFor(async () => expect(await waiting()).toEqual(kept), 20_000);
+  expect(logged.join()).toContain('an address that does not exist');
 });
 
 test('logs hold the path and the forwarded address, but no query or token', async () => {

@@ -5,7 +5,7 @@ import {SHUTDOWN_GRACE} from '../http/work-in-hand';
 import {addAppLinks} from './app-links';
 import {closingOnFailure, openServices} from './open-services';
 import type {ProductionSettings} from './settings';
-import {createSmtpMailer} from './smtp-mailer';
+import {createSmtpMailer, SMTP_CONNECTIONS} from './smtp-mailer';
 
 function warnOfRisks({PUBLIC_URL, TRUST_PROXY}: ProductionSettings, log: Logger) {
   if (!PUBLIC_URL.startsWith('https:')) {
@@ -27,7 +27,7 @@ export async function startServer(settings: ProductionSettings, log: Logger, web
       extend: api => addAppLinks(api, settings),
     });
     const address = await app.listen({host: settings.HOST, port: settings.PORT});
-    const workers = createWorkers(services);
+    const workers = createWorkers(services, {mailsAtOnce: SMTP_CONNECTIONS});
     workers.start();
     warnOfRisks(settings, log);
     // Rides and payments must not wait for a mail server, so this only warns.
