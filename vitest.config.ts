@@ -3,6 +3,9 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{core,server,bench}/**/*.test.ts'],
+    // Loading the server and the map for each file would take longer than most files' tests.
+    // So a test must restore whatever it changes in a module or a global.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -27,6 +27,7 @@ test('the demo runs on PostgreSQL, and posts more rides as days pass', async () 
   onTestFinished(close);
   const trips = () => db.selectFrom('trips').select('id').execute();
   const intervals = vi.spyOn(globalThis, 'setInterval');
+  onTestFinished(() => intervals.mockRestore());
 
   const demo = await startDemo({dataFolder, databaseUrl, port: 0});
   const atStart = await trips();
