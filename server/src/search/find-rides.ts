@@ -43,9 +43,7 @@ export function findRides(
     until: Math.max(...weeks.map(week => week.midnights[endDay]!)),
   };
   const weeksByZone: Week[] = [];
-  const legs = routes.legsBetween(origin, dest, routeNos =>
-    trips.running.keepRunning(routeNos, departures),
-  );
+  const legs = routes.legsBetween(origin, dest, trips.running.during(departures));
   trips.prefetch(legs.map(({routeNo}) => routeNo));
   for (const leg of legs) {
     const placeNo = routes.placeNoAt(leg.routeNo, leg.pickup);

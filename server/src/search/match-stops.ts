@@ -1,15 +1,15 @@
 import {pickupStops, type Place} from '@carpool/core';
 import type {Geography, RouteStop} from '../geography';
-import {bestPair, FAR, gapAllowance, NEAR_MILES, toGap} from './best-pair';
+import {bestPair, gapAllowance, NEAR_MILES, nearDest, nearOrigin, toGap} from './best-pair';
 import type {Journey} from './wanted-ride';
 
 /** Search's rule, for one route that is already at hand. */
 export function matchStops(geography: Geography, stops: RouteStop[], {origin, dest}: Journey) {
-  const gapsAround = (centre: Place) => {
+  const around = (centre: Place, toNearness: (gap: number) => number) => {
     const near = geography.placesWithin(centre, NEAR_MILES);
-    const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
-    return Int32Array.from(stops, ({place}) => gaps.get(place.id) ?? FAR);
+    return new Map(near.map(({place, miles}) => [place.id, toNearness(toGap(miles))]));
   };
+  const [fromOrigin, toDest] = [around(origin, nearOrigin), around(dest, nearDest)];
   const pair = bestPair(
     {
       places: Int32Array.from(stops.keys()),
@@ -18,8 +18,10 @@ export function matchStops(geography: Geography, stops: RouteStop[], {origin, de
       pickupCount: pickupStops(stops).length,
     },
     {
-      fromOrigin: gapsAround(origin),
-      toDest: gapsAround(dest),
+      nearness: Uint16Array.from(
+        stops,
+        ({place: {id}}) => (fromOrigin.get(id) ?? 0) + (toDest.get(id) ?? 0),
+      ),
       allowance: gapAllowance(origin, dest),
     },
   );

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
 import {Calls} from './calls';
+import {bitOf} from './route-numbers';
 
 const PLACES = 30;
 const bands = placeNo => ({latitudes: 1 << placeNo, longitudes: 1 << (placeNo * 7)});
@@ -11,20 +12,24 @@ const routes = fc.array(
   {maxLength: 100, size: 'max'},
 );
 
-it('finds each route that joins two places once, and no dropped or unrelated one', () => {
+it('finds each chosen route that joins two places once, and no dropped or unrelated one', () => {
   fc.assert(
-    fc.property(routes, fc.array(fc.tuple(place, place)), (all, journeys) => {
+    fc.property(routes, fc.array(fc.tuple(place, place)), fc.integer(), (all, journeys, chosen) => {
       const calls = new Calls({bands});
       all.forEach(({stops}, no) => calls.add(no, stops));
       all.forEach(({stops, isDropped}, no) => isDropped && calls.drop(no, stops));
       for (const [from, to] of journeys) {
         const stopAtBoth = [...all.keys()].filter(
-          no => !all[no].isDropped && all[no].stops.includes(from) && all[no].stops.includes(to),
+          no =>
+            chosen & bitOf(no) &&
+            !all[no].isDropped &&
+            all[no].stops.includes(from) &&
+            all[no].stops.includes(to),
         );
         const inOrder = stopAtBoth.filter(
           no => all[no].stops.indexOf(from) < all[no].stops.indexOf(to),
         );
-        const found = calls.between(only(from), only(to), 0);
+        const found = calls.between(only(from), only(to), 0, () => chosen);
         expect(found).toEqual(expect.arrayContaining(inOrder));
         expect(stopAtBoth).toEqual(expect.arrayContaining(found));
         expect(new Set(found).size).toBe(found.length);

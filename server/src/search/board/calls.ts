@@ -1,5 +1,5 @@
 import {Lists, withRoom} from './lists';
-import {BLOCK} from './route-numbers';
+import {bitOf, BLOCK, blockOf, type RouteChoice} from './route-numbers';
 import type {Bands, StopPlaces, Surroundings} from './stop-places';
 
 // An entry holds one block's routes that stop at a place, and the bands that they go on to.
@@ -38,16 +38,16 @@ export class Calls {
     }
   }
 
-  /** Every route that stops near the origin and later near the destination, and a few others. */
-  between(origin: Surroundings, dest: Surroundings, maxGap: number): number[] {
+  /** Every chosen route that stops near the origin and later near the destination, and a few others. */
+  between(origin: Surroundings, dest: Surroundings, maxGap: number, choose: RouteChoice): number[] {
     this.mark(origin, maxGap, dest.bands);
-    return this.takeMarked(dest, maxGap);
+    return this.takeMarked(dest, maxGap, choose);
   }
 
   /** Every route that stops near a place and goes on from there. */
   leaving(origin: Surroundings): number[] {
     this.mark(origin, Infinity, EVERYWHERE);
-    return this.takeMarked(origin, Infinity);
+    return this.takeMarked(origin, Infinity, () => -1);
   }
 
   private mark({gaps}: Surroundings, maxGap: number, {latitudes, longitudes}: Bands): void {
@@ -67,7 +67,7 @@ export class Calls {
     }
   }
 
-  private takeMarked({gaps}: Surroundings, maxGap: number): number[] {
+  private takeMarked({gaps}: Surroundings, maxGap: number, choose: RouteChoice): number[] {
     const {entries, marks} = this;
     const {words} = entries;
     const routeNos: number[] = [];
@@ -80,8 +80,10 @@ export class Calls {
       ) {
         const block = words[entry + BLOCK_NO]!;
         let found = marks[block]! & words[entry + ROUTES]!;
-        marks[block]! ^= found;
-        for (; found !== 0; found &= found - 1) {
+        if (found === 0) continue;
+        const chosen = choose(block);
+        marks[block] = marks[block]! & chosen & ~found;
+        for (found &= chosen; found !== 0; found &= found - 1) {
           routeNos.push(block * BLOCK + 31 - Math.clz32(found & -found));
         }
       }
@@ -105,6 +107,3 @@ export class Calls {
     return entry;
   }
 }
-
-const blockOf = (routeNo: number) => Math.floor(routeNo / BLOCK);
-const bitOf = (routeNo: number) => 1 << (routeNo % BLOCK);

@@ -1,9 +1,9 @@
 import {pickupStops, type Place} from '@carpool/core';
 import type {Geography} from '../../geography';
-import {bestPair, FAR, gapAllowance, type StopPair, type Wish} from '../best-pair';
+import {bestPair, gapAllowance, nearDest, nearOrigin, type StopPair, type Wish} from '../best-pair';
 import {Calls} from './calls';
-import {Lists, withRoom} from './lists';
-import {RouteNumbers} from './route-numbers';
+import {Lists} from './lists';
+import {RouteNumbers, type RouteChoice} from './route-numbers';
 import {StopPlaces, type Surroundings} from './stop-places';
 
 export interface RouteRow {
@@ -24,9 +24,8 @@ export class RouteIndex {
   /** By route: how many stops take pickups, each stop's place, then each stop's minutes. */
   private readonly stops = new Lists();
   private readonly calls: Calls;
-  // Gaps by place, which every look-up leaves as it found them.
-  private fromOrigin: Int32Array = new Int32Array(0);
-  private toDest: Int32Array = new Int32Array(0);
+  /** Every look-up leaves it clear. */
+  private nearness = new Uint16Array(0);
 
   constructor(geography: Geography) {
     this.places = new StopPlaces(geography);
@@ -68,46 +67,53 @@ export class RouteIndex {
     this.numbers.release(id);
   }
 
-  /** The routes heading a rider's way, among those that `narrow` keeps. */
-  legsBetween(origin: Place, dest: Place, narrow: (routeNos: number[]) => number[]): Leg[] {
-    const [nearOrigin, nearDest] = [this.places.around(origin), this.places.around(dest)];
-    const wish = this.emptyWish(gapAllowance(origin, dest));
-    const candidates = narrow(this.calls.between(nearOrigin, nearDest, wish.allowance));
-    spreadGaps(nearOrigin, this.fromOrigin);
-    spreadGaps(nearDest, this.toDest);
+  /** The routes heading a rider's way, among those that `choose` keeps. */
+  legsBetween(origin: Place, dest: Place, choose: RouteChoice): Leg[] {
+    const [aroundOrigin, aroundDest] = [this.places.around(origin), this.places.around(dest)];
+    const wish = this.wishFrom(aroundOrigin, gapAllowance(origin, dest));
+    const {nearness} = wish;
+    const {gaps} = aroundDest;
+    for (let at = 0; at < gaps.length; at += 2) nearness[gaps[at]!]! += nearDest(gaps[at + 1]!);
+    const candidates = this.calls.between(aroundOrigin, aroundDest, wish.allowance, choose);
     const legs: Leg[] = [];
     this.stops.prefetch(candidates);
     for (const routeNo of candidates) this.addLeg(legs, routeNo, wish);
-    spreadGaps(nearOrigin, this.fromOrigin, FAR);
-    spreadGaps(nearDest, this.toDest, FAR);
+    this.forget(aroundOrigin);
+    this.forget(aroundDest);
     return legs;
   }
 
   /** The routes that would take a rider from a place to their own destinations. */
   legsFrom(origin: Place): Leg[] {
-    const near = this.places.around(origin);
-    const wish = this.emptyWish(0);
+    const around = this.places.around(origin);
+    const wish = this.wishFrom(around, 0);
     const allowances = new Map<number, number>();
     const legs: Leg[] = [];
-    spreadGaps(near, this.fromOrigin);
-    const candidates = this.calls.leaving(near);
+    const candidates = this.calls.leaving(around);
     this.stops.prefetch(candidates);
     for (const routeNo of candidates) {
       const end = this.placeNoAt(routeNo, this.lastStop(routeNo));
       wish.allowance = allowances.get(end) ?? gapAllowance(origin, this.places.place(end));
       allowances.set(end, wish.allowance);
-      this.toDest[end] = 0;
+      wish.nearness[end]! += nearDest(0);
       if (wish.allowance > 0) this.addLeg(legs, routeNo, wish);
-      this.toDest[end] = FAR;
+      wish.nearness[end]! -= nearDest(0);
     }
-    spreadGaps(near, this.fromOrigin, FAR);
+    this.forget(around);
     return legs;
   }
 
-  private emptyWish(allowance: number): Wish {
-    this.fromOrigin = withRoom(this.fromOrigin, this.places.count, FAR);
-    this.toDest = withRoom(this.toDest, this.places.count, FAR);
-    return {fromOrigin: this.fromOrigin, toDest: this.toDest, allowance};
+  private wishFrom({gaps}: Surroundings, allowance: number): Wish {
+    const {count} = this.places;
+    if (this.nearness.length < count) this.nearness = new Uint16Array(2 * count);
+    const {nearness} = this;
+    for (let at = 0; at < gaps.length; at += 2) nearness[gaps[at]!] = nearOrigin(gaps[at + 1]!);
+    return {nearness, allowance};
+  }
+
+  private forget({gaps}: Surroundings): void {
+    const {nearness} = this;
+    for (let at = 0; at < gaps.length; at += 2) nearness[gaps[at]!] = 0;
   }
 
   private addLeg(legs: Leg[], routeNo: number, wish: Wish): void {
@@ -122,8 +128,4 @@ export class RouteIndex {
     const {pickup, dropoff, pickupGap, dropoffGap} = pair;
     legs.push({routeNo, pickup, dropoff, pickupGap, dropoffGap});
   }
-}
-
-function spreadGaps({gaps: near}: Surroundings, gaps: Int32Array, everyGap?: number): void {
-  for (let at = 0; at < near.length; at += 2) gaps[near[at]!] = everyGap ?? near[at + 1]!;
 }

@@ -3,6 +3,11 @@ import type {Place} from '@carpool/core';
 const REGION_DEGREES = 3;
 /** The bits in a word. */
 export const BLOCK = 32;
+export const blockOf = (routeNo: number) => Math.floor(routeNo / BLOCK);
+export const bitOf = (routeNo: number) => 1 << (routeNo % BLOCK);
+
+/** Gives a bit for each route of a block that is wanted. */
+export type RouteChoice = (block: number) => number;
 
 const regionOf = ({lat, lng}: Place) =>
   `${Math.floor(lat / REGION_DEGREES)},${Math.floor(lng / REGION_DEGREES)}`;
@@ -39,7 +44,7 @@ export class RouteNumbers {
 
   release(routeId: number): void {
     const number = this.numbers.get(routeId)!;
-    this.freeByBlock[Math.floor(number / BLOCK)]!.push(number);
+    this.freeByBlock[blockOf(number)]!.push(number);
     this.numbers.delete(routeId);
   }
 }

@@ -1,6 +1,7 @@
 import {DAY, HOUR} from '@carpool/core';
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
+import {bitOf, blockOf} from './route-numbers';
 import {Timetables} from './timetables';
 
 const START = Date.parse('2027-03-01T00:00:00Z');
@@ -31,7 +32,8 @@ it('keeps the routes that run in a period, and none that is over half a day from
           .filter(trip => !trip.isRemoved)
           .filter(({departAt}) => departAt >= from - slack && departAt < until + slack)
           .map(({routeNo}) => routeNo);
-      const kept = timetables.running.keepRunning(ROUTE_NOS, {from, until});
+      const choose = timetables.running.during({from, until});
+      const kept = ROUTE_NOS.filter(no => choose(blockOf(no)) & bitOf(no));
       expect(kept).toEqual(expect.arrayContaining(runningWithin(0)));
       expect(runningWithin(DAY / 2)).toEqual(expect.arrayContaining(kept));
     }),
