@@ -9,7 +9,7 @@ import {createStore} from './store';
 /** Makes the store, loads what was saved, and refetches when the network or the student returns. */
 export function startStore() {
   const store = createStore();
-  persistStore(store, null, () => void store.dispatch(restoreSession()));
+  const persistor = persistStore(store, null, () => void store.dispatch(restoreSession()));
 
   setupListeners(store.dispatch, (dispatch, {onOnline, onOffline, onFocus, onFocusLost}) => {
     const stopWatching = watchOnline(online => {
@@ -17,9 +17,11 @@ export function startStore() {
       dispatch(onlineChanged(online));
       dispatch(online ? onOnline() : onOffline());
     });
-    const focus = AppState.addEventListener('change', status =>
-      dispatch(status === 'active' ? onFocus() : onFocusLost()),
-    );
+    const focus = AppState.addEventListener('change', status => {
+      dispatch(status === 'active' ? onFocus() : onFocusLost());
+      // An app that is put away may never run again.
+      if (status !== 'active') void persistor.flush();
+    });
     return () => {
       stopWatching();
       focus.remove();

@@ -3,17 +3,14 @@ import {useState} from 'react';
 import {Platform} from 'react-native';
 import {BareInput, FieldError, Icon, Row, Stack, Touchable, useFieldStyles} from '../../components';
 import {t} from '../../i18n';
-import {useAppDispatch, useAppSelector} from '../../store';
-import {unsentChanged} from '../../store/unsentChat';
 import {makeStyles} from '../../theme';
+import {useChatDraft} from './useChatDraft';
 
 export function Composer({bookingId, onSend}: {bookingId: string; onSend: (body: string) => void}) {
   const styles = useStyles();
   const frame = useFieldStyles();
-  const dispatch = useAppDispatch();
   const [focused, setFocused] = useState(false);
-  const draft = useAppSelector(({unsentChat}) => unsentChat[bookingId]?.draft ?? '');
-  const setDraft = (text: string) => dispatch(unsentChanged({bookingId, draft: text}));
+  const [draft, setDraft] = useChatDraft(bookingId);
   const {data: body, error} = messageBodySchema.safeParse(draft);
   const problem = draft.trim() ? error?.issues[0]?.message : undefined;
 
