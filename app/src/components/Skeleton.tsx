@@ -1,11 +1,10 @@
-import {useEffect} from 'react';
-import {Animated, View, type DimensionValue} from 'react-native';
+import {View, type DimensionValue} from 'react-native';
 import {useReducedMotion} from '../device/reducedMotion';
+import {Sweep} from '../device/Sweep';
 import {t} from '../i18n';
-import {useTheme} from '../theme';
+import {makeStyles, useTheme} from '../theme';
 import {Card} from './Card';
 import {Row, Stack} from './layout';
-import {nativeDriver, useAnimatedNumber} from './motion';
 
 export function Skeleton({width = '100%', height = 14}: {width?: DimensionValue; height?: number}) {
   const {colors, radius} = useTheme();
@@ -21,33 +20,9 @@ export function Skeleton({width = '100%', height = 14}: {width?: DimensionValue;
   );
 }
 
-function Sweep() {
-  const {colors} = useTheme();
-  const translateX = useAnimatedNumber(-120);
-  useEffect(() => {
-    const loop = Animated.loop(
-      Animated.timing(translateX, {toValue: 480, duration: 1200, ...nativeDriver}),
-    );
-    loop.start();
-    return () => loop.stop();
-  }, [translateX]);
-  return (
-    <Animated.View
-      style={{
-        position: 'absolute',
-        top: 0,
-        bottom: 0,
-        width: 40,
-        backgroundColor: colors.sweep,
-        boxShadow: `0 0 32px 32px ${colors.sweep}`,
-        transform: [{translateX}],
-      }}
-    />
-  );
-}
-
 /** Stand-ins shaped like ride cards. */
 export function SkeletonCards({count = 3}: {count?: number}) {
+  const styles = useStyles();
   const still = useReducedMotion();
   return (
     <Stack accessible role="progressbar" aria-label={t('common.loading')}>
@@ -66,9 +41,20 @@ export function SkeletonCards({count = 3}: {count?: number}) {
               <Skeleton width="65%" height={10} />
             </Stack>
           </Row>
-          {!still && <Sweep />}
+          {!still && <Sweep from={-120} to={480} duration={1200} style={styles.sweep} />}
         </Card>
       ))}
     </Stack>
   );
 }
+
+const useStyles = makeStyles(({colors}) => ({
+  sweep: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 40,
+    backgroundColor: colors.sweep,
+    boxShadow: `0 0 32px 32px ${colors.sweep}`,
+  },
+}));
