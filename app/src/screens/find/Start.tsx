@@ -1,5 +1,6 @@
+import type {Match, Place} from '@carpool/core';
 import {useScrollToTop} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useDeferredValue, useRef} from 'react';
 import {ScrollView} from 'react-native';
 import {useGetSuggestionsQuery} from '../../api/search';
 import {EmptyState, QueryState, Stack} from '../../components';
@@ -13,6 +14,15 @@ import {RecentSearches} from './RecentSearches';
 import {RideCard} from './RideCard';
 import {RouteTiles} from './RouteTiles';
 import {SearchForm, type SearchFormProps} from './SearchForm';
+
+/** As many as the tallest phone shows under the form. */
+const RIDES_IN_VIEW = 3;
+
+/** Those in view are drawn first, and the rest without holding up a tap. */
+function Rides({rides, origin}: {rides: Match[]; origin: Place}) {
+  const count = useDeferredValue(Infinity, RIDES_IN_VIEW);
+  return rides.slice(0, count).map(ride => <RideCard key={ride.id} ride={ride} origin={origin} />);
+}
 
 /** Find before any search. */
 export function Start({draft, onChange}: SearchFormProps) {
@@ -43,9 +53,7 @@ export function Start({draft, onChange}: SearchFormProps) {
             )}
             {trips.length > 0 ? (
               <Section title={t('find.start.upcoming', {campus: campus.name})}>
-                {trips.map(ride => (
-                  <RideCard key={ride.id} ride={ride} origin={campus} />
-                ))}
+                <Rides rides={trips} origin={campus} />
               </Section>
             ) : (
               <EmptyState
