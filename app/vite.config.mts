@@ -68,7 +68,13 @@ export default defineConfig(({mode}) => {
       emptyOutDir: true,
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: 2500,
-      rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false, bundlerTimings: false}},
+      rolldownOptions: {
+        moduleTypes,
+        checks: {moduleLevelDirective: false, bundlerTimings: false},
+        // Asking for fonts, and the errors that react-native-web catches as it loads, make V8 parse
+        // their whole file again. So that file is kept small.
+        output: {codeSplitting: {groups: [{name: 'prepare', test: /web[\\/]prepare/}]}},
+      },
     },
     server: {
       proxy: {'^/(?!app(/|$))': {target: process.env.API_URL ?? 'http://127.0.0.1:3000', ws: true}},

@@ -1,4 +1,5 @@
 import './prepare';
+import './zodSetup';
 import {createRoot} from 'react-dom/client';
 import App from '../src/App';
 import {keepShellOffline} from './offlineShell';

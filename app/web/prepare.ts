@@ -1,9 +1,5 @@
 import {TextInput} from 'react-native';
 import faces from 'virtual:fonts';
-import {config} from 'zod';
-
-// The content security policy forbids the code that zod would otherwise compile.
-config({jitless: true});
 
 // The bottom sheet calls this, and react-native-web has it only under its older name.
 Object.assign(TextInput.State, {currentlyFocusedInput: TextInput.State.currentlyFocusedField});
