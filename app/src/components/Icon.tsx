@@ -1,14 +1,13 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {View} from 'react-native';
+import {Glyph} from '../device/Glyph';
 import {tones, useTheme, type ColorName, type Tone} from '../theme';
 
 export type IconName = MaterialDesignIconsIconName;
 
 /** Decorative: whatever holds an icon carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = 'text',
@@ -19,15 +18,13 @@ export function Icon({
 }) {
   const {colors} = useTheme();
   return (
-    <MaterialDesignIcons
+    <Glyph
       aria-hidden
       name={name}
-      size={size}
-      color={colors[color]}
-      style={{width: size, height: size, lineHeight: size}}
+      style={{width: size, height: size, lineHeight: size, fontSize: size, color: colors[color]}}
     />
   );
-}
+});
 
 export function IconDisc({
   name,

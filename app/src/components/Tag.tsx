@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {makeStyles, tones, useTheme, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Row} from './layout';
 import {Text} from './Text';
 
-export function Tag({
+export const Tag = memo(function Tag({
   label,
   tone = 'neutral',
   icon,
@@ -23,7 +24,7 @@ export function Tag({
       </Text>
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(({radius, space}) => ({
   tag: {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {
   fonts,
@@ -18,7 +19,7 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   weight,
@@ -44,4 +45,4 @@ export function Text({
       ]}
     />
   );
-}
+});

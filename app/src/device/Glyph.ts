@@ -1,0 +1,1 @@
+export {MaterialDesignIcons as Glyph} from '@react-native-vector-icons/material-design-icons/static';
