@@ -1,7 +1,7 @@
 import type {SearchQuery, SearchResults, Suggestions} from '@carpool/core';
 import {api} from './api';
 
-const searchApi = api.injectEndpoints({
+export const searchApi = api.injectEndpoints({
   endpoints: build => ({
     searchRides: build.infiniteQuery<SearchResults, Omit<SearchQuery, 'cursor'>, string | null>({
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},

@@ -1,6 +1,7 @@
 import {setupListeners} from '@reduxjs/toolkit/query';
 import {AppState} from 'react-native';
 import {persistStore} from 'redux-persist';
+import {searchApi} from '../api/search';
 import {watchOnline} from '../device/network';
 import {onlineChanged} from './connection';
 import {restoreSession} from './signIn';
@@ -9,7 +10,14 @@ import {createStore} from './store';
 /** Makes the store, loads what was saved, and refetches when the network or the student returns. */
 export function startStore() {
   const store = createStore();
-  const persistor = persistStore(store, null, () => void store.dispatch(restoreSession()));
+  const persistor = persistStore(store, null, async () => {
+    await store.dispatch(restoreSession());
+    // Asked for now, the first screen's rides travel while it is being drawn.
+    if (store.getState().session.token)
+      void store.dispatch(
+        searchApi.endpoints.getSuggestions.initiate(undefined, {subscribe: false}),
+      );
+  });
 
   setupListeners(store.dispatch, (dispatch, {onOnline, onOffline, onFocus, onFocusLost}) => {
     const stopWatching = watchOnline(online => {
