@@ -1,5 +1,6 @@
 import type {Trip} from '@carpool/core';
 import {skipToken} from '@reduxjs/toolkit/query';
+import {useDeferredValue} from 'react';
 import {ScrollView} from 'react-native';
 import {toApiError} from '../../api';
 import {useBookingQuery} from '../../api/bookings';
@@ -39,6 +40,8 @@ export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>)
   const refreshControl = usePullToRefresh(query.refetch);
   const seats = useSeatsInView();
   useRefetchOnFocus(query);
+  // The ride and its driver fill most of the screen, so they don't wait for the map and seats.
+  const whole = useDeferredValue(trip !== undefined, false);
 
   const standing = trip && standingOf(trip, me.id, serverNow());
   const open = standing === 'open';
@@ -64,11 +67,13 @@ export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>)
         <Section title={t('trip.driver')}>
           <PersonCard variant="full" role="driver" person={trip.driver} car={trip.car} />
         </Section>
-        <Section title={t('trip.route')}>
-          <RouteMap polyline={trip.route.polyline} stops={trip.stops} {...stops} />
-          <Itinerary trip={trip} leg={leg} onChange={open ? navigation.setParams : undefined} />
-        </Section>
-        {standing !== 'cancelled' && (
+        {whole && (
+          <Section title={t('trip.route')}>
+            <RouteMap polyline={trip.route.polyline} stops={trip.stops} {...stops} />
+            <Itinerary trip={trip} leg={leg} onChange={open ? navigation.setParams : undefined} />
+          </Section>
+        )}
+        {whole && standing !== 'cancelled' && (
           <Seats trip={trip} onLayout={seats.onLayout} onChoose={open ? checkOut : undefined} />
         )}
       </>
@@ -76,7 +81,8 @@ export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>)
   }
 
   const footer = open
-    ? !seats.inView && <Button label={t('trip.seats.choose')} onPress={seats.scrollIntoView} />
+    ? whole &&
+      !seats.inView && <Button label={t('trip.seats.choose')} onPress={seats.scrollIntoView} />
     : (trip || gone) && <NextStep trip={trip} />;
 
   return (
