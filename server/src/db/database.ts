@@ -19,8 +19,10 @@ export interface PreparedStatement {
 
 export interface Subscription {
   onMessage(payload: string): void;
+  /** Called as the connection is lost, which may be the first sign that PostgreSQL has crashed. */
+  onDrop?(): void;
   /** Messages sent while the connection was down are lost, so catch up here. */
-  onReconnect(): void;
+  onReconnect?(): void;
   /** Called once messages have stopped. The database stays open until it resolves. */
   onClose?(): Promise<void>;
 }

@@ -24,6 +24,7 @@ export function createListener(connection: pg.ClientConfig, log: Logger) {
       }
     });
     await client.connect();
+    client.on('end', () => subscriptions.forEach(({subscription}) => subscription.onDrop?.()));
     return client;
   }
 
@@ -38,7 +39,7 @@ export function createListener(connection: pg.ClientConfig, log: Logger) {
   async function resume() {
     const client = await (current = connect());
     for (const {channel} of subscriptions) await subscribe(client, channel);
-    for (const {subscription} of subscriptions) subscription.onReconnect();
+    for (const {subscription} of subscriptions) subscription.onReconnect?.();
   }
 
   return {

@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {bestPair, nearDest, nearOrigin, toGap} from './best-pair';
+import {bestPair, NEAR_MILES, nearDest, nearOrigin, toGap} from './best-pair';
 
 /** Each stop is given as its miles from the rider's origin and destination; `_` is far. */
 const _ = undefined;
@@ -18,7 +18,7 @@ function pairOf(stops, {allowance = 100, pickupCount = stops.length - 1} = {}) {
 // prettier-ignore
 it.each([
   ['takes the smallest gaps', [[18, _], [2, _], [9, _], [_, 1], [_, 12]], {}, [1, 3]],
-  ['reaches 20 miles at both ends', [[20, _], [_, 20]], {}, [0, 1]],
+  ['reaches the limit at both ends', [[NEAR_MILES, _], [_, NEAR_MILES]], {}, [0, 1]],
   ['needs the pickup before the drop-off', [[_, 0], [0, _]], {}, undefined],
   ['never pairs a stop with itself', [[_, _], [3, 3], [_, _]], {}, undefined],
   ["prefers the trip's ends within 5 miles", [[7, _], [2, _], [_, 1], [_, 6]], {}, [0, 3]],

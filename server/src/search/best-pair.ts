@@ -1,6 +1,7 @@
 import type {Place} from '@carpool/core';
 import {straightMiles} from '../roads/distance';
 
+/** At most 25, since a gap is kept in a byte. */
 export const NEAR_MILES = 20;
 
 /** A gap is the road distance from a stop to a place asked for, in whole tenths of a mile. */
