@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 import {useState} from 'react';
 import {DatePicker} from '../device/DatePicker';
 import {formatDay, today} from '../format/time';
+import {useRedrawAtMidnight} from '../hooks/useRedrawAtMidnight';
 import {t} from '../i18n';
 import {useTheme} from '../theme';
 import {Button} from './Button';
@@ -73,6 +74,7 @@ export function DaySheet({
 }
 
 export function DayField({value, onChange, min, ...field}: DayChoice & FieldProps) {
+  useRedrawAtMidnight();
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -4,5 +4,6 @@ export {useIdempotencyKey} from './useIdempotencyKey';
 export {useMe} from './useMe';
 export {useOnline} from './useOnline';
 export {usePullToRefresh} from './usePullToRefresh';
+export {useRedrawAtMidnight} from './useRedrawAtMidnight';
 export {useRefetchOnFocus} from './useRefetchOnFocus';
 export {useUnsavedGuard} from './useUnsavedGuard';

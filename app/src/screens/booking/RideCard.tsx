@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Card, Divider, Icon, RouteTimeline, Row, Stack, Text} from '../../components';
 import {formatStopDateTime} from '../../format/time';
+import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
 import {makeStyles} from '../../theme';
 import {legStops, type Leg} from './stops';
@@ -13,6 +14,7 @@ interface Props extends Leg {
 
 /** When and where the rider gets in and out, and in which seat. */
 export function RideCard({seatNo, action, ...leg}: Props) {
+  useRedrawAtMidnight();
   const styles = useStyles();
   return (
     <Card padded={false}>

@@ -1,16 +1,15 @@
-import moment from 'moment-timezone';
 import {useRef, type ComponentProps} from 'react';
 import {MessagesContainer} from 'react-native-gifted-chat';
 import {toApiError} from '../../api';
 import {Banner, Button, EmptyState, showToast, Stack, Text} from '../../components';
 import {KeyboardLift} from '../../device/KeyboardLift';
-import {formatDay} from '../../format/time';
 import {useMe, useOnline} from '../../hooks';
 import {t} from '../../i18n';
 import {askToNotify} from '../../push/permission';
 import {makeStyles} from '../../theme';
 import {Bubble} from './Bubble';
 import {Composer} from './Composer';
+import {DayHeading} from './DayHeading';
 import {toRows, type ChatRow} from './rows';
 import type {ThreadState} from './thread/state';
 import type {Thread} from './thread/thread';
@@ -77,11 +76,7 @@ export function Conversation({bookingId, name, thread, state}: Props) {
               onDiscard={thread.discard}
             />
           )}
-          renderDay={({createdAt}) => (
-            <Text variant="label" color="muted" align="center" style={styles.day}>
-              {formatDay(moment(createdAt).format('YYYY-MM-DD'))}
-            </Text>
-          )}
+          renderDay={({createdAt}) => <DayHeading at={createdAt} />}
           loadEarlierMessagesProps={{
             isAvailable: hasEarlier,
             isLoading: false,
@@ -117,6 +112,5 @@ const useStyles = makeStyles(({colors, space}) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  day: {paddingVertical: space.md},
   empty: {flex: 1, overflow: 'hidden'},
 }));

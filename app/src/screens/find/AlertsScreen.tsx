@@ -15,11 +15,13 @@ import {
   Titled,
 } from '../../components';
 import {routeLabel, spoken} from '../../format/time';
+import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../navigation';
 import {dayAndSeats, describeSearch} from './search';
 
 export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
+  useRedrawAtMidnight();
   const query = useGetAlertsQuery();
   return (
     <Screen title={t('find.alerts.title')} onRefresh={query.refetch}>

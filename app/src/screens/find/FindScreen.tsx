@@ -1,9 +1,11 @@
 import {Screen} from '../../components';
+import {useRedrawAtMidnight} from '../../hooks';
 import {Results} from './Results';
 import {Start} from './Start';
 import {useDraft} from './useDraft';
 
 export function FindScreen() {
+  useRedrawAtMidnight();
   const {draft, search, change} = useDraft();
   return (
     <Screen scroll={false}>

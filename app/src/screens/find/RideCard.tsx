@@ -11,6 +11,7 @@ import {
   routeLabel,
   spoken,
 } from '../../format/time';
+import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation';
 import {useLargeText} from '../../theme';
@@ -35,6 +36,7 @@ const distanceFrom = (asked: Place | undefined, {place, milesAway}: Match['picku
   t('find.card.away', {miles: formatMiles(milesAway), place: asked.name});
 
 export const RideCard = memo(function RideCard({ride, origin, dest}: Props) {
+  useRedrawAtMidnight();
   const navigation = useAppNavigation();
   const largeText = useLargeText();
   const {pickup, dropoff, departAt} = ride;

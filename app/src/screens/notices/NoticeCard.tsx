@@ -2,6 +2,7 @@ import type {Notice} from '@carpool/core';
 import moment from 'moment-timezone';
 import {Card, IconDisc, Row, Stack, Text, UnreadDot} from '../../components';
 import {formatDateTime, spoken} from '../../format/time';
+import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
 import {openPath} from '../../navigation/linking';
 import {useLargeText} from '../../theme';
@@ -15,6 +16,7 @@ const LOOKS = {
 } as const;
 
 export function NoticeCard({notice, isNew}: {notice: Notice; isNew: boolean}) {
+  useRedrawAtMidnight();
   const {kind, title, body, path, createdAt} = notice;
   const when = formatDateTime(createdAt, moment.tz.guess());
   const label = [isNew && t('notices.new'), title, body, when].filter(Boolean).join(', ');

@@ -2,6 +2,7 @@ import {formatMoney, type Payout} from '@carpool/core';
 import moment from 'moment-timezone';
 import {Card, IconDisc, Row, Stack, Tag, Text} from '../../components';
 import {formatDay} from '../../format/time';
+import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
 import {useLargeText} from '../../theme';
 
@@ -12,6 +13,7 @@ const LOOKS = {
 } as const;
 
 export function PayoutRow({payout}: {payout: Payout}) {
+  useRedrawAtMidnight();
   const stacked = useLargeText();
   const look = LOOKS[payout.status];
   const day = formatDay(moment(payout.createdAt).format('YYYY-MM-DD'));

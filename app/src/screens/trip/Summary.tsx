@@ -1,6 +1,7 @@
 import {formatPrice, type Trip} from '@carpool/core';
 import {GoodPriceTag, Icon, Row, Stack, Text} from '../../components';
 import {formatStopDateTime, routeLabel, spoken} from '../../format/time';
+import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
 import {makeStyles, space, useLargeText} from '../../theme';
 import type {Leg} from './leg';
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function Summary({trip, leg: {pickup, dropoff}, open, fareCents}: Props) {
+  useRedrawAtMidnight();
   const styles = useStyles();
   const stacked = useLargeText();
   const Pair = stacked ? Stack : Row;

@@ -1,6 +1,7 @@
 import type {Booking} from '@carpool/core';
 import {describePerson, PersonCard} from '../../components/person/PersonCard';
 import {formatStopDateTime} from '../../format/time';
+import {useRedrawAtMidnight} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation/routes';
@@ -8,6 +9,7 @@ import {STATUS_LOOKS} from '../booking/status';
 import {TripCard, unreadTag, type TagProps} from './TripCard';
 
 export function BookingCard({booking}: {booking: Booking}) {
+  useRedrawAtMidnight();
   const navigation = useAppNavigation();
   const unread = useUnread();
   const {id, status, trip, pickup, dropoff, driver, seatNo} = booking;

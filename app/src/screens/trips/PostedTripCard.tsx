@@ -1,5 +1,6 @@
 import type {PostedTrips, TripStatus} from '@carpool/core';
 import {formatDateTime} from '../../format/time';
+import {useRedrawAtMidnight} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../navigation/routes';
@@ -15,6 +16,7 @@ const TONES: Record<TripStatus, Tone> = {
 };
 
 export function PostedTripCard({trip}: {trip: PostedTrips['trips'][number]}) {
+  useRedrawAtMidnight();
   const navigation = useAppNavigation();
   const unread = useUnread();
   const {status, seatsBooked, seatsFree} = trip;

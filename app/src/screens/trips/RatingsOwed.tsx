@@ -1,5 +1,5 @@
 import {useRatingsOwedQuery} from '../../api/bookings';
-import {useRefetchOnFocus} from '../../hooks';
+import {useRedrawAtMidnight, useRefetchOnFocus} from '../../hooks';
 import {RatingPrompt} from '../booking/RatingPrompt';
 import {describeLeg} from '../booking/stops';
 
@@ -7,6 +7,7 @@ import {describeLeg} from '../booking/stops';
 const MAX_PROMPTS = 2;
 
 export function RatingsOwed() {
+  useRedrawAtMidnight();
   const query = useRatingsOwedQuery();
   useRefetchOnFocus(query);
   return query.currentData?.bookings

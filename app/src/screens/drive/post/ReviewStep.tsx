@@ -2,7 +2,7 @@ import {chosenStops, formatPrice, parsePrice} from '@carpool/core';
 import {Card, Divider, MenuRow, Stack, Text} from '../../../components';
 import {PersonCard} from '../../../components/person/PersonCard';
 import {formatDateTime, routeLabel} from '../../../format/time';
-import {useMe} from '../../../hooks';
+import {useMe, useRedrawAtMidnight} from '../../../hooks';
 import {t} from '../../../i18n';
 import {readDeparture} from '../departure';
 import {carName} from '../describe';
@@ -12,6 +12,7 @@ import {Anchor} from './ProblemScroll';
 import type {Posting} from './usePosting';
 
 export function ReviewStep({draft, route, car, seats, refused, edit, setAskingForBank}: Posting) {
+  useRedrawAtMidnight();
   const me = useMe();
   const {origin, dest} = draft;
   const {departAt, problem} = readDeparture(draft.departure, origin.timeZone);

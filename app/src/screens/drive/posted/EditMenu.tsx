@@ -2,12 +2,14 @@ import {formatPrice, type Trip} from '@carpool/core';
 import {useState} from 'react';
 import {Card, Divider, MenuRow} from '../../../components';
 import {formatDateTime} from '../../../format/time';
+import {useRedrawAtMidnight} from '../../../hooks';
 import {t} from '../../../i18n';
 import {NoteChange, PriceChange, SeatsChange, TimeChange} from './changes';
 
 const SHEETS = {price: PriceChange, seats: SeatsChange, note: NoteChange, time: TimeChange};
 
 export function EditMenu({trip}: {trip: Trip}) {
+  useRedrawAtMidnight();
   const [editing, setEditing] = useState<keyof typeof SHEETS>();
   const Change = editing && SHEETS[editing];
   const booked = trip.seats.some(({state}) => state === 'booked');

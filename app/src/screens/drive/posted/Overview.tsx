@@ -1,6 +1,7 @@
 import {formatPrice, type Trip, type TripStatus} from '@carpool/core';
 import {Card, GoodPriceTag, Icon, RouteTimeline, Row, Tag, Text} from '../../../components';
 import {formatDateTime, formatStopTime, placeLabel} from '../../../format/time';
+import {useRedrawAtMidnight} from '../../../hooks';
 import {t} from '../../../i18n';
 import {makeStyles, type Tone} from '../../../theme';
 import {carName} from '../describe';
@@ -14,6 +15,7 @@ const STATUS_TONES: Record<TripStatus, Tone> = {
 };
 
 export function Overview({trip}: {trip: Trip}) {
+  useRedrawAtMidnight();
   const styles = useStyles();
   const {status, departAt, origin, dest, stops} = trip;
   const arrival = stops.at(-1);
