@@ -20,9 +20,9 @@ body {
   height: 100%;
 }
 
-/* The launch screen, shown until the app's script has drawn. */
+/* The launch screen, shown until the app's script has drawn. A fetched logo could lose that race. */
 #root:empty {
-  background: Canvas url('/favicon.svg') center / 88px no-repeat;
+  background: Canvas url('./public/favicon.svg?inline') center / 88px no-repeat;
 }
 
 /* Fields draw their own focus ring. */
