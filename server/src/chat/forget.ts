@@ -12,11 +12,17 @@ export async function forgetMessages(trx: Db, userId: string): Promise<void> {
     .execute();
   const bookingIds = written.map(({bookingId}) => bookingId);
   await trx.deleteFrom('messages').where('senderId', '=', userId).execute();
-  await trx
+  await trx.deleteFrom('unreadThreads').where('userId', '=', userId).execute();
+  await forgetThreadNews(trx, bookingIds);
+}
+
+/** Erases the dots and notices of threads. A notice quotes its message, so it can't outlast it. */
+export async function forgetThreadNews(db: Db, bookingIds: string[]): Promise<void> {
+  await db
     .deleteFrom('unreadThreads')
-    .where(row => row('userId', '=', userId).or('bookingId', '=', sql<string>`any(${bookingIds})`))
+    .where('bookingId', '=', sql<string>`any(${bookingIds})`)
     .execute();
-  await trx
+  await db
     .deleteFrom('notices')
     .where('kind', '=', 'message')
     .where('path', '=', sql<string>`any(${bookingIds.map(chatPath)})`)

@@ -8,10 +8,11 @@ import {
 } from '@carpool/core';
 import type {Api, Feature} from '../http/feature';
 import {issueTicket, visitorOf} from './admission';
+import {forgetThreadNews} from './forget';
 import {readMessages} from './messages';
 import {addSocketRoute} from './socket-route';
 import {loadReadableThread} from './thread';
-import {endThread, markThreadRead} from './unread';
+import {markThreadRead} from './unread';
 
 export const chat: Feature = {
   async routes(app, services) {
@@ -68,5 +69,5 @@ export const chat: Feature = {
     // In a scope of its own, since the plugin wraps every route that it can see.
     await app.register((scope: Api) => addSocketRoute(scope, services));
   },
-  deadlines: {end_thread: endThread},
+  deadlines: {end_thread: ({db}, bookingId) => forgetThreadNews(db, [bookingId])},
 };

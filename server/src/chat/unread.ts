@@ -47,16 +47,6 @@ export async function tellRecipient(
   await schedule(trx, 'end_thread', bookingId, closesAt);
 }
 
-/** A notice quotes its message, so it goes when the thread can no longer be read. */
-export async function endThread({db}: Services, bookingId: string): Promise<void> {
-  await db
-    .deleteFrom('notices')
-    .where('kind', '=', 'message')
-    .where('path', '=', chatPath(bookingId))
-    .execute();
-  await db.deleteFrom('unreadThreads').where('bookingId', '=', bookingId).execute();
-}
-
 /** A message that came after `upTo` keeps the thread unread. */
 export const markThreadRead = (
   {db, clock}: Services,
