@@ -1,12 +1,13 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {Animated} from 'react-native';
+import {nativeDriver, useAnimatedNumber} from '../components/motion';
 import type {SweepProps} from './types';
 
 export function Sweep({from, to, duration, style}: SweepProps) {
-  const [translateX] = useState(() => new Animated.Value(from));
+  const translateX = useAnimatedNumber(from);
   useEffect(() => {
     const loop = Animated.loop(
-      Animated.timing(translateX, {toValue: to, duration, useNativeDriver: true}),
+      Animated.timing(translateX, {toValue: to, duration, ...nativeDriver}),
     );
     loop.start();
     return () => loop.stop();
