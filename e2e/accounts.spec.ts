@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {loadCampuses} from '../server/src/schools/campuses';
+import {loadCampuses} from '../server/src/features/members/schools/campuses';
 import {accountCalls, PASSWORD} from '../server/test/accounts';
 import type {World} from '../server/test/world';
 import {expectAccessible} from './accessibility';

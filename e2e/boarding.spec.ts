@@ -1,5 +1,5 @@
 import {HOUR, MINUTE} from '@carpool/core';
-import {refundBooking} from '../server/src/bookings/operator-refund';
+import {refundBooking} from '../server/src/features/rides/bookings/operator-refund';
 import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 import {codeField, heading, heldBooking, holdsOf, shownCode} from './paying';

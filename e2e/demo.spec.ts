@@ -1,7 +1,7 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {startDemo} from '../server/src/demo/start-demo';
+import {startDemo} from '../server/src/entry/demo/start-demo';
 import {button, expect, test, webRoot} from './fixtures';
 import {fillTestCard, shownCode, tapSeat} from './paying';
 

@@ -9,7 +9,7 @@ const {bin, dependencies} = manifestOf('.');
 
 const {metafile} = await build({
   absWorkingDir: root,
-  entryPoints: ['server/src/cli/main.ts'],
+  entryPoints: ['server/src/entry/cli/main.ts'],
   outfile: bin.carpool,
   bundle: true,
   platform: 'node',

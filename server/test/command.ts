@@ -47,7 +47,7 @@ export function commandAt([program, ...first]: [string, ...string[]], cwd?: stri
 export const FROM_SOURCE = [
   '--import',
   'tsx',
-  fileURLToPath(new URL('../src/cli/main.ts', import.meta.url)),
+  fileURLToPath(new URL('../src/entry/cli/main.ts', import.meta.url)),
 ];
 
 export const carpoolFromSource = commandAt([process.execPath, ...FROM_SOURCE]);

@@ -3,10 +3,10 @@ import {createHash, randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {mkdir, readFile, rename, writeFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
-import {columnParsers, type Database} from '../src/db/database';
-import {databaseOn} from '../src/db/embedded';
-import {migrate} from '../src/db/migrate';
-import {migrations} from '../src/db/migrations';
+import {columnParsers, type Database} from '../src/platform/db/database';
+import {databaseOn} from '../src/platform/db/embedded';
+import {migrate} from '../src/platform/db/migrate';
+import {migrations} from '../src/platform/db/migrations';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 const FOLDER = here('../../node_modules/.cache/test-database');

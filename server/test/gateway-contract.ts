@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import type {Outcome, PaymentGateway} from '../src/payments/gateway';
+import type {Outcome, PaymentGateway} from '../src/features/payments/gateway';
 
 /** A gateway in its test mode, with its own tokens for each kind of card and bank. */
 export interface GatewayUnderTest {

@@ -1,6 +1,6 @@
 import {CompiledQuery} from 'kysely';
-import type {Database, Db} from '../src/db/database';
-import {MAX_CHARGE_FAILURES} from '../src/payments/plan';
+import type {Database, Db} from '../src/platform/db/database';
+import {MAX_CHARGE_FAILURES} from '../src/features/payments/plan';
 
 /** Each rule's name, with the condition that breaks it. */
 type Rules = Record<string, string>;

@@ -1,9 +1,9 @@
 import {addDays, TIMES_OF_DAY, topRatedScore, type Place, type SearchQuery} from '@carpool/core';
 import moment from 'moment-timezone';
-import type {Viewer} from '../src/accounts/sessions';
-import type {RouteStop} from '../src/geography';
-import {straightMiles} from '../src/roads/distance';
-import type {Services} from '../src/services';
+import type {Viewer} from '../src/features/members/accounts/sessions';
+import type {RouteStop} from '../src/geo/geography';
+import {straightMiles} from '../src/geo/roads/distance';
+import type {Services} from '../src/platform/services';
 
 const tenths = (miles: number) => Math.round(miles * 10);
 

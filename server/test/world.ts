@@ -12,8 +12,8 @@ import {
   type Year,
 } from '@carpool/core';
 import {randomUUID} from 'node:crypto';
-import {startSession} from '../src/accounts/sessions';
-import {createStandIn, type StandInOptions} from '../src/dev/stand-in';
+import {startSession} from '../src/features/members/accounts/sessions';
+import {createStandIn, type StandInOptions} from '../src/entry/stand-in/stand-in';
 import {openFreshDatabase} from './fresh-database';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

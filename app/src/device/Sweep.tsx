@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {Animated} from 'react-native';
-import {nativeDriver, useAnimatedNumber} from '../components/motion';
+import {nativeDriver, useAnimatedNumber} from '../components/basics/motion';
 import type {SweepProps} from './types';
 
 export function Sweep({from, to, duration, style}: SweepProps) {

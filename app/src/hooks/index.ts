@@ -6,4 +6,3 @@ export {useOnline} from './useOnline';
 export {usePullToRefresh} from './usePullToRefresh';
 export {useRedrawAtMidnight} from './useRedrawAtMidnight';
 export {useRefetchOnFocus} from './useRefetchOnFocus';
-export {useUnsavedGuard} from './useUnsavedGuard';

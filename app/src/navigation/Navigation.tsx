@@ -9,7 +9,7 @@ import {NoticeWatcher} from '../screens/notices/NoticeWatcher';
 import {YearPrompt} from '../screens/profile/YearPrompt';
 import {useAppSelector} from '../store';
 import {useTheme} from '../theme';
-import {guestLinking, navigationRef, openWaitingPath, studentLinking} from './linking';
+import {guestLinking, navigationRef, openWaitingPath, studentLinking} from '../routes/linking';
 import {RootStack} from './RootStack';
 
 function WhileSignedIn() {

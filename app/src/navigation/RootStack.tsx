@@ -25,7 +25,7 @@ import {BlockedScreen} from '../screens/safety/BlockedScreen';
 import {DeleteAccountScreen} from '../screens/safety/DeleteAccountScreen';
 import {ReportScreen} from '../screens/safety/ReportScreen';
 import {TripDetailScreen} from '../screens/trip/TripDetailScreen';
-import type {StackParams} from './routes';
+import type {StackParams} from '../routes/params';
 import {screenLayout} from './screenLayout';
 import {Tabs} from './Tabs';
 

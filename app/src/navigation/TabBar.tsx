@@ -4,7 +4,7 @@ import {Icon, Text, Touchable, UnreadDot, type IconName} from '../components';
 import {useTripsBadge} from '../hooks/useTripsBadge';
 import {t} from '../i18n';
 import {makeStyles} from '../theme';
-import type {TabParams} from './routes';
+import type {TabParams} from '../routes/params';
 
 const ICONS: Record<keyof TabParams, {idle: IconName; active: IconName}> = {
   Find: {idle: 'map-search-outline', active: 'map-search'},

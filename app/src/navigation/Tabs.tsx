@@ -4,7 +4,7 @@ import {DriveScreen} from '../screens/drive/DriveScreen';
 import {FindScreen} from '../screens/find/FindScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {TripsScreen} from '../screens/trips/TripsScreen';
-import type {TabParams} from './routes';
+import type {TabParams} from '../routes/params';
 import {screenLayout} from './screenLayout';
 import {TabBar} from './TabBar';
 

@@ -2,7 +2,7 @@ import type {Notice} from '@carpool/core';
 import {AppState} from 'react-native';
 import {api} from '../api/api';
 import {dismissNotification, showNotification} from '../device/notifications';
-import {navigationRef} from '../navigation/linking';
+import {navigationRef} from '../routes/linking';
 import type {AppDispatch} from '../store';
 
 const STALE_AFTER = {

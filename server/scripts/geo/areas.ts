@@ -1,8 +1,8 @@
-import type {Listing} from '../../src/places/listing';
-import type {RoadNetwork} from '../../src/roads/network';
-import {PointIndex} from '../../src/roads/point-index';
-import type {Access} from '../../src/roads/streets';
-import {NO_ARC, Sweep} from '../../src/roads/sweep';
+import type {Listing} from '../../src/geo/places/listing';
+import type {RoadNetwork} from '../../src/geo/roads/network';
+import {PointIndex} from '../../src/geo/roads/point-index';
+import type {Access} from '../../src/geo/roads/streets';
+import {NO_ARC, Sweep} from '../../src/geo/roads/sweep';
 
 /**
  * The highway nodes inside each town, besides those it joins directly, with their road miles from

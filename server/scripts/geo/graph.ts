@@ -1,6 +1,6 @@
-import {straightMiles, type Point} from '../../src/roads/distance';
-import type {RoadsFile} from '../../src/roads/network';
-import {encodePolyline, simplifyLine} from '../../src/roads/polyline';
+import {straightMiles, type Point} from '../../src/geo/roads/distance';
+import type {RoadsFile} from '../../src/geo/roads/network';
+import {encodePolyline, simplifyLine} from '../../src/geo/roads/polyline';
 import type {Highway} from './highways';
 
 const BEND_TOLERANCE_MILES = 0.06;

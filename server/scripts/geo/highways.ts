@@ -1,6 +1,6 @@
-import {stateCalled} from '../../src/places/states';
-import type {Point} from '../../src/roads/distance';
-import {simplifyLine} from '../../src/roads/polyline';
+import {stateCalled} from '../../src/geo/places/states';
+import type {Point} from '../../src/geo/roads/distance';
+import {simplifyLine} from '../../src/geo/roads/polyline';
 import {inContiguousUs, readShapes} from './sources';
 
 interface RoadProperties {

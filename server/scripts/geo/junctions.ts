@@ -1,6 +1,6 @@
-import {boxAround, eastWestScale, straightMiles, type Point} from '../../src/roads/distance';
-import {SegmentIndex, type Segment} from '../../src/roads/segments';
-import {ACCESS_SPREAD_MILES, MAX_ACCESS_MILES} from '../../src/roads/streets';
+import {boxAround, eastWestScale, straightMiles, type Point} from '../../src/geo/roads/distance';
+import {SegmentIndex, type Segment} from '../../src/geo/roads/segments';
+import {ACCESS_SPREAD_MILES, MAX_ACCESS_MILES} from '../../src/geo/roads/streets';
 import type {Highway} from './highways';
 
 /** The source leaves gaps up to about this wide where roads really meet. */

@@ -1,5 +1,5 @@
-import {sampleGeography} from '../../src/places/sample-geography';
-import {REFERENCE_TRIPS} from '../../src/roads/reference-trips';
+import {sampleGeography} from '../../test/sample-geography';
+import {REFERENCE_TRIPS} from '../../test/reference-trips';
 
 const {geography, find} = sampleGeography();
 const percentOff = (routed: number, usual: number) => Math.round((routed / usual - 1) * 1000) / 10;

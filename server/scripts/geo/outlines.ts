@@ -1,6 +1,6 @@
-import type {Listing} from '../../src/places/listing';
-import {straightMiles} from '../../src/roads/distance';
-import {encodePolyline, simplifyLine} from '../../src/roads/polyline';
+import type {Listing} from '../../src/geo/places/listing';
+import {straightMiles} from '../../src/geo/roads/distance';
+import {encodePolyline, simplifyLine} from '../../src/geo/roads/polyline';
 import {inContiguousUs, stateShapes} from './sources';
 
 const TOLERANCE_MILES = 0.4;

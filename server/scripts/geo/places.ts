@@ -1,9 +1,9 @@
-import {listingOf, type Listing, type PlaceRow} from '../../src/places/listing';
-import {plainWords, wordsOf} from '../../src/places/spelling';
-import {STATE_CODES} from '../../src/places/states';
-import type {ZipsFile} from '../../src/places/zips';
-import {straightMiles, type Point} from '../../src/roads/distance';
-import {PointIndex} from '../../src/roads/point-index';
+import {listingOf, type Listing, type PlaceRow} from '../../src/geo/places/listing';
+import {plainWords, wordsOf} from '../../src/geo/places/spelling';
+import {STATE_CODES} from '../../src/geo/places/states';
+import type {ZipsFile} from '../../src/geo/places/zips';
+import {straightMiles, type Point} from '../../src/geo/roads/distance';
+import {PointIndex} from '../../src/geo/roads/point-index';
 import {NICKNAMES, RENAMED} from './nicknames';
 import {airports, cities, timeZoneAt, zipCodes} from './sources';
 

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
-import type {Point} from '../../src/roads/distance';
+import type {Point} from '../../src/geo/roads/distance';
 
 // These packages are installed in this folder alone, and only to generate. They are required, with
 // their shapes written out, so that the project type-checks without them.

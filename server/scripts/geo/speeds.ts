@@ -1,6 +1,6 @@
-import type {Listing} from '../../src/places/listing';
-import type {Point} from '../../src/roads/distance';
-import {PointIndex} from '../../src/roads/point-index';
+import type {Listing} from '../../src/geo/places/listing';
+import type {Point} from '../../src/geo/roads/distance';
+import {PointIndex} from '../../src/geo/roads/point-index';
 
 const FREEWAY_MPH = 65;
 const CROWD_MILES = 8;

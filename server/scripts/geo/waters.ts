@@ -1,7 +1,7 @@
 import {join} from 'node:path';
-import type {Point} from '../../src/roads/distance';
-import {encodePolyline, simplifyLine} from '../../src/roads/polyline';
-import type {WatersFile} from '../../src/roads/waters';
+import type {Point} from '../../src/geo/roads/distance';
+import {encodePolyline, simplifyLine} from '../../src/geo/roads/polyline';
+import type {WatersFile} from '../../src/geo/roads/waters';
 import {inContiguousUs, readShapes, type Shape} from './sources';
 
 const TOLERANCE_MILES = 0.15;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {encodeCursor} from '../../src/db/paging';
+import {encodeCursor} from '../../src/platform/db/paging';
 
 // prettier-ignore
 const TEXTS = [

@@ -1,5 +1,5 @@
 import type {Booking} from '@carpool/core';
-import type {Db} from '../../src/db/database';
+import type {Db} from '../../src/platform/db/database';
 
 /** A request that got a 503 or no answer is `unknown`: it may have been done or not. */
 export type Outcome = 'acknowledged' | 'refused' | 'unknown';

@@ -1,4 +1,4 @@
-import {startSession} from '../../src/accounts/sessions';
+import {startSession} from '../../src/features/members/accounts/sessions';
 import {accountCalls, newAddress, PASSWORD} from '../accounts';
 import type {Scene, ViewerName} from './scene';
 

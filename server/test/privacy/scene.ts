@@ -1,6 +1,6 @@
 import {dayIn} from '@carpool/core';
 import sharp from 'sharp';
-import {hashPassword} from '../../src/accounts/passwords';
+import {hashPassword} from '../../src/features/members/accounts/passwords';
 import {PASSWORD} from '../accounts';
 import {shareRide} from '../shared-ride';
 import type {World} from '../world';

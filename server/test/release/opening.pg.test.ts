@@ -3,7 +3,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
-import {ownsSecret} from '../../src/production/secret-check';
+import {ownsSecret} from '../../src/entry/production/secret-check';
 import {accountCalls} from '../accounts';
 import {checkMoney} from '../money-invariants';
 import {startPostgres} from '../postgres';

@@ -1,7 +1,7 @@
 import {HOUR, type Booking, type Me} from '@carpool/core';
 import {hash} from 'node:crypto';
 import sharp from 'sharp';
-import {ownsSecret} from '../../src/production/secret-check';
+import {ownsSecret} from '../../src/entry/production/secret-check';
 import {accountCalls, PASSWORD} from '../accounts';
 import {openChat} from '../chat-client';
 import type {World} from '../world';

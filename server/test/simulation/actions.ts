@@ -1,13 +1,13 @@
 import {HOUR, MAX_PRICE_CENTS, MIN_PRICE_CENTS} from '@carpool/core';
-import {enterCode} from '../../src/bookings/board';
-import {bookSeat} from '../../src/bookings/book';
-import {cancelBooking} from '../../src/bookings/cancel';
-import {changeCard} from '../../src/bookings/cards';
-import {refundBooking} from '../../src/bookings/operator-refund';
-import {cancelTrip, completeTrip} from '../../src/bookings/trip-ending';
-import {withdrawFromRides} from '../../src/bookings/withdraw';
-import {setPayoutAccount} from '../../src/payouts/account';
-import type {Services} from '../../src/services';
+import {enterCode} from '../../src/features/rides/bookings/board';
+import {bookSeat} from '../../src/features/rides/bookings/book';
+import {cancelBooking} from '../../src/features/rides/bookings/cancel';
+import {changeCard} from '../../src/features/rides/bookings/cards';
+import {refundBooking} from '../../src/features/rides/bookings/operator-refund';
+import {cancelTrip, completeTrip} from '../../src/features/rides/bookings/trip-ending';
+import {withdrawFromRides} from '../../src/features/rides/bookings/withdraw';
+import {setPayoutAccount} from '../../src/features/payments/payouts/account';
+import type {Services} from '../../src/platform/services';
 import type {Dice} from './dice';
 
 export interface Ride {

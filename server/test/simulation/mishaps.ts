@@ -1,5 +1,5 @@
-import type {GatewayRequest, Outcome, PaymentGateway} from '../../src/payments/gateway';
-import type {Services} from '../../src/services';
+import type {GatewayRequest, Outcome, PaymentGateway} from '../../src/features/payments/gateway';
+import type {Services} from '../../src/platform/services';
 import type {Dice} from './dice';
 
 export class Crash extends Error {}

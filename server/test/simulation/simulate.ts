@@ -1,9 +1,9 @@
 import {DAY, shift, tripWindows} from '@carpool/core';
 import {sql} from 'kysely';
-import {createDeadlineRunner} from '../../src/deadlines/runner';
-import {features} from '../../src/features';
-import {ApiError} from '../../src/http/errors';
-import {postTrip} from '../../src/trips/post-trip';
+import {createDeadlineRunner} from '../../src/platform/deadlines/runner';
+import {features} from '../../src/entry/features';
+import {ApiError} from '../../src/platform/http/errors';
+import {postTrip} from '../../src/features/rides/trips/post-trip';
 import {checkMoney, checkMoneyOf} from '../money-invariants';
 import type {World} from '../world';
 import {ACTIONS, someJump, someLead, somePrice, type Ride} from './actions';

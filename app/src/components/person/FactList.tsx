@@ -1,8 +1,8 @@
 import {tones} from '../../theme';
-import {Icon} from '../Icon';
-import {Row, Stack} from '../layout';
-import {Tag} from '../Tag';
-import {Text} from '../Text';
+import {Icon} from '../basics/Icon';
+import {Row, Stack} from '../basics/layout';
+import {Tag} from '../basics/Tag';
+import {Text} from '../basics/Text';
 import type {Fact} from './facts';
 
 export function FactList({facts}: {facts: Fact[]}) {

@@ -1,11 +1,11 @@
 import type {Person, Role} from '@carpool/core';
 import {t} from '../../i18n';
 import {useLargeText} from '../../theme';
-import {Avatar} from '../Avatar';
-import {Icon} from '../Icon';
-import {Row, Stack} from '../layout';
-import {Tag} from '../Tag';
-import {Text} from '../Text';
+import {Avatar} from './Avatar';
+import {Icon} from '../basics/Icon';
+import {Row, Stack} from '../basics/layout';
+import {Tag} from '../basics/Tag';
+import {Text} from '../basics/Text';
 import {studyLine, type Fact} from './facts';
 import {RatingLine} from './RatingLine';
 

@@ -1,7 +1,7 @@
 import {formatRating, type Average} from '@carpool/core';
-import {Icon} from '../Icon';
-import {Row} from '../layout';
-import {Text} from '../Text';
+import {Icon} from '../basics/Icon';
+import {Row} from '../basics/layout';
+import {Text} from '../basics/Text';
 import {countRatings} from './facts';
 
 /** The average with its count. With no ratings it shows words, never a number. */

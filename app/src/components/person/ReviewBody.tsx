@@ -1,8 +1,8 @@
 import {STARS, type Review} from '@carpool/core';
 import {t} from '../../i18n';
-import {Icon} from '../Icon';
-import {Row, Stack} from '../layout';
-import {Text} from '../Text';
+import {Icon} from '../basics/Icon';
+import {Row, Stack} from '../basics/layout';
+import {Text} from '../basics/Text';
 import {formatMonth} from './facts';
 
 export const countStars = (count: number) => t('profile.person.stars', {count});

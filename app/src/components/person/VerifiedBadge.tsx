@@ -2,12 +2,12 @@ import {useState} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {t} from '../../i18n';
 import {makeStyles} from '../../theme';
-import {Banner} from '../Banner';
-import {Button} from '../Button';
-import {Icon} from '../Icon';
-import {Sheet} from '../Sheet';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {Banner} from '../feedback/Banner';
+import {Button} from '../buttons/Button';
+import {Icon} from '../basics/Icon';
+import {Sheet} from '../dialogs/Sheet';
+import {Text} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
 
 /** A tap says what the badge does and doesn't vouch for. */
 export function VerifiedBadge({school, style}: {school: string; style?: StyleProp<ViewStyle>}) {

@@ -9,7 +9,7 @@ import {
 import moment from 'moment';
 import {t} from '../../i18n';
 import type {Tone} from '../../theme';
-import type {IconName} from '../Icon';
+import type {IconName} from '../basics/Icon';
 
 export interface Fact {
   label: string;

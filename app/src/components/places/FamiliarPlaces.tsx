@@ -7,9 +7,9 @@ import {currentPosition} from '../../device/location';
 import {useMe} from '../../hooks/useMe';
 import {t} from '../../i18n';
 import {useAppSelector} from '../../store';
-import {Banner} from '../Banner';
-import {DiscRow} from '../DiscRow';
-import {Text} from '../Text';
+import {Banner} from '../feedback/Banner';
+import {DiscRow} from '../lists/DiscRow';
+import {Text} from '../basics/Text';
 import {PlaceRow} from './PlaceRow';
 
 interface Props {

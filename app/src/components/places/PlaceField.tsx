@@ -2,8 +2,8 @@ import type {Place} from '@carpool/core';
 import {useState} from 'react';
 import {placeLabel} from '../../format/places';
 import {t} from '../../i18n';
-import type {FieldProps} from '../Field';
-import {PickerField} from '../PickerField';
+import type {FieldProps} from '../forms/Field';
+import {PickerField} from '../forms/PickerField';
 import {PlacePicker} from './PlacePicker';
 import {PLACE_ICONS} from './PlaceRow';
 

@@ -1,7 +1,7 @@
 import type {Place} from '@carpool/core';
 import {placeLabel} from '../../format/places';
 import {t} from '../../i18n';
-import {DiscRow} from '../DiscRow';
+import {DiscRow} from '../lists/DiscRow';
 
 export const PLACE_ICONS = {
   town: 'city-variant-outline',

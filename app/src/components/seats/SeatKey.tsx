@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import {t} from '../../i18n';
 import {makeStyles, useTheme} from '../../theme';
-import {Icon} from '../Icon';
-import {Row} from '../layout';
-import {Text} from '../Text';
+import {Icon} from '../basics/Icon';
+import {Row} from '../basics/layout';
+import {Text} from '../basics/Text';
 import {SEAT_LOOKS, type SeatKind} from './looks';
 
 export function SeatKey({kinds}: {kinds: SeatKind[]}) {

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {G, Rect, Text as SvgText} from 'react-native-svg';
 import {fonts, useTheme} from '../../theme';
-import {Icon} from '../Icon';
+import {Icon} from '../basics/Icon';
 import {SEAT_HEIGHT, SEAT_WIDTH} from './cabin';
 import {SEAT_LOOKS, type SeatKind} from './looks';
 

@@ -1,5 +1,5 @@
 import type {ColorName} from '../../theme';
-import type {IconName} from '../Icon';
+import type {IconName} from '../basics/Icon';
 
 export type SeatKind = 'driver' | 'available' | 'blocked' | 'booked' | 'selected';
 

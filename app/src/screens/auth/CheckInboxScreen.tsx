@@ -1,7 +1,7 @@
 import {HOUR, VERIFY_LINK_LIFE} from '@carpool/core';
 import {useResendLinkMutation} from '../../api/accounts';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {InboxPrompt} from './InboxPrompt';
 
 export function CheckInboxScreen({route}: ScreenProps<'CheckInbox'>) {

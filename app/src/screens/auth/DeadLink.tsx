@@ -1,6 +1,6 @@
 import {EmptyState, Screen} from '../../components';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation';
+import {useAppNavigation} from '../../routes';
 import {useIsSignedIn} from './useIsSignedIn';
 
 interface Props {

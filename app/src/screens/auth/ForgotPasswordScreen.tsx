@@ -1,10 +1,10 @@
 import {addressSchema} from '@carpool/core';
 import {useState} from 'react';
 import {useResetPasswordMutation} from '../../api/accounts';
-import {SubmitButton} from '../../components/SubmitButton';
+import {SubmitButton} from '../../components/forms/SubmitButton';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
 import {InboxPrompt} from './InboxPrompt';

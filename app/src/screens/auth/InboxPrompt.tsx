@@ -1,7 +1,7 @@
 import {toApiError} from '../../api';
 import {Banner, Button, EmptyState, Row, Screen, showToast, Text} from '../../components';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation';
+import {useAppNavigation} from '../../routes';
 import {useIsDemo} from './useIsDemo';
 
 interface Props {

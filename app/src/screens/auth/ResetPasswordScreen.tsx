@@ -1,10 +1,10 @@
 import {MIN_PASSWORD_LENGTH, passwordResetSchema} from '@carpool/core';
 import {useResetPasswordMutation} from '../../api/accounts';
 import {showToast, TextField} from '../../components';
-import {SubmitButton} from '../../components/SubmitButton';
+import {SubmitButton} from '../../components/forms/SubmitButton';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {signOut, useAppDispatch} from '../../store';
 import {AuthScreen} from './AuthScreen';
 import {DeadLink} from './DeadLink';

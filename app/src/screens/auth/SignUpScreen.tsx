@@ -9,12 +9,12 @@ import {
 } from '@carpool/core';
 import {Platform, type TextInputProps} from 'react-native';
 import {useSignUpMutation} from '../../api/accounts';
-import {TextField} from '../../components';
-import {ChoiceField} from '../../components/ChoiceField';
-import {SubmitButton} from '../../components/SubmitButton';
-import {useForm, useUnsavedGuard} from '../../hooks';
+import {TextField, useUnsavedGuard} from '../../components';
+import {ChoiceField} from '../../components/forms/ChoiceField';
+import {SubmitButton} from '../../components/forms/SubmitButton';
+import {useForm} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
 import {TermsLine} from './TermsLine';

@@ -1,6 +1,6 @@
 import {Row, Text, Touchable} from '../../components';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation';
+import {useAppNavigation} from '../../routes';
 
 export function TermsLine({lead}: {lead: string}) {
   const navigation = useAppNavigation();

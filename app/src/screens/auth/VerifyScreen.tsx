@@ -1,10 +1,10 @@
 import {verificationSchema} from '@carpool/core';
 import {useVerifyMutation} from '../../api/accounts';
 import {Button, showToast, TextField} from '../../components';
-import {SubmitButton} from '../../components/SubmitButton';
+import {SubmitButton} from '../../components/forms/SubmitButton';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {signedIn, useAppDispatch} from '../../store';
 import {AuthScreen} from './AuthScreen';
 import {DeadLink} from './DeadLink';

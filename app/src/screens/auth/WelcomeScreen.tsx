@@ -2,7 +2,7 @@ import {formatPrice, MAX_PRICE_CENTS, MIN_AGE, MIN_PRICE_CENTS} from '@carpool/c
 import {StyleSheet, View} from 'react-native';
 import {Appear, Button, Row, Screen, Stack, Text} from '../../components';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {makeStyles, MIN_TARGET} from '../../theme';
 import {RoadTripArt} from './RoadTripArt';
 import {SampleAccounts} from './SampleAccounts';

@@ -5,7 +5,7 @@ import {Banner, Button, QueryState, Screen, SkeletonCards} from '../../component
 import {PersonCard} from '../../components/person/PersonCard';
 import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
-import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {useAppNavigation, type ScreenProps} from '../../routes/params';
 import {BookingChat} from './BookingChat';
 import {BookingReceipt} from './detail/BookingReceipt';
 import {CancelBooking} from './detail/CancelBooking';

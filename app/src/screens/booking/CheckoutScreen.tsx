@@ -4,7 +4,7 @@ import {Button, Card, QueryState, Receipt, ReceiptRow, Screen} from '../../compo
 import {PersonCard} from '../../components/person/PersonCard';
 import {useMe} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {TestModeNotice} from '../../payments/TestModeNotice';
 import {useLargeText} from '../../theme';
 import {Assurance, CancellationPolicy} from './Assurance';

@@ -2,7 +2,7 @@ import type {Booking, Trip} from '@carpool/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useTripBookingsQuery} from '../../api/bookings';
 import {Card, IconDisc, QueryState, Row, SkeletonCards, Titled} from '../../components';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/basics/Section';
 import {useRefetchOnFocus} from '../../hooks';
 import {useServerNow} from '../../hooks/useServerNow';
 import {useUnread} from '../../hooks/useUnread';

@@ -1,7 +1,7 @@
 import {firstName, type Booking} from '@carpool/core';
 import {Button, Card, Icon, IconDisc, Row, Text, Titled} from '../../components';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../routes/params';
 
 type Props = {booking: Booking};
 

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, UnreadDot} from '../../components';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../routes/params';
 
 export function ChatButton({bookingId, name}: {bookingId: string; name: string}) {
   const navigation = useAppNavigation();

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useBookingQuery} from '../../api/bookings';
 import {Button, QueryState, Screen, Sheet, Skeleton, Stack} from '../../components';
 import {t} from '../../i18n';
-import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {useAppNavigation, type ScreenProps} from '../../routes/params';
 import {space} from '../../theme';
 import {BlockButton} from '../safety/BlockButton';
 import {Conversation} from './Conversation';

@@ -1,7 +1,7 @@
 import {instantsAt, type Place} from '@carpool/core';
 import moment from 'moment-timezone';
 import {Chip, Field, FieldError, Row, Stack, Text} from '../../components';
-import {DayField} from '../../components/DayField';
+import {DayField} from '../../components/forms/DayField';
 import {TimePicker} from '../../device/TimePicker';
 import {today} from '../../format/time';
 import {t} from '../../i18n';

@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
 import {Banner, DiscardDialog, Screen} from '../../components';
 import {t} from '../../i18n';
-import type {TabProps} from '../../navigation/routes';
+import type {TabProps} from '../../routes/params';
 import {PayoutAccountSheet} from '../payouts/PayoutAccountSheet';
 import {PriceStep} from './post/PriceStep';
 import {ProblemScroll} from './post/ProblemScroll';

@@ -3,7 +3,7 @@ import {useAddAlertMutation, useGetAlertsQuery} from '../../api/alerts';
 import {Banner, Button, Card, showToast, Text} from '../../components';
 import {useHaptics} from '../../hooks';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation';
+import {useAppNavigation} from '../../routes';
 import {toWantedRide, type Search} from './search';
 
 export function AlertOffer({search, prominent}: {search: Search; prominent?: boolean}) {

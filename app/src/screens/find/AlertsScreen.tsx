@@ -17,7 +17,7 @@ import {
 import {routeLabel, spoken} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {dayAndSeats, describeSearch} from './search';
 
 export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {

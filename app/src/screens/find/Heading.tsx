@@ -1,7 +1,7 @@
 import {useGetAlertsQuery} from '../../api/alerts';
 import {Chip, Row, Text} from '../../components';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation';
+import {useAppNavigation} from '../../routes';
 import {NoticeBell} from '../notices/NoticeBell';
 
 export function Heading() {

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {Icon} from '../../components';
-import {DiscRow} from '../../components/DiscRow';
-import {Section} from '../../components/Section';
+import {DiscRow} from '../../components/lists/DiscRow';
+import {Section} from '../../components/basics/Section';
 import {routeLabel, spoken, today} from '../../format/time';
 import {t} from '../../i18n';
 import {useAppSelector} from '../../store';

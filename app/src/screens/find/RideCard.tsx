@@ -13,7 +13,7 @@ import {
 } from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation';
+import {useAppNavigation} from '../../routes';
 import {useLargeText} from '../../theme';
 import {SeatsLeftTag} from '../trip/SeatsLeftTag';
 

@@ -1,6 +1,6 @@
 import {formatPrice, type Suggestions} from '@carpool/core';
 import {Card, ChipRow, Row, Stack, Text} from '../../components';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/basics/Section';
 import {formatDay, routeLabel, spoken} from '../../format/time';
 import {t} from '../../i18n';
 import {useFontScale} from '../../theme';

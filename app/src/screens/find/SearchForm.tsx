@@ -13,7 +13,7 @@ import {
   Stepper,
   Text,
 } from '../../components';
-import {DaySheet} from '../../components/DayField';
+import {DaySheet} from '../../components/forms/DayField';
 import {PlacePicker} from '../../components/places/PlacePicker';
 import {formatDay, placeLabel, today} from '../../format/time';
 import {t} from '../../i18n';

@@ -1,7 +1,7 @@
 import {IconButton} from '../../components';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../routes/params';
 
 export function NoticeBell() {
   const navigation = useAppNavigation();

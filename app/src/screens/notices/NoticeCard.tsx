@@ -4,7 +4,7 @@ import {Card, IconDisc, Row, Stack, Text, UnreadDot} from '../../components';
 import {formatDateTime, spoken} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
-import {openPath} from '../../navigation/linking';
+import {openPath} from '../../routes/linking';
 import {useLargeText} from '../../theme';
 
 const LOOKS = {

@@ -6,7 +6,7 @@ import {useSetPushTokenMutation} from '../../api/notices';
 import {tripsApi} from '../../api/trips';
 import {onNotificationTap} from '../../device/notifications';
 import {useOnline} from '../../hooks';
-import {openPath} from '../../navigation/linking';
+import {openPath} from '../../routes/linking';
 import {askToNotify} from '../../push/permission';
 import {pushService} from '../../push/pushService';
 import {useNewNotices} from '../../push/useNewNotices';

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useGetNoticesInfiniteQuery, useMarkNoticesReadMutation} from '../../api/notices';
 import {EmptyState, Screen} from '../../components';
-import {PagedList} from '../../components/PagedList';
+import {PagedList} from '../../components/lists/PagedList';
 import {useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
 import {NoticeCard} from './NoticeCard';

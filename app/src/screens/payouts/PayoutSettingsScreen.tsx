@@ -2,7 +2,7 @@ import {PLATFORM_FEE_PERCENT} from '@carpool/core';
 import {usePayoutsInfiniteQuery} from '../../api/payouts';
 import {Card, IconDisc, MenuRow, QueryState, Row, Screen, Skeleton, Text} from '../../components';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {TestModeNotice} from '../../payments/TestModeNotice';
 import {BankCard} from './BankCard';
 

@@ -2,7 +2,7 @@ import {formatMoney, type Payouts} from '@carpool/core';
 import {useIsFocused} from '@react-navigation/native';
 import {usePayoutsInfiniteQuery} from '../../api/payouts';
 import {EmptyState, Screen, Text} from '../../components';
-import {PagedList} from '../../components/PagedList';
+import {PagedList} from '../../components/lists/PagedList';
 import {Gradient} from '../../device/Gradient';
 import {useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';

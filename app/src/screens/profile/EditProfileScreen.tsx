@@ -1,9 +1,18 @@
 import {MAX_BIO_LENGTH, NAME_LOCKED, profileChangesSchema} from '@carpool/core';
 import {useEditProfileMutation, useGetProfileQuery} from '../../api/people';
-import {Banner, Button, Field, Screen, showToast, Text, TextField} from '../../components';
-import {useForm, useMe, useUnsavedGuard} from '../../hooks';
+import {
+  Banner,
+  Button,
+  Field,
+  Screen,
+  showToast,
+  Text,
+  TextField,
+  useUnsavedGuard,
+} from '../../components';
+import {useForm, useMe} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 import {PhotoEditor} from './PhotoEditor';
 import {YearChips} from './YearChips';
 

@@ -14,10 +14,10 @@ import {
 import {FactList, TagList} from '../../components/person/FactList';
 import {cancellations, memberSince, personTags, sharedTags} from '../../components/person/facts';
 import {VerifiedBadge} from '../../components/person/VerifiedBadge';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/basics/Section';
 import {useMe} from '../../hooks';
 import {t} from '../../i18n';
-import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {useAppNavigation, type ScreenProps} from '../../routes/params';
 import {BlockButton} from '../safety/BlockButton';
 import {ProfileHeader} from './ProfileHeader';
 import {RatingBreakdown} from './RatingBreakdown';

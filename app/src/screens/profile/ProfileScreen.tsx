@@ -5,7 +5,7 @@ import {TagList} from '../../components/person/FactList';
 import {personTags} from '../../components/person/facts';
 import {useMe, useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
-import type {TabProps} from '../../navigation/routes';
+import type {TabProps} from '../../routes/params';
 import {signOut, useAppDispatch} from '../../store';
 import {ProfileHeader} from './ProfileHeader';
 

@@ -16,8 +16,9 @@ import {
   Stack,
   Text,
   TextField,
+  useUnsavedGuard,
 } from '../../components';
-import {useForm, useHaptics, useUnsavedGuard} from '../../hooks';
+import {useForm, useHaptics} from '../../hooks';
 import {t} from '../../i18n';
 import {StarPicker} from './StarPicker';
 

@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import {countStars} from '../../components/person/ReviewBody';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation/routes';
+import type {ScreenProps} from '../../routes/params';
 import {RateForm} from './RateForm';
 
 const ratedRole = ({role}: Booking) => (role === 'rider' ? 'driver' : 'rider');

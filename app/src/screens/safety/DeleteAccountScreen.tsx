@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {signOut, useAppDispatch} from '../../store';
 
 const CONSEQUENCES = [

@@ -1,12 +1,20 @@
 import {MAX_REPORT_LENGTH, newReportSchema, REPORT_REASONS, type ReportReason} from '@carpool/core';
 import {useGetProfileQuery} from '../../api/people';
 import {useReportMutation} from '../../api/safety';
-import {Banner, Button, Card, EmptyState, Screen, TextField} from '../../components';
-import {ChoiceField} from '../../components/ChoiceField';
-import {SubmitButton} from '../../components/SubmitButton';
-import {useForm, useUnsavedGuard} from '../../hooks';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Screen,
+  TextField,
+  useUnsavedGuard,
+} from '../../components';
+import {ChoiceField} from '../../components/forms/ChoiceField';
+import {SubmitButton} from '../../components/forms/SubmitButton';
+import {useForm} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../navigation';
+import type {ScreenProps} from '../../routes';
 import {BlockButton} from './BlockButton';
 import {NameRow} from './NameRow';
 

@@ -2,7 +2,7 @@ import type {Trip} from '@carpool/core';
 import {Button} from '../../components';
 import {useMe} from '../../hooks';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation';
+import {useAppNavigation} from '../../routes';
 
 /** The way on from a trip that this student can't book. */
 export function NextStep({trip}: {trip?: Trip}) {

@@ -2,7 +2,7 @@ import type {Trip} from '@carpool/core';
 import type {ViewProps} from 'react-native';
 import {Card, Icon, Row, Text} from '../../components';
 import {SeatMap} from '../../components/seats/SeatMap';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/basics/Section';
 import {t} from '../../i18n';
 
 interface Props extends Pick<ViewProps, 'onLayout'> {

@@ -4,7 +4,7 @@ import {formatStopDateTime} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../routes/params';
 import {STATUS_LOOKS} from '../booking/status';
 import {TripCard, unreadTag, type TagProps} from './TripCard';
 

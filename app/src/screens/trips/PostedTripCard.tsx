@@ -3,7 +3,7 @@ import {formatDateTime} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
-import {useAppNavigation} from '../../navigation/routes';
+import {useAppNavigation} from '../../routes/params';
 import type {Tone} from '../../theme';
 import {TripCard, unreadTag, type TagProps} from './TripCard';
 

@@ -1,7 +1,7 @@
 import type {Trip} from '@carpool/core';
 import {EmptyState} from '../../../components';
 import {t} from '../../../i18n';
-import {useAppNavigation} from '../../../navigation/routes';
+import {useAppNavigation} from '../../../routes/params';
 
 const ICONS = {
   booked: 'ticket-confirmation-outline',

@@ -2,7 +2,7 @@ import type {Trip} from '@carpool/core';
 import {useState} from 'react';
 import {toApiError} from '../../../api';
 import {useHaptics} from '../../../hooks';
-import {useAppNavigation, type StackParams} from '../../../navigation/routes';
+import {useAppNavigation, type StackParams} from '../../../routes/params';
 import {useCardForm} from '../../../payments/CardFields';
 import {usePayment} from './usePayment';
 

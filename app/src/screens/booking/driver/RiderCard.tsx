@@ -2,7 +2,7 @@ import {boardingSplit, formatMoney, type Booking} from '@carpool/core';
 import {Card, Divider, RouteTimeline, Row, Tag, Text} from '../../../components';
 import {PersonCard} from '../../../components/person/PersonCard';
 import {t} from '../../../i18n';
-import {useAppNavigation} from '../../../navigation/routes';
+import {useAppNavigation} from '../../../routes/params';
 import {BookingChat} from '../BookingChat';
 import {RateButton, StarsGiven} from '../RatingPrompt';
 import {STATUS_LOOKS} from '../status';

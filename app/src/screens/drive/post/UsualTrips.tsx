@@ -4,11 +4,11 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {usePostedTripsInfiniteQuery} from '../../../api/trips';
 import {Icon} from '../../../components';
-import {DiscRow} from '../../../components/DiscRow';
-import {Section} from '../../../components/Section';
+import {DiscRow} from '../../../components/lists/DiscRow';
+import {Section} from '../../../components/basics/Section';
 import {formatTime, routeLabel, spoken} from '../../../format/time';
 import {t} from '../../../i18n';
-import {useAppNavigation} from '../../../navigation/routes';
+import {useAppNavigation} from '../../../routes/params';
 
 const SHOWN = 3;
 

@@ -7,7 +7,7 @@ import {usePostTripMutation} from '../../../api/trips';
 import {showToast} from '../../../components';
 import {useHaptics, useMe, useOnline} from '../../../hooks';
 import {t} from '../../../i18n';
-import {useAppNavigation} from '../../../navigation/routes';
+import {useAppNavigation} from '../../../routes/params';
 import {useAppDispatch} from '../../../store';
 import {draftEdited, draftStarted, type TripDraft} from '../../../store/tripDraft';
 import {firstProblem, LAST_STEP, type Problems, type TripField} from './steps';

@@ -2,7 +2,7 @@ import type {Trip, TripChanges} from '@carpool/core';
 import {useState, type PropsWithChildren} from 'react';
 import {useChangeTripMutation} from '../../../api/trips';
 import {DiscardDialog, Sheet, showToast} from '../../../components';
-import {SubmitButton} from '../../../components/SubmitButton';
+import {SubmitButton} from '../../../components/forms/SubmitButton';
 import {useHaptics, type useForm} from '../../../hooks';
 import {t} from '../../../i18n';
 

@@ -1,6 +1,0 @@
-import {t} from '../i18n';
-import {Tag} from './Tag';
-
-export function GoodPriceTag() {
-  return <Tag tone="success" icon="tag-outline" label={t('find.goodPrice')} />;
-}

@@ -1,0 +1,48 @@
+import {memo} from 'react';
+import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {
+  fonts,
+  tabularDigits,
+  useTheme,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '../../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  tabular?: boolean;
+  /** Takes the free width of a row, and wraps within it. */
+  grow?: boolean;
+}
+
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  tabular,
+  grow,
+  style,
+  ...rest
+}: TextProps) {
+  const {type, colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      aria-level={rest.role === 'heading' ? 2 : undefined}
+      {...rest}
+      style={[
+        type[variant],
+        {color: colors[color], textAlign: align, flexShrink: 1},
+        weight && {fontFamily: fonts[weight]},
+        tabular && tabularDigits,
+        grow && {flex: 1},
+        style,
+      ]}
+    />
+  );
+});

@@ -1,0 +1,61 @@
+import {View, type ViewProps, type ViewStyle} from 'react-native';
+import {space, useTheme, type Space} from '../../theme';
+
+export interface StackProps extends ViewProps {
+  gap?: Space;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  grow?: boolean;
+}
+
+export function Stack({gap = 'md', align, justify, grow, style, ...rest}: StackProps) {
+  return (
+    <View
+      {...rest}
+      style={[
+        {gap: space[gap], alignItems: align, justifyContent: justify},
+        grow && {flex: 1},
+        style,
+      ]}
+    />
+  );
+}
+
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  style,
+  ...rest
+}: StackProps & {wrap?: boolean}) {
+  return (
+    <Stack
+      {...rest}
+      gap={gap}
+      align={align}
+      style={[{flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap'}, style]}
+    />
+  );
+}
+
+export function Divider({dashed}: {dashed?: boolean}) {
+  const {colors} = useTheme();
+  if (!dashed) return <View style={{height: 1, backgroundColor: colors.border}} />;
+  // Phones dash only a border that goes all the way round, so three sides are clipped away.
+  return (
+    <View style={{height: 1, overflow: 'hidden'}}>
+      <View
+        style={{height: 4, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong}}
+      />
+    </View>
+  );
+}
+
+export function UnreadDot({style}: Pick<ViewProps, 'style'>) {
+  const {colors} = useTheme();
+  return (
+    <View
+      style={[{width: 10, height: 10, borderRadius: 5, backgroundColor: colors.danger}, style]}
+    />
+  );
+}

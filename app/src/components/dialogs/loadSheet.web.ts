@@ -1,0 +1,3 @@
+import {deferred} from '../../device/deferred.web';
+
+export const OpenSheet = deferred(async () => (await import('./OpenSheet')).OpenSheet);

@@ -1,0 +1,60 @@
+import {makeStyles, tones, useTheme} from '../../theme';
+import type {Action} from '../buttons/Button';
+import {Icon, type IconName} from '../basics/Icon';
+import {Row, Stack} from '../basics/layout';
+import {Text} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
+
+export const STATUS_ICONS = {
+  info: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+} as const;
+
+export interface BannerProps {
+  tone?: keyof typeof STATUS_ICONS;
+  title?: string;
+  message?: string;
+  icon?: IconName;
+  action?: Action;
+}
+
+/** Draws nothing without a title or a message, so it can be handed an error that may be absent. */
+export function Banner({tone = 'info', title, message, icon, action}: BannerProps) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {ink, tint} = tones[tone];
+  const urgent = tone === 'danger';
+  if (!title && !message) return null;
+  return (
+    <Row
+      align="flex-start"
+      role={urgent ? 'alert' : undefined}
+      aria-live={urgent ? 'polite' : undefined}
+      style={[styles.banner, {backgroundColor: colors[tint]}]}>
+      <Icon name={icon ?? STATUS_ICONS[tone]} color={ink} />
+      <Stack grow gap="xxs">
+        {Boolean(title) && (
+          <Text variant="bodyStrong" color={ink}>
+            {title}
+          </Text>
+        )}
+        {Boolean(message) && <Text color={title ? 'text' : ink}>{message}</Text>}
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="bodyStrong" color={ink} style={styles.underlined}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({radius, space}) => ({
+  banner: {padding: space.md, borderRadius: radius.control},
+  action: {alignSelf: 'flex-start', marginTop: -space.xs, marginBottom: -space.md},
+  underlined: {textDecorationLine: 'underline'},
+}));

@@ -1,0 +1,99 @@
+import {addDays} from '@carpool/core';
+import moment from 'moment-timezone';
+import {useState} from 'react';
+import {DatePicker} from '../../device/DatePicker';
+import {formatDay, today} from '../../format/time';
+import {useRedrawAtMidnight} from '../../hooks/useRedrawAtMidnight';
+import {t} from '../../i18n';
+import {useTheme} from '../../theme';
+import {Button} from '../buttons/Button';
+import {Chip, ChipRow} from '../buttons/Chip';
+import {Field, type FieldProps} from './Field';
+import {PickerField} from './PickerField';
+import {Sheet} from '../dialogs/Sheet';
+
+interface DayChoice {
+  /** YYYY-MM-DD, or empty while none is chosen. */
+  value: string | null | undefined;
+  onChange: (day: string) => void;
+  /** The first day on offer. Today unless given. */
+  min?: string;
+}
+
+const FRIDAY = 5;
+const DAYS_AHEAD = 365;
+
+/** The first two days, then the Friday, Saturday and Sunday that follow: when students travel. */
+function quickDays(first: string) {
+  const days = Array.from({length: 9}, (_, index) => addDays(first, index));
+  return days.filter((day, index) => index < 2 || moment.utc(day).isoWeekday() >= FRIDAY);
+}
+
+/** Mount it to open it. */
+export function DaySheet({
+  title,
+  value,
+  onChange,
+  min = today(),
+  onClose,
+}: DayChoice & {title: string; onClose: () => void}) {
+  const {dark} = useTheme();
+  const [picked, setPicked] = useState(value && value > min ? value : min);
+  const choose = (day: string) => {
+    onClose();
+    onChange(day);
+  };
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={() => choose(picked)} />}>
+      <ChipRow wrap>
+        {quickDays(min).map(day => (
+          <Chip
+            key={day}
+            label={formatDay(day)}
+            selected={day === picked}
+            onPress={() => choose(day)}
+          />
+        ))}
+      </ChipRow>
+      <Field label={t('find.day.other')}>
+        <DatePicker
+          label={t('find.day.other')}
+          value={picked}
+          min={min}
+          max={addDays(min, DAYS_AHEAD)}
+          dark={dark}
+          onChange={setPicked}
+        />
+      </Field>
+    </Sheet>
+  );
+}
+
+export function DayField({value, onChange, min, ...field}: DayChoice & FieldProps) {
+  useRedrawAtMidnight();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        {...field}
+        icon="calendar-blank-outline"
+        value={value ? formatDay(value) : undefined}
+        placeholder={t('find.day.choose')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <DaySheet
+          title={field.label}
+          value={value}
+          min={min}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

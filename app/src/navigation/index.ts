@@ -1,2 +1,0 @@
-export {openPath} from './linking';
-export * from './routes';

@@ -1,0 +1,2 @@
+export {openPath} from './linking';
+export * from './params';

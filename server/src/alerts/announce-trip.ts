@@ -1,8 +1,0 @@
-import type {Db} from '../db/database';
-import {AT_ONCE, schedule} from '../deadlines/schedule';
-
-export const ANNOUNCE_TRIP = 'announce-trip';
-
-/** Call it in the transaction that posts a trip. Alerts are matched once that has committed. */
-export const announceTrip = (trx: Db, tripId: string): Promise<void> =>
-  schedule(trx, ANNOUNCE_TRIP, tripId, AT_ONCE);

@@ -1,0 +1,27 @@
+import {migrate} from '../platform/db/migrate';
+import {loadGeography} from '../geo/geography';
+import {createLocalPush} from '../features/notices/push';
+import {createLocalGateway} from '../features/payments/local-gateway';
+import {followCampuses} from '../features/members/schools/campuses';
+import {createSecrets} from '../platform/secrets';
+import type {Services} from '../platform/services';
+
+type Parts = Pick<Services, 'settings' | 'database' | 'clock' | 'mailer' | 'log'> & {
+  secret: string;
+};
+
+/** Migrates the database and wires up what every way of starting shares. */
+export async function createServices({secret, ...parts}: Parts): Promise<Services> {
+  const {db} = parts.database;
+  await migrate(db);
+  const services: Services = {
+    ...parts,
+    db,
+    secrets: createSecrets(secret),
+    geography: loadGeography(),
+    gateway: createLocalGateway(db, parts.clock),
+    push: createLocalPush(parts.log),
+  };
+  await followCampuses(services);
+  return services;
+}

@@ -1,0 +1,66 @@
+import type {Logger} from 'pino';
+import {systemClock} from '../../platform/clock';
+import {createServices} from '../create-services';
+import type {Database, Db} from '../../platform/db/database';
+import {migrate} from '../../platform/db/migrate';
+import {openPostgres} from '../../platform/db/postgres';
+import type {Mailer} from '../../platform/mail/mailer';
+import {DEFAULT_CENTS_PER_MILE, type Services} from '../../platform/services';
+import {ownsSecret} from './secret-check';
+import type {LedgerSettings} from './settings';
+
+export const holdsSamples = async (db: Db): Promise<boolean> =>
+  (await db.selectFrom('users').select('id').where('isSample', '=', true).limit(1).execute())
+    .length > 0;
+
+/** Closes the database if the work fails, so that the process can end. */
+export async function closingOnFailure<Result>(database: Database, work: () => Promise<Result>) {
+  try {
+    return await work();
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+/** Connects and migrates. The caller closes it. */
+export function openDatabase(url: string, log: Logger): Promise<Database> {
+  const database = openPostgres(url, log);
+  return closingOnFailure(database, async () => {
+    await migrate(database.db);
+    if (await holdsSamples(database.db)) {
+      throw new Error('It holds sample users. Give production a database of its own.');
+    }
+    return database;
+  }).catch((cause: NodeJS.ErrnoException) => {
+    const reason = cause.message || cause.code;
+    throw new Error(`Cannot use the database at DATABASE_URL: ${reason}`, {cause});
+  });
+}
+
+/** The caller closes `database`. */
+export async function openServices(
+  settings: LedgerSettings & {CENTS_PER_MILE?: number},
+  mailer: Mailer,
+  log: Logger,
+): Promise<Services> {
+  const database = await openDatabase(settings.DATABASE_URL, log);
+  return closingOnFailure(database, async () => {
+    const services = await createServices({
+      settings: {
+        mode: 'production',
+        publicUrl: settings.PUBLIC_URL,
+        centsPerMile: settings.CENTS_PER_MILE ?? DEFAULT_CENTS_PER_MILE,
+      },
+      database,
+      secret: settings.SECRET,
+      clock: systemClock,
+      mailer,
+      log,
+    });
+    if (await ownsSecret(services)) return services;
+    throw new Error(
+      'SECRET is not the one this database was first used with, so it cannot read pickup codes, cards or waiting mail.',
+    );
+  });
+}

@@ -1,0 +1,149 @@
+import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
+import {PASSWORD} from '../../../test/accounts';
+import {productionSettings} from '../../../test/command';
+import {startMailbox} from '../../../test/mailbox';
+import {freePort, startPostgres} from '../../../test/postgres';
+import {createWorld} from '../../../test/world';
+import {queueMail} from '../../platform/mail/outbox';
+import {addStarterSchools} from '../../features/members/schools/add-starter-schools';
+import {createLog} from './log';
+import {databaseSettings, readSettings, serverSettings, type ProductionSettings} from './settings';
+import {SMTP_CONNECTIONS} from './smtp-mailer';
+import {startServer} from './start-server';
+
+const logged: string[] = [];
+const log = createLog({write: line => void logged.push(line)});
+let postgres: Awaited<ReturnType<typeof startPostgres>>;
+let server: Awaited<ReturnType<typeof startServer>>;
+let settings: ProductionSettings;
+let smtpPort: number;
+
+beforeAll(async () => {
+  postgres = await startPostgres();
+  smtpPort = await freePort();
+  settings = readSettings(serverSettings, {
+    ...productionSettings(await postgres.createDatabase(), smtpPort),
+    PUBLIC_URL: 'https://carpool.example.edu/',
+    PORT: String(await freePort()),
+    TRUST_PROXY: 'loopback',
+  });
+  server = await startServer(settings, log);
+  await addStarterSchools(server.services);
+});
+afterAll(async () => {
+  await server?.close();
+  postgres?.remove();
+});
+
+const waiting = () => server.services.db.selectFrom('outbox').select('id').execute();
+const queue = (to: string) =>
+  queueMail(server.services, server.services.db, {to, subject: 'Hello', text: 'Hello'});
+
+test('every missing or wrong setting is named, without its value', () => {
+  const read = () =>
+    readSettings(serverSettings, {SECRET: 'hunter2', MAIL_FROM: ' ', TRUST_PROXY: 'true'});
+  expect(read).toThrow(
+    /DATABASE_URL is missing.*SMTP_URL is missing.*MAIL_FROM is missing.*PUBLIC_URL is missing.*SECRET must.*TRUST_PROXY must/s,
+  );
+  expect(read).not.toThrow(/hunter2/);
+});
+
+test('a database password that breaks its URL is explained, and a socket URL passes', () => {
+  const read = (DATABASE_URL: string) => () => readSettings(databaseSettings, {DATABASE_URL});
+  for (const password of ['pa#ss', '12#ss', 'pa/ss', 'pa?ss']) {
+    expect(read(`postgres://ann:${password}@localhost/carpool`)).toThrow(/DATABASE_URL.*%23/);
+  }
+  expect(read('postgres://ann:pa%23ss@localhost/carpool')).not.toThrow();
+  expect(read('postgres://ann@/carpool?host=/run/postgresql')).not.toThrow();
+});
+
+test('a sign-up waits in the outbox while SMTP is down and goes out later', async () => {
+  const reply = await fetch(`${server.address}/auth/signup`, {
+    method: 'POST',
+    headers: {'content-type': 'application/json'},
+    body: JSON.stringify({
+      email: 'ann@cornell.edu',
+      password: PASSWORD,
+      name: 'Ann Lee',
+      year: 'junior',
+      dob: '2005-04-12',
+    }),
+  });
+  expect(reply.ok).toBe(true);
+  await vi.waitFor(() => expect(logged.join()).toContain('ECONNREFUSED'), 20_000);
+  expect(await waiting()).toHaveLength(1);
+
+  const {received, close} = await startMailbox(smtpPort);
+  onTestFinished(close);
+  await vi.waitFor(async () => expect(await waiting()).toEqual([]), 30_000);
+  expect(received).toEqual([
+    {to: ['ann@cornell.edu'], text: expect.stringContaining('https://carpool.example.edu/app/')},
+  ]);
+  expect(logged.join()).not.toContain(PASSWORD);
+});
+
+test('mail goes out while the server keeps other mail waiting', async () => {
+  const keptWaiting: (() => void)[] = [];
+  const {received, close} = await startMailbox(smtpPort, {
+    onRcptTo: ({address}, _session, accept) =>
+      address.startsWith('slow') ? keptWaiting.push(accept) : accept(),
+  });
+  onTestFinished(close);
+  for (let count = 1; count < SMTP_CONNECTIONS; count++) await queue(`slow${count}@cornell.edu`);
+  await vi.waitFor(() => expect(keptWaiting).toHaveLength(SMTP_CONNECTIONS - 1), 15_000);
+  await queue('quick@cornell.edu');
+  await vi.waitFor(() => expect(received).toMatchObject([{to: ['quick@cornell.edu']}]), 15_000);
+
+  for (const accept of keptWaiting) accept();
+  await vi.waitFor(async () => expect(await waiting()).toEqual([]), 30_000);
+  expect(received).toHaveLength(SMTP_CONNECTIONS);
+});
+
+test('mail to a mailbox that does not exist is dropped, and other refused mail waits', async () => {
+  const refusals = {'typo@cornell.edu': '5.1.1 User unknown', 'bo@mit.edu': '5.7.1 Relay denied'};
+  const {close} = await startMailbox(smtpPort, {
+    onRcptTo: ({address}, _session, refuse) => refuse(new Error(refusals[address])),
+  });
+  onTestFinished(close);
+  await queue('bo@mit.edu');
+  await vi.waitFor(() => expect(logged.join()).toContain('550 5.7.1 Relay denied'), 20_000);
+  const kept = await waiting();
+  expect(kept).toHaveLength(1);
+
+  await queue('typo@cornell.edu');
+  await vi.waitFor(async () => expect(await waiting()).toEqual(kept), 20_000);
+  expect(logged.join()).toContain('an address that does not exist');
+});
+
+test('logs hold the path and the forwarded address, but no query or token', async () => {
+  await fetch(`${server.address}/me?token=in-query`, {
+    headers: {authorization: 'Bearer in-header', 'x-forwarded-for': '192.0.2.7'},
+  });
+  expect(logged.join()).toContain('"path":"/me","ip":"192.0.2.7"');
+  expect(logged.join()).not.toMatch(/in-query|in-header/);
+});
+
+test('each address has its own allowance, which signed-out requests spend too', async () => {
+  const remaining = async (address: string) => {
+    const {headers} = await fetch(`${server.address}/me`, {headers: {'x-forwarded-for': address}});
+    return Number(headers.get('x-ratelimit-remaining'));
+  };
+  expect(await remaining('192.0.2.1')).toBe(11_999);
+  expect(await remaining('192.0.2.1')).toBe(11_998);
+  expect(await remaining('192.0.2.2')).toBe(11_999);
+});
+
+test('there are no /dev routes', async () => {
+  expect((await fetch(`${server.address}/dev/gateway`)).status).toBe(404);
+});
+
+test('a database with sample users is refused', async () => {
+  const databaseUrl = await postgres.createDatabase();
+  const world = await createWorld({databaseUrl});
+  await world.student();
+  await world.services.db.updateTable('users').set({isSample: true}).execute();
+  await world.close();
+  await expect(startServer({...settings, DATABASE_URL: databaseUrl}, log)).rejects.toThrow(
+    'sample users',
+  );
+});

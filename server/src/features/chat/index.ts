@@ -1,0 +1,73 @@
+import {
+  chatTicketSchema,
+  emptySchema,
+  idParamsSchema,
+  messagesQuerySchema,
+  messagesSchema,
+  readMarkSchema,
+} from '@carpool/core';
+import type {Api, Feature} from '../../platform/http/feature';
+import {issueTicket, visitorOf} from './admission';
+import {forgetThreadNews} from './forget';
+import {readMessages} from './messages';
+import {addSocketRoute} from './socket-route';
+import {loadReadableThread} from './thread';
+import {markThreadRead} from './unread';
+
+export const chat: Feature = {
+  async routes(app, services) {
+    const params = idParamsSchema;
+
+    app.get(
+      '/bookings/:id/messages',
+      {
+        schema: {
+          summary: "A page of a booking's messages, and whether its thread is open",
+          params,
+          querystring: messagesQuerySchema,
+          response: {200: messagesSchema},
+        },
+      },
+      async request => {
+        const visitor = visitorOf(request);
+        const {closedReason} = await loadReadableThread(services, visitor);
+        const page = await readMessages(services.db, visitor, request.query);
+        return {...page, open: closedReason === null, closedReason};
+      },
+    );
+
+    app.post(
+      '/bookings/:id/messages/read',
+      {
+        schema: {
+          summary: 'Mark a message and all before it as read',
+          params,
+          body: readMarkSchema,
+          response: {200: emptySchema},
+        },
+      },
+      async request => {
+        const thread = await loadReadableThread(services, visitorOf(request));
+        await markThreadRead(services, thread, Number(request.body.upTo));
+        return {};
+      },
+    );
+
+    app.post(
+      '/bookings/:id/chat-ticket',
+      {
+        schema: {
+          summary: 'A single-use ticket that lets a browser open WS /bookings/{id}/chat',
+          params,
+          response: {201: chatTicketSchema},
+        },
+      },
+      async (request, reply) =>
+        reply.status(201).send({ticket: await issueTicket(services, visitorOf(request))}),
+    );
+
+    // In a scope of its own, since the plugin wraps every route that it can see.
+    await app.register((scope: Api) => addSocketRoute(scope, services));
+  },
+  deadlines: {end_thread: ({db}, bookingId) => forgetThreadNews(db, [bookingId])},
+};

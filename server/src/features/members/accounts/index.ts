@@ -1,0 +1,13 @@
+import type {Feature} from '../../../platform/http/feature';
+import {sendResetLink} from './reset';
+import {addSessionRoutes} from './session-routes';
+import {addSignUpRoutes} from './sign-up-routes';
+import {tidyAccounts} from './tidy';
+
+export const accounts: Feature = {
+  routes(app, services) {
+    addSignUpRoutes(app, services);
+    addSessionRoutes(app, services);
+  },
+  deadlines: {send_reset_link: sendResetLink, tidy_accounts: tidyAccounts},
+};

@@ -1,0 +1,74 @@
+import {emailKey, RESET_LINK_LIFE, shift, type PasswordReset} from '@carpool/core';
+import {AT_ONCE, schedule} from '../../../platform/deadlines/schedule';
+import {queueMail} from '../../../platform/mail/outbox';
+import {hashToken, randomToken} from '../../../platform/secrets';
+import type {Services} from '../../../platform/services';
+import {findAccount} from './find-account';
+import {nothingToResetLetter, passwordChangedLetter, resetLetter} from './letters';
+import {forgiveGuesses, RESET_MAILS, spendTry} from './limits';
+import {hashPassword} from './passwords';
+import {deadLink} from './refusals';
+import {endAllSessions} from './sessions';
+import {selectSignUps} from './sign-up';
+
+/** The address is looked up later, so that this takes as long with an account as without. */
+export async function requestReset(services: Services, email: string, ip: string) {
+  const key = emailKey(email);
+  await spendTry(services, RESET_MAILS, key, ip);
+  await schedule(services.db, 'send_reset_link', services.secrets.seal(key), AT_ONCE);
+}
+
+/** Earlier links stay good, or a stranger could spoil each one by asking for the next. */
+export async function sendResetLink(services: Services, sealedKey: string) {
+  const key = services.secrets.unseal(sealedKey);
+  const now = services.clock.now();
+  await services.db.transaction().execute(async trx => {
+    const account = await findAccount(trx, key);
+    if (account) {
+      const token = randomToken();
+      await trx
+        .insertInto('passwordResets')
+        .values({tokenHash: hashToken(token), userId: account.id, createdAt: now})
+        .execute();
+      return queueMail(services, trx, {to: account.email, ...resetLetter(services, token)});
+    }
+    const signUp = await selectSignUps(trx, key, now).select('email').limit(1).executeTakeFirst();
+    if (signUp)
+      await queueMail(services, trx, {to: signUp.email, ...nothingToResetLetter(services)});
+  });
+}
+
+export async function resetPassword(
+  services: Services,
+  {token, password}: PasswordReset,
+  ip: string,
+) {
+  const tokenHash = hashToken(token);
+  const {userId} = await services.db
+    .selectFrom('passwordResets')
+    .select('userId')
+    .where('tokenHash', '=', tokenHash)
+    .where('createdAt', '>', shift(services.clock.now(), -RESET_LINK_LIFE))
+    .executeTakeFirstOrThrow(deadLink);
+  const passwordHash = await hashPassword(password);
+
+  const key = await services.db.transaction().execute(async trx => {
+    const user = await trx
+      .updateTable('users')
+      .set({passwordHash})
+      .where('id', '=', userId)
+      .where('deletedAt', 'is', null)
+      .returning(['email', 'emailKey'])
+      .executeTakeFirstOrThrow(deadLink);
+    const spent = await trx
+      .deleteFrom('passwordResets')
+      .where('userId', '=', userId)
+      .returning('tokenHash')
+      .execute();
+    if (!spent.some(link => link.tokenHash === tokenHash)) throw deadLink();
+    await endAllSessions(trx, userId);
+    await queueMail(services, trx, {to: user.email, ...passwordChangedLetter(services)});
+    return user.emailKey;
+  });
+  await forgiveGuesses(services, key, ip);
+}

@@ -1,0 +1,58 @@
+import {emailKey, type Session, type SignIn} from '@carpool/core';
+import {ApiError, forbidden} from '../../../platform/http/errors';
+import {loadMe} from '../profiles/person';
+import type {Services} from '../../../platform/services';
+import {findAccount} from './find-account';
+import {forgiveGuesses, PASSWORD_GUESSES, spendTry} from './limits';
+import {passwordMatches} from './passwords';
+import {startSession} from './sessions';
+import {selectSignUps} from './sign-up';
+
+/** Bounds the hashing that one request can cause. */
+const SIGN_UPS_TRIED = 3;
+
+const mismatch = () => new ApiError(401, 'wrong_password', "That e-mail and password don't match");
+
+async function matchesSignUp({db, clock}: Services, key: string, password: string) {
+  const signUps = await selectSignUps(db, key, clock.now())
+    .select('passwordHash')
+    .groupBy('passwordHash')
+    .orderBy(({fn}) => fn.max('id'), 'desc')
+    .limit(SIGN_UPS_TRIED)
+    .execute();
+  for (const {passwordHash} of signUps) {
+    if (await passwordMatches(passwordHash, password)) return true;
+  }
+  return false;
+}
+
+export async function signIn(
+  services: Services,
+  {email, password}: SignIn,
+  ip: string,
+): Promise<Session> {
+  const key = emailKey(email);
+  await spendTry(services, PASSWORD_GUESSES, key, ip);
+  const account = await findAccount(services.db, key);
+  const matches = await passwordMatches(account?.passwordHash, password);
+  if (!account || !matches) {
+    throw (await matchesSignUp(services, key, password))
+      ? forbidden('email_unverified', 'Open the link in your inbox to verify your e-mail first')
+      : mismatch();
+  }
+  if (account.suspendedAt) throw forbidden('account_suspended', 'This account is suspended');
+
+  const token = await services.db.transaction().execute(async trx => {
+    // A reset that lands while the old password is being checked must not leave a session behind.
+    await trx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', account.id)
+      .where('passwordHash', '=', account.passwordHash)
+      .forShare()
+      .executeTakeFirstOrThrow(mismatch);
+    return startSession(trx, account.id, services.clock.now());
+  });
+  await forgiveGuesses(services, key, ip);
+  return {token, user: await loadMe(services, account.id)};
+}

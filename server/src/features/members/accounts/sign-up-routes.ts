@@ -1,0 +1,74 @@
+import {
+  addressSchema,
+  emptySchema,
+  schoolChoicesSchema,
+  sessionSchema,
+  signUpSchema,
+  verificationSchema,
+} from '@carpool/core';
+import {PUBLIC} from '../../../platform/http/authentication';
+import type {Api} from '../../../platform/http/feature';
+import type {Services} from '../../../platform/services';
+import {schoolsFor} from './eligibility';
+import {resendLink, signUp} from './sign-up';
+import {verifySignUp} from './verify';
+
+export function addSignUpRoutes(app: Api, services: Services): void {
+  app.get(
+    '/auth/schools',
+    {
+      ...PUBLIC,
+      schema: {
+        summary: 'The campuses that an e-mail address can belong to',
+        querystring: addressSchema,
+        response: {200: schoolChoicesSchema},
+      },
+    },
+    async ({query}) => ({schools: await schoolsFor(services.db, query.email)}),
+  );
+
+  app.post(
+    '/auth/signup',
+    {
+      ...PUBLIC,
+      schema: {
+        summary: 'Sign up, and get a verification link by e-mail',
+        body: signUpSchema,
+        response: {202: emptySchema},
+      },
+    },
+    async ({body, ip}, reply) => {
+      await signUp(services, body, ip);
+      return reply.status(202).send({});
+    },
+  );
+
+  app.post(
+    '/auth/resend',
+    {
+      ...PUBLIC,
+      schema: {
+        summary: 'Send another verification link',
+        body: addressSchema,
+        response: {202: emptySchema},
+      },
+    },
+    async ({body, ip}, reply) => {
+      await resendLink(services, body.email, ip);
+      return reply.status(202).send({});
+    },
+  );
+
+  app.post(
+    '/auth/verify',
+    {
+      ...PUBLIC,
+      schema: {
+        summary: "Open the account with the link's token and the sign-up's password",
+        body: verificationSchema,
+        response: {200: sessionSchema},
+      },
+    },
+    ({body, ip}) => verifySignUp(services, body, ip),
+  );
+}

@@ -1,0 +1,16 @@
+import {HOUR, RESET_LINK_LIFE, shift} from '@carpool/core';
+import {schedule} from '../../../platform/deadlines/schedule';
+import type {Services} from '../../../platform/services';
+import {SESSION_LIFE} from './sessions';
+import {SIGN_UP_LIFE} from './sign-up';
+
+/** Drops what has expired, every hour. */
+export async function tidyAccounts({db, clock}: Services, subjectId: string) {
+  const now = clock.now();
+  const ago = (life: number) => shift(now, -life);
+  await db.deleteFrom('signUps').where('createdAt', '<=', ago(SIGN_UP_LIFE)).execute();
+  await db.deleteFrom('passwordResets').where('createdAt', '<=', ago(RESET_LINK_LIFE)).execute();
+  await db.deleteFrom('sessions').where('lastUsedAt', '<=', ago(SESSION_LIFE)).execute();
+  await db.deleteFrom('allowances').where('resetsAt', '<=', now).execute();
+  await schedule(db, 'tidy_accounts', subjectId, shift(now, HOUR));
+}

@@ -1,0 +1,40 @@
+import type {Profile, Reviews} from '@carpool/core';
+import type {Db} from '../../../platform/db/database';
+import {notFound} from '../../../platform/http/errors';
+import {listReviews} from '../../ratings/reviews';
+import {summarizeRatings} from '../../ratings/summary';
+import type {Services} from '../../../platform/services';
+import {loadCards} from './cards';
+import {hasUpcomingRide} from './edit-profile';
+
+/** A deleted account has no profile. */
+const findStudent = (db: Db, userId: string) =>
+  db
+    .selectFrom('users')
+    .select('bio')
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => notFound('student'));
+
+export async function loadProfile(
+  services: Services,
+  userId: string,
+  viewerId: string,
+): Promise<Profile> {
+  const {db} = services;
+  const [{bio}, cards, summary, reviews, nameLocked] = await Promise.all([
+    findStudent(db, userId),
+    loadCards(services, [userId], viewerId),
+    summarizeRatings(db, userId),
+    listReviews(db, userId),
+    userId === viewerId ? hasUpcomingRide(db, userId) : undefined,
+  ]);
+  const card = cards.get(userId);
+  if (!card) throw notFound('student');
+  return {...card, ...summary, ...reviews, bio, nameLocked};
+}
+
+export async function loadReviews(db: Db, userId: string, cursor?: string): Promise<Reviews> {
+  await findStudent(db, userId);
+  return listReviews(db, userId, cursor);
+}

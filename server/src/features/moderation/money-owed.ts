@@ -1,0 +1,36 @@
+import {formatMoney} from '@carpool/core';
+import type {Db} from '../../platform/db/database';
+import {conflict} from '../../platform/http/errors';
+
+/** Once an account is gone, nobody is left to mend a payout that the bank refuses. */
+export async function checkNothingOwed(db: Db, driverId: string, now: Date): Promise<void> {
+  const unpaid = await db
+    .selectFrom('payouts')
+    .select(['amountCents', 'status'])
+    .where('driverId', '=', driverId)
+    .where('status', '<>', 'paid')
+    .execute();
+  if (unpaid.length > 0) {
+    const owed = formatMoney(unpaid.reduce((sum, payout) => sum + payout.amountCents, 0));
+    const nextStep = unpaid.some(({status}) => status === 'failed')
+      ? 'Connect a working bank account, and delete your account once it is paid.'
+      : 'It is being sent now, so try again in a few minutes.';
+    throw conflict('money_owed', `We still owe you ${owed}. ${nextStep}`);
+  }
+
+  const underWay = await db
+    .selectFrom('trips')
+    .innerJoin('bookings', 'bookings.tripId', 'trips.id')
+    .select('destName')
+    .where('trips.driverId', '=', driverId)
+    .where('trips.status', 'in', ['open', 'full', 'departed'])
+    .where('trips.departAt', '<=', now)
+    .where('driverShareCents', '>', 0)
+    .executeTakeFirst();
+  if (underWay) {
+    throw conflict(
+      'trip_under_way',
+      `Mark your trip to ${underWay.destName} complete first, so that we can pay you for it.`,
+    );
+  }
+}

@@ -1,0 +1,40 @@
+import {DAY, type NewReport} from '@carpool/core';
+import type {Db} from '../../platform/db/database';
+import {spendAllowance, type Allowance} from '../../platform/http/allowance';
+import {notFound} from '../../platform/http/errors';
+import type {Services} from '../../platform/services';
+import {checkSomeoneElse} from '../members/blocks/someone-else';
+
+const REPORTS: Allowance = {
+  name: 'reports',
+  limit: 10,
+  window: DAY,
+  message: "You've sent many reports today. We have them all; send any others tomorrow.",
+};
+
+const checkSharedBooking = (db: Db, bookingId: string, pair: string[]) =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('trips', 'trips.id', 'bookings.tripId')
+    .select('bookings.id')
+    .where('bookings.id', '=', bookingId)
+    .where('bookings.riderId', 'in', pair)
+    .where('trips.driverId', 'in', pair)
+    .executeTakeFirstOrThrow(() => notFound('booking'));
+
+/** Only the operator reads reports. The person reported is never told. */
+export async function fileReport(
+  services: Services,
+  reporterId: string,
+  {userId: reportedId, ...report}: NewReport,
+) {
+  const {db, clock} = services;
+  await checkSomeoneElse(db, reporterId, reportedId);
+  if (report.bookingId) await checkSharedBooking(db, report.bookingId, [reporterId, reportedId]);
+  await spendAllowance(services, REPORTS, reporterId);
+  return db
+    .insertInto('reports')
+    .values({...report, reporterId, reportedId, createdAt: clock.now()})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}

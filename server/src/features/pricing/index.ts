@@ -1,0 +1,36 @@
+import {directionsQuerySchema, directionsSchema} from '@carpool/core';
+import {setImmediate} from 'node:timers/promises';
+import type {Feature} from '../../platform/http/feature';
+import {knownPlace} from '../places/known-place';
+import {findRoute} from '../rides/trips/find-route';
+import {otherPrices} from './other-prices';
+import {FORGET_OLD_FARES, forgetOldFares, medianRecentFare} from './recent-fares';
+import {toSuggestion} from './suggest-price';
+
+export const pricing: Feature = {
+  deadlines: {[FORGET_OLD_FARES]: forgetOldFares},
+  routes(app, services) {
+    app.get(
+      '/directions',
+      {
+        schema: {
+          summary: 'Plan a drive, with its stops and a suggested seat price',
+          querystring: directionsQuerySchema,
+          response: {200: directionsSchema},
+        },
+      },
+      async ({query, viewer}) => {
+        const origin = knownPlace(services, query.origin, 'origin');
+        const dest = knownPlace(services, query.dest, 'dest');
+        const {date} = query;
+        const [median, others, route] = await Promise.all([
+          medianRecentFare(services, origin, dest),
+          date ? otherPrices(services, viewer.id, {origin, dest, date}) : undefined,
+          // Once the queries are on their way, so that the database works while the route is planned.
+          setImmediate().then(() => findRoute(services, origin, dest, 'dest')),
+        ]);
+        return {...route, ...toSuggestion(services, route.miles, median), otherPrices: others};
+      },
+    );
+  },
+};

@@ -1,0 +1,23 @@
+import {newRatingSchema, ratingSchema} from '@carpool/core';
+import type {Feature} from '../../platform/http/feature';
+import {rateBooking} from './rate-booking';
+
+export {hideRating} from './hide-rating';
+export {rateBooking};
+
+export const ratings: Feature = {
+  routes(app, services) {
+    app.post(
+      '/ratings',
+      {
+        schema: {
+          summary: 'Rate the other person on a boarded booking',
+          body: newRatingSchema,
+          response: {201: ratingSchema},
+        },
+      },
+      async ({body, viewer}, reply) =>
+        reply.status(201).send(await rateBooking(services, viewer.id, body)),
+    );
+  },
+};

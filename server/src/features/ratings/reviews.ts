@@ -1,0 +1,48 @@
+import {firstName, idSchema, type Review, type Reviews} from '@carpool/core';
+import {sql, type Expression} from 'kysely';
+import type {Db} from '../../platform/db/database';
+import {decodeCursor, PAGE_SIZE, toPage} from '../../platform/db/paging';
+
+const DELETED_REVIEWER = 'Former student';
+
+/** A month is as exact as a profile gets about time. */
+export const monthOf = (instant: string, timeZone: string) =>
+  sql<string>`to_char(${sql.ref(instant)} at time zone ${sql.ref(timeZone)}, 'YYYY-MM')`;
+
+/** The ratings that one person has received, newest first. */
+export const selectReviews = (db: Db, rateeId: string | Expression<string>) =>
+  db
+    .selectFrom('ratings')
+    .innerJoin('users as raters', 'raters.id', 'ratings.raterId')
+    .innerJoin('schools as theirs', 'theirs.id', 'raters.schoolId')
+    .select([
+      'ratings.id',
+      'ratings.stars',
+      'ratings.comment',
+      'ratings.role',
+      monthOf('ratings.createdAt', 'theirs.timeZone').as('month'),
+      sql<string | null>`case when raters.deleted_at is null then raters.name end`.as('name'),
+      'theirs.name as school',
+    ])
+    .where('ratings.rateeId', '=', rateeId)
+    .where('ratings.hiddenAt', 'is', null)
+    .orderBy('ratings.createdAt', 'desc')
+    .orderBy('ratings.serial', 'desc');
+
+type ReviewRow = Omit<Review, 'reviewer'> & {name: string | null; school: string};
+
+export const toReview = ({name, school, ...review}: ReviewRow): Review => ({
+  ...review,
+  reviewer: {firstName: name === null ? DELETED_REVIEWER : firstName(name), school},
+});
+
+/** The cursor is a rating's id: its time would tell when someone travelled. */
+export async function listReviews(db: Db, rateeId: string, cursor?: string): Promise<Reviews> {
+  let query = selectReviews(db, rateeId).limit(PAGE_SIZE + 1);
+  if (cursor) {
+    query = query.where(sql<boolean>`(ratings.created_at, ratings.serial) <
+      (select created_at, serial from ratings where id = ${decodeCursor(cursor, idSchema)})`);
+  }
+  const {page, nextCursor} = toPage(await query.execute(), ({id}) => id);
+  return {reviews: page.map(toReview), nextCursor};
+}

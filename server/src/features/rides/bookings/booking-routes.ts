@@ -1,0 +1,87 @@
+import {
+  bookingSchema,
+  cancellationSchema,
+  cardChangeSchema,
+  codeEntrySchema,
+  idempotencyHeadersSchema,
+  idParamsSchema as params,
+  newBookingSchema,
+} from '@carpool/core';
+import type {Api} from '../../../platform/http/feature';
+import type {Services} from '../../../platform/services';
+import {enterCode} from './board';
+import {bookSeat} from './book';
+import {cancelBooking} from './cancel';
+import {changeCard} from './cards';
+import {loadBooking} from './load';
+
+export function addBookingRoutes(app: Api, services: Services): void {
+  const response = {200: bookingSchema};
+
+  app.post(
+    '/trips/:id/bookings',
+    {
+      schema: {
+        summary: 'Book a seat and hold its fare: 202 while the payment is still unknown',
+        params,
+        headers: idempotencyHeadersSchema,
+        body: newBookingSchema,
+        response: {201: bookingSchema, 202: bookingSchema},
+      },
+    },
+    async ({viewer, params: {id: tripId}, headers, body}, reply) => {
+      const idempotencyKey = headers['idempotency-key'];
+      const id = await bookSeat(services, {...body, tripId, riderId: viewer.id, idempotencyKey});
+      const booking = await loadBooking(services, id, viewer.id);
+      return reply.status(booking.status === 'pending_payment' ? 202 : 201).send(booking);
+    },
+  );
+
+  app.get(
+    '/bookings/:id',
+    {schema: {summary: 'Read a booking as its rider or driver', params, response}},
+    ({viewer, params: {id}}) => loadBooking(services, id, viewer.id),
+  );
+
+  app.post(
+    '/bookings/:id/cancel',
+    {schema: {summary: 'Cancel as the rider', params, body: cancellationSchema, response}},
+    async ({viewer, params: {id}, body}) => {
+      await cancelBooking(services, id, viewer.id, body.refundCents);
+      return loadBooking(services, id, viewer.id);
+    },
+  );
+
+  app.put(
+    '/bookings/:id/card',
+    {
+      schema: {
+        summary: 'Move the hold to another card: 202 while the payment is still unknown',
+        params,
+        body: cardChangeSchema,
+        response: {...response, 202: bookingSchema},
+      },
+    },
+    async ({viewer, params: {id}, body}, reply) => {
+      const result = await changeCard(services, id, viewer.id, body.cardToken);
+      const booking = await loadBooking(services, id, viewer.id);
+      return reply.status(result === 'changed' ? 200 : 202).send(booking);
+    },
+  );
+
+  app.post(
+    '/bookings/:id/code',
+    {
+      schema: {
+        summary: 'Board a rider with their pickup code, which charges the fare',
+        params,
+        body: codeEntrySchema,
+        response,
+      },
+    },
+    async ({viewer, params: {id}, body}) => {
+      await enterCode(services, id, viewer.id, body.code);
+      return loadBooking(services, id, viewer.id);
+    },
+  );
+}

@@ -1,0 +1,61 @@
+import {HOUR} from '@carpool/core';
+import {spendAllowance, type Allowance} from '../../../platform/http/allowance';
+import {ApiError, conflict, invalid} from '../../../platform/http/errors';
+import {beginOperation, pendingOperation} from '../../payments/operations';
+import {settleBooking} from '../../payments/settle';
+import type {Services} from '../../../platform/services';
+import {withBooking} from './locked';
+import {requireRole} from './rules';
+
+/** Far above what booking takes, and far below what testing stolen cards needs. */
+export const CARD_ATTEMPTS: Allowance = {
+  name: 'card-attempts',
+  limit: 100,
+  window: HOUR,
+  message: "That's a lot of payment attempts. Please try again in an hour.",
+};
+
+const DECLINED = "Your card was declined and you weren't charged. Try another card.";
+export const cardDeclined = () => new ApiError(402, 'card_declined', DECLINED);
+
+/** Gives the token sealed. Anything else, such as a card number, goes no further than here. */
+export async function acceptCard(services: Services, riderId: string, cardToken: string) {
+  if (!services.gateway.isCardToken(cardToken)) {
+    throw invalid({cardToken: "We can't use that card. Enter it again."});
+  }
+  await spendAllowance(services, CARD_ATTEMPTS, riderId);
+  return services.secrets.seal(cardToken);
+}
+
+/** Moves a booking's hold to another card. The old hold stands until the new one is placed. */
+export async function changeCard(
+  services: Services,
+  bookingId: string,
+  riderId: string,
+  cardToken: string,
+): Promise<'changed' | 'unknown'> {
+  const target = await acceptCard(services, riderId, cardToken);
+  await withBooking(services, bookingId, async (_, booking) =>
+    requireRole(booking, riderId, 'rider'),
+  );
+  await settleBooking(services, bookingId);
+  const operation = await withBooking(services, bookingId, async (locked, booking) => {
+    if (await pendingOperation(locked, booking)) {
+      throw conflict('payment_pending', "We're still checking your last payment. Try again soon.");
+    }
+    if (booking.status !== 'held' || locked.now >= booking.departAt) {
+      throw conflict('card_fixed', "This booking's card can no longer be changed");
+    }
+    const amountCents = booking.fareCents;
+    return beginOperation(locked, booking, {kind: 'change_card', target, amountCents});
+  });
+  await settleBooking(services, bookingId, operation);
+
+  const {status} = await services.db
+    .selectFrom('paymentOperations')
+    .select('status')
+    .where('id', '=', operation.id)
+    .executeTakeFirstOrThrow();
+  if (status === 'declined') throw cardDeclined();
+  return status === 'succeeded' ? 'changed' : 'unknown';
+}

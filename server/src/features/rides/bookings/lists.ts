@@ -1,0 +1,109 @@
+import {
+  idSchema,
+  instantSchema,
+  shift,
+  tripWindows,
+  type Bookings,
+  type PeriodQuery,
+} from '@carpool/core';
+import {sql} from 'kysely';
+import * as z from 'zod';
+import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/db/paging';
+import {forbidden, notFound} from '../../../platform/http/errors';
+import type {Services} from '../../../platform/services';
+import {toBookings} from './load';
+import {isSeated, SEATED, UPCOMING} from './rules';
+
+const RATING_PERIOD = tripWindows(new Date(0)).ratingClosesAt.getTime();
+
+const storedTime = z.date().min(new Date(0)).max(new Date('9999-01-01'));
+const timePosition = z.tuple([
+  instantSchema.transform(text => new Date(text)).pipe(storedTime),
+  idSchema,
+]);
+const seatPosition = z.tuple([z.boolean(), z.int32(), idSchema]);
+
+/** The rider's own: upcoming soonest first, past latest first. */
+export async function listRiderBookings(
+  services: Services,
+  riderId: string,
+  {when, cursor}: PeriodQuery,
+): Promise<Bookings> {
+  const isUpcoming = when === 'upcoming';
+  const order = isUpcoming ? 'asc' : 'desc';
+  let query = services.db
+    .selectFrom('bookings')
+    .selectAll()
+    .where('riderId', '=', riderId)
+    .where('status', isUpcoming ? 'in' : 'not in', UPCOMING)
+    .$if(!isUpcoming, past => past.where('heldAt', 'is not', null))
+    .orderBy('departAt', order)
+    .orderBy('id', order)
+    .limit(PAGE_SIZE + 1);
+  if (cursor) {
+    const [departAt, id] = decodeCursor(cursor, timePosition);
+    query = query.where(({eb, refTuple, tuple}) =>
+      eb(refTuple('departAt', 'id'), isUpcoming ? '>' : '<', tuple(departAt, id)),
+    );
+  }
+  const {page, nextCursor} = toPage(await query.execute(), row => [row.departAt, row.id]);
+  return {bookings: await toBookings(services, page, riderId), nextCursor};
+}
+
+/** For the driver. Everyone with a seat is on the first page, ahead of bookings that ended. */
+export async function listTripBookings(
+  services: Services,
+  tripId: string,
+  driverId: string,
+  cursor?: string,
+): Promise<Bookings> {
+  const {db} = services;
+  const trip = await db
+    .selectFrom('trips')
+    .select('driverId')
+    .where('id', '=', tripId)
+    .executeTakeFirst();
+  if (!trip) throw notFound('trip');
+  if (trip.driverId !== driverId) throw forbidden('not_the_driver', 'Only the driver can see this');
+
+  const position = sql`(status not in (${sql.join(SEATED)}), seat_no, id)`;
+  let query = db
+    .selectFrom('bookings')
+    .selectAll()
+    .where('tripId', '=', tripId)
+    .where('heldAt', 'is not', null)
+    .orderBy(position)
+    .limit(PAGE_SIZE + 1);
+  if (cursor) {
+    query = query.where(position, '>', sql`(${sql.join(decodeCursor(cursor, seatPosition))})`);
+  }
+  const rows = await query.execute();
+  const {page, nextCursor} = toPage(rows, row => [!isSeated(row), row.seatNo, row.id]);
+  return {bookings: await toBookings(services, page, driverId), nextCursor};
+}
+
+/** Boarded bookings, in either role, that the viewer can still rate: the latest page of them. */
+export async function listRatingsOwed(services: Services, viewerId: string): Promise<Bookings> {
+  const rows = await services.db
+    .selectFrom('bookings')
+    .selectAll()
+    .where(({or}) => or({riderId: viewerId, driverId: viewerId}))
+    .where('boardedAt', 'is not', null)
+    .where('departAt', '>=', shift(services.clock.now(), -RATING_PERIOD))
+    .where(({not, exists, selectFrom}) =>
+      not(
+        exists(
+          selectFrom('ratings')
+            .select('ratings.id')
+            .whereRef('bookingId', '=', 'bookings.id')
+            .where('raterId', '=', viewerId),
+        ),
+      ),
+    )
+    .orderBy('departAt', 'desc')
+    .orderBy('seatNo')
+    .limit(PAGE_SIZE)
+    .execute();
+  const bookings = await toBookings(services, rows, viewerId);
+  return {bookings: bookings.filter(({canRate}) => canRate), nextCursor: null};
+}

@@ -1,0 +1,45 @@
+import {pickupStops, describeInstant, type NewBooking} from '@carpool/core';
+import type {RouteStop} from '../../../geo/geography';
+import {invalid} from '../../../platform/http/errors';
+import {endsOf, timeAtStop} from '../trips/summary';
+import type {BookingRow, Locked} from './locked';
+
+export async function stopsOf({trx, trip}: Locked): Promise<RouteStop[]> {
+  const {stops} = await trx
+    .selectFrom('routes')
+    .select('stops')
+    .where('id', '=', trip.routeId)
+    .executeTakeFirstOrThrow();
+  return stops;
+}
+
+export function stopAt(stops: RouteStop[], placeId: string): RouteStop {
+  const stop = stops.find(({place}) => place.id === placeId);
+  if (!stop) throw new Error(`The route has no stop at ${placeId}`);
+  return stop;
+}
+
+/** Where a rider gets in and out: the trip's ends unless they chose other stops. */
+export function chooseStops(stops: RouteStop[], wanted: NewBooking) {
+  const {first, last} = endsOf(stops);
+  const {pickupId = first.place.id, dropoffId = last.place.id} = wanted;
+  const placeIds = stops.map(({place}) => place.id);
+  if (!pickupStops(stops).some(({place}) => place.id === pickupId)) {
+    throw invalid({pickupId: "This ride doesn't pick up there"});
+  }
+  if (!placeIds.includes(dropoffId)) throw invalid({dropoffId: "This ride doesn't stop there"});
+  if (placeIds.indexOf(dropoffId) <= placeIds.indexOf(pickupId)) {
+    throw invalid({dropoffId: 'Choose a drop-off that comes after your pickup'});
+  }
+  return {pickupId, dropoffId};
+}
+
+/** A booking's own stretch in words, with times in the zone of its pickup. */
+export async function describeRide(locked: Locked, booking: BookingRow) {
+  const stops = await stopsOf(locked);
+  const pickup = stopAt(stops, booking.pickupId);
+  const describe = (instant: Date) => describeInstant(instant, pickup.place.timeZone);
+  const [from, to] = [pickup.place.name, stopAt(stops, booking.dropoffId).place.name];
+  const when = describe(timeAtStop(booking.departAt, pickup));
+  return {to, ride: `${from} to ${to} on ${when}`, describe};
+}

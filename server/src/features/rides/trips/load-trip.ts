@@ -1,0 +1,73 @@
+import {firstName, isGoodPrice, type Seat, type Trip, type Year} from '@carpool/core';
+import {sql} from 'kysely';
+import {runPrepared} from '../../../platform/db/run-prepared';
+import {notFound} from '../../../platform/http/errors';
+import {loadCards} from '../../members/profiles/cards';
+import type {Services} from '../../../platform/services';
+import {SUMMARY_COLUMNS, timedStop, toTripSummary} from './summary';
+
+/** Of bookings whose rider has a seat and has paid for it. */
+export const isPaidFor = sql<boolean>`bookings.status in ('held', 'boarded', 'completed')`;
+
+type SeatRow = Omit<Seat, 'rider'> & {rider: {name: string; year: Year; school: string} | null};
+
+/** A seat awaiting payment is taken, but by nobody with a name yet. */
+const seatRows = sql<SeatRow[]>`array(
+  select json_build_object('seatNo', seat_no, 'state', state, 'rider', (
+    select json_build_object('name', users.name, 'year', year, 'school', schools.name)
+    from bookings join users on users.id = rider_id join schools on schools.id = school_id
+    where trip_id = trips.id and seat_no = seats.seat_no and ${isPaidFor}))
+  from seats where trip_id = trips.id order by seat_no)`;
+
+const seatedBookingOf = (viewerId: string) => sql<string | null>`(
+  select id from bookings
+  where trip_id = trips.id and rider_id = ${viewerId} and (status = 'pending_payment' or ${isPaidFor}))`;
+
+/** A block hides a trip, unless the viewer has had a booking on it. */
+const isShownTo = (viewerId: string) => sql<boolean>`(
+  not exists (select from blocks where blocker_id = trips.driver_id and blocked_id = ${viewerId})
+  and not exists (select from blocks where blocker_id = ${viewerId} and blocked_id = trips.driver_id)
+  or exists (select from bookings where trip_id = trips.id and rider_id = ${viewerId}
+    and (held_at is not null or status <> 'expired') offset 0))`;
+
+/** A trip as one student may see it. */
+export async function loadTrip(
+  services: Services,
+  tripId: string,
+  viewerId: string,
+): Promise<Trip> {
+  const [trip] = await runPrepared(
+    services.database,
+    'load-trip',
+    services.db
+      .selectFrom('trips')
+      .innerJoin('routes', 'routes.id', 'trips.routeId')
+      .select([...SUMMARY_COLUMNS, 'driverId', 'carId', 'suggestedPriceCents'])
+      .select(['miles', 'minutes', 'via', 'polyline', 'stops'])
+      .select([seatRows.as('seats'), seatedBookingOf(viewerId).as('myBookingId')])
+      .where('trips.id', '=', tripId)
+      .where(isShownTo(viewerId)),
+  );
+  const driver = trip && (await loadCards(services, [trip.driverId], viewerId)).get(trip.driverId);
+  if (!trip || !driver) throw notFound('trip');
+
+  const {miles, minutes, via, polyline} = trip;
+  return {
+    ...toTripSummary(trip),
+    driver,
+    seats: trip.seats.map(toSeat),
+    route: {miles, minutes, via, polyline},
+    stops: trip.stops.map(stop => timedStop(trip.departAt, stop)),
+    goodPrice: isGoodPrice(trip.priceCents, trip.suggestedPriceCents),
+    carId: trip.driverId === viewerId ? trip.carId : undefined,
+    myBookingId: trip.myBookingId,
+  };
+}
+
+const toSeat = ({seatNo, state, rider}: SeatRow): Seat => ({
+  seatNo,
+  state,
+  rider: rider
+    ? {firstName: firstName(rider.name), year: rider.year, school: rider.school}
+    : undefined,
+});

@@ -1,0 +1,128 @@
+import {
+  blockedSeatsProblem,
+  chosenStops,
+  DAY,
+  departureProblem,
+  offeredSeats,
+  unbookedSeats,
+  type NewTrip,
+  type Trip,
+} from '@carpool/core';
+import {announceTrip} from '../../alerts/announce-trip';
+import {scheduleTripDeadlines} from '../bookings/trip-deadlines';
+import {listCars} from '../cars/garage';
+import type {Db, Trx} from '../../../platform/db/database';
+import {spendAllowance, type Allowance} from '../../../platform/http/allowance';
+import {forbidden, invalid, unauthenticated} from '../../../platform/http/errors';
+import {knownPlace} from '../../places/known-place';
+import {suggestPrice} from '../../pricing/suggest-price';
+import {saveRoute} from '../../search/save-route';
+import type {Services} from '../../../platform/services';
+import {findRoute} from './find-route';
+import {loadTrip} from './load-trip';
+import {refuseProblems} from './refuse-problems';
+
+const POSTING: Allowance = {
+  name: 'post-trip',
+  limit: 200,
+  window: DAY,
+  message: "You've posted a lot of trips today. Try again tomorrow.",
+};
+
+/** A repeat of an idempotency key gives the trip that it first made. */
+export async function postTrip(
+  services: Services,
+  driverId: string,
+  newTrip: NewTrip,
+  idempotencyKey?: string,
+): Promise<Trip> {
+  const tripId =
+    (await postedBefore(services.db, driverId, idempotencyKey)) ??
+    (await createTrip(services, driverId, newTrip, idempotencyKey));
+  return loadTrip(services, tripId, driverId);
+}
+
+async function postedBefore(db: Db, driverId: string, idempotencyKey?: string) {
+  if (idempotencyKey === undefined) return undefined;
+  const trip = await db
+    .selectFrom('trips')
+    .select('id')
+    .where('driverId', '=', driverId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+  return trip?.id;
+}
+
+async function createTrip(
+  services: Services,
+  driverId: string,
+  newTrip: NewTrip,
+  idempotencyKey?: string,
+): Promise<string> {
+  const {priceCents, pickupNote, blockedSeats = []} = newTrip;
+  const now = services.clock.now();
+  const departAt = new Date(newTrip.departAt);
+  const origin = knownPlace(services, newTrip.originId, 'originId');
+  const dest = knownPlace(services, newTrip.destId, 'destId');
+  const route = findRoute(services, origin, dest, 'destId');
+  const car = (await listCars(services.db, driverId)).find(({id}) => id === newTrip.carId);
+  if (!car) throw invalid({carId: 'Choose one of your cars'});
+  refuseProblems({
+    departAt: departureProblem(departAt, now),
+    blockedSeats: blockedSeatsProblem(car.layout, blockedSeats),
+  });
+  await spendAllowance(services, POSTING, driverId);
+  const {suggestedPriceCents} = await suggestPrice(services, route);
+
+  return services.db.transaction().execute(async trx => {
+    await lockDriver(trx, driverId);
+    const twin = await postedBefore(trx, driverId, idempotencyKey);
+    if (twin) return twin;
+    const trip = await trx
+      .insertInto('trips')
+      .values({
+        driverId,
+        carId: car.id,
+        carModel: car.model,
+        carColor: car.color,
+        carLayout: car.layout,
+        routeId: await saveRoute(trx, {...route, stops: chosenStops(route.stops, newTrip)}),
+        originName: origin.name,
+        originLat: origin.lat,
+        originLng: origin.lng,
+        destName: dest.name,
+        destLat: dest.lat,
+        destLng: dest.lng,
+        departAt,
+        pickupNote,
+        priceCents,
+        suggestedPriceCents,
+        seatsFree: offeredSeats(car.layout, blockedSeats).length,
+        idempotencyKey,
+        createdAt: now,
+      })
+      .returning(['id', 'departAt'])
+      .executeTakeFirstOrThrow();
+    await trx
+      .insertInto('seats')
+      .values(unbookedSeats(car.layout, blockedSeats).map(seat => ({...seat, tripId: trip.id})))
+      .execute();
+    await scheduleTripDeadlines(trx, trip);
+    await announceTrip(trx, trip.id);
+    return trip.id;
+  });
+}
+
+/** Makes a double tap take turns, and keeps a trip from slipping past a suspension or deletion. */
+async function lockDriver(trx: Trx, driverId: string): Promise<void> {
+  const driver = await trx
+    .selectFrom('users')
+    .select(['payoutAccountId', 'suspendedAt', 'deletedAt'])
+    .where('id', '=', driverId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (driver.suspendedAt ?? driver.deletedAt) throw unauthenticated();
+  if (driver.payoutAccountId === null) {
+    throw forbidden('payout_account_required', 'Connect a payout account before you publish');
+  }
+}

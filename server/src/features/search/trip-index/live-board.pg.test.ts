@@ -1,0 +1,87 @@
+import {addDays} from '@carpool/core';
+import {sql} from 'kysely';
+import {beforeEach, expect, it, vi} from 'vitest';
+import {copyTrip, searchAs, searchUrl} from '../../../../test/searching';
+import {useWorld} from '../../../../test/use-world';
+import {createWorld} from '../../../../test/world';
+import {MAX_CHANGES} from './queries';
+
+const world = useWorld({postgres: true});
+let date = '2027-02-01';
+let rider, trip, db;
+
+beforeEach(async () => {
+  db = world.services.db;
+  date = addDays(date, 1);
+  rider = await world.student();
+  trip = await world.postTrip(await world.driver(), {departAt: `${date}T15:00:00Z`});
+});
+
+const search = (who = rider) => searchAs(world, who, 'Ithaca, NY', 'New York City', {date});
+const prices = async who => (await search(who)).trips.map(({priceCents}) => priceCents).sort();
+const reprice = (on, id, priceCents) =>
+  on.updateTable('trips').set({priceCents}).where('id', '=', id).execute();
+
+it("starts with the stored trips and sees another server's changes at once", async () => {
+  const other = await createWorld({databaseUrl: world.databaseUrl});
+  try {
+    const there = other.clientFor(rider.token);
+    expect(await prices(there)).toEqual([4000]);
+    await reprice(db, trip.id, 2000);
+    const options = {from: 'Cornell', departAt: trip.departAt, priceCents: 3000};
+    await world.postTrip(await world.driver(), options);
+    expect(await prices(there)).toEqual([2000, 3000]);
+  } finally {
+    await other.close();
+  }
+});
+
+it('takes in a transaction that commits after a later one, and none that rolls back', async () => {
+  const [second, third] = await copyTrip(db, trip.id, [{}, {}]);
+  const [slow, abandoned] = [
+    await db.startTransaction().execute(),
+    await db.startTransaction().execute(),
+  ];
+  await reprice(slow, trip.id, 1500);
+  await reprice(abandoned, third, 1600);
+  await reprice(db, second, 2000);
+  expect(await prices()).toEqual([2000, 4000, 4000]);
+  await slow.commit().execute();
+  await abandoned.rollback().execute();
+  expect(await prices()).toEqual([1500, 2000, 4000]);
+});
+
+it('shows each writer its own change while other searches are under way', async () => {
+  const ids = await copyTrip(db, trip.id, Array(6).fill({}));
+  await Promise.all(
+    ids.map(async id => {
+      for (let priceCents = 2000; priceCents < 2025; priceCents++) {
+        await reprice(db, id, priceCents);
+        const {trips} = await search();
+        expect(trips).toHaveLength(7);
+        expect(trips.find(match => match.id === id).priceCents).toBe(priceCents);
+      }
+    }),
+  );
+});
+
+it('loses no change when catching up fails part-way', async () => {
+  await search();
+  await copyTrip(db, trip.id, [{driverId: (await world.student()).id, priceCents: 2000}]);
+  vi.spyOn(world.services.log, 'error').mockImplementation(() => undefined);
+  await sql`alter table schools rename to schools_away`.execute(db);
+  const failed = await rider.get(searchUrl({origin: trip.origin.id, dest: trip.dest.id, date}));
+  await sql`alter table schools_away rename to schools`.execute(db);
+  expect(failed.status).toBe(500);
+  expect(await prices()).toEqual([2000, 4000]);
+});
+
+it('reads everything afresh after more changes than one catch-up takes', async () => {
+  await search();
+  await sql`
+    insert into trips
+    select copy.* from trips, generate_series(1, ${MAX_CHANGES + 10}) n,
+      json_populate_record(trips, json_build_object('id', md5(n::text))) copy
+    where trips.id = ${trip.id}`.execute(db);
+  expect((await search()).days[3].count).toBe(MAX_CHANGES + 11);
+});

@@ -1,0 +1,43 @@
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {sessionResumer, type Viewer} from '../../features/members/accounts/sessions';
+import type {Services} from '../services';
+import {unauthenticated} from './errors';
+import type {Awaiting} from './work-in-hand';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The signed-in student. On a public route, absent unless a valid token came. */
+    viewer: Viewer;
+  }
+  interface FastifyContextConfig {
+    public?: boolean;
+  }
+}
+
+/** Route options for the few routes that need no session. */
+export const PUBLIC = {config: {public: true}};
+
+export const bearerToken = (request: FastifyRequest): string | undefined =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+const needsSession = ({is404, routeOptions}: FastifyRequest) =>
+  !is404 && !routeOptions.config.public;
+
+/** On public routes too, so that a student's chat socket doesn't count against their network. */
+export function identifyViewers(app: FastifyInstance, services: Services, awaited: Awaiting): void {
+  const resumeSession = sessionResumer(services);
+  app.decorateRequest('viewer');
+  async function identify(request: FastifyRequest) {
+    const token = bearerToken(request);
+    const viewer = token && (await resumeSession(token));
+    if (viewer) request.viewer = viewer;
+  }
+  app.addHook('onRequest', awaited(identify));
+}
+
+/** Every route needs a session unless it opts out. */
+export function requireSessions(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, _reply, done) =>
+    done(needsSession(request) && !request.viewer ? unauthenticated() : undefined),
+  );
+}

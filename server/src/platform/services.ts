@@ -1,0 +1,32 @@
+import type {Logger} from 'pino';
+import type {Clock} from './clock';
+import type {Database, Db} from './db/database';
+import type {Geography} from '../geo/geography';
+import type {Mailer} from './mail/mailer';
+import type {Push} from '../features/notices/push';
+import type {PaymentGateway} from '../features/payments/gateway';
+import type {Secrets} from './secrets';
+
+export interface Settings {
+  mode: 'production' | 'demo' | 'stand-in';
+  /** Where students reach this server, with no trailing slash. */
+  publicUrl: string;
+  /** The rate behind suggested prices. */
+  centsPerMile: number;
+}
+
+export const DEFAULT_CENTS_PER_MILE = 15;
+
+/** Everything that logic needs from outside itself. */
+export interface Services {
+  settings: Settings;
+  database: Database;
+  db: Db;
+  clock: Clock;
+  secrets: Secrets;
+  geography: Geography;
+  gateway: PaymentGateway;
+  mailer: Mailer;
+  push: Push;
+  log: Logger;
+}
