@@ -50,14 +50,6 @@ export interface LocalNotification {
   path: string;
 }
 
-/** A view that slides sideways, over and over, between two offsets. */
-export interface SweepProps {
-  from: number;
-  to: number;
-  duration: number;
-  style: StyleProp<ViewStyle>;
-}
-
 export interface GradientProps {
   /** Runs from the top left corner to the bottom right. */
   colors: readonly string[];

@@ -1,6 +1,6 @@
 import {View, type DimensionValue} from 'react-native';
 import {useReducedMotion} from '../../device/reducedMotion';
-import {Sweep} from '../../device/Sweep';
+import {Shimmer} from './Shimmer';
 import {t} from '../../i18n';
 import {makeStyles, useTheme} from '../../theme';
 import {Card} from '../basics/Card';
@@ -41,7 +41,7 @@ export function SkeletonCards({count = 3}: {count?: number}) {
               <Skeleton width="65%" height={10} />
             </Stack>
           </Row>
-          {!still && <Sweep from={-120} to={480} duration={1200} style={styles.sweep} />}
+          {!still && <Shimmer from={-120} to={480} duration={1200} style={styles.shimmer} />}
         </Card>
       ))}
     </Stack>
@@ -49,12 +49,12 @@ export function SkeletonCards({count = 3}: {count?: number}) {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  sweep: {
+  shimmer: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     width: 40,
-    backgroundColor: colors.sweep,
-    boxShadow: `0 0 32px 32px ${colors.sweep}`,
+    backgroundColor: colors.shimmer,
+    boxShadow: `0 0 32px 32px ${colors.shimmer}`,
   },
 }));

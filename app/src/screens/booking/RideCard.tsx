@@ -4,7 +4,7 @@ import {formatStopDateTime} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
 import {makeStyles} from '../../theme';
-import {legStops, type Leg} from './stops';
+import {legStops, type Leg} from '../../components/ride/leg';
 
 interface Props extends Leg {
   seatNo?: number;

@@ -2,7 +2,7 @@ import type {Booking} from '@carpool/core';
 import {Text} from '../../components';
 import {useRedrawAtMidnight} from '../../hooks';
 import {makeStyles} from '../../theme';
-import {describeLeg} from '../booking/stops';
+import {describeLeg} from '../../components/ride/leg';
 
 /** Two people can share many rides, and each has its own thread. */
 export function RideLine({booking}: {booking: Booking}) {

@@ -1,7 +1,7 @@
 import {useRatingsOwedQuery} from '../../api/bookings';
 import {useRedrawAtMidnight, useRefetchOnFocus} from '../../hooks';
 import {RatingPrompt} from '../booking/RatingPrompt';
-import {describeLeg} from '../booking/stops';
+import {describeLeg} from '../../components/ride/leg';
 
 // More would push the trips themselves off the screen. The next ones follow as these are given.
 const MAX_PROMPTS = 2;

@@ -6,7 +6,7 @@ import {useAppNavigation} from '../../../routes/params';
 import {BookingChat} from '../BookingChat';
 import {RateButton, StarsGiven} from '../RatingPrompt';
 import {STATUS_LOOKS} from '../status';
-import {legStops} from '../stops';
+import {legStops} from '../../../components/ride/leg';
 import {CodeEntry} from './CodeEntry';
 
 function describeMoney(booking: Booking) {

@@ -1,13 +1,9 @@
-import {addDays, DRIVER_SEAT, type Directions, type Trip} from '@carpool/core';
+import {addDays, type Directions, type Trip} from '@carpool/core';
 import {today} from '../../../format/time';
 import type {TripDraft} from '../../../store/tripDraft';
+import {blockedSeatsOf} from '../blockedSeats';
 import {departureAt} from '../departure';
 import {priceText} from '../price/usePriceControl';
-
-export const blockedSeatsOf = ({seats}: Trip) =>
-  seats
-    .filter(({seatNo, state}) => state === 'blocked' && seatNo !== DRIVER_SEAT)
-    .map(({seatNo}) => seatNo);
 
 function nextWeekly(day: string, timeZone: string): string {
   let next = addDays(day, 7);

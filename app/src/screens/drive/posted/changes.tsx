@@ -7,7 +7,7 @@ import type {Departure} from '../../../store/tripDraft';
 import {departureAt, readDeparture} from '../departure';
 import {DepartureFields} from '../DepartureFields';
 import {PickupNoteField} from '../PickupNoteField';
-import {blockedSeatsOf} from '../post/draftFrom';
+import {blockedSeatsOf} from '../blockedSeats';
 import {PriceEditor} from '../price/PriceEditor';
 import {priceText} from '../price/usePriceControl';
 import {SeatBlocker} from '../SeatBlocker';

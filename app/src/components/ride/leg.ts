@@ -1,5 +1,5 @@
 import type {Stop, TripSummary} from '@carpool/core';
-import type {TimelineStop} from '../../components';
+import type {TimelineStop} from './RouteTimeline';
 import {formatDate, formatStopTime, placeLabel, routeLabel} from '../../format/time';
 import {t} from '../../i18n';
 

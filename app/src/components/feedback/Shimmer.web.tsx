@@ -1,9 +1,9 @@
 import {useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
-import type {SweepProps} from './types';
+import type {ShimmerProps} from './shimmerProps';
 
 // In a browser `Animated` renders at every frame, which slows whatever is being waited for.
-export function Sweep({from, to, duration, style}: SweepProps) {
+export function Shimmer({from, to, duration, style}: ShimmerProps) {
   const view = useRef<View & HTMLElement>(null);
   useLayoutEffect(() => {
     const loop = view.current?.animate(

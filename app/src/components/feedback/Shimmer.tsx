@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
 import {Animated} from 'react-native';
-import {nativeDriver, useAnimatedNumber} from '../components/basics/motion';
-import type {SweepProps} from './types';
+import {nativeDriver, useAnimatedNumber} from '../basics/motion';
+import type {ShimmerProps} from './shimmerProps';
 
-export function Sweep({from, to, duration, style}: SweepProps) {
+export function Shimmer({from, to, duration, style}: ShimmerProps) {
   const translateX = useAnimatedNumber(from);
   useEffect(() => {
     const loop = Animated.loop(
