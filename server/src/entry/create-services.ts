@@ -5,6 +5,7 @@ import {createLocalGateway} from '../features/payments/local-gateway';
 import {followCampuses} from '../features/members/schools/campuses';
 import {createSecrets} from '../platform/secrets';
 import type {Services} from '../platform/services';
+import {features} from './features';
 
 type Parts = Pick<Services, 'settings' | 'database' | 'clock' | 'mailer' | 'log'> & {
   secret: string;
@@ -21,6 +22,7 @@ export async function createServices({secret, ...parts}: Parts): Promise<Service
     geography: loadGeography(),
     gateway: createLocalGateway(db, parts.clock),
     push: createLocalPush(parts.log),
+    subscriptions: features.flatMap(({subscriptions = []}) => subscriptions),
   };
   await followCampuses(services);
   return services;

@@ -1,6 +1,7 @@
 import type {Logger} from 'pino';
 import type {Clock} from './clock';
 import type {Database, Db} from './db/database';
+import type {EventSubscription} from './events';
 import type {Geography} from '../geo/geography';
 import type {Mailer} from './mail/mailer';
 import type {Push} from '../features/notices/push';
@@ -29,4 +30,5 @@ export interface Services {
   mailer: Mailer;
   push: Push;
   log: Logger;
+  subscriptions: EventSubscription[];
 }

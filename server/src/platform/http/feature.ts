@@ -7,6 +7,7 @@ import type {
 } from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import type {DeadlineHandlers} from '../deadlines/runner';
+import type {EventSubscription} from '../events';
 import type {Services} from '../services';
 
 export type Api = FastifyInstance<
@@ -21,4 +22,5 @@ export type Api = FastifyInstance<
 export interface Feature {
   routes?(app: Api, services: Services): void | Promise<void>;
   deadlines?: DeadlineHandlers;
+  subscriptions?: EventSubscription[];
 }
