@@ -2,7 +2,7 @@ import {writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {format, resolveConfig} from 'prettier';
-import {geoFilePath, type GeoFileName} from '../../src/geo/places/geo-files';
+import {geoFilePath, type GeoFileName} from '../../src/geo/loading/geo-files';
 import {listingOf} from '../../src/geo/places/listing';
 import {packAccess} from '../../src/geo/roads/access-table';
 import {RoadNetwork} from '../../src/geo/roads/network';

@@ -3,7 +3,7 @@ import {LRUCache} from 'lru-cache';
 import type {Campus} from './places/campus-listing';
 import {Directory} from './places/directory';
 import {townList} from './places/place-list';
-import {cached, once} from './places/remember';
+import {cached, once} from './loading/cache';
 import {MAX_RESULTS, searchDirectory} from './places/search';
 import type {Point} from './roads/distance';
 import {placesByRoad, type NearbyPlace} from './roads/nearby';

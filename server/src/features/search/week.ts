@@ -1,7 +1,7 @@
 import {addDays, TIMES_OF_DAY, type TimeOfDay} from '@carpool/core';
 import {LRUCache} from 'lru-cache';
 import moment from 'moment-timezone';
-import {cached} from '../../geo/places/remember';
+import {cached} from '../../geo/loading/cache';
 
 export const DAYS_EITHER_SIDE = 3;
 export const DAYS_IN_STRIP = 2 * DAYS_EITHER_SIDE + 1;

@@ -5,6 +5,7 @@ import type {Access} from '../roads/streets';
 import {campusListing, type Campus} from './campus-listing';
 import type {Listing} from './listing';
 import {gazetteer, PlaceList, townAreas} from './place-list';
+import {hasZip} from './zips';
 
 /** Every listed place: the towns and airports that ship with the server, and a set of campuses. */
 export class Directory {
@@ -22,6 +23,11 @@ export class Directory {
 
   get(id: string): Place | undefined {
     return this.lists.find(list => list.positions.has(id))?.get(id)?.place;
+  }
+
+  /** A neighbourhood or census district, which has no ZIP code of its own. */
+  isDistrict(listing: Listing): boolean {
+    return listing.place.kind === 'town' && !hasZip(listing);
   }
 
   /** Places within straight-line `miles`, nearest first. */

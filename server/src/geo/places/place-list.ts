@@ -1,10 +1,10 @@
 import {AccessTable, packAccess, type AccessFile} from '../roads/access-table';
 import {PointIndex} from '../roads/point-index';
 import {accessAt, network} from '../roads/road-map';
-import {readGeoFile} from './geo-files';
+import {readGeoFile} from '../loading/geo-files';
 import {listingOf, type Listing, type PlaceRow} from './listing';
 import {NameIndex} from './name-index';
-import {once} from './remember';
+import {once} from '../loading/cache';
 
 /** A fixed list of places, with indexes that are built on first use. */
 export class PlaceList {

@@ -1,7 +1,7 @@
-import {readGeoFile} from './geo-files';
+import {readGeoFile} from '../loading/geo-files';
 import type {Listing} from './listing';
 import {townList} from './place-list';
-import {once} from './remember';
+import {once} from '../loading/cache';
 
 /** Each ZIP code with its town's position in the list of towns. */
 export type ZipsFile = [zip: number, town: number][];

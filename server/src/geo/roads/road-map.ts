@@ -1,6 +1,6 @@
 import {LRUCache} from 'lru-cache';
-import {readGeoFile} from '../places/geo-files';
-import {cached, once} from '../places/remember';
+import {readGeoFile} from '../loading/geo-files';
+import {cached, once} from '../loading/cache';
 import type {Point} from './distance';
 import {measureLandmarks} from './landmarks';
 import {RoadNetwork, type RoadsFile} from './network';

@@ -1,5 +1,5 @@
 import type {Directory} from '../places/directory';
-import {once} from '../places/remember';
+import {once} from '../loading/cache';
 import type {Path} from './path';
 import {network} from './road-map';
 import {MAX_MINUTES_OFF_ROUTE, StopFinder, type Stop} from './stop-finder';
@@ -17,7 +17,7 @@ const scratch = once(() => ({
 
 /** The places to stop at between a path's ends, in driving order. */
 export function stopsAlong(path: Path, directory: Directory): Stop[] {
-  return thinStops(withinDetour(path, directory), path);
+  return thinStops(withinDetour(path, directory), path, directory);
 }
 
 /**

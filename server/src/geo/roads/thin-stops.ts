@@ -1,5 +1,5 @@
+import type {Directory} from '../places/directory';
 import type {Listing} from '../places/listing';
-import {hasZip} from '../places/zips';
 import type {Progress} from './path';
 import type {Stop} from './stop-finder';
 
@@ -26,17 +26,17 @@ interface Candidate {
   size: number;
 }
 
-const fameOf = (listing: Listing) =>
-  listing.size * (listing.place.kind !== 'town' || hasZip(listing) ? 1 : DISTRICT_SHARE);
+const fameOf = (listing: Listing, directory: Directory) =>
+  listing.size * (directory.isDistrict(listing) ? DISTRICT_SHARE : 1);
 
 /** The most useful of the places on the way, spread along the drive, in driving order. */
-export function thinStops(stops: Stop[], whole: Progress): Stop[] {
+export function thinStops(stops: Stop[], whole: Progress, directory: Directory): Stop[] {
   const ranked = stops
     .filter(({miles}) => Math.min(miles, whole.miles - miles) >= MIN_SPACING_MILES)
     .filter(({minutes}) => minutes + 1 < whole.minutes)
     .map(stop => {
       const {listing, miles} = stop;
-      return {stop, miles, kind: KIND_ORDER[listing.place.kind], size: fameOf(listing)};
+      return {stop, miles, kind: KIND_ORDER[listing.place.kind], size: fameOf(listing, directory)};
     })
     .sort((a, b) => a.kind - b.kind || b.size - a.size || a.miles - b.miles);
   const kept: Candidate[] = [];
