@@ -22,7 +22,7 @@ const SLIMMING = [
 
 async function saveTemplate(file: string) {
   const pglite = await PGlite.create({initDbStartParams: ['--wal-segsize=1']});
-  await migrate(databaseOn(pglite).db);
+  await migrate(databaseOn(pglite));
   for (const statement of SLIMMING) await pglite.exec(statement);
   const dump = await pglite.dumpDataDir('none');
   await pglite.close();

@@ -128,6 +128,6 @@ const CHECK_SOME = {
 };
 
 /** The same for a few trips, given directly or by a booking, at a cost that ignores the rest. */
-export async function checkMoneyOf(database: Database, tripIds: string[], bookingIds: string[]) {
-  throwIfAny(await database.prepared(CHECK_SOME, [tripIds, bookingIds]));
+export async function checkMoneyOf(db: Database, tripIds: string[], bookingIds: string[]) {
+  throwIfAny(await db.prepared(CHECK_SOME, [tripIds, bookingIds]));
 }

@@ -36,8 +36,8 @@ export const TEST_START = new Date('2027-02-01T15:00:00Z');
 
 /** The whole server, with its clock held, and short ways to set a scene through its API. */
 export async function createWorld(options: StandInOptions = {}) {
-  const database = options.databaseUrl ? undefined : await openFreshDatabase();
-  const standIn = await createStandIn({database, ...options});
+  const db = options.databaseUrl ? undefined : await openFreshDatabase();
+  const standIn = await createStandIn({db, ...options});
   const {app, services, clock, workers} = standIn;
   clock.set(TEST_START);
 

@@ -35,9 +35,9 @@ describe.each(['PostgreSQL', 'PGlite'])('closing a server on %s', kind => {
         return hold(terms);
       });
     });
-    const {close} = world.services.database;
+    const {close} = world.services.db;
     let stored;
-    vi.spyOn(world.services.database, 'close').mockImplementation(async () => {
+    vi.spyOn(world.services.db, 'close').mockImplementation(async () => {
       stored = await db.selectFrom('bookings').select('status').execute();
       await close();
     });

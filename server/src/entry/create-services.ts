@@ -7,17 +7,16 @@ import {createSecrets} from '../platform/secrets';
 import type {Services} from '../platform/services';
 import {features} from './features';
 
-type Parts = Pick<Services, 'settings' | 'database' | 'clock' | 'mailer' | 'log'> & {
+type Parts = Pick<Services, 'settings' | 'db' | 'clock' | 'mailer' | 'log'> & {
   secret: string;
 };
 
 /** Migrates the database and wires up what every way of starting shares. */
 export async function createServices({secret, ...parts}: Parts): Promise<Services> {
-  const {db} = parts.database;
+  const {db} = parts;
   await migrate(db);
   const services: Services = {
     ...parts,
-    db,
     secrets: createSecrets(secret),
     geography: loadGeography(),
     gateway: createLocalGateway(db, parts.clock),

@@ -1,7 +1,7 @@
 import type {Logger} from 'pino';
 import type {Clock} from './clock';
-import type {Database, Db} from './db/database';
 import type {EventSubscription} from './events';
+import type {Database} from './db/database';
 import type {Geography} from '../geo/geography';
 import type {Mailer} from './mail/mailer';
 import type {Push} from '../features/notices/push';
@@ -21,8 +21,7 @@ export const DEFAULT_CENTS_PER_MILE = 15;
 /** Everything that logic needs from outside itself. */
 export interface Services {
   settings: Settings;
-  database: Database;
-  db: Db;
+  db: Database;
   clock: Clock;
   secrets: Secrets;
   geography: Geography;

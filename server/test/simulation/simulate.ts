@@ -25,7 +25,7 @@ interface Options {
  * checks what each step touched, and ends by checking everything. Gives a count of outcomes.
  */
 export async function simulate(world: World, {steps, seed, onProgress}: Options) {
-  const {db, database, clock} = world.services;
+  const {db, clock} = world.services;
   const dice = createDice(seed);
   const served = new Set<string>();
   const gateway = unreliableGateway(world.services.gateway, dice, served);
@@ -89,7 +89,7 @@ export async function simulate(world: World, {steps, seed, onProgress}: Options)
       const outcome = `${name}: ${await outcomeOf(act)}`;
       tally[outcome] = (tally[outcome] ?? 0) + 1;
       await checkMoneyOf(
-        database,
+        db,
         touched.map(({id}) => id),
         [...served],
       );

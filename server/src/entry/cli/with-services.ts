@@ -12,24 +12,24 @@ const noMailer: Mailer = {
   send: () => Promise.reject(new Error('A command only queues mail, for a server to send')),
 };
 
-async function printAnswer(answer: Promise<string>, database: Database) {
+async function printAnswer(answer: Promise<string>, db: Database) {
   try {
     console.log(await answer);
   } finally {
-    await database.close();
+    await db.close();
   }
 }
 
 /** Runs a command that needs nothing but the database. */
 export async function withDatabase(work: Work<Pick<Services, 'db' | 'clock'>>): Promise<void> {
   const log = createLog(process.stderr);
-  const database = await openDatabase(readSettings(databaseSettings).DATABASE_URL, log);
-  await printAnswer(work({db: database.db, clock: systemClock}), database);
+  const db = await openDatabase(readSettings(databaseSettings).DATABASE_URL, log);
+  await printAnswer(work({db, clock: systemClock}), db);
 }
 
 /** Runs a command that moves money or queues mail. */
 export async function withServices(work: Work<Services>): Promise<void> {
   const log = createLog(process.stderr);
   const services = await openServices(readSettings(ledgerSettings), noMailer, log);
-  await printAnswer(work(services), services.database);
+  await printAnswer(work(services), services.db);
 }

@@ -23,8 +23,8 @@ afterAll(() => {
 
 test('the demo runs on PostgreSQL, and posts more rides as days pass', async () => {
   const databaseUrl = await postgres.createDatabase();
-  const {db, close} = openPostgres(databaseUrl, pino({level: 'silent'}));
-  onTestFinished(close);
+  const db = openPostgres(databaseUrl, pino({level: 'silent'}));
+  onTestFinished(db.close);
   const trips = () => db.selectFrom('trips').select('id').execute();
   const intervals = vi.spyOn(globalThis, 'setInterval');
   onTestFinished(() => intervals.mockRestore());

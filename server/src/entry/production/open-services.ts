@@ -14,45 +14,45 @@ export const holdsSamples = async (db: Db): Promise<boolean> =>
     .length > 0;
 
 /** Closes the database if the work fails, so that the process can end. */
-export async function closingOnFailure<Result>(database: Database, work: () => Promise<Result>) {
+export async function closingOnFailure<Result>(db: Database, work: () => Promise<Result>) {
   try {
     return await work();
   } catch (error) {
-    await database.close();
+    await db.close();
     throw error;
   }
 }
 
 /** Connects and migrates. The caller closes it. */
 export function openDatabase(url: string, log: Logger): Promise<Database> {
-  const database = openPostgres(url, log);
-  return closingOnFailure(database, async () => {
-    await migrate(database.db);
-    if (await holdsSamples(database.db)) {
+  const db = openPostgres(url, log);
+  return closingOnFailure(db, async () => {
+    await migrate(db);
+    if (await holdsSamples(db)) {
       throw new Error('It holds sample users. Give production a database of its own.');
     }
-    return database;
+    return db;
   }).catch((cause: NodeJS.ErrnoException) => {
     const reason = cause.message || cause.code;
     throw new Error(`Cannot use the database at DATABASE_URL: ${reason}`, {cause});
   });
 }
 
-/** The caller closes `database`. */
+/** The caller closes `db`. */
 export async function openServices(
   settings: LedgerSettings & {CENTS_PER_MILE?: number},
   mailer: Mailer,
   log: Logger,
 ): Promise<Services> {
-  const database = await openDatabase(settings.DATABASE_URL, log);
-  return closingOnFailure(database, async () => {
+  const db = await openDatabase(settings.DATABASE_URL, log);
+  return closingOnFailure(db, async () => {
     const services = await createServices({
       settings: {
         mode: 'production',
         publicUrl: settings.PUBLIC_URL,
         centsPerMile: settings.CENTS_PER_MILE ?? DEFAULT_CENTS_PER_MILE,
       },
-      database,
+      db,
       secret: settings.SECRET,
       clock: systemClock,
       mailer,

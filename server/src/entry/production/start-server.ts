@@ -19,7 +19,7 @@ function warnOfRisks({PUBLIC_URL, TRUST_PROXY}: ProductionSettings, log: Logger)
 export async function startServer(settings: ProductionSettings, log: Logger, webRoot?: string) {
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const services = await openServices(settings, mailer, log);
-  return closingOnFailure(services.database, async () => {
+  return closingOnFailure(services.db, async () => {
     const app = await buildApp(services, {
       webRoot,
       trustProxy: settings.TRUST_PROXY,
@@ -39,7 +39,7 @@ export async function startServer(settings: ProductionSettings, log: Logger, web
         const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE);
         await Promise.all([app.close(), workers.stop()]);
         clearTimeout(cutOff);
-        await services.database.close();
+        await services.db.close();
       },
     };
   });

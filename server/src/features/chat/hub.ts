@@ -12,7 +12,7 @@ export async function createHub(services: Services) {
   const connections = new Set<Connection>();
   const bySubject = new Map<string, Set<Connection>>();
 
-  await services.database.listen('chat', {
+  await services.db.listen('chat', {
     onMessage: id => bySubject.get(id)?.forEach(({wake}) => wake()),
     onReconnect: () => connections.forEach(({wake}) => wake()),
   });

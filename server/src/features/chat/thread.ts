@@ -64,9 +64,9 @@ function whyClosed({booked, blocked, otherGone}: Standing, ended: boolean): Clos
   return otherGone ? 'unavailable' : null;
 }
 
-async function loadThread({database, clock}: Services, visitor: Visitor): Promise<Thread> {
+async function loadThread({db, clock}: Services, visitor: Visitor): Promise<Thread> {
   const {bookingId, viewerId, sessionHash} = visitor;
-  const [found] = await database.prepared<Standing>(FIND_STANDING, [
+  const [found] = await db.prepared<Standing>(FIND_STANDING, [
     bookingId,
     viewerId,
     sessionHash,

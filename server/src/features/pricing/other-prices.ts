@@ -19,13 +19,13 @@ const isAmong = (places: Place[], point: Point) =>
 
 /** What other drivers ask for the same drive on a day at its start, cheapest first. */
 export async function otherPrices(
-  {database, geography, clock}: Services,
+  {db, geography, clock}: Services,
   viewerId: string,
   {origin, dest, date}: {origin: Place; dest: Place; date: string},
 ): Promise<Directions['otherPrices']> {
   if (Math.abs(Date.parse(date) - clock.now().getTime()) > 2 * MAX_POSTING_LEAD) return [];
   const {from, to, keys} = corridorBetween(geography, origin, dest);
-  const rides = await database.prepared<{price: number; start: Point; finish: Point}>(
+  const rides = await db.prepared<{price: number; start: Point; finish: Point}>(
     RIDES_THAT_DAY,
     [
       keys,

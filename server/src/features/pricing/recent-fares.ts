@@ -47,12 +47,12 @@ const MEDIAN_FARE = {
 
 /** The median of what riders lately paid between these areas, either way, once enough drivers have. */
 export async function medianRecentFare(
-  {database, geography}: Services,
+  {db, geography}: Services,
   origin: Place,
   dest: Place,
 ) {
   const {from, to, keys} = corridorBetween(geography, origin, dest);
-  const [found] = await database.prepared<{median: number | null}>(MEDIAN_FARE, [
+  const [found] = await db.prepared<{median: number | null}>(MEDIAN_FARE, [
     keys,
     from.map(({id}) => id),
     to.map(({id}) => id),

@@ -119,7 +119,7 @@ it('makes as many queries for a page of 20 cards as for a page of one', async ()
   async function queriesFor(cards) {
     await search();
     const spies = [
-      vi.spyOn(world.services.database, 'prepared'),
+      vi.spyOn(world.services.db, 'prepared'),
       vi.spyOn(db.getExecutor(), 'executeQuery'),
     ];
     expect(await listed()).toHaveLength(cards);

@@ -27,14 +27,16 @@ export interface Subscription {
   onClose?(): Promise<void>;
 }
 
-export interface Database {
-  db: Db;
+export interface Driver {
   /** Rows keep the statement's own column names. */
   prepared<Row>(statement: PreparedStatement, values: unknown[]): Promise<Row[]>;
   /** Hears NOTIFY from every process on this database until it is closed. */
   listen(channel: string, subscription: Subscription): Promise<void>;
   close(): Promise<void>;
 }
+
+/** The query builder, with what only the driver can do. */
+export type Database = Db & Driver;
 
 const [INT8, NUMERIC, DATE] = [20, 1700, 1082];
 
@@ -45,8 +47,7 @@ export const columnParsers: Record<number, (text: string) => unknown> = {
   [DATE]: String,
 };
 
-export const queryBuilderOn = (pool: PostgresPool): Db =>
-  new Kysely<Tables>({
-    dialect: new PostgresDialect({pool}),
-    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
-  });
+export function createDatabase(pool: PostgresPool, driver: Driver): Database {
+  const plugins = [new CamelCasePlugin({maintainNestedObjectKeys: true})];
+  return Object.assign(new Kysely<Tables>({dialect: new PostgresDialect({pool}), plugins}), driver);
+}

@@ -18,7 +18,7 @@ async function sixStarters() {
   const url = await postgres.createDatabase();
   const databases = Array.from({length: 6}, () => openPostgres(url, pino({level: 'silent'})));
   onTestFinished(async () => void (await Promise.all(databases.map(({close}) => close()))));
-  return databases.map(({db}) => db);
+  return databases;
 }
 
 test('starting at once on an empty database applies each migration once', async () => {

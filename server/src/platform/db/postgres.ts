@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type {Logger} from 'pino';
-import {columnParsers, queryBuilderOn, type Database, type PreparedStatement} from './database';
+import {columnParsers, createDatabase, type Database, type PreparedStatement} from './database';
 import {createListener} from './postgres-listener';
 
 const TIMEOUTS = {
@@ -21,8 +21,7 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
   pool.on('error', err => log.warn({err}, 'Lost an idle database connection'));
   pool.on('connect', client => client.on('error', () => undefined));
   const listener = createListener(connection, log);
-  return {
-    db: queryBuilderOn(pool),
+  return createDatabase(pool, {
     prepared: async <Row>(statement: PreparedStatement, values: unknown[]) =>
       (await pool.query({...statement, values})).rows as Row[],
     listen: listener.listen,
@@ -30,5 +29,5 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
       await listener.close();
       await pool.end();
     },
-  };
+  });
 }

@@ -9,11 +9,11 @@ const camelCase = new CamelCasePlugin({maintainNestedObjectKeys: true});
  * since a migration that adds one would break a prepared `*`. Not for use inside a transaction.
  */
 export async function runPrepared<Row>(
-  database: Database,
+  db: Database,
   name: string,
   query: Compilable<Row>,
 ): Promise<Row[]> {
   const {sql: text, parameters, queryId} = query.compile();
-  const rows = await database.prepared<UnknownRow>({name, text}, [...parameters]);
+  const rows = await db.prepared<UnknownRow>({name, text}, [...parameters]);
   return (await camelCase.transformResult({queryId, result: {rows}})).rows as Row[];
 }

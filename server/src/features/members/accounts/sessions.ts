@@ -31,10 +31,10 @@ const FIND_SESSIONS = {
 type Session = Viewer & {tokenHash: string; stale: boolean};
 
 /** Gives a function that finds a token's student, and counts that as a use of the session. */
-export function sessionResumer({database, db, clock}: Services) {
+export function sessionResumer({db, clock}: Services) {
   const resumeAll = batched(async (tokenHashes: string[]) => {
     const now = clock.now();
-    const sessions = await database.prepared<Session>(FIND_SESSIONS, [
+    const sessions = await db.prepared<Session>(FIND_SESSIONS, [
       tokenHashes,
       shift(now, -SESSION_LIFE),
       shift(now, -MINUTE),

@@ -68,7 +68,7 @@ test('cancellations count booked trips, once each, for a year', async () => {
 
 test('twenty cards cost one query, as one card does', async () => {
   const students = await Promise.all(Array.from({length: 20}, () => world.student()));
-  const queries = vi.spyOn(world.services.database, 'prepared');
+  const queries = vi.spyOn(world.services.db, 'prepared');
   const ids = students.map(({id}) => id);
   expect((await loadCards(world.services, ids, 'viewer')).size).toBe(20);
   expect(queries).toHaveBeenCalledOnce();

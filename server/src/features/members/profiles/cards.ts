@@ -27,7 +27,7 @@ const latestWrittenReview = (db: Db) =>
 
 /** Full cards as one viewer sees them, in one query however many there are. */
 export async function loadCards(
-  {db, database, clock}: Services,
+  {db, clock}: Services,
   userIds: string[],
   viewerId: string,
 ): Promise<Map<string, PersonCard>> {
@@ -41,7 +41,7 @@ export async function loadCards(
       latestWrittenReview(db).as('latestReview'),
     ])
     .where('users.id', '=', sql<string>`any((select ${userIds}::text[])::text[])`);
-  const rows = await runPrepared(database, 'load-cards', query);
+  const rows = await runPrepared(db, 'load-cards', query);
   return new Map(
     rows.map(row => [
       row.id,

@@ -27,7 +27,7 @@ export async function loadMe(services: Services, userId: string): Promise<Me> {
   const query = selectPeople(services.db)
     .select(['email', 'emailVerified', 'dob', 'bio', 'payoutAccountId', 'yearConfirmedAt'])
     .where('users.id', '=', userId);
-  const [found] = await runPrepared(services.database, 'load-me', query);
+  const [found] = await runPrepared(services.db, 'load-me', query);
   if (!found) throw new Error(`No student has the id ${userId}`);
   const {payoutAccountId, yearConfirmedAt, ...me} = found;
   return {

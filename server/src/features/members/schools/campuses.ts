@@ -34,7 +34,7 @@ export async function followCampuses(services: Services): Promise<void> {
       .then(() => loadCampuses(services))
       .catch(err => services.log.error({err}, 'Could not reload campuses'));
   };
-  await services.database.listen('schools_changed', {
+  await services.db.listen('schools_changed', {
     onMessage: reload,
     onReconnect: reload,
     onClose: () => latest,

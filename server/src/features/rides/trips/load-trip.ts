@@ -37,7 +37,7 @@ export async function loadTrip(
   viewerId: string,
 ): Promise<Trip> {
   const [trip] = await runPrepared(
-    services.database,
+    services.db,
     'load-trip',
     services.db
       .selectFrom('trips')

@@ -70,17 +70,17 @@ const READ_TRIPS = {
     order by t.route_id, t.id limit ${TRIPS_PER_READ}`,
 };
 
-export async function readSnapshot({database}: Services): Promise<string> {
-  return (await database.prepared<{now: string}>(READ_SNAPSHOT, []))[0]!.now;
+export async function readSnapshot({db}: Services): Promise<string> {
+  return (await db.prepared<{now: string}>(READ_SNAPSHOT, []))[0]!.now;
 }
 
 /** What changed since a snapshot, and the blocks of those now searching, in one round trip. */
-export async function readNews({database}: Services, since: string, viewerIds: string[]) {
-  return (await database.prepared<News>(READ_NEWS, [since, viewerIds]))[0]!;
+export async function readNews({db}: Services, since: string, viewerIds: string[]) {
+  return (await db.prepared<News>(READ_NEWS, [since, viewerIds]))[0]!;
 }
 
-export const readOpenTrips = ({database}: Services, after: Omit<TripSlot, 'departAt'>) =>
-  database.prepared<OpenTrip>(READ_TRIPS, [after.routeId, after.id]);
+export const readOpenTrips = ({db}: Services, after: Omit<TripSlot, 'departAt'>) =>
+  db.prepared<OpenTrip>(READ_TRIPS, [after.routeId, after.id]);
 
 export const readRoutes = ({db}: Services, ids: number[]): Promise<RouteRow[]> =>
   db
