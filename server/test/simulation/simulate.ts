@@ -43,7 +43,7 @@ export async function simulate(world: World, {steps, seed, onProgress}: Options)
     Object.fromEntries(
       handlers.map(([kind, handle]) => [
         kind,
-        (_: unknown, id: string) => handle(services, id).catch(error => void failures.push(error)),
+        (_: unknown, id: never) => handle(services, id).catch(error => void failures.push(error)),
       ]),
     ),
   );

@@ -66,11 +66,7 @@ function whyClosed({booked, blocked, otherGone}: Standing, ended: boolean): Clos
 
 async function loadThread({db, clock}: Services, visitor: Visitor): Promise<Thread> {
   const {bookingId, viewerId, sessionHash} = visitor;
-  const [found] = await db.prepared<Standing>(FIND_STANDING, [
-    bookingId,
-    viewerId,
-    sessionHash,
-  ]);
+  const [found] = await db.prepared<Standing>(FIND_STANDING, [bookingId, viewerId, sessionHash]);
   if (!found) throw notFound('booking');
   if (!found.signedIn) throw unauthenticated();
   const closesAt = tripWindows(found.departAt).chatClosesAt;

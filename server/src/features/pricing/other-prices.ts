@@ -25,15 +25,12 @@ export async function otherPrices(
 ): Promise<Directions['otherPrices']> {
   if (Math.abs(Date.parse(date) - clock.now().getTime()) > 2 * MAX_POSTING_LEAD) return [];
   const {from, to, keys} = corridorBetween(geography, origin, dest);
-  const rides = await db.prepared<{price: number; start: Point; finish: Point}>(
-    RIDES_THAT_DAY,
-    [
-      keys,
-      startOfDay(date, origin.timeZone),
-      startOfDay(addDays(date, 1), origin.timeZone),
-      viewerId,
-    ],
-  );
+  const rides = await db.prepared<{price: number; start: Point; finish: Point}>(RIDES_THAT_DAY, [
+    keys,
+    startOfDay(date, origin.timeZone),
+    startOfDay(addDays(date, 1), origin.timeZone),
+    viewerId,
+  ]);
   const ridesAt = new Map<number, number>();
   for (const {price, start, finish} of rides) {
     if (isAmong(from, start) && isAmong(to, finish))

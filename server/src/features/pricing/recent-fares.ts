@@ -46,11 +46,7 @@ const MEDIAN_FARE = {
 };
 
 /** The median of what riders lately paid between these areas, either way, once enough drivers have. */
-export async function medianRecentFare(
-  {db, geography}: Services,
-  origin: Place,
-  dest: Place,
-) {
+export async function medianRecentFare({db, geography}: Services, origin: Place, dest: Place) {
   const {from, to, keys} = corridorBetween(geography, origin, dest);
   const [found] = await db.prepared<{median: number | null}>(MEDIAN_FARE, [
     keys,
@@ -61,7 +57,7 @@ export async function medianRecentFare(
 }
 
 /** Every hour, takes the fares that are no longer recent out of the tallies. */
-export async function forgetOldFares({db, clock}: Services, subjectId: string): Promise<void> {
+export async function forgetOldFares({db, clock}: Services, subjectId: 'all'): Promise<void> {
   const now = clock.now();
   const {rows} = await sql`
     delete from carried_fares where booking_id = any(array(

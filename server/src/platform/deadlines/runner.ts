@@ -1,15 +1,14 @@
 import {MINUTE, SECOND, shift} from '@carpool/core';
 import {sql} from 'kysely';
 import type {Services} from '../services';
+import type {DeadlineKind, DeadlinePayloads} from './kinds';
 
 /**
  * Handlers run outside any transaction, possibly late and, after a crash, again: each reads the
  * present state before it acts. One that throws is retried with backoff.
  */
-export type DeadlineHandlers = Record<
-  string,
-  (services: Services, subjectId: string) => Promise<void>
->;
+export type DeadlineHandlers = {[Kind in DeadlineKind]?: Handler<DeadlinePayloads[Kind]>};
+type Handler<Payload> = (services: Services, payload: Payload) => Promise<void>;
 
 export interface DeadlineRunner {
   /** Resolves once nothing that this process could claim is due. */
@@ -65,7 +64,7 @@ export function createDeadlineRunner(
       // A changed revision means that it was scheduled again meanwhile, and that stands.
       const unchanged = sql<boolean>`id = ${id} and revision = ${revision}`;
       try {
-        await handlers[kind]?.(services, subjectId);
+        await (handlers[kind as DeadlineKind] as Handler<string>)(services, subjectId);
         const deleted = await db.deleteFrom('deadlines').where(unchanged).executeTakeFirst();
         if (deleted.numDeletedRows > 0n) continue;
       } catch (err) {

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
+import type {DeadlineKind, DeadlinePayloads} from './kinds';
 
 /** Due whatever the clock says, and ahead of the dated work in its round. */
 export const AT_ONCE = new Date(0);
@@ -8,10 +9,10 @@ export const AT_ONCE = new Date(0);
  * Stores work in the caller's transaction, so that it exists exactly when its cause does.
  * A subject has one deadline of each kind: scheduling it again moves it.
  */
-export async function schedule(
+export async function schedule<Kind extends DeadlineKind>(
   db: Db,
-  kind: string,
-  subjectId: string,
+  kind: Kind,
+  subjectId: DeadlinePayloads[Kind],
   dueAt: Date,
 ): Promise<void> {
   await db
@@ -22,5 +23,17 @@ export async function schedule(
         .columns(['kind', 'subjectId'])
         .doUpdateSet({dueAt, failures: 0, revision: sql`deadlines.revision + 1`}),
     )
+    .execute();
+}
+
+export async function unschedule<Kind extends DeadlineKind>(
+  db: Db,
+  kind: Kind,
+  subjectId: DeadlinePayloads[Kind],
+): Promise<void> {
+  await db
+    .deleteFrom('deadlines')
+    .where('kind', '=', kind)
+    .where('subjectId', '=', subjectId)
     .execute();
 }

@@ -1,0 +1,27 @@
+type AlertId = string;
+type BookingId = string;
+type MailId = string;
+type NoticeId = string;
+type SealedAddress = string;
+type TripId = string;
+type UserId = string;
+
+/** Each kind of deadline, and its payload. The names are stored, so renaming one takes a migration. */
+export interface DeadlinePayloads {
+  'announce-trip': TripId;
+  complete_trip: TripId;
+  depart_trip: TripId;
+  'end-alert': AlertId;
+  end_thread: BookingId;
+  finish_deletion: UserId;
+  finish_suspension: UserId;
+  forget_old_fares: 'all';
+  push_notice: NoticeId;
+  retry_payouts: UserId;
+  send_mail: MailId;
+  send_reset_link: SealedAddress;
+  settle_booking: BookingId;
+  tidy_accounts: 'all';
+}
+
+export type DeadlineKind = keyof DeadlinePayloads;
