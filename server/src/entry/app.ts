@@ -16,7 +16,7 @@ import {REQUEST_LIMITS} from '../platform/http/request-limits';
 import {addSecurityHeaders} from '../platform/http/security-headers';
 import {compileSerializer} from '../platform/http/serializer';
 import {serveWebApp} from '../platform/http/web-app';
-import {awaitWorkOnClose} from '../platform/http/work-in-hand';
+import {drainOnClose} from '../platform/http/drain';
 import type {Services} from '../platform/services';
 
 export interface AppOptions {
@@ -44,7 +44,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   readJsonBodies(app);
-  const awaited = awaitWorkOnClose(app);
+  const track = drainOnClose(app);
   app.setNotFoundHandler(() => {
     throw notFound('page');
   });
@@ -66,7 +66,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
     done();
   });
   await options.extend?.(app);
-  identifyViewers(app, services, awaited);
+  identifyViewers(app, services, track);
   if (options.limitRates) await limitRates(app);
   requireSessions(app);
   for (const feature of features) await feature.routes?.(app, services);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {encodeCursor} from '../../src/platform/db/paging';
+import {encodeCursor} from '../../src/platform/http/paging';
 
 // prettier-ignore
 const TEXTS = [

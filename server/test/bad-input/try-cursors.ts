@@ -1,6 +1,6 @@
 import {SORTS} from '@carpool/core';
 import {inspect} from 'node:util';
-import {encodeCursor} from '../../src/platform/db/paging';
+import {encodeCursor} from '../../src/platform/http/paging';
 import {CALLS} from '../privacy/calls';
 import {setScene} from '../privacy/scene';
 import {TEST_START, type World} from '../world';

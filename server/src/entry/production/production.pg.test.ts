@@ -123,7 +123,7 @@ test('logs hold the path and the forwarded address, but no query or token', asyn
   expect(logged.join()).not.toMatch(/in-query|in-header/);
 });
 
-test('each address has its own allowance, which signed-out requests spend too', async () => {
+test('each address has its own quota, which signed-out requests spend too', async () => {
   const remaining = async (address: string) => {
     const {headers} = await fetch(`${server.address}/me`, {headers: {'x-forwarded-for': address}});
     return Number(headers.get('x-ratelimit-remaining'));

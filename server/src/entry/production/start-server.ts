@@ -1,7 +1,7 @@
 import type {Logger} from 'pino';
 import {buildApp} from '../app';
 import {createWorkers} from '../workers';
-import {SHUTDOWN_GRACE} from '../../platform/http/work-in-hand';
+import {SHUTDOWN_GRACE} from '../../platform/http/drain';
 import {addAppLinks} from './app-links';
 import {closingOnFailure, openServices} from './open-services';
 import type {ProductionSettings} from './settings';

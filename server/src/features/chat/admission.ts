@@ -1,6 +1,6 @@
 import {shift, TICKET_PREFIX} from '@carpool/core';
 import type {FastifyRequest} from 'fastify';
-import {spendAllowance} from '../../platform/http/allowance';
+import {spendQuota} from '../../platform/http/quota';
 import {bearerToken} from '../../platform/http/authentication';
 import {unauthenticated} from '../../platform/http/errors';
 import {hashToken, randomToken} from '../../platform/secrets';
@@ -19,7 +19,7 @@ export const visitorOf = (request: ThreadRequest): Visitor => ({
 export async function issueTicket(services: Services, visitor: Visitor): Promise<string> {
   const {db, clock} = services;
   const {bookingId, sessionHash} = visitor;
-  await spendAllowance(services, TICKETS_ISSUED, visitor.viewerId);
+  await spendQuota(services, TICKETS_ISSUED, visitor.viewerId);
   await loadOpenThread(services, visitor);
   const ticket = randomToken();
   const expiresAt = shift(clock.now(), TICKET_LIFE);

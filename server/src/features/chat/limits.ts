@@ -1,5 +1,5 @@
 import {MINUTE, SECOND} from '@carpool/core';
-import type {Allowance} from '../../platform/http/allowance';
+import type {Quota} from '../../platform/http/quota';
 
 export const MESSAGES_PER_PAGE = 50;
 /** Room for the longest message with every character escaped. */
@@ -13,14 +13,14 @@ export const MAX_UNSENT_BYTES = 1024 * 1024;
 export const TICKET_LIFE = 30 * SECOND;
 export const HANDSHAKE_TIMEOUT = 10 * SECOND;
 
-export const MESSAGES_SENT: Allowance = {
+export const MESSAGES_SENT: Quota = {
   name: 'chat-messages',
   limit: 120,
   window: MINUTE,
   message: "You're sending messages too fast. Wait a minute.",
 };
 
-export const TICKETS_ISSUED: Allowance = {
+export const TICKETS_ISSUED: Quota = {
   name: 'chat-tickets',
   limit: 120,
   window: MINUTE,

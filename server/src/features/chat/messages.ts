@@ -1,6 +1,6 @@
 import type {Message, MessagesQuery, SendEvent} from '@carpool/core';
 import type {Db} from '../../platform/db/database';
-import {spendAllowance} from '../../platform/http/allowance';
+import {spendQuota} from '../../platform/http/quota';
 import {invalid} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
 import {MESSAGES_PER_PAGE, MESSAGES_SENT} from './limits';
@@ -53,7 +53,7 @@ export async function storeMessage(services: Services, visitor: Visitor, event: 
   if (event.bookingId.toLowerCase() !== bookingId) {
     throw invalid({bookingId: 'This socket belongs to another booking'});
   }
-  await spendAllowance(services, MESSAGES_SENT, senderId);
+  await spendQuota(services, MESSAGES_SENT, senderId);
   const thread = await loadOpenThread(services, visitor);
   await services.db.transaction().execute(async trx => {
     await lockThread(trx, bookingId);

@@ -1,11 +1,11 @@
 import {DAY, type NewReport} from '@carpool/core';
 import type {Db} from '../../platform/db/database';
-import {spendAllowance, type Allowance} from '../../platform/http/allowance';
+import {spendQuota, type Quota} from '../../platform/http/quota';
 import {notFound} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
 import {checkSomeoneElse} from '../members/blocks/someone-else';
 
-const REPORTS: Allowance = {
+const REPORTS: Quota = {
   name: 'reports',
   limit: 10,
   window: DAY,
@@ -31,7 +31,7 @@ export async function fileReport(
   const {db, clock} = services;
   await checkSomeoneElse(db, reporterId, reportedId);
   if (report.bookingId) await checkSharedBooking(db, report.bookingId, [reporterId, reportedId]);
-  await spendAllowance(services, REPORTS, reporterId);
+  await spendQuota(services, REPORTS, reporterId);
   return db
     .insertInto('reports')
     .values({...report, reporterId, reportedId, createdAt: clock.now()})

@@ -2,7 +2,7 @@ import type {Notice, Notices} from '@carpool/core';
 import type {Selectable} from 'kysely';
 import * as z from 'zod';
 import type {Db} from '../../platform/db/database';
-import {decodeCursor, PAGE_SIZE, toPage} from '../../platform/db/paging';
+import {decodeCursor, PAGE_SIZE, toPage} from '../../platform/http/paging';
 import type {Tables} from '../../platform/db/tables';
 
 const MAX_COUNTED = 99;

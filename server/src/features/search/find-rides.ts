@@ -7,7 +7,7 @@ import {
   type Sort,
 } from '@carpool/core';
 import * as z from 'zod';
-import {decodeCursor, PAGE_SIZE, toPage} from '../../platform/db/paging';
+import {decodeCursor, PAGE_SIZE, toPage} from '../../platform/http/paging';
 import {toGap} from './best-pair';
 import type {Board} from './trip-index/board';
 import type {BoardView} from './trip-index/live-board';

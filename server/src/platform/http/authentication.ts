@@ -2,7 +2,7 @@ import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {sessionResumer, type Viewer} from '../../features/members/accounts/sessions';
 import type {Services} from '../services';
 import {unauthenticated} from './errors';
-import type {Awaiting} from './work-in-hand';
+import type {Tracker} from './drain';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -24,7 +24,7 @@ const needsSession = ({is404, routeOptions}: FastifyRequest) =>
   !is404 && !routeOptions.config.public;
 
 /** On public routes too, so that a student's chat socket doesn't count against their network. */
-export function identifyViewers(app: FastifyInstance, services: Services, awaited: Awaiting): void {
+export function identifyViewers(app: FastifyInstance, services: Services, track: Tracker): void {
   const resumeSession = sessionResumer(services);
   app.decorateRequest('viewer');
   async function identify(request: FastifyRequest) {
@@ -32,7 +32,7 @@ export function identifyViewers(app: FastifyInstance, services: Services, awaite
     const viewer = token && (await resumeSession(token));
     if (viewer) request.viewer = viewer;
   }
-  app.addHook('onRequest', awaited(identify));
+  app.addHook('onRequest', track(identify));
 }
 
 /** Every route needs a session unless it opts out. */

@@ -97,14 +97,14 @@ test("one student's flood stops that student, and nobody else at the address", a
   expect(await remainingFor('192.0.2.1')).toBe(SIGNED_OUT_REQUESTS_PER_NETWORK - 1);
 });
 
-test("a student's chat socket spends nothing of their network's allowance", async () => {
+test("a student's chat socket spends nothing of their network's quota", async () => {
   const {id, rider} = await bookedPair(world);
   const before = await remainingFor('127.0.0.1');
   (await openChat(app.listeningOrigin, id, rider)).socket.terminate();
   expect(await remainingFor('127.0.0.1')).toBe(before - 1);
 });
 
-test('a made-up token, a claimed address or another of one /64 earns no new allowance', async () => {
+test('a made-up token, a claimed address or another of one /64 earns no new quota', async () => {
   const first = await remainingFor('2001:db8::1');
   expect(await remainingFor('2001:db8::1', {authorization: 'Bearer made-up'})).toBe(first - 1);
   expect(await remainingFor('2001:db8::1', {'x-forwarded-for': '192.0.2.9'})).toBe(first - 2);

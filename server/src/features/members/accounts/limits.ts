@@ -1,5 +1,5 @@
 import {HOUR, MINUTE} from '@carpool/core';
-import {restoreAllowance, spendAllowance, type Allowance} from '../../../platform/http/allowance';
+import {resetQuota, spendQuota, type Quota} from '../../../platform/http/quota';
 import {networkOf} from '../../../platform/http/rate-limits';
 import type {Services} from '../../../platform/services';
 
@@ -7,7 +7,7 @@ import type {Services} from '../../../platform/services';
  * A limit on what can be tried against one e-mail address, whether or not it has an account.
  * One network address can't use up the whole, so a lone stranger locks nobody else out.
  */
-interface AccountLimit extends Allowance {
+interface AccountLimit extends Quota {
   limitPerCaller: number;
   /** For all e-mail addresses together: room for a campus that joins on one day. */
   limitPerNetwork: number;
@@ -37,16 +37,16 @@ const BUSY_NETWORK = 'Too many tries from your network. Try again later, or use 
 
 export async function spendTry(services: Services, whole: AccountLimit, key: string, ip: string) {
   const network = networkOf(ip);
-  await spendAllowance(services, {...whole, limit: whole.limitPerCaller}, `${key} ${network}`);
-  await spendAllowance(
+  await spendQuota(services, {...whole, limit: whole.limitPerCaller}, `${key} ${network}`);
+  await spendQuota(
     services,
     {...whole, limit: whole.limitPerNetwork, message: BUSY_NETWORK},
     network,
   );
-  await spendAllowance(services, whole, key);
+  await spendQuota(services, whole, key);
 }
 
 export async function forgiveGuesses(services: Services, key: string, ip: string) {
-  await restoreAllowance(services, PASSWORD_GUESSES, `${key} ${networkOf(ip)}`);
-  await restoreAllowance(services, PASSWORD_GUESSES, key);
+  await resetQuota(services, PASSWORD_GUESSES, `${key} ${networkOf(ip)}`);
+  await resetQuota(services, PASSWORD_GUESSES, key);
 }

@@ -9,7 +9,7 @@ import {
 import multipart from '@fastify/multipart';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import * as z from 'zod';
-import {spendAllowance, type Allowance} from '../../../platform/http/allowance';
+import {spendQuota, type Quota} from '../../../platform/http/quota';
 import {PUBLIC} from '../../../platform/http/authentication';
 import {ApiError, invalid} from '../../../platform/http/errors';
 import type {Api} from '../../../platform/http/feature';
@@ -21,7 +21,7 @@ import {preparePhoto} from './prepare-photo';
 
 const NO_PHOTO = 'Send the photo as the multipart file field "photo"';
 
-const UPLOADS: Allowance = {
+const UPLOADS: Quota = {
   name: 'photo-upload',
   limit: 20,
   window: HOUR,
@@ -67,7 +67,7 @@ export async function addPhotoRoutes(app: Api, services: Services): Promise<void
       },
     },
     async (request, reply) => {
-      await spendAllowance(services, UPLOADS, request.viewer.id);
+      await spendQuota(services, UPLOADS, request.viewer.id);
       return setPhoto(request.viewer.id, await preparePhoto(await readUpload(request, reply)));
     },
   );

@@ -1,6 +1,6 @@
 import type {Payouts} from '@carpool/core';
 import * as z from 'zod';
-import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/db/paging';
+import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 import type {Services} from '../../../platform/services';
 
 /** Newest first. */

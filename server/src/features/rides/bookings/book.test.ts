@@ -9,7 +9,7 @@ import {
   subjectsFor,
 } from '../../../../test/money-scene';
 import {useMoneyWorld} from '../../../../test/use-money-world';
-import {spendAllowance} from '../../../platform/http/allowance';
+import {spendQuota} from '../../../platform/http/quota';
 import {CARD_ATTEMPTS} from './cards';
 
 const world = useMoneyWorld();
@@ -153,7 +153,7 @@ test('a card number or unknown token is refused before anything is stored', asyn
 test('payment attempts are limited for each student, by the hour', async () => {
   const {pay, rider} = await postedScene(world);
   for (let used = 0; used < CARD_ATTEMPTS.limit; used++) {
-    await spendAllowance(world.services, CARD_ATTEMPTS, rider.id);
+    await spendQuota(world.services, CARD_ATTEMPTS, rider.id);
   }
   expect(await pay()).toMatchObject(refusal(429, 'rate_limited'));
   await world.advance(CARD_ATTEMPTS.window);

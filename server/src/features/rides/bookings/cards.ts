@@ -1,5 +1,5 @@
 import {HOUR} from '@carpool/core';
-import {spendAllowance, type Allowance} from '../../../platform/http/allowance';
+import {spendQuota, type Quota} from '../../../platform/http/quota';
 import {ApiError, conflict, invalid} from '../../../platform/http/errors';
 import {beginOperation, pendingOperation} from '../../payments/operations';
 import {settleBooking} from '../../payments/settle';
@@ -8,7 +8,7 @@ import {withBooking} from './locked';
 import {requireRole} from './rules';
 
 /** Far above what booking takes, and far below what testing stolen cards needs. */
-export const CARD_ATTEMPTS: Allowance = {
+export const CARD_ATTEMPTS: Quota = {
   name: 'card-attempts',
   limit: 100,
   window: HOUR,
@@ -23,7 +23,7 @@ export async function acceptCard(services: Services, riderId: string, cardToken:
   if (!services.gateway.isCardToken(cardToken)) {
     throw invalid({cardToken: "We can't use that card. Enter it again."});
   }
-  await spendAllowance(services, CARD_ATTEMPTS, riderId);
+  await spendQuota(services, CARD_ATTEMPTS, riderId);
   return services.secrets.seal(cardToken);
 }
 

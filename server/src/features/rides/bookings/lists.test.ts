@@ -2,7 +2,7 @@ import {DAY} from '@carpool/core';
 import {expect, test, vi} from 'vitest';
 import {bookedScene} from '../../../../test/money-scene';
 import {useMoneyWorld} from '../../../../test/use-money-world';
-import {encodeCursor, PAGE_SIZE} from '../../../platform/db/paging';
+import {encodeCursor, PAGE_SIZE} from '../../../platform/http/paging';
 
 const world = useMoneyWorld();
 

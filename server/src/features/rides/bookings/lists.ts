@@ -8,7 +8,7 @@ import {
 } from '@carpool/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
-import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/db/paging';
+import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 import {forbidden, notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {toBookings} from './load';

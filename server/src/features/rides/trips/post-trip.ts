@@ -12,7 +12,7 @@ import {announceTrip} from '../../alerts/announce-trip';
 import {scheduleTripDeadlines} from '../bookings/trip-deadlines';
 import {listCars} from '../cars/garage';
 import type {Db, Trx} from '../../../platform/db/database';
-import {spendAllowance, type Allowance} from '../../../platform/http/allowance';
+import {spendQuota, type Quota} from '../../../platform/http/quota';
 import {forbidden, invalid, unauthenticated} from '../../../platform/http/errors';
 import {knownPlace} from '../../places/known-place';
 import {suggestPrice} from '../../pricing/suggest-price';
@@ -22,7 +22,7 @@ import {findRoute} from './find-route';
 import {loadTrip} from './load-trip';
 import {refuseProblems} from './refuse-problems';
 
-const POSTING: Allowance = {
+const POSTING: Quota = {
   name: 'post-trip',
   limit: 200,
   window: DAY,
@@ -71,7 +71,7 @@ async function createTrip(
     departAt: departureProblem(departAt, now),
     blockedSeats: blockedSeatsProblem(car.layout, blockedSeats),
   });
-  await spendAllowance(services, POSTING, driverId);
+  await spendQuota(services, POSTING, driverId);
   const {suggestedPriceCents} = await suggestPrice(services, route);
 
   return services.db.transaction().execute(async trx => {

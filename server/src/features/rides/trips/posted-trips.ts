@@ -1,7 +1,7 @@
 import {shift, tripWindows, type PeriodQuery, type Place, type PostedTrips} from '@carpool/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
-import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/db/paging';
+import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 import type {Services} from '../../../platform/services';
 import {isPaidFor} from './load-trip';
 import {SUMMARY_COLUMNS, toTripSummary} from './summary';

@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import {invalid} from '../http/errors';
+import {invalid} from './errors';
 
 export const PAGE_SIZE = 20;
 

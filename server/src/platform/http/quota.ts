@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import type {Services} from '../services';
 import {tooFast} from './errors';
 
-export interface Allowance {
+export interface Quota {
   name: string;
   limit: number;
   /** Milliseconds. */
@@ -11,19 +11,19 @@ export interface Allowance {
   message: string;
 }
 
-const keyOf = ({secrets}: Services, {name}: Allowance, subject: string) =>
+const keyOf = ({secrets}: Services, {name}: Quota, subject: string) =>
   secrets.keyedHash(name, subject);
 
 /** Counts one use, across all server processes. Call it outside a transaction. */
-export async function spendAllowance(services: Services, allowance: Allowance, subject: string) {
+export async function spendQuota(services: Services, quota: Quota, subject: string) {
   const now = services.clock.now();
   const lapsed = sql`allowances.resets_at <= ${now}`;
   const {used, resetsAt} = await services.db
     .insertInto('allowances')
     .values({
-      key: keyOf(services, allowance, subject),
+      key: keyOf(services, quota, subject),
       used: 1,
-      resetsAt: shift(now, allowance.window),
+      resetsAt: shift(now, quota.window),
     })
     .onConflict(existing =>
       existing.column('key').doUpdateSet({
@@ -33,12 +33,12 @@ export async function spendAllowance(services: Services, allowance: Allowance, s
     )
     .returning(['used', 'resetsAt'])
     .executeTakeFirstOrThrow();
-  if (used > allowance.limit) throw tooFast(allowance.message, resetsAt.getTime() - now.getTime());
+  if (used > quota.limit) throw tooFast(quota.message, resetsAt.getTime() - now.getTime());
 }
 
-export async function restoreAllowance(services: Services, allowance: Allowance, subject: string) {
+export async function resetQuota(services: Services, quota: Quota, subject: string) {
   await services.db
     .deleteFrom('allowances')
-    .where('key', '=', keyOf(services, allowance, subject))
+    .where('key', '=', keyOf(services, quota, subject))
     .execute();
 }

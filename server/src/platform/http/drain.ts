@@ -9,12 +9,12 @@ const CHECK_INTERVAL = 20;
  * Fastify's `close` waits for connections, but a request whose caller has left runs on without one,
  * and would find the database closed. This waits for every route, and for hooks passed through the result.
  */
-export function awaitWorkOnClose(app: FastifyInstance) {
+export function drainOnClose(app: FastifyInstance) {
   let running = 0;
   let giveUpAt = 0;
   const ended = () => void (running -= 1);
 
-  const awaited = <This, Args extends unknown[], Result>(
+  const track = <This, Args extends unknown[], Result>(
     step: (this: This, ...args: Args) => Result,
   ) =>
     function (this: This, ...args: Args): Result {
@@ -27,14 +27,14 @@ export function awaitWorkOnClose(app: FastifyInstance) {
     };
 
   app.addHook('onRoute', route => {
-    route.handler = awaited(route.handler);
-    if (typeof route.preHandler === 'function') route.preHandler = awaited(route.preHandler);
+    route.handler = track(route.handler);
+    if (typeof route.preHandler === 'function') route.preHandler = track(route.preHandler);
   });
   app.addHook('preClose', async () => void (giveUpAt = performance.now() + SHUTDOWN_GRACE));
   app.addHook('onClose', async () => {
     while (running > 0 && performance.now() < giveUpAt) await sleep(CHECK_INTERVAL);
   });
-  return awaited;
+  return track;
 }
 
-export type Awaiting = ReturnType<typeof awaitWorkOnClose>;
+export type Tracker = ReturnType<typeof drainOnClose>;
