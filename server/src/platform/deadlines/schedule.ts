@@ -5,6 +5,22 @@ import type {DeadlineKind, DeadlinePayloads} from './kinds';
 /** Due whatever the clock says, and ahead of the dated work in its round. */
 export const AT_ONCE = new Date(0);
 
+/** `schedule` as a write, for `writeTogether`. */
+export const scheduleWrite = <Kind extends DeadlineKind>(
+  db: Db,
+  kind: Kind,
+  subjectId: DeadlinePayloads[Kind],
+  dueAt: Date,
+) =>
+  db
+    .insertInto('deadlines')
+    .values({kind, subjectId, dueAt})
+    .onConflict(existing =>
+      existing
+        .columns(['kind', 'subjectId'])
+        .doUpdateSet({dueAt, failures: 0, revision: sql`deadlines.revision + 1`}),
+    );
+
 /**
  * Stores work in the caller's transaction, so that it exists exactly when its cause does.
  * A subject has one deadline of each kind: scheduling it again moves it.
@@ -15,15 +31,7 @@ export async function schedule<Kind extends DeadlineKind>(
   subjectId: DeadlinePayloads[Kind],
   dueAt: Date,
 ): Promise<void> {
-  await db
-    .insertInto('deadlines')
-    .values({kind, subjectId, dueAt})
-    .onConflict(existing =>
-      existing
-        .columns(['kind', 'subjectId'])
-        .doUpdateSet({dueAt, failures: 0, revision: sql`deadlines.revision + 1`}),
-    )
-    .execute();
+  await scheduleWrite(db, kind, subjectId, dueAt).execute();
 }
 
 export async function unschedule<Kind extends DeadlineKind>(

@@ -1,18 +1,22 @@
+import {randomUUID} from 'node:crypto';
 import type {Db} from '../db/database';
+import {writeTogether, type Write} from '../db/write-together';
 import type {DeadlineHandlers} from '../deadlines/runner';
-import {AT_ONCE, schedule} from '../deadlines/schedule';
+import {AT_ONCE, scheduleWrite} from '../deadlines/schedule';
 import type {Services} from '../services';
 import {NoSuchMailbox, type Mail} from './mailer';
 
 /** Mail waits in the database until it is sent: sealed, since its links sign people in. */
-export async function queueMail({secrets}: Services, db: Db, mail: Mail): Promise<void> {
-  const {id} = await db
-    .insertInto('outbox')
-    .values({sealedMail: secrets.seal(JSON.stringify(mail))})
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await schedule(db, 'send_mail', id, AT_ONCE);
+export function mailWrites({secrets}: Services, db: Db, mail: Mail): Write[] {
+  const id = randomUUID();
+  return [
+    db.insertInto('outbox').values({id, sealedMail: secrets.seal(JSON.stringify(mail))}),
+    scheduleWrite(db, 'send_mail', id, AT_ONCE),
+  ];
 }
+
+export const queueMail = (services: Services, db: Db, mail: Mail): Promise<void> =>
+  writeTogether(db, mailWrites(services, db, mail));
 
 export const mailDeadlines: DeadlineHandlers = {
   async send_mail({db, mailer, secrets, log}, id) {
