@@ -25,7 +25,7 @@ export const priceBand = (suggestedPriceCents: number): PriceBand => ({
 export const isGoodPrice = (priceCents: number, suggestedPriceCents: number): boolean =>
   priceCents < priceBand(suggestedPriceCents).lowCents;
 
-const toWholeDollars = (cents: number) => Math.round(cents / 100) * 100;
+export const toWholeDollars = (cents: number) => Math.round(cents / 100) * 100;
 
 /** The miles at the rate in whole dollars, and the end of the range that overruled them, if any. */
 export function priceByDistance(miles: number, centsPerMile: number) {

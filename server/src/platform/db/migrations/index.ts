@@ -14,6 +14,7 @@ import operator from './014-operator';
 import secret from './015-secret';
 import history from './018-history';
 import cars from './020-cars';
+import tripOptions from './021-trip-options';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -33,4 +34,5 @@ export const migrations: Record<string, string> = {
   '015-secret': secret,
   '018-history': history,
   '020-cars': cars,
+  '021-trip-options': tripOptions,
 };

@@ -13,6 +13,7 @@ export interface RouteTables {
     stops: JSONColumnType<RouteStop[]>;
     stopIds: GeneratedAlways<string[]>;
     stopMinutes: GeneratedAlways<number[]>;
+    stopMiles: GeneratedAlways<number[]>;
     endPlaces: GeneratedAlways<[Place, Place]>;
   };
 }

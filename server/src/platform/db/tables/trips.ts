@@ -1,4 +1,4 @@
-import type {Layout, Seat, TripStatus} from '@carpool/core';
+import type {Layout, Luggage, Seat, TripStatus} from '@carpool/core';
 import type {Generated} from 'kysely';
 
 export interface TripTables {
@@ -29,6 +29,9 @@ export interface TripTables {
     priceCents: number;
     /** The suggestion when the price was last set: what "Good price" is measured against. */
     suggestedPriceCents: number;
+    partWayFares: Generated<boolean>;
+    /** Null when the driver hasn't said. */
+    luggage: Luggage | null;
     seatsFree: number;
     status: Generated<TripStatus>;
     idempotencyKey: string | null;

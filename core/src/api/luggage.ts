@@ -1,0 +1,4 @@
+import * as z from 'zod';
+import {LUGGAGE} from '../rules/luggage';
+
+export const luggageSchema = z.enum(LUGGAGE, `Choose ${LUGGAGE.join(', ')}`);

@@ -1,0 +1,7 @@
+/** The most that each rider may bring, smallest first. */
+export const LUGGAGE = ['backpack', 'carry_on', 'suitcase'] as const;
+export type Luggage = (typeof LUGGAGE)[number];
+
+/** A trip that says nothing about luggage promises room for none. */
+export const hasRoomFor = (allowed: Luggage | null, wanted: Luggage): boolean =>
+  allowed !== null && LUGGAGE.indexOf(allowed) >= LUGGAGE.indexOf(wanted);
