@@ -5,6 +5,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import {viewerFinder} from '../features/members';
 import {features} from './features';
 import {identifyViewers, PUBLIC, requireSessions} from '../platform/http/authentication';
 import {sendError} from '../platform/http/error-handler';
@@ -66,7 +67,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
     done();
   });
   await options.extend?.(app);
-  identifyViewers(app, services, track);
+  identifyViewers(app, viewerFinder(services), track);
   if (options.limitRates) await limitRates(app);
   requireSessions(app);
   for (const feature of features) await feature.routes?.(app, services);

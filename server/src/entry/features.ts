@@ -1,4 +1,4 @@
-import {accounts} from '../features/members/accounts';
+import {accounts, blocks, profiles} from '../features/members';
 import {alerts} from '../features/alerts';
 import {bookings} from '../features/rides/bookings';
 import {cars} from '../features/rides/cars';
@@ -6,12 +6,11 @@ import {chat} from '../features/chat';
 import {health} from './health';
 import type {Feature} from '../platform/http/feature';
 import {notices} from '../features/notices';
-import {people} from '../features/members/profiles';
 import {payments} from '../features/payments';
 import {payouts} from '../features/payments/payouts';
 import {placeSearch} from '../features/places';
 import {ratings} from '../features/ratings';
-import {safety} from '../features/moderation';
+import {moderation} from '../features/moderation';
 import {pricing} from '../features/pricing';
 import {search} from '../features/search';
 import {trips} from '../features/rides/trips';
@@ -20,12 +19,13 @@ import {trips} from '../features/rides/trips';
 export const features: Feature[] = [
   health,
   accounts,
-  safety,
+  moderation,
   placeSearch,
   bookings,
   payments,
   payouts,
-  people,
+  profiles,
+  blocks,
   ratings,
   cars,
   trips,

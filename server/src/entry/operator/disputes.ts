@@ -1,9 +1,9 @@
 import {emailKey, formatMoney, idSchema} from '@carpool/core';
-import {findAccount} from '../../features/members/accounts/find-account';
+import {findAccount, reinstateUser} from '../../features/members';
 import {refundBooking} from '../../features/rides/bookings/operator-refund';
 import {notFound} from '../../platform/http/errors';
-import {hideRating} from '../../features/ratings/hide-rating';
-import {reinstateUser, suspendUser} from '../../features/moderation/suspension';
+import {hideRating} from '../../features/ratings';
+import {suspendUser} from '../../features/moderation';
 import type {Services} from '../../platform/services';
 
 /** A deleted account has no address left, so its id serves too. */

@@ -5,7 +5,8 @@ import {accountCalls, newAddress, PASSWORD} from '../../../test/accounts';
 import {useWorld} from '../../../test/use-world';
 import type {Student} from '../../../test/world';
 import {hashPassword} from '../members/accounts/passwords';
-import {reinstateUser, suspendUser} from './suspension';
+import {reinstateUser} from '../members';
+import {suspendUser} from './suspension';
 
 const world = useWorld();
 const {join, signUp, signIn, mailedToken} = accountCalls(world);

@@ -2,7 +2,7 @@ import {formatMoney} from '@carpool/core';
 import type {Db} from '../../platform/db/database';
 import {conflict} from '../../platform/http/errors';
 
-/** Once an account is gone, nobody is left to mend a payout that the bank refuses. */
+/** Once an account is gone, nobody is left to fix a payout that the bank refuses. */
 export async function checkNothingOwed(db: Db, driverId: string, now: Date): Promise<void> {
   const unpaid = await db
     .selectFrom('payouts')

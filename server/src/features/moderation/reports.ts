@@ -3,7 +3,7 @@ import type {Db} from '../../platform/db/database';
 import {spendQuota, type Quota} from '../../platform/http/quota';
 import {notFound} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
-import {checkSomeoneElse} from '../members/blocks/someone-else';
+import {checkOtherUser} from '../members';
 
 const REPORTS: Quota = {
   name: 'reports',
@@ -29,7 +29,7 @@ export async function fileReport(
   {userId: reportedId, ...report}: NewReport,
 ) {
   const {db, clock} = services;
-  await checkSomeoneElse(db, reporterId, reportedId);
+  await checkOtherUser(db, reporterId, reportedId);
   if (report.bookingId) await checkSharedBooking(db, report.bookingId, [reporterId, reportedId]);
   await spendQuota(services, REPORTS, reporterId);
   return db

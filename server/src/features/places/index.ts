@@ -1,6 +1,6 @@
 import {placesQuerySchema, placesSchema} from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
-import {campusOf} from '../members/schools/campuses';
+import {campusOf} from '../members';
 
 export const placeSearch: Feature = {
   routes(app, services) {

@@ -1,5 +1,6 @@
 import {newRatingSchema, ratingSchema} from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
+import {forgetComments} from './forget';
 import {rateBooking} from './rate-booking';
 
 export {hideRating} from './hide-rating';
@@ -20,4 +21,5 @@ export const ratings: Feature = {
         reply.status(201).send(await rateBooking(services, viewer.id, body)),
     );
   },
+  subscriptions: [forgetComments],
 };

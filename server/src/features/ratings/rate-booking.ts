@@ -2,7 +2,7 @@ import {firstName, isRatingOpen, type NewRating, type Rating} from '@carpool/cor
 import type {Db} from '../../platform/db/database';
 import {conflict, notFound} from '../../platform/http/errors';
 import {notify} from '../notices/notify';
-import {selectPeople} from '../members/profiles/person';
+import {selectPeople} from '../members';
 import type {Services} from '../../platform/services';
 
 async function findOwnBooking(db: Db, bookingId: string, userId: string) {

@@ -1,8 +1,13 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import {sessionResumer, type Viewer} from '../../features/members/accounts/sessions';
-import type {Services} from '../services';
 import {unauthenticated} from './errors';
 import type {Tracker} from './drain';
+
+export interface Viewer {
+  id: string;
+  schoolId: string;
+}
+
+export type FindViewer = (token: string) => Promise<Viewer | undefined>;
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -24,12 +29,15 @@ const needsSession = ({is404, routeOptions}: FastifyRequest) =>
   !is404 && !routeOptions.config.public;
 
 /** On public routes too, so that a student's chat socket doesn't count against their network. */
-export function identifyViewers(app: FastifyInstance, services: Services, track: Tracker): void {
-  const resumeSession = sessionResumer(services);
+export function identifyViewers(
+  app: FastifyInstance,
+  findViewer: FindViewer,
+  track: Tracker,
+): void {
   app.decorateRequest('viewer');
   async function identify(request: FastifyRequest) {
     const token = bearerToken(request);
-    const viewer = token && (await resumeSession(token));
+    const viewer = token && (await findViewer(token));
     if (viewer) request.viewer = viewer;
   }
   app.addHook('onRequest', track(identify));

@@ -13,7 +13,7 @@ export async function rememberAddress(services: Services, db: Db, userId: string
 }
 
 /** Whether the address had an account that is both deleted and suspended, in either order. */
-export async function isBarred(services: Services, db: Db, key: string): Promise<boolean> {
+export async function wasSuspended(services: Services, db: Db, key: string): Promise<boolean> {
   const suspended = await db
     .selectFrom('formerAddresses')
     .innerJoin('users', 'users.id', 'formerAddresses.userId')

@@ -35,7 +35,12 @@ export const RESET_MAILS = mailLimit('reset-mails');
 
 const BUSY_NETWORK = 'Too many tries from your network. Try again later, or use mobile data.';
 
-export async function spendTry(services: Services, whole: AccountLimit, key: string, ip: string) {
+export async function spendAttempt(
+  services: Services,
+  whole: AccountLimit,
+  key: string,
+  ip: string,
+) {
   const network = networkOf(ip);
   await spendQuota(services, {...whole, limit: whole.limitPerCaller}, `${key} ${network}`);
   await spendQuota(
@@ -46,7 +51,7 @@ export async function spendTry(services: Services, whole: AccountLimit, key: str
   await spendQuota(services, whole, key);
 }
 
-export async function forgiveGuesses(services: Services, key: string, ip: string) {
+export async function resetPasswordAttempts(services: Services, key: string, ip: string) {
   await resetQuota(services, PASSWORD_GUESSES, `${key} ${networkOf(ip)}`);
   await resetQuota(services, PASSWORD_GUESSES, key);
 }

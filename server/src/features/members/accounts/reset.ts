@@ -4,17 +4,17 @@ import {queueMail} from '../../../platform/mail/outbox';
 import {hashToken, randomToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
 import {findAccount} from './find-account';
-import {nothingToResetLetter, passwordChangedLetter, resetLetter} from './letters';
-import {forgiveGuesses, RESET_MAILS, spendTry} from './limits';
+import {nothingToResetMail, passwordChangedMail, resetMail} from './mails';
+import {resetPasswordAttempts, RESET_MAILS, spendAttempt} from './limits';
 import {hashPassword} from './passwords';
-import {deadLink} from './refusals';
+import {deadLink} from './errors';
 import {endAllSessions} from './sessions';
 import {selectSignUps} from './sign-up';
 
 /** The address is looked up later, so that this takes as long with an account as without. */
 export async function requestReset(services: Services, email: string, ip: string) {
   const key = emailKey(email);
-  await spendTry(services, RESET_MAILS, key, ip);
+  await spendAttempt(services, RESET_MAILS, key, ip);
   await schedule(services.db, 'send_reset_link', services.secrets.seal(key), AT_ONCE);
 }
 
@@ -30,11 +30,10 @@ export async function sendResetLink(services: Services, sealedKey: string) {
         .insertInto('passwordResets')
         .values({tokenHash: hashToken(token), userId: account.id, createdAt: now})
         .execute();
-      return queueMail(services, trx, {to: account.email, ...resetLetter(services, token)});
+      return queueMail(services, trx, {to: account.email, ...resetMail(services, token)});
     }
     const signUp = await selectSignUps(trx, key, now).select('email').limit(1).executeTakeFirst();
-    if (signUp)
-      await queueMail(services, trx, {to: signUp.email, ...nothingToResetLetter(services)});
+    if (signUp) await queueMail(services, trx, {to: signUp.email, ...nothingToResetMail(services)});
   });
 }
 
@@ -67,8 +66,8 @@ export async function resetPassword(
       .execute();
     if (!spent.some(link => link.tokenHash === tokenHash)) throw deadLink();
     await endAllSessions(trx, userId);
-    await queueMail(services, trx, {to: user.email, ...passwordChangedLetter(services)});
+    await queueMail(services, trx, {to: user.email, ...passwordChangedMail(services)});
     return user.emailKey;
   });
-  await forgiveGuesses(services, key, ip);
+  await resetPasswordAttempts(services, key, ip);
 }

@@ -1,15 +1,13 @@
 import {DAY, MINUTE, shift} from '@carpool/core';
 import {batched} from '../../../platform/db/batched';
 import type {Db} from '../../../platform/db/database';
+import type {FindViewer, Viewer} from '../../../platform/http/authentication';
 import {hashToken, randomToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
 
 export const SESSION_LIFE = 90 * DAY;
 
-export interface Viewer {
-  id: string;
-  schoolId: string;
-}
+export type {Viewer};
 
 export async function startSession(db: Db, userId: string, now: Date): Promise<string> {
   const token = randomToken();
@@ -24,14 +22,13 @@ const FIND_SESSIONS = {
   name: 'find-sessions',
   text: `select s.token_hash as "tokenHash", u.id, u.school_id as "schoolId", s.last_used_at < $3 as stale
          from sessions s join users u on u.id = s.user_id
-         where s.token_hash = any((select $1::text[])::text[]) and s.last_used_at > $2
-           and u.suspended_at is null and u.deleted_at is null`,
+         where s.token_hash = any((select $1::text[])::text[]) and s.last_used_at > $2 and not u.is_closed`,
 };
 
 type Session = Viewer & {tokenHash: string; stale: boolean};
 
 /** Gives a function that finds a token's student, and counts that as a use of the session. */
-export function sessionResumer({db, clock}: Services) {
+export function viewerFinder({db, clock}: Services): FindViewer {
   const resumeAll = batched(async (tokenHashes: string[]) => {
     const now = clock.now();
     const sessions = await db.prepared<Session>(FIND_SESSIONS, [
@@ -57,13 +54,13 @@ export function sessionResumer({db, clock}: Services) {
     }
     return new Map<string, Viewer>(sessions.map(session => [session.tokenHash, session]));
   });
-  return async (token: string): Promise<Viewer | undefined> => {
+  return async token => {
     const tokenHash = hashToken(token);
     return (await resumeAll(tokenHash)).get(tokenHash);
   };
 }
 
-/** So that the phone's next user gets none of this student's news. */
+/** So that the phone's next user gets none of this student's notifications. */
 const dropPushToken = (db: Db, userId: string) =>
   db.updateTable('users').set({pushToken: null}).where('id', '=', userId).execute();
 

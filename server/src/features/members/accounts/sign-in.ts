@@ -3,7 +3,7 @@ import {ApiError, forbidden} from '../../../platform/http/errors';
 import {loadMe} from '../profiles/person';
 import type {Services} from '../../../platform/services';
 import {findAccount} from './find-account';
-import {forgiveGuesses, PASSWORD_GUESSES, spendTry} from './limits';
+import {resetPasswordAttempts, PASSWORD_GUESSES, spendAttempt} from './limits';
 import {passwordMatches} from './passwords';
 import {startSession} from './sessions';
 import {selectSignUps} from './sign-up';
@@ -32,7 +32,7 @@ export async function signIn(
   ip: string,
 ): Promise<Session> {
   const key = emailKey(email);
-  await spendTry(services, PASSWORD_GUESSES, key, ip);
+  await spendAttempt(services, PASSWORD_GUESSES, key, ip);
   const account = await findAccount(services.db, key);
   const matches = await passwordMatches(account?.passwordHash, password);
   if (!account || !matches) {
@@ -53,6 +53,6 @@ export async function signIn(
       .executeTakeFirstOrThrow(mismatch);
     return startSession(trx, account.id, services.clock.now());
   });
-  await forgiveGuesses(services, key, ip);
+  await resetPasswordAttempts(services, key, ip);
   return {token, user: await loadMe(services, account.id)};
 }

@@ -1,13 +1,13 @@
 import {DAY, emailKey, shift, type SignUp} from '@carpool/core';
 import type {Db, Trx} from '../../../platform/db/database';
 import {queueMail} from '../../../platform/mail/outbox';
-import {isBarred} from './former-addresses';
+import {wasSuspended} from './former-addresses';
 import {hashToken, randomToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
 import {checkEligibility} from './eligibility';
 import {findAccount} from './find-account';
-import {alreadyJoinedLetter, suspendedLetter, verifyLetter} from './letters';
-import {SIGN_UP_MAILS, spendTry} from './limits';
+import {alreadyJoinedMail, suspendedMail, verifyMail} from './mails';
+import {SIGN_UP_MAILS, spendAttempt} from './limits';
 import {hashPassword} from './passwords';
 
 /** Longer than its link lasts, so that a late student can ask for another without retyping. */
@@ -39,15 +39,15 @@ async function storeAndMail(services: Services, trx: Trx, applicant: Applicant) 
     })
     .execute();
   const account = await findAccount(trx, key);
-  const barred = await isBarred(services, trx, key);
-  let letter = account ? alreadyJoinedLetter(services) : verifyLetter(services, token);
-  if (barred || account?.suspendedAt) letter = suspendedLetter();
-  await queueMail(services, trx, {to: account?.email ?? applicant.email, ...letter});
+  const suspended = await wasSuspended(services, trx, key);
+  let mail = account ? alreadyJoinedMail(services) : verifyMail(services, token);
+  if (suspended || account?.suspendedAt) mail = suspendedMail();
+  await queueMail(services, trx, {to: account?.email ?? applicant.email, ...mail});
 }
 
 export async function signUp(services: Services, {password, ...details}: SignUp, ip: string) {
   const schoolId = await checkEligibility(services.db, details, services.clock.now());
-  await spendTry(services, SIGN_UP_MAILS, emailKey(details.email), ip);
+  await spendAttempt(services, SIGN_UP_MAILS, emailKey(details.email), ip);
   const applicant = {...details, schoolId, passwordHash: await hashPassword(password)};
   await services.db.transaction().execute(trx => storeAndMail(services, trx, applicant));
 }
@@ -55,7 +55,7 @@ export async function signUp(services: Services, {password, ...details}: SignUp,
 /** Sends a fresh link for the latest sign-up. Earlier links, which may arrive late, stay good. */
 export async function resendLink(services: Services, email: string, ip: string) {
   const key = emailKey(email);
-  await spendTry(services, SIGN_UP_MAILS, key, ip);
+  await spendAttempt(services, SIGN_UP_MAILS, key, ip);
   await services.db.transaction().execute(async trx => {
     const latest = await selectSignUps(trx, key, services.clock.now())
       .select(['email', 'passwordHash', 'name', 'year', 'schoolId', 'dob'])

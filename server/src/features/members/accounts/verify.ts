@@ -1,12 +1,12 @@
 import {shift, VERIFY_LINK_LIFE, type Session, type Verification} from '@carpool/core';
 import {loadMe} from '../profiles/person';
-import {isBarred} from './former-addresses';
+import {wasSuspended} from './former-addresses';
 import {hashToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
 import {checkEligibility} from './eligibility';
-import {forgiveGuesses, PASSWORD_GUESSES, spendTry} from './limits';
+import {resetPasswordAttempts, PASSWORD_GUESSES, spendAttempt} from './limits';
 import {passwordMatches} from './passwords';
-import {deadLink, wrongPassword} from './refusals';
+import {deadLink, wrongPassword} from './errors';
 import {startSession} from './sessions';
 
 /** The link proves the mailbox, and the password proves that its owner made this sign-up. */
@@ -24,9 +24,9 @@ export async function verifySignUp(
     .where('tokenHash', '=', tokenHash)
     .where('createdAt', '>', shift(now, -VERIFY_LINK_LIFE))
     .executeTakeFirst();
-  if (!applicant || (await isBarred(services, db, applicant.emailKey))) throw deadLink();
+  if (!applicant || (await wasSuspended(services, db, applicant.emailKey))) throw deadLink();
 
-  await spendTry(services, PASSWORD_GUESSES, tokenHash, ip);
+  await spendAttempt(services, PASSWORD_GUESSES, tokenHash, ip);
   if (!(await passwordMatches(applicant.passwordHash, password))) {
     throw wrongPassword("That isn't the password of this sign-up. Try again, or sign up afresh.");
   }
@@ -44,6 +44,6 @@ export async function verifySignUp(
     await trx.deleteFrom('signUps').where('emailKey', '=', applicant.emailKey).execute();
     return {userId: user.id, token: await startSession(trx, user.id, now)};
   });
-  await forgiveGuesses(services, applicant.emailKey, ip);
+  await resetPasswordAttempts(services, applicant.emailKey, ip);
   return {token: started.token, user: await loadMe(services, started.userId)};
 }

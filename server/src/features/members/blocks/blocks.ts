@@ -1,7 +1,7 @@
 import type {Db} from '../../../platform/db/database';
 import {conflict} from '../../../platform/http/errors';
 import {selectPeople} from '../profiles/person';
-import {checkSomeoneElse} from './someone-else';
+import {checkOtherUser} from '../profiles/other-user';
 
 /** Every search reads a student's blocks, and the list comes in one page. */
 const MAX_BLOCKS = 200;
@@ -27,7 +27,7 @@ export const listBlocked = (db: Db, blockerId: string) =>
     .execute();
 
 export async function block(db: Db, blockerId: string, blockedId: string, now: Date) {
-  await checkSomeoneElse(db, blockerId, blockedId);
+  await checkOtherUser(db, blockerId, blockedId);
   const others = await db
     .selectFrom('blocks')
     .select('blockedId')
@@ -49,5 +49,12 @@ export async function unblock(db: Db, blockerId: string, blockedId: string) {
     .deleteFrom('blocks')
     .where('blockerId', '=', blockerId)
     .where('blockedId', '=', blockedId)
+    .execute();
+}
+
+export async function forgetBlocks(db: Db, userId: string) {
+  await db
+    .deleteFrom('blocks')
+    .where(row => row('blockerId', '=', userId).or('blockedId', '=', userId))
     .execute();
 }

@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {jsonObjectFrom} from 'kysely/helpers/postgres';
 import type {Db} from '../../../platform/db/database';
 import {runPrepared} from '../../../platform/db/run-prepared';
-import {monthOf, selectReviews, toReview} from '../../ratings/reviews';
+import {monthOf, selectReviews, toReview} from './reviews';
 import type {Services} from '../../../platform/services';
 import {selectPeople} from './person';
 

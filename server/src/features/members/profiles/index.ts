@@ -12,7 +12,7 @@ import {loadMe} from './person';
 import {addPhotoRoutes} from './photo-routes';
 import {loadProfile, loadReviews} from './profile';
 
-export const people: Feature = {
+export const profiles: Feature = {
   async routes(app, services) {
     app.get(
       '/users/:id',

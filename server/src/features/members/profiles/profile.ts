@@ -1,8 +1,8 @@
 import type {Profile, Reviews} from '@carpool/core';
 import type {Db} from '../../../platform/db/database';
 import {notFound} from '../../../platform/http/errors';
-import {listReviews} from '../../ratings/reviews';
-import {summarizeRatings} from '../../ratings/summary';
+import {listReviews} from './reviews';
+import {summarizeRatings} from './rating-summary';
 import type {Services} from '../../../platform/services';
 import {loadCards} from './cards';
 import {hasUpcomingRide} from './edit-profile';

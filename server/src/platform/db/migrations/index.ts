@@ -15,6 +15,7 @@ import secret from './015-secret';
 import history from './018-history';
 import cars from './020-cars';
 import tripOptions from './021-trip-options';
+import availability from './022-availability';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -35,4 +36,5 @@ export const migrations: Record<string, string> = {
   '018-history': history,
   '020-cars': cars,
   '021-trip-options': tripOptions,
+  '022-availability': availability,
 };

@@ -26,6 +26,8 @@ export interface AccountTables {
     isSample: Generated<boolean>;
     suspendedAt: Date | null;
     deletedAt: Date | null;
+    /** Suspended or deleted. */
+    isClosed: GeneratedAlways<boolean>;
     createdAt: Date;
   };
   sessions: {tokenHash: string; userId: string; lastUsedAt: Date};
@@ -43,4 +45,6 @@ export interface AccountTables {
   };
   passwordResets: {tokenHash: string; userId: string; createdAt: Date};
   blocks: {blockerId: string; blockedId: string; createdAt: Date};
+  /** A view: every block, in both directions. */
+  blockedPairs: {oneId: string; otherId: string};
 }

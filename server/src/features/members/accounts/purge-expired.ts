@@ -5,7 +5,7 @@ import {SESSION_LIFE} from './sessions';
 import {SIGN_UP_LIFE} from './sign-up';
 
 /** Drops what has expired, every hour. */
-export async function tidyAccounts({db, clock}: Services, subjectId: 'all') {
+export async function purgeExpired({db, clock}: Services, subjectId: 'all') {
   const now = clock.now();
   const ago = (life: number) => shift(now, -life);
   await db.deleteFrom('signUps').where('createdAt', '<=', ago(SIGN_UP_LIFE)).execute();

@@ -1,7 +1,7 @@
 import {firstName, idSchema, type Review, type Reviews} from '@carpool/core';
 import {sql, type Expression} from 'kysely';
-import type {Db} from '../../platform/db/database';
-import {decodeCursor, PAGE_SIZE, toPage} from '../../platform/http/paging';
+import type {Db} from '../../../platform/db/database';
+import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 
 const DELETED_REVIEWER = 'Former student';
 

@@ -5,62 +5,62 @@ import type {Services} from '../../../platform/services';
 
 // Anyone can have these sent to any address, so they quote nothing that was typed, not even a name.
 
-type Letter = Omit<Mail, 'to'>;
+type MailContent = Omit<Mail, 'to'>;
 
 const NOT_YOU = "If this wasn't you, ignore this e-mail. Nothing has changed.";
 
-const letter = (subject: string, ...paragraphs: string[]): Letter => ({
+const mail = (subject: string, ...paragraphs: string[]): MailContent => ({
   subject,
   text: paragraphs.join('\n\n'),
 });
 
-export const verifyLetter = (services: Services, token: string) =>
-  letter(
+export const verifyMail = (services: Services, token: string) =>
+  mail(
     'Verify your school e-mail for Carpool',
     'To finish signing up, open this link and enter the password that you chose:',
     appLink(services, `verify?token=${token}`),
     `It works once, for ${VERIFY_LINK_LIFE / HOUR} hours. ${NOT_YOU}`,
   );
 
-export const alreadyJoinedLetter = (services: Services) =>
-  letter(
+export const alreadyJoinedMail = (services: Services) =>
+  mail(
     'You already have a Carpool account',
     'Someone tried to sign up with this address, which already has an account. Sign in with its password, or reset it, here:',
     appLink(services, 'signin'),
     NOT_YOU,
   );
 
-export const resetLetter = (services: Services, token: string) =>
-  letter(
+export const resetMail = (services: Services, token: string) =>
+  mail(
     'Reset your Carpool password',
     'Open this link to choose a new password:',
     appLink(services, `reset?token=${token}`),
     `It works once, for ${RESET_LINK_LIFE / HOUR} hour. ${NOT_YOU}`,
   );
 
-export const nothingToResetLetter = (services: Services) =>
-  letter(
+export const nothingToResetMail = (services: Services) =>
+  mail(
     'Finish signing up for Carpool',
     'Someone asked to reset the password of this address, whose sign-up was never verified. Sign up again to choose a new password:',
     appLink(services, 'signup'),
     NOT_YOU,
   );
 
-export const passwordChangedLetter = (services: Services) =>
-  letter(
+export const passwordChangedMail = (services: Services) =>
+  mail(
     'Your Carpool password was changed',
     "Every device has been signed out. If this wasn't you, secure your school e-mail and reset your password again:",
     appLink(services, 'forgot'),
   );
 
-export const suspendedLetter = () =>
-  letter(
+export const suspendedMail = () =>
+  mail(
     'Your Carpool account is suspended',
     "The Carpool account for this address is suspended, so it can't sign in or sign up again. Its upcoming trips and bookings are cancelled, with full refunds.",
   );
 
-export const deletedLetter = () =>
-  letter(
+export const deletedMail = () =>
+  mail(
     'Your Carpool account was deleted',
     'Your details are erased, and your upcoming trips and bookings are cancelled. You can sign up again with this address.',
   );

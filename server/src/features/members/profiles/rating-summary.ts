@@ -1,5 +1,5 @@
 import {STARS, type Average, type RatingSummary} from '@carpool/core';
-import type {Db} from '../../platform/db/database';
+import type {Db} from '../../../platform/db/database';
 
 function averageOf(tallies: {stars: number; count: number}[]): Average {
   const ratingCount = tallies.reduce((total, {count}) => total + count, 0);

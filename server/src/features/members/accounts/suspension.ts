@@ -1,0 +1,31 @@
+import type {Db} from '../../../platform/db/database';
+import {notFound} from '../../../platform/http/errors';
+import {queueMail} from '../../../platform/mail/outbox';
+import type {Services} from '../../../platform/services';
+import {suspendedMail} from './mails';
+import {endAllSessions} from './sessions';
+
+/** Locks a student out. On a deleted account, it stops the address from signing up again. */
+export async function suspendAccount(services: Services, trx: Db, userId: string): Promise<void> {
+  const user = await trx
+    .selectFrom('users')
+    .select(['email', 'suspendedAt', 'deletedAt'])
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('person'));
+  if (user.suspendedAt) return;
+  const suspendedAt = services.clock.now();
+  await trx.updateTable('users').set({suspendedAt}).where('id', '=', userId).execute();
+  await endAllSessions(trx, userId);
+  if (!user.deletedAt) await queueMail(services, trx, {to: user.email, ...suspendedMail()});
+}
+
+/** Lets them sign in, or sign up, again. Cancelled rides stay cancelled. */
+export async function reinstateUser({db}: Pick<Services, 'db'>, userId: string): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({suspendedAt: null})
+    .where('id', '=', userId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => notFound('person'));
+}

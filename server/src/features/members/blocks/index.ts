@@ -1,0 +1,35 @@
+import {blockedPeopleSchema, blockParamsSchema, emptySchema} from '@carpool/core';
+import type {Feature} from '../../../platform/http/feature';
+import {accountDeleted} from '../accounts/deletion';
+import {block, forgetBlocks, listBlocked, unblock} from './blocks';
+
+export const blocks: Feature = {
+  routes(app, {db, clock}) {
+    const onePerson = {params: blockParamsSchema, response: {200: emptySchema}};
+
+    app.get(
+      '/blocks',
+      {schema: {summary: 'The people you have blocked', response: {200: blockedPeopleSchema}}},
+      async ({viewer}) => ({people: await listBlocked(db, viewer.id)}),
+    );
+
+    app.put(
+      '/blocks/:id',
+      {schema: {summary: 'Block a student', ...onePerson}},
+      async ({viewer, params}) => {
+        await block(db, viewer.id, params.id, clock.now());
+        return {};
+      },
+    );
+
+    app.delete(
+      '/blocks/:id',
+      {schema: {summary: 'Unblock a student', ...onePerson}},
+      async ({viewer, params}) => {
+        await unblock(db, viewer.id, params.id);
+        return {};
+      },
+    );
+  },
+  subscriptions: [accountDeleted.subscribe((_, trx, {userId}) => forgetBlocks(trx, userId))],
+};

@@ -1,0 +1,13 @@
+export {accounts} from './accounts';
+export {accountDeleted, closeAccount, confirmPassword, eraseAccount} from './accounts/deletion';
+export {findAccount} from './accounts/find-account';
+export {startSession, viewerFinder} from './accounts/sessions';
+export {reinstateUser, suspendAccount} from './accounts/suspension';
+export {blocks} from './blocks';
+export {blockedBetween, isUnavailableTo, unavailableTo} from './blocks/availability';
+export {profiles} from './profiles';
+export {loadCards as loadPersonCards} from './profiles/cards';
+export {checkOtherUser} from './profiles/other-user';
+export {loadMe, selectPeople} from './profiles/person';
+export {campusId, campusOf} from './schools/campuses';
+export type {Viewer} from '../../platform/http/authentication';
