@@ -5,9 +5,11 @@ import {Directory} from './places/directory';
 import {townList} from './places/place-list';
 import {cached, once} from './loading/cache';
 import {MAX_RESULTS, searchDirectory} from './places/search';
+import {findAlternatives, type Alternative} from './roads/alternatives';
 import type {Point} from './roads/distance';
+import {planDrive, type RouteStop} from './roads/drive';
 import {placesByRoad, type NearbyPlace} from './roads/nearby';
-import {planRoute, type RoadRoute, type RouteStop} from './roads/route';
+import {planRoute, type RoadRoute} from './roads/route';
 
 export type {Campus, RoadRoute, RouteStop};
 
@@ -25,8 +27,12 @@ export interface Geography {
   /** Nearest first, at most 8. Empty far from any listed place, such as abroad. */
   placesAt(point: Point): Place[];
   nearestTown(point: Point): Place;
-  /** Undefined when no road joins the two, or they are the same place. */
-  route(origin: Place, dest: Place): RoadRoute | undefined;
+  /** Undefined when no road joins one place to the next, or they are the same place. */
+  route(origin: Place, dest: Place, vias?: Place[]): RoadRoute | undefined;
+  /** The minutes of that route, without the work of finding its stops. */
+  minutesToDrive(origin: Place, dest: Place, vias?: Place[]): number | undefined;
+  /** Up to two other roads that take little longer, quickest first. */
+  alternatives(origin: Place, dest: Place): Alternative[];
   /** The place itself at 0, then every listed place within that many road miles, nearest first. */
   placesWithin(place: Place, roadMiles: number): NearbyPlace[];
   /** Largest first. */
@@ -36,6 +42,9 @@ export interface Geography {
 const HERE_MILES = 60;
 /** Each cache is bounded by the places its entries list, which is what takes the memory. */
 const CACHED_PLACES = 50_000;
+const CACHED_DRIVES = 5000;
+
+const keyOf = (places: Place[]) => places.map(({id}) => id).join(' ');
 
 const towns = once(() => townList().listings.map(({place, size}) => ({place, population: size})));
 
@@ -53,6 +62,7 @@ export function loadGeography(): Geography {
     maxSize: CACHED_PLACES,
     sizeCalculation: ({stops}) => stops.length,
   });
+  const otherRoads = new LRUCache<string, Alternative[]>({max: CACHED_DRIVES});
   const surroundings = new LRUCache<string, NearbyPlace[]>({
     maxSize: CACHED_PLACES,
     sizeCalculation: places => places.length,
@@ -62,6 +72,7 @@ export function loadGeography(): Geography {
     setCampuses(campuses) {
       directory = new Directory(campuses);
       routes.clear();
+      otherRoads.clear();
       surroundings.clear();
       version++;
       if (keptWarm) directory.warmUp();
@@ -71,7 +82,7 @@ export function loadGeography(): Geography {
       directory.warmUp();
       // One real drive loads the roads and compiles the router.
       const [first, second] = townList().listings;
-      planRoute(first!.place, second!.place, directory);
+      planRoute([first!.place, second!.place], directory);
       nearestTown(first!.place);
     },
     get version() {
@@ -85,8 +96,14 @@ export function loadGeography(): Geography {
         .slice(0, MAX_RESULTS)
         .map(({place}) => place),
     nearestTown,
-    route: (origin, dest) =>
-      cached(routes, `${origin.id} ${dest.id}`, () => planRoute(origin, dest, directory)),
+    route(origin, dest, vias = []) {
+      const waypoints = [origin, ...vias, dest];
+      return cached(routes, keyOf(waypoints), () => planRoute(waypoints, directory));
+    },
+    minutesToDrive: (origin, dest, vias = []) =>
+      planDrive([origin, ...vias, dest], directory)?.minutes,
+    alternatives: (origin, dest) =>
+      cached(otherRoads, keyOf([origin, dest]), () => findAlternatives(origin, dest, directory)),
     placesWithin: (place, roadMiles) =>
       cached(surroundings, `${place.id} ${roadMiles}`, () =>
         placesByRoad(place, roadMiles, directory),

@@ -15,7 +15,11 @@ export interface Path extends Progress {
   steps: (Progress & {node: number})[];
 }
 
-const priced = ({node, miles}: Access) => ({node, total: driveCost(miles, streetMinutes(miles))});
+/** A way onto the highways as the start or goal of a sweep. */
+export const priced = ({node, miles}: Access) => ({
+  node,
+  total: driveCost(miles, streetMinutes(miles)),
+});
 
 export function findPath(from: Access[], to: Access[]): Path | undefined {
   if (from.length === 0 || to.length === 0) return undefined;

@@ -75,6 +75,11 @@ export class Sweep {
     return this.marks[node] === this.round + 1 ? this.totals[node]! : Infinity;
   }
 
+  /** The arc by which the last sweep reached a node that it visited. */
+  arcTo(node: number): number {
+    return this.arrivedBy[node]!;
+  }
+
   /** The arcs from a start to a node that the last sweep visited. */
   arcsTo(node: number): number[] {
     const arcs: number[] = [];
