@@ -7,7 +7,7 @@ import {GestureRoot} from './device/GestureRoot';
 import {KeyboardRoot} from './device/KeyboardRoot';
 import {Navigation} from './navigation/Navigation';
 import {useAppSelector} from './store';
-import {startStore} from './store/start';
+import {startStore} from './startup/startStore';
 import {useTheme} from './theme';
 
 function Frame() {

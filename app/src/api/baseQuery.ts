@@ -1,28 +1,22 @@
 import type {BaseQueryFn} from '@reduxjs/toolkit/query';
-import {serverAnswered, servedFromCache, type ConnectionState} from '../store/connection';
+import type {RootState} from '../store';
+import {serverAnswered, servedFromCache} from '../store/connection';
 import {
   answerForgotten,
   answerSaved,
   openAnswer,
   sealAnswer,
-  type OfflineCache,
 } from '../store/offlineCache';
 import {OFFLINE_ENDPOINTS} from '../store/offlineEndpoints';
-import {sessionCleared, type SessionState} from '../store/session';
+import {sessionCleared} from '../store/session';
 import {offlineError, toApiError, type ApiError} from './errors';
 import {pathOf, send, type ApiRequest} from './http';
-
-interface State {
-  session: SessionState;
-  connection: ConnectionState;
-  offlineCache: OfflineCache;
-}
 
 export const baseQuery: BaseQueryFn<string | ApiRequest, unknown, ApiError> = async (
   input,
   {getState, dispatch, endpoint, type, signal},
 ) => {
-  const state = () => getState() as State;
+  const state = () => getState() as RootState;
   const request = typeof input === 'string' ? {url: input} : input;
   const path = pathOf(request);
   const {token} = state().session;

@@ -1,5 +1,4 @@
 import {createInstance} from 'i18next';
-import {initReactI18next} from 'react-i18next';
 import {en} from './en';
 
 declare module 'i18next' {
@@ -11,7 +10,7 @@ declare module 'i18next' {
 const i18n = createInstance();
 
 // Hermes has no Intl.PluralRules. For a bare "en", i18next then uses one/other, which is English.
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   resources: {en: {translation: en}},
   initAsync: false,
@@ -21,4 +20,3 @@ void i18n.use(initReactI18next).init({
 
 /** There is one language, so this serves inside and outside components alike. */
 export const t = i18n.t;
-export {useTranslation} from 'react-i18next';

@@ -4,7 +4,7 @@ import type {PropsWithChildren} from 'react';
 import {Provider} from 'react-redux';
 import {api} from '../api/api';
 import {send} from '../api/http';
-import {createStore} from '../store/store';
+import {createStore} from '../startup/createStore';
 import {pushService} from './pushService';
 import {useNewNotices} from './useNewNotices';
 

@@ -1,11 +1,9 @@
 import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
-import {api} from '../api/api';
-import {meApi} from '../api/me';
 import {dismissAllNotifications} from '../device/notifications';
 import {secureStore} from '../device/secureStore';
 import {answerForgotten, answerSaved, codesKey} from './offlineCache';
-import type {RootState} from './reducer';
-import {sessionCleared, userLoaded} from './session';
+import {sessionCleared} from './session';
+import type {RootState} from './state';
 
 export const effects = createListenerMiddleware<RootState>();
 
@@ -36,17 +34,8 @@ effects.startListening({
 });
 
 effects.startListening({
-  matcher: meApi.endpoints.getMe.matchFulfilled,
-  effect(_, {dispatch, getState}) {
-    const {data} = meApi.endpoints.getMe.select()(getState());
-    if (data) dispatch(userLoaded(data));
-  },
-});
-
-effects.startListening({
   actionCreator: sessionCleared,
-  async effect(_, {dispatch}) {
-    dispatch(api.util.resetApiState());
+  async effect() {
     // Notifications quote messages, which the phone's next user must not find.
     await Promise.all([inKeychain(() => secureStore.clear()), dismissAllNotifications()]);
   },

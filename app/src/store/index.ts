@@ -1,4 +1,3 @@
+export {useAppDispatch, useAppSelector, type AppDispatch} from './hooks';
 export {placeUsed, recentsCleared, searchMade, type RecentSearch} from './recents';
-export type {RootState} from './reducer';
-export {signedIn, signOut} from './signIn';
-export {useAppDispatch, useAppSelector, type AppDispatch} from './store';
+export type {AppThunk, RootState} from './state';

@@ -3,7 +3,8 @@ import {toApiError} from '../../api';
 import {useSampleAccountsQuery, useSampleSignInMutation} from '../../api/accounts';
 import {Avatar, Banner, Card, Row, Stack, Text} from '../../components';
 import {t} from '../../i18n';
-import {signedIn, useAppDispatch} from '../../store';
+import {signedIn} from '../../api/session';
+import {useAppDispatch} from '../../store';
 import {makeStyles, useLargeText} from '../../theme';
 
 export function SampleAccounts() {

@@ -3,8 +3,8 @@ import type {Me} from '@carpool/core';
 import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {Provider} from 'react-redux';
-import {signedIn, signOut} from '../../store';
-import {startStore} from '../../store/start';
+import {signedIn, signOut} from '../../api/session';
+import {startStore} from '../../startup/startStore';
 import {TYPING_PAUSE_MS, useChatDraft} from './useChatDraft';
 
 jest.mock('../../api/http', () => ({send: async () => undefined}));

@@ -24,7 +24,7 @@ export function useThread(bookingId: string) {
   });
   const state = useSyncExternalStore(thread.subscribe, thread.getState);
 
-  const appInFront = useAppSelector(({api}) => api.config.focused);
+  const appInFront = useAppSelector(({connection}) => connection.inFront);
   const watching = useIsFocused() && appInFront;
   const online = useOnline();
   const blocks = useBlockedPeopleQuery().data;

@@ -4,7 +4,7 @@ import {Linking} from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 import {Provider} from 'react-redux';
 import {sessionStarted} from '../../store/session';
-import {createStore} from '../../store/store';
+import {createStore} from '../../startup/createStore';
 import {PhotoEditor} from './PhotoEditor';
 
 test('a refused photo permission is explained, with a way to Settings', async () => {

@@ -6,7 +6,8 @@ import {personTags} from '../../components/person/facts';
 import {useMe, useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
 import type {TabProps} from '../../routes/params';
-import {signOut, useAppDispatch} from '../../store';
+import {signOut} from '../../api/session';
+import {useAppDispatch} from '../../store';
 import {ProfileHeader} from './ProfileHeader';
 
 const SETTINGS = [

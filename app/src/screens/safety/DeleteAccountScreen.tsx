@@ -17,7 +17,8 @@ import {
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
-import {signOut, useAppDispatch} from '../../store';
+import {signOut} from '../../api/session';
+import {useAppDispatch} from '../../store';
 
 const CONSEQUENCES = [
   ['rides', 'car-off'],

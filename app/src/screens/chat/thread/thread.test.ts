@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {createEchoLink} from './echoLink';
+import {createEchoLink} from '../../../../test/echoLink';
 import {ANSWER_TIMEOUT, PING_INTERVAL} from './line';
 import {unsentOf} from './state';
 import {createThread} from './thread';

@@ -1,5 +1,5 @@
 import type {ClientEvent, ClosedReason, Message, ServerEvent} from '@carpool/core';
-import type {ChatLink, SocketHandlers} from '../../../api/chat';
+import type {ChatLink, SocketHandlers} from '../src/api/chat';
 
 const PAGE_SIZE = 3;
 

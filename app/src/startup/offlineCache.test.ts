@@ -2,17 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {waitFor} from '@testing-library/react-native';
 import {persistStore} from 'redux-persist';
 import {secureStore} from '../device/secureStore';
-import {inKeychain} from './effects';
+import {inKeychain} from '../store/effects';
 import {
   answerSaved,
   codesKey,
   MAX_ANSWERS_PER_ENDPOINT,
   openAnswer,
   sealAnswer,
-} from './offlineCache';
-import {sessionStarted} from './session';
-import {signOut} from './signIn';
-import {createStore, type AppStore} from './store';
+} from '../store/offlineCache';
+import {sessionStarted} from '../store/session';
+import {signOut} from '../api/session';
+import {createStore, type AppStore} from './createStore';
 
 const booking = {id: 'b1', pickupCode: '048291', trip: {id: 't1', note: null}};
 const keychainSettled = () => inKeychain(async () => undefined);

@@ -1,9 +1,11 @@
 import type {Me} from '@carpool/core';
-import {send} from '../api/http';
+import {send} from './http';
 import {secureStore} from '../device/secureStore';
-import {inKeychain} from './effects';
-import {sessionCleared, sessionStarted} from './session';
-import type {AppThunk} from './store';
+import {effects, inKeychain} from '../store/effects';
+import {sessionCleared, sessionStarted, userLoaded} from '../store/session';
+import {api} from './api';
+import {meApi} from './me';
+import type {AppThunk} from '../store';
 
 const TOKEN_KEY = 'session-token';
 
@@ -25,10 +27,20 @@ export const signedIn =
 
 export const restoreSession = (): AppThunk => async (dispatch, getState) => {
   const token = await secureStore.get(TOKEN_KEY).catch(() => null);
-  // The keychain outlives the cache, which a new cache version or a reinstall drops.
+  // The keychain outlives the cache, which a reinstall drops.
   const user = token
     ? (getState().session.user ??
       ((await send({url: '/me'}, token).catch(() => null)) as Me | null))
     : null;
   dispatch(sessionStarted({token: user && token, user}));
 };
+
+effects.startListening({
+  predicate: meApi.endpoints.getMe.matchFulfilled,
+  effect: ({payload}, {dispatch}) => void dispatch(userLoaded(payload)),
+});
+
+effects.startListening({
+  actionCreator: sessionCleared,
+  effect: (_, {dispatch}) => void dispatch(api.util.resetApiState()),
+});

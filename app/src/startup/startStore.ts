@@ -3,9 +3,9 @@ import {AppState} from 'react-native';
 import {persistStore} from 'redux-persist';
 import {searchApi} from '../api/search';
 import {watchOnline} from '../device/network';
-import {onlineChanged} from './connection';
-import {restoreSession} from './signIn';
-import {createStore} from './store';
+import {inFrontChanged, onlineChanged} from '../store/connection';
+import {restoreSession} from '../api/session';
+import {createStore} from './createStore';
 
 /** Makes the store, loads what was saved, and refetches when the network or the student returns. */
 export function startStore() {
@@ -26,6 +26,7 @@ export function startStore() {
       dispatch(online ? onOnline() : onOffline());
     });
     const focus = AppState.addEventListener('change', status => {
+      dispatch(inFrontChanged(status === 'active'));
       dispatch(status === 'active' ? onFocus() : onFocusLost());
       // An app that is put away may never run again.
       if (status !== 'active') void persistor.flush();

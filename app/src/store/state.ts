@@ -1,0 +1,26 @@
+import {combineSlices, type ThunkAction, type UnknownAction} from '@reduxjs/toolkit';
+import {connectionSlice} from './connection';
+import {offlineCacheSlice} from './offlineCache';
+import {recentsSlice} from './recents';
+import {sessionSlice} from './session';
+import {tripDraftSlice} from './tripDraft';
+import {unsentChatSlice} from './unsentChat';
+
+export const slices = [
+  sessionSlice,
+  connectionSlice,
+  offlineCacheSlice,
+  recentsSlice,
+  tripDraftSlice,
+  unsentChatSlice,
+] as const;
+
+/** The app's own state. The cache of server calls sits beside it, and is read through `api`. */
+export type RootState = ReturnType<ReturnType<typeof combineSlices<[...typeof slices]>>>;
+
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  unknown,
+  UnknownAction
+>;
