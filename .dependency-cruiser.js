@@ -16,7 +16,7 @@ const LAYERS = {
   'server/src/geo': 'places roads',
   'server/src/platform': 'http mail deadlines db',
   'app/src':
-    'navigation screens push payments components hooks routes format api store device theme i18n assets',
+    'startup navigation screens push payments components hooks routes format api store device theme i18n assets',
   'app/src/screens': 'drive find trips booking chat trip profile payouts notices safety',
   'app/src/screens/drive': 'post posted price',
   'app/src/components':

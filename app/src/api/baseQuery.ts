@@ -1,12 +1,7 @@
 import type {BaseQueryFn} from '@reduxjs/toolkit/query';
 import type {RootState} from '../store';
 import {serverAnswered, servedFromCache} from '../store/connection';
-import {
-  answerForgotten,
-  answerSaved,
-  openAnswer,
-  sealAnswer,
-} from '../store/offlineCache';
+import {answerForgotten, answerSaved, openAnswer, sealAnswer} from '../store/offlineCache';
 import {OFFLINE_ENDPOINTS} from '../store/offlineEndpoints';
 import {sessionCleared} from '../store/session';
 import {offlineError, toApiError, type ApiError} from './errors';

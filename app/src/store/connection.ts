@@ -25,4 +25,5 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const {onlineChanged, inFrontChanged, servedFromCache, serverAnswered} = connectionSlice.actions;
+export const {onlineChanged, inFrontChanged, servedFromCache, serverAnswered} =
+  connectionSlice.actions;
