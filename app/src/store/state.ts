@@ -1,4 +1,4 @@
-import {combineSlices, type ThunkAction, type UnknownAction} from '@reduxjs/toolkit';
+import type {combineSlices, ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {connectionSlice} from './connection';
 import {offlineCacheSlice} from './offlineCache';
 import {recentsSlice} from './recents';
