@@ -51,7 +51,9 @@ async function expectNothingLost(world: World, facts: Facts) {
   });
   const {name, ratingAvg} = facts.driver;
   expect(await read(`/trips?${search}`)).toMatchObject({
-    trips: [{id: upcoming.tripId, driver: {name, ratingAvg}}],
+    trips: [
+      {id: upcoming.tripId, driver: {name, ratingAvg, driverRatingAvg: ratingAvg, driverRaters: 1}},
+    ],
   });
   expect(await ledgerOf(world)).toEqual(facts.ledger);
   await checkMoney(world.services.db);

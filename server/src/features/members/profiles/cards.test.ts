@@ -3,8 +3,8 @@ import {expect, test, vi} from 'vitest';
 import {addPastRatings} from '../../../../test/past-ratings';
 import {shareRide} from '../../../../test/shared-ride';
 import {useWorld} from '../../../../test/use-world';
+import {eraseAccount} from '../accounts/deletion';
 import {loadCards} from './cards';
-import {forgetProfile} from './forget';
 
 const world = useWorld();
 
@@ -107,14 +107,12 @@ test("a deleted student's profile and words go, and the stars they gave stay", a
   const [driver, rider] = [await world.driver(), await world.student()];
   const {bookingIds} = await shareRide(world, driver, [rider]);
   await rider.post('/ratings', {bookingId: bookingIds[0], stars: 2, comment: 'I am Sam Rider'});
-  await world.services.db.transaction().execute(async trx => {
-    await forgetProfile(trx, rider.id);
-    await trx
-      .updateTable('users')
-      .set({deletedAt: new Date()})
-      .where('id', '=', rider.id)
-      .execute();
-  });
+  await world.services.db
+    .updateTable('users')
+    .set({deletedAt: new Date()})
+    .where('id', '=', rider.id)
+    .execute();
+  await eraseAccount(world.services, rider.id);
 
   expect((await driver.get(`/users/${driver.id}`)).body).toMatchObject({
     ratingAvg: 2,

@@ -18,6 +18,8 @@ export const selectPeople = (db: Db) =>
       'users.photoUrl',
       'users.ratingAvg',
       'users.ratingCount',
+      'users.driverRatingAvg',
+      'users.driverRaters',
       'users.ridesAsDriver',
       'users.ridesAsRider',
       'users.isSample',

@@ -7,9 +7,10 @@ import {Numbering} from './numbering';
 export type DriverRow = Person & {barred: boolean};
 
 // A card is these numbers, then its texts. PostgreSQL's text can't hold the separator.
-const [TEXT_BYTES, YEAR, RATINGS, DRIVEN, RIDDEN, SAMPLE, SCHOOL, AVERAGE, TEXT] = [
-  0, 1, 2, 3, 4, 5, 6, 7, 9,
+const [TEXT_BYTES, YEAR, RATINGS, DRIVEN, RIDDEN, SAMPLE, SCHOOL, AVERAGE] = [
+  0, 1, 2, 3, 4, 5, 6, 7,
 ];
+const [RATERS, DRIVER_AVERAGE, TEXT] = [9, 10, 12];
 const SEPARATOR = '\0';
 
 /** The people who have open trips, by number. */
@@ -54,6 +55,8 @@ export class Drivers {
     words[at + SAMPLE] = Number(row.isSample);
     words[at + SCHOOL] = schoolNo;
     bytes.writeDoubleLE(row.ratingAvg ?? 0, 4 * (at + AVERAGE));
+    words[at + RATERS] = row.driverRaters;
+    bytes.writeDoubleLE(row.driverRatingAvg ?? 0, 4 * (at + DRIVER_AVERAGE));
     bytes.write(text, 4 * (at + TEXT));
   }
 
@@ -77,6 +80,8 @@ export class Drivers {
       photoUrl: text.slice(nameEnd + 1) || null,
       ratingAvg: bytes.readDoubleLE(4 * (at + AVERAGE)) || null,
       ratingCount: words[at + RATINGS]!,
+      driverRatingAvg: bytes.readDoubleLE(4 * (at + DRIVER_AVERAGE)) || null,
+      driverRaters: words[at + RATERS]!,
       ridesAsDriver: words[at + DRIVEN]!,
       ridesAsRider: words[at + RIDDEN]!,
       isSample: words[at + SAMPLE] === 1,

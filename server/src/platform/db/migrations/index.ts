@@ -16,6 +16,7 @@ import history from './018-history';
 import cars from './020-cars';
 import tripOptions from './021-trip-options';
 import availability from './022-availability';
+import driverRating from './023-driver-rating';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -37,4 +38,5 @@ export const migrations: Record<string, string> = {
   '020-cars': cars,
   '021-trip-options': tripOptions,
   '022-availability': availability,
+  '023-driver-rating': driverRating,
 };

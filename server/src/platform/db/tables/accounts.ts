@@ -19,11 +19,17 @@ export interface AccountTables {
     ratingSum: Generated<number>;
     ratingCount: Generated<number>;
     ratingAvg: GeneratedAlways<number | null>;
+    /** The sum of each rider's mean stars. */
+    driverRatingSum: Generated<number>;
+    driverRaters: Generated<number>;
+    driverRatingAvg: GeneratedAlways<number | null>;
     ridesAsDriver: Generated<number>;
     ridesAsRider: Generated<number>;
     payoutAccountId: string | null;
     pushToken: string | null;
     isSample: Generated<boolean>;
+    /** The deleted accounts that had this address, oldest first. */
+    formerIds: Generated<string[]>;
     suspendedAt: Date | null;
     deletedAt: Date | null;
     /** Suspended or deleted. */

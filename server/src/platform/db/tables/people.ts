@@ -2,7 +2,7 @@ import type {Role} from '@carpool/core';
 import type {Generated, GeneratedAlways} from 'kysely';
 
 export interface PeopleTables {
-  /** A trigger keeps `starCounts` and the totals on `users` in step with these rows. */
+  /** Triggers keep `starCounts`, `rider_stars` and the totals on `users` in step with these rows. */
   ratings: {
     id: Generated<string>;
     /** Orders ratings made at the same instant. */
