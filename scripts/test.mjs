@@ -14,7 +14,8 @@ if (skipped.length > 0 && process.argv.includes('--no-skip')) {
 
 const suites = {
   'rules and server': `vitest run${postgresPrograms ? '' : ' --exclude "**/*.pg.test.ts"'}`,
-  'phone app': 'npm test -w app',
+  'app unit': 'npm test -w app',
+  phone: 'npm run test:phone',
   ...(chromiumPath && {browser: 'playwright test'}),
 };
 const results = Object.entries(suites).map(([name, commandLine]) => ({name, ok: run(commandLine)}));

@@ -1,0 +1,26 @@
+import {fill, find, followLink, open, quit, restart, see, tap, world} from './harness';
+
+const [EMAIL, PASSWORD] = ['maya@cornell.edu', 'correct horse battery'];
+
+test('a student signs up, and the mailed link starts the app and signs them in', async () => {
+  open();
+  await tap('Create account');
+  await fill('School e-mail', EMAIL);
+  await fill('Password', PASSWORD);
+  await fill('Legal name', 'Maya Chen');
+  await tap('Senior');
+  await fill('Date of birth', '4/12/2005');
+  await tap('Create account');
+  await see('Check your inbox');
+  await quit();
+
+  const [mail] = await world.mailTo(EMAIL);
+  followLink(/https:\S+/.exec(mail!.text)![0]);
+  await fill('Password', PASSWORD);
+  await tap('Verify and continue');
+  await find('tab', 'Find');
+
+  await restart();
+  await tap('Profile');
+  await see('Maya Chen');
+});

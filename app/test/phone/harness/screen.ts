@@ -1,0 +1,92 @@
+import type {ReactTestInstance} from 'react-test-renderer';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {layOutNewViews} from './layout';
+import {app, isRunning} from './session';
+
+type Name = string | RegExp;
+
+const PATIENCE_MS = 20_000;
+const LOOK_EVERY_MS = 40;
+const TAPPABLE = /^(button|tab|radio|link|checkbox|switch|menuitem)$/;
+
+export const viewsOfType = (type: string) =>
+  app().screen.UNSAFE_root.findAll(view => view.type === type);
+
+/** Testing Library's queries over what a finger can reach: the top dialog, or else the whole app. */
+export function front() {
+  const {library, screen} = app();
+  return library.within(viewsOfType('Modal').at(-1) ?? screen.UNSAFE_root);
+}
+
+const textOf = (view: ReactTestInstance | string): string =>
+  typeof view === 'string' ? view : view.children.map(textOf).join('');
+
+function describeScreen() {
+  const labels = front()
+    .queryAllByLabelText(/./)
+    .map(({props}) => props['aria-label'] ?? props.accessibilityLabel);
+  const texts = front().queryAllByText(/\w/).map(textOf);
+  return `Labels: ${labels.join(' | ')}\n\nText: ${texts.join(' | ')}`;
+}
+
+/** Lets the app run until the check stops throwing, and gives its result. */
+export async function until<Result>(check: () => Result): Promise<Awaited<Result>> {
+  const failure = new Error();
+  const deadline = Date.now() + PATIENCE_MS;
+  for (;;) {
+    await sleep(LOOK_EVERY_MS);
+    if (isRunning()) layOutNewViews();
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() < deadline) continue;
+      failure.message = `${(error as Error).message}\n\n${isRunning() ? describeScreen() : ''}`;
+      failure.stack = failure.stack!.replace(/^.*/, () => failure.message);
+      throw failure;
+    }
+  }
+}
+
+function first(views: ReactTestInstance[], what: string) {
+  if (!views[0]) throw new Error(`Found no ${what}`);
+  return views[0];
+}
+
+function showing(text: Name) {
+  const {screen} = app();
+  const options = {exact: false};
+  return [...screen.queryAllByText(text, options), ...screen.queryAllByLabelText(text, options)];
+}
+
+/** Waits for text or a label that contains this. Covered screens don't count. */
+export const see = (text: Name) => until(() => first(showing(text), `text or label ${text}`));
+
+export const gone = (text: Name) =>
+  until(() => {
+    if (showing(text).length > 0) throw new Error(`${text} is still shown`);
+  });
+
+export const find = (role: Name, name: Name) =>
+  until(() => first(front().queryAllByRole(role, {name}), `${role} named ${name}`));
+
+/** Waits for an enabled button, tab, radio or the like with this whole name, and presses it. */
+export async function tap(name: Name, role: Name = TAPPABLE) {
+  const target = await until(() =>
+    first(front().queryAllByRole(role, {name, disabled: false}), `enabled control named ${name}`),
+  );
+  await app().library.userEvent.press(target);
+}
+
+export const field = (label: Name) =>
+  until(() => {
+    const labelled = front().queryAllByLabelText(label);
+    return first(
+      labelled.filter(({type}) => String(type) === 'TextInput'),
+      `field labelled ${label}`,
+    );
+  });
+
+/** Replaces the text of the field with this label. */
+export async function fill(label: Name, text: string) {
+  await app().library.userEvent.paste(await field(label), text);
+}

@@ -1,0 +1,55 @@
+import type {Event, Notification} from '@notifee/react-native';
+import {platform, type Run} from '../harness/phone';
+import {isGranted, prompt} from './permissions';
+
+type Observer = (event: Event) => unknown;
+
+export function notifee({phone, tapped, listen}: Run) {
+  // The library's own mock has its constants.
+  const constants = jest.requireActual('@notifee/react-native/jest-mock');
+  const {AuthorizationStatus, EventType} = constants;
+  const channels = new Set<string | undefined>();
+  const press = (notification: Notification) => ({type: EventType.PRESS, detail: {notification}});
+  const observe = (appState: string) => (observer: Observer) =>
+    listen('notificationTap', (notification: Notification) => {
+      if (phone.appState === appState) observer(press(notification));
+    });
+
+  function getSettings() {
+    if (isGranted(phone, 'notifications'))
+      return {authorizationStatus: AuthorizationStatus.AUTHORIZED};
+    const undecided = platform === 'ios' && !phone.prompted.has('notifications');
+    return {authorizationStatus: AuthorizationStatus[undecided ? 'NOT_DETERMINED' : 'DENIED']};
+  }
+
+  const library = {
+    getNotificationSettings: async () => getSettings(),
+    async requestPermission() {
+      prompt(phone, 'notifications');
+      return getSettings();
+    },
+    async createChannel({id}: {id: string}) {
+      channels.add(id);
+      return platform === 'android' ? id : '';
+    },
+    async displayNotification(notification: Notification) {
+      const lacksChannel = platform === 'android' && !channels.has(notification.android?.channelId);
+      if (isGranted(phone, 'notifications') && !lacksChannel)
+        phone.notifications.set(notification.id!, notification);
+      return notification.id;
+    },
+    cancelDisplayedNotification: async (id: string) => void phone.notifications.delete(id),
+    cancelDisplayedNotifications: async () => phone.notifications.clear(),
+    onBackgroundEvent: observe('background'),
+    // The tap that launches the app is an event on iOS, and the initial notification on Android.
+    onForegroundEvent(observer: Observer) {
+      if (tapped && platform === 'ios') setTimeout(() => observer(press(tapped)));
+      return observe('active')(observer);
+    },
+    getInitialNotification: async () =>
+      tapped && platform === 'android'
+        ? {notification: tapped, pressAction: tapped.android?.pressAction}
+        : null,
+  };
+  return {...constants, __esModule: true, default: library};
+}
