@@ -34,4 +34,9 @@ export default tseslint.config(
   },
   // Metro, Babel and Jest read their settings as CommonJS.
   {files: ['app/**/*.js'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
+  // Journeys load the app afresh for each launch, and run the real server.
+  {
+    files: ['app/test/phone/**'],
+    rules: {'@typescript-eslint/no-require-imports': 'off', 'no-restricted-imports': 'off'},
+  },
 );

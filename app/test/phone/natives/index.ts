@@ -40,6 +40,7 @@ export function installNatives(run: Run) {
     WebSocketModule: webSockets(run),
   });
   AccessibilityInfo.announceForAccessibility = (text: string) => phone.announced.push(text);
-  AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
+  AccessibilityInfo.announceForAccessibilityWithOptions =
+    AccessibilityInfo.announceForAccessibility;
   require('react-native/Libraries/Core/setUpXHR');
 }
