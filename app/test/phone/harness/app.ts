@@ -1,16 +1,17 @@
 import {EventEmitter} from 'node:events';
+import {clearTimeout, setInterval, setTimeout} from 'node:timers';
 import type * as TestingLibrary from '@testing-library/react-native';
 import {installNatives} from '../natives';
 import type {Phone, Run} from './phone';
 
-const {AbortController, setTimeout, setInterval, clearTimeout} = globalThis;
+const {AbortController} = globalThis;
 
 /** Closing an app stops its timers, and one that is closed can set no more. */
 function endTimersWith(ended: AbortSignal) {
-  const timers: ReturnType<typeof setTimeout>[] = [];
+  const timers: NodeJS.Timeout[] = [];
   const tracked =
-    (start: typeof setTimeout) =>
-    (...args: Parameters<typeof setTimeout>) => {
+    (start: (work: () => void, delay?: number) => NodeJS.Timeout) =>
+    (...args: Parameters<typeof start>) => {
       const timer = start(...args);
       if (ended.aborted) clearTimeout(timer);
       else timers.push(timer);

@@ -20,4 +20,4 @@ const MISSING = [
 ];
 
 /** A script that takes them away from the realm in which it runs. */
-exports.BECOME_HERMES = MISSING.map(name => `delete globalThis.${name};`).join('\n');
+export const BECOME_HERMES = MISSING.map(name => `delete globalThis.${name};`).join('\n');
