@@ -8,7 +8,7 @@ import {readdirSync} from 'node:fs';
 const LAYERS = {
   'core/src': 'api rules',
   'server/src': 'entry features geo platform',
-  'server/src/entry': 'cli operator demo stand-in local production',
+  'server/src/entry': 'cli operator demo stand-in production',
   'server/src/features':
     'moderation alerts search pricing ratings chat rides payments notices places members',
   'server/src/features/rides': 'bookings trips cars',

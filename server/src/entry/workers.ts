@@ -1,22 +1,24 @@
-import {features} from './features';
-import {mailDeadlines} from '../platform/mail/outbox';
-import type {Services} from '../platform/services';
 import {createDeadlineRunner, type DeadlineRunner} from '../platform/deadlines/runner';
+import {sendMail} from '../platform/mail/outbox';
+import type {Services} from '../platform/services';
+import {features} from './features';
 
-/** Mail has runners of its own, so that a slow mail server never holds up money. One keeps its order. */
-export function createWorkers(services: Services, {mailsAtOnce = 1} = {}): DeadlineRunner {
-  const handlers = Object.fromEntries(
-    features.flatMap(({deadlines = {}}) => Object.entries(deadlines)),
-  );
-  const lanes = [handlers, ...Array.from({length: mailsAtOnce}, () => mailDeadlines)];
-  const runners = lanes.map(lane => createDeadlineRunner(services, lane));
-  return {
-    async runDue() {
-      for (const runner of runners) await runner.runDue();
-    },
-    start: () => runners.forEach(runner => runner.start()),
-    async stop() {
-      await Promise.all(runners.map(runner => runner.stop()));
-    },
-  };
+export interface WorkerOptions {
+  /** For each lane of mail. One keeps its order. */
+  mailsAtOnce?: {ordinary: number; bulk: number};
+  isPaused?(): boolean;
+}
+
+const handlersIn = (lane: 'deadlines' | 'bulkDeadlines') =>
+  Object.fromEntries(features.flatMap(feature => Object.entries(feature[lane] ?? {})));
+
+/** Four lanes, so that neither a slow mail server nor bulk work holds up money or account mail. */
+export function createWorkers(services: Services, options: WorkerOptions = {}): DeadlineRunner {
+  const lanes = [
+    {handlers: handlersIn('deadlines')},
+    {handlers: handlersIn('bulkDeadlines')},
+    {handlers: {send_mail: sendMail}, concurrency: options.mailsAtOnce?.ordinary},
+    {handlers: {send_bulk_mail: sendMail}, concurrency: options.mailsAtOnce?.bulk},
+  ];
+  return createDeadlineRunner(services, lanes, options.isPaused);
 }

@@ -37,16 +37,19 @@ export async function simulate(world: World, {steps, seed, onProgress}: Options)
 
   // The runner would log a handler's error and retry it. Here it ends the run.
   const failures: unknown[] = [];
-  const handlers = features.flatMap(({deadlines = {}}) => Object.entries(deadlines));
-  const runner = createDeadlineRunner(
-    services,
-    Object.fromEntries(
-      handlers.map(([kind, handle]) => [
-        kind,
-        (_: unknown, id: never) => handle(services, id).catch(error => void failures.push(error)),
-      ]),
-    ),
+  const handlers = features.flatMap(({deadlines, bulkDeadlines}) =>
+    Object.entries({...deadlines, ...bulkDeadlines}),
   );
+  const runner = createDeadlineRunner(services, [
+    {
+      handlers: Object.fromEntries(
+        handlers.map(([kind, handle]) => [
+          kind,
+          (_: unknown, id: never) => handle(services, id).catch(error => void failures.push(error)),
+        ]),
+      ),
+    },
+  ]);
 
   async function jump(milliseconds: number, runDeadlines = true) {
     world.clock.set(shift(clock.now(), milliseconds));
@@ -122,7 +125,7 @@ async function outcomeOf(act: () => unknown): Promise<string> {
 
 /** Drops unsent mail and keeps the planner informed, so that steps don't slow as history grows. */
 async function tidy({services: {db}}: World, step: number) {
-  await db.deleteFrom('deadlines').where('kind', '=', 'send_mail').execute();
+  await db.deleteFrom('deadlines').where('kind', 'like', 'send%mail').execute();
   await db.deleteFrom('outbox').execute();
   await sql`vacuum deadlines, outbox`.execute(db);
   if (Number.isInteger(Math.log2(step / TIDY_EVERY))) await sql`analyze`.execute(db);

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {DEFAULT_CENTS_PER_MILE} from '../../platform/services';
+import {isLoopback} from './loopback';
 
 const MIN_SECRET_LENGTH = 32;
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'] as const;
@@ -51,11 +52,11 @@ export const serverSettings = z.object({
   PORT: wholeNumber(1, 65_535).default(3000).describe('the port to listen on'),
   HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
   TRUST_PROXY: listOf(
-    proxySchema,
-    "must list the proxies' addresses or ranges, such as loopback or 10.0.0.0/8",
+    proxySchema.or(z.literal('none')),
+    "must list the proxies' addresses or ranges, such as loopback or 10.0.0.0/8, or be none",
   )
     .optional()
-    .describe('the proxies in front, such as loopback'),
+    .describe('the proxies in front, or none; required unless HOST is loopback'),
   CENTS_PER_MILE: wholeNumber(1, 100)
     .default(DEFAULT_CENTS_PER_MILE)
     .describe('the rate behind suggested prices'),
@@ -71,6 +72,15 @@ export const serverSettings = z.object({
     .optional()
     .describe('lets links open the iOS app'),
 });
+
+/** Only a proxy on this machine can reach loopback. Elsewhere a guess would merge or forge addresses. */
+export function trustedProxies({HOST, TRUST_PROXY}: ProductionSettings): string[] {
+  if (TRUST_PROXY) return TRUST_PROXY.filter(proxy => proxy !== 'none');
+  if (isLoopback(HOST)) return ['loopback'];
+  throw new Error(
+    "HOST is not loopback, so set TRUST_PROXY to your proxies' addresses or ranges, such as 10.0.0.0/8, or to none if students connect directly.",
+  );
+}
 
 export const databaseSettings = serverSettings.pick({DATABASE_URL: true});
 

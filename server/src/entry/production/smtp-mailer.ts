@@ -1,34 +1,60 @@
-import {SECOND} from '@carpool/core';
+import {MINUTE, SECOND} from '@carpool/core';
 import {createTransport} from 'nodemailer';
-import {NoSuchMailbox, type Mail} from '../../platform/mail/mailer';
+import {MailRejected, type Mail} from '../../platform/mail/mailer';
+import {isLoopback} from './loopback';
 
-/** In each process. Mail servers limit a sender's connections, so this stays small. */
-export const SMTP_CONNECTIONS = 5;
-
-/** Nodemailer's own run to minutes, which would stall the outbox and a shutdown. */
-const TIMEOUTS = {
-  connectionTimeout: 10 * SECOND,
-  greetingTimeout: 10 * SECOND,
-  socketTimeout: 20 * SECOND,
-};
-
-/** Other refusals, such as "relay denied", may be the operator's to mend, so their mail waits. */
-const UNKNOWN_MAILBOX = /^5\d\d[ -]5\.1\.10?\b/;
-
-function explain(error: {command?: string; response?: string}): never {
-  const {command, response = ''} = error;
-  throw command === 'RCPT TO' && UNKNOWN_MAILBOX.test(response) ? new NoSuchMailbox() : error;
+interface SmtpError extends Error {
+  code?: string;
+  command?: string;
+  response?: string;
 }
 
-export function createSmtpMailer(smtpUrl: string, from: string) {
+const TIMEOUTS = {
+  connectionTimeout: 30 * SECOND,
+  // RFC 5321, 4.5.3.2.6: a client that gives up sooner on an acknowledgement sends the mail twice.
+  socketTimeout: 10 * MINUTE,
+};
+
+/** The operator's URL, with defaults for the options that it leaves out. */
+export function withDefaults(smtpUrl: string): URL {
   const url = new URL(smtpUrl);
-  for (const [name, milliseconds] of Object.entries(TIMEOUTS)) {
-    if (!url.searchParams.has(name)) url.searchParams.set(name, String(milliseconds));
+  const requireTLS = !isLoopback(url.hostname) && url.searchParams.get('ignoreTLS') !== 'true';
+  for (const [name, value] of Object.entries({...TIMEOUTS, requireTLS})) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
-  const transport = createTransport(url.href);
+  return url;
+}
+
+/** Refusals of the sender, which the operator can mend, and so which mail waits out. */
+const SENDER_FAULT = /^5(30|\d\d[ -]5\.(7\.\d|1\.[78]|4\.5))|relay|sender|authenticat/i;
+
+function explain({code, command = '', response = '', message}: SmtpError): Error {
+  if (code === 'EENVELOPE' && !response) return new MailRejected('The address is not valid');
+  if (code === 'ETLS' && command === 'STARTTLS') {
+    return new Error(`${message}. To send mail unencrypted, add ?requireTLS=false to SMTP_URL`);
+  }
+  if (response === '' || !/^(RCPT TO|DATA)/.test(command)) {
+    return new Error(message.replace(/\S+@\S+/g, '<address>'));
+  }
+  // These replies may quote the recipient in any form, so only their numbers are kept.
+  const status = `SMTP answered ${command} with ${/^\d*([ -]\d\.\d+\.\d+)?/.exec(response)?.[0]}`;
+  const isForGood = response.startsWith('5') && !SENDER_FAULT.test(response);
+  return isForGood ? new MailRejected(status) : new Error(status);
+}
+
+function fail(error: SmtpError): never {
+  throw explain(error);
+}
+
+export function createSmtpMailer(smtpUrl: string, sender: {from: string; replyTo?: string}) {
+  const transport = createTransport(withDefaults(smtpUrl).href);
+  const domain = /@([^@>]+)>?$/.exec(sender.from)?.[1];
   return {
-    send: async (mail: Mail) => void (await transport.sendMail({...mail, from}).catch(explain)),
+    async send(mail: Mail, id: string) {
+      // With one Message-ID, inboxes can hide a mail that a crash sent twice.
+      await transport.sendMail({...mail, ...sender, messageId: `<${id}@${domain}>`}).catch(fail);
+    },
     /** Connects and signs in, and sends nothing. */
-    check: () => transport.verify(),
+    check: () => transport.verify().catch(fail),
   };
 }

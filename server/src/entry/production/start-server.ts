@@ -1,46 +1,35 @@
 import type {Logger} from 'pino';
-import {buildApp} from '../app';
-import {createWorkers} from '../workers';
 import {SHUTDOWN_GRACE} from '../../platform/http/drain';
+import {createServer} from '../server';
 import {addAppLinks} from './app-links';
 import {closingOnFailure, openServices} from './open-services';
-import type {ProductionSettings} from './settings';
-import {createSmtpMailer, SMTP_CONNECTIONS} from './smtp-mailer';
+import {trustedProxies, type ProductionSettings} from './settings';
+import {createSmtpMailer} from './smtp-mailer';
 
-function warnOfRisks({PUBLIC_URL, TRUST_PROXY}: ProductionSettings, log: Logger) {
-  if (!PUBLIC_URL.startsWith('https:')) {
-    log.warn('PUBLIC_URL is not https, so passwords travel in the clear');
-  } else if (!TRUST_PROXY) {
-    log.warn('TRUST_PROXY is not set, so all students count as the address of the proxy');
-  }
-}
+/** In each process. Mail servers limit a sender's connections, so these stay small. */
+export const MAILS_AT_ONCE = {ordinary: 5, bulk: 2};
 
-/** Listens and runs the deadlines. `close` lets the work in hand finish. */
+/** Listens and runs the deadlines. */
 export async function startServer(settings: ProductionSettings, log: Logger, webRoot?: string) {
-  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+  const trustProxy = trustedProxies(settings);
+  const mailer = createSmtpMailer(settings.SMTP_URL, {from: settings.MAIL_FROM});
   const services = await openServices(settings, mailer, log);
   return closingOnFailure(services.db, async () => {
-    const app = await buildApp(services, {
+    const {listen, close} = await createServer(services, {
       webRoot,
-      trustProxy: settings.TRUST_PROXY,
+      host: settings.HOST,
+      trustProxy,
       limitRates: true,
+      mailsAtOnce: MAILS_AT_ONCE,
+      grace: SHUTDOWN_GRACE,
       extend: api => addAppLinks(api, settings),
     });
-    const address = await app.listen({host: settings.HOST, port: settings.PORT});
-    const workers = createWorkers(services, {mailsAtOnce: SMTP_CONNECTIONS});
-    workers.start();
-    warnOfRisks(settings, log);
+    const address = await listen(settings.PORT);
+    if (!settings.PUBLIC_URL.startsWith('https:')) {
+      log.warn('PUBLIC_URL is not https, so passwords travel in the clear');
+    }
     // Rides and payments must not wait for a mail server, so this only warns.
     mailer.check().catch(err => log.warn({err}, 'Cannot use SMTP_URL. Mail waits in the outbox'));
-    return {
-      address,
-      services,
-      async close(): Promise<void> {
-        const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE);
-        await Promise.all([app.close(), workers.stop()]);
-        clearTimeout(cutOff);
-        await services.db.close();
-      },
-    };
+    return {address, services, close};
   });
 }

@@ -33,6 +33,7 @@ export async function notify(services: Services, db: Db, notice: NewNotice): Pro
   if (kind === 'booking' || kind === 'money') {
     await queueMail(services, db, {
       to: told.email,
+      ownerId: userId,
       subject: title,
       text: `${body}\n\n${appLink(services, path)}`,
     });

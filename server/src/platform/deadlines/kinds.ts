@@ -18,6 +18,7 @@ export interface DeadlinePayloads {
   forget_old_fares: 'all';
   push_notice: NoticeId;
   retry_payouts: UserId;
+  send_bulk_mail: MailId;
   send_mail: MailId;
   send_reset_link: SealedAddress;
   settle_booking: BookingId;

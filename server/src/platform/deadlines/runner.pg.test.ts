@@ -1,5 +1,6 @@
 import {HOUR, MINUTE, shift} from '@carpool/core';
-import {expect, test} from 'vitest';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {useWorld} from '../../../test/use-world';
 import {createDeadlineRunner} from './runner';
 import {AT_ONCE, schedule} from './schedule';
@@ -9,11 +10,13 @@ const quietServices = () => ({
   ...world.services,
   log: world.services.log.child({}, {level: 'silent'}),
 });
+const runnerOf = (handlers, options = {}) =>
+  createDeadlineRunner(quietServices(), [{handlers, ...options}]);
 
 test('competing runners do each deadline once, and only when it is due', async () => {
   const done = [];
   const handlers = {count: async (_services, id) => void done.push(id)};
-  const runners = [1, 2, 3].map(() => createDeadlineRunner(world.services, handlers));
+  const runners = [1, 2, 3].map(() => runnerOf(handlers));
   const runAll = () => Promise.all(runners.map(runner => runner.runDue()));
   const ids = Array.from({length: 100}, (_, index) => String(index));
   for (const id of ids)
@@ -28,7 +31,7 @@ test('competing runners do each deadline once, and only when it is due', async (
 
 test('a failed deadline is tried again later', async () => {
   let tries = 0;
-  const runner = createDeadlineRunner(quietServices(), {
+  const runner = runnerOf({
     async flaky() {
       if (++tries === 1) throw new Error('Not this time');
     },
@@ -44,7 +47,7 @@ test('a failed deadline is tried again later', async () => {
 
 test('a deadline that schedules itself again is kept', async () => {
   let runs = 0;
-  const runner = createDeadlineRunner(world.services, {
+  const runner = runnerOf({
     async hourly({db, clock}, id) {
       runs += 1;
       await schedule(db, 'hourly', id, shift(clock.now(), HOUR));
@@ -59,7 +62,7 @@ test('a deadline that schedules itself again is kept', async () => {
 
 test('a steady stream of urgent work does not keep dated work waiting', async () => {
   const done = [];
-  const runner = createDeadlineRunner(world.services, {
+  const runner = runnerOf({
     dated: async () => void done.push('dated'),
     async urgent({db}, id) {
       done.push('urgent');
@@ -71,4 +74,48 @@ test('a steady stream of urgent work does not keep dated work waiting', async ()
   await runner.runDue();
   expect(done.slice(0, 3)).toEqual(['urgent', 'dated', 'urgent']);
   expect(done).toHaveLength(21);
+});
+
+test('work that outlasts its lease is not taken over', async () => {
+  let runs = 0;
+  const slow = () => {
+    runs += 1;
+    return sleep(2500);
+  };
+  const [first, second] = [1, 2].map(() => runnerOf({slow}, {lease: 1800}));
+  await schedule(world.services.db, 'slow', 'x', AT_ONCE);
+  second.start();
+  await first.runDue();
+  await second.stop();
+  expect(runs).toBe(1);
+});
+
+test('a lane that is stuck holds up no other, and fills only its own workers', async () => {
+  const stuck = [];
+  const urgent = vi.fn(async () => undefined);
+  const runner = createDeadlineRunner(world.services, [
+    {handlers: {stuck: () => new Promise(resolve => stuck.push(resolve))}, concurrency: 2},
+    {handlers: {urgent}},
+  ]);
+  for (const id of 'abc') await schedule(world.services.db, 'stuck', id, AT_ONCE);
+  runner.start();
+  await vi.waitFor(() => expect(stuck).toHaveLength(2), 20_000);
+  await schedule(world.services.db, 'urgent', 'x', AT_ONCE);
+  await vi.waitFor(() => expect(urgent).toHaveBeenCalled(), 20_000);
+  expect(stuck).toHaveLength(2);
+  const stopping = runner.stop();
+  for (const release of stuck) release();
+  await stopping;
+});
+
+test('idle lanes share one poll', async () => {
+  const queries = vi.spyOn(world.services.db.getExecutor(), 'executeQuery');
+  onTestFinished(() => queries.mockRestore());
+  const runner = createDeadlineRunner(world.services, [
+    {handlers: {first: vi.fn()}, concurrency: 5},
+    {handlers: {second: vi.fn()}},
+  ]);
+  runner.start();
+  await runner.stop();
+  expect(queries).toHaveBeenCalledOnce();
 });

@@ -18,7 +18,12 @@ export const scheduleWrite = <Kind extends DeadlineKind>(
     .onConflict(existing =>
       existing
         .columns(['kind', 'subjectId'])
-        .doUpdateSet({dueAt, failures: 0, revision: sql`deadlines.revision + 1`}),
+        .doUpdateSet({
+          dueAt,
+          failures: 0,
+          scheduledAt: sql`now()`,
+          revision: sql`deadlines.revision + 1`,
+        }),
     );
 
 /**

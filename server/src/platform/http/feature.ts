@@ -22,5 +22,7 @@ export type Api = FastifyInstance<
 export interface Feature {
   routes?(app: Api, services: Services): void | Promise<void>;
   deadlines?: DeadlineHandlers;
+  /** Run in a lane of their own, so that a fan-out never delays a payment. */
+  bulkDeadlines?: DeadlineHandlers;
   subscriptions?: EventSubscription[];
 }

@@ -1,35 +1,67 @@
-import {randomUUID} from 'node:crypto';
+import {DAY, shift} from '@carpool/core';
+import {sql} from 'kysely';
 import type {Db} from '../db/database';
-import {writeTogether, type Write} from '../db/write-together';
-import type {DeadlineHandlers} from '../deadlines/runner';
-import {AT_ONCE, scheduleWrite} from '../deadlines/schedule';
+import {AT_ONCE} from '../deadlines/schedule';
 import type {Services} from '../services';
-import {NoSuchMailbox, type Mail} from './mailer';
+import {MailRejected, type Mail} from './mailer';
 
-/** Mail waits in the database until it is sent: sealed, since its links sign people in. */
-export function mailWrites({secrets}: Services, db: Db, mail: Mail): Write[] {
-  const id = randomUUID();
-  return [
-    db.insertInto('outbox').values({id, sealedMail: secrets.seal(JSON.stringify(mail))}),
-    scheduleWrite(db, 'send_mail', id, AT_ONCE),
-  ];
+/** From the first try, as RFC 5321 advises. */
+export const MAIL_LIFE = 5 * DAY;
+
+export interface OutgoingMail extends Mail {
+  /** The student whose deletion discards it. */
+  ownerId?: string;
+  /** When it is no longer worth sending, such as when its link ends. */
+  expiresAt?: Date;
+  /** Goes in a lane of its own, so that no amount of it delays mail about money and accounts. */
+  bulk?: boolean;
 }
 
-export const queueMail = (services: Services, db: Db, mail: Mail): Promise<void> =>
-  writeTogether(db, mailWrites(services, db, mail));
+/** Mail waits in the database until it is sent: sealed, since its links sign people in. */
+export async function queueMails({secrets}: Services, db: Db, mails: OutgoingMail[]) {
+  const rows = mails.map(({ownerId, expiresAt, bulk, ...mail}) => ({
+    id: crypto.randomUUID(),
+    sealed_mail: secrets.seal(JSON.stringify(mail)),
+    owner_id: ownerId,
+    expires_at: expiresAt,
+    kind: bulk ? 'send_bulk_mail' : 'send_mail',
+  }));
+  if (rows.length === 0) return;
+  await sql`
+    with mail as (
+      select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
+        as (id uuid, sealed_mail text, owner_id text, expires_at timestamptz, kind text)
+    ), stored as (
+      insert into outbox (id, sealed_mail, owner_id, expires_at)
+      select id, sealed_mail, owner_id, expires_at from mail
+    )
+    insert into deadlines (kind, subject_id, due_at)
+    select kind, id, ${AT_ONCE}::timestamptz from mail`.execute(db);
+}
 
-export const mailDeadlines: DeadlineHandlers = {
-  async send_mail({db, mailer, secrets, log}, id) {
-    const waiting = await db
-      .selectFrom('outbox')
-      .select('sealedMail')
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (!waiting) return;
-    await mailer.send(JSON.parse(secrets.unseal(waiting.sealedMail)) as Mail).catch(error => {
-      if (!(error instanceof NoSuchMailbox)) throw error;
-      log.warn({mailId: id}, 'Dropped a mail to an address that does not exist');
+export const queueMail = (services: Services, db: Db, mail: OutgoingMail): Promise<void> =>
+  queueMails(services, db, [mail]);
+
+export async function discardMailOf(db: Db, ownerId: string): Promise<void> {
+  await db.deleteFrom('outbox').where('ownerId', '=', ownerId).execute();
+}
+
+export async function sendMail({db, clock, mailer, secrets, log}: Services, id: string) {
+  const now = clock.now();
+  const waiting = await db
+    .updateTable('outbox')
+    .set({expiresAt: sql`coalesce(expires_at, ${shift(now, MAIL_LIFE)})`})
+    .where('id', '=', id)
+    .returning(['sealedMail', sql<boolean>`expires_at <= ${now}`.as('isStale')])
+    .executeTakeFirst();
+  if (!waiting) return;
+  if (waiting.isStale) {
+    log.warn({mailId: id}, 'Dropped a mail that could not be sent in time');
+  } else {
+    await mailer.send(JSON.parse(secrets.unseal(waiting.sealedMail)) as Mail, id).catch(err => {
+      if (!(err instanceof MailRejected)) throw err;
+      log.warn({mailId: id, reason: err.message}, 'Dropped a mail that was refused for good');
     });
-    await db.deleteFrom('outbox').where('id', '=', id).execute();
-  },
-};
+  }
+  await db.deleteFrom('outbox').where('id', '=', id).execute();
+}

@@ -1,7 +1,7 @@
 import type {Db} from '../../../platform/db/database';
 import {defineEvent} from '../../../platform/events';
 import {forbidden, invalid} from '../../../platform/http/errors';
-import {queueMail} from '../../../platform/mail/outbox';
+import {discardMailOf, queueMail} from '../../../platform/mail/outbox';
 import type {Services} from '../../../platform/services';
 import {replacePhoto} from '../profiles/photos';
 import {rememberAddress} from './former-addresses';
@@ -41,6 +41,7 @@ export async function closeAccount(
   if (closed.numUpdatedRows === 0n) return;
   await rememberAddress(services, trx, id, emailKey);
   await trx.deleteFrom('signUps').where('emailKey', '=', emailKey).execute();
+  await discardMailOf(trx, id);
   await queueMail(services, trx, {to: email, ...deletedMail()});
   await endAllSessions(trx, id);
 }
@@ -55,6 +56,7 @@ export const eraseAccount = (services: Services, userId: string) =>
       .where('id', '=', userId)
       .execute();
     await replacePhoto(trx, userId, null);
+    await discardMailOf(trx, userId);
     await endAllSessions(trx, userId);
     await trx.deleteFrom('passwordResets').where('userId', '=', userId).execute();
   });

@@ -30,7 +30,12 @@ export async function sendResetLink(services: Services, sealedKey: string) {
         .insertInto('passwordResets')
         .values({tokenHash: hashToken(token), userId: account.id, createdAt: now})
         .execute();
-      return queueMail(services, trx, {to: account.email, ...resetMail(services, token)});
+      return queueMail(services, trx, {
+        to: account.email,
+        ownerId: account.id,
+        expiresAt: shift(now, RESET_LINK_LIFE),
+        ...resetMail(services, token),
+      });
     }
     const signUp = await selectSignUps(trx, key, now).select('email').limit(1).executeTakeFirst();
     if (signUp) await queueMail(services, trx, {to: signUp.email, ...nothingToResetMail(services)});
@@ -66,7 +71,11 @@ export async function resetPassword(
       .execute();
     if (!spent.some(link => link.tokenHash === tokenHash)) throw deadLink();
     await endAllSessions(trx, userId);
-    await queueMail(services, trx, {to: user.email, ...passwordChangedMail(services)});
+    await queueMail(services, trx, {
+      to: user.email,
+      ownerId: userId,
+      ...passwordChangedMail(services),
+    });
     return user.emailKey;
   });
   await resetPasswordAttempts(services, key, ip);

@@ -1,4 +1,4 @@
-import {DAY, emailKey, shift, type SignUp} from '@carpool/core';
+import {DAY, emailKey, shift, VERIFY_LINK_LIFE, type SignUp} from '@carpool/core';
 import type {Db, Trx} from '../../../platform/db/database';
 import {queueMail} from '../../../platform/mail/outbox';
 import {wasSuspended} from './former-addresses';
@@ -42,7 +42,12 @@ async function storeAndMail(services: Services, trx: Trx, applicant: Applicant) 
   const suspended = await wasSuspended(services, trx, key);
   let mail = account ? alreadyJoinedMail(services) : verifyMail(services, token);
   if (suspended || account?.suspendedAt) mail = suspendedMail();
-  await queueMail(services, trx, {to: account?.email ?? applicant.email, ...mail});
+  await queueMail(services, trx, {
+    to: account?.email ?? applicant.email,
+    ownerId: account?.id,
+    expiresAt: shift(services.clock.now(), VERIFY_LINK_LIFE),
+    ...mail,
+  });
 }
 
 export async function signUp(services: Services, {password, ...details}: SignUp, ip: string) {

@@ -17,7 +17,8 @@ export async function suspendAccount(services: Services, trx: Db, userId: string
   const suspendedAt = services.clock.now();
   await trx.updateTable('users').set({suspendedAt}).where('id', '=', userId).execute();
   await endAllSessions(trx, userId);
-  if (!user.deletedAt) await queueMail(services, trx, {to: user.email, ...suspendedMail()});
+  if (!user.deletedAt)
+    await queueMail(services, trx, {to: user.email, ownerId: userId, ...suspendedMail()});
 }
 
 /** Lets them sign in, or sign up, again. Cancelled rides stay cancelled. */

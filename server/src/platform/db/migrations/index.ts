@@ -17,6 +17,7 @@ import cars from './020-cars';
 import tripOptions from './021-trip-options';
 import availability from './022-availability';
 import driverRating from './023-driver-rating';
+import outbox from './024-outbox';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -39,4 +40,5 @@ export const migrations: Record<string, string> = {
   '021-trip-options': tripOptions,
   '022-availability': availability,
   '023-driver-rating': driverRating,
+  '024-outbox': outbox,
 };

@@ -9,8 +9,15 @@ export interface FoundationTables {
     revision: Generated<number>;
     failures: Generated<number>;
     leasedUntil: Date | null;
+    /** On the database's clock. It shows how late work is that was due at once. */
+    scheduledAt: Generated<Date>;
   };
-  outbox: {id: Generated<string>; sealedMail: string};
+  outbox: {
+    id: Generated<string>;
+    sealedMail: string;
+    ownerId: string | null;
+    expiresAt: Date | null;
+  };
   allowances: {key: string; used: number; resetsAt: Date};
   schools: {
     id: Generated<string>;
