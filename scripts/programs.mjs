@@ -22,3 +22,7 @@ const debianFolders = (existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES
 export const postgresPrograms = [...debianFolders, ...PATH].find(folder =>
   ['initdb', 'pg_ctl', 'postgres'].every(name => existsSync(join(folder, name))),
 );
+
+export const pgbouncerPath = [...PATH, '/usr/sbin']
+  .map(folder => join(folder, 'pgbouncer'))
+  .find(existsSync);

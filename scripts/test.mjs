@@ -1,9 +1,10 @@
 // Runs every suite that this machine can, and says which it can't. With `--no-skip`, that is a failure.
-import {chromiumPath, postgresPrograms} from './programs.mjs';
+import {chromiumPath, pgbouncerPath, postgresPrograms} from './programs.mjs';
 import {run} from './run.mjs';
 
 const skipped = [
   !postgresPrograms && 'the PostgreSQL tests: initdb, pg_ctl and postgres were not found',
+  !pgbouncerPath && 'the PgBouncer tests: pgbouncer was not found',
   !chromiumPath && 'the browser tests: Chromium was not found (set CHROMIUM_PATH to name it)',
 ].filter(Boolean);
 
@@ -12,8 +13,12 @@ if (skipped.length > 0 && process.argv.includes('--no-skip')) {
   process.exit(1);
 }
 
+const excluded = [!postgresPrograms && '*.pg.test.ts', !pgbouncerPath && 'pgbouncer.pg.test.ts']
+  .filter(Boolean)
+  .map(files => ` --exclude "**/${files}"`);
+
 const suites = {
-  'rules and server': `vitest run${postgresPrograms ? '' : ' --exclude "**/*.pg.test.ts"'}`,
+  'rules and server': `vitest run${excluded.join('')}`,
   'app unit': 'npm test -w app',
   phone: 'npm run test:phone',
   ...(chromiumPath && {browser: 'playwright test'}),

@@ -16,8 +16,8 @@ export function freePort(): Promise<number> {
   });
 }
 
-/** PostgreSQL refuses to run as root. */
-function unprivilegedOwner() {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export function unprivilegedOwner() {
   if (process.getuid?.() !== 0) return undefined;
   const idOfNobody = (flag: string) => Number(execFileSync('id', [flag, 'nobody']).toString());
   return {uid: idOfNobody('-u'), gid: idOfNobody('-g')};

@@ -5,6 +5,7 @@ export const healthSchema = z.object({
   status: z.literal('ok'),
   testPayments: z.boolean().describe('True while no real money moves'),
   demo: z.boolean(),
+  supportEmail: z.string().optional().describe('Where students can write for help'),
 });
 export type Health = z.infer<typeof healthSchema>;
 

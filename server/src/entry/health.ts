@@ -16,7 +16,8 @@ export const health: Feature = {
       },
       async () => {
         await sql`select 1`.execute(db);
-        return {status: 'ok' as const, testPayments: true, demo: settings.mode === 'demo'};
+        const {mode, supportEmail} = settings;
+        return {status: 'ok' as const, testPayments: true, demo: mode === 'demo', supportEmail};
       },
     );
   },

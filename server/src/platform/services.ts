@@ -14,6 +14,8 @@ export interface Settings {
   publicUrl: string;
   /** The rate behind suggested prices. */
   centsPerMile: number;
+  /** Where reports are mailed, and where students can write. */
+  supportEmail?: string;
 }
 
 export const DEFAULT_CENTS_PER_MILE = 15;

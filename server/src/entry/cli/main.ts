@@ -6,6 +6,7 @@ import {addDisputeCommands} from './disputes';
 import {reportFailure} from './failure';
 import {addSchoolCommands} from './schools';
 import {addServeCommand} from './serve';
+import {addStatusCommand} from './status';
 
 const program = new Command('carpool')
   .description('Runs and looks after Carpool, where college students share car trips.')
@@ -17,11 +18,12 @@ const program = new Command('carpool')
   );
 addDemoCommand(program);
 addServeCommand(program);
+addStatusCommand(program);
 addSchoolCommands(program);
 addDisputeCommands(program);
 
-// `carpool schools list | head` closes the pipe early.
+// `carpool schools list | head` closes the pipe early, and a full disk must not end a server.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'EPIPE') throw error;
+  if (error.code !== 'EPIPE' && error.code !== 'ENOSPC') throw error;
 });
 await program.parseAsync().catch(reportFailure);

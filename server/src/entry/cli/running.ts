@@ -1,3 +1,4 @@
+import {SECOND} from '@carpool/core';
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import {WEB_ROOT} from '../../data-files';
@@ -9,6 +10,16 @@ export function builtWebApp(): string {
   );
 }
 
-/** The listeners stay, since npm and a terminal may each deliver the same signal. */
-export const stopSignal = () =>
-  new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+/** Within the 30 seconds after which service managers often kill a process. */
+const SHUTDOWN_LIMIT = 25 * SECOND;
+
+/** Resolves at SIGINT or SIGTERM, after which the process has `limit` milliseconds to end. */
+export async function stopSignal(limit = SHUTDOWN_LIMIT): Promise<unknown> {
+  // The listeners stay, since npm and a terminal may each deliver the same signal.
+  const signal = await new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  setTimeout(() => {
+    console.error('Gave up waiting for the database or SMTP. Unfinished work will be retried.');
+    process.exit(1);
+  }, limit).unref();
+  return signal;
+}

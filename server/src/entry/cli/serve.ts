@@ -7,7 +7,7 @@ import {settingsHelp} from './settings-help';
 
 async function serve() {
   const settings = readSettings(serverSettings);
-  const log = createLog();
+  const log = createLog(process.stdout);
   const server = await startServer(settings, log, builtWebApp());
   log.info({signal: await stopSignal()}, 'Shutting down');
   await server.close();

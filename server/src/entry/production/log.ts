@@ -7,5 +7,5 @@ const serializers = {
   err: ({name, message, code, stack}: NodeJS.ErrnoException) => ({name, message, code, stack}),
 };
 
-export const createLog = (destination?: DestinationStream): Logger =>
+export const createLog = (destination: DestinationStream): Logger =>
   pino({serializers}, destination);

@@ -1,9 +1,12 @@
+import {DAY, shift} from '@carpool/core';
 import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
 import {PASSWORD} from '../../../test/accounts';
 import {productionSettings} from '../../../test/command';
 import {startMailbox} from '../../../test/mailbox';
 import {freePort, startPostgres} from '../../../test/postgres';
 import {createWorld} from '../../../test/world';
+import {systemClock} from '../../platform/clock';
+import {schedule} from '../../platform/deadlines/schedule';
 import {queueMail} from '../../platform/mail/outbox';
 import {addStarterSchools} from '../../features/members/schools/add-starter-schools';
 import {createLog} from './log';
@@ -131,6 +134,29 @@ test('each address has its own quota, which signed-out requests spend too', asyn
   expect(await remaining('192.0.2.1')).toBe(11_999);
   expect(await remaining('192.0.2.1')).toBe(11_998);
   expect(await remaining('192.0.2.2')).toBe(11_999);
+});
+
+test('with its clock ten days ahead, a server does no work and none starts', async () => {
+  const {db} = server.services;
+  const dueAt = shift(new Date(), DAY);
+  await schedule(db, 'complete_trip', 'a future trip', dueAt);
+  const clock = vi.spyOn(systemClock, 'now').mockImplementation(() => shift(new Date(), 10 * DAY));
+  onTestFinished(() => clock.mockRestore());
+
+  const health = await fetch(`${server.address}/health`);
+  expect([health.status, health.headers.get('date')]).toEqual([503, null]);
+  await server.workers.runDue();
+  await expect(startServer(settings, log)).rejects.toThrow(/clock is 86\d{4} seconds ahead/);
+  const untouched = db.selectFrom('deadlines').selectAll().where('kind', '=', 'complete_trip');
+  expect(await untouched.execute()).toMatchObject([{dueAt, failures: 0}]);
+
+  clock.mockRestore();
+  expect((await fetch(`${server.address}/health`)).status).toBe(200);
+});
+
+test("students are shown the sender's address for support, unless there is another", async () => {
+  const health = await fetch(`${server.address}/health`);
+  expect(await health.json()).toMatchObject({supportEmail: 'carpool@example.edu'});
 });
 
 test('there are no /dev routes', async () => {

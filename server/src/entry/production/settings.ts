@@ -39,6 +39,10 @@ export const serverSettings = z.object({
       'must look like Carpool <carpool@example.edu>',
     )
     .describe('the sender of all mail'),
+  SUPPORT_EMAIL: z
+    .email('must look like help@example.edu')
+    .optional()
+    .describe("gets reports, and is shown to students; without it, MAIL_FROM's address"),
   PUBLIC_URL: z
     .url({protocol: /^https?$/, error: 'must look like https://carpool.example.edu', abort: true})
     .transform(text => new URL(text))

@@ -46,9 +46,12 @@ function fail(error: SmtpError): never {
   throw explain(error);
 }
 
+/** The bare address in "Name <address>". */
+export const addressOf = (from: string): string => /<(.+)>$/.exec(from)?.[1] ?? from;
+
 export function createSmtpMailer(smtpUrl: string, sender: {from: string; replyTo?: string}) {
   const transport = createTransport(withDefaults(smtpUrl).href);
-  const domain = /@([^@>]+)>?$/.exec(sender.from)?.[1];
+  const domain = addressOf(sender.from).split('@')[1];
   return {
     async send(mail: Mail, id: string) {
       // With one Message-ID, inboxes can hide a mail that a crash sent twice.

@@ -30,6 +30,8 @@ export interface Subscription {
 export interface Driver {
   /** Rows keep the statement's own column names. */
   prepared<Row>(statement: PreparedStatement, values: unknown[]): Promise<Row[]>;
+  /** Wrap a transaction that many may start on one row, such as a trip's, with that row's id. */
+  queued<Result>(key: string, work: () => Promise<Result>): Promise<Result>;
   /** Hears NOTIFY from every process on this database until it is closed. */
   listen(channel: string, subscription: Subscription): Promise<void>;
   close(): Promise<void>;

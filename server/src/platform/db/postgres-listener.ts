@@ -1,18 +1,30 @@
+import {Mutex} from 'async-mutex';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import type {Subscription} from './database';
 
 const RECONNECT_DELAY_MS = 500;
 
-/** One LISTEN connection for the process, opened on first use and reopened when it drops. */
-export function createListener(connection: pg.ClientConfig, log: Logger) {
+/** One LISTEN connection for the process, opened on first use and reopened when it drops or goes silent. */
+export function createListener(connection: pg.ClientConfig, heartbeat: number, log: Logger) {
   const subscriptions: {channel: string; subscription: Subscription}[] = [];
   let current: Promise<pg.Client> | undefined;
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
+  const asking = new Mutex();
+
+  /** A connection that fails to answer is ended, and so replaced. */
+  const ask = (client: pg.Client, text: string) =>
+    asking
+      .runExclusive(() => client.query(text))
+      .catch(async err => {
+        if (!closed) log.warn({err}, 'The notification connection does not answer');
+        await client.end();
+        throw err;
+      });
 
   const subscribe = (client: pg.Client, channel: string) =>
-    client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    ask(client, `listen ${pg.escapeIdentifier(channel)}`);
 
   async function connect() {
     const client = new pg.Client(connection);
@@ -24,6 +36,10 @@ export function createListener(connection: pg.ClientConfig, log: Logger) {
       }
     });
     await client.connect();
+    const heartbeats = setInterval(() => {
+      if (!asking.isLocked()) ask(client, 'select').catch(() => undefined);
+    }, heartbeat);
+    client.on('end', () => clearInterval(heartbeats));
     client.on('end', () => subscriptions.forEach(({subscription}) => subscription.onDrop?.()));
     return client;
   }

@@ -1,20 +1,13 @@
 import {SECOND} from '@carpool/core';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {isOutage} from '../db/outage';
-import {ApiError, invalid, notFound, TryLater, type FieldErrors} from './errors';
+import {ApiError, invalid, notFound, TryLater, unavailable, type FieldErrors} from './errors';
 
 const CODES_BY_STATUS: Record<number, string> = {
   404: 'not_found',
   413: 'too_large',
   415: 'unsupported_media_type',
 };
-
-const OUTAGE = new TryLater(
-  503,
-  'unavailable',
-  'Carpool is unavailable for a moment. Please try again.',
-  2 * SECOND,
-);
 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -27,7 +20,7 @@ function toApiError(error: FastifyError): ApiError {
     return invalid(fields);
   }
   const status = error.statusCode ?? (isOutage(error) ? 503 : 500);
-  if (status === 503) return OUTAGE;
+  if (status === 503) return unavailable();
   return status < 500
     ? new ApiError(status, CODES_BY_STATUS[status] ?? 'bad_request', error.message)
     : new ApiError(500, 'server_error', 'Something went wrong on our side. Please try again.');

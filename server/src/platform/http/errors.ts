@@ -1,4 +1,4 @@
-import {MINUTE, type ErrorBody} from '@carpool/core';
+import {MINUTE, SECOND, type ErrorBody} from '@carpool/core';
 
 export type FieldErrors = Record<string, string>;
 
@@ -45,3 +45,11 @@ export const invalid = (fields: FieldErrors, code = 'invalid') =>
 
 export const tooFast = (message: string, wait = MINUTE) =>
   new TryLater(429, 'rate_limited', message, wait);
+
+export const unavailable = () =>
+  new TryLater(
+    503,
+    'unavailable',
+    'Carpool is unavailable for a moment. Please try again.',
+    2 * SECOND,
+  );
