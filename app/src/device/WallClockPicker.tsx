@@ -3,17 +3,21 @@ import {StyleSheet} from 'react-native';
 import type {WallClockPickerProps} from './types';
 import {pickerOptions} from './wallClock';
 
-/** iOS draws its calendar and its time wheels in place. */
+/** iOS draws its calendar in place. Its time wheels are wider than a column, so they pop up. */
 export function WallClockPicker(props: WallClockPickerProps) {
   return (
     <DateTimePicker
       {...pickerOptions(props)}
-      display={props.mode === 'date' ? 'inline' : 'spinner'}
+      display={props.mode === 'date' ? 'inline' : 'compact'}
       themeVariant={props.dark ? 'dark' : 'light'}
       accessibilityLabel={props.label}
-      style={styles.picker}
+      style={styles[props.mode]}
     />
   );
 }
 
-const styles = StyleSheet.create({picker: {alignSelf: 'center'}});
+const styles = StyleSheet.create({
+  date: {alignSelf: 'center'},
+  // Centres the system's button on the fields beside it.
+  time: {alignSelf: 'flex-start', marginVertical: 9},
+});

@@ -99,3 +99,12 @@ export interface SocketCredentials {
   token: string;
   getTicket(): Promise<string>;
 }
+
+export interface LayerProps {
+  label: string;
+  /** Another layer lies over this one. */
+  covered: boolean;
+  /** Back, Escape or a screen reader's own gesture for them. */
+  onClose: () => void;
+  children: ReactNode;
+}

@@ -3,6 +3,7 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 import {DatePicker} from './DatePicker';
+import {TimePicker} from './TimePicker';
 import {fromPickerDate, pickerOptions, toPickerDate} from './wallClock';
 import {WallClockPicker as AndroidPicker} from './WallClockPicker.android';
 
@@ -50,6 +51,14 @@ test('the iOS calendar reports the day on the phone, even late at night', () => 
   const picker = screen.UNSAFE_getByType(DateTimePicker);
   fireEvent(picker, 'valueChange', {}, new Date(2027, 2, 14, 23, 59));
   expect(common.onChange).toHaveBeenCalledWith('2027-03-14');
+});
+
+test('the iOS time is a compact button, since the wheels would overflow their column', () => {
+  render(<TimePicker {...common} value="16:30" />);
+  const picker = screen.UNSAFE_getByType(DateTimePicker);
+  expect(picker.props.display).toBe('compact');
+  fireEvent(picker, 'valueChange', {}, new Date(2020, 0, 15, 7, 5));
+  expect(common.onChange).toHaveBeenCalledWith('07:05');
 });
 
 test('the Android field shows the time and opens a dialog that changes it', () => {

@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useEffect, useMemo, useRef} from 'react';
 import {useGetMeQuery} from '../api/me';
 import {showToast} from '../components';
+import {OverlayHost} from '../components/dialogs/Overlay';
 import {loadDeferredSoon} from '../device/deferred';
 import {t} from '../i18n';
 import {OfflineBookings} from '../screens/booking/OfflineBookings';
@@ -64,9 +65,11 @@ export function Navigation() {
       linking={signedIn ? studentLinking : guestLinking}
       documentTitle={{formatter: () => t('common.appName')}}
       onReady={openWaitingPath}>
-      {/* The key drops one student's screens at once, before they could draw without their data. */}
-      <RootStack key={userId} signedIn={signedIn} />
-      {signedIn && <WhileSignedIn />}
+      <OverlayHost>
+        {/* The key drops one student's screens at once, before they could draw without their data. */}
+        <RootStack key={userId} signedIn={signedIn} />
+        {signedIn && <WhileSignedIn />}
+      </OverlayHost>
     </NavigationContainer>
   );
 }

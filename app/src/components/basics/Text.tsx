@@ -8,6 +8,7 @@ import {
   type FontWeight,
   type TextVariant,
 } from '../../theme';
+import {LiveText, speaksAtOnce} from './LiveText';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,8 +31,9 @@ export const Text = memo(function Text({
   ...rest
 }: TextProps) {
   const {type, colors} = useTheme();
+  const Base = rest['aria-live'] || speaksAtOnce(rest.role) ? LiveText : NativeText;
   return (
-    <NativeText
+    <Base
       maxFontSizeMultiplier={2}
       aria-level={rest.role === 'heading' ? 2 : undefined}
       {...rest}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Animated, ScrollView, View} from 'react-native';
+import {KeyboardLift} from '../../device/KeyboardLift';
 import {t} from '../../i18n';
 import {makeStyles, useLargeText, type Tone} from '../../theme';
 import {Banner} from '../feedback/Banner';
@@ -50,37 +51,39 @@ function OpenDialog({
   const button = !stacked && styles.half;
   return (
     <Overlay label={title} onClose={cancel}>
-      <Backdrop onPress={cancel} />
-      <View style={styles.centre}>
-        <Animated.View style={[styles.card, {transform: [{scale}]}]}>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            <Stack align="center">
-              <IconDisc name={icon} tone={tone} size={56} />
-              <Headline title={title} message={message} />
-            </Stack>
-            {children}
-            <Banner tone="danger" message={error} />
-            <Stack style={!stacked && styles.across}>
-              <Button
-                compact
-                variant="quiet"
-                label={cancelLabel}
-                disabled={loading}
-                onPress={cancel}
-                style={[styles.button, button]}
-              />
-              <Button
-                compact
-                variant={tone === 'danger' ? 'danger' : 'primary'}
-                label={confirmLabel}
-                loading={loading}
-                onPress={onConfirm}
-                style={[styles.button, button]}
-              />
-            </Stack>
-          </ScrollView>
-        </Animated.View>
-      </View>
+      <KeyboardLift>
+        <Backdrop onPress={cancel} />
+        <View style={styles.centre}>
+          <Animated.View style={[styles.card, {transform: [{scale}]}]}>
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              <Stack align="center">
+                <IconDisc name={icon} tone={tone} size={56} />
+                <Headline title={title} message={message} />
+              </Stack>
+              {children}
+              <Banner tone="danger" message={error} />
+              <Stack style={!stacked && styles.across}>
+                <Button
+                  compact
+                  variant="quiet"
+                  label={cancelLabel}
+                  disabled={loading}
+                  onPress={cancel}
+                  style={[styles.button, button]}
+                />
+                <Button
+                  compact
+                  variant={tone === 'danger' ? 'danger' : 'primary'}
+                  label={confirmLabel}
+                  loading={loading}
+                  onPress={onConfirm}
+                  style={[styles.button, button]}
+                />
+              </Stack>
+            </ScrollView>
+          </Animated.View>
+        </View>
+      </KeyboardLift>
     </Overlay>
   );
 }

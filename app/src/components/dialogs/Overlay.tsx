@@ -1,62 +1,47 @@
-import {NavigationContext} from '@react-navigation/native';
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-  type PropsWithChildren,
-} from 'react';
-import {Modal, StyleSheet, View} from 'react-native';
-import {GestureRoot} from '../../device/GestureRoot';
+import {createContext, useContext, useEffect, useReducer, type PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Layer, LayerHost} from '../../device/Layer';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useScreenInFront} from '../../hooks/useScreenInFront';
 import {useTheme} from '../../theme';
 
-/** Like `useIsFocused`, but also for what is mounted outside any screen. */
-function useScreenInFront() {
-  const navigation = useContext(NavigationContext);
-  const watch = useCallback(
-    (onChange: () => void) => {
-      const stops = [
-        navigation?.addListener('focus', onChange),
-        navigation?.addListener('blur', onChange),
-      ];
-      return () => stops.forEach(stop => stop?.());
-    },
-    [navigation],
+type Props = PropsWithChildren<{label: string; onClose: () => void}>;
+
+/** Tells what lies beneath, an overlay or the screens, that one more or one fewer covers it. */
+const Beneath = createContext<((change: 1 | -1) => void) | undefined>(undefined);
+
+const useCovers = () => useReducer((count: number, change: 1 | -1) => count + change, 0);
+
+/** Wraps the screens. Their sheets and dialogs are drawn over it. */
+export function OverlayHost({children}: PropsWithChildren) {
+  const [covers, cover] = useCovers();
+  return (
+    <LayerHost covered={covers > 0}>
+      <Beneath value={cover}>{children}</Beneath>
+    </LayerHost>
   );
-  return useSyncExternalStore(watch, () => navigation?.isFocused() ?? true);
 }
 
-/** Tells the overlay beneath, if there is one, whether it is covered. */
-const Beneath = createContext<((covered: boolean) => void) | undefined>(undefined);
-
 /** The scrim under a sheet or dialog. It holds focus, and closes on Back or Escape. */
-export function Overlay({
-  label,
-  onClose,
-  children,
-}: PropsWithChildren<{label: string; onClose: () => void}>) {
+export function Overlay(props: Props) {
+  return useScreenInFront() ? <OpenOverlay {...props} /> : null;
+}
+
+function OpenOverlay({label, onClose, children}: Props) {
   const {colors} = useTheme();
-  const [covered, setCovered] = useState(false);
-  const cover = useContext(Beneath);
+  const [covers, cover] = useCovers();
+  const coverBeneath = useContext(Beneath);
   useEffect(() => {
-    cover?.(true);
-    return () => cover?.(false);
-  }, [cover]);
-  if (!useScreenInFront()) return null;
+    coverBeneath?.(1);
+    return () => coverBeneath?.(-1);
+  }, [coverBeneath]);
+  useAnnouncement(label);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={covered}
-      onRequestClose={onClose}>
-      <GestureRoot style={{flex: 1, backgroundColor: colors.scrim}}>
-        <Beneath value={setCovered}>{children}</Beneath>
-      </GestureRoot>
-    </Modal>
+    <Layer label={label} covered={covers > 0} onClose={onClose}>
+      <View style={{flex: 1, backgroundColor: colors.scrim}}>
+        <Beneath value={cover}>{children}</Beneath>
+      </View>
+    </Layer>
   );
 }
 

@@ -1,3 +1,4 @@
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {makeStyles, tones, useTheme} from '../../theme';
 import type {Action} from '../buttons/Button';
 import {Icon, type IconName} from '../basics/Icon';
@@ -18,20 +19,22 @@ export interface BannerProps {
   message?: string;
   icon?: IconName;
   action?: Action;
+  /** Screen readers say it as it appears. Those of the danger tone always are. */
+  announced?: boolean;
 }
 
 /** Draws nothing without a title or a message, so it can be handed an error that may be absent. */
-export function Banner({tone = 'info', title, message, icon, action}: BannerProps) {
+export function Banner({tone = 'info', title, message, icon, action, announced}: BannerProps) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {ink, tint} = tones[tone];
-  const urgent = tone === 'danger';
+  const urgent = announced || tone === 'danger';
+  useAnnouncement(urgent ? [title, message].filter(Boolean).join('. ') : undefined);
   if (!title && !message) return null;
   return (
     <Row
       align="flex-start"
       role={urgent ? 'alert' : undefined}
-      aria-live={urgent ? 'polite' : undefined}
       style={[styles.banner, {backgroundColor: colors[tint]}]}>
       <Icon name={icon ?? STATUS_ICONS[tone]} color={ink} />
       <Stack grow gap="xxs">

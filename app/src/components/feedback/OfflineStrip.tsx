@@ -1,5 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {t} from '../../i18n';
 import {useAppSelector} from '../../store';
 import {makeStyles, space} from '../../theme';
@@ -13,18 +14,19 @@ export function OfflineStrip({children}: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const {online, showingSaved} = useAppSelector(state => state.connection);
   const shown = !online || showingSaved;
+  const message = t(online ? 'common.showingSaved' : 'common.offline');
+  useAnnouncement(shown ? message : undefined);
   return (
     <>
       {shown && (
         <Row
           role="status"
-          aria-live="polite"
           justify="center"
           testID="offline-strip"
           style={[styles.strip, {paddingTop: insets.top + space.sm}]}>
           <Icon name="wifi-off" size={16} color="onDark" />
           <Text variant="metaStrong" color="onDark">
-            {t(online ? 'common.showingSaved' : 'common.offline')}
+            {message}
           </Text>
         </Row>
       )}

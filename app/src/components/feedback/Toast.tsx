@@ -1,6 +1,7 @@
-import {AccessibilityInfo} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {announce} from '../../device/announce';
+import {AboveLayers} from '../../device/Layer';
 import {makeStyles, space} from '../../theme';
 import {STATUS_ICONS} from './Banner';
 import {Icon} from '../basics/Icon';
@@ -11,7 +12,7 @@ type Kind = 'success' | 'error' | 'info';
 
 export function showToast(message: string, kind: Kind = 'success') {
   Toast.show({type: kind, text1: message, visibilityTime: Math.max(3000, message.length * 70)});
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 function Pill({kind, message}: {kind: Kind; message?: string}) {
@@ -34,7 +35,12 @@ const pill: ToastConfig[string] = ({type, text1, isVisible}) =>
 const config: ToastConfig = {success: pill, error: pill, info: pill};
 
 export function ToastHost() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
+  const {top} = useSafeAreaInsets();
+  return (
+    <AboveLayers>
+      <Toast config={config} topOffset={top + space.sm} />
+    </AboveLayers>
+  );
 }
 
 const useStyles = makeStyles(({colors, shadow}) => ({

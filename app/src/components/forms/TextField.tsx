@@ -1,5 +1,6 @@
 import {useContext, useId, useState, type ReactNode, type Ref} from 'react';
 import {type TextInput, View, type TextInputProps} from 'react-native';
+import {useEchoedText} from '../../device/useEchoedText';
 import {t} from '../../i18n';
 import {makeStyles, useTheme} from '../../theme';
 import {IconButton} from '../buttons/Button';
@@ -13,12 +14,14 @@ type InputProps = TextInputProps & {ref?: Ref<TextInput>};
 export function BareInput(props: InputProps) {
   const {colors, dark} = useTheme();
   const Input = useContext(InputKind);
+  const text = useEchoedText(props);
   return (
     <Input
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.muted}
       keyboardAppearance={dark ? 'dark' : 'light'}
       {...props}
+      {...text}
     />
   );
 }

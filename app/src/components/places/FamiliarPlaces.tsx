@@ -78,9 +78,7 @@ function LocateRow({onPick}: Props) {
         disabled={locating}
         onPress={locate}
       />
-      <View aria-live="polite">
-        <Banner tone="warning" message={problem} />
-      </View>
+      <Banner announced tone="warning" message={problem} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {Banner, Button, Sheet, Stack, Text} from '../../../components';
 import {SeatMap} from '../../../components/seats/SeatMap';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {t} from '../../../i18n';
 import {CardFields} from '../../../payments/CardFields';
 import {makeStyles, useTheme} from '../../../theme';
@@ -12,7 +13,6 @@ import type {Checkout} from './useCheckout';
 
 type Props = {checkout: Checkout};
 
-/** One sheet serves both steps, since a phone can't close one modal as it opens another. */
 export function CheckoutSheet({checkout}: Props) {
   const {sheet, busy} = checkout;
   return (
@@ -103,8 +103,9 @@ function useJustRepriced(priceMoved: boolean) {
 function Checking() {
   const styles = useStyles();
   const {colors} = useTheme();
+  useAnnouncement(t('booking.checkout.checking'));
   return (
-    <Stack role="status" aria-live="polite" align="center" style={styles.checking}>
+    <Stack role="status" align="center" style={styles.checking}>
       <ActivityIndicator aria-hidden size="large" color={colors.brand} />
       <Text variant="heading" align="center">
         {t('booking.checkout.checking')}

@@ -21,11 +21,11 @@ export function StatusCard({booking}: {booking: Booking}) {
     <Card gap="lg">
       <Row gap="md">
         {!useLargeText() && <IconDisc name={icon} tone={tone} size={48} />}
-        <Stack grow gap="xxs" aria-live="polite">
-          <Text role="heading" variant="title">
+        <Stack grow gap="xxs">
+          <Text role="heading" aria-live="polite" variant="title">
             {t(`booking.detail.headline.${status}`)}
           </Text>
-          <Text color="muted">
+          <Text aria-live="polite" color="muted">
             {t(`booking.detail.meaning.${meaningOf(booking)}`, {
               name,
               fare: formatMoney(booking.fareCents),

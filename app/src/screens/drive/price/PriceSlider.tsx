@@ -70,7 +70,8 @@ export function PriceSlider({cents, band, onChange, onStep}: Props) {
           {...keyboard}
           accessible
           tabIndex={0}
-          role="slider"
+          // iOS has no trait for role="slider". Browsers and Android read this one as a slider too.
+          accessibilityRole="adjustable"
           aria-label={t('drive.price.slider')}
           aria-valuemin={MIN_PRICE_CENTS}
           aria-valuemax={MAX_PRICE_CENTS}

@@ -1,6 +1,5 @@
 import {formatPrice, MAX_PRICE_CENTS, MIN_PRICE_CENTS, parsePrice, stepPrice} from '@carpool/core';
 import {useEffect, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useHaptics} from '../../../hooks';
 import {t} from '../../../i18n';
 
@@ -31,7 +30,6 @@ export function usePriceControl(
     });
     haptic('warning');
     setLimitReason(reason);
-    AccessibilityInfo.announceForAccessibility(reason);
   }
 
   function set(next: number) {
