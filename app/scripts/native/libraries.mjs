@@ -6,7 +6,7 @@ import {appFolder, packageFolder, runReactNative} from './tools.mjs';
 const readManifest = folder => JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'));
 
 /** The dependencies that ship native code, judged by their files and not by autolinking. */
-function nativeLibraries(platform) {
+export function nativeLibraries(platform) {
   const hasNativeCode = folder =>
     platform === 'ios'
       ? readdirSync(folder).some(file => file.endsWith('.podspec'))

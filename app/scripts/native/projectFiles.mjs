@@ -1,17 +1,13 @@
 import assert from 'node:assert/strict';
-import {existsSync, readdirSync, readFileSync} from 'node:fs';
-import {basename, join, resolve} from 'node:path';
+import {existsSync, readdirSync} from 'node:fs';
+import {basename, join} from 'node:path';
 import {XMLValidator} from 'fast-xml-parser';
 import plist from 'plist';
-import xcode from 'xcode';
-import {appFolder} from './tools.mjs';
+import {appFolder, read, xcodeFiles} from './tools.mjs';
 
 const SOURCE_FOLDERS = ['android/app/src', 'ios/Carpool', 'ios/Carpool.xcodeproj'];
 const PROPERTY_LIST = /\.(plist|xcprivacy|entitlements)$/;
 const XML = /\.(xml|storyboard|xcscheme)$/;
-
-const read = path => readFileSync(resolve(appFolder, path), 'utf8');
-const unquote = text => text.replace(/^"|"$/g, '');
 
 function checkSyntax(file) {
   if (file.endsWith('.json')) return JSON.parse(read(file));
@@ -22,12 +18,7 @@ function checkSyntax(file) {
 
 /** Xcode would build without a font and silently draw the system's in its place. */
 function checkXcodeProject() {
-  const project = xcode.project(join(appFolder, 'ios/Carpool.xcodeproj/project.pbxproj'));
-  const {objects} = project.parseSync().hash.project;
-  const resources = project.pbxResourcesBuildPhaseObj().files.map(({value}) => {
-    const {path} = objects.PBXFileReference[objects.PBXBuildFile[value].fileRef];
-    return join(appFolder, 'ios', unquote(path));
-  });
+  const resources = xcodeFiles('PBXResourcesBuildPhase');
   for (const file of resources) assert(existsSync(file), `Xcode refers to a missing ${file}`);
 
   const {UIAppFonts} = plist.parse(read('ios/Carpool/Info.plist'));

@@ -1,11 +1,25 @@
 import {execFile} from 'node:child_process';
 import {createRequire} from 'node:module';
-import {join} from 'node:path';
+import {join, resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
-import {existsSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
+import xcode from 'xcode';
 
 export const appFolder = fileURLToPath(new URL('../..', import.meta.url));
+
+export const read = path => readFileSync(resolve(appFolder, path), 'utf8');
+
+/** The paths of the files in one of the Xcode target's build phases. */
+export function xcodeFiles(phase) {
+  const project = xcode.project(join(appFolder, 'ios/Carpool.xcodeproj/project.pbxproj'));
+  const {objects} = project.parseSync().hash.project;
+  const {files} = Object.values(objects[phase]).find(entry => entry.files);
+  return files.map(({value}) => {
+    const {path} = objects.PBXFileReference[objects.PBXBuildFile[value].fileRef];
+    return join(appFolder, 'ios', path.replace(/^"|"$/g, ''));
+  });
+}
 
 /** Looks on disk, since many packages don't export their package.json. */
 export function packageFolder(name) {

@@ -10,8 +10,8 @@ import {DiscardDialog} from './DiscardDialog';
 import {OverlayHost} from './Overlay';
 import {Sheet} from './Sheet';
 
-let backListeners: Function[] = [];
-const pressBack = () => act(() => void backListeners.findLast(listener => listener()));
+let backListeners: ((event: never) => unknown)[] = [];
+const pressBack = () => act(() => void backListeners.findLast(listener => listener({} as never)));
 
 beforeEach(() => {
   jest.useFakeTimers();
