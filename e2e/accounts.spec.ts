@@ -66,7 +66,7 @@ test('a student signs up, verifies, signs out, resets the password and signs in'
   const page = await open(undefined, 'signup');
   await signUp(page, {email: 'Ann@Cornell.EDU '});
   await button(page, 'Send the link again').click();
-  await expect(shown(page, 'Another link is on its way')).toBeVisible();
+  await expect(shown(page, 'Another e-mail is on its way')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Already verified?').click();
@@ -94,6 +94,8 @@ test('a student signs up, verifies, signs out, resets the password and signs in'
   await expect(shown(page, 'a reset link is on its way')).toBeVisible();
 
   await openMailedLink(page, world);
+  await expect(shown(page, `For ${EMAIL}.`)).toBeVisible();
+  await page.reload();
   await field(page, 'New password').fill('a new password');
   await expectAccessible(page);
   await button(page, 'Save password').click();
@@ -101,11 +103,33 @@ test('a student signs up, verifies, signs out, resets the password and signs in'
   await expect(findTab(page)).toBeVisible();
 
   await page.goto(verifyLink);
-  await field(page, 'Password').fill(PASSWORD);
-  await button(page, 'Verify and continue').click();
   await expect(shown(page, 'This link no longer works')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Go to Carpool').click();
+  await expect(findTab(page)).toBeVisible();
+});
+
+test('a token never reaches the server in an address, and a link with ?token= still opens', async ({
+  open,
+  page,
+  world,
+}) => {
+  const {signUp, mailedToken} = accountCalls(world);
+  await signUp(EMAIL);
+  const token = (await mailedToken(EMAIL))!;
+  const asked: string[] = [];
+  page.on('request', request => asked.push(request.url().split('#')[0]));
+  await open(undefined, 'verify#token=spent');
+  await expect(shown(page, 'This link no longer works')).toBeVisible();
+  await openMailedLink(page, world);
+  await expect(shown(page, `you chose for ${EMAIL}`)).toBeVisible();
+  await page.reload();
+  await expect(field(page, 'Password')).toBeVisible();
+  expect(asked.join()).not.toContain(token);
+
+  await open(undefined, `verify?token=${token}`);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Verify and continue').click();
   await expect(findTab(page)).toBeVisible();
 });
 

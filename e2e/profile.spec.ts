@@ -127,3 +127,13 @@ test('in August the app asks for the year, until it is confirmed', async ({open,
   await expect(shown(page, 'Senior · Cornell University')).toBeVisible();
   expect((await student.get('/me')).body).toMatchObject({shouldConfirmYear: false});
 });
+
+test('saving a stale form keeps a bio written on another phone', async ({open, world}) => {
+  const sam = await world.student();
+  const page = await open(sam, 'profile/edit');
+  await page.getByRole('radio', {name: 'Senior'}).click();
+  await sam.patch('/me', {bio: 'Plays the oboe'});
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Profile saved')).toBeVisible();
+  expect((await sam.get('/me')).body).toMatchObject({year: 'senior', bio: 'Plays the oboe'});
+});

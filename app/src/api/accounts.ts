@@ -1,14 +1,4 @@
-import type {
-  Address,
-  Outbox,
-  PasswordReset,
-  SampleAccounts,
-  SchoolChoices,
-  Session,
-  SignIn,
-  SignUp,
-  Verification,
-} from '@carpool/core';
+import type {Address, MailedLink, Outbox, PasswordReset, SampleAccounts, SchoolChoices, Session, SignIn, SignUp, Verification} from '@carpool/core';
 import {api} from './api';
 import type {ApiRequest} from './http';
 
@@ -20,6 +10,7 @@ export const {
   useSchoolChoicesQuery,
   useSignUpMutation,
   useResendLinkMutation,
+  useLinkQuery,
   useVerifyMutation,
   useSignInMutation,
   useResetPasswordMutation,
@@ -34,6 +25,7 @@ export const {
     }),
     signUp: build.mutation<unknown, SignUp>({query: postTo('/auth/signup')}),
     resendLink: build.mutation<unknown, Address>({query: postTo('/auth/resend')}),
+    link: build.query<Address, MailedLink>({query: postTo('/auth/link'), keepUnusedDataFor: 0}),
     verify: build.mutation<Session, Verification>({query: postTo('/auth/verify')}),
     signIn: build.mutation<Session, SignIn>({query: postTo('/auth/signin')}),
     resetPassword: build.mutation<unknown, Address | PasswordReset>({query: postTo('/auth/reset')}),

@@ -65,9 +65,15 @@ const student: Config = {
   screens: {...studentPaths, ...openPaths},
 };
 
-/** Web addresses start with /app/, while carpool:// links and notices leave it out. */
+/**
+ * Web addresses start with /app/, while carpool:// links and notices leave it out. A mailed link's
+ * token is in its fragment, and becomes a param.
+ */
 const stateFor = (path: string, config: Config) =>
-  getStateFromPath(`/app/${path.replace(/^\/*(app(\/|$))?/, '')}`, config);
+  getStateFromPath(
+    `/app/${path.replace(/^\/*(app(\/|$))?/, '').replace(/(\?.*)?#(?=token=)/, '?')}`,
+    config,
+  );
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 

@@ -22,8 +22,8 @@ export type StackParams = {
   SignIn: undefined;
   ForgotPassword: {email: string} | undefined;
 
-  Verify: {token: string};
-  ResetPassword: {token: string};
+  Verify: {token?: string} | undefined;
+  ResetPassword: {token?: string} | undefined;
   Terms: undefined;
   DemoMail: undefined;
 

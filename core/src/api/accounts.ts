@@ -65,6 +65,12 @@ export const schoolChoicesSchema = z.object({
 });
 export type SchoolChoices = z.infer<typeof schoolChoicesSchema>;
 
+export const mailedLinkSchema = z.object({
+  kind: z.enum(['verify', 'reset'], 'Choose verify or reset'),
+  token: linkTokenSchema,
+});
+export type MailedLink = z.infer<typeof mailedLinkSchema>;
+
 export const verificationSchema = z.object({token: linkTokenSchema, password: passwordSchema});
 export type Verification = z.infer<typeof verificationSchema>;
 

@@ -38,6 +38,15 @@ test('the most specific domain wins, with every campus that shares it', () => {
 test.each([
   ['a@alum.mit.edu', true],
   ['a@mail.alumni.mit.edu', true],
+  ['a@alumnus.rutgers.edu', true],
+  ['a@kelloggalumni.northwestern.edu', true],
+  ['a@terpalum.umd.edu', true],
+  ['a@retiree.ucla.edu', true],
+  ['a@emeritus.cornell.edu', true],
+  ['a@post.harvard.edu', true],
+  ['a@mail.aya.yale.edu', true],
+  ['a@calumet.purdue.edu', false],
+  ['a@post.liu.edu', false],
   ['alum.a@mit.edu', false],
   ['a@aluminum.mit.edu', false],
 ])('%s is an alumni address: %s', (email, expected) => {

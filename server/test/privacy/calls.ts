@@ -54,6 +54,11 @@ export const CALLS: Record<string, Calls> = {
     await signUp(email);
     return [{body: {token: await mailedToken(email), password: PASSWORD}}];
   },
+  'POST /auth/link': async ({world}, {email}) => {
+    const {reset, mailedToken} = accountCalls(world);
+    await reset({email});
+    return [{body: {kind: 'reset', token: await mailedToken(email)}}];
+  },
   'POST /auth/signin': ({people}, {email}) => [
     {body: {email: people.rider.email, password: 'not their password'}},
     {body: {email, password: PASSWORD}},

@@ -41,20 +41,19 @@ export const auth = {
   },
   inbox: {
     title: 'Check your inbox',
-    verify: 'Open the link we sent to finish signing up. It works for {{hours}} hours.',
+    verify: 'Open the newest link we sent to finish signing up. Each works for {{hours}} hours.',
     reset: 'If this address has an account, a reset link is on its way. It works for an hour.',
     help: 'Nothing yet? Look in your spam folder, or check the address.',
     resend: 'Send the link again',
-    resent: 'Another link is on its way',
+    resent: 'Another e-mail is on its way',
     verified: 'Already verified? Sign in',
     backToSignIn: 'Back to sign in',
   },
   verify: {
     title: 'Verify your e-mail',
-    intro: 'One last step: enter the password you chose when you signed up, so we know it was you.',
+    intro: 'One last step: enter the password you chose for {{email}}, so we know it was you.',
     submit: 'Verify and continue',
     done: 'Your school e-mail is verified',
-    deadHelp: "Sign in to continue. If you haven't verified yet, you can get a new link there.",
     signUpAgain: 'Forgot it? Sign up again',
   },
   signIn: {
@@ -70,14 +69,21 @@ export const auth = {
   },
   reset: {
     title: 'Choose a new password',
-    intro: 'Saving it signs you out on every device.',
+    intro: 'For {{email}}. Saving it signs that account out on every device.',
     password: 'New password',
     submit: 'Save password',
     done: 'Password changed. Sign in to continue.',
-    deadHelp: 'A reset link works once, for an hour.',
-    askAgain: 'Get a new link',
+    doneForOther: 'Password changed for {{email}}',
   },
-  deadLink: {title: 'This link no longer works', home: 'Go to Carpool'},
+  deadLink: {
+    title: 'This link no longer works',
+    home: 'Go to Carpool',
+    verify: {
+      help: "Sign in to continue. If you haven't verified yet, that sends you a new link.",
+      action: 'Sign in',
+    },
+    reset: {help: 'A reset link works once, for an hour.', action: 'Get a new link'},
+  },
   terms: {
     title: 'Terms',
     platform: {

@@ -1,20 +1,17 @@
+import type {MailedLink} from '@carpool/core';
 import {EmptyState, Screen} from '../../components';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
 import {useIsSignedIn} from './useIsSignedIn';
 
-interface Props {
-  help: string;
-  /** The way on for someone who is signed out. */
-  label: string;
-  screen: 'SignIn' | 'ForgotPassword';
-}
+const WAY_ON = {verify: 'SignIn', reset: 'ForgotPassword'} as const;
 
-export function DeadLink({help, label, screen}: Props) {
+export function DeadLink({kind}: Pick<MailedLink, 'kind'>) {
   const navigation = useAppNavigation();
   const wayOn = useIsSignedIn()
     ? {action: {label: t('auth.deadLink.home'), onPress: () => navigation.popToTop()}}
-    : {message: help, action: {label, onPress: () => navigation.replace(screen)}};
+    : {
+ message: t(`auth.deadLink.${kind}.help`), action: {label: t(`auth.deadLink.${kind}.action`), onPress: () => navigation.replace(WAY_ON[kind])}};
   return (
     <Screen title="">
       <EmptyState

@@ -4,17 +4,26 @@ import {Button, showToast, TextField} from '../../components';
 import {SubmitButton} from '../../components/forms/SubmitButton';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
-import type {ScreenProps} from '../../routes';
+import {useAppNavigation, type ScreenProps} from '../../routes';
 import {signedIn} from '../../api/session';
 import {useAppDispatch} from '../../store';
 import {AuthScreen} from './AuthScreen';
 import {DeadLink} from './DeadLink';
+import {LinkGate, type LiveLink} from './LinkGate';
 import {useIsSignedIn} from './useIsSignedIn';
 
 const formSchema = verificationSchema.omit({token: true});
 
-export function VerifyScreen({route, navigation}: ScreenProps<'Verify'>) {
-  const token = route.params?.token;
+export function VerifyScreen({route}: ScreenProps<'Verify'>) {
+  return (
+    <LinkGate kind="verify" token={route.params?.token}>
+      {link => <VerifyForm {...link} />}
+    </LinkGate>
+  );
+}
+
+function VerifyForm({token, email}: LiveLink) {
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const guest = !useIsSignedIn();
   const form = useForm(formSchema, {password: ''});
@@ -25,11 +34,9 @@ export function VerifyScreen({route, navigation}: ScreenProps<'Verify'>) {
       showToast(t('auth.verify.done'));
     });
 
-  if (!token || form.errors.token) {
-    return <DeadLink help={t('auth.verify.deadHelp')} label={t('auth.toSignIn')} screen="SignIn" />;
-  }
+  if (form.errors.token) return <DeadLink kind="verify" />;
   return (
-    <AuthScreen title={t('auth.verify.title')} intro={t('auth.verify.intro')}>
+    <AuthScreen title={t('auth.verify.title')} intro={t('auth.verify.intro', {email})}>
       <TextField
         password
         label={t('auth.password')}

@@ -1,4 +1,4 @@
-import {MAX_BIO_LENGTH, NAME_LOCKED, profileChangesSchema} from '@carpool/core';
+import {MAX_BIO_LENGTH, NAME_LOCKED, profileChangesSchema, type ProfileChanges} from '@carpool/core';
 import {useEditProfileMutation, useGetProfileQuery} from '../../api/people';
 import {
   Banner,
@@ -16,13 +16,19 @@ import type {ScreenProps} from '../../routes/params';
 import {PhotoEditor} from './PhotoEditor';
 import {YearChips} from './YearChips';
 
+const UNCHANGED: ProfileChanges = {name: undefined, year: undefined, bio: undefined};
+
 export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
   const me = useMe();
   const [editProfile] = useEditProfileMutation();
-  const form = useForm(profileChangesSchema, {name: me.name, year: me.year, bio: me.bio});
-  const guard = useUnsavedGuard(form.dirty);
+  const profile = useGetProfileQuery(me.id).data;
+  const saved = profile ?? me;
+  // Only what is changed here is sent, so that it can't undo an edit made on another phone.
+  const form = useForm(profileChangesSchema, UNCHANGED);
+  const {name = saved.name, year = saved.year, bio = saved.bio} = form.values;
+  const guard = useUnsavedGuard(name !== saved.name || year !== saved.year || bio !== saved.bio);
   // A name changed before the lock was known stays editable, so that it can be changed back.
-  const locked = useGetProfileQuery(me.id).data?.nameLocked && form.values.name === me.name;
+  const locked = profile?.nameLocked && name === saved.name;
 
   const save = () =>
     form.submit(async changes => {
@@ -51,9 +57,10 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
         hint={locked ? NAME_LOCKED : undefined}
         icon={locked ? 'lock-outline' : undefined}
         {...form.field('name')}
+        value={name}
       />
       <Field label={t('profile.edit.year')}>
-        <YearChips value={form.values.year} onChange={year => form.set('year', year)} />
+        <YearChips value={year} onChange={chosen => form.set('year', chosen)} />
       </Field>
       <TextField
         multiline
@@ -62,6 +69,7 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
         hint={t('profile.edit.bioHint')}
         counter={MAX_BIO_LENGTH}
         {...form.field('bio')}
+        value={bio}
       />
       <Field
         label={t('profile.edit.school')}

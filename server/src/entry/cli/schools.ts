@@ -3,6 +3,7 @@ import {readFile, stat} from 'node:fs/promises';
 import {resolve} from 'node:path';
 import {loadGeography} from '../../geo/geography';
 import {reportImport} from '../operator/import-report';
+import {allowDomain, listRefusedDomains, refuseDomain} from '../operator/refused-domains';
 import {saveSchools} from '../operator/save-schools';
 import {MAX_SHEET_BYTES, readSchoolSheet} from '../operator/school-sheet';
 import {describeSchool, listSchools, setSchoolActive} from '../operator/schools';
@@ -68,6 +69,16 @@ export function addSchoolCommands(program: Command): void {
         withDatabase(async ({db}) => describeSchool(await setSchoolActive(db, query, active))),
       );
   }
+  schools
+    .command('refuse [domain]')
+    .description('stop sign-ups at or under a domain; with none, list those refused')
+    .action((domain?: string) =>
+      withDatabase(({db}) => (domain ? refuseDomain(db, domain) : listRefusedDomains(db))),
+    );
+  schools
+    .command('allow <domain>')
+    .description('undo refuse')
+    .action((domain: string) => withDatabase(({db}) => allowDomain(db, domain)));
   schools
     .command('import <file>')
     .description(

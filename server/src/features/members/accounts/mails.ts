@@ -4,6 +4,7 @@ import type {Mail} from '../../../platform/mail/mailer';
 import type {Services} from '../../../platform/services';
 
 // Anyone can have these sent to any address, so they quote nothing that was typed, not even a name.
+// Tokens go in a link's fragment, which browsers never send to a server or a proxy.
 
 type MailContent = Omit<Mail, 'to'>;
 
@@ -18,7 +19,7 @@ export const verifyMail = (services: Services, token: string) =>
   mail(
     'Verify your school e-mail for Carpool',
     'To finish signing up, open this link and enter the password that you chose:',
-    appLink(services, `verify?token=${token}`),
+    appLink(services, `verify#token=${token}`),
     `It works once, for ${VERIFY_LINK_LIFE / HOUR} hours. ${NOT_YOU}`,
   );
 
@@ -34,7 +35,7 @@ export const resetMail = (services: Services, token: string) =>
   mail(
     'Reset your Carpool password',
     'Open this link to choose a new password:',
-    appLink(services, `reset?token=${token}`),
+    appLink(services, `reset#token=${token}`),
     `It works once, for ${RESET_LINK_LIFE / HOUR} hour. ${NOT_YOU}`,
   );
 
@@ -42,6 +43,14 @@ export const nothingToResetMail = (services: Services) =>
   mail(
     'Finish signing up for Carpool',
     'Someone asked to reset the password of this address, whose sign-up was never verified. Sign up again to choose a new password:',
+    appLink(services, 'signup'),
+    NOT_YOU,
+  );
+
+export const signUpExpiredMail = (services: Services) =>
+  mail(
+    'Sign up for Carpool again',
+    'Someone asked for a verification link for this address, but it has no sign-up waiting. One that is not verified expires after a week. Sign up here:',
     appLink(services, 'signup'),
     NOT_YOU,
   );

@@ -1,9 +1,10 @@
-import {emailKey, RESET_LINK_LIFE, shift, type PasswordReset} from '@carpool/core';
+import {emailKey, type PasswordReset} from '@carpool/core';
 import {AT_ONCE, schedule} from '../../../platform/deadlines/schedule';
 import {queueMail} from '../../../platform/mail/outbox';
 import {hashToken, randomToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
 import {findAccount} from './find-account';
+import {findReset} from './links';
 import {nothingToResetMail, passwordChangedMail, resetMail} from './mails';
 import {resetPasswordAttempts, RESET_MAILS, spendAttempt} from './limits';
 import {hashPassword} from './passwords';
@@ -48,12 +49,7 @@ export async function resetPassword(
   ip: string,
 ) {
   const tokenHash = hashToken(token);
-  const {userId} = await services.db
-    .selectFrom('passwordResets')
-    .select('userId')
-    .where('tokenHash', '=', tokenHash)
-    .where('createdAt', '>', shift(services.clock.now(), -RESET_LINK_LIFE))
-    .executeTakeFirstOrThrow(deadLink);
+  const {userId} = await findReset(services, token);
   const passwordHash = await hashPassword(password);
 
   const key = await services.db.transaction().execute(async trx => {

@@ -1,15 +1,10 @@
-import {
-  addressSchema,
-  emptySchema,
-  schoolChoicesSchema,
-  sessionSchema,
-  signUpSchema,
-  verificationSchema,
-} from '@carpool/core';
+import {addressSchema, emptySchema, mailedLinkSchema, schoolChoicesSchema, sessionSchema, signUpSchema, verificationSchema} from '@carpool/core';
+import * as z from 'zod';
 import {PUBLIC} from '../../../platform/http/authentication';
 import type {Api} from '../../../platform/http/feature';
 import type {Services} from '../../../platform/services';
 import {schoolsFor} from './eligibility';
+import {checkLink} from './links';
 import {resendLink, signUp} from './sign-up';
 import {verifySignUp} from './verify';
 
@@ -57,6 +52,19 @@ export function addSignUpRoutes(app: Api, services: Services): void {
       await resendLink(services, body.email, ip);
       return reply.status(202).send({});
     },
+  );
+
+  app.post(
+    '/auth/link',
+    {
+      ...PUBLIC,
+      schema: {
+        summary: 'Check that a verification or reset link still works, and for which address',
+        body: mailedLinkSchema,
+        response: {200: z.object({email: z.string()})},
+      },
+    },
+    ({body}) => checkLink(services, body),
   );
 
   app.post(

@@ -1,10 +1,10 @@
-import {shift, VERIFY_LINK_LIFE, type Session, type Verification} from '@carpool/core';
+import type {Session, Verification} from '@carpool/core';
 import {loadMe} from '../profiles/person';
-import {wasSuspended} from './former-addresses';
 import {hashToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
 import {checkEligibility} from './eligibility';
 import {resetPasswordAttempts, PASSWORD_GUESSES, spendAttempt} from './limits';
+import {findSignUp} from './links';
 import {passwordMatches} from './passwords';
 import {deadLink, wrongPassword} from './errors';
 import {startSession} from './sessions';
@@ -17,16 +17,8 @@ export async function verifySignUp(
 ): Promise<Session> {
   const {db} = services;
   const now = services.clock.now();
-  const tokenHash = hashToken(token);
-  const applicant = await db
-    .selectFrom('signUps')
-    .select(['email', 'emailKey', 'passwordHash', 'name', 'year', 'schoolId', 'dob'])
-    .where('tokenHash', '=', tokenHash)
-    .where('createdAt', '>', shift(now, -VERIFY_LINK_LIFE))
-    .executeTakeFirst();
-  if (!applicant || (await wasSuspended(services, db, applicant.emailKey))) throw deadLink();
-
-  await spendAttempt(services, PASSWORD_GUESSES, tokenHash, ip);
+  const applicant = await findSignUp(services, token);
+  await spendAttempt(services, PASSWORD_GUESSES, hashToken(token), ip);
   if (!(await passwordMatches(applicant.passwordHash, password))) {
     throw wrongPassword("That isn't the password of this sign-up. Try again, or sign up afresh.");
   }
