@@ -1,4 +1,15 @@
-import type {Address, MailedLink, Outbox, PasswordReset, SampleAccounts, SchoolChoices, Session, SignIn, SignUp, Verification} from '@carpool/core';
+import type {
+  Address,
+  MailedLink,
+  Outbox,
+  PasswordReset,
+  SampleAccounts,
+  SchoolChoices,
+  Session,
+  SignIn,
+  SignUp,
+  Verification,
+} from '@carpool/core';
 import {api} from './api';
 import type {ApiRequest} from './http';
 

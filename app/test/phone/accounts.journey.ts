@@ -24,3 +24,20 @@ test('a student signs up, and the mailed link starts the app and signs them in',
   await tap('Profile');
   await see('Maya Chen');
 });
+
+test.each(['#', '?'])(
+  'a reset link with %stoken= names its account, and works once',
+  async mark => {
+    const {email} = await world.student();
+    await world.guest.post('/auth/reset', {email});
+    const [mail] = await world.mailTo(email);
+    const link = /https:\S+/.exec(mail!.text)![0].replace('#', mark);
+    followLink(link);
+    await see(new RegExp(`^For ${email}`));
+    await fill('New password', PASSWORD);
+    await tap('Save password');
+    await see('Welcome back');
+    followLink(link);
+    await see('This link no longer works');
+  },
+);

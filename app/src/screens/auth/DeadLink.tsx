@@ -11,7 +11,12 @@ export function DeadLink({kind}: Pick<MailedLink, 'kind'>) {
   const wayOn = useIsSignedIn()
     ? {action: {label: t('auth.deadLink.home'), onPress: () => navigation.popToTop()}}
     : {
- message: t(`auth.deadLink.${kind}.help`), action: {label: t(`auth.deadLink.${kind}.action`), onPress: () => navigation.replace(WAY_ON[kind])}};
+        message: t(`auth.deadLink.${kind}.help`),
+        action: {
+          label: t(`auth.deadLink.${kind}.action`),
+          onPress: () => navigation.replace(WAY_ON[kind]),
+        },
+      };
   return (
     <Screen title="">
       <EmptyState

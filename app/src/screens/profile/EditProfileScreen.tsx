@@ -1,4 +1,9 @@
-import {MAX_BIO_LENGTH, NAME_LOCKED, profileChangesSchema, type ProfileChanges} from '@carpool/core';
+import {
+  MAX_BIO_LENGTH,
+  NAME_LOCKED,
+  profileChangesSchema,
+  type ProfileChanges,
+} from '@carpool/core';
 import {useEditProfileMutation, useGetProfileQuery} from '../../api/people';
 import {
   Banner,

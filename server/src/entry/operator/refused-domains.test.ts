@@ -15,7 +15,8 @@ test('alumni and retirees are refused with no setting up', async () => {
 
 test('the operator refuses a domain, however it is typed, and allows it again', async () => {
   const {db} = world.services;
-  for (const typed of [' @Staff.Cornell.EDU ', 'ann@staff.cornell.edu']) await refuseDomain(db, typed);
+  for (const typed of [' @Staff.Cornell.EDU ', 'ann@staff.cornell.edu'])
+    await refuseDomain(db, typed);
   expect(await listRefusedDomains(db)).toBe('staff.cornell.edu');
   expect(await problemAt('mail.staff.cornell.edu')).toContain('current students');
   expect(await problemAt('cornell.edu')).toBeUndefined();

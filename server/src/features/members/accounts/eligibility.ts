@@ -2,25 +2,35 @@ import {ageProblem, closestListings, domainsOf, isAlumniAddress, type SignUp} fr
 import type {Db} from '../../../platform/db/database';
 import {invalid} from '../../../platform/http/errors';
 
-/** The active schools that an address can belong to, or a 422 that says why there are none. */
-export async function schoolsFor(db: Db, email: string) {
-  const domains = domainsOf(email);
+async function isRefused(db: Db, email: string): Promise<boolean> {
   const refused = await db
     .selectFrom('refusedDomains')
     .select('emailDomain')
-    .where('emailDomain', 'in', domains)
+    .where('emailDomain', 'in', domainsOf(email))
     .executeTakeFirst();
-  if (refused || isAlumniAddress(email)) {
-    throw invalid({email: 'Carpool is for current students. Use your student address.'});
-  }
+  return refused !== undefined || isAlumniAddress(email);
+}
+
+async function activeSchools(db: Db, email: string) {
   const listings = await db
     .selectFrom('schoolDomains')
     .innerJoin('schools', 'schools.id', 'schoolDomains.schoolId')
     .select(['id', 'name', 'timeZone', 'active', 'emailDomain'])
-    .where('emailDomain', 'in', domains)
+    .where('emailDomain', 'in', domainsOf(email))
     .orderBy('name')
     .execute();
-  const schools = closestListings(email, listings).filter(school => school.active);
+  return closestListings(email, listings).filter(school => school.active);
+}
+
+export const isSchoolAddress = async (db: Db, email: string) =>
+  (await activeSchools(db, email)).length > 0;
+
+/** The active schools that an address can belong to, or a 422 that says why there are none. */
+export async function schoolsFor(db: Db, email: string) {
+  if (await isRefused(db, email)) {
+    throw invalid({email: 'Carpool is for current students. Use your student address.'});
+  }
+  const schools = await activeSchools(db, email);
   if (schools.length === 0) throw invalid({email: "Your school isn't participating yet"});
   return schools;
 }

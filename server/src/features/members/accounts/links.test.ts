@@ -31,11 +31,13 @@ test('signing in unverified leaves a working link in the inbox, without flooding
   const email = newAddress();
   await signUp(email);
   await signIn(email);
+  expect(await world.mailTo(email)).toHaveLength(1);
   await world.advance(3 * DAY);
   await signIn(email, 'a wrong password');
   expect(await world.mailTo(email)).toHaveLength(1);
 
-  for (const _ of [1, 2]) expect((await signIn(email)).body.error.code).toBe('email_unverified');
+  await signIn(email);
+  expect((await signIn(email)).body.error.code).toBe('email_unverified');
   expect(await world.mailTo(email)).toHaveLength(2);
   expect((await verify(await mailedToken(email))).status).toBe(200);
 });

@@ -1,4 +1,10 @@
-import {RESET_LINK_LIFE, shift, VERIFY_LINK_LIFE, type Address, type MailedLink} from '@carpool/core';
+import {
+  RESET_LINK_LIFE,
+  shift,
+  VERIFY_LINK_LIFE,
+  type Address,
+  type MailedLink,
+} from '@carpool/core';
 import {hashToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
 import {deadLink} from './errors';

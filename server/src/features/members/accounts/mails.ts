@@ -6,7 +6,7 @@ import type {Services} from '../../../platform/services';
 // Anyone can have these sent to any address, so they quote nothing that was typed, not even a name.
 // Tokens go in a link's fragment, which browsers never send to a server or a proxy.
 
-type MailContent = Omit<Mail, 'to'>;
+export type MailContent = Omit<Mail, 'to'>;
 
 const NOT_YOU = "If this wasn't you, ignore this e-mail. Nothing has changed.";
 

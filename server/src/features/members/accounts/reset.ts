@@ -1,4 +1,4 @@
-import {emailKey, type PasswordReset} from '@carpool/core';
+import {emailKey, RESET_LINK_LIFE, shift, type PasswordReset} from '@carpool/core';
 import {AT_ONCE, schedule} from '../../../platform/deadlines/schedule';
 import {queueMail} from '../../../platform/mail/outbox';
 import {hashToken, randomToken} from '../../../platform/secrets';

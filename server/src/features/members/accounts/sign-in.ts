@@ -6,14 +6,15 @@ import {findAccount} from './find-account';
 import {resetPasswordAttempts, PASSWORD_GUESSES, spendAttempt} from './limits';
 import {passwordMatches} from './passwords';
 import {startSession} from './sessions';
-import {selectSignUps} from './sign-up';
+import {renewLink, selectSignUps} from './sign-up';
 
 /** Bounds the hashing that one request can cause. */
 const SIGN_UPS_TRIED = 3;
 
 const mismatch = () => new ApiError(401, 'wrong_password', "That e-mail and password don't match");
 
-async function matchesSignUp({db, clock}: Services, key: string, password: string) {
+/** Gives the password's hash, if it is that of an unverified sign-up. */
+async function matchSignUp({db, clock}: Services, key: string, password: string) {
   const signUps = await selectSignUps(db, key, clock.now())
     .select('passwordHash')
     .groupBy('passwordHash')
@@ -21,9 +22,9 @@ async function matchesSignUp({db, clock}: Services, key: string, password: strin
     .limit(SIGN_UPS_TRIED)
     .execute();
   for (const {passwordHash} of signUps) {
-    if (await passwordMatches(passwordHash, password)) return true;
+    if (await passwordMatches(passwordHash, password)) return passwordHash;
   }
-  return false;
+  return undefined;
 }
 
 export async function signIn(
@@ -36,9 +37,10 @@ export async function signIn(
   const account = await findAccount(services.db, key);
   const matches = await passwordMatches(account?.passwordHash, password);
   if (!account || !matches) {
-    throw (await matchesSignUp(services, key, password))
-      ? forbidden('email_unverified', 'Open the link in your inbox to verify your e-mail first')
-      : mismatch();
+    const signUpHash = await matchSignUp(services, key, password);
+    if (!signUpHash) throw mismatch();
+    await renewLink(services, key, signUpHash);
+    throw forbidden('email_unverified', 'Open the link in your inbox to verify your e-mail first');
   }
   if (account.suspendedAt) throw forbidden('account_suspended', 'This account is suspended');
 

@@ -1,4 +1,12 @@
-import {addressSchema, emptySchema, mailedLinkSchema, schoolChoicesSchema, sessionSchema, signUpSchema, verificationSchema} from '@carpool/core';
+import {
+  addressSchema,
+  emptySchema,
+  mailedLinkSchema,
+  schoolChoicesSchema,
+  sessionSchema,
+  signUpSchema,
+  verificationSchema,
+} from '@carpool/core';
 import * as z from 'zod';
 import {PUBLIC} from '../../../platform/http/authentication';
 import type {Api} from '../../../platform/http/feature';

@@ -1,12 +1,18 @@
-import {DAY, emailKey, shift, VERIFY_LINK_LIFE, type SignUp} from '@carpool/core';
+import {DAY, emailKey, HOUR, shift, VERIFY_LINK_LIFE, type SignUp} from '@carpool/core';
 import type {Db, Trx} from '../../../platform/db/database';
 import {queueMail} from '../../../platform/mail/outbox';
 import {wasSuspended} from './former-addresses';
 import {hashToken, randomToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
-import {checkEligibility} from './eligibility';
+import {checkEligibility, isSchoolAddress} from './eligibility';
 import {findAccount} from './find-account';
-import {alreadyJoinedMail, suspendedMail, verifyMail} from './mails';
+import {
+  alreadyJoinedMail,
+  signUpExpiredMail,
+  suspendedMail,
+  verifyMail,
+  type MailContent,
+} from './mails';
 import {SIGN_UP_MAILS, spendAttempt} from './limits';
 import {hashPassword} from './passwords';
 
@@ -22,32 +28,36 @@ export const selectSignUps = (db: Db, key: string, now: Date) =>
     .where('emailKey', '=', key)
     .where('createdAt', '>', shift(now, -SIGN_UP_LIFE));
 
+/** Mails `ifFree`, or why the address can't have a new account. */
+async function mailApplicant(services: Services, db: Db, email: string, ifFree: MailContent) {
+  const key = emailKey(email);
+  const account = await findAccount(db, key);
+  let mail = account ? alreadyJoinedMail(services) : ifFree;
+  if (account?.suspendedAt || (await wasSuspended(services, db, key))) mail = suspendedMail();
+  await queueMail(services, db, {
+    to: account?.email ?? email,
+    ownerId: account?.id,
+    expiresAt: shift(services.clock.now(), VERIFY_LINK_LIFE),
+    ...mail,
+  });
+}
+
 /**
  * The sign-up is stored even when the address is taken, though its link is then never sent:
  * otherwise, signing in with its password would tell a stranger which case it was.
  */
 async function storeAndMail(services: Services, trx: Trx, applicant: Applicant) {
-  const key = emailKey(applicant.email);
   const token = randomToken();
   await trx
     .insertInto('signUps')
     .values({
       ...applicant,
-      emailKey: key,
+      emailKey: emailKey(applicant.email),
       tokenHash: hashToken(token),
       createdAt: services.clock.now(),
     })
     .execute();
-  const account = await findAccount(trx, key);
-  const suspended = await wasSuspended(services, trx, key);
-  let mail = account ? alreadyJoinedMail(services) : verifyMail(services, token);
-  if (suspended || account?.suspendedAt) mail = suspendedMail();
-  await queueMail(services, trx, {
-    to: account?.email ?? applicant.email,
-    ownerId: account?.id,
-    expiresAt: shift(services.clock.now(), VERIFY_LINK_LIFE),
-    ...mail,
-  });
+  await mailApplicant(services, trx, applicant.email, verifyMail(services, token));
 }
 
 export async function signUp(services: Services, {password, ...details}: SignUp, ip: string) {
@@ -57,16 +67,32 @@ export async function signUp(services: Services, {password, ...details}: SignUp,
   await services.db.transaction().execute(trx => storeAndMail(services, trx, applicant));
 }
 
+const latestSignUp = ({clock}: Services, db: Db, key: string) =>
+  selectSignUps(db, key, clock.now())
+    .select(['email', 'passwordHash', 'name', 'year', 'schoolId', 'dob', 'createdAt'])
+    .orderBy('id', 'desc')
+    .limit(1);
+
 /** Sends a fresh link for the latest sign-up. Earlier links, which may arrive late, stay good. */
 export async function resendLink(services: Services, email: string, ip: string) {
   const key = emailKey(email);
   await spendAttempt(services, SIGN_UP_MAILS, key, ip);
   await services.db.transaction().execute(async trx => {
-    const latest = await selectSignUps(trx, key, services.clock.now())
-      .select(['email', 'passwordHash', 'name', 'year', 'schoolId', 'dob'])
-      .orderBy('id', 'desc')
-      .limit(1)
-      .executeTakeFirst();
-    if (latest) await storeAndMail(services, trx, latest);
+    const latest = await latestSignUp(services, trx, key).executeTakeFirst();
+    if (latest) return storeAndMail(services, trx, latest);
+    if (await isSchoolAddress(trx, email)) {
+      await mailApplicant(services, trx, email, signUpExpiredMail(services));
+    }
   });
 }
+
+/** For a student who signs in unverified, and is then told to look for a link. */
+export const renewLink = (services: Services, key: string, passwordHash: string) =>
+  services.db.transaction().execute(async trx => {
+    const latest = await latestSignUp(services, trx, key)
+      .where('passwordHash', '=', passwordHash)
+      .executeTakeFirst();
+    if (latest && latest.createdAt <= shift(services.clock.now(), -HOUR)) {
+      await storeAndMail(services, trx, latest);
+    }
+  });
