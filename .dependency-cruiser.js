@@ -11,7 +11,7 @@ const LAYERS = {
   'server/src/entry': 'cli operator demo stand-in production',
   'server/src/features':
     'moderation alerts search pricing ratings chat rides payments notices places members',
-  'server/src/features/rides': 'bookings trips cars',
+  'server/src/features/rides': 'payouts bookings trips states cars',
   'server/src/features/members': 'blocks accounts profiles schools',
   'server/src/geo': 'places roads',
   'server/src/platform': 'http mail deadlines db',

@@ -25,10 +25,10 @@ export async function addPastRatings(
       trx,
     );
     await sql`
-      insert into bookings (id, trip_id, rider_id, seat_no, pickup_id, dropoff_id, fare_cents,
+      insert into bookings (id, trip_id, rider_id, driver_id, depart_at, seat_no, pickup_id, dropoff_id, fare_cents,
         pickup_code_hash, sealed_pickup_code, status, created_at, held_at, boarded_at)
-      select booking_id, trip_id, ${riderId}, 2, '', '', 4000, '', '', 'completed', at, at, at
-      from past`.execute(trx);
+      select booking_id, trip_id, ${riderId}, driver_id, at, 2, '', '', 4000, '', '', 'completed', at, at, at
+      from past join trips on trips.id = trip_id`.execute(trx);
     await sql`
       insert into ratings (booking_id, rater_id, ratee_id, role, stars, comment, created_at)
       select booking_id, ${riderId}, driver_id, 'driver', stars, 'Ride ' || n, at

@@ -1,6 +1,6 @@
 import type {SearchResults} from '@carpool/core';
 import type {Db} from '../src/platform/db/database';
-import type {TripRow} from '../src/features/rides/trips/lock';
+import type {TripRow} from '../src/features/rides';
 import type {Student, World} from './world';
 
 type Parameters = Record<string, string | number | boolean | undefined>;

@@ -1,8 +1,9 @@
 import {migrate} from '../platform/db/migrate';
 import {loadGeography} from '../geo/geography';
-import {createLocalPush} from '../features/notices/push';
-import {createLocalGateway} from '../features/payments/local-gateway';
+import {createLocalPush} from '../features/notices';
+import {createLocalGateway} from '../features/payments';
 import {followCampuses} from '../features/members/schools/campuses';
+import {suggestPrice} from '../features/pricing';
 import {createSecrets} from '../platform/secrets';
 import type {Services} from '../platform/services';
 import {features} from './features';
@@ -21,6 +22,7 @@ export async function createServices({secret, ...parts}: Parts): Promise<Service
     geography: loadGeography(),
     gateway: createLocalGateway(db, parts.clock),
     push: createLocalPush(parts.log),
+    suggestPrice: async route => (await suggestPrice(services, route)).suggestedPriceCents,
     subscriptions: features.flatMap(({subscriptions = []}) => subscriptions),
   };
   await followCampuses(services);

@@ -2,7 +2,7 @@ import type {Logger} from 'pino';
 import type {Clock} from './clock';
 import type {EventSubscription} from './events';
 import type {Database} from './db/database';
-import type {Geography} from '../geo/geography';
+import type {Geography, RoadRoute} from '../geo/geography';
 import type {Mailer} from './mail/mailer';
 import type {Push} from '../features/notices/push';
 import type {PaymentGateway} from '../features/payments/gateway';
@@ -31,5 +31,7 @@ export interface Services {
   mailer: Mailer;
   push: Push;
   log: Logger;
+  /** The usual seat price for a drive, in cents. Call it outside a transaction. */
+  suggestPrice(route: Pick<RoadRoute, 'miles' | 'stops'>): Promise<number>;
   subscriptions: EventSubscription[];
 }

@@ -1,12 +1,12 @@
 import {HOUR, MAX_PRICE_CENTS, MIN_PRICE_CENTS} from '@carpool/core';
-import {enterCode} from '../../src/features/rides/bookings/board';
+import {enterCode} from '../../src/features/rides/bookings/enter-code';
 import {bookSeat} from '../../src/features/rides/bookings/book';
 import {cancelBooking} from '../../src/features/rides/bookings/cancel';
-import {changeCard} from '../../src/features/rides/bookings/cards';
+import {changeCard} from '../../src/features/rides/bookings/payment-card';
 import {refundBooking} from '../../src/features/rides/bookings/operator-refund';
-import {cancelTrip, completeTrip} from '../../src/features/rides/bookings/trip-ending';
+import {cancelTrip, completeTrip} from '../../src/features/rides/trips/end-trip';
 import {withdrawFromRides} from '../../src/features/rides/bookings/withdraw';
-import {setPayoutAccount} from '../../src/features/payments/payouts/account';
+import {setPayoutAccount} from '../../src/features/rides/payouts/account';
 import type {Services} from '../../src/platform/services';
 import type {Dice} from './dice';
 
@@ -39,7 +39,7 @@ export const someJump = (dice: Dice) =>
   dice.between(0, dice.chance(0.01) ? 240 * HOUR : dice.pick([0.25, 2, 6, 16]) * HOUR);
 
 async function book({services, dice, ride, personId: riderId}: Turn) {
-  const id = await bookSeat(services, {
+  const {id} = await bookSeat(services, {
     tripId: ride.id,
     riderId,
     seat: dice.between(2, 5),

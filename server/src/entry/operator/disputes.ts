@@ -1,6 +1,6 @@
 import {emailKey, formatMoney, idSchema} from '@carpool/core';
 import {findAccount, reinstateUser} from '../../features/members';
-import {refundBooking} from '../../features/rides/bookings/operator-refund';
+import {refundBooking} from '../../features/rides';
 import {notFound} from '../../platform/http/errors';
 import {hideRating} from '../../features/ratings';
 import {suspendUser} from '../../features/moderation';

@@ -1,8 +1,13 @@
-import type {Db} from '../../platform/db/database';
 import {AT_ONCE, schedule} from '../../platform/deadlines/schedule';
+import {tripChanged, tripPosted} from '../rides';
 
 export const ANNOUNCE_TRIP = 'announce-trip';
 
-/** Call it in the transaction that posts a trip. Alerts are matched once that has committed. */
-export const announceTrip = (trx: Db, tripId: string): Promise<void> =>
-  schedule(trx, ANNOUNCE_TRIP, tripId, AT_ONCE);
+/** Alerts are matched once the trip, or its new time, has been committed. */
+export const announceTrips = [
+  tripPosted.subscribe((_, trx, {trip}) => schedule(trx, ANNOUNCE_TRIP, trip.id, AT_ONCE)),
+  tripChanged.subscribe(async (_, trx, {trip, before}) => {
+    if (trip.departAt.getTime() === before.departAt.getTime()) return;
+    await schedule(trx, ANNOUNCE_TRIP, trip.id, AT_ONCE);
+  }),
+];

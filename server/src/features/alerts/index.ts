@@ -7,11 +7,12 @@ import {
 } from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
 import {addAlert, END_ALERT, endAlert, listAlerts, removeAlert} from './alerts';
-import {ANNOUNCE_TRIP} from './announce-trip';
+import {ANNOUNCE_TRIP, announceTrips} from './announce-trip';
 import {sendAlerts} from './send-alerts';
 
 export const alerts: Feature = {
   deadlines: {[ANNOUNCE_TRIP]: sendAlerts, [END_ALERT]: endAlert},
+  subscriptions: announceTrips,
   routes(app, services) {
     app.post(
       '/alerts',

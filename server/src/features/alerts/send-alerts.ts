@@ -1,12 +1,12 @@
 import {pickupStops, dayIn, describeInstant, formatPrice} from '@carpool/core';
 import {sql} from 'kysely';
 import type {RouteStop} from '../../geo/geography';
-import {notify} from '../notices/notify';
+import {notify} from '../notices';
 import {straightMiles} from '../../geo/roads/distance';
 import {NEAR_MILES} from '../search/best-pair';
 import {matchStops} from '../search/match-stops';
 import type {Services} from '../../platform/services';
-import {timeAtStop} from '../rides/trips/summary';
+import {timeAtStop} from '../rides';
 
 /** No road is shorter than the straight line; the extra mile covers rounding. */
 const STRAIGHT_REACH_MILES = NEAR_MILES + 1;

@@ -6,21 +6,21 @@ import {unauthenticated} from '../../platform/http/errors';
 import {hashToken, randomToken} from '../../platform/secrets';
 import type {Services} from '../../platform/services';
 import {TICKET_LIFE, TICKETS_ISSUED} from './limits';
-import {loadOpenThread, type Visitor} from './thread';
+import {loadOpenThread, type ChatUser} from './thread';
 
 type ThreadRequest = FastifyRequest<{Params: {id: string}}>;
 
-export const visitorOf = (request: ThreadRequest): Visitor => ({
+export const chatUserOf = (request: ThreadRequest): ChatUser => ({
   bookingId: request.params.id.toLowerCase(),
   viewerId: request.viewer.id,
   sessionHash: hashToken(bearerToken(request) ?? ''),
 });
 
-export async function issueTicket(services: Services, visitor: Visitor): Promise<string> {
+export async function issueTicket(services: Services, user: ChatUser): Promise<string> {
   const {db, clock} = services;
-  const {bookingId, sessionHash} = visitor;
-  await spendQuota(services, TICKETS_ISSUED, visitor.viewerId);
-  await loadOpenThread(services, visitor);
+  const {bookingId, sessionHash} = user;
+  await spendQuota(services, TICKETS_ISSUED, user.viewerId);
+  await loadOpenThread(services, user);
   const ticket = randomToken();
   const expiresAt = shift(clock.now(), TICKET_LIFE);
   await db.transaction().execute(async trx => {
@@ -44,7 +44,11 @@ export async function issueTicket(services: Services, visitor: Visitor): Promise
   return ticket;
 }
 
-const redeemTicket = ({db, clock}: Services, ticket: string, bookingId: string): Promise<Visitor> =>
+const redeemTicket = (
+  {db, clock}: Services,
+  ticket: string,
+  bookingId: string,
+): Promise<ChatUser> =>
   db
     .deleteFrom('chatTickets')
     .using('sessions')
@@ -56,10 +60,10 @@ const redeemTicket = ({db, clock}: Services, ticket: string, bookingId: string):
     .executeTakeFirstOrThrow(unauthenticated);
 
 /** Who is opening a socket. A ticket travels as a subprotocol, since addresses end up in logs. */
-export async function identify(services: Services, request: ThreadRequest): Promise<Visitor> {
+export async function identify(services: Services, request: ThreadRequest): Promise<ChatUser> {
   const offered = request.headers['sec-websocket-protocol']?.split(/\s*,\s*/);
   const ticket = offered?.find(name => name.startsWith(TICKET_PREFIX))?.slice(TICKET_PREFIX.length);
   if (ticket) return redeemTicket(services, ticket, request.params.id);
   if (!request.viewer) throw unauthenticated();
-  return visitorOf(request);
+  return chatUserOf(request);
 }

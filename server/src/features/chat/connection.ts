@@ -5,7 +5,7 @@ import type {Services} from '../../platform/services';
 import {parseFrame} from './frames';
 import {MAX_FRAMES_PER_HEARTBEAT, MAX_UNSENT_BYTES} from './limits';
 import {readMessages, storeMessage} from './messages';
-import {loadOpenThread, type Thread, type Visitor} from './thread';
+import {loadOpenThread, type Thread, type ChatUser} from './thread';
 
 const SERVER_ERROR = 1011;
 /** A refusal closes the socket with this plus its HTTP status. */
@@ -14,7 +14,7 @@ const REFUSED = 4000;
 const FINAL_STATUSES = [401, 403, 404];
 
 export interface Admission {
-  visitor: Visitor;
+  user: ChatUser;
   thread: Thread;
   /** The socket delivers every message that follows this one. */
   after: string;
@@ -28,7 +28,7 @@ export function refuse(socket: WebSocket, {status, code, message}: ApiError, cli
 
 /** One socket. Its work runs a step at a time, and what it delivers is always read from the table. */
 export function createConnection(services: Services, socket: WebSocket, admission: Admission) {
-  const {visitor, thread} = admission;
+  const {user, thread} = admission;
   let {after} = admission;
   let work = Promise.resolve();
   let wakeQueued = false;
@@ -63,9 +63,9 @@ export function createConnection(services: Services, socket: WebSocket, admissio
 
   async function deliver() {
     for (let more = true; more && isOpen();) {
-      const {messages, hasMore} = await readMessages(services.db, visitor, {after});
+      const {messages, hasMore} = await readMessages(services.db, user, {after});
       // Checked after reading, so that nothing written since a sign-out can slip through.
-      await loadOpenThread(services, visitor);
+      await loadOpenThread(services, user);
       for (const message of messages) emit({type: 'message', ...message});
       after = messages.at(-1)?.id ?? after;
       more = hasMore;
@@ -92,14 +92,14 @@ export function createConnection(services: Services, socket: WebSocket, admissio
     const event = parseFrame(String(data));
     if (event.type !== 'send') return emit(event.type === 'ping' ? {type: 'pong'} : event);
     inTurn(async () => {
-      await storeMessage(services, visitor, event);
+      await storeMessage(services, user, event);
       await deliver();
       emit({type: 'ack', clientId: event.clientId});
     }, event.clientId);
   });
 
   return {
-    viewerId: visitor.viewerId,
+    viewerId: user.viewerId,
     wake,
     heartbeat() {
       if (!answeredPing) return socket.terminate();

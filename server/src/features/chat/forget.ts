@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
 import type {Db} from '../../platform/db/database';
+import {accountDeleted} from '../members';
 import {chatPath} from './thread';
 
-/** Erases what a student wrote, with the dots and the notices that quote it. */
-export async function forgetMessages(trx: Db, userId: string): Promise<void> {
+/** Erases what a student wrote, with the unread marks and the notices that quote it. */
+export const forgetMessages = accountDeleted.subscribe(async (_, trx, {userId}) => {
   const written = await trx
     .selectFrom('messages')
     .select('bookingId')
@@ -13,11 +14,11 @@ export async function forgetMessages(trx: Db, userId: string): Promise<void> {
   const bookingIds = written.map(({bookingId}) => bookingId);
   await trx.deleteFrom('messages').where('senderId', '=', userId).execute();
   await trx.deleteFrom('unreadThreads').where('userId', '=', userId).execute();
-  await forgetThreadNews(trx, bookingIds);
-}
+  await clearUnread(trx, bookingIds);
+});
 
-/** Erases the dots and notices of threads. A notice quotes its message, so it can't outlast it. */
-export async function forgetThreadNews(db: Db, bookingIds: string[]): Promise<void> {
+/** Erases the unread marks and notices of threads. A notice quotes its message, so it can't outlast it. */
+export async function clearUnread(db: Db, bookingIds: string[]): Promise<void> {
   await db
     .deleteFrom('unreadThreads')
     .where('bookingId', '=', sql<string>`any(${bookingIds})`)

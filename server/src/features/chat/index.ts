@@ -5,14 +5,16 @@ import {
   messagesQuerySchema,
   messagesSchema,
   readMarkSchema,
+  unreadSchema,
 } from '@carpool/core';
 import type {Api, Feature} from '../../platform/http/feature';
-import {issueTicket, visitorOf} from './admission';
-import {forgetThreadNews} from './forget';
+import {countUnreadNotices} from '../notices';
+import {issueTicket, chatUserOf} from './admission';
+import {clearUnread, forgetMessages} from './forget';
 import {readMessages} from './messages';
 import {addSocketRoute} from './socket-route';
 import {loadReadableThread} from './thread';
-import {markThreadRead} from './unread';
+import {followTripTime, listUnreadThreads, markThreadRead} from './unread';
 
 export const chat: Feature = {
   async routes(app, services) {
@@ -29,9 +31,9 @@ export const chat: Feature = {
         },
       },
       async request => {
-        const visitor = visitorOf(request);
-        const {closedReason} = await loadReadableThread(services, visitor);
-        const page = await readMessages(services.db, visitor, request.query);
+        const user = chatUserOf(request);
+        const {closedReason} = await loadReadableThread(services, user);
+        const page = await readMessages(services.db, user, request.query);
         return {...page, open: closedReason === null, closedReason};
       },
     );
@@ -47,7 +49,7 @@ export const chat: Feature = {
         },
       },
       async request => {
-        const thread = await loadReadableThread(services, visitorOf(request));
+        const thread = await loadReadableThread(services, chatUserOf(request));
         await markThreadRead(services, thread, Number(request.body.upTo));
         return {};
       },
@@ -63,11 +65,29 @@ export const chat: Feature = {
         },
       },
       async (request, reply) =>
-        reply.status(201).send({ticket: await issueTicket(services, visitorOf(request))}),
+        reply.status(201).send({ticket: await issueTicket(services, chatUserOf(request))}),
+    );
+
+    app.get(
+      '/me/unread',
+      {
+        schema: {
+          summary: 'The threads and notices you have yet to read',
+          response: {200: unreadSchema},
+        },
+      },
+      async ({viewer}) => {
+        const [threads, count] = await Promise.all([
+          listUnreadThreads(services, viewer.id),
+          countUnreadNotices(services.db, viewer.id),
+        ]);
+        return {...threads, ...count};
+      },
     );
 
     // In a scope of its own, since the plugin wraps every route that it can see.
     await app.register((scope: Api) => addSocketRoute(scope, services));
   },
-  deadlines: {end_thread: ({db}, bookingId) => forgetThreadNews(db, [bookingId])},
+  deadlines: {end_thread: ({db}, bookingId) => clearUnread(db, [bookingId])},
+  subscriptions: [followTripTime, forgetMessages],
 };

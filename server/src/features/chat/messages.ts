@@ -4,13 +4,13 @@ import {spendQuota} from '../../platform/http/quota';
 import {invalid} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
 import {MESSAGES_PER_PAGE, MESSAGES_SENT} from './limits';
-import {loadOpenThread, lockThread, type Visitor} from './thread';
+import {loadOpenThread, lockThread, type ChatUser} from './thread';
 import {tellRecipient} from './unread';
 
 /** The page that follows `after`; otherwise the one that precedes `before`, or the latest. */
 export async function readMessages(
   db: Db,
-  {bookingId, viewerId}: Visitor,
+  {bookingId, viewerId}: ChatUser,
   {after, before}: MessagesQuery,
 ): Promise<{messages: Message[]; hasMore: boolean}> {
   let query = db
@@ -47,14 +47,14 @@ export async function latestMessageId(db: Db, bookingId: string): Promise<string
 }
 
 /** A clientId that this student has already used in this thread stores nothing more. */
-export async function storeMessage(services: Services, visitor: Visitor, event: SendEvent) {
-  const {bookingId, viewerId: senderId} = visitor;
+export async function storeMessage(services: Services, user: ChatUser, event: SendEvent) {
+  const {bookingId, viewerId: senderId} = user;
   const {clientId, body} = event;
   if (event.bookingId.toLowerCase() !== bookingId) {
     throw invalid({bookingId: 'This socket belongs to another booking'});
   }
   await spendQuota(services, MESSAGES_SENT, senderId);
-  const thread = await loadOpenThread(services, visitor);
+  const thread = await loadOpenThread(services, user);
   await services.db.transaction().execute(async trx => {
     await lockThread(trx, bookingId);
     const stored = await trx

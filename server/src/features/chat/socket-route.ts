@@ -45,11 +45,11 @@ export async function addSocketRoute(app: Api, services: Services): Promise<void
       websocket: true,
       schema: {params: idParamsSchema},
       async preHandler(request) {
-        const visitor = await identify(services, request);
-        const thread = await loadOpenThread(services, visitor);
+        const user = await identify(services, request);
+        const thread = await loadOpenThread(services, user);
         // Read before the socket opens, so that a fetch made once it is open leaves no gap.
         const after = await latestMessageId(services.db, thread.bookingId);
-        request.setDecorator<Admission>('admission', {visitor, thread, after});
+        request.setDecorator<Admission>('admission', {user, thread, after});
       },
     },
     (socket, request) => hub.join(socket, request.getDecorator<Admission>('admission')),

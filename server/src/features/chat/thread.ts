@@ -4,7 +4,7 @@ import type {Db} from '../../platform/db/database';
 import {forbidden, notFound, unauthenticated} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
 
-/** A booking's thread, as its rider or its driver stands in it. */
+/** A booking's thread, as its rider or its driver sees it. */
 export interface Thread {
   bookingId: string;
   viewerId: string;
@@ -14,8 +14,8 @@ export interface Thread {
   closedReason: ClosedReason | null;
 }
 
-/** A signed-in student at one thread. */
-export interface Visitor {
+/** A signed-in student who asks for a thread. */
+export interface ChatUser {
   bookingId: string;
   viewerId: string;
   sessionHash: string;
@@ -30,7 +30,7 @@ const CLOSED_MESSAGES: Record<ClosedReason, string> = {
   unavailable: 'This chat is closed',
 };
 
-interface Standing {
+interface ThreadRow {
   bookingId: string;
   departAt: Date;
   booked: boolean;
@@ -42,14 +42,13 @@ interface Standing {
 }
 
 // Asked before every message is stored or delivered. A driver learns of a booking once it is held.
-const FIND_STANDING = {
-  name: 'find-chat-standing',
+const FIND_THREAD = {
+  name: 'find-thread',
   text: `select b.id as "bookingId", b.depart_at as "departAt", b.held_at is not null as booked,
            me.name as "viewerName", other.id as "otherId",
-           coalesce(me.suspended_at, me.deleted_at) is null
-             and exists (select from sessions where token_hash = $3) as "signedIn",
-           coalesce(other.suspended_at, other.deleted_at) is not null or exists (
-             select from blocks where blocker_id = other.id and blocked_id = me.id) as "otherGone",
+           not me.is_closed and exists (select from sessions where token_hash = $3) as "signedIn",
+           other.is_closed or exists (
+             select from blocked_pairs where one_id = other.id and other_id = me.id) as "otherGone",
            exists (select from blocks where blocker_id = me.id and blocked_id = other.id) as blocked
          from bookings b
          join users me on me.id = $2
@@ -57,16 +56,16 @@ const FIND_STANDING = {
          where b.id = $1 and (b.rider_id = $2 or (b.driver_id = $2 and b.held_at is not null))`,
 };
 
-function whyClosed({booked, blocked, otherGone}: Standing, ended: boolean): ClosedReason | null {
+function whyClosed({booked, blocked, otherGone}: ThreadRow, ended: boolean): ClosedReason | null {
   if (!booked) return 'not_booked';
   if (ended) return 'ended';
   if (blocked) return 'blocked';
   return otherGone ? 'unavailable' : null;
 }
 
-async function loadThread({db, clock}: Services, visitor: Visitor): Promise<Thread> {
-  const {bookingId, viewerId, sessionHash} = visitor;
-  const [found] = await db.prepared<Standing>(FIND_STANDING, [bookingId, viewerId, sessionHash]);
+async function loadThread({db, clock}: Services, user: ChatUser): Promise<Thread> {
+  const {bookingId, viewerId, sessionHash} = user;
+  const [found] = await db.prepared<ThreadRow>(FIND_THREAD, [bookingId, viewerId, sessionHash]);
   if (!found) throw notFound('booking');
   if (!found.signedIn) throw unauthenticated();
   const closesAt = tripWindows(found.departAt).chatClosesAt;
@@ -83,19 +82,19 @@ async function loadThread({db, clock}: Services, visitor: Visitor): Promise<Thre
 const refusal = (reason: ClosedReason) => forbidden('chat_closed', CLOSED_MESSAGES[reason]);
 
 /** A thread that closed early can be read until its time is up, so that it can be reported. */
-export async function loadReadableThread(services: Services, visitor: Visitor): Promise<Thread> {
-  const thread = await loadThread(services, visitor);
+export async function loadReadableThread(services: Services, user: ChatUser): Promise<Thread> {
+  const thread = await loadThread(services, user);
   if (thread.closedReason === 'ended') throw refusal('ended');
   return thread;
 }
 
-export async function loadOpenThread(services: Services, visitor: Visitor): Promise<Thread> {
-  const thread = await loadThread(services, visitor);
+export async function loadOpenThread(services: Services, user: ChatUser): Promise<Thread> {
+  const thread = await loadThread(services, user);
   if (thread.closedReason) throw refusal(thread.closedReason);
   return thread;
 }
 
-/** Writers take turns until they commit, so a thread's ids become visible in rising order. */
+/** One writer at a time, until it commits, so a thread's ids become visible in rising order. */
 export async function lockThread(trx: Db, bookingId: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${bookingId}, 0))`.execute(trx);
 }

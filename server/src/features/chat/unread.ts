@@ -1,10 +1,9 @@
-import type {TripList} from '@carpool/core';
-import {UPCOMING} from '../rides/bookings/rules';
+import {tripWindows, type TripList} from '@carpool/core';
 import type {Db} from '../../platform/db/database';
 import {schedule} from '../../platform/deadlines/schedule';
-import {markNoticesRead} from '../notices/list';
-import {notify} from '../notices/notify';
 import type {Services} from '../../platform/services';
+import {markNoticesRead, notify} from '../notices';
+import {tripChanged, UPCOMING} from '../rides';
 import {chatPath, lockThread, type Thread} from './thread';
 
 const PREVIEW_LENGTH = 120;
@@ -16,7 +15,7 @@ function preview(body: string): string {
   return characters.length > PREVIEW_LENGTH ? `${start}…` : start;
 }
 
-/** Gives the other person a dot, and one notice a thread: each message replaces the one before. */
+/** Marks the thread unread for the other person, with one notice a thread: each message replaces the one before. */
 export async function tellRecipient(
   services: Services,
   trx: Db,
@@ -46,6 +45,25 @@ export async function tellRecipient(
   });
   await schedule(trx, 'end_thread', bookingId, closesAt);
 }
+
+/** A cancelled rider's thread is still open, and closes by the trip's new time. */
+export const followTripTime = tripChanged.subscribe(async (_, trx, {trip, before}) => {
+  if (trip.departAt.getTime() === before.departAt.getTime()) return;
+  const closesAt = tripWindows(trip.departAt).chatClosesAt;
+  await trx
+    .updateTable('unreadThreads')
+    .set({closesAt})
+    .where('bookingId', 'in', trx.selectFrom('bookings').select('id').where('tripId', '=', trip.id))
+    .execute();
+  const written = await trx
+    .selectFrom('messages')
+    .innerJoin('bookings', 'bookings.id', 'bookingId')
+    .select('bookingId')
+    .distinct()
+    .where('tripId', '=', trip.id)
+    .execute();
+  for (const {bookingId} of written) await schedule(trx, 'end_thread', bookingId, closesAt);
+});
 
 /** A message that came after `upTo` keeps the thread unread. */
 export const markThreadRead = (

@@ -2,7 +2,7 @@ import {MINUTE, shift} from '@carpool/core';
 import {schedule} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
 import {closeAccount, confirmPassword, eraseAccount} from '../members';
-import {withdrawFromRides} from '../rides/bookings/withdraw';
+import {withdrawFromRides} from '../rides';
 import {checkNothingOwed} from './money-owed';
 
 export async function deleteAccount(services: Services, id: string, password: string, ip: string) {

@@ -2,7 +2,7 @@ import {MINUTE, shift} from '@carpool/core';
 import {schedule} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
 import {suspendAccount} from '../members';
-import {withdrawFromRides} from '../rides/bookings/withdraw';
+import {withdrawFromRides} from '../rides';
 
 /** Locks a student out and cancels their future rides with full refunds. Safe to repeat. */
 export async function suspendUser(services: Services, userId: string): Promise<void> {

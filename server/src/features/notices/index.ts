@@ -4,12 +4,15 @@ import {
   pageQuerySchema,
   pushTokenSchema,
   readMarkSchema,
-  unreadSchema,
 } from '@carpool/core';
-import {listUnreadThreads} from '../chat/unread';
 import type {Feature} from '../../platform/http/feature';
-import {countUnreadNotices, listNotices, markNoticesRead} from './list';
+import {accountDeleted} from '../members';
+import {listNotices, markNoticesRead} from './list';
 import {pushNotice, setPushToken} from './push';
+
+export {countUnreadNotices, markNoticesRead} from './list';
+export {notify, type NewNotice} from './notify';
+export {createLocalPush} from './push';
 
 export const notices: Feature = {
   routes(app, services) {
@@ -44,23 +47,6 @@ export const notices: Feature = {
       },
     );
 
-    app.get(
-      '/me/unread',
-      {
-        schema: {
-          summary: 'The threads and notices you have yet to read',
-          response: {200: unreadSchema},
-        },
-      },
-      async ({viewer}) => {
-        const [threads, count] = await Promise.all([
-          listUnreadThreads(services, viewer.id),
-          countUnreadNotices(db, viewer.id),
-        ]);
-        return {...threads, ...count};
-      },
-    );
-
     app.put(
       '/me/push-token',
       {
@@ -77,4 +63,9 @@ export const notices: Feature = {
     );
   },
   deadlines: {push_notice: pushNotice},
+  subscriptions: [
+    accountDeleted.subscribe(async (_, trx, {userId}) => {
+      await trx.deleteFrom('notices').where('userId', '=', userId).execute();
+    }),
+  ],
 };

@@ -1,9 +1,8 @@
 import type {NoticeKind} from '@carpool/core';
 import {sql} from 'kysely';
 import type {Db} from '../../platform/db/database';
-import {schedule} from '../../platform/deadlines/schedule';
 import {appLink} from '../../platform/mail/links';
-import {queueMail} from '../../platform/mail/outbox';
+import {queueMails} from '../../platform/mail/outbox';
 import type {Services} from '../../platform/services';
 
 export interface NewNotice {
@@ -16,26 +15,27 @@ export interface NewNotice {
   path: string;
 }
 
-/** Call it in the transaction that makes the news true. */
-export async function notify(services: Services, db: Db, notice: NewNotice): Promise<void> {
-  const {userId, kind, title, body, path} = notice;
-  const now = services.clock.now();
-  const {rows} = await sql<{id: number; email: string; pushToken: string | null}>`
-    with recipient as (select id, email, push_token from users where id = ${userId} and deleted_at is null),
-    added as (
+/** Call it in the transaction of what it tells of. Any number of notices take two queries. */
+export async function notify(services: Services, db: Db, ...notices: NewNotice[]): Promise<void> {
+  if (notices.length === 0) return;
+  const {rows} = await sql<NewNotice & {email: string}>`
+    with added as (
       insert into notices (user_id, kind, title, body, path, created_at)
-      select id, ${kind}, ${title}, ${body}, ${path}, ${now} from recipient returning id)
-    select added.id, email, push_token from added, recipient`.execute(db);
-  const [told] = rows;
-  if (!told) return;
-
-  if (told.pushToken) await schedule(db, 'push_notice', String(told.id), now);
-  if (kind === 'booking' || kind === 'money') {
-    await queueMail(services, db, {
-      to: told.email,
-      ownerId: userId,
-      subject: title,
-      text: `${body}\n\n${appLink(services, path)}`,
-    });
-  }
+      select given.*, ${services.clock.now()} from json_to_recordset(${JSON.stringify(notices)}::text::json)
+        given ("userId" text, kind text, title text, body text, path text)
+      where (select deleted_at is null from users where id = "userId") returning *
+    ), told as (
+      select added.*, email, push_token from added join users on users.id = user_id
+    ), pushed as (
+      insert into deadlines (kind, subject_id, due_at)
+      select 'push_notice', id, created_at from told where push_token is not null
+    )
+    select * from told where kind in ('booking', 'money') order by id`.execute(db);
+  const mails = rows.map(({userId, email, title, body, path}) => ({
+    to: email,
+    ownerId: userId,
+    subject: title,
+    text: `${body}\n\n${appLink(services, path)}`,
+  }));
+  await queueMails(services, db, mails);
 }

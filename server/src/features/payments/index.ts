@@ -1,4 +1,15 @@
-import type {Feature} from '../../platform/http/feature';
-import {settleBooking} from './settle';
-
-export const payments: Feature = {deadlines: {settle_booking: settleBooking}};
+export type {PaymentGateway} from './gateway';
+export {balancesOf} from './ledger';
+export {createLocalGateway} from './local-gateway';
+export {
+  beginOperation,
+  operationStatus,
+  pendingOperation,
+  recordNoAnswer,
+  send,
+  type Attempt,
+  type Intent,
+} from './operations';
+export type {PaymentOrder, PaymentReport, PaymentResult} from './order';
+export {nextAttempt} from './plan';
+export {recordOutcome} from './record';

@@ -1,7 +1,9 @@
 import {DAY, shift} from '@carpool/core';
+import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import type {Clock} from '../../platform/clock';
-import type {Db, Trx} from '../../platform/db/database';
+import type {Db} from '../../platform/db/database';
+import type {Write} from '../../platform/db/write-together';
 import type {GatewayRequest, Outcome, PaymentGateway} from './gateway';
 
 const HOLD_LIFE = 7 * DAY;
@@ -22,43 +24,42 @@ const BANK_ACCOUNTS = new Map([
 ]);
 
 const newRef = (prefix: string) => `${prefix}_${randomUUID()}`;
-const outcomeOf = (done: boolean, prefix: string): Outcome =>
-  done ? {status: 'succeeded', ref: newRef(prefix)} : DECLINED;
-
-const findOutcome = async (db: Db, key: string) =>
-  (
-    await db
-      .selectFrom('localGatewayRequests')
-      .select('outcome')
-      .where('key', '=', key)
-      .executeTakeFirst()
-  )?.outcome ?? undefined;
+const succeeded = (prefix: string): Outcome => ({status: 'succeeded', ref: newRef(prefix)});
 
 /** A gateway that takes test tokens and moves no real money. It commits apart from its caller. */
 export function createLocalGateway(db: Db, clock: Clock): PaymentGateway {
-  const once = (
-    kind: string,
-    {key, bookingId, amountCents}: GatewayRequest,
-    work: (trx: Trx) => Promise<Outcome>,
-  ) =>
-    db.transaction().execute(async trx => {
-      // A twin request waits here until the first has committed.
-      const first = await trx
-        .insertInto('localGatewayRequests')
-        .values({key, kind, bookingId, amountCents})
-        .onConflict(existing => existing.doNothing())
-        .returning('key')
-        .executeTakeFirst();
-      if (!first) return (await findOutcome(trx, key)) ?? DECLINED;
-      const outcome = await work(trx);
-      await trx.updateTable('localGatewayRequests').set({outcome}).where('key', '=', key).execute();
-      return outcome;
-    });
+  const lookUp = async (key: string) =>
+    (
+      await db
+        .selectFrom('localGatewayRequests')
+        .select('outcome')
+        .where('key', '=', key)
+        .executeTakeFirst()
+    )?.outcome ?? undefined;
 
-  const changeHold = (trx: Trx, holdId: string) =>
-    trx.updateTable('localGatewayHolds').where('id', '=', holdId).returning('id');
+  /** Declines if `change` finds no row. A repeated key fails the whole statement, and so undoes it. */
+  async function once(kind: string, request: GatewayRequest, outcome: Outcome, change?: Write) {
+    const {key, bookingId, amountCents} = request;
+    try {
+      const {rows} = await sql<{outcome: Outcome}>`
+        with changed as (${change ?? sql`select`})
+        insert into local_gateway_requests values (${key}, ${kind}, ${bookingId}, ${amountCents},
+          (case when exists (select from changed) then ${JSON.stringify(outcome)}
+            else ${JSON.stringify(DECLINED)} end)::jsonb)
+        returning outcome`.execute(db);
+      return rows[0]?.outcome ?? DECLINED;
+    } catch (error) {
+      const first = await lookUp(key);
+      if (!first) throw error;
+      return first;
+    }
+  }
+
+  const changeHold = (holdId: string) =>
+    db.updateTable('localGatewayHolds').where('id', '=', holdId).returning('id');
 
   return {
+    lookUp,
     isCardToken: text => CARD_TOKENS.has(text),
 
     async connectBank(bankToken) {
@@ -67,67 +68,52 @@ export function createLocalGateway(db: Db, clock: Clock): PaymentGateway {
     },
 
     async hold(request) {
-      const outcome = await once('hold', request, async trx => {
-        const cardRef = CARD_REFS.get(request.card);
-        if (!cardRef) return DECLINED;
-        const {bookingId, amountCents} = request;
-        const [id, expiresAt] = [newRef('hold'), shift(clock.now(), HOLD_LIFE)];
-        await trx
+      const {bookingId, amountCents, card} = request;
+      const cardRef = CARD_REFS.get(card);
+      if (!cardRef) return once('hold', request, DECLINED);
+      const [id, expiresAt] = [newRef('hold'), shift(clock.now(), HOLD_LIFE)];
+      const outcome = await once(
+        'hold',
+        request,
+        {status: 'succeeded', ref: id, terms: {cardRef, expiresAt: expiresAt.toISOString()}},
+        db
           .insertInto('localGatewayHolds')
           .values({id, bookingId, amountCents, expiresAt})
-          .execute();
-        return {status: 'succeeded', ref: id, terms: {cardRef, expiresAt: expiresAt.toISOString()}};
-      });
-      if (request.card === 'tok_timeout') throw new Error('The gateway timed out');
+          .returning('id'),
+      );
+      if (card === 'tok_timeout') throw new Error('The gateway timed out');
       return outcome;
     },
 
-    capture: request =>
-      once('capture', request, async trx => {
-        const captured = await changeHold(trx, request.holdId)
-          .set({state: 'captured', capturedCents: request.amountCents})
-          .where('state', '=', 'held')
-          .where('expiresAt', '>', clock.now())
-          .where('amountCents', '>=', request.amountCents)
-          .execute();
-        return outcomeOf(captured.length > 0, 'capture');
-      }),
+    capture(request) {
+      const change = changeHold(request.holdId)
+        .set({state: 'captured', capturedCents: request.amountCents})
+        .where('state', '=', 'held')
+        .where('expiresAt', '>', clock.now())
+        .where('amountCents', '>=', request.amountCents);
+      return once('capture', request, succeeded('capture'), change);
+    },
 
-    void: request =>
-      once('void', request, async trx => {
-        const released = await changeHold(trx, request.holdId)
-          .set(row => ({
-            state: row
-              .case()
-              .when('expiresAt', '>', clock.now())
-              .then('voided' as const)
-              .else(row.ref('state'))
-              .end(),
-          }))
-          .where('state', 'in', ['held', 'voided'])
-          .execute();
-        return outcomeOf(released.length > 0, 'void');
-      }),
+    void(request) {
+      const change = changeHold(request.holdId)
+        .set({state: sql`case when expires_at > ${clock.now()} then 'voided' else state end`})
+        .where('state', 'in', ['held', 'voided']);
+      return once('void', request, succeeded('void'), change);
+    },
 
-    refund: request =>
-      once('refund', request, async trx => {
-        const refunded = await changeHold(trx, request.holdId)
-          .set(row => ({
-            state: 'refunded',
-            refundedCents: row('refundedCents', '+', request.amountCents),
-          }))
-          .where(row =>
-            row(row('refundedCents', '+', request.amountCents), '<=', row.ref('capturedCents')),
-          )
-          .execute();
-        return outcomeOf(refunded.length > 0, 'refund');
-      }),
+    refund(request) {
+      const refundedCents = sql<number>`refunded_cents + ${request.amountCents}`;
+      const change = changeHold(request.holdId)
+        .set({state: 'refunded', refundedCents})
+        .where('capturedCents', '>=', refundedCents);
+      return once('refund', request, succeeded('refund'), change);
+    },
 
     createPayout: request =>
-      once('payout', request, async () =>
-        outcomeOf(!request.accountId.startsWith(FAILING_ACCOUNT), 'payout'),
+      once(
+        'payout',
+        request,
+        request.accountId.startsWith(FAILING_ACCOUNT) ? DECLINED : succeeded('payout'),
       ),
-
-    lookUp: key => findOutcome(db, key),
   };
 }

@@ -1,30 +1,57 @@
+import {MINUTE, SECOND, shift} from '@carpool/core';
 import type {Selectable} from 'kysely';
-import type {BookingRow, Locked} from '../rides/bookings/locked';
+import {randomUUID} from 'node:crypto';
+import type {Db} from '../../platform/db/database';
 import type {Tables} from '../../platform/db/tables';
+import {writeTogether} from '../../platform/db/write-together';
+import {AT_ONCE, scheduleWrite} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
 import type {Outcome} from './gateway';
-import {settleSoon} from './settlement-deadline';
+import type {PaymentContext} from './order';
 
-export type Operation = Selectable<Tables['paymentOperations']>;
-export type Intent = Pick<Operation, 'kind' | 'target' | 'amountCents'> & {platformCents?: number};
+type OperationRow = Selectable<Tables['paymentOperations']>;
+export type Intent = Pick<OperationRow, 'kind' | 'target' | 'amountCents'> & {
+  platformCents?: number;
+};
+export type Operation = Required<Intent> & Pick<OperationRow, 'id' | 'bookingId' | 'unanswered'>;
 
-/** Stores what is about to be asked of the gateway, with the deadline that would finish it. */
-export async function beginOperation({trx, now}: Locked, booking: BookingRow, intent: Intent) {
-  await settleSoon(trx, booking.id);
-  return trx
-    .insertInto('paymentOperations')
-    .values({...intent, bookingId: booking.id, createdAt: now})
-    .returningAll()
-    .executeTakeFirstOrThrow();
+/** A stored operation, ready to be sent. */
+export interface Attempt {
+  operation: Operation;
+  /** It was found pending, so the gateway may already have it. */
+  resumed?: boolean;
 }
 
-export const pendingOperation = ({trx}: Locked, booking: BookingRow) =>
-  trx
+/** Stores what is about to be asked of the gateway, with the deadline that finishes it after a crash. */
+export async function beginOperation(
+  {trx, now}: PaymentContext,
+  bookingId: string,
+  intent: Intent,
+): Promise<Attempt> {
+  const operation = {id: randomUUID(), bookingId, platformCents: 0, unanswered: 0, ...intent};
+  await writeTogether(trx, [
+    trx.insertInto('paymentOperations').values({...operation, createdAt: now}),
+    scheduleWrite(trx, 'settle_booking', bookingId, AT_ONCE),
+  ]);
+  return {operation};
+}
+
+export const pendingOperation = (db: Db, bookingId: string) =>
+  db
     .selectFrom('paymentOperations')
-    .selectAll()
-    .where('bookingId', '=', booking.id)
+    .select('id')
+    .where('bookingId', '=', bookingId)
     .where('status', '=', 'pending')
     .executeTakeFirst();
+
+export async function operationStatus(db: Db, id: string) {
+  const {status} = await db
+    .selectFrom('paymentOperations')
+    .select('status')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return status;
+}
 
 function call({gateway, secrets}: Services, operation: Operation): Promise<Outcome> {
   const {id: key, bookingId, amountCents, target} = operation;
@@ -41,14 +68,8 @@ function call({gateway, secrets}: Services, operation: Operation): Promise<Outco
   }
 }
 
-export interface Errand {
-  operation: Operation;
-  /** It was found pending, so the gateway may already have it. */
-  resumed?: boolean;
-}
-
 /** Undefined when the gateway gave no answer. Never call it inside a transaction. */
-export async function send(services: Services, {operation, resumed}: Errand) {
+export async function send(services: Services, {operation, resumed}: Attempt) {
   try {
     const known = resumed ? await services.gateway.lookUp(operation.id) : undefined;
     return known ?? (await call(services, operation));
@@ -57,4 +78,16 @@ export async function send(services: Services, {operation, resumed}: Errand) {
     services.log.warn({err, key, kind, bookingId}, 'The gateway gave no answer');
     return undefined;
   }
+}
+
+/** When to look the operation up again. Undefined if another process has had its answer. */
+export async function recordNoAnswer({trx, now}: PaymentContext, {id, unanswered}: Operation) {
+  const stillPending = await trx
+    .updateTable('paymentOperations')
+    .set({unanswered: unanswered + 1})
+    .where('id', '=', id)
+    .where('status', '=', 'pending')
+    .returning('id')
+    .executeTakeFirst();
+  return stillPending && shift(now, Math.min(SECOND * (2 ** unanswered - 1), 10 * MINUTE));
 }

@@ -1,24 +1,22 @@
-import {DAY, shift, tripWindows} from '@carpool/core';
-import {updateBooking, type BookingRow, type Locked} from '../rides/bookings/locked';
-import {announce} from '../rides/bookings/news';
-import {chargeOf} from '../rides/bookings/rules';
-import {dropAttempt} from '../rides/bookings/transitions';
-import {recordPayout} from './payouts/payout';
+import {DAY, shift} from '@carpool/core';
+import {writeTogether} from '../../platform/db/write-together';
 import type {HoldTerms, Outcome} from './gateway';
-import {postEntries} from './ledger';
+import {ledgerWrite} from './ledger';
 import type {Operation} from './operations';
+import type {PaymentContext, PaymentOrder, PaymentReport} from './order';
+import {recordPayout} from './payout';
 import {MAX_CHARGE_FAILURES} from './plan';
 
 const HOLD_STATES = {capture: 'captured', void: 'released', refund: 'refunded'} as const;
 
-/** Writes down the gateway's answer and what follows from it, unless another process already has. */
+/** Stores the gateway's answer and reports on it, unless another process already has. */
 export async function recordOutcome(
-  locked: Locked,
-  booking: BookingRow,
+  context: PaymentContext,
+  order: PaymentOrder,
   operation: Operation,
   outcome: Outcome,
-): Promise<BookingRow> {
-  const {trx, now} = locked;
+): Promise<PaymentReport> {
+  const {trx, now} = context;
   const {kind, target, amountCents, platformCents} = operation;
   const movesHold = kind === 'capture' || kind === 'void' || kind === 'refund';
   const isFirst = await trx
@@ -33,82 +31,60 @@ export async function recordOutcome(
     .where('status', '=', 'pending')
     .returning('id')
     .executeTakeFirst();
-  if (!isFirst) return booking;
+  if (!isFirst) return {};
 
-  if (kind === 'payout') {
-    await recordPayout(locked, booking, operation, outcome);
-    return booking;
-  }
-  if (outcome.status === 'declined') return recordDecline(locked, booking, operation);
-  if (!movesHold) return recordHold(locked, booking, operation, outcome);
+  if (kind === 'payout') return recordPayout(context, operation, outcome);
+  if (outcome.status === 'declined') return reportDecline(order, operation, now);
+  if (!movesHold) return recordHold(context, operation, outcome);
 
-  await trx.updateTable('holds').set({state: HOLD_STATES[kind]}).where('id', '=', target).execute();
-  if (kind !== 'void') {
-    const sign = kind === 'capture' ? 1 : -1;
-    await postEntries(locked, operation, {
-      rider: -sign * amountCents,
-      platform: sign * platformCents,
-      driver: sign * (amountCents - platformCents),
-    });
-  }
-  return booking;
+  const sign = kind === 'capture' ? 1 : -1;
+  const amounts = {
+    rider: -sign * amountCents,
+    platform: sign * platformCents,
+    driver: sign * (amountCents - platformCents),
+  };
+  await writeTogether(trx, [
+    trx.updateTable('holds').set({state: HOLD_STATES[kind]}).where('id', '=', target),
+    ...(kind === 'void' ? [] : [ledgerWrite(context, operation, amounts)]),
+  ]);
+  return {};
 }
 
-/** The newest hold stands for the booking. If the booking has ended meanwhile, it is voided next. */
+/** The newest hold becomes the current one. If it is no longer wanted, it is voided next. */
 async function recordHold(
-  locked: Locked,
-  booking: BookingRow,
+  {trx, now, services}: PaymentContext,
   {bookingId, amountCents}: Operation,
   {ref, terms}: {ref: string; terms?: HoldTerms},
-): Promise<BookingRow> {
+): Promise<PaymentReport> {
   if (!terms) throw new Error('The gateway gave a hold without its terms');
-  const {trx, now, services} = locked;
   const expiresAt = new Date(terms.expiresAt);
-  await trx
-    .insertInto('holds')
-    .values({id: ref, bookingId, amountCents, state: 'held', createdAt: now, expiresAt})
-    .execute();
   const sealedCardRef = services.secrets.seal(terms.cardRef);
-  await trx
-    .insertInto('bookingCards')
-    .values({bookingId, sealedCardRef})
-    .onConflict(existing => existing.column('bookingId').doUpdateSet({sealedCardRef}))
-    .execute();
-  if (booking.status !== 'pending_payment') {
-    return updateBooking(locked, booking, {paymentIntentId: ref, needsCardBy: null});
-  }
-  const held = await updateBooking(locked, booking, {
-    paymentIntentId: ref,
-    status: 'held',
-    heldAt: now,
-  });
-  await announce(locked, held, 'booked');
-  return held;
+  await writeTogether(trx, [
+    trx
+      .insertInto('holds')
+      .values({id: ref, bookingId, amountCents, state: 'held', createdAt: now, expiresAt}),
+    trx
+      .insertInto('bookingCards')
+      .values({bookingId, sealedCardRef})
+      .onConflict(existing => existing.column('bookingId').doUpdateSet({sealedCardRef})),
+  ]);
+  return {result: 'held', progress: {paymentIntentId: ref}};
 }
 
-async function recordDecline(locked: Locked, booking: BookingRow, {kind}: Operation) {
-  if (kind === 'change_card') return booking;
-  if (kind === 'hold') {
-    if (booking.status !== 'pending_payment') return booking;
-    // Nothing was booked, so the same key may be sent again with another card.
-    return dropAttempt(locked, await updateBooking(locked, booking, {idempotencyKey: null}));
-  }
-  if (kind === 'renew_hold') {
-    if (booking.status !== 'held') return booking;
-    const needsCardBy = tripWindows(booking.departAt).freeCancellationEndsAt;
-    if (locked.now < needsCardBy) await announce(locked, booking, 'cardNeeded');
-    return updateBooking(locked, booking, {needsCardBy});
-  }
+function reportDecline(order: PaymentOrder, {kind}: Operation, now: Date): PaymentReport {
+  if (kind === 'change_card') return {};
+  if (kind === 'hold') return {result: 'hold_declined'};
+  if (kind === 'renew_hold') return {result: 'renewal_declined'};
 
-  const paymentFailures = booking.paymentFailures + 1;
-  const isCharge = kind === 'capture' || kind === 'recover_hold';
-  if (isCharge && chargeOf(booking) > 0 && paymentFailures === MAX_CHARGE_FAILURES) {
-    await announce(locked, booking, 'uncollected');
-  }
-  return updateBooking(locked, booking, {
-    paymentFailures,
-    paymentRetryAt: paymentFailures > 1 ? shift(locked.now, DAY) : null,
-    // A hold that can't be captured, most likely because it lapsed, gives way to a new one.
-    ...(kind === 'capture' && {paymentIntentId: null}),
-  });
+  const paymentFailures = order.paymentFailures + 1;
+  const isCharge = (kind === 'capture' || kind === 'recover_hold') && order.chargeCents > 0;
+  return {
+    result: isCharge && paymentFailures === MAX_CHARGE_FAILURES ? 'charge_abandoned' : undefined,
+    progress: {
+      paymentFailures,
+      paymentRetryAt: paymentFailures > 1 ? shift(now, DAY) : null,
+      // A hold that can't be captured, most likely because it lapsed, gives way to a new one.
+      ...(kind === 'capture' && {paymentIntentId: null}),
+    },
+  };
 }

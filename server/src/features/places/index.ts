@@ -2,6 +2,8 @@ import {placesQuerySchema, placesSchema} from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
 import {campusOf} from '../members';
 
+export {knownPlace} from './known-place';
+
 export const placeSearch: Feature = {
   routes(app, services) {
     const {geography} = services;

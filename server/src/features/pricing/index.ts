@@ -2,10 +2,12 @@ import {directionsQuerySchema, directionsSchema} from '@carpool/core';
 import {setImmediate} from 'node:timers/promises';
 import type {Feature} from '../../platform/http/feature';
 import {knownPlace} from '../places/known-place';
-import {findRoute} from '../rides/trips/find-route';
+import {findRoute} from '../rides';
 import {otherPrices} from './other-prices';
 import {FORGET_OLD_FARES, forgetOldFares, medianRecentFare} from './recent-fares';
 import {toSuggestion} from './suggest-price';
+
+export {suggestPrice} from './suggest-price';
 
 export const pricing: Feature = {
   deadlines: {[FORGET_OLD_FARES]: forgetOldFares},

@@ -1,7 +1,7 @@
 import {priceBand, priceByDistance, type Directions} from '@carpool/core';
 import type {RoadRoute} from '../../geo/geography';
 import type {Services} from '../../platform/services';
-import {endsOf} from '../rides/trips/summary';
+import {endsOf} from '../rides';
 import {medianRecentFare} from './recent-fares';
 
 type Suggested = Pick<Directions, 'suggestedPriceCents' | 'suggestion'>;

@@ -1,6 +1,7 @@
 import {newRatingSchema, ratingSchema} from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
 import {forgetComments} from './forget';
+import {inviteRatings} from './invitations';
 import {rateBooking} from './rate-booking';
 
 export {hideRating} from './hide-rating';
@@ -21,5 +22,5 @@ export const ratings: Feature = {
         reply.status(201).send(await rateBooking(services, viewer.id, body)),
     );
   },
-  subscriptions: [forgetComments],
+  subscriptions: [inviteRatings, forgetComments],
 };

@@ -1,7 +1,7 @@
 import {firstName, isRatingOpen, type NewRating, type Rating} from '@carpool/core';
 import type {Db} from '../../platform/db/database';
 import {conflict, notFound} from '../../platform/http/errors';
-import {notify} from '../notices/notify';
+import {notify} from '../notices';
 import {selectPeople} from '../members';
 import type {Services} from '../../platform/services';
 

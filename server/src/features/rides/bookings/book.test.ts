@@ -10,7 +10,7 @@ import {
 } from '../../../../test/money-scene';
 import {useMoneyWorld} from '../../../../test/use-money-world';
 import {spendQuota} from '../../../platform/http/quota';
-import {CARD_ATTEMPTS} from './cards';
+import {CARD_ATTEMPTS} from './payment-card';
 
 const world = useMoneyWorld();
 const KEY = {'idempotency-key': 'pay-1'};

@@ -1,10 +1,11 @@
 import {formatMoney} from '@carpool/core';
 import {conflict} from '../../../platform/http/errors';
-import {settleBooking} from '../../payments/settle';
 import type {Services} from '../../../platform/services';
-import {withBooking, type BookingRow} from './locked';
-import {awaitsBoarding, cancellationSplit, requireRole} from './rules';
-import {decideBooking, lapseIfDue} from './transitions';
+import {transitionBooking} from '../states/apply';
+import type {BookingRow} from '../states/lock';
+import {awaitsBoarding, cancellationOf} from '../states/rules';
+import {withBooking} from '../states/settle';
+import {requireRole} from './roles';
 
 function refusal(booking: BookingRow) {
   if (awaitsBoarding(booking)) {
@@ -25,23 +26,18 @@ export async function cancelBooking(
   riderId: string,
   previewedRefundCents?: number,
 ): Promise<void> {
-  await withBooking(services, bookingId, async (locked, stored) => {
-    requireRole(stored, riderId, 'rider');
-    if (stored.status === 'cancelled_rider') return;
-    const booking = await lapseIfDue(locked, stored);
-    const split = cancellationSplit(booking, locked.now);
-    if (!split) throw refusal(booking);
-    if ((previewedRefundCents ?? split.refundCents) !== split.refundCents) {
+  await withBooking(services, bookingId, async (locked, booking) => {
+    requireRole(booking, riderId, 'rider');
+    if (booking.status === 'cancelled_rider') return;
+    const cancellation = cancellationOf(booking, locked.now);
+    if (!cancellation) throw refusal(booking);
+    const {action, refundCents} = cancellation;
+    if ((previewedRefundCents ?? refundCents) !== refundCents) {
       throw conflict(
         'refund_changed',
-        `Your refund is now ${formatMoney(split.refundCents)}. Nothing has been cancelled yet.`,
+        `Your refund is now ${formatMoney(refundCents)}. Nothing has been cancelled yet.`,
       );
     }
-    await decideBooking(locked, booking, {
-      status: 'cancelled_rider',
-      split,
-      news: 'riderCancelled',
-    });
+    await transitionBooking(locked, booking, action);
   });
-  await settleBooking(services, bookingId);
 }

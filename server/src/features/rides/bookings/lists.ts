@@ -11,8 +11,8 @@ import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 import {forbidden, notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
-import {toBookings} from './load';
-import {isSeated, SEATED, UPCOMING} from './rules';
+import {selectBookings, toBookings} from './load';
+import {isSeated, SEATED, UPCOMING} from '../states/rules';
 
 const RATING_PERIOD = tripWindows(new Date(0)).ratingClosesAt.getTime();
 
@@ -31,9 +31,7 @@ export async function listRiderBookings(
 ): Promise<Bookings> {
   const isUpcoming = when === 'upcoming';
   const order = isUpcoming ? 'asc' : 'desc';
-  let query = services.db
-    .selectFrom('bookings')
-    .selectAll()
+  let query = selectBookings(services.db, riderId)
     .where('riderId', '=', riderId)
     .where('status', isUpcoming ? 'in' : 'not in', UPCOMING)
     .$if(!isUpcoming, past => past.where('heldAt', 'is not', null))
@@ -67,9 +65,7 @@ export async function listTripBookings(
   if (trip.driverId !== driverId) throw forbidden('not_the_driver', 'Only the driver can see this');
 
   const position = sql`(status not in (${sql.join(SEATED)}), seat_no, id)`;
-  let query = db
-    .selectFrom('bookings')
-    .selectAll()
+  let query = selectBookings(db, driverId)
     .where('tripId', '=', tripId)
     .where('heldAt', 'is not', null)
     .orderBy(position)
@@ -84,9 +80,7 @@ export async function listTripBookings(
 
 /** Boarded bookings, in either role, that the viewer can still rate: the latest page of them. */
 export async function listRatingsOwed(services: Services, viewerId: string): Promise<Bookings> {
-  const rows = await services.db
-    .selectFrom('bookings')
-    .selectAll()
+  const rows = await selectBookings(services.db, viewerId)
     .where(({or}) => or({riderId: viewerId, driverId: viewerId}))
     .where('boardedAt', 'is not', null)
     .where('departAt', '>=', shift(services.clock.now(), -RATING_PERIOD))

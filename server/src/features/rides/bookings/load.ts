@@ -1,11 +1,12 @@
-import type {Booking} from '@carpool/core';
+import {isRatingOpen, type Booking} from '@carpool/core';
+import {sql} from 'kysely';
+import type {Db} from '../../../platform/db/database';
 import {notFound} from '../../../platform/http/errors';
-import {loadCards} from '../../members/profiles/cards';
-import {ratingStates} from '../../ratings/states';
 import type {Services} from '../../../platform/services';
-import {timedStop, toTripSummary} from '../trips/summary';
-import type {BookingRow} from './locked';
-import {cancellationSplit, roleIn} from './rules';
+import {loadPersonCards} from '../../members';
+import {cancellationOf} from '../states/rules';
+import {timedStop, toTripSummary, TRIP_DETAILS} from '../trips/summary';
+import {roleIn} from './roles';
 import {stopAt} from './stops';
 
 function required<Value>(found: Map<string, Value>, id: string): Value {
@@ -14,33 +15,42 @@ function required<Value>(found: Map<string, Value>, id: string): Value {
   return value;
 }
 
-/** Bookings as their rider or driver sees them, in three queries however many there are. */
+/** Bookings with their trips, and the stars that the viewer gave. */
+export const selectBookings = (db: Db, viewerId: string) =>
+  db
+    .selectFrom('bookings')
+    .innerJoin(
+      db
+        .selectFrom('trips')
+        .innerJoin('routes', 'routes.id', 'trips.routeId')
+        .select(['trips.id as tripKey', 'status as tripStatus', ...TRIP_DETAILS, 'stops'])
+        .as('trip'),
+      'tripKey',
+      'tripId',
+    )
+    .selectAll()
+    .select(
+      sql<number | null>`(
+        select stars from ratings where booking_id = bookings.id and rater_id = ${viewerId})`.as(
+        'myStars',
+      ),
+    );
+
+type Row = Awaited<ReturnType<ReturnType<typeof selectBookings>['execute']>>[number];
+
+/** Bookings as their rider or driver sees them, in one more query however many there are. */
 export async function toBookings(
   services: Services,
-  rows: BookingRow[],
+  rows: Row[],
   viewerId: string,
 ): Promise<Booking[]> {
-  if (rows.length === 0) return [];
-  const tripIds = rows.map(({tripId}) => tripId);
   const peopleIds = rows.flatMap(({riderId, driverId}) => [riderId, driverId]);
-  const [tripRows, cards, ratings] = await Promise.all([
-    services.db
-      .selectFrom('trips')
-      .innerJoin('routes', 'routes.id', 'trips.routeId')
-      .selectAll('trips')
-      .select('stops')
-      .where('trips.id', 'in', tripIds)
-      .execute(),
-    loadCards(services, peopleIds, viewerId),
-    ratingStates(services, viewerId, rows),
-  ]);
-  const trips = new Map(tripRows.map(trip => [trip.id, trip]));
+  const people = await loadPersonCards(services, peopleIds, viewerId);
   const now = services.clock.now();
 
   return rows.map(row => {
     const role = roleIn(row, viewerId);
     const isRider = role === 'rider';
-    const trip = required(trips, row.tripId);
     const lockedUntil =
       row.codeLockedUntil && row.codeLockedUntil > now ? row.codeLockedUntil : null;
     return {
@@ -57,23 +67,24 @@ export async function toBookings(
         isRider && row.status === 'held'
           ? services.secrets.unseal(row.sealedPickupCode)
           : undefined,
-      trip: toTripSummary(trip),
-      driver: required(cards, row.driverId),
-      rider: required(cards, row.riderId),
-      pickup: timedStop(row.departAt, stopAt(trip.stops, row.pickupId)),
-      dropoff: timedStop(row.departAt, stopAt(trip.stops, row.dropoffId)),
+      trip: toTripSummary({...row, id: row.tripId, status: row.tripStatus}),
+      driver: required(people, row.driverId),
+      rider: required(people, row.riderId),
+      pickup: timedStop(row.departAt, stopAt(row.stops, row.pickupId)),
+      dropoff: timedStop(row.departAt, stopAt(row.stops, row.dropoffId)),
       createdAt: row.createdAt.toISOString(),
       boardedAt: row.boardedAt?.toISOString() ?? null,
-      cancelRefundCents: isRider ? (cancellationSplit(row, now)?.refundCents ?? null) : null,
+      cancelRefundCents: isRider ? (cancellationOf(row, now)?.refundCents ?? null) : null,
       needsCardBy: isRider ? (row.needsCardBy?.toISOString() ?? null) : null,
       codeLockedUntil: lockedUntil?.toISOString() ?? null,
-      ...required(ratings, row.id),
+      canRate: row.boardedAt !== null && row.myStars === null && isRatingOpen(row.departAt, now),
+      myStars: row.myStars,
     };
   });
 }
 
 export async function loadBooking(services: Services, id: string, viewerId: string) {
-  const rows = await services.db.selectFrom('bookings').selectAll().where('id', '=', id).execute();
+  const rows = await selectBookings(services.db, viewerId).where('id', '=', id).execute();
   const [booking] = await toBookings(services, rows, viewerId);
   if (!booking) throw notFound('booking');
   return booking;

@@ -1,10 +1,9 @@
 import {conflict} from '../../../platform/http/errors';
-import {balancesOf} from '../../payments/ledger';
-import {settleBooking} from '../../payments/settle';
 import type {Services} from '../../../platform/services';
-import {withBooking} from './locked';
-import {awaitsBoarding, chargeOf} from './rules';
-import {decideBooking} from './transitions';
+import {balancesOf} from '../../payments';
+import {transitionBooking} from '../states/apply';
+import {awaitsBoarding, chargeOf} from '../states/rules';
+import {withBooking} from '../states/settle';
 
 export interface Refund {
   /** What this gives back: the charge, or the whole fare if it was only held. */
@@ -18,11 +17,8 @@ export async function refundBooking(services: Services, bookingId: string): Prom
   const refundedCents = await withBooking(services, bookingId, async (locked, booking) => {
     const cents = awaitsBoarding(booking) ? booking.fareCents : chargeOf(booking);
     if (cents === 0) throw conflict('nothing_to_refund', 'This booking has nothing to refund');
-    const status = awaitsBoarding(booking) ? 'cancelled_rider' : booking.status;
-    await decideBooking(locked, booking, {status, news: 'refunded'});
+    await transitionBooking(locked, booking, 'refund');
     return cents;
   });
-  await settleBooking(services, bookingId);
-  const {driver_bank: paidOutCents} = await withBooking(services, bookingId, balancesOf);
-  return {refundedCents, paidOutCents};
+  return {refundedCents, paidOutCents: (await balancesOf(services.db, bookingId)).driver_bank};
 }

@@ -1,7 +1,7 @@
 import {PICKUP_CODE_LENGTH} from '@carpool/core';
 import {randomInt} from 'node:crypto';
 import type {Secrets} from '../../../platform/secrets';
-import type {BookingRow} from './locked';
+import type {BookingRow} from '../states/lock';
 
 const hashOf = (secrets: Secrets, bookingId: string, code: string) =>
   secrets.keyedHash('pickup-code', `${bookingId}:${code}`);

@@ -1,4 +1,5 @@
-import {expect, test} from 'vitest';
+import pg from 'pg';
+import {expect, test, vi} from 'vitest';
 import {bookedScene, holdsFor, postedScene, refusal} from '../../../../test/money-scene';
 import {useMoneyWorld} from '../../../../test/use-money-world';
 import {createWorkers} from '../../../entry/workers';
@@ -93,4 +94,19 @@ test("two drivers can board each other's trips at the same moment", async () => 
   for (const {status} of await Promise.all(entries.map(enter => enter()))) expect(status).toBe(200);
   const {body} = await pair[0].get('/me');
   expect([body.ridesAsDriver, body.ridesAsRider]).toEqual([ROUNDS, ROUNDS]);
+});
+
+test('booking, and entering the code, each take at most 25 queries', async () => {
+  const {driver, pay, goTo} = await postedScene(world);
+  const query = vi.spyOn(pg.Client.prototype, 'query');
+  const {body: booking} = await pay();
+  const toBook = query.mock.calls.length;
+  await goTo(0);
+  query.mockClear();
+  const {body} = await driver.post(`/bookings/${booking.id}/code`, {code: booking.pickupCode});
+  expect(body.status).toBe('boarded');
+  for (const count of [toBook, query.mock.calls.length]) {
+    expect(count).toBeGreaterThan(0);
+    expect(count).toBeLessThanOrEqual(25);
+  }
 });

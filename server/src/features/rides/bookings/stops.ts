@@ -1,17 +1,8 @@
 import {pickupStops, describeInstant, type NewBooking} from '@carpool/core';
 import type {RouteStop} from '../../../geo/geography';
 import {invalid} from '../../../platform/http/errors';
+import type {LockedBooking} from '../states/lock';
 import {endsOf, timeAtStop} from '../trips/summary';
-import type {BookingRow, Locked} from './locked';
-
-export async function stopsOf({trx, trip}: Locked): Promise<RouteStop[]> {
-  const {stops} = await trx
-    .selectFrom('routes')
-    .select('stops')
-    .where('id', '=', trip.routeId)
-    .executeTakeFirstOrThrow();
-  return stops;
-}
 
 export function stopAt(stops: RouteStop[], placeId: string): RouteStop {
   const stop = stops.find(({place}) => place.id === placeId);
@@ -35,8 +26,7 @@ export function chooseStops(stops: RouteStop[], wanted: NewBooking) {
 }
 
 /** A booking's own stretch in words, with times in the zone of its pickup. */
-export async function describeRide(locked: Locked, booking: BookingRow) {
-  const stops = await stopsOf(locked);
+export function describeRide({stops, ...booking}: LockedBooking) {
   const pickup = stopAt(stops, booking.pickupId);
   const describe = (instant: Date) => describeInstant(instant, pickup.place.timeZone);
   const [from, to] = [pickup.place.name, stopAt(stops, booking.dropoffId).place.name];

@@ -1,10 +1,8 @@
-import {fullRefundSplit} from '@carpool/core';
-import {settleBooking} from '../../payments/settle';
 import type {Services} from '../../../platform/services';
-import {withBooking} from './locked';
-import {cancellationSplit} from './rules';
-import {decideBooking, lapseIfDue} from './transitions';
-import {callOff, changeTrip, finish} from './trip-ending';
+import {transitionBooking} from '../states/apply';
+import {cancellationOf} from '../states/rules';
+import {withBooking, withTrip} from '../states/settle';
+import {cancelLockedTrip, completeLockedTrip} from '../trips/end-trip';
 
 type Reason = 'deleted' | 'suspended';
 
@@ -27,17 +25,11 @@ async function withdrawAsRider(services: Services, riderId: string, reason: Reas
     .where('status', 'in', ['pending_payment', 'held'])
     .execute();
   for (const {id} of bookings) {
-    await withBooking(services, id, async (locked, stored) => {
-      const booking = await lapseIfDue(locked, stored);
-      const usual = cancellationSplit(booking, locked.now);
+    await withBooking(services, id, async (locked, booking) => {
+      const usual = cancellationOf(booking, locked.now);
       if (!usual) return;
-      await decideBooking(locked, booking, {
-        status: 'cancelled_rider',
-        split: reason === 'deleted' ? usual : fullRefundSplit(booking.fareCents),
-        news: 'riderCancelled',
-      });
+      await transitionBooking(locked, booking, reason === 'deleted' ? usual.action : 'cancel_free');
     });
-    await settleBooking(services, id);
   }
 }
 
@@ -50,9 +42,9 @@ async function withdrawAsDriver(services: Services, driverId: string, reason: Re
     .where('status', 'in', ['open', 'full', 'departed'])
     .execute();
   for (const {id} of trips) {
-    await changeTrip(services, id, async locked => {
-      if (locked.now < locked.trip.departAt) return callOff(locked);
-      return reason === 'deleted' ? finish(locked) : [];
+    await withTrip(services, id, async locked => {
+      if (locked.now < locked.trip.departAt) await cancelLockedTrip(locked);
+      else if (reason === 'deleted') await completeLockedTrip(locked);
     });
   }
 }

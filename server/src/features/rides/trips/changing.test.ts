@@ -82,6 +82,19 @@ test('a free cancellation lets the time move again, and a late fee fixes it', as
   expect((await change({departAt: trip.departAt})).body.error.code).toBe('time_fixed');
 });
 
+test("a cancelled booking's times follow its trip", async () => {
+  const {rider, trip, change} = await scene();
+  const {id} = await world.book(rider, trip);
+  await rider.post(`/bookings/${id}/cancel`);
+  const departAt = shift(new Date(trip.departAt), 20 * 24 * HOUR).toISOString();
+  const {stops} = (await change({departAt})).body;
+  expect((await rider.get(`/bookings/${id}`)).body).toMatchObject({
+    trip: {departAt},
+    pickup: {at: departAt},
+    dropoff: {at: stops.at(-1).at},
+  });
+});
+
 test('only the driver changes a trip', async () => {
   const {rider, path} = await scene();
   expect((await rider.patch(path, {priceCents: 1500})).status).toBe(403);

@@ -2,7 +2,7 @@ import {firstName, isGoodPrice, type Seat, type Trip, type Year} from '@carpool/
 import {sql} from 'kysely';
 import {runPrepared} from '../../../platform/db/run-prepared';
 import {notFound} from '../../../platform/http/errors';
-import {loadCards} from '../../members/profiles/cards';
+import {blockedBetween, loadPersonCards} from '../../members';
 import type {Services} from '../../../platform/services';
 import {SUMMARY_COLUMNS, timedStop, toTripSummary} from './summary';
 
@@ -25,8 +25,7 @@ const seatedBookingOf = (viewerId: string) => sql<string | null>`(
 
 /** A block hides a trip, unless the viewer has had a booking on it. */
 const isShownTo = (viewerId: string) => sql<boolean>`(
-  not exists (select from blocks where blocker_id = trips.driver_id and blocked_id = ${viewerId})
-  and not exists (select from blocks where blocker_id = ${viewerId} and blocked_id = trips.driver_id)
+  not ${blockedBetween(sql.ref<string>('trips.driver_id'), viewerId)}
   or exists (select from bookings where trip_id = trips.id and rider_id = ${viewerId}
     and (held_at is not null or status <> 'expired') offset 0))`;
 
@@ -48,7 +47,8 @@ export async function loadTrip(
       .where('trips.id', '=', tripId)
       .where(isShownTo(viewerId)),
   );
-  const driver = trip && (await loadCards(services, [trip.driverId], viewerId)).get(trip.driverId);
+  const driver =
+    trip && (await loadPersonCards(services, [trip.driverId], viewerId)).get(trip.driverId);
   if (!trip || !driver) throw notFound('trip');
 
   const {miles, minutes, via, polyline} = trip;

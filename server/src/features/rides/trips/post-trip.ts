@@ -8,16 +8,15 @@ import {
   type NewTrip,
   type Trip,
 } from '@carpool/core';
-import {announceTrip} from '../../alerts/announce-trip';
-import {scheduleTripDeadlines} from '../bookings/trip-deadlines';
 import {listCars} from '../cars/garage';
 import type {Db, Trx} from '../../../platform/db/database';
 import {spendQuota, type Quota} from '../../../platform/http/quota';
 import {forbidden, invalid, unauthenticated} from '../../../platform/http/errors';
-import {knownPlace} from '../../places/known-place';
-import {suggestPrice} from '../../pricing/suggest-price';
-import {saveRoute} from '../../search/save-route';
+import {knownPlace} from '../../places';
+import {saveRoute} from './save-route';
 import type {Services} from '../../../platform/services';
+import {tripPosted} from '../states/events';
+import {scheduleTripDeadlines} from './deadlines';
 import {findRoute} from './find-route';
 import {loadTrip} from './load-trip';
 import {refuseProblems} from './refuse-problems';
@@ -72,7 +71,7 @@ async function createTrip(
     blockedSeats: blockedSeatsProblem(car.layout, blockedSeats),
   });
   await spendQuota(services, POSTING, driverId);
-  const {suggestedPriceCents} = await suggestPrice(services, route);
+  const suggestedPriceCents = await services.suggestPrice(route);
 
   return services.db.transaction().execute(async trx => {
     await lockDriver(trx, driverId);
@@ -101,27 +100,27 @@ async function createTrip(
         idempotencyKey,
         createdAt: now,
       })
-      .returning(['id', 'departAt'])
+      .returningAll()
       .executeTakeFirstOrThrow();
     await trx
       .insertInto('seats')
       .values(unbookedSeats(car.layout, blockedSeats).map(seat => ({...seat, tripId: trip.id})))
       .execute();
     await scheduleTripDeadlines(trx, trip);
-    await announceTrip(trx, trip.id);
+    await tripPosted.emit(services, trx, {trip, now});
     return trip.id;
   });
 }
 
-/** Makes a double tap take turns, and keeps a trip from slipping past a suspension or deletion. */
+/** Runs a double tap's requests one at a time, and keeps a trip from slipping past a suspension or deletion. */
 async function lockDriver(trx: Trx, driverId: string): Promise<void> {
   const driver = await trx
     .selectFrom('users')
-    .select(['payoutAccountId', 'suspendedAt', 'deletedAt'])
+    .select(['payoutAccountId', 'isClosed'])
     .where('id', '=', driverId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-  if (driver.suspendedAt ?? driver.deletedAt) throw unauthenticated();
+  if (driver.isClosed) throw unauthenticated();
   if (driver.payoutAccountId === null) {
     throw forbidden('payout_account_required', 'Connect a payout account before you publish');
   }

@@ -1,6 +1,6 @@
 import {MINUTE, shift, type Stop, type TripSummary} from '@carpool/core';
 import type {RouteStop} from '../../../geo/geography';
-import type {TripRow} from './lock';
+import type {TripRow} from '../states/lock';
 
 /** When the car reaches a stop, to the minute. */
 export const timeAtStop = (departAt: Date, {minutes}: Pick<RouteStop, 'minutes'>): Date =>
@@ -17,9 +17,8 @@ export function endsOf<Item>(stops: Item[]): {first: Item; last: Item} {
   return {first, last};
 }
 
-const OWN_COLUMNS = [
-  'status',
-  'departAt',
+/** What a summary shows besides the id, status and time. */
+export const TRIP_DETAILS = [
   'priceCents',
   'seatsFree',
   'pickupNote',
@@ -27,8 +26,8 @@ const OWN_COLUMNS = [
   'carColor',
   'carLayout',
 ] as const;
-export const SUMMARY_COLUMNS = ['trips.id', ...OWN_COLUMNS] as const;
-type SummaryRow = Pick<TripRow, 'id' | (typeof OWN_COLUMNS)[number]>;
+export const SUMMARY_COLUMNS = ['trips.id', 'status', 'departAt', ...TRIP_DETAILS] as const;
+type SummaryRow = Pick<TripRow, 'id' | 'status' | 'departAt' | (typeof TRIP_DETAILS)[number]>;
 
 /** Takes a trip joined to its route's stops, of which the two ends are enough. */
 export function toTripSummary(trip: SummaryRow & {stops: Pick<RouteStop, 'place'>[]}): TripSummary {

@@ -18,6 +18,7 @@ import tripOptions from './021-trip-options';
 import availability from './022-availability';
 import driverRating from './023-driver-rating';
 import outbox from './024-outbox';
+import rideStates from './025-ride-states';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -41,4 +42,5 @@ export const migrations: Record<string, string> = {
   '022-availability': availability,
   '023-driver-rating': driverRating,
   '024-outbox': outbox,
+  '025-ride-states': rideStates,
 };

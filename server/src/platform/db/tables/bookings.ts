@@ -1,13 +1,14 @@
 import type {BookingStatus} from '@carpool/core';
-import type {Generated, GeneratedAlways} from 'kysely';
+import type {Generated} from 'kysely';
 
 export interface BookingTables {
   bookings: {
     id: Generated<string>;
     tripId: string;
     riderId: string;
-    driverId: GeneratedAlways<string>;
-    departAt: GeneratedAlways<Date>;
+    /** These two follow the trip through a foreign key, so that a person's lists read one index. */
+    driverId: string;
+    departAt: Date;
     seatNo: number;
     pickupId: string;
     dropoffId: string;

@@ -37,6 +37,8 @@ export interface TripTables {
     idempotencyKey: string | null;
     createdAt: Date;
     cancelledAt: Date | null;
+    /** It was cancelled under a paying rider, which the driver's card counts. */
+    letRidersDown: Generated<boolean>;
   };
   seats: {tripId: string; seatNo: number; state: Seat['state']};
 }

@@ -1,14 +1,20 @@
 import {DAY, MINUTE} from '@carpool/core';
 import {sql} from 'kysely';
 import {describe, expect, test, vi} from 'vitest';
-import {checkMoney} from '../../../test/money-invariants';
-import {bookedScene, holdsFor, postedScene, refusal, subjectsFor} from '../../../test/money-scene';
-import {Crash, dyingServices} from '../../../test/simulation/mishaps';
-import {useMoneyWorld} from '../../../test/use-money-world';
-import {enterCode as board} from '../rides/bookings/board';
-import {bookSeat} from '../rides/bookings/book';
-import {cancelTrip} from '../rides/bookings/trip-ending';
-import {withdrawFromRides} from '../rides/bookings/withdraw';
+import {checkMoney} from '../../../../test/money-invariants';
+import {
+  bookedScene,
+  holdsFor,
+  postedScene,
+  refusal,
+  subjectsFor,
+} from '../../../../test/money-scene';
+import {Crash, dyingServices} from '../../../../test/simulation/mishaps';
+import {useMoneyWorld} from '../../../../test/use-money-world';
+import {enterCode as board} from '../bookings/enter-code';
+import {bookSeat} from '../bookings/book';
+import {cancelTrip} from '../trips/end-trip';
+import {withdrawFromRides} from '../bookings/withdraw';
 
 const world = useMoneyWorld();
 const gatewayCall = name => vi.spyOn(world.services.gateway, name);

@@ -1,6 +1,6 @@
 import {AT_ONCE, schedule} from '../../../platform/deadlines/schedule';
 import {invalid} from '../../../platform/http/errors';
-import {settleBookings} from '../settle';
+import {settleBooking} from '../states/settle';
 import type {Services} from '../../../platform/services';
 
 export async function setPayoutAccount(services: Services, userId: string, bankToken: string) {
@@ -20,5 +20,5 @@ export async function retryPayouts(services: Services, driverId: string): Promis
     .where('driverId', '=', driverId)
     .where('status', '<>', 'paid')
     .execute();
-  await settleBookings(services, unpaid);
+  for (const {id} of unpaid) await settleBooking(services, id);
 }

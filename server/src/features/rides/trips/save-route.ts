@@ -1,6 +1,6 @@
-import type {Db} from '../../platform/db/database';
-import type {RoadRoute} from '../../geo/geography';
-import {hashToken} from '../../platform/secrets';
+import type {Db} from '../../../platform/db/database';
+import type {RoadRoute} from '../../../geo/geography';
+import {hashToken} from '../../../platform/secrets';
 
 /** The id of the stored route, which trips that drive the same way share. */
 export async function saveRoute(db: Db, route: RoadRoute): Promise<number> {

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {simulate} from '../../../test/simulation/simulate';
-import {useWorld} from '../../../test/use-world';
+import {simulate} from '../../../../test/simulation/simulate';
+import {useWorld} from '../../../../test/use-world';
 
 const world = useWorld({postgres: true});
 

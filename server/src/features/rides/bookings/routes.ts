@@ -1,22 +1,27 @@
 import {
   bookingSchema,
+  bookingsSchema,
   cancellationSchema,
   cardChangeSchema,
   codeEntrySchema,
   idempotencyHeadersSchema,
   idParamsSchema as params,
   newBookingSchema,
+  pageQuerySchema,
+  periodQuerySchema,
 } from '@carpool/core';
 import type {Api} from '../../../platform/http/feature';
 import type {Services} from '../../../platform/services';
-import {enterCode} from './board';
+import {enterCode} from './enter-code';
 import {bookSeat} from './book';
 import {cancelBooking} from './cancel';
-import {changeCard} from './cards';
+import {changeCard} from './payment-card';
+import {listRatingsOwed, listRiderBookings, listTripBookings} from './lists';
 import {loadBooking} from './load';
 
 export function addBookingRoutes(app: Api, services: Services): void {
   const response = {200: bookingSchema};
+  addListRoutes(app, services);
 
   app.post(
     '/trips/:id/bookings',
@@ -31,8 +36,12 @@ export function addBookingRoutes(app: Api, services: Services): void {
     },
     async ({viewer, params: {id: tripId}, headers, body}, reply) => {
       const idempotencyKey = headers['idempotency-key'];
-      const id = await bookSeat(services, {...body, tripId, riderId: viewer.id, idempotencyKey});
-      const booking = await loadBooking(services, id, viewer.id);
+      const booking = await bookSeat(services, {
+        ...body,
+        tripId,
+        riderId: viewer.id,
+        idempotencyKey,
+      });
       return reply.status(booking.status === 'pending_payment' ? 202 : 201).send(booking);
     },
   );
@@ -83,5 +92,31 @@ export function addBookingRoutes(app: Api, services: Services): void {
       await enterCode(services, id, viewer.id, body.code);
       return loadBooking(services, id, viewer.id);
     },
+  );
+}
+
+function addListRoutes(app: Api, services: Services): void {
+  const response = {200: bookingsSchema};
+  app.get(
+    '/me/bookings',
+    {schema: {summary: "List the rider's bookings", querystring: periodQuerySchema, response}},
+    ({viewer, query}) => listRiderBookings(services, viewer.id, query),
+  );
+  app.get(
+    '/me/ratings-owed',
+    {schema: {summary: 'List the bookings that the student can still rate', response}},
+    ({viewer}) => listRatingsOwed(services, viewer.id),
+  );
+  app.get(
+    '/trips/:id/bookings',
+    {
+      schema: {
+        summary: "List a trip's bookings for its driver",
+        params,
+        querystring: pageQuerySchema,
+        response,
+      },
+    },
+    ({viewer, params: {id}, query}) => listTripBookings(services, id, viewer.id, query.cursor),
   );
 }

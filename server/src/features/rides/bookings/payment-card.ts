@@ -1,11 +1,11 @@
 import {HOUR} from '@carpool/core';
-import {spendQuota, type Quota} from '../../../platform/http/quota';
 import {ApiError, conflict, invalid} from '../../../platform/http/errors';
-import {beginOperation, pendingOperation} from '../../payments/operations';
-import {settleBooking} from '../../payments/settle';
+import {spendQuota, type Quota} from '../../../platform/http/quota';
 import type {Services} from '../../../platform/services';
-import {withBooking} from './locked';
-import {requireRole} from './rules';
+import {operationStatus, pendingOperation} from '../../payments';
+import {holdCard} from '../states/payment';
+import {withBooking} from '../states/settle';
+import {requireRole} from './roles';
 
 /** Far above what booking takes, and far below what testing stolen cards needs. */
 export const CARD_ATTEMPTS: Quota = {
@@ -35,27 +35,24 @@ export async function changeCard(
   cardToken: string,
 ): Promise<'changed' | 'unknown'> {
   const target = await acceptCard(services, riderId, cardToken);
+  // This also finishes an earlier operation, if the gateway now has its answer.
   await withBooking(services, bookingId, async (_, booking) =>
     requireRole(booking, riderId, 'rider'),
   );
-  await settleBooking(services, bookingId);
-  const operation = await withBooking(services, bookingId, async (locked, booking) => {
-    if (await pendingOperation(locked, booking)) {
+  const {operation} = await withBooking(services, bookingId, async (locked, booking) => {
+    if (await pendingOperation(locked.trx, bookingId)) {
       throw conflict('payment_pending', "We're still checking your last payment. Try again soon.");
     }
     if (booking.status !== 'held' || locked.now >= booking.departAt) {
       throw conflict('card_fixed', "This booking's card can no longer be changed");
     }
-    const amountCents = booking.fareCents;
-    return beginOperation(locked, booking, {kind: 'change_card', target, amountCents});
+    return holdCard(locked, booking.id, {
+      kind: 'change_card',
+      target,
+      amountCents: booking.fareCents,
+    });
   });
-  await settleBooking(services, bookingId, operation);
-
-  const {status} = await services.db
-    .selectFrom('paymentOperations')
-    .select('status')
-    .where('id', '=', operation.id)
-    .executeTakeFirstOrThrow();
+  const status = await operationStatus(services.db, operation.id);
   if (status === 'declined') throw cardDeclined();
   return status === 'succeeded' ? 'changed' : 'unknown';
 }

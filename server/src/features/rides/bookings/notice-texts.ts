@@ -1,0 +1,125 @@
+import {formatMoney, isFreeCancellation, LATE_REFUND_PERCENT, tripWindows} from '@carpool/core';
+import type {PaymentResult} from '../../payments';
+import type {BookingEvent} from '../states/events';
+import {chargeOf} from '../states/rules';
+import type {BookingAction} from '../states/transitions';
+import type {describeRide} from './stops';
+
+type Facts = BookingEvent &
+  ReturnType<typeof describeRide> & {rider: string; driver: string; amountCents: number};
+
+const text = (title: string, body: string) => ({title, body});
+type Text = ReturnType<typeof text>;
+
+/** `payee` is the driver too, in a notice that opens Payouts. */
+export type NoticeTexts = (facts: Facts) => {rider?: Text; driver?: Text; payee?: Text};
+
+const seatFreed = ({ride, booking}: Facts) => `Seat ${booking.seatNo}, ${ride}, is free again.`;
+const earnedFor = ({booking, trip}: Facts) =>
+  `seat ${booking.seatNo}, ${trip.originName} to ${trip.destName}`;
+
+const riderCancelled: NoticeTexts = facts => {
+  const {booking, rider, ride} = facts;
+  const late = chargeOf(booking) > 0;
+  const fee = late ? ` The late cancellation fee is ${formatMoney(chargeOf(booking))}.` : '';
+  const share = late ? ` You get ${formatMoney(booking.driverShareCents)} after the trip.` : '';
+  return {
+    rider: text(
+      'Your booking is cancelled',
+      `You get ${formatMoney(booking.refundCents)} back for ${ride}.${fee}`,
+    ),
+    driver: text(`${rider} cancelled`, seatFreed(facts) + share),
+  };
+};
+
+export const ACTION_TEXTS: Partial<Record<BookingAction, NoticeTexts>> = {
+  confirm({booking, now, rider, driver, to, ride, describe}) {
+    const policy = isFreeCancellation(booking.departAt, now)
+      ? `You can cancel for free until ${describe(tripWindows(booking.departAt).freeCancellationEndsAt)}.`
+      : `Cancelling now refunds ${LATE_REFUND_PERCENT}%.`;
+    return {
+      rider: text(
+        `You're booked to ${to}`,
+        `Seat ${booking.seatNo} with ${driver}, ${ride}. ${formatMoney(booking.fareCents)} is held on your card, and is charged when ${driver} enters your pickup code. ${policy}`,
+      ),
+      driver: text(`${rider} booked seat ${booking.seatNo}`, `${rider} is riding ${ride}.`),
+    };
+  },
+  time_out: ({ride}) => ({
+    rider: text(
+      "We couldn't confirm your payment",
+      `Your seat, ${ride}, was released and you won't be charged. You can book again if it is still free.`,
+    ),
+  }),
+  miss_card: facts => ({
+    rider: text(
+      'Your booking has expired',
+      `We couldn't hold the fare for ${facts.ride}, so your seat was released. You weren't charged.`,
+    ),
+    driver: text(`${facts.rider} is no longer riding`, seatFreed(facts)),
+  }),
+  cancel_free: riderCancelled,
+  cancel_late: riderCancelled,
+  cancel_trip: ({booking, driver, to, ride}) => ({
+    rider: text(
+      `Your ride to ${to} was cancelled`,
+      `${driver}'s trip, ${ride}, is cancelled. You get the whole ${formatMoney(booking.fareCents)} back.`,
+    ),
+  }),
+  refund: ({booking, rider, ride}) => ({
+    rider: text(
+      'Your fare was refunded',
+      `You get the whole ${formatMoney(booking.fareCents)} back for ${ride}.`,
+    ),
+    driver: text(
+      `${rider}'s fare was refunded`,
+      `We refunded the booking for ${ride}. Anything already paid out to you stays yours.`,
+    ),
+  }),
+  board: ({booking, driver, to, ride}) => ({
+    rider: text(
+      `Your receipt for the ride to ${to}`,
+      `${driver} entered your pickup code. Seat ${booking.seatNo}, ${ride}: ${formatMoney(booking.fareCents)}, with no added fees.`,
+    ),
+  }),
+  no_show: ({rider, ride}) => ({
+    rider: text(
+      "You weren't charged",
+      `Your pickup code for ${ride} was never entered, so the hold on your card is released.`,
+    ),
+    driver: text(
+      `${rider} was marked a no-show`,
+      `No pickup code was entered for ${ride}, so there is no payout for this seat.`,
+    ),
+  }),
+};
+
+export const PAYMENT_TEXTS: Partial<Record<PaymentResult, NoticeTexts>> = {
+  renewal_declined({booking: {needsCardBy}, now, ride, describe}) {
+    if (!needsCardBy || now >= needsCardBy) return {};
+    return {
+      rider: text(
+        'Add a card to keep your seat',
+        `Your card was declined when we renewed the hold for ${ride}. Add another by ${describe(needsCardBy)}, or the booking ends at no cost.`,
+      ),
+    };
+  },
+  charge_abandoned: ({booking, rider, ride}) => ({
+    driver: text(
+      `We couldn't charge ${rider}`,
+      `Their card kept being declined for ${ride}, so your ${formatMoney(booking.driverShareCents)} can't be paid out.`,
+    ),
+  }),
+  paid_out: facts => ({
+    payee: text(
+      `${formatMoney(facts.amountCents)} is on its way to your bank`,
+      `This is your payout for ${earnedFor(facts)}.`,
+    ),
+  }),
+  payout_refused: facts => ({
+    payee: text(
+      `Your bank refused a ${formatMoney(facts.amountCents)} payout`,
+      `Your money for ${earnedFor(facts)}, is safe. Connect a working bank account and we'll send it again.`,
+    ),
+  }),
+};

@@ -1,0 +1,37 @@
+import type {Feature} from '../../platform/http/feature';
+import {accountDeleted} from '../members';
+import {bookingNotices} from './bookings/notices';
+import {addBookingRoutes} from './bookings/routes';
+import {addCarRoutes} from './cars/routes';
+import {forgetDriver} from './forget';
+import {retryPayouts} from './payouts/account';
+import {addPayoutRoutes} from './payouts/routes';
+import {settleBooking} from './states/settle';
+import {tripDeadlines} from './trips/deadlines';
+import {addTripRoutes} from './trips/routes';
+
+export {bookSeat} from './bookings/book';
+export {enterCode} from './bookings/enter-code';
+export {refundBooking} from './bookings/operator-refund';
+export {withdrawFromRides} from './bookings/withdraw';
+export {addCar} from './cars/garage';
+export {setPayoutAccount} from './payouts/account';
+export {bookingChanged, ridesCompleted, seatsFreed, tripChanged, tripPosted} from './states/events';
+export type {BookingRow, TripRow} from './states/lock';
+export {UPCOMING} from './states/rules';
+export {loadBooking} from './bookings/load';
+export {completeTrip} from './trips/end-trip';
+export {findRoute} from './trips/find-route';
+export {postTrip} from './trips/post-trip';
+export {endsOf, timeAtStop} from './trips/summary';
+
+export const rides: Feature = {
+  routes(app, services) {
+    addCarRoutes(app, services);
+    addTripRoutes(app, services);
+    addBookingRoutes(app, services);
+    addPayoutRoutes(app, services);
+  },
+  deadlines: {...tripDeadlines, settle_booking: settleBooking, retry_payouts: retryPayouts},
+  subscriptions: [...bookingNotices, accountDeleted.subscribe(forgetDriver)],
+};

@@ -1,0 +1,37 @@
+import {isFreeCancellation, PAYMENT_WINDOW, shift, tripWindows} from '@carpool/core';
+import type {BookingRow} from './lock';
+import {BOOKING_TRANSITIONS, type BookingAction} from './transitions';
+
+/** The statuses that keep a seat. */
+export const SEATED = ['pending_payment', 'held', 'boarded', 'completed'] as const;
+/** The statuses of a ride that is still ahead or under way. */
+export const UPCOMING = ['pending_payment', 'held', 'boarded'] as const;
+
+export const isSeated = ({status}: Pick<BookingRow, 'status'>) =>
+  SEATED.some(seated => seated === status);
+export const awaitsBoarding = ({status}: BookingRow) =>
+  status === 'pending_payment' || status === 'held';
+
+/** What the rider pays in the end, as the booking now stands. */
+export const chargeOf = (booking: BookingRow) =>
+  booking.driverShareCents + booking.platformShareCents;
+
+/** When and how a booking ends by itself, unless something happens first. */
+export function expiryOf(booking: BookingRow): {at: Date; action: BookingAction} | undefined {
+  const {status, createdAt, needsCardBy, departAt} = booking;
+  if (status === 'pending_payment')
+    return {at: shift(createdAt, PAYMENT_WINDOW), action: 'time_out'};
+  if (status !== 'held') return undefined;
+  return needsCardBy
+    ? {at: needsCardBy, action: 'miss_card'}
+    : {at: tripWindows(departAt).codeClosesAt, action: 'no_show'};
+}
+
+/** The transition, and where the fare would go, if the rider cancelled now. Undefined when they can't. */
+export function cancellationOf(booking: BookingRow, now: Date) {
+  if (!awaitsBoarding(booking) || now >= booking.departAt) return undefined;
+  const isHeld = booking.status === 'held' && !booking.needsCardBy;
+  const action =
+    isHeld && !isFreeCancellation(booking.departAt, now) ? 'cancel_late' : 'cancel_free';
+  return {action, ...BOOKING_TRANSITIONS[action].fare(booking.fareCents)} as const;
+}
