@@ -20,18 +20,20 @@ import {expiryOf} from './rules';
  */
 async function lockAndSettle<Result>(
   services: Services,
-  lock: (trx: Trx) => Promise<TripRow>,
+  lock: (trx: Trx, id: string) => Promise<TripRow>,
+  id: string,
   work: (locked: LockedTrip) => Promise<Result>,
 ): Promise<Result> {
   const attempts: Attempt[] = [];
-  const result = await services.db.transaction().execute(async trx => {
-    const trip = await lock(trx);
+  const transact = async (trx: Trx) => {
+    const trip = await lock(trx, id);
     const now = services.clock.now();
     const locked: LockedTrip = {services, trx, trip, now, unsettled: new Map(), attempts};
     const done = await work(locked);
     for (const booking of locked.unsettled.values()) await planPayment(locked, booking);
     return done;
-  });
+  };
+  const result = await services.db.queued(id, () => services.db.transaction().execute(transact));
   for (const attempt of attempts) await callGateway(services, attempt);
   return result;
 }
@@ -40,24 +42,20 @@ export const withTrip = <Result>(
   services: Services,
   tripId: string,
   work: (locked: LockedTrip) => Promise<Result>,
-) => lockAndSettle(services, trx => lockTrip(trx, tripId), work);
+) => lockAndSettle(services, lockTrip, tripId, work);
 
 export const withBooking = <Result>(
   services: Services,
   bookingId: string,
   work: (locked: LockedTrip, booking: LockedBooking) => Promise<Result>,
 ) =>
-  lockAndSettle(
-    services,
-    trx => lockTripOf(trx, bookingId),
-    async locked => {
-      const stored = await selectTripBookings(locked)
-        .where('id', '=', bookingId)
-        .executeTakeFirstOrThrow();
-      locked.unsettled.set(stored.id, stored);
-      return work(locked, await expireIfDue(locked, stored));
-    },
-  );
+  lockAndSettle(services, lockTripOf, bookingId, async locked => {
+    const stored = await selectTripBookings(locked)
+      .where('id', '=', bookingId)
+      .executeTakeFirstOrThrow();
+    locked.unsettled.set(stored.id, stored);
+    return work(locked, await expireIfDue(locked, stored));
+  });
 
 /** Takes up whatever a booking's payment still needs. */
 export const settleBooking = (services: Services, bookingId: string): Promise<void> =>
