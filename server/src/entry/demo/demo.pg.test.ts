@@ -8,6 +8,7 @@ import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
 import {checkMoney} from '../../../test/money-invariants';
 import {startPostgres} from '../../../test/postgres';
 import {createWorld} from '../../../test/world';
+import {migrate} from '../../platform/db/migrate';
 import {openPostgres} from '../../platform/db/postgres';
 import {startDemo} from './start-demo';
 
@@ -21,11 +22,20 @@ afterAll(() => {
   rmSync(dataFolder, {recursive: true});
 });
 
-test('the demo runs on PostgreSQL, and posts more rides as days pass', async () => {
+test('on PostgreSQL, the demo seeds after a start that died, and posts rides as days pass', async () => {
   const databaseUrl = await postgres.createDatabase();
   const db = openPostgres(databaseUrl, pino({level: 'silent'}));
   onTestFinished(db.close);
   const trips = () => db.selectFrom('trips').select('id').execute();
+  await migrate(db);
+  await sql`
+    create function die() returns trigger language plpgsql
+      as 'begin perform pg_terminate_backend(pg_backend_pid()); return null; end';
+    create trigger die after insert on ratings execute function die()`.execute(db);
+  await expect(startDemo({dataFolder, databaseUrl, port: 0})).rejects.toThrow(/connection/i);
+  expect(await trips()).toEqual([]);
+  await sql`drop function die cascade`.execute(db);
+
   const intervals = vi.spyOn(globalThis, 'setInterval');
   onTestFinished(() => intervals.mockRestore());
 
@@ -37,6 +47,7 @@ test('the demo runs on PostgreSQL, and posts more rides as days pass', async () 
   await demo.close();
 
   expect((await trips()).length).toBeGreaterThan(atStart.length);
+  expect((await db.selectFrom('ratings').select('id').execute()).length).toBeGreaterThanOrEqual(30);
   await checkMoney(db);
   await expect(
     startDemo({dataFolder: join(dataFolder, 'other'), databaseUrl, port: 0}),

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {useWorld} from '../../../../test/use-world';
 import type {Student} from '../../../../test/world';
+import {MAX_QUEUED, preparePhoto} from './prepare-photo';
 
 const world = useWorld();
 
@@ -67,6 +68,12 @@ test('a refused file says why and leaves the old photo', async () => {
     [await plain().tiff().toBuffer(), 422, formats],
     [jpeg.subarray(0, jpeg.length / 2), 422, formats],
     [await plain(8000, 6300).png({compressionLevel: 1}).toBuffer(), 422, '50 megapixels'],
+    [
+      await plain(5100, 5000).toColourspace('rgb16').png({compressionLevel: 1}).toBuffer(),
+      422,
+      '25 megapixels',
+    ],
+    [await plain(20_001, 10).png().toBuffer(), 422, 'too long'],
     [Buffer.concat([jpeg, Buffer.alloc(10 * 1024 * 1024)]), 413, '10 MB'],
     [jpeg, 422, 'field "photo"', 'avatar'],
   ];
@@ -79,6 +86,29 @@ test('a refused file says why and leaves the old photo', async () => {
   expect((await student.put('/me/photo', {photo: 'text'})).status).toBe(422);
   expect((await student.get('/me')).body).toMatchObject({photoUrl});
   expect((await download(photoUrl)).statusCode).toBe(200);
+});
+
+test("a phone's largest photo is taken", async () => {
+  const photo = await plain(8064, 6048)
+    .withMetadata({orientation: 6})
+    .jpeg({optimiseCoding: false})
+    .toBuffer();
+  expect((await upload(await world.student(), photo)).status).toBe(200);
+});
+
+test('photos are decoded one at a time, and past a short queue are refused at once', async () => {
+  const photo = await plain(600, 600).png().toBuffer();
+  let mostAtOnce = 0;
+  const count = () =>
+    (mostAtOnce = Math.max(mostAtOnce, sharp.counters().process + sharp.counters().queue));
+  sharp.queue.on('change', count);
+  const [refusal, ...taken] = (
+    await Promise.allSettled(Array.from({length: MAX_QUEUED + 1}, () => preparePhoto(photo)))
+  ).reverse();
+  sharp.queue.off('change', count);
+  expect(refusal).toMatchObject({reason: {status: 503}});
+  expect(taken.filter(({status}) => status === 'fulfilled')).toHaveLength(MAX_QUEUED);
+  expect(mostAtOnce).toBe(1);
 });
 
 test('uploads are limited to 20 an hour', async () => {
