@@ -2,23 +2,30 @@ import {useState} from 'react';
 import {StatusBar} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {OfflineStrip, ToastHost} from './components';
+import {ChangeStrip, OfflineStrip, ToastHost} from './components';
+import {CheckingContext} from './components/basics/CheckingContext';
 import {GestureRoot} from './device/GestureRoot';
 import {KeyboardRoot} from './device/KeyboardRoot';
 import {Navigation} from './navigation/Navigation';
 import {useAppSelector} from './store';
+import {beingChecked} from './store/changes';
 import {startStore} from './startup/startStore';
 import {useTheme} from './theme';
 
 function Frame() {
   const {dark, colors} = useTheme();
   const restored = useAppSelector(state => state.session.restored);
+  const checking = useAppSelector(state => beingChecked(state) !== undefined);
   return (
     <GestureRoot style={{flex: 1, backgroundColor: colors.page}}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardRoot>
-          <OfflineStrip>{restored && <Navigation />}</OfflineStrip>
+          <CheckingContext value={checking}>
+            <OfflineStrip>
+              <ChangeStrip>{restored && <Navigation />}</ChangeStrip>
+            </OfflineStrip>
+          </CheckingContext>
           <ToastHost />
         </KeyboardRoot>
       </SafeAreaProvider>

@@ -8,6 +8,7 @@ export * from './api/directions';
 export * from './api/luggage';
 export * from './api/me';
 export * from './api/notices';
+export * from './api/outcomes';
 export * from './api/payouts';
 export * from './api/people';
 export * from './api/places';

@@ -4,19 +4,13 @@ import {answerSaved, sealAnswer} from '../store/offlineCache';
 import type {SessionState} from '../store/session';
 import {api} from './api';
 
-export interface SeatOrder {
-  tripId: string;
-  booking: NewBooking;
-  idempotencyKey: string;
-}
-
 interface Lifecycle {
   dispatch: Dispatch;
   getState: () => unknown;
   queryFulfilled: Promise<{data: Booking}>;
 }
 
-// Asking again is safe, so the rider need not wait long to hear that the answer is late.
+// The outcome can be looked up, so the rider need not wait long to hear that the answer is late.
 const PAYMENT_TIMEOUT_MS = 10_000;
 const CHANGED_BY_MONEY = ['Booking', 'Trip', 'Search', 'Payouts', 'Person'] as const;
 
@@ -58,12 +52,11 @@ export const bookingsApi = api.injectEndpoints({
       query: () => '/me/ratings-owed',
       providesTags: ['Booking'],
     }),
-    bookSeat: build.mutation<Booking, SeatOrder>({
-      query: ({tripId, booking, idempotencyKey}) => ({
+    bookSeat: build.mutation<Booking, {tripId: string; booking: NewBooking}>({
+      query: ({tripId, booking}) => ({
         url: `/trips/${tripId}/bookings`,
         method: 'POST',
         body: booking,
-        idempotencyKey,
         timeoutMs: PAYMENT_TIMEOUT_MS,
       }),
       onQueryStarted: keepAnswer,

@@ -1,7 +1,7 @@
 import type {ChatTicket, ClientEvent, Messages, MessagesQuery, ServerEvent} from '@carpool/core';
 import {openSocket} from '../device/chatSocket';
 import type {AppDispatch} from '../store';
-import {api} from './api';
+import {api, UNCHECKED} from './api';
 import {serverUrl} from './http';
 
 export interface SocketHandlers {
@@ -26,12 +26,15 @@ const {endpoints, useMarkThreadReadMutation} = api.injectEndpoints({
   endpoints: build => ({
     // Not a query: the thread merges pages itself, and a cached page would hide missed messages.
     fetchMessages: build.mutation<Messages, MessagesQuery & {bookingId: string}>({
+      ...UNCHECKED,
       query: ({bookingId, ...params}) => ({url: `/bookings/${bookingId}/messages`, params}),
     }),
     issueChatTicket: build.mutation<ChatTicket, string>({
+      ...UNCHECKED,
       query: bookingId => ({url: `/bookings/${bookingId}/chat-ticket`, method: 'POST'}),
     }),
     markThreadRead: build.mutation<unknown, {bookingId: string; upTo: string}>({
+      ...UNCHECKED,
       query: ({bookingId, ...body}) => ({
         url: `/bookings/${bookingId}/messages/read`,
         method: 'POST',

@@ -1,3 +1,4 @@
+import type {Outcome} from '@carpool/core';
 import {isAxiosError} from 'axios';
 import {t} from '../i18n';
 
@@ -17,6 +18,18 @@ const failure = (code: string, message: string, status = 0): ApiError => ({
 });
 
 export const offlineError = () => failure('offline', t('common.offline'));
+export const stillCheckingError = () => failure('still_checking', t('changes.stillChecking'));
+
+/** Why a change whose answer was lost didn't happen, or may not have. */
+export function outcomeError({state, status, error}: Outcome): ApiError {
+  if (error) return {...failure(error.code, error.message, status), fields: error.fields ?? {}};
+  return state === 'not_received'
+    ? failure('not_received', t('changes.notReceived'))
+    : failure('outcome_unknown', t('changes.unknown'));
+}
+
+/** Neither silence nor a server's failure says whether the request was done. */
+export const isUnanswered = ({status}: ApiError) => status === 0 || status >= 500;
 
 const isApiError = (error: unknown): error is ApiError =>
   typeof error === 'object' && error !== null && 'code' in error && 'fields' in error;

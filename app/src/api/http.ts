@@ -1,5 +1,6 @@
 import axios from 'axios';
 import {settings} from '../device/settings';
+import {toApiError, type ApiError} from './errors';
 import {noteServerTime} from './serverClock';
 
 export interface ApiRequest {
@@ -12,6 +13,10 @@ export interface ApiRequest {
   timeoutMs?: number;
 }
 
+export type Answer =
+  | {data: unknown; error?: undefined; meta?: {status: number}}
+  | {data?: undefined; error: ApiError; meta?: undefined};
+
 const TIMEOUT_MS = 15_000;
 
 /** The full address of a path on the server, such as a photo's. */
@@ -20,7 +25,7 @@ export const serverUrl = (path: string) => settings.apiUrl + path;
 /** The path with its query string. */
 export const pathOf = ({url, params}: ApiRequest) => axios.getUri({url, params});
 
-export async function send(request: ApiRequest, token: string | null, signal?: AbortSignal) {
+async function send(request: ApiRequest, token: string | null, signal?: AbortSignal) {
   const response = await axios.request<unknown>({
     url: serverUrl(pathOf(request)),
     method: request.method,
@@ -36,5 +41,12 @@ export async function send(request: ApiRequest, token: string | null, signal?: A
     },
   });
   noteServerTime(response.headers?.date);
-  return response.data;
+  return {data: response.data, meta: {status: response.status}};
 }
+
+export const ask = (
+  request: ApiRequest,
+  token: string | null,
+  signal?: AbortSignal,
+): Promise<Answer> =>
+  send(request, token, signal).catch((thrown: unknown) => ({error: toApiError(thrown)}));

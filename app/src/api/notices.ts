@@ -1,5 +1,5 @@
 import type {Notices, Unread} from '@carpool/core';
-import {api} from './api';
+import {api, UNCHECKED} from './api';
 
 export const noticesApi = api.injectEndpoints({
   endpoints: build => ({
@@ -17,10 +17,12 @@ export const noticesApi = api.injectEndpoints({
     }),
     getLatestNotices: build.query<Notices, void>({query: () => '/notices'}),
     markNoticesRead: build.mutation<unknown, string>({
+      ...UNCHECKED,
       query: upTo => ({url: '/notices/read', method: 'POST', body: {upTo}}),
       invalidatesTags: (_, error) => (error ? [] : ['Notices']),
     }),
     setPushToken: build.mutation<unknown, string>({
+      ...UNCHECKED,
       query: pushToken => ({url: '/me/push-token', method: 'PUT', body: {pushToken}}),
     }),
   }),

@@ -1,5 +1,5 @@
 import type {Me} from '@carpool/core';
-import {send} from './http';
+import {ask} from './http';
 import {secureStore} from '../device/secureStore';
 import {effects, inKeychain} from '../store/effects';
 import {sessionCleared, sessionStarted, userLoaded} from '../store/session';
@@ -13,7 +13,7 @@ const TOKEN_KEY = 'session-token';
 export const signOut = (): AppThunk => async (dispatch, getState) => {
   const {token} = getState().session;
   dispatch(sessionCleared({expired: false}));
-  if (token) send({url: '/auth/signout', method: 'POST'}, token).catch(() => undefined);
+  if (token) void ask({url: '/auth/signout', method: 'POST'}, token);
 };
 
 export const signedIn =
@@ -29,8 +29,7 @@ export const restoreSession = (): AppThunk => async (dispatch, getState) => {
   const token = await secureStore.get(TOKEN_KEY).catch(() => null);
   // The keychain outlives the cache, which a reinstall drops.
   const user = token
-    ? (getState().session.user ??
-      ((await send({url: '/me'}, token).catch(() => null)) as Me | null))
+    ? (getState().session.user ?? (((await ask({url: '/me'}, token)).data ?? null) as Me | null))
     : null;
   dispatch(sessionStarted({token: user && token, user}));
 };

@@ -23,13 +23,8 @@ export const tripsApi = api.injectEndpoints({
     getDirections: build.query<Directions, DirectionsQuery>({
       query: params => ({url: '/directions', params}),
     }),
-    postTrip: build.mutation<Trip, {trip: NewTrip; idempotencyKey: string}>({
-      query: ({trip, idempotencyKey}) => ({
-        url: '/trips',
-        method: 'POST',
-        body: trip,
-        idempotencyKey,
-      }),
+    postTrip: build.mutation<Trip, NewTrip>({
+      query: body => ({url: '/trips', method: 'POST', body}),
       invalidatesTags: ['Trip'],
     }),
     changeTrip: build.mutation<Trip, {id: string; changes: TripChanges}>({

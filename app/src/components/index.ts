@@ -15,6 +15,7 @@ export * from './dialogs/OptionSheet';
 export * from './dialogs/Sheet';
 export * from './dialogs/useUnsavedGuard';
 export * from './feedback/Banner';
+export * from './feedback/ChangeStrip';
 export * from './feedback/EmptyState';
 export * from './feedback/OfflineStrip';
 export * from './feedback/QueryState';

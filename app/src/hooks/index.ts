@@ -1,6 +1,6 @@
+export {useChecking} from './useChecking';
 export {useForm} from './useForm';
 export {useHaptics} from './useHaptics';
-export {useIdempotencyKey} from './useIdempotencyKey';
 export {useMe} from './useMe';
 export {useOnline} from './useOnline';
 export {usePullToRefresh} from './usePullToRefresh';

@@ -1,6 +1,7 @@
 import {setupListeners} from '@reduxjs/toolkit/query';
 import {AppState} from 'react-native';
 import {persistStore} from 'redux-persist';
+import {resumeChanges} from '../api/resumeChanges';
 import {searchApi} from '../api/search';
 import {watchOnline} from '../device/network';
 import {inFrontChanged, onlineChanged} from '../store/connection';
@@ -12,6 +13,7 @@ export function startStore() {
   const store = createStore();
   const persistor = persistStore(store, null, async () => {
     await store.dispatch(restoreSession());
+    store.dispatch(resumeChanges());
     // Asked for now, the first screen's rides travel while it is being drawn.
     if (store.getState().session.token)
       void store.dispatch(

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createMigrate, createTransform, type MigrationManifest} from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {sessionSlice, type SessionState} from './session';
 
 /** Raise this when a saved shape changes, and add the step from the last shape under that number. */
@@ -17,8 +18,10 @@ export const persistence = {
   key: 'carpool',
   version: CACHE_VERSION,
   storage: AsyncStorage,
-  whitelist: ['session', 'offlineCache', 'recents', 'tripDraft', 'unsentChat'],
+  whitelist: ['session', 'changes', 'offlineCache', 'recents', 'tripDraft', 'unsentChat'],
   transforms: [withoutToken],
+  // A field that a slice has gained since it was saved starts at its initial value.
+  stateReconciler: autoMergeLevel2,
   migrate: createMigrate(migrations),
   timeout: 0,
 };

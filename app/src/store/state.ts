@@ -1,4 +1,5 @@
 import type {combineSlices, ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import {changesSlice} from './changes';
 import {connectionSlice} from './connection';
 import {offlineCacheSlice} from './offlineCache';
 import {recentsSlice} from './recents';
@@ -9,6 +10,7 @@ import {unsentChatSlice} from './unsentChat';
 export const slices = [
   sessionSlice,
   connectionSlice,
+  changesSlice,
   offlineCacheSlice,
   recentsSlice,
   tripDraftSlice,

@@ -1,5 +1,6 @@
 import type {Place} from '@carpool/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {changeChecked} from './changes';
 
 /** A day and time on the clocks where a trip starts. */
 export interface Departure {
@@ -24,8 +25,6 @@ export interface TripDraft {
   /** As typed. Null follows the suggestion. */
   price: string | null;
   pickupNote: string;
-  /** Set at the first try to publish, and kept for every retry. */
-  idempotencyKey: string | null;
 }
 
 const blank: TripDraft = {
@@ -39,7 +38,6 @@ const blank: TripDraft = {
   blockedSeats: [],
   price: null,
   pickupNote: '',
-  idempotencyKey: null,
 };
 
 export const tripDraftSlice = createSlice({
@@ -49,6 +47,11 @@ export const tripDraftSlice = createSlice({
     draftEdited: (draft, {payload}: PayloadAction<Partial<TripDraft>>) => ({...draft, ...payload}),
     draftStarted: (_, {payload}: PayloadAction<Partial<TripDraft>>) => ({...blank, ...payload}),
   },
+  // After a restart, no screen is waiting to clear the draft of a trip that went live.
+  extraReducers: builder =>
+    builder.addCase(changeChecked, (draft, {payload: {endpoint, outcome}}) =>
+      endpoint === 'postTrip' && outcome.state === 'done' ? {...blank, carId: draft.carId} : draft,
+    ),
 });
 
 export const {draftEdited, draftStarted} = tripDraftSlice.actions;

@@ -33,8 +33,9 @@ export const daySchema = z.iso
 export const cursorSchema = typedText(400);
 export const emptySchema = z.object({});
 
+export const idempotencyKeySchema = typedText(200).min(1);
 export const idempotencyHeadersSchema = z.looseObject({
-  'idempotency-key': typedText(200).min(1).optional(),
+  'idempotency-key': idempotencyKeySchema.optional(),
 });
 
 export const pageQuerySchema = z.object({cursor: cursorSchema.optional()});

@@ -11,6 +11,7 @@ import {identifyViewers, PUBLIC, requireSessions} from '../platform/http/authent
 import {sendError} from '../platform/http/error-handler';
 import {notFound} from '../platform/http/errors';
 import type {Api} from '../platform/http/feature';
+import {rememberRequests} from '../platform/http/idempotency';
 import {readJsonBodies} from '../platform/http/json-bodies';
 import {limitRates} from '../platform/http/rate-limits';
 import {REQUEST_LIMITS} from '../platform/http/request-limits';
@@ -70,6 +71,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   identifyViewers(app, viewerFinder(services), track);
   if (options.limitRates) await limitRates(app);
   requireSessions(app);
+  rememberRequests(app, services, track);
   for (const feature of features) await feature.routes?.(app, services);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   return app;

@@ -39,6 +39,7 @@ const eachPeriod: Calls = () => ['upcoming', 'past'].map(when => ({query: {when}
  */
 export const CALLS: Record<string, Calls> = {
   'GET /health': plain(),
+  'POST /outcomes': plain({key: 'a key'}),
   'GET /auth/schools': scene => everyone(scene).map(({email}) => ({query: {email}})),
   'POST /auth/signup': eachAddress({
     password: PASSWORD,

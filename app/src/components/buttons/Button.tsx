@@ -1,6 +1,8 @@
-import {useRef} from 'react';
+import {useContext, useRef} from 'react';
 import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
+import {t} from '../../i18n';
 import {makeStyles, MIN_TARGET, useTheme, type ColorName} from '../../theme';
+import {CheckingContext} from '../basics/CheckingContext';
 import {Icon, type IconName} from '../basics/Icon';
 import {UnreadDot} from '../basics/layout';
 import {Text} from '../basics/Text';
@@ -46,6 +48,8 @@ export function Button({
   const styles = useStyles();
   const {colors} = useTheme();
   const {ink, ground, edge} = VARIANTS[variant];
+  const checking = useContext(CheckingContext) && loading;
+  const words = checking ? t('changes.checking') : label;
   const last = useRef({at: -Infinity, running: false});
 
   async function press() {
@@ -63,7 +67,7 @@ export function Button({
   return (
     <Touchable
       {...rest}
-      label={label}
+      label={words}
       aria-busy={loading}
       onPress={press}
       style={[
@@ -78,7 +82,7 @@ export function Button({
         icon && <Icon name={icon} color={ink} />
       )}
       <Text variant={compact ? 'bodyStrong' : 'subheading'} color={ink} align="center">
-        {label}
+        {words}
       </Text>
     </Touchable>
   );

@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
+import {CheckingContext} from '../basics/CheckingContext';
 import {OpenSheet} from './loadSheet';
 
 export interface SheetProps {
@@ -7,7 +8,7 @@ export interface SheetProps {
   title: string;
   /** Nearly full height whatever it holds, for content that changes as the student types. */
   tall?: boolean;
-  /** False keeps it open, as during a payment. */
+  /** False keeps it open, as during a payment, unless that payment's answer is lost. */
   dismissible?: boolean;
   /** Buttons, set after the content. */
   footer?: ReactNode;
@@ -17,6 +18,7 @@ export interface SheetProps {
 }
 
 /** Its content scrolls, and is mounted only while it is open. */
-export function Sheet({visible, ...props}: SheetProps) {
-  return visible ? <OpenSheet {...props} /> : null;
+export function Sheet({visible, dismissible = true, ...props}: SheetProps) {
+  const checking = useContext(CheckingContext);
+  return visible ? <OpenSheet {...props} dismissible={dismissible || checking} /> : null;
 }

@@ -40,8 +40,6 @@ export const booking = {
     seatGoneDetail: 'Choose one of the free seats.',
     checking: 'Checking your payment',
     checkingDetail: "The answer is taking longer than usual. You won't be charged twice.",
-    unconfirmed:
-      "We couldn't confirm your payment. If it went through, the booking is in Trips. Trying again won't charge you twice.",
     findRide: 'Find another ride',
     viewBooking: 'View booking',
     viewTrip: 'Open your trip',

@@ -3,7 +3,11 @@ export const drive = {
   next: 'Next',
   publish: 'Publish',
   published: 'Your trip is live',
-  publishedEarlier: 'This trip had already been published, without your last changes.',
+  checking: {
+    title: 'Checking your trip',
+    message:
+      "We lost the connection while publishing. If the trip isn't live, your draft comes back here.",
+  },
   progress: 'Step {{step}} of {{steps}}',
   steps: {
     route: 'Where are you driving?',

@@ -1,5 +1,6 @@
 import {auth} from './auth';
 import {booking} from './booking';
+import {changes} from './changes';
 import {chat} from './chat';
 import {common} from './common';
 import {drive} from './drive';
@@ -13,6 +14,7 @@ import {trips} from './trips';
 
 export const en = {
   common,
+  changes,
   auth,
   find,
   trip,

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
-import {Banner, DiscardDialog, Screen} from '../../components';
+import {Banner, DiscardDialog, EmptyState, Screen} from '../../components';
 import {t} from '../../i18n';
 import type {TabProps} from '../../routes/params';
 import {PayoutAccountSheet} from '../payouts/PayoutAccountSheet';
@@ -31,6 +31,17 @@ export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
     scroll.current?.scrollTo({y: 0, animated: false});
   }, [step]);
 
+  if (posting.checking) {
+    return (
+      <Screen title={t('drive.title')}>
+        <EmptyState
+          icon="timer-sand"
+          title={t('drive.checking.title')}
+          message={t('drive.checking.message')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('drive.title')}

@@ -1,10 +1,10 @@
 import type {Trip} from '@carpool/core';
 import {useState} from 'react';
 import {toApiError} from '../../../api';
-import {useHaptics} from '../../../hooks';
+import {bookingsApi, useBookSeatMutation} from '../../../api/bookings';
+import {useChecking, useHaptics} from '../../../hooks';
 import {useAppNavigation, type StackParams} from '../../../routes/params';
 import {useCardForm} from '../../../payments/CardFields';
-import {usePayment} from './usePayment';
 
 export type Choice = StackParams['Checkout'];
 
@@ -22,7 +22,8 @@ export function useCheckout(trip: Trip, choice: Choice) {
   const navigation = useAppNavigation();
   const haptic = useHaptics();
   const card = useCardForm(pay);
-  const payment = usePayment(trip.id);
+  const [bookSeat] = useBookSeatMutation();
+  const checking = useChecking(bookingsApi.endpoints.bookSeat);
   const [sheet, setSheet] = useState<'card' | 'seat'>();
   // Only a fare that the rider has seen and agreed to is ever sent.
   const [fareCents, setFareCents] = useState(trip.priceCents);
@@ -30,7 +31,7 @@ export function useCheckout(trip: Trip, choice: Choice) {
   const [paid, setPaid] = useState(false);
 
   const stops = chosenStops(trip, choice);
-  const busy = card.submitting || paid;
+  const busy = card.submitting || checking || paid;
   const seat = trip.seats.find(({seatNo}) => seatNo === choice.seatNo);
   // The rider's own payment takes the seat too, so the map says nothing while one is under way.
   const seatProblem = busy
@@ -43,14 +44,16 @@ export function useCheckout(trip: Trip, choice: Choice) {
 
   async function pay(cardToken: string): Promise<void> {
     try {
-      const booking = await payment.pay({
+      const order = {
         seat: choice.seatNo,
         cardToken,
         fareCents,
         pickupId: stops.pickup.place.id,
         dropoffId: stops.dropoff.place.id,
-      });
-      if (!booking) return;
+      };
+      const booking = await bookSeat({tripId: trip.id, booking: order}).unwrap();
+      // She may have left while the payment was being checked.
+      if (!navigation.isFocused()) return;
       setPaid(true);
       if (booking.status === 'held') haptic('success');
       navigation.replace('BookingDetail', {bookingId: booking.id});
@@ -67,7 +70,7 @@ export function useCheckout(trip: Trip, choice: Choice) {
     ...stops,
     card,
     busy,
-    checking: payment.checking,
+    checking,
     sheet: sheet && seatProblem ? 'seat' : sheet,
     showSheet: setSheet,
     seatNo: choice.seatNo,

@@ -1,11 +1,10 @@
-import type {NewTrip, Trip} from '@carpool/core';
-import {nanoid} from 'nanoid';
+import type {NewTrip} from '@carpool/core';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {toApiError} from '../../../api';
-import {usePostTripMutation} from '../../../api/trips';
+import {tripsApi, usePostTripMutation} from '../../../api/trips';
 import {showToast} from '../../../components';
-import {useHaptics, useMe, useOnline} from '../../../hooks';
+import {useChecking, useHaptics, useMe, useOnline} from '../../../hooks';
 import {t} from '../../../i18n';
 import {useAppNavigation} from '../../../routes/params';
 import {useAppDispatch} from '../../../store';
@@ -23,16 +22,6 @@ interface Refusal {
 
 const NO_REFUSAL: Refusal = {fields: {}};
 
-/** After a time-out the first try may have gone through, and the server then answers with that one. */
-const isAsSent = (posted: Trip, sent: NewTrip, seats: number) =>
-  posted.origin.id === sent.originId &&
-  posted.dest.id === sent.destId &&
-  posted.departAt === sent.departAt &&
-  posted.carId === sent.carId &&
-  posted.priceCents === sent.priceCents &&
-  posted.pickupNote === sent.pickupNote?.trim() &&
-  posted.seats.filter(({state}) => state !== 'blocked').length === seats;
-
 export function usePosting() {
   const state = useTripDraft();
   const {draft, check} = state;
@@ -42,15 +31,19 @@ export function usePosting() {
   const online = useOnline();
   const {hasPayoutAccount} = useMe();
   const [postTrip, {isLoading: publishing}] = usePostTripMutation();
+  const checking = useChecking(tripsApi.endpoints.postTrip);
   const [refused, setRefused] = useState(NO_REFUSAL);
   const [askingForBank, setAskingForBank] = useState(false);
 
+  // The draft stays as it was sent, or the trip would go live without what the form shows.
   function edit(changes: Partial<TripDraft>) {
+    if (publishing) return;
     setRefused(NO_REFUSAL);
     dispatch(draftEdited(changes));
   }
 
   function start(fresh: Partial<TripDraft>) {
+    if (publishing) return;
     setRefused(NO_REFUSAL);
     dispatch(draftStarted(fresh));
   }
@@ -64,19 +57,13 @@ export function usePosting() {
   }
 
   async function publish(trip: NewTrip) {
-    const idempotencyKey = draft.idempotencyKey ?? nanoid();
-    edit({idempotencyKey});
+    setRefused(NO_REFUSAL);
     try {
-      const posted = await postTrip({trip, idempotencyKey}).unwrap();
+      const posted = await postTrip(trip).unwrap();
       navigation.navigate('MyTrip', {tripId: posted.id});
-      if (isAsSent(posted, trip, state.seats)) {
-        haptic('success');
-        showToast(t('drive.published'), 'success');
-        start({carId: trip.carId});
-      } else {
-        showToast(t('drive.publishedEarlier'), 'info');
-        edit({idempotencyKey: null});
-      }
+      haptic('success');
+      showToast(t('drive.published'), 'success');
+      dispatch(draftStarted({carId: trip.carId}));
     } catch (thrown) {
       const {code, fields, message} = toApiError(thrown);
       if (code === 'payout_account_required') setAskingForBank(true);
@@ -93,7 +80,17 @@ export function usePosting() {
     return online && !hasPayoutAccount ? setAskingForBank(true) : publish(trip);
   }
 
-  return {...state, refused, publishing, askingForBank, setAskingForBank, edit, start, advance};
+  return {
+    ...state,
+    refused,
+    publishing,
+    checking,
+    askingForBank,
+    setAskingForBank,
+    edit,
+    start,
+    advance,
+  };
 }
 
 export type Posting = ReturnType<typeof usePosting>;

@@ -1,4 +1,4 @@
-import {HOUR, RESET_LINK_LIFE, shift} from '@carpool/core';
+import {HOUR, IDEMPOTENCY_KEY_LIFE, RESET_LINK_LIFE, shift} from '@carpool/core';
 import {schedule} from '../../../platform/deadlines/schedule';
 import type {Services} from '../../../platform/services';
 import {SESSION_LIFE} from './sessions';
@@ -12,5 +12,9 @@ export async function purgeExpired({db, clock}: Services, subjectId: 'all') {
   await db.deleteFrom('passwordResets').where('createdAt', '<=', ago(RESET_LINK_LIFE)).execute();
   await db.deleteFrom('sessions').where('lastUsedAt', '<=', ago(SESSION_LIFE)).execute();
   await db.deleteFrom('allowances').where('resetsAt', '<=', now).execute();
+  await db
+    .deleteFrom('idempotentRequests')
+    .where('startedAt', '<=', ago(IDEMPOTENCY_KEY_LIFE))
+    .execute();
   await schedule(db, 'tidy_accounts', subjectId, shift(now, HOUR));
 }

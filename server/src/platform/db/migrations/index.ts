@@ -19,6 +19,7 @@ import availability from './022-availability';
 import driverRating from './023-driver-rating';
 import outbox from './024-outbox';
 import rideStates from './025-ride-states';
+import idempotency from './026-idempotency';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -43,4 +44,5 @@ export const migrations: Record<string, string> = {
   '023-driver-rating': driverRating,
   '024-outbox': outbox,
   '025-ride-states': rideStates,
+  '026-idempotency': idempotency,
 };

@@ -19,6 +19,13 @@ export interface FoundationTables {
     expiresAt: Date | null;
   };
   allowances: {key: string; used: number; resetsAt: Date};
+  idempotentRequests: {
+    id: string;
+    fingerprint: string | null;
+    status: number | null;
+    sealedAnswer: string | null;
+    startedAt: Date;
+  };
   schools: {
     id: Generated<string>;
     name: string;

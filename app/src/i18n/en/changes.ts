@@ -1,0 +1,31 @@
+export const changes = {
+  checking: 'Checking…',
+  checkingWhat: 'Checking whether {{what}} went through…',
+  stillChecking: "We're still checking your last try. Its result will show at the top.",
+  notReceived: "That didn't reach Carpool, so nothing changed. Try again.",
+  unknown: "We couldn't confirm that. See whether it worked before you try again.",
+  dismiss: 'Dismiss',
+  result: {
+    done: 'Done: {{what}} went through.',
+    received: 'Carpool received {{what}}.',
+    refused: "We couldn't accept {{what}}. {{reason}}",
+    not_received: "Nothing changed: {{what}} didn't reach Carpool.",
+    unknown: "We couldn't confirm {{what}}. See whether it worked before you try again.",
+  },
+  /** By the mutation's name. One that isn't listed is called `other`. */
+  what: {
+    other: 'your change',
+    bookSeat: 'your booking',
+    cancelBooking: 'your cancellation',
+    changeCard: 'your new card',
+    enterCode: 'the pickup code',
+    postTrip: 'your trip',
+    changeTrip: 'the change to your trip',
+    rateBooking: 'your rating',
+    report: 'your report',
+    signUp: 'your sign-up',
+    verify: 'your verification',
+    resetPassword: 'your password reset',
+    deleteAccount: 'deleting your account',
+  },
+} as const;
