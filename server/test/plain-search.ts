@@ -1,4 +1,12 @@
-import {addDays, TIMES_OF_DAY, topRatedScore, type Place, type SearchQuery} from '@carpool/core';
+import {
+  addDays,
+  fareFor,
+  LUGGAGE,
+  TIMES_OF_DAY,
+  topRatedScore,
+  type Place,
+  type SearchQuery,
+} from '@carpool/core';
 import moment from 'moment-timezone';
 import type {Viewer} from '../src/features/members/accounts/sessions';
 import type {RouteStop} from '../src/geo/geography';
@@ -8,16 +16,22 @@ import type {Services} from '../src/platform/services';
 const tenths = (miles: number) => Math.round(miles * 10);
 
 /** The matching rule as it is written down: try every pair of stops. */
-function plainPair({geography}: Services, stops: RouteStop[], origin: Place, dest: Place) {
-  const near = (centre: Place) =>
+function plainPair(
+  {geography}: Services,
+  stops: RouteStop[],
+  origin: Place,
+  dest: Place,
+  reach: number[],
+) {
+  const near = (centre: Place, miles: number) =>
     stops.flatMap((stop, at) => {
       const found = geography
-        .placesWithin(centre, 20)
+        .placesWithin(centre, miles)
         .find(({place}) => place.id === stop.place.id);
       return found ? [{...stop, at, gap: tenths(found.miles)}] : [];
     });
-  const dropoffs = near(dest);
-  const pairs = near(origin)
+  const dropoffs = near(dest, reach[1]!);
+  const pairs = near(origin, reach[0]!)
     .flatMap(pickup => dropoffs.map(dropoff => ({pickup, dropoff, gap: pickup.gap + dropoff.gap})))
     .filter(({pickup, dropoff}) => pickup.at < dropoff.at && pickup.minutes <= 600)
     .filter(({gap}) => gap / 10 <= straightMiles(origin, dest) / 2)
@@ -39,6 +53,14 @@ function plainPair({geography}: Services, stops: RouteStop[], origin: Place, des
   );
 }
 
+function plainLeg(services: Services, stops: RouteStop[], origin: Place, dest: Place) {
+  const within = (...reach: number[]) => plainPair(services, stops, origin, dest, reach) ?? [];
+  const [match] = [within(20, 20)].flat();
+  const [close] = [within(20, 60), within(60, 20)].flat().sort((a, b) => a.gap - b.gap);
+  const pair = match ?? close;
+  return pair && {...pair, isMatch: pair === match, tripMiles: stops.at(-1)!.miles};
+}
+
 /** What a search should give, found by reading every trip. It shares no code with the index. */
 export async function plainSearch(services: Services, viewer: Viewer, query: SearchQuery) {
   const {db, geography, clock} = services;
@@ -49,17 +71,22 @@ export async function plainSearch(services: Services, viewer: Viewer, query: Sea
     .filter(pair => pair.includes(viewer.id))
     .flat();
   const routes = await db.selectFrom('routes').select(['id', 'stops']).execute();
-  const pairs = new Map(
-    routes.map(({id, stops}) => [id, plainPair(services, stops, origin, dest)]),
-  );
+  const pairs = new Map(routes.map(({id, stops}) => [id, plainLeg(services, stops, origin, dest)]));
   const trips = await db
     .selectFrom('trips')
     .innerJoin('users', 'users.id', 'driverId')
     .select(['trips.id', 'routeId', 'driverId', 'departAt', 'priceCents', 'seatsFree', 'status'])
-    .select(['schoolId', 'ratingAvg', 'ratingCount', 'suspendedAt'])
+    .select([
+      'partWayFares',
+      'luggage',
+      'schoolId',
+      'driverRatingAvg',
+      'driverRaters',
+      'suspendedAt',
+    ])
     .execute();
 
-  const matches = trips.flatMap(trip => {
+  const rides = trips.flatMap(trip => {
     const pair = pairs.get(trip.routeId);
     if (!pair || trip.status !== 'open' || trip.departAt <= clock.now()) return [];
     if (trip.seatsFree < query.seats || trip.suspendedAt) return [];
@@ -67,40 +94,77 @@ export async function plainSearch(services: Services, viewer: Viewer, query: Sea
     const local = moment
       .tz(trip.departAt, pair.pickup.place.timeZone)
       .add(pair.pickup.minutes, 'minutes');
+    const day = local.format('YYYY-MM-DD');
+    const arrival = moment
+      .tz(trip.departAt, pair.dropoff.place.timeZone)
+      .add(pair.dropoff.minutes, 'minutes');
+    const legMiles = pair.dropoff.miles - pair.pickup.miles;
+    const fare = fareFor(trip, {legMiles, tripMiles: pair.tripMiles});
     const [from, until] = query.timeOfDay ? TIMES_OF_DAY[query.timeOfDay] : [0, 24];
     const passes =
       local.hour() >= from &&
       local.hour() < until &&
-      trip.priceCents <= (query.maxPriceCents ?? Infinity) &&
-      tenths(trip.ratingAvg ?? 0) / 10 >= (query.minRating ?? 0) &&
+      fare <= (query.maxPriceCents ?? Infinity) &&
+      tenths(trip.driverRatingAvg ?? 0) / 10 >= (query.minRating ?? 0) &&
       (!query.mySchool || trip.schoolId === viewer.schoolId) &&
+      (!query.arriveBy || arrival.format('YYYY-MM-DD HH:mm') <= `${day} ${query.arriveBy}`) &&
+      (!query.luggage || LUGGAGE.slice(LUGGAGE.indexOf(query.luggage)).includes(trip.luggage!)) &&
       (!query.startsAtOrigin || pair.pickup.at === 0);
     const rank = {
       best: Math.floor(pair.gap / 50),
       earliest: 0,
-      cheapest: trip.priceCents,
-      top_rated: -topRatedScore(trip.ratingAvg, trip.ratingCount),
+      cheapest: fare,
+      top_rated: -topRatedScore(trip.driverRatingAvg, trip.driverRaters),
     }[query.sort];
-    return [{...trip, ...pair, local, day: local.format('YYYY-MM-DD'), passes, rank}];
+    return [
+      {...trip, ...pair, local, arrival, day, fare, passes, rank: pair.isMatch ? rank : pair.gap},
+    ];
   });
+  rides.sort((a, b) => a.rank - b.rank || a.local.diff(b.local) || (a.id < b.id ? -1 : 1));
 
-  const listedOn = (date: string) => matches.filter(({day, passes}) => day === date && passes);
+  const matches = rides.filter(({isMatch}) => isMatch);
+  const listedOn = (date: string, among = matches) =>
+    among.filter(({day, passes}) => day === date && passes);
+  const countOn = (date: string) => {
+    const fares = listedOn(date).map(({fare}) => fare);
+    const hiddenByFilters = matches.filter(({day}) => day === date).length - fares.length;
+    return {
+      date,
+      count: fares.length,
+      fromCents: fares.length ? Math.min(...fares) : null,
+      hiddenByFilters,
+    };
+  };
+  const toMatch = ({pickup, dropoff, ...ride}: (typeof rides)[number]) => ({
+    id: ride.id,
+    priceCents: ride.fare,
+    seatPriceCents: ride.priceCents,
+    seatsFree: ride.seatsFree,
+    luggage: ride.luggage,
+    driver: {id: ride.driverId, driverRatingAvg: ride.driverRatingAvg},
+    pickup: {place: pickup.place, milesAway: pickup.gap / 10, at: ride.local.toISOString()},
+    dropoff: {place: dropoff.place, milesAway: dropoff.gap / 10, at: ride.arrival.toISOString()},
+  });
+  const [soonest = null] = matches
+    .filter(({day, passes}) => passes && day >= query.date)
+    .map(({day}) => day)
+    .sort();
+  const month = moment.utc(query.date).startOf('month');
   return {
-    trips: listedOn(query.date)
-      .sort((a, b) => a.rank - b.rank || a.local.diff(b.local) || (a.id < b.id ? -1 : 1))
-      .map(({id, priceCents, seatsFree, driverId, ratingAvg, pickup, dropoff, local}) => ({
-        id,
-        priceCents,
-        seatsFree,
-        driver: {id: driverId, ratingAvg},
-        pickup: {place: pickup.place, milesAway: pickup.gap / 10, at: local.toISOString()},
-        dropoff: {place: dropoff.place, milesAway: dropoff.gap / 10},
-      })),
-    days: [-3, -2, -1, 0, 1, 2, 3].map(offset => {
-      const date = addDays(query.date, offset);
-      const prices = listedOn(date).map(({priceCents}) => priceCents);
-      return {date, count: prices.length, fromCents: prices.length ? Math.min(...prices) : null};
-    }),
-    hiddenByFilters: matches.filter(({day, passes}) => day === query.date && !passes).length,
+    results: {
+      trips: listedOn(query.date).map(toMatch),
+      nearTrips: listedOn(
+        query.date,
+        rides.filter(({isMatch}) => !isMatch),
+      )
+        .slice(0, 10)
+        .map(toMatch),
+      days: [-3, -2, -1, 0, 1, 2, 3].map(offset => countOn(addDays(query.date, offset))),
+      hiddenByFilters: countOn(query.date).hiddenByFilters,
+      nextDate: soonest === query.date ? null : soonest,
+    },
+    month: Array.from({length: month.daysInMonth()}, (_, at) =>
+      countOn(addDays(month.format('YYYY-MM-DD'), at)),
+    ),
   };
 }

@@ -5,9 +5,9 @@ import type {Student, World} from './world';
 
 type Parameters = Record<string, string | number | boolean | undefined>;
 
-export function searchUrl(parameters: Parameters): string {
+export function searchUrl(parameters: Parameters, path = '/trips'): string {
   const given = Object.entries(parameters).filter(([, value]) => value !== undefined);
-  return `/trips?${new URLSearchParams(given.map(([name, value]): [string, string] => [name, String(value)]))}`;
+  return `${path}?${new URLSearchParams(given.map(([name, value]): [string, string] => [name, String(value)]))}`;
 }
 
 /** Searches between places as they would be typed. */

@@ -6,6 +6,8 @@ export const FARE_HISTORY_DAYS = 180;
 export const FARE_HISTORY_MILES = 20;
 /** Fewer drivers could set the suggestion between them, or be recognised in it. */
 export const MIN_DRIVERS_FOR_MEDIAN = 5;
+/** A busy route's typical fare comes from this many of its latest fares. */
+export const MAX_FARES_FOR_MEDIAN = 200;
 
 /** A typical car and pump price: the fuel figure is only ever shown as an estimate. */
 export const MILES_PER_GALLON = 28;

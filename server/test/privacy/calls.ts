@@ -79,6 +79,7 @@ export const CALLS: Record<string, Calls> = {
   'GET /places': () => [{query: {q: 'Ithaca'}}],
   'GET /directions': ({wanted}) => [{query: wanted}],
   'GET /trips': ({wanted}) => [{query: wanted}],
+  'GET /trips/calendar': ({wanted}) => [{query: {...wanted, month: wanted.date.slice(0, 7)}}],
   'GET /trips/suggested': plain(),
   'POST /alerts': ({wanted}) => [{body: wanted}],
   'POST /cars': plain({model: 'Mazda 3', color: 'Red', layout: 5}),

@@ -2,7 +2,7 @@ import {DAY, MAX_ALERTS, MAX_POSTING_LEAD, type Alert, type WantedRide} from '@c
 import type {Db} from '../../platform/db/database';
 import {schedule} from '../../platform/deadlines/schedule';
 import {conflict, invalid, notFound} from '../../platform/http/errors';
-import {checkWantedRide} from '../search/wanted-ride';
+import {checkWantedRide} from '../search';
 import type {Services} from '../../platform/services';
 
 export const END_ALERT = 'end-alert';

@@ -1,10 +1,9 @@
-import {pickupStops, dayIn, describeInstant, formatPrice} from '@carpool/core';
+import {pickupStops, dayIn, describeInstant, formatPrice, NEAR_MILES} from '@carpool/core';
 import {sql} from 'kysely';
 import type {RouteStop} from '../../geo/geography';
 import {notify} from '../notices';
 import {straightMiles} from '../../geo/roads/distance';
-import {NEAR_MILES} from '../search/best-pair';
-import {matchStops} from '../search/match-stops';
+import {isClose, legFor} from '../search';
 import type {Services} from '../../platform/services';
 import {timeAtStop} from '../rides';
 
@@ -58,8 +57,10 @@ export async function sendAlerts(services: Services, tripId: string): Promise<vo
   if (!trip) return;
   for (const {id, userId, originId, destId, date} of await alertsAlong(services, trip)) {
     const [origin, dest] = [geography.place(originId), geography.place(destId)];
-    const match = origin && dest && matchStops(geography, trip.stops, {origin, dest});
-    if (!match || dayAtStop(trip, match.pickup) !== date) continue;
+    const leg = origin && dest && legFor(geography, trip.stops, {origin, dest});
+    if (!leg || isClose(leg)) continue;
+    const match = {pickup: trip.stops[leg.pickup]!, dropoff: trip.stops[leg.dropoff]!};
+    if (dayAtStop(trip, match.pickup) !== date) continue;
 
     const {place} = match.pickup;
     const when = describeInstant(timeAtStop(trip.departAt, match.pickup), place.timeZone);

@@ -4,13 +4,12 @@ import type {Feature} from '../../platform/http/feature';
 import {knownPlace} from '../places/known-place';
 import {findRoute} from '../rides';
 import {otherPrices} from './other-prices';
-import {FORGET_OLD_FARES, forgetOldFares, medianRecentFare} from './recent-fares';
+import {medianRecentFare} from './recent-fares';
 import {toSuggestion} from './suggest-price';
 
 export {suggestPrice} from './suggest-price';
 
 export const pricing: Feature = {
-  deadlines: {[FORGET_OLD_FARES]: forgetOldFares},
   routes(app, services) {
     app.get(
       '/directions',
@@ -27,7 +26,9 @@ export const pricing: Feature = {
         const {date} = query;
         const [median, others, route] = await Promise.all([
           medianRecentFare(services, origin, dest),
-          date ? otherPrices(services, viewer.id, {origin, dest, date}) : undefined,
+          date
+            ? app.tripIndex.view(viewer, view => otherPrices(view, {origin, dest}, date))
+            : undefined,
           // Once the queries are on their way, so that the database works while the route is planned.
           setImmediate().then(() => findRoute(services, origin, dest, 'dest')),
         ]);

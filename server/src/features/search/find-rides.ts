@@ -1,166 +1,81 @@
-import {
-  MAX_PICKUP_MINUTES,
-  MINUTE,
-  SORTS,
-  type SearchQuery,
-  type SearchResults,
-  type Sort,
-} from '@carpool/core';
+import {MAX_CLOSE_RIDES, SORTS, type SearchQuery, type SearchResults} from '@carpool/core';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../platform/http/paging';
-import {toGap} from './best-pair';
-import type {Board} from './trip-index/board';
-import type {BoardView} from './trip-index/live-board';
-import type {Leg} from './trip-index/route-index';
-import {ROW} from './trip-index/timetables';
-import {firstRides, toMatches, tripIdOf, type Ride} from './ride';
-import type {Shortlist} from './shortlist';
-import type {Journey} from './wanted-ride';
-import {DAYS_EITHER_SIDE, DAYS_IN_STRIP, weekAround, type Week} from './week';
+import {DayCounts, firstDateWithRide} from './day-counts';
+import {dayNumber} from './local-days';
+import {FirstRides, RANKS, type Ride} from './ranking';
+import {totalGap} from './ride';
+import type {Search} from './search';
 
-const GAP_STEP = toGap(5);
-const NO_PRICE = 1_000_000;
+export const DAYS_EITHER_SIDE = 3;
+
+export type FoundRides = Omit<SearchResults, 'trips' | 'nearTrips'> & {
+  trips: Ride[];
+  nearTrips: Ride[];
+};
 
 const cursorSchemas = Object.fromEntries(
-  SORTS.map(sort => [sort, z.tuple([z.literal(sort), z.number(), z.number(), z.string()])]),
+  SORTS.map(sort => [
+    sort,
+    z
+      .tuple([z.literal(sort), z.number(), z.number(), z.string()])
+      .transform(([, rank, pickupAt, id]) => ({rank, pickupAt, trip: {id}})),
+  ]),
 );
-type Position = [sort: Sort, rank: number, pickupAt: number, tripId: string];
 
-/** A page of the searched day's rides, and the count of each day within `reach`, in one pass. */
-export function findRides(
-  view: BoardView,
-  {origin, dest}: Journey,
-  query: SearchQuery,
-  reach = DAYS_EITHER_SIDE,
-): SearchResults {
-  const {board} = view;
-  const {routes, trips} = board;
-  const [firstDay, endDay] = [DAYS_EITHER_SIDE - reach, DAYS_EITHER_SIDE + reach + 1];
-  const tally = new Tally(view, query, firstDay, endDay);
-  const weeks = routes.places.around(origin).timeZones.map(zone => weekAround(query.date, zone));
-  const departures = {
-    from: Math.min(...weeks.map(week => week.midnights[firstDay]!)) - MAX_PICKUP_MINUTES * MINUTE,
-    until: Math.max(...weeks.map(week => week.midnights[endDay]!)),
-  };
-  const weeksByZone: Week[] = [];
-  const legs = routes.legsBetween(origin, dest, trips.running.during(departures));
-  trips.prefetch(legs.map(({routeNo}) => routeNo));
-  for (const leg of legs) {
-    const placeNo = routes.placeNoAt(leg.routeNo, leg.pickup);
-    const week = (weeksByZone[routes.places.zoneNo(placeNo)] ??= weekAround(
-      query.date,
-      routes.places.place(placeNo).timeZone,
-    ));
-    tally.add(leg, week);
+/** All that `GET /trips` gives. */
+export function findRides(search: Search, query: SearchQuery): FoundRides {
+  const day = dayNumber(query.date);
+  const found = findMatches(search, query, DAYS_EITHER_SIDE);
+  if (!query.cursor) found.nearTrips = findCloseRides(search, day);
+  const soonest = found.days.slice(DAYS_EITHER_SIDE).find(({count}) => count > 0);
+  if (soonest?.date !== query.date) {
+    found.nextDate = soonest?.date ?? firstDateWithRide(search, day + DAYS_EITHER_SIDE + 1);
   }
-  const {page, nextCursor} = toPage(tally.rides.items, (ride): Position => [
-    query.sort,
-    ride.rank,
-    ride.pickupAt,
-    tripIdOf(board, ride),
+  return found;
+}
+
+/** A page of the searched day's matches, and the counts of the days around it, in one pass. */
+export function findMatches(
+  search: Search,
+  query: SearchQuery,
+  daysEitherSide: number,
+): FoundRides {
+  const {sort, cursor} = query;
+  const searched = dayNumber(query.date);
+  const days = {first: searched - daysEitherSide, last: searched + daysEitherSide};
+  const after = cursor ? decodeCursor(cursor, cursorSchemas[sort]!) : undefined;
+  const [counts, rides, rank] = [
+    new DayCounts(days),
+    new FirstRides(PAGE_SIZE + 1, after),
+    RANKS[sort],
+  ];
+  search.eachRide(search.matchingLegs(days), days, (trip, leg, day, passes) => {
+    counts.add(trip, leg, day, passes);
+    if (passes && day.number === searched) rides.add(trip, leg, rank(trip, leg));
+  });
+  const {page, nextCursor} = toPage(rides.items, last => [
+    sort,
+    last.rank,
+    last.pickupAt,
+    last.trip.id,
   ]);
+  const {hiddenByFilters} = counts.on(searched);
   return {
-    trips: toMatches(board, page),
-    days: weeks[0]!.dates.slice(firstDay, endDay).map((date, at) => {
-      const count = tally.counts[firstDay + at]!;
-      return {date, count, fromCents: count > 0 ? tally.lowestPrices[firstDay + at]! : null};
-    }),
-    hiddenByFilters: tally.hiddenByFilters,
+    trips: page,
+    nearTrips: [],
+    days: counts.days,
+    hiddenByFilters,
+    nextDate: null,
     nextCursor,
   };
 }
 
-class Tally {
-  readonly rides: Shortlist<Ride>;
-  readonly counts = Array<number>(DAYS_IN_STRIP).fill(0);
-  readonly lowestPrices = Array<number>(DAYS_IN_STRIP).fill(NO_PRICE);
-  hiddenByFilters = 0;
-  private readonly board: Board;
-  private readonly now: number;
-  private readonly seats: number;
-  private readonly sort: Sort;
-  private readonly after?: Position;
-  /** Absent when no filter is on. */
-  private readonly passes?: ReturnType<typeof filtersOf>;
-
-  constructor(
-    view: BoardView,
-    query: SearchQuery,
-    private readonly firstDay: number,
-    private readonly endDay: number,
-  ) {
-    this.board = view.board;
-    this.now = view.now;
-    this.seats = query.seats;
-    this.sort = query.sort;
-    this.rides = firstRides(view.board, PAGE_SIZE + 1);
-    this.after = query.cursor ? decodeCursor(query.cursor, cursorSchemas[query.sort]!) : undefined;
-    this.passes = filtersOf(view, query);
-  }
-
-  /** `week` is in the pickup stop's time zone. */
-  add(leg: Leg, week: Week): void {
-    const {counts, lowestPrices, seats, passes, firstDay, endDay} = this;
-    const {trips, routes, drivers} = this.board;
-    const {midnights} = week;
-    const toPickup = routes.minutesTo(leg.routeNo, leg.pickup) * MINUTE;
-    const end = trips.end(leg.routeNo);
-    let row = trips.firstFrom(leg.routeNo, Math.max(this.now + 1, midnights[firstDay]! - toPickup));
-    for (let day = firstDay; row < end; row += ROW) {
-      const pickupAt = trips.departAt(row) + toPickup;
-      if (pickupAt >= midnights[endDay]!) return;
-      while (pickupAt >= midnights[day + 1]!) day++;
-      if (trips.seatsFree(row) < seats || drivers.hidden[trips.driverNo(row)]! > 0) continue;
-      if (passes && !passes(leg, row, pickupAt, week, day)) {
-        if (day === DAYS_EITHER_SIDE) this.hiddenByFilters++;
-        continue;
-      }
-      counts[day]!++;
-      lowestPrices[day] = Math.min(lowestPrices[day]!, trips.priceCents(row));
-      if (day === DAYS_EITHER_SIDE) this.list(leg, row, pickupAt);
-    }
-  }
-
-  private rankOf({pickupGap, dropoffGap}: Leg, row: number): number {
-    const {trips, drivers} = this.board;
-    switch (this.sort) {
-      case 'best':
-        return Math.floor((pickupGap + dropoffGap) / GAP_STEP);
-      case 'earliest':
-        return 0;
-      case 'cheapest':
-        return trips.priceCents(row);
-      case 'top_rated':
-        return -drivers.scores[trips.driverNo(row)]!;
-    }
-  }
-
-  private list(leg: Leg, row: number, pickupAt: number): void {
-    const rank = this.rankOf(leg, row);
-    const {cutoff} = this.rides;
-    if (cutoff && (rank - cutoff.rank || pickupAt - cutoff.pickupAt) > 0) return;
-    const ride: Ride = {leg, row, rank, pickupAt, tripId: undefined};
-    if (this.after) {
-      const [, lastRank, lastPickupAt, lastTripId] = this.after;
-      const ahead = rank - lastRank || pickupAt - lastPickupAt;
-      if (ahead < 0 || (ahead === 0 && tripIdOf(this.board, ride) <= lastTripId)) return;
-    }
-    this.rides.offer(ride);
-  }
-}
-
-function filtersOf({board: {trips, drivers}, viewer}: BoardView, query: SearchQuery) {
-  const {timeOfDay, maxPriceCents = NO_PRICE, minRating, mySchool, startsAtOrigin} = query;
-  if (!(timeOfDay || maxPriceCents < NO_PRICE || minRating || mySchool || startsAtOrigin)) {
-    return undefined;
-  }
-  const schoolNo = drivers.schools.find(viewer.schoolId);
-  return (leg: Leg, row: number, pickupAt: number, week: Week, day: number): boolean => {
-    if (startsAtOrigin && leg.pickup !== 0) return false;
-    if (trips.priceCents(row) > maxPriceCents) return false;
-    const span = timeOfDay && week.days[day]![timeOfDay];
-    if (span && (pickupAt < span.from || pickupAt >= span.until)) return false;
-    if (mySchool && drivers.schoolNos[trips.driverNo(row)] !== schoolNo) return false;
-    return !minRating || drivers.shownRatings[trips.driverNo(row)]! >= minRating;
-  };
+function findCloseRides(search: Search, day: number): Ride[] {
+  const days = {first: day, last: day};
+  const rides = new FirstRides(MAX_CLOSE_RIDES);
+  search.eachRide(search.closeLegs(days), days, (trip, leg, _day, passes) => {
+    if (passes) rides.add(trip, leg, totalGap(leg));
+  });
+  return rides.items;
 }

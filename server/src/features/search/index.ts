@@ -1,12 +1,36 @@
-import {searchQuerySchema, searchResultsSchema, suggestionsSchema} from '@carpool/core';
+import {
+  calendarQuerySchema,
+  calendarSchema,
+  searchQuerySchema,
+  searchResultsSchema,
+  suggestionsSchema,
+} from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
-import {openLiveBoard} from './trip-index/live-board';
-import {searchRides} from './search-rides';
+import {countDays} from './day-counts';
+import {findRides} from './find-rides';
+import {resultsJson} from './results-json';
+import {Search} from './search';
 import {suggestRides} from './suggest-rides';
+import {openTripIndex, type TripIndex} from './trip-index';
+import {checkWantedMonth, checkWantedRide} from './wanted-ride';
+
+export {dayNumber} from './local-days';
+export {legFor, rideFor, type SavedSearch} from './match-trip';
+export {isClose} from './matching';
+export type {Journey, Leg, Trip as SearchedTrip} from './ride';
+export type {IndexView} from './trip-index';
+export {checkWantedRide, Search};
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    tripIndex: TripIndex;
+  }
+}
 
 export const search: Feature = {
   async routes(app, services) {
-    const board = await openLiveBoard(services);
+    const index = await openTripIndex(services);
+    app.decorate('tripIndex', index);
     app.get(
       '/trips',
       {
@@ -15,10 +39,33 @@ export const search: Feature = {
           querystring: searchQuerySchema,
           response: {200: searchResultsSchema},
         },
-        // The board holds only public fields, so there is nothing for the slower filter to drop.
-        serializerCompiler: () => JSON.stringify,
       },
-      ({viewer, query}) => searchRides(services, board, viewer, query),
+      ({viewer, query}, reply) => {
+        const journey = checkWantedRide(services, query);
+        return index.view(viewer, view => {
+          const found = findRides(new Search(view, journey, query), query);
+          const json = resultsJson(services.settings, view, found);
+          reply.type('application/json; charset=utf-8');
+          // Fastify sends a buffer as it is, though its types ask for what the schema describes.
+          return json as never;
+        });
+      },
+    );
+    app.get(
+      '/trips/calendar',
+      {
+        schema: {
+          summary: "Count a search's matches on each day of a month",
+          querystring: calendarQuerySchema,
+          response: {200: calendarSchema},
+        },
+      },
+      ({viewer, query}) => {
+        const {journey, days} = checkWantedMonth(services, query);
+        return index.view(viewer, view => ({
+          days: countDays(new Search(view, journey, query), days),
+        }));
+      },
     );
     app.get(
       '/trips/suggested',
@@ -28,7 +75,7 @@ export const search: Feature = {
           response: {200: suggestionsSchema},
         },
       },
-      ({viewer}) => board.view(viewer, view => suggestRides(services, view)),
+      ({viewer}) => index.view(viewer, view => suggestRides(services, view)),
     );
   },
 };

@@ -42,7 +42,7 @@ describe('what is left out', () => {
     world.clock.set(new Date(trip.departAt));
     const results = await searchAs(world, rider, 'Scranton, PA', TO, {date});
     expect(results.trips).toEqual([]);
-    expect(results.days[3]).toEqual({date, count: 0, fromCents: null});
+    expect(results.days[3]).toEqual({date, count: 0, fromCents: null, hiddenByFilters: 0});
   });
 
   it('a cancelled trip', async () => {
@@ -91,7 +91,7 @@ it('shows a new price, name and rating at once, and nothing private', async () =
   expect(trips).toMatchObject([
     {priceCents: 1500, goodPrice: true, driver: {name: '李明', ratingAvg: 4.5, ratingCount: 2}},
   ]);
-  expect(days[3]).toEqual({date, count: 1, fromCents: 1500});
+  expect(days[3]).toEqual({date, count: 1, fromCents: 1500, hiddenByFilters: 0});
   expect(JSON.stringify(trips)).not.toMatch(/@cornell|2005-04-12/);
 });
 
@@ -100,7 +100,7 @@ it('counts the days either side under the same filters, and says how many they h
   await copyTrip(db, trip.id, [{priceCents: 2000}, {departAt}, {departAt, priceCents: 2500}]);
   const {days, hiddenByFilters} = await search({maxPriceCents: 3000});
   expect(days.map(({count}) => count)).toEqual([0, 0, 0, 1, 1, 0, 0]);
-  expect(days[4]).toEqual({date: addDays(date, 1), count: 1, fromCents: 2500});
+  expect(days[4]).toEqual({date: addDays(date, 1), count: 1, fromCents: 2500, hiddenByFilters: 1});
   expect(hiddenByFilters).toBe(1);
 });
 

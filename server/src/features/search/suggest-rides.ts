@@ -1,91 +1,79 @@
-import {dayIn, MINUTE, type Place, type Suggestions} from '@carpool/core';
-import {campusOf} from '../members/schools/campuses';
+import {dayIn, type Place, type Suggestions} from '@carpool/core';
 import type {Services} from '../../platform/services';
-import type {BoardView} from './trip-index/live-board';
-import type {Leg} from './trip-index/route-index';
-import {ROW} from './trip-index/timetables';
-import {findRides} from './find-rides';
-import {firstRides, toMatches, type Ride} from './ride';
+import {campusOf} from '../members';
+import {countDays} from './day-counts';
+import {dayNumber} from './local-days';
+import {matchingLeg, maxTotalGap, NEAR, toLeg} from './matching';
+import {FirstRides} from './ranking';
+import {matchesJson} from './results-json';
+import {pickupAt, type Journey} from './ride';
+import {Search} from './search';
 import {Shortlist} from './shortlist';
+import type {IndexedLeg, IndexView} from './trip-index';
 
 const SUGGESTED_TRIPS = 10;
 const SUGGESTED_ROUTES = 6;
 /** Several routes can join the same two places, so look at more than are shown. */
 const BUSIEST_ROUTES = 5 * SUGGESTED_ROUTES;
 
+interface NextPickup {
+  leg: IndexedLeg;
+  at: number;
+}
+
 /** The next rides from the student's campus and where they go, or else the busiest routes. */
-export function suggestRides(services: Services, view: BoardView): Suggestions {
-  const {board} = view;
+export function suggestRides(services: Services, view: IndexView): Suggestions {
   const campus = campusOf(services, view.viewer.schoolId);
-  const fromCampus = board.routes.legsFrom(campus);
-  board.trips.prefetch(fromCampus.map(({routeNo}) => routeNo));
-  const soonest = firstRides(board, SUGGESTED_TRIPS);
+  const fromCampus = view.legsFrom(campus, NEAR.pickup, route => {
+    const dest = route.placeAt(route.stopCount - 1);
+    return dest.id === campus.id
+      ? undefined
+      : matchingLeg(route, maxTotalGap({origin: campus, dest}));
+  });
+  const soonest = new FirstRides(SUGGESTED_TRIPS);
   for (const leg of fromCampus) {
-    for (let ride = nextRide(view, leg); ride; ride = nextRide(view, leg, ride.row + ROW)) {
-      if (soonest.cutoff && ride.pickupAt > soonest.cutoff.pickupAt) break;
-      soonest.offer(ride);
-    }
+    const until = (soonest.cutoff?.pickupAt ?? Infinity) - leg.toPickup + 1;
+    for (const trip = leg.route.trips(0, until); trip.next();) soonest.add(trip, leg, 0);
   }
   const origin = soonest.items.length > 0 ? campus : undefined;
+  const legs = origin
+    ? fromCampus
+    : view.routes().map(route => toLeg(route, 0, route.stopCount - 1));
   return {
-    trips: toMatches(board, soonest.items),
-    routes: toRoutes(
-      services,
-      view,
-      busiest(view, origin ? fromCampus : wholeRoutes(view)),
-      origin,
+    trips: JSON.parse(
+      Buffer.from(matchesJson(services.settings, view, soonest.items), 'latin1').toString(),
     ),
+    routes: toRoutes(services, view, busiest(legs), origin),
   };
 }
 
-function nextRide({board, now}: BoardView, leg: Leg, from?: number): Ride | undefined {
-  const {trips, routes, drivers} = board;
-  const end = trips.end(leg.routeNo);
-  for (let row = from ?? trips.firstFrom(leg.routeNo, now + 1); row < end; row += ROW) {
-    if (trips.seatsFree(row) === 0 || drivers.hidden[trips.driverNo(row)]! > 0) continue;
-    const pickupAt = trips.departAt(row) + routes.minutesTo(leg.routeNo, leg.pickup) * MINUTE;
-    return {leg, row, rank: 0, pickupAt, tripId: undefined};
-  }
-  return undefined;
-}
-
-const wholeRoutes = ({board: {routes}}: BoardView): Leg[] =>
-  Array.from(routes.numbers.all(), routeNo => {
-    return {routeNo, pickup: 0, dropoff: routes.lastStop(routeNo), pickupGap: 0, dropoffGap: 0};
-  });
-
-/** The next ride on each of the routes that have the most trips. */
-function busiest(view: BoardView, legs: Leg[]): Ride[] {
-  const size = ({routeNo}: Leg) => view.board.trips.count(routeNo);
-  const rides = new Shortlist<Ride>(
+/** The next pickup on each of the routes that have the most trips. */
+function busiest(legs: IndexedLeg[]): NextPickup[] {
+  const pickups = new Shortlist<NextPickup>(
     BUSIEST_ROUTES,
-    (one, other) => (size(other.leg) - size(one.leg) || one.pickupAt - other.pickupAt) < 0,
+    (one, other) => (other.leg.route.tripCount - one.leg.route.tripCount || one.at - other.at) < 0,
   );
   for (const leg of legs) {
-    const ride =
-      rides.cutoff && size(leg) < size(rides.cutoff.leg) ? undefined : nextRide(view, leg);
-    if (ride) rides.offer(ride);
+    if (pickups.cutoff && leg.route.tripCount < pickups.cutoff.leg.route.tripCount) continue;
+    const trip = leg.route.trips(0, Infinity);
+    if (trip.next()) pickups.offer({leg, at: pickupAt(trip, leg)});
   }
-  return rides.items;
+  return pickups.items;
 }
 
 /** Each journey once, on its next day, priced by the search that a tap will make. */
-function toRoutes({geography}: Services, view: BoardView, rides: Ride[], from?: Place) {
-  const {routes} = view.board;
-  const journeys = new Map<string, {origin: Place; dest: Place; next: Ride}>();
-  for (const ride of rides) {
-    const origin = from ?? routes.placeAt(ride.leg.routeNo, 0);
-    const dest = routes.placeAt(ride.leg.routeNo, ride.leg.dropoff);
+function toRoutes({geography}: Services, view: IndexView, pickups: NextPickup[], from?: Place) {
+  const journeys = new Map<string, Journey & NextPickup>();
+  for (const {leg, at} of pickups) {
+    const [origin, dest] = [from ?? leg.route.placeAt(0), leg.route.placeAt(leg.dropoff)];
     if (!geography.place(origin.id) || !geography.place(dest.id)) continue;
     const key = `${origin.id} ${dest.id}`;
-    const isSooner = ride.pickupAt < (journeys.get(key)?.next.pickupAt ?? Infinity);
-    if (isSooner) journeys.set(key, {origin, dest, next: ride});
+    if (at < (journeys.get(key)?.at ?? Infinity)) journeys.set(key, {origin, dest, leg, at});
   }
-  return [...journeys.values()].slice(0, SUGGESTED_ROUTES).flatMap(({origin, dest, next}) => {
-    const {timeZone} = routes.placeAt(next.leg.routeNo, next.leg.pickup);
-    const date = dayIn(new Date(next.pickupAt), timeZone);
-    const query = {origin: origin.id, dest: dest.id, date, seats: 1, sort: 'earliest'} as const;
-    const {fromCents} = findRides(view, {origin, dest}, query, 0).days[0]!;
+  return [...journeys.values()].slice(0, SUGGESTED_ROUTES).flatMap(({origin, dest, leg, at}) => {
+    const date = dayIn(new Date(at), leg.route.placeAt(leg.pickup).timeZone);
+    const days = {first: dayNumber(date), last: dayNumber(date)};
+    const {fromCents} = countDays(new Search(view, {origin, dest}, {seats: 1}), days)[0]!;
     return fromCents === null ? [] : [{origin, dest, date, fromCents}];
   });
 }

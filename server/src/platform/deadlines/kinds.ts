@@ -15,7 +15,6 @@ export interface DeadlinePayloads {
   end_thread: BookingId;
   finish_deletion: UserId;
   finish_suspension: UserId;
-  forget_old_fares: 'all';
   push_notice: NoticeId;
   retry_payouts: UserId;
   send_bulk_mail: MailId;

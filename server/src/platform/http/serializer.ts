@@ -5,7 +5,7 @@ import * as z from 'zod';
 const serializers = new WeakMap<z.ZodType, (data: unknown) => string>();
 
 /** Writes only the fields that a reply's schema names, so a wider row can't leak. */
-export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({schema}) => {
+function serializerOf(schema: z.ZodType) {
   let serialize = serializers.get(schema);
   if (!serialize) {
     // This target writes `nullable`, which compiles to a plain check; `anyOf` would run a validator.
@@ -13,4 +13,16 @@ export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({schema}
     serializers.set(schema, serialize);
   }
   return serialize;
-};
+}
+
+export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({schema}) =>
+  serializerOf(schema);
+
+/**
+ * For JSON that is kept and joined into replies. Each character of a fragment is one byte
+ * of UTF-8, so `Buffer.from(joined, 'latin1')` is a plain copy with nothing left to encode.
+ */
+export function jsonFragmentWriter<Shape extends z.ZodType>(schema: Shape) {
+  const serialize = serializerOf(schema);
+  return (data: z.infer<Shape>): string => Buffer.from(serialize(data)).toString('latin1');
+}

@@ -1,96 +1,66 @@
-import {shownRating, topRatedScore, YEARS, type Person} from '@carpool/core';
+import {personSchema, shownRating, topRatedScore} from '@carpool/core';
 import type {Geography} from '../../../geo/geography';
-import {campusId} from '../../members/schools/campuses';
-import {Lists, withRoom} from './lists';
+import {jsonFragmentWriter} from '../../../platform/http/serializer';
+import {campusId} from '../../members';
+import {withRoom} from './lists';
 import {Numbering} from './numbering';
+import type {DriverRow} from './queries';
 
-export type DriverRow = Person & {barred: boolean};
+// A school's part of the card is kept once for all its students.
+const SCHOOL_FIELDS = {school: true, schoolId: true} as const;
+const writePerson = jsonFragmentWriter(personSchema.omit(SCHOOL_FIELDS));
+const writeSchool = jsonFragmentWriter(personSchema.pick(SCHOOL_FIELDS));
 
-// A card is these numbers, then its texts. PostgreSQL's text can't hold the separator.
-const [TEXT_BYTES, YEAR, RATINGS, DRIVEN, RIDDEN, SAMPLE, SCHOOL, AVERAGE] = [
-  0, 1, 2, 3, 4, 5, 6, 7,
-];
-const [RATERS, DRIVER_AVERAGE, TEXT] = [9, 10, 12];
-const SEPARATOR = '\0';
+interface School {
+  schoolId: string;
+  school: string;
+  json?: string;
+  /** The version of the campuses that `json` was written for. */
+  version?: number;
+}
 
 /** The people who have open trips, by number. */
 export class Drivers {
   readonly numbers = new Numbering<string>();
-  readonly schools = new Numbering<string>();
   /** Above 0 for the suspended and the deleted, and during a search for whoever its viewer avoids. */
   hidden = new Uint8Array(0);
   readonly scores: number[] = [];
-  /** 0 with no ratings. */
-  readonly shownRatings: number[] = [];
-  schoolNos: Int32Array = new Int32Array(0);
+  readonly ratings: number[] = [];
+  readonly schools: School[] = [];
+  readonly ids: string[] = [];
+  private readonly cards: string[] = [];
   private tripCounts: Int32Array = new Int32Array(0);
-  private readonly cards = new Lists();
-  private readonly schoolRows: {id: string; name: string; version?: number}[] = [];
+  private readonly schoolsById = new Map<string, School>();
 
   constructor(private readonly geography: Geography) {}
 
   put(row: DriverRow): void {
-    const no = this.numbers.assign(row.id);
-    const schoolNo = this.schools.assign(row.schoolId);
-    this.schoolRows[schoolNo] ??= {
-      id: row.schoolId,
-      name: row.school,
-    };
-    this.makeRoom(no);
-    this.schoolNos[no] = schoolNo;
-    this.hidden[no] = Number(row.barred);
-    this.scores[no] = topRatedScore(row.ratingAvg, row.ratingCount);
-    this.shownRatings[no] = shownRating(row.ratingAvg);
-
-    const text = [row.id, row.name, row.photoUrl ?? ''].join(SEPARATOR);
-    const size = Buffer.byteLength(text);
-    this.cards.clear(no);
-    const at = this.cards.open(no, 0, TEXT + Math.ceil(size / 4));
-    const {words, bytes} = this.cards;
-    words[at + TEXT_BYTES] = size;
-    words[at + YEAR] = YEARS.indexOf(row.year);
-    words[at + RATINGS] = row.ratingCount;
-    words[at + DRIVEN] = row.ridesAsDriver;
-    words[at + RIDDEN] = row.ridesAsRider;
-    words[at + SAMPLE] = Number(row.isSample);
-    words[at + SCHOOL] = schoolNo;
-    bytes.writeDoubleLE(row.ratingAvg ?? 0, 4 * (at + AVERAGE));
-    words[at + RATERS] = row.driverRaters;
-    bytes.writeDoubleLE(row.driverRatingAvg ?? 0, 4 * (at + DRIVER_AVERAGE));
-    bytes.write(text, 4 * (at + TEXT));
+    const {id, schoolId, school} = row;
+    const no = this.numbers.assign(id);
+    if (no >= this.hidden.length) this.makeRoom(no);
+    if (!this.schoolsById.has(schoolId)) this.schoolsById.set(schoolId, {schoolId, school});
+    this.ids[no] = id;
+    this.schools[no] = this.schoolsById.get(schoolId)!;
+    this.hidden[no] = Number(row.isClosed);
+    this.scores[no] = topRatedScore(row.driverRatingAvg, row.driverRaters);
+    this.ratings[no] = shownRating(row.driverRatingAvg);
+    this.cards[no] = writePerson(row).slice(1);
   }
 
-  prefetch(nos: number[]): void {
-    this.cards.prefetch(nos);
-  }
-
-  card(no: number): Person {
-    const {words, bytes} = this.cards;
-    const at = this.cards.start(no);
-    const text = bytes.toString('utf8', 4 * (at + TEXT), 4 * (at + TEXT) + words[at + TEXT_BYTES]!);
-    const idEnd = text.indexOf(SEPARATOR);
-    const nameEnd = text.lastIndexOf(SEPARATOR);
-    const school = this.school(words[at + SCHOOL]!);
-    return {
-      id: text.slice(0, idEnd),
-      name: text.slice(idEnd + 1, nameEnd),
-      year: YEARS[words[at + YEAR]!]!,
-      school: school.name,
-      schoolId: school.id,
-      photoUrl: text.slice(nameEnd + 1) || null,
-      ratingAvg: bytes.readDoubleLE(4 * (at + AVERAGE)) || null,
-      ratingCount: words[at + RATINGS]!,
-      driverRatingAvg: bytes.readDoubleLE(4 * (at + DRIVER_AVERAGE)) || null,
-      driverRaters: words[at + RATERS]!,
-      ridesAsDriver: words[at + DRIVEN]!,
-      ridesAsRider: words[at + RIDDEN]!,
-      isSample: words[at + SAMPLE] === 1,
-    };
+  /** Renaming a school changes no student's row, so its name comes from the list of campuses. */
+  cardJson(no: number): string {
+    const school = this.schools[no]!;
+    if (school.version !== this.geography.version) {
+      school.version = this.geography.version;
+      school.school = this.geography.place(campusId(school.schoolId))?.name ?? school.school;
+      school.json = `${writeSchool(school).slice(0, -1)},`;
+    }
+    return school.json + this.cards[no]!;
   }
 
   /** Runs `look` with these people hidden too. */
   hiding<Result>(userIds: string[], look: () => Result): Result {
-    const nos = userIds.map(id => this.numbers.find(id)).filter(no => no !== undefined);
+    const nos = [...new Set(userIds)].flatMap(id => this.numbers.find(id) ?? []);
     for (const no of nos) this.hidden[no]!++;
     try {
       return look();
@@ -105,25 +75,13 @@ export class Drivers {
 
   dropIfIdle(no: number): void {
     if (this.tripCounts[no]! > 0) return;
-    this.numbers.release(this.card(no).id);
-    this.cards.clear(no);
-  }
-
-  /** Renaming a school changes no student's row, so its name comes from the list of campuses. */
-  private school(schoolNo: number) {
-    const school = this.schoolRows[schoolNo]!;
-    if (school.version !== this.geography.version) {
-      school.version = this.geography.version;
-      school.name = this.geography.place(campusId(school.id))?.name ?? school.name;
-    }
-    return school;
+    this.numbers.release(this.ids[no]!);
+    this.ids[no] = this.cards[no] = '';
   }
 
   private makeRoom(no: number): void {
-    if (no < this.hidden.length) return;
-    this.schoolNos = withRoom(this.schoolNos, no);
     this.tripCounts = withRoom(this.tripCounts, no);
-    const hidden = new Uint8Array(this.schoolNos.length);
+    const hidden = new Uint8Array(this.tripCounts.length);
     hidden.set(this.hidden);
     this.hidden = hidden;
   }

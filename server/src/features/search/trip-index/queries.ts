@@ -1,8 +1,17 @@
+import type {Luggage, Person, Place} from '@carpool/core';
 import {sql} from 'kysely';
-import {selectPeople} from '../../members/profiles/person';
+import {selectPeople} from '../../members';
 import type {Services} from '../../../platform/services';
-import type {DriverRow} from './drivers';
-import type {RouteRow} from './route-index';
+
+export type DriverRow = Person & {isClosed: boolean};
+
+export interface RouteRow {
+  id: number;
+  stopIds: string[];
+  stopMinutes: number[];
+  stopMiles: number[];
+  endPlaces: [Place, Place];
+}
 
 export interface TripSlot {
   id: string;
@@ -14,16 +23,25 @@ export interface OpenTrip extends TripSlot {
   driverId: string;
   priceCents: number;
   suggestedPriceCents: number;
+  partWayFares: boolean;
   seatsFree: number;
+  luggage: Luggage | null;
 }
 
-export interface News {
-  /** Which transactions this answer takes in: pass it to the next call. */
+/** A point in the database's history. */
+export interface Position {
+  /** Which transactions have committed. */
   snapshot: string;
+  /** Changes when PostgreSQL crashes or fails over. */
+  epoch: string | null;
+}
+
+export interface Changes extends Position {
   /** Where each changed trip was or is listed, with the trip itself if it is there now. */
   trips: (TripSlot & {now: OpenTrip | null})[] | null;
   userIds: string[] | null;
-  blocks: [blockerId: string, blockedId: string][] | null;
+  blocks: [viewerId: string, otherId: string][] | null;
+  bookings: {id: string; tripId: string; riderId: string}[] | null;
 }
 
 /** Past this many changes of one kind, a fresh copy is quicker than catching up. */
@@ -36,7 +54,8 @@ const slotColumns = (id: string, table: string) =>
 
 const OPEN_TRIPS = `
   select ${slotColumns('t.id', 't')}, t.driver_id as "driverId", t.price_cents as "priceCents",
-    t.suggested_price_cents as "suggestedPriceCents", t.seats_free as "seatsFree"
+    t.suggested_price_cents as "suggestedPriceCents", t.part_way_fares as "partWayFares",
+    t.seats_free as "seatsFree", t.luggage
   from trips t where t.status = 'open'`;
 
 // Transactions commit out of order, so "since" means those that the last snapshot couldn't see.
@@ -45,10 +64,13 @@ const UNSEEN = `(
   changed_in >= pg_snapshot_xmax($1) and changed_in < pg_snapshot_xmax(pg_current_snapshot())
   or changed_in = any(array(select pg_snapshot_xip($1))))`;
 
-const READ_NEWS = {
-  name: 'search-news',
+// The subquery hides the array's length, so that one plan serves every call.
+const VIEWERS = 'any((select $2::text[])::text[])';
+
+const READ_CHANGES = {
+  name: 'search-changes',
   text: `
-    select pg_current_snapshot()::text as snapshot,
+    select pg_current_snapshot()::text as snapshot, (select id from search_epoch) as epoch,
       (select json_agg(change) from (
         select ${slotColumns('c.trip_id', 'c')}, (
           select to_json(trip) from (${OPEN_TRIPS}
@@ -57,12 +79,17 @@ const READ_NEWS = {
         from trip_changes c where ${UNSEEN} limit ${MAX_CHANGES}) change) as trips,
       (select json_agg(user_id) from (
         select user_id from user_changes where ${UNSEEN} limit ${MAX_CHANGES}) change) as "userIds",
-      (select json_agg(array[blocker_id, blocked_id]) from blocks
-        where blocker_id = any((select $2::text[])::text[])
-          or blocked_id = any((select $2::text[])::text[])) as blocks`,
+      (select json_agg(array[one_id, other_id]) from blocked_pairs where one_id = ${VIEWERS}) as blocks,
+      (select json_agg(booking) from (
+        select id, trip_id as "tripId", rider_id as "riderId" from bookings
+        where rider_id = ${VIEWERS} and status in ('pending_payment', 'held', 'boarded')) booking) as bookings`,
 };
 
-const READ_SNAPSHOT = {name: 'search-snapshot', text: 'select pg_current_snapshot()::text as now'};
+const READ_POSITION = {
+  name: 'search-position',
+  text: `insert into search_epoch default values on conflict (is_only_row) do update set id = search_epoch.id
+    returning pg_current_snapshot()::text as snapshot, id as epoch`,
+};
 
 const READ_TRIPS = {
   name: 'search-open-trips',
@@ -70,13 +97,13 @@ const READ_TRIPS = {
     order by t.route_id, t.id limit ${TRIPS_PER_READ}`,
 };
 
-export async function readSnapshot({db}: Services): Promise<string> {
-  return (await db.prepared<{now: string}>(READ_SNAPSHOT, []))[0]!.now;
+export async function readPosition({db}: Services): Promise<Position> {
+  return (await db.prepared<Position>(READ_POSITION, []))[0]!;
 }
 
-/** What changed since a snapshot, and the blocks of those now searching, in one round trip. */
-export async function readNews({db}: Services, since: string, viewerIds: string[]) {
-  return (await db.prepared<News>(READ_NEWS, [since, viewerIds]))[0]!;
+/** What changed since a snapshot, and the blocks and seats of those now searching, in one round trip. */
+export async function readChanges({db}: Services, since: string, viewerIds: string[]) {
+  return (await db.prepared<Changes>(READ_CHANGES, [since, viewerIds]))[0]!;
 }
 
 export const readOpenTrips = ({db}: Services, after: Omit<TripSlot, 'departAt'>) =>
@@ -85,12 +112,12 @@ export const readOpenTrips = ({db}: Services, after: Omit<TripSlot, 'departAt'>)
 export const readRoutes = ({db}: Services, ids: number[]): Promise<RouteRow[]> =>
   db
     .selectFrom('routes')
-    .select(['id', 'stopIds', 'stopMinutes', 'endPlaces'])
+    .select(['id', 'stopIds', 'stopMinutes', 'stopMiles', 'endPlaces'])
     .where('id', '=', sql<number>`any(${ids})`)
     .execute();
 
 export const readDrivers = ({db}: Services, ids: string[]): Promise<DriverRow[]> =>
   selectPeople(db)
-    .select(sql<boolean>`coalesce(suspended_at, deleted_at) is not null`.as('barred'))
+    .select('users.isClosed')
     .where('users.id', '=', sql<string>`any(${ids})`)
     .execute();

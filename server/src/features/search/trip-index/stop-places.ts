@@ -1,37 +1,48 @@
-import type {Place} from '@carpool/core';
+import {CLOSE_MILES, type Place} from '@carpool/core';
+import {LRUCache} from 'lru-cache';
 import type {Geography} from '../../../geo/geography';
-import {NEAR_MILES, toGap} from '../best-pair';
+import {straightMiles} from '../../../geo/roads/distance';
+import {FAR, toGap} from '../ride';
 import {Numbering} from './numbering';
 
-const BANDS_PER_DEGREE = 3;
+const STRIPS_PER_DEGREE = 3;
+const CACHED_NEIGHBOURS = 4_000_000;
 
-/** Where some places lie, as a bit for each strip of the map. The strips repeat after 32. */
-export interface Bands {
+/** Roughly where some places lie: a bit for each strip of the map. The strips repeat after 32. */
+export interface MapMask {
   latitudes: number;
   longitudes: number;
 }
 
-const bandsOf = (place?: Place): Bands => ({
-  latitudes: 1 << Math.floor((place?.lat ?? 0) * BANDS_PER_DEGREE),
-  longitudes: 1 << Math.floor((place?.lng ?? 0) * BANDS_PER_DEGREE),
+export const EVERYWHERE: MapMask = {latitudes: -1, longitudes: -1};
+
+const maskOf = ({lat, lng}: Place): MapMask => ({
+  latitudes: 1 << Math.floor(lat * STRIPS_PER_DEGREE),
+  longitudes: 1 << Math.floor(lng * STRIPS_PER_DEGREE),
 });
 
-export interface Surroundings {
+/** The stops within the longest reach of a place. */
+export interface Neighbours {
   /** Place numbers and their gaps, in turn, nearest first. */
   gaps: Int32Array;
   timeZones: string[];
-  bands: Bands;
+  /** How many places had a number when this was last known to be whole. */
+  placeCount: number;
 }
 
-/** Numbers for places, and the places near each one that has been searched from or to. */
+/** The places where routes stop, by number, and their distances from the places searched for. */
 export class StopPlaces {
-  count = 0;
   private readonly numbers = new Numbering<string>();
+  private readonly ids: string[] = [];
   private readonly places: (Place | undefined)[] = [];
-  private readonly surroundings = new Map<string, Surroundings>();
-  private readonly zones = new Numbering<string>();
-  private readonly zoneNos: number[] = [];
-  private readonly firstBands: Bands[] = [];
+  /** Two a place. A campus that is moved keeps its first, which its routes were filed under. */
+  private readonly masks: number[] = [];
+  /** Two a place: from the origin and to the destination. `FAR` between searches. */
+  private gaps = new Uint16Array(0);
+  private readonly neighbours = new LRUCache<string, Neighbours>({
+    maxSize: CACHED_NEIGHBOURS,
+    sizeCalculation: ({gaps}) => gaps.length + 100,
+  });
   private version: number;
 
   constructor(private readonly geography: Geography) {
@@ -41,8 +52,13 @@ export class StopPlaces {
   /** `stored` stands in for a campus that is no longer listed. */
   numberOf(id: string, stored?: Place): number {
     const no = this.numbers.assign(id);
-    if (!this.places[no]) this.store(no, this.geography.place(id) ?? stored);
-    this.count = this.places.length;
+    const place = (this.places[no] ??= this.geography.place(id) ?? stored);
+    if (no === this.ids.length) {
+      const {latitudes, longitudes} = place ? maskOf(place) : EVERYWHERE;
+      this.ids.push(id);
+      this.masks.push(latitudes, longitudes);
+      if (this.gaps.length <= 2 * no) this.gaps = new Uint16Array(4 * no + 2).fill(FAR);
+    }
     return no;
   }
 
@@ -51,47 +67,83 @@ export class StopPlaces {
     return this.places[no]!;
   }
 
-  zoneNo(no: number): number {
-    return this.zoneNos[no]!;
+  addToMask(mask: MapMask, no: number): void {
+    mask.latitudes |= this.masks[2 * no]!;
+    mask.longitudes |= this.masks[2 * no + 1]!;
   }
 
-  /** A campus that is moved keeps its first bands, which the routes through it were filed under. */
-  bands(no: number): Bands {
-    return this.firstBands[no]!;
+  gapFromOrigin(no: number): number {
+    return this.gaps[2 * no]!;
   }
 
-  around(centre: Place): Surroundings {
+  gapToDest(no: number): number {
+    return this.gaps[2 * no + 1]!;
+  }
+
+  /** Runs `look` while the places within reach know their gaps. */
+  withGaps<Result>(
+    origin: Neighbours,
+    dest: Neighbours | undefined,
+    reach: number,
+    look: () => Result,
+  ) {
+    const write = (isSet: boolean) =>
+      [origin, dest].forEach((near, side) => {
+        const [all, some] = [this.gaps, near?.gaps ?? NONE];
+        for (let at = 0; at < some.length && some[at + 1]! <= reach; at += 2) {
+          all[2 * some[at]! + side] = isSet ? some[at + 1]! : FAR;
+        }
+      });
+    write(true);
+    try {
+      return look();
+    } finally {
+      write(false);
+    }
+  }
+
+  withDestination<Result>(no: number, look: () => Result): Result {
+    this.gaps[2 * no + 1] = 0;
+    try {
+      return look();
+    } finally {
+      this.gaps[2 * no + 1] = FAR;
+    }
+  }
+
+  around(centre: Place): Neighbours {
     if (this.version !== this.geography.version) this.followCampuses();
-    let near = this.surroundings.get(centre.id);
-    if (!near) {
-      const nearby = this.geography.placesWithin(centre, NEAR_MILES);
+    let near = this.neighbours.get(centre.id);
+    if (!near || this.hasNewStop(centre, near)) {
+      const stops = this.geography
+        .placesWithin(centre, CLOSE_MILES)
+        .filter(({place}) => this.numbers.find(place.id) !== undefined);
       near = {
         gaps: Int32Array.from(
-          nearby.flatMap(({place, miles}) => [this.numberOf(place.id), toGap(miles)]),
+          stops.flatMap(({place, miles}) => [this.numbers.find(place.id)!, toGap(miles)]),
         ),
-        timeZones: [...new Set(nearby.map(({place}) => place.timeZone))],
-        bands: {latitudes: 0, longitudes: 0},
+        timeZones: [...new Set([centre.timeZone, ...stops.map(({place}) => place.timeZone)])],
+        placeCount: this.ids.length,
       };
-      for (let at = 0; at < near.gaps.length; at += 2) {
-        near.bands.latitudes |= this.bands(near.gaps[at]!).latitudes;
-        near.bands.longitudes |= this.bands(near.gaps[at]!).longitudes;
-      }
-      this.surroundings.set(centre.id, near);
+      this.neighbours.set(centre.id, near);
     }
     return near;
   }
 
-  private store(no: number, place: Place | undefined): void {
-    this.places[no] = place;
-    this.firstBands[no] ??= bandsOf(place);
-    this.zoneNos[no] = this.zones.assign(place?.timeZone ?? '');
+  /** No road is shorter than the straight line, and the extra mile covers rounding. */
+  private hasNewStop(centre: Place, near: Neighbours): boolean {
+    for (; near.placeCount < this.ids.length; near.placeCount++) {
+      const place = this.places[near.placeCount];
+      if (place && straightMiles(centre, place) <= CLOSE_MILES + 1) return true;
+    }
+    return false;
   }
 
   private followCampuses(): void {
     this.version = this.geography.version;
-    this.surroundings.clear();
-    this.places.forEach((place, no) => {
-      if (place) this.store(no, this.geography.place(place.id) ?? place);
-    });
+    this.neighbours.clear();
+    this.ids.forEach((id, no) => (this.places[no] = this.geography.place(id) ?? this.places[no]));
   }
 }
+
+const NONE = new Int32Array(0);

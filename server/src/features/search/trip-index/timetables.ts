@@ -1,72 +1,58 @@
-import {MINUTE} from '@carpool/core';
+import {LUGGAGE, MINUTE, type Luggage} from '@carpool/core';
+import type {Trip} from '../ride';
 import {Lists} from './lists';
-import {RunningTimes, slotAround} from './running-times';
+import type {OpenTrips} from './open-trips';
+import type {OpenTrip} from './queries';
+import {RoutesByTime, slotAround} from './routes-by-time';
 
-export interface ListedTrip {
-  id: string;
-  /** Milliseconds since 1970. */
-  departAt: number;
-  driverNo: number;
-  priceCents: number;
-  seatsFree: number;
-  goodPrice: boolean;
-}
+/** A trip is this many words, and its row is the index of the first. */
+const ROW = 4;
 
-const [MINUTES, MILLISECONDS, DRIVER, OFFER] = [0, 1, 2, 3];
-/** A row is named by the index of its first word, so the next row is this much further on. */
-export const ROW = 4;
-const [PRICE_SHIFT, SEATS_SHIFT] = [4, 1];
+const field = (word: number, shift: number, bits: number) => ({
+  word,
+  shift,
+  mask: -1 >>> (32 - bits),
+});
+type Field = ReturnType<typeof field>;
+
+const MINUTES = field(0, 0, 31);
+const MILLISECONDS = field(1, 0, 16);
+const SUGGESTED_PRICE = field(1, 16, 15);
+const DRIVER = field(2, 0, 31);
+const PRICE = field(3, 0, 15);
+const SEATS_FREE = field(3, 15, 3);
+const PART_WAY_FARES = field(3, 18, 1);
+const LUGGAGE_SIZE = field(3, 19, 2);
+const LUGGAGE_SIZES = [null, ...LUGGAGE];
+
+const read = (words: Int32Array, row: number, {word, shift, mask}: Field) =>
+  (words[row + word]! >> shift) & mask;
+
+const departureOf = (words: Int32Array, row: number) =>
+  read(words, row, MINUTES) * MINUTE + read(words, row, MILLISECONDS);
 
 /** Each route's open trips in order of departure. Ids lie apart, since few rows need theirs. */
 export class Timetables {
-  readonly running = new RunningTimes();
-  private readonly rows = new Lists();
+  readonly byTime = new RoutesByTime();
+  readonly rows = new Lists();
   private readonly ids = new Lists();
 
   count(routeNo: number): number {
     return this.rows.length(routeNo) / ROW;
   }
 
-  prefetch(routeNos: number[]): void {
-    this.rows.prefetch(routeNos);
-  }
-
-  /** Just past the route's last row. */
-  end(routeNo: number): number {
-    return this.rows.start(routeNo) + this.rows.length(routeNo);
-  }
-
-  /** The route's first row that departs at or after an instant, or its `end`. */
+  /** The route's first row that departs at or after an instant, or the end of its rows. */
   firstFrom(routeNo: number, instant: number): number {
+    const {words} = this.rows;
     const start = this.rows.start(routeNo);
     let low = 0;
     let high = this.rows.length(routeNo) >> 2;
     while (low < high) {
       const middle = (low + high) >> 1;
-      if (this.departAt(start + middle * ROW) < instant) low = middle + 1;
+      if (departureOf(words, start + middle * ROW) < instant) low = middle + 1;
       else high = middle;
     }
     return start + low * ROW;
-  }
-
-  departAt(row: number): number {
-    return this.rows.words[row + MINUTES]! * MINUTE + this.rows.words[row + MILLISECONDS]!;
-  }
-
-  driverNo(row: number): number {
-    return this.rows.words[row + DRIVER]!;
-  }
-
-  priceCents(row: number): number {
-    return this.rows.words[row + OFFER]! >> PRICE_SHIFT;
-  }
-
-  seatsFree(row: number): number {
-    return (this.rows.words[row + OFFER]! >> SEATS_SHIFT) & 0b111;
-  }
-
-  goodPrice(row: number): boolean {
-    return (this.rows.words[row + OFFER]! & 1) === 1;
   }
 
   id(routeNo: number, row: number): string {
@@ -75,18 +61,23 @@ export class Timetables {
     return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
   }
 
-  add(routeNo: number, trip: ListedTrip): void {
+  add(routeNo: number, driverNo: number, trip: OpenTrip): void {
     const offset = this.firstFrom(routeNo, trip.departAt) - this.rows.start(routeNo);
     const row = this.rows.open(routeNo, offset, ROW);
-    const {words} = this.rows;
-    words[row + MINUTES] = Math.trunc(trip.departAt / MINUTE);
-    words[row + MILLISECONDS] = trip.departAt % MINUTE;
-    words[row + DRIVER] = trip.driverNo;
-    words[row + OFFER] =
-      (trip.priceCents << PRICE_SHIFT) | (trip.seatsFree << SEATS_SHIFT) | Number(trip.goodPrice);
+    const words = this.rows.words.fill(0, row, row + ROW);
+    const write = ({word, shift, mask}: Field, value: number) =>
+      (words[row + word]! |= (value & mask) << shift);
+    write(MINUTES, trip.departAt / MINUTE);
+    write(MILLISECONDS, trip.departAt % MINUTE);
+    write(SUGGESTED_PRICE, trip.suggestedPriceCents);
+    write(DRIVER, driverNo);
+    write(PRICE, trip.priceCents);
+    write(SEATS_FREE, trip.seatsFree);
+    write(PART_WAY_FARES, Number(trip.partWayFares));
+    write(LUGGAGE_SIZE, LUGGAGE_SIZES.indexOf(trip.luggage));
     const idAt = this.ids.open(routeNo, offset, ROW);
     this.ids.bytes.write(trip.id.replaceAll('-', ''), 4 * idAt, 'hex');
-    this.running.set(routeNo, trip.departAt, true);
+    this.byTime.set(routeNo, trip.departAt, true);
   }
 
   /** Gives the removed trip's driver, or undefined if it wasn't listed at that time. */
@@ -94,14 +85,105 @@ export class Timetables {
     const end = this.firstFrom(routeNo, departAt + 1);
     for (let row = this.firstFrom(routeNo, departAt); row < end; row += ROW) {
       if (this.id(routeNo, row) !== id) continue;
-      const [driverNo, offset] = [this.driverNo(row), row - this.rows.start(routeNo)];
+      const [driverNo, offset] = [
+        read(this.rows.words, row, DRIVER),
+        row - this.rows.start(routeNo),
+      ];
       this.rows.remove(routeNo, offset, ROW);
       this.ids.remove(routeNo, offset, ROW);
       const {from, until} = slotAround(departAt);
       const othersRemain = this.firstFrom(routeNo, from) < this.firstFrom(routeNo, until);
-      this.running.set(routeNo, departAt, othersRemain);
+      this.byTime.set(routeNo, departAt, othersRemain);
       return driverNo;
     }
     return undefined;
+  }
+}
+
+/** A cursor over a route's trips, which starts before the first. */
+export interface IndexedTrip extends Trip {
+  readonly id: string;
+  readonly suggestedPriceCents: number;
+  readonly driverId: string;
+  /** What "Top rated" sorts by. */
+  readonly driverScore: number;
+  /** The driver's card, as a fragment of a reply. */
+  readonly driverJson: string;
+  /** Moves to the next trip, if there is one. */
+  next(): boolean;
+  /** A cursor that stays on this trip. */
+  copy(): IndexedTrip;
+}
+
+export class TripCursor implements IndexedTrip {
+  private readonly words: Int32Array;
+  private readonly end: number;
+  private row: number;
+  private knownId: string | undefined = undefined;
+
+  constructor(
+    private readonly open: OpenTrips,
+    private readonly routeNo: number,
+    firstRow: number,
+    private readonly until: number,
+  ) {
+    const {rows} = open.timetables;
+    this.words = rows.words;
+    this.end = rows.start(routeNo) + rows.length(routeNo);
+    this.row = firstRow - ROW;
+  }
+
+  next(): boolean {
+    const {hidden} = this.open.drivers;
+    this.knownId = undefined;
+    while ((this.row += ROW) < this.end && this.departAt < this.until) {
+      if (hidden[this.read(DRIVER)] === 0 && this.seatsFree > 0) return true;
+    }
+    return false;
+  }
+
+  copy(): TripCursor {
+    return new TripCursor(this.open, this.routeNo, this.row + ROW, 0);
+  }
+
+  get id(): string {
+    return (this.knownId ??= this.open.timetables.id(this.routeNo, this.row));
+  }
+  get departAt(): number {
+    return departureOf(this.words, this.row);
+  }
+  get priceCents(): number {
+    return this.read(PRICE);
+  }
+  get suggestedPriceCents(): number {
+    return this.read(SUGGESTED_PRICE);
+  }
+  get partWayFares(): boolean {
+    return this.read(PART_WAY_FARES) === 1;
+  }
+  get seatsFree(): number {
+    return this.read(SEATS_FREE);
+  }
+  get luggage(): Luggage | null {
+    return LUGGAGE_SIZES[this.read(LUGGAGE_SIZE)]!;
+  }
+  get driverId(): string {
+    return this.open.drivers.ids[this.read(DRIVER)]!;
+  }
+  get driverSchoolId(): string {
+    return this.open.drivers.schools[this.read(DRIVER)]!.schoolId;
+  }
+  get driverRating(): number {
+    return this.open.drivers.ratings[this.read(DRIVER)]!;
+  }
+  get driverScore(): number {
+    return this.open.drivers.scores[this.read(DRIVER)]!;
+  }
+  get driverJson(): string {
+    return this.open.drivers.cardJson(this.read(DRIVER));
+  }
+
+  private read(field: Field): number {
+    return read(this.words, this.row, field);
   }
 }

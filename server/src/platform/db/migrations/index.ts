@@ -20,6 +20,7 @@ import driverRating from './023-driver-rating';
 import outbox from './024-outbox';
 import rideStates from './025-ride-states';
 import idempotency from './026-idempotency';
+import searchAndFares from './027-search-and-fares';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -45,4 +46,5 @@ export const migrations: Record<string, string> = {
   '024-outbox': outbox,
   '025-ride-states': rideStates,
   '026-idempotency': idempotency,
+  '027-search-and-fares': searchAndFares,
 };

@@ -1,4 +1,4 @@
-import {HOUR} from '@carpool/core';
+import {DAY, HOUR} from '@carpool/core';
 import {withRoom} from './lists';
 import {bitOf, blockOf, type RouteChoice} from './route-numbers';
 
@@ -8,6 +8,8 @@ export interface Period {
 }
 
 const SLOT = 12 * HOUR;
+/** Nearly every route runs at some time in a longer one. */
+const LONGEST_USEFUL_PERIOD = 40 * DAY;
 const slotOf = (instant: number) => Math.floor(instant / SLOT);
 
 /** The half day that an instant lies in. */
@@ -17,7 +19,7 @@ export const slotAround = (instant: number): Period => ({
 });
 
 /** Which routes have a departure in each half day, so that a search need not read the idle ones. */
-export class RunningTimes {
+export class RoutesByTime {
   /** A word for each block of routes. */
   private readonly slots = new Map<number, {words: Int32Array; routeCount: number}>();
 
@@ -34,6 +36,7 @@ export class RunningTimes {
 
   /** Chooses every route that has a departure in the period, and few others. */
   during({from, until}: Period): RouteChoice {
+    if (until - from > LONGEST_USEFUL_PERIOD) return () => -1;
     const slots: Int32Array[] = [];
     for (let no = slotOf(from); no <= slotOf(until - 1); no++) {
       const slot = this.slots.get(no);

@@ -18,11 +18,11 @@ const trips = fc.uniqueArray(
 );
 
 it('keeps the routes that run in a period, and none that is over half a day from it', () => {
-  const offer = {driverNo: 0, priceCents: 2000, seatsFree: 1, goodPrice: false};
+  const offer = {priceCents: 2000, seatsFree: 1, luggage: null};
   fc.assert(
     fc.property(trips, instants, fc.integer({min: 1, max: 8}), (all, from, days) => {
       const timetables = new Timetables();
-      for (const trip of all) timetables.add(trip.routeNo, {...trip, ...offer});
+      for (const trip of all) timetables.add(trip.routeNo, 0, {...trip, ...offer});
       for (const {routeNo, id, departAt, isRemoved} of all) {
         if (isRemoved) timetables.remove(routeNo, id, departAt);
       }
@@ -32,7 +32,7 @@ it('keeps the routes that run in a period, and none that is over half a day from
           .filter(trip => !trip.isRemoved)
           .filter(({departAt}) => departAt >= from - slack && departAt < until + slack)
           .map(({routeNo}) => routeNo);
-      const choose = timetables.running.during({from, until});
+      const choose = timetables.byTime.during({from, until});
       const kept = ROUTE_NOS.filter(no => choose(blockOf(no)) & bitOf(no));
       expect(kept).toEqual(expect.arrayContaining(runningWithin(0)));
       expect(runningWithin(DAY / 2)).toEqual(expect.arrayContaining(kept));

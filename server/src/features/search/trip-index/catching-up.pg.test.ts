@@ -76,6 +76,20 @@ it('loses no change when catching up fails part-way', async () => {
   expect(await prices()).toEqual([2000, 4000]);
 });
 
+it('catches up after its connections drop, without reading every trip again', async () => {
+  await search();
+  vi.spyOn(world.services.log, 'warn').mockImplementation(() => undefined);
+  const prepared = vi.spyOn(db, 'prepared');
+  await sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()`.execute(db);
+  await expect.poll(async () => (await rider.get('/me')).status).toBe(200);
+  await reprice(db, trip.id, 2000);
+  expect(await prices()).toEqual([2000]);
+  const statements = prepared.mock.calls.map(([{name}]) => name);
+  expect(statements).toContain('search-changes');
+  expect(statements).not.toContain('search-open-trips');
+});
+
 it('reads everything afresh after more changes than one catch-up takes', async () => {
   await search();
   await sql`

@@ -1,13 +1,13 @@
+import type {Reach} from '../ride';
 import {Lists, withRoom} from './lists';
 import {bitOf, BLOCK, blockOf, type RouteChoice} from './route-numbers';
-import type {Bands, StopPlaces, Surroundings} from './stop-places';
+import {EVERYWHERE, type MapMask, type Neighbours, type StopPlaces} from './stop-places';
 
-// An entry holds one block's routes that stop at a place, and the bands that they go on to.
+// An entry holds one block's routes that stop at a place, and a mask of where they go on to.
 const [BLOCK_NO, ROUTES, LATITUDES, LONGITUDES, ENTRY] = [0, 1, 2, 3, 4];
-const EVERYWHERE: Bands = {latitudes: -1, longitudes: -1};
 
 /** Which routes stop at each place. A route is one bit, so a search takes a block at a time. */
-export class Calls {
+export class RoutesByStop {
   private readonly entries = new Lists();
   /** By block. Every look-up leaves it clear. */
   private marks: Int32Array = new Int32Array(0);
@@ -16,20 +16,19 @@ export class Calls {
 
   add(routeNo: number, placeNos: number[]): void {
     this.marks = withRoom(this.marks, blockOf(routeNo));
-    let [latitudes, longitudes] = [0, 0];
+    const onward = {latitudes: 0, longitudes: 0};
     for (const placeNo of placeNos.toReversed()) {
       const entry = this.find(placeNo, routeNo) ?? this.open(placeNo, routeNo);
       const {words} = this.entries;
       words[entry + ROUTES]! |= bitOf(routeNo);
-      words[entry + LATITUDES]! |= latitudes;
-      words[entry + LONGITUDES]! |= longitudes;
-      latitudes |= this.places.bands(placeNo).latitudes;
-      longitudes |= this.places.bands(placeNo).longitudes;
+      words[entry + LATITUDES]! |= onward.latitudes;
+      words[entry + LONGITUDES]! |= onward.longitudes;
+      this.places.addToMask(onward, placeNo);
     }
   }
 
-  /** An entry keeps the bands of routes that have gone, which can only add candidates. */
-  drop(routeNo: number, placeNos: number[]): void {
+  /** An entry keeps the mask of routes that have gone, which can only add candidates. */
+  drop(routeNo: number, placeNos: Iterable<number>): void {
     const {entries} = this;
     for (const placeNo of new Set(placeNos)) {
       const entry = this.find(placeNo, routeNo)!;
@@ -39,18 +38,23 @@ export class Calls {
   }
 
   /** Every chosen route that stops near the origin and later near the destination, and a few others. */
-  between(origin: Surroundings, dest: Surroundings, maxGap: number, choose: RouteChoice): number[] {
-    this.mark(origin, maxGap, dest.bands);
-    return this.takeMarked(dest, maxGap, choose);
+  between(origin: Neighbours, dest: Neighbours, reach: Reach, choose: RouteChoice): number[] {
+    const towards = {latitudes: 0, longitudes: 0};
+    const {gaps} = dest;
+    for (let at = 0; at < gaps.length && gaps[at + 1]! <= reach.dropoff; at += 2) {
+      this.places.addToMask(towards, gaps[at]!);
+    }
+    this.mark(origin, reach.pickup, towards);
+    return this.takeMarked(dest, reach.dropoff, choose);
   }
 
   /** Every route that stops near a place and goes on from there. */
-  leaving(origin: Surroundings): number[] {
-    this.mark(origin, Infinity, EVERYWHERE);
-    return this.takeMarked(origin, Infinity, () => -1);
+  leaving(origin: Neighbours, reach: number): number[] {
+    this.mark(origin, reach, EVERYWHERE);
+    return this.takeMarked(origin, reach, () => -1);
   }
 
-  private mark({gaps}: Surroundings, maxGap: number, {latitudes, longitudes}: Bands): void {
+  private mark({gaps}: Neighbours, maxGap: number, {latitudes, longitudes}: MapMask): void {
     const {entries, marks} = this;
     const {words} = entries;
     for (let at = 0; at < gaps.length && gaps[at + 1]! <= maxGap; at += 2) {
@@ -67,7 +71,7 @@ export class Calls {
     }
   }
 
-  private takeMarked({gaps}: Surroundings, maxGap: number, choose: RouteChoice): number[] {
+  private takeMarked({gaps}: Neighbours, maxGap: number, choose: RouteChoice): number[] {
     const {entries, marks} = this;
     const {words} = entries;
     const routeNos: number[] = [];

@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
-import {Calls} from './calls';
+import {RoutesByStop} from './routes-by-stop';
 import {bitOf} from './route-numbers';
 
 const PLACES = 30;
-const bands = placeNo => ({latitudes: 1 << placeNo, longitudes: 1 << (placeNo * 7)});
-const only = placeNo => ({gaps: Int32Array.of(placeNo, 0), bands: bands(placeNo)});
+function addToMask(mask, placeNo) {
+  mask.latitudes |= 1 << placeNo;
+  mask.longitudes |= 1 << (placeNo * 7);
+}
+const only = placeNo => ({gaps: Int32Array.of(placeNo, 0)});
 const place = fc.nat(PLACES - 1);
 const routes = fc.array(
   fc.record({stops: fc.uniqueArray(place, {minLength: 2}), isDropped: fc.boolean()}),
@@ -15,9 +18,9 @@ const routes = fc.array(
 it('finds each chosen route that joins two places once, and no dropped or unrelated one', () => {
   fc.assert(
     fc.property(routes, fc.array(fc.tuple(place, place)), fc.integer(), (all, journeys, chosen) => {
-      const calls = new Calls({bands});
-      all.forEach(({stops}, no) => calls.add(no, stops));
-      all.forEach(({stops, isDropped}, no) => isDropped && calls.drop(no, stops));
+      const byStop = new RoutesByStop({addToMask});
+      all.forEach(({stops}, no) => byStop.add(no, stops));
+      all.forEach(({stops, isDropped}, no) => isDropped && byStop.drop(no, stops));
       for (const [from, to] of journeys) {
         const stopAtBoth = [...all.keys()].filter(
           no =>
@@ -29,7 +32,7 @@ it('finds each chosen route that joins two places once, and no dropped or unrela
         const inOrder = stopAtBoth.filter(
           no => all[no].stops.indexOf(from) < all[no].stops.indexOf(to),
         );
-        const found = calls.between(only(from), only(to), 0, () => chosen);
+        const found = byStop.between(only(from), only(to), {pickup: 0, dropoff: 0}, () => chosen);
         expect(found).toEqual(expect.arrayContaining(inOrder));
         expect(stopAtBoth).toEqual(expect.arrayContaining(found));
         expect(new Set(found).size).toBe(found.length);

@@ -1,0 +1,45 @@
+import {DAY, fareFor, MAX_POSTING_LEAD, type DayCount} from '@carpool/core';
+import {localDay, type Days, type LocalDay} from './local-days';
+import type {Leg, Trip} from './ride';
+import type {Search} from './search';
+
+/** How many rides each day has, its lowest fare, and how many the filters hide. */
+export class DayCounts {
+  readonly days: DayCount[] = [];
+  private readonly first: number;
+
+  constructor({first, last}: Days) {
+    this.first = first;
+    for (let day = localDay(first, 'UTC'); day.number <= last; day = day.next) {
+      this.days.push({date: day.date, count: 0, fromCents: null, hiddenByFilters: 0});
+    }
+  }
+
+  on(day: number): DayCount {
+    return this.days[day - this.first]!;
+  }
+
+  add(trip: Trip, leg: Leg, day: LocalDay, passes: boolean): void {
+    const counts = this.on(day.number);
+    if (!passes) return void counts.hiddenByFilters++;
+    const fare = fareFor(trip, leg);
+    counts.count++;
+    if (counts.fromCents === null || fare < counts.fromCents) counts.fromCents = fare;
+  }
+}
+
+export function countDays(search: Search, days: Days): DayCount[] {
+  const counts = new DayCounts(days);
+  search.eachRide(search.matchingLegs(days), days, counts.add.bind(counts));
+  return counts.days;
+}
+
+/** The first date from a day on that has a match, as far ahead as trips can be posted. */
+export function firstDateWithRide(search: Search, first: number): string | null {
+  const days = {first, last: first + MAX_POSTING_LEAD / DAY};
+  let soonest: LocalDay | undefined;
+  search.eachRide(search.matchingLegs(days), days, (_trip, _leg, day, passes) => {
+    if (passes && (!soonest || day.number < soonest.number)) soonest = day;
+  });
+  return soonest?.date ?? null;
+}

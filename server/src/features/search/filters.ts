@@ -1,0 +1,46 @@
+import {fareFor, hasRoomFor, HOUR, TIMES_OF_DAY, type SearchFilters} from '@carpool/core';
+import {localDay, type LocalDay} from './local-days';
+import {dropoffAt, pickupAt, type Leg, type Trip} from './ride';
+
+/** Whether to keep a ride. `day` is the day of its pickup, at that stop. */
+export type Filter = (trip: Trip, leg: Leg, day: LocalDay) => boolean;
+
+interface Rider {
+  schoolId: string;
+}
+
+type Wanted = Required<SearchFilters>;
+
+const FILTERS: {[Name in keyof Wanted]: (wanted: Wanted[Name], rider: Rider) => Filter} = {
+  timeOfDay(part) {
+    const [from, until] = TIMES_OF_DAY[part];
+    return (trip, leg, day) =>
+      pickupAt(trip, leg) >= day.at(from * HOUR) && pickupAt(trip, leg) < day.at(until * HOUR);
+  },
+  arriveBy(clockTime) {
+    const time = Date.parse(`1970-01-01T${clockTime}Z`);
+    return (trip, leg, day) => {
+      const {timeZone} = leg.route.placeAt(leg.dropoff);
+      return dropoffAt(trip, leg) <= localDay(day.number, timeZone).at(time);
+    };
+  },
+  maxPriceCents: limit => (trip, leg) => fareFor(trip, leg) <= limit,
+  minRating: stars => trip => trip.driverRating >= stars,
+  mySchool: (_on, rider) => trip => trip.driverSchoolId === rider.schoolId,
+  startsAtOrigin: () => (_trip, leg) => leg.pickup === 0,
+  luggage: size => trip => hasRoomFor(trip.luggage, size),
+};
+
+const NAMES = Object.keys(FILTERS) as (keyof Wanted)[];
+
+/** The filters that are on. */
+export function filtersFor(wanted: SearchFilters, rider: Rider): Filter[] {
+  const build = <Name extends keyof Wanted>(name: Name) =>
+    FILTERS[name](wanted[name] as Wanted[Name], rider);
+  return NAMES.filter(name => wanted[name] !== undefined && wanted[name] !== false).map(build);
+}
+
+export function passesAll(filters: Filter[], trip: Trip, leg: Leg, day: LocalDay): boolean {
+  for (let at = 0; at < filters.length; at++) if (!filters[at]!(trip, leg, day)) return false;
+  return true;
+}

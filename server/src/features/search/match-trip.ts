@@ -1,0 +1,65 @@
+import {
+  CLOSE_MILES,
+  dayIn,
+  fareFor,
+  NEAR_MILES,
+  pickupStops,
+  type Place,
+  type SearchFilters,
+} from '@carpool/core';
+import type {Geography, RouteStop} from '../../geo/geography';
+import {filtersFor, passesAll} from './filters';
+import {dayNumber, localDay} from './local-days';
+import {closeLeg, isClose, matchingLeg, maxTotalGap} from './matching';
+import {FAR, toGap, toMiles, type Journey, type Leg, type Route, type Trip} from './ride';
+
+// Search's rule and filters, for one trip that is already at hand. Whether the trip is open and
+// who is blocked or suspended are the caller's to check.
+
+/** Where a rider would join and leave these stops. It is the same for all who ask for the journey. */
+export function legFor(
+  geography: Geography,
+  stops: RouteStop[],
+  journey: Journey,
+): Leg | undefined {
+  const gapsAround = (centre: Place, reach: number) => {
+    const near = geography.placesWithin(centre, reach);
+    const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
+    return (stop: number) => gaps.get(stops[stop]!.place.id) ?? FAR;
+  };
+  const route = (reach: number): Route => ({
+    stopCount: stops.length,
+    pickupCount: pickupStops(stops).length,
+    placeAt: stop => stops[stop]!.place,
+    minutesTo: stop => stops[stop]!.minutes,
+    milesTo: stop => stops[stop]!.miles,
+    gapFromOrigin: gapsAround(journey.origin, reach),
+    gapToDest: gapsAround(journey.dest, reach),
+  });
+  const maxTotal = maxTotalGap(journey);
+  return matchingLeg(route(NEAR_MILES), maxTotal) ?? closeLeg(route(CLOSE_MILES), maxTotal);
+}
+
+export interface SavedSearch extends SearchFilters {
+  date: string;
+  lastDate?: string;
+  seats: number;
+}
+
+/** The ride that a rider's search would list on that leg of a trip, as a match or a close ride. */
+export function rideFor(trip: Trip, leg: Leg, wanted: SavedSearch, rider: {schoolId: string}) {
+  const stop = (at: number, after: number, gap: number) => ({
+    place: leg.route.placeAt(at),
+    at: new Date(trip.departAt + after),
+    milesAway: toMiles(gap),
+  });
+  const pickup = stop(leg.pickup, leg.toPickup, leg.pickupGap);
+  const dropoff = stop(leg.dropoff, leg.toDropoff, leg.dropoffGap);
+  const date = dayIn(pickup.at, pickup.place.timeZone);
+  if (date < wanted.date || date > (wanted.lastDate ?? wanted.date)) return undefined;
+  const day = localDay(dayNumber(date), pickup.place.timeZone);
+  if (trip.seatsFree < wanted.seats || !passesAll(filtersFor(wanted, rider), trip, leg, day)) {
+    return undefined;
+  }
+  return {date, pickup, dropoff, fareCents: fareFor(trip, leg), isClose: isClose(leg)};
+}

@@ -1,0 +1,73 @@
+import {DAY, fareFor, isGoodFare, MINUTE, placeSchema, usualPrice, type Place} from '@carpool/core';
+import {jsonFragmentWriter} from '../../platform/http/serializer';
+import type {Settings} from '../../platform/services';
+import type {FoundRides} from './find-rides';
+import {dateOf} from './local-days';
+import type {Ride} from './ranking';
+import {dropoffAt, toMiles} from './ride';
+import type {IndexView} from './trip-index';
+
+// Serializing each place and driver afresh would cost more than finding the rides, so replies are
+// joined from fragments. A test holds the result to the schema.
+
+export function resultsJson(settings: Settings, view: IndexView, found: FoundRides): Buffer {
+  const {trips, nearTrips, ...rest} = found;
+  const lists = `"trips":${matchesJson(settings, view, trips)},"nearTrips":${matchesJson(settings, view, nearTrips)}`;
+  return Buffer.from(`{${lists},${JSON.stringify(rest).slice(1)}`, 'latin1');
+}
+
+/** A list of `Match`, as a fragment. */
+export function matchesJson(
+  {centsPerMile}: Settings,
+  {bookingIds}: IndexView,
+  rides: Ride[],
+): string {
+  let json = '';
+  for (const ride of rides) {
+    const {trip, leg} = ride;
+    const {route} = leg;
+    const fare = fareFor(trip, leg);
+    const usual = usualPrice(trip.suggestedPriceCents, leg.tripMiles, centsPerMile);
+    json +=
+      `${json && ','}{"id":"${trip.id}","departAt":"${instantText(trip.departAt)}` +
+      `","origin":${placeJson(route.placeAt(0))}` +
+      `,"dest":${placeJson(route.placeAt(route.stopCount - 1))}` +
+      `,"priceCents":${fare},"seatPriceCents":${trip.priceCents}` +
+      `,"goodPrice":${isGoodFare(fare, usual, leg)},"seatsFree":${trip.seatsFree}` +
+      `,"luggage":${quoted(trip.luggage)}` +
+      `,"myBookingId":${quoted(bookingIds?.get(trip.id))},"driver":${trip.driverJson}` +
+      `,"pickup":${stopJson(route.placeAt(leg.pickup), ride.pickupAt, leg.pickupGap)}` +
+      `,"dropoff":${stopJson(route.placeAt(leg.dropoff), dropoffAt(trip, leg), leg.dropoffGap)}}`;
+  }
+  return `[${json}]`;
+}
+
+/** For ids and fixed words, which need no escaping. */
+const quoted = (word?: string | null) => (word ? `"${word}"` : 'null');
+
+const stopJson = (place: Place, at: number, gap: number) =>
+  `{"place":${placeJson(place)},"at":"${instantText(at)}","milesAway":${toMiles(gap)}}`;
+
+const writePlace = jsonFragmentWriter(placeSchema);
+const placeFragments = new WeakMap<Place, string>();
+
+function placeJson(place: Place): string {
+  let json = placeFragments.get(place);
+  if (!json) placeFragments.set(place, (json = writePlace(place)));
+  return json;
+}
+
+const dates = new Map<number, string>();
+const CLOCK_TIMES = Array.from({length: DAY / MINUTE}, (_, minute) =>
+  new Date(minute * MINUTE).toISOString().slice('YYYY-MM-DD'.length),
+);
+
+/** What `toISOString` gives. Ninety calls of that would cost as much as the rest of a search. */
+function instantText(instant: number): string {
+  const day = Math.floor(instant / DAY);
+  const minute = (instant - day * DAY) / MINUTE;
+  if (!Number.isInteger(minute)) return new Date(instant).toISOString();
+  let date = dates.get(day);
+  if (!date) dates.set(day, (date = dateOf(day)));
+  return date + CLOCK_TIMES[minute]!;
+}

@@ -1,0 +1,69 @@
+import {setImmediate} from 'node:timers/promises';
+import {batched} from '../../../platform/db/batched';
+import type {Services} from '../../../platform/services';
+import type {Viewer} from '../../members';
+import {OpenTrips} from './open-trips';
+import {MAX_CHANGES, readChanges, type Changes} from './queries';
+import {IndexView} from './view';
+
+export type {IndexedTrip} from './timetables';
+export type {IndexedLeg, IndexedRoute, IndexView} from './view';
+
+/** This process's copy of every open trip. Nothing outside this folder knows how it is stored. */
+export interface TripIndex {
+  /**
+   * Calls `look` on a view that includes everything committed before this call. The view and all
+   * that it gives are good only until `look` returns, so `look` must not await.
+   */
+  view<Result>(viewer: Viewer, look: (view: IndexView) => Result): Promise<Result>;
+}
+
+const nextTransaction = (snapshot: string) => BigInt(snapshot.split(':')[1]!);
+
+/** After a crash, a failover or a restore, PostgreSQL may give out transaction ids a second time. */
+function mustReload({position}: OpenTrips, changes: Changes): boolean {
+  if (changes.epoch !== position.epoch) return true;
+  if (nextTransaction(changes.snapshot) < nextTransaction(position.snapshot)) return true;
+  return changes.trips?.length === MAX_CHANGES || changes.userIds?.length === MAX_CHANGES;
+}
+
+/** Reads the open trips once, then catches up with the database before every search. */
+export async function openTripIndex(services: Services): Promise<TripIndex> {
+  let open = await OpenTrips.read(services);
+
+  async function catchUp(viewerIds: string[]): Promise<Changes> {
+    const changes = await readChanges(services, open.position.snapshot, viewerIds);
+    if (mustReload(open, changes)) {
+      services.log.info('Reading the open trips afresh for search');
+      open = await OpenTrips.read(services);
+      return changes;
+    }
+    const [trips, userIds] = [changes.trips ?? [], changes.userIds ?? []];
+    if (trips.length + userIds.length > 0) {
+      await open.update(
+        trips,
+        trips.flatMap(({now}) => now ?? []),
+        userIds,
+      );
+    }
+    open.position.snapshot = changes.snapshot;
+    return changes;
+  }
+
+  const joinNextCatchUp = batched(catchUp, {oneAtATime: true});
+
+  return {
+    async view(viewer, look) {
+      const {blocks, bookings} = await joinNextCatchUp(viewer.id);
+      // In a turn of its own, so that its reply leaves before the batch's other searches run.
+      await setImmediate();
+      const avoided = (blocks ?? []).filter(([id]) => id === viewer.id).flat();
+      const booked = bookings?.filter(({riderId}) => riderId === viewer.id);
+      const bookingIds = booked?.length
+        ? new Map(booked.map(({tripId, id}) => [tripId, id]))
+        : undefined;
+      const view = new IndexView(open, viewer, services.clock.now().getTime(), bookingIds);
+      return open.drivers.hiding([viewer.id, ...avoided], () => look(view));
+    },
+  };
+}
