@@ -15,48 +15,52 @@ import type {Services} from '../src/platform/services';
 
 const tenths = (miles: number) => Math.round(miles * 10);
 
+type Gaps = Map<string, number>;
+
+const gapsAround = ({geography}: Services, centre: Place): Gaps =>
+  new Map(geography.placesWithin(centre, 60).map(({place, miles}) => [place.id, tenths(miles)]));
+
+interface Asked {
+  fromOrigin: Gaps;
+  toDest: Gaps;
+  miles: number;
+}
+
 /** The matching rule as it is written down: try every pair of stops. */
-function plainPair(
-  {geography}: Services,
-  stops: RouteStop[],
-  origin: Place,
-  dest: Place,
-  reach: number[],
-) {
-  const near = (centre: Place, miles: number) =>
+function plainPair(stops: RouteStop[], asked: Asked, pickupMiles: number, dropoffMiles: number) {
+  const near = (gaps: Gaps, miles: number) =>
     stops.flatMap((stop, at) => {
-      const found = geography
-        .placesWithin(centre, miles)
-        .find(({place}) => place.id === stop.place.id);
-      return found ? [{...stop, at, gap: tenths(found.miles)}] : [];
+      const gap = gaps.get(stop.place.id) ?? Infinity;
+      return gap <= 10 * miles ? [{...stop, at, gap}] : [];
     });
-  const dropoffs = near(dest, reach[1]!);
-  const pairs = near(origin, reach[0]!)
+  const dropoffs = near(asked.toDest, dropoffMiles);
+  const pairs = near(asked.fromOrigin, pickupMiles)
     .flatMap(pickup => dropoffs.map(dropoff => ({pickup, dropoff, gap: pickup.gap + dropoff.gap})))
     .filter(({pickup, dropoff}) => pickup.at < dropoff.at && pickup.minutes <= 600)
-    .filter(({gap}) => gap / 10 <= straightMiles(origin, dest) / 2)
+    .filter(({gap}) => gap / 10 <= asked.miles / 2)
     .sort((a, b) => a.gap - b.gap || a.dropoff.at - b.dropoff.at || a.pickup.at - b.pickup.at);
   const [smallest] = pairs;
   if (!smallest) return undefined;
   const fromStart =
     pairs.find(
       ({pickup, dropoff}) =>
-        pickup.at === 0 && dropoff === smallest.dropoff && pickup.gap <= smallest.pickup.gap + 50,
+        pickup.at === 0 && dropoff === smallest.dropoff && pickup.gap <= Math.min(200, smallest.pickup.gap + 50),
     ) ?? smallest;
   return (
     pairs.find(
       ({pickup, dropoff}) =>
         dropoff.at === stops.length - 1 &&
         pickup === fromStart.pickup &&
-        dropoff.gap <= smallest.dropoff.gap + 50,
+        dropoff.gap <= Math.min(200, smallest.dropoff.gap + 50),
     ) ?? fromStart
   );
 }
 
-function plainLeg(services: Services, stops: RouteStop[], origin: Place, dest: Place) {
-  const within = (...reach: number[]) => plainPair(services, stops, origin, dest, reach) ?? [];
-  const [match] = [within(20, 20)].flat();
-  const [close] = [within(20, 60), within(60, 20)].flat().sort((a, b) => a.gap - b.gap);
+function plainLeg(stops: RouteStop[], asked: Asked) {
+  const match = plainPair(stops, asked, 20, 20);
+  const [close] = [plainPair(stops, asked, 20, 60), plainPair(stops, asked, 60, 20)]
+    .filter(pair => pair !== undefined)
+    .sort((a, b) => a.gap - b.gap);
   const pair = match ?? close;
   return pair && {...pair, isMatch: pair === match, tripMiles: stops.at(-1)!.miles};
 }
@@ -65,13 +69,14 @@ function plainLeg(services: Services, stops: RouteStop[], origin: Place, dest: P
 export async function plainSearch(services: Services, viewer: Viewer, query: SearchQuery) {
   const {db, geography, clock} = services;
   const [origin, dest] = [geography.place(query.origin)!, geography.place(query.dest)!];
+  const asked = {fromOrigin: gapsAround(services, origin), toDest: gapsAround(services, dest), miles: straightMiles(origin, dest)};
   const blocks = await db.selectFrom('blocks').selectAll().execute();
   const avoided = blocks
     .map(({blockerId, blockedId}) => [blockerId, blockedId])
     .filter(pair => pair.includes(viewer.id))
     .flat();
   const routes = await db.selectFrom('routes').select(['id', 'stops']).execute();
-  const pairs = new Map(routes.map(({id, stops}) => [id, plainLeg(services, stops, origin, dest)]));
+  const pairs = new Map(routes.map(({id, stops}) => [id, plainLeg(stops, asked)]));
   const trips = await db
     .selectFrom('trips')
     .innerJoin('users', 'users.id', 'driverId')

@@ -28,7 +28,7 @@ export function closeLeg<On extends Route>(route: On, maxTotal: number): Leg<On>
 
 export const isClose = (leg: Leg) => leg.pickupGap > NEAR.pickup || leg.dropoffGap > NEAR.dropoff;
 
-/** The pickup and later drop-off with the smallest gaps, or the trip's own ends if nearly as good. */
+/** The pickup and later drop-off with the smallest gaps, or the trip's own ends if near and nearly as good. */
 function bestLeg<On extends Route>(route: On, reach: Reach, maxTotal: number): Leg<On> | undefined {
   const {stopCount, pickupCount} = route;
   let [pickup, dropoff, pickupGap, dropoffGap] = [0, 0, FAR, FAR];
@@ -50,12 +50,12 @@ function bestLeg<On extends Route>(route: On, reach: Reach, maxTotal: number): L
   if (pickupGap + dropoffGap > maxTotal) return undefined;
 
   const startGap = route.gapFromOrigin(0);
-  if (startGap <= Math.min(pickupGap + OWN_END_ADVANTAGE, reach.pickup, maxTotal - dropoffGap)) {
+  if (startGap <= Math.min(pickupGap + OWN_END_ADVANTAGE, NEAR.pickup, maxTotal - dropoffGap)) {
     pickup = 0;
     pickupGap = startGap;
   }
   const endGap = route.gapToDest(stopCount - 1);
-  if (endGap <= Math.min(dropoffGap + OWN_END_ADVANTAGE, reach.dropoff, maxTotal - pickupGap)) {
+  if (endGap <= Math.min(dropoffGap + OWN_END_ADVANTAGE, NEAR.dropoff, maxTotal - pickupGap)) {
     dropoff = stopCount - 1;
     dropoffGap = endGap;
   }
