@@ -44,7 +44,9 @@ function plainPair(stops: RouteStop[], asked: Asked, pickupMiles: number, dropof
   const fromStart =
     pairs.find(
       ({pickup, dropoff}) =>
-        pickup.at === 0 && dropoff === smallest.dropoff && pickup.gap <= Math.min(200, smallest.pickup.gap + 50),
+        pickup.at === 0 &&
+        dropoff === smallest.dropoff &&
+        pickup.gap <= Math.min(200, smallest.pickup.gap + 50),
     ) ?? smallest;
   return (
     pairs.find(
@@ -69,7 +71,11 @@ function plainLeg(stops: RouteStop[], asked: Asked) {
 export async function plainSearch(services: Services, viewer: Viewer, query: SearchQuery) {
   const {db, geography, clock} = services;
   const [origin, dest] = [geography.place(query.origin)!, geography.place(query.dest)!];
-  const asked = {fromOrigin: gapsAround(services, origin), toDest: gapsAround(services, dest), miles: straightMiles(origin, dest)};
+  const asked = {
+    fromOrigin: gapsAround(services, origin),
+    toDest: gapsAround(services, dest),
+    miles: straightMiles(origin, dest),
+  };
   const blocks = await db.selectFrom('blocks').selectAll().execute();
   const avoided = blocks
     .map(({blockerId, blockedId}) => [blockerId, blockedId])
