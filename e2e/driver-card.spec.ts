@@ -39,7 +39,7 @@ async function postRides(world: World, riderId: string) {
         .execute();
     }
     const school = abroad ? LONG_SCHOOL : 'Cornell University';
-    const rating = established ? '4.7 (3 ratings)' : 'New driver';
+    const rating = established ? '4.7 (1 rider)' : 'New driver';
     rides.push({name, facts: [name, `Junior · ${school}`, rating]});
   }
   return rides;
@@ -108,7 +108,7 @@ test('the full card is one sentence, and explains its badge', async ({open, worl
 
   const page = await open(rider, `trips/${(await world.postTrip(driver)).id}`);
   await expect(button(page, /^Dana Driver/)).toHaveAccessibleName(
-    'Dana Driver, Junior at Cornell University, rated 5.0 out of 5 from 1 rating, Your school, ' +
+    'Dana Driver, Junior at Cornell University, rated 5.0 out of 5 from 1 rider, Your school, ' +
       'You rode together, 1 ride driven, 1 booked trip cancelled in the last year, ' +
       'Member since February 2027, Blue Honda Civic, latest review: Right on time',
   );
@@ -120,16 +120,16 @@ test('the full card is one sentence, and explains its badge', async ({open, worl
   await expect(page).toHaveURL(new RegExp(`/people/${driver.id}$`));
 });
 
-test('a rating earned as a passenger comes with "First trip as driver"', async ({open, world}) => {
+test('a rating earned as a passenger stays off a ride', async ({open, world}) => {
   const [driver, passenger] = [await world.driver(), await world.driver({name: 'Pat Passenger'})];
   const {trip, bookingIds} = await shareRide(world, driver, [passenger]);
   await driver.post(`/trips/${trip.id}/complete`);
-  await driver.post('/ratings', {bookingId: bookingIds[0], stars: 5});
+  await driver.post('/ratings', {bookingId: bookingIds[0], stars: 5, comment: 'Quiet'});
   const {id} = await world.postTrip(passenger);
 
   for (const path of ['', `trips/${id}`, `trips/${id}/checkout/2`]) {
     const card = cardOf(await open(driver, path), 'Pat Passenger');
-    await expect(card).toContainText('5.0 (1 rating)');
-    await expect(card).toContainText('First trip as driver');
+    await expect(card).toContainText('New driver');
+    await expect(card).not.toContainText(/5\.0|Quiet/);
   }
 });

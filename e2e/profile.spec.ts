@@ -40,7 +40,7 @@ test('acceptance check 11: rating the driver updates their average, once', async
   await open(rider, `bookings/${bookingIds[0]}`);
   await button(
     page,
-    /^Dana Driver, .*rated 4\.0 out of 5 from 1 rating,.*You rode together/,
+    /^Dana Driver, .*rated 4\.0 out of 5 from 1 rider,.*You rode together/,
   ).click();
   await expect(page.getByRole('img', {name: '4 stars: 1 rating'})).toBeVisible();
   await expect(shown(page, '<b>Smooth</b> 🚗')).toBeVisible();
@@ -59,7 +59,7 @@ test('a profile shows its breakdown and pages through reviews', async ({open, wo
 
   const page = await open(rider, `people/${driver.id}`);
   await expect(shown(page, 'I like <i>quiet</i> drives')).toBeVisible();
-  await expect(shown(page, '4.9 (44 ratings)')).toBeVisible();
+  await expect(shown(page, '4.9 (1 rider)')).toBeVisible();
   await expect(page.getByRole('img', {name: '5 stars: 40 ratings'})).toBeVisible();
   await expectAccessible(page);
 
@@ -136,4 +136,25 @@ test('saving a stale form keeps a bio written on another phone', async ({open, w
   await button(page, 'Save').click();
   await expect(shown(page, 'Profile saved')).toBeVisible();
   expect((await sam.get('/me')).body).toMatchObject({year: 'senior', bio: 'Plays the oboe'});
+});
+
+test('a long review folds, and its subject reads it only after rating back', async ({
+  open,
+  world,
+}) => {
+  const [dana, sam] = [await world.driver(), await world.student()];
+  const [bookingId] = (await shareRide(world, dana, [sam])).bookingIds;
+  const comment = `Late${'\n'.repeat(300)}${'and loud\n'.repeat(40)}The end`;
+  await world.succeeded(sam.post('/ratings', {bookingId, stars: 1, comment}));
+
+  const page = await open(dana, `people/${dana.id}`);
+  await expect(shown(page, '1 review is hidden from you')).toBeVisible();
+  await expect(page.getByText('and loud')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await dana.post('/ratings', {bookingId, stars: 5});
+  await page.reload();
+  await expect(shown(page, 'and loud')).not.toContainText('The end');
+  await button(page, 'Read all').click();
+  await expect(shown(page, 'The end')).toBeVisible();
 });

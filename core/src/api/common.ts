@@ -12,6 +12,16 @@ export const typedText = (maxLength: number) =>
     .max(maxLength, `Use at most ${maxLength} characters`)
     .refine(text => !UNPRINTABLE.test(text), 'Remove the unprintable characters');
 
+const LINE_BREAK = /\r\n?|[\u0085\u2028\u2029]/g;
+const BLANK_LINES = /\n[\s\u2800\p{Default_Ignorable_Code_Point}]*\n/gu;
+
+/** Text that others read on a profile, with at most one blank line in a row. */
+export const typedParagraphs = (maxLength: number) =>
+  z
+    .string('Enter some text')
+    .overwrite(text => text.replace(LINE_BREAK, '\n').replace(BLANK_LINES, '\n\n'))
+    .pipe(typedText(maxLength));
+
 /** Required text on one line, with runs of white space closed up. */
 export const typedLine = (maxLength: number, whenEmpty: string) =>
   z

@@ -40,6 +40,7 @@ export const personCardSchema = personSchema.extend({
   memberSince: z.string().describe('YYYY-MM'),
   cancelledTrips: z.int().describe('Booked trips cancelled as the driver in the last year'),
   rodeTogether: z.boolean(),
-  latestReview: reviewSchema.nullable(),
+  isDeleted: z.boolean(),
+  latestReview: reviewSchema.nullable().describe('On a ride, from the role that they have in it'),
 });
 export type PersonCard = z.infer<typeof personCardSchema>;

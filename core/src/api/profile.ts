@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import {typedLine, typedText} from './common';
+import {FORMER_STUDENT} from '../rules/names';
+import {typedLine, typedParagraphs} from './common';
 import {personCardSchema, yearSchema} from './people';
 import {ratingSummarySchema, reviewsSchema} from './ratings';
 
@@ -20,7 +21,7 @@ const VISIBLE = /(?![\u115F\u1160\u2800\u3164\uFFA0])[\p{L}\p{N}\p{P}\p{S}]/u;
 
 /** Any script, kept whole. A name that draws nothing would leave a card without one. */
 export const nameSchema = typedLine(MAX_NAME_LENGTH, NAME_MESSAGE).refine(
-  name => VISIBLE.test(name),
+  name => VISIBLE.test(name) && name !== FORMER_STUDENT,
   NAME_MESSAGE,
 );
 
@@ -28,7 +29,7 @@ export const nameSchema = typedLine(MAX_NAME_LENGTH, NAME_MESSAGE).refine(
 export const profileChangesSchema = z.object({
   name: nameSchema.optional(),
   year: yearSchema.optional(),
-  bio: typedText(MAX_BIO_LENGTH).optional(),
+  bio: typedParagraphs(MAX_BIO_LENGTH).optional(),
 });
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 

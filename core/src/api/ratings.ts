@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {MAX_COMMENT_LENGTH, STARS} from '../rules/ratings';
-import {idSchema, typedText} from './common';
+import {idSchema, typedParagraphs} from './common';
 import {personSchema, reviewSchema} from './people';
 
 const STARS_MESSAGE = `Choose 1 to ${STARS.length} stars`;
@@ -8,7 +8,7 @@ const STARS_MESSAGE = `Choose 1 to ${STARS.length} stars`;
 export const newRatingSchema = z.object({
   bookingId: idSchema,
   stars: z.int(STARS_MESSAGE).min(1, STARS_MESSAGE).max(STARS.length, STARS_MESSAGE),
-  comment: typedText(MAX_COMMENT_LENGTH).nullish(),
+  comment: typedParagraphs(MAX_COMMENT_LENGTH).nullish(),
 });
 export type NewRating = z.infer<typeof newRatingSchema>;
 
@@ -35,5 +35,10 @@ export const ratingSummarySchema = z.object({
   asDriver: averageSchema,
   asRider: averageSchema,
   breakdown: z.array(z.object({stars: z.int(), count: z.int()})).describe('From 5 stars to 1'),
+  withheldReviews: z
+    .int()
+    .describe(
+      'On your own profile: ratings left out of `breakdown` and `reviews` until you rate back',
+    ),
 });
 export type RatingSummary = z.infer<typeof ratingSummarySchema>;

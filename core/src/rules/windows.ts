@@ -8,6 +8,8 @@ export const MAX_POSTING_LEAD = 365 * DAY;
 export const PAYMENT_WINDOW = 10 * MINUTE;
 export const FREE_CANCELLATION_HOURS = 48;
 export const MAX_WRONG_CODES = 5;
+export const RATING_WINDOW = 14 * DAY;
+export const CODE_ENTRY_LEAD = 2 * HOUR;
 export const CODE_LOCK = 15 * MINUTE;
 
 export const shift = (instant: Date, milliseconds: number) =>
@@ -17,10 +19,10 @@ export const shift = (instant: Date, milliseconds: number) =>
 export const tripWindows = (departAt: Date) => ({
   holdRenewsAt: shift(departAt, -72 * HOUR),
   freeCancellationEndsAt: shift(departAt, -FREE_CANCELLATION_HOURS * HOUR),
-  codeOpensAt: shift(departAt, -2 * HOUR),
+  codeOpensAt: shift(departAt, -CODE_ENTRY_LEAD),
   codeClosesAt: shift(departAt, 12 * HOUR),
   chatClosesAt: shift(departAt, 7 * DAY),
-  ratingClosesAt: shift(departAt, 14 * DAY),
+  ratingClosesAt: shift(departAt, RATING_WINDOW),
 });
 
 /** Exactly 48 hours before departure is already late. */

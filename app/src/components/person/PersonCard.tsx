@@ -40,7 +40,7 @@ export function PersonCard(props: CompactProps | FullProps) {
 function CompactCard({person, role, onPress}: CompactProps) {
   const sentence = describePerson(person, role);
   const row = (
-    <PersonRow person={person} role={role} tags={personTags(person, role)} chevron={!!onPress} />
+    <PersonRow person={person} role={role} tags={personTags(person)} chevron={!!onPress} />
   );
   return onPress ? (
     <Touchable testID="person-card" label={sentence} onPress={() => onPress()}>
@@ -59,6 +59,14 @@ function FullCard({person, role, car, onPress}: FullProps) {
   const shared = sharedTags(person, useMe());
   const record = trackRecord(person, role, car);
   const review = person.latestReview;
+  const open = () => (onPress ? onPress() : navigation.navigate('Person', {userId: person.id}));
+  if (person.isDeleted) {
+    return (
+      <Card>
+        <CompactCard variant="compact" person={person} role={role} onPress={open} />
+      </Card>
+    );
+  }
   const sentence = [
     describePerson(person, role),
     ...[...shared, ...record].map(({label}) => label),
@@ -70,10 +78,10 @@ function FullCard({person, role, car, onPress}: FullProps) {
       <Touchable
         label={sentence}
         accessibilityHint={onPress ? undefined : t('profile.card.opensProfile')}
-        onPress={() => (onPress ? onPress() : navigation.navigate('Person', {userId: person.id}))}
+        onPress={open}
         style={styles.body}>
         <PersonRow person={person} role={role} large chevron />
-        <TagList tags={[...personTags(person, role), ...shared]} />
+        <TagList tags={[...personTags(person), ...shared]} />
         <FactList facts={record} />
         {review && (
           <View style={styles.review}>

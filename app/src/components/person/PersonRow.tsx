@@ -6,7 +6,7 @@ import {Icon} from '../basics/Icon';
 import {Row, Stack} from '../basics/layout';
 import {Tag} from '../basics/Tag';
 import {Text} from '../basics/Text';
-import {studyLine, type Fact} from './facts';
+import {isDeleted, ratingAs, studyLine, type Fact} from './facts';
 import {RatingLine} from './RatingLine';
 
 interface Props {
@@ -24,6 +24,7 @@ const ROOMY_NAME = 24;
 /** Name, year, university and rating. They wrap rather than shorten, so none is ever lost. */
 export function PersonRow({person, role, tags = [], large, chevron}: Props) {
   const stacked = useLargeText();
+  const deleted = isDeleted(person);
   const words = (
     <Stack grow={!stacked} gap="xxs">
       <Text
@@ -33,20 +34,26 @@ export function PersonRow({person, role, tags = [], large, chevron}: Props) {
         {person.name}
       </Text>
       <Text variant="meta" color="muted" align="left">
-        {studyLine(person)}
+        {deleted ? t('profile.card.deleted') : studyLine(person)}
       </Text>
-      <Row wrap style={{rowGap: 4}}>
-        <RatingLine of={person} whenNone={t(`profile.card.new.${role}`)} />
-        {tags.map(tag => (
-          <Tag key={tag.label} {...tag} />
-        ))}
-      </Row>
+      {!deleted && (
+        <Row wrap style={{rowGap: 4}}>
+          <RatingLine rating={ratingAs(role, person)} whenNone={t(`profile.card.new.${role}`)} />
+          {tags.map(tag => (
+            <Tag key={tag.label} {...tag} />
+          ))}
+        </Row>
+      )}
     </Stack>
   );
   return (
     <Stack gap="sm">
       <Row gap="md" justify="space-between">
-        <Avatar name={person.name} photoUrl={person.photoUrl} size={large ? 56 : 40} />
+        <Avatar
+          name={deleted ? '' : person.name}
+          photoUrl={person.photoUrl}
+          size={large ? 56 : 40}
+        />
         {!stacked && words}
         {chevron && <Icon name="chevron-right" color="muted" />}
       </Row>

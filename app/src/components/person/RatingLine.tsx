@@ -1,24 +1,17 @@
-import {formatRating, type Average} from '@carpool/core';
+import {formatRating} from '@carpool/core';
 import {Icon} from '../basics/Icon';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
-import {countRatings} from './facts';
+import type {ShownRating} from './facts';
 
 /** The average with its count. With no ratings it shows words, never a number. */
-export function RatingLine({of, whenNone}: {of: Average; whenNone: string}) {
-  const {ratingAvg, ratingCount} = of;
+export function RatingLine({rating, whenNone}: {rating: ShownRating | null; whenNone: string}) {
   return (
     <Row gap="xs" style={{flexShrink: 1}}>
-      <Icon
-        name={ratingAvg === null ? 'star-outline' : 'star'}
-        size={16}
-        color={ratingAvg === null ? 'muted' : 'star'}
-      />
+      <Icon name={rating ? 'star' : 'star-outline'} size={16} color={rating ? 'star' : 'muted'} />
       <Text variant="metaStrong">
-        {ratingAvg === null ? whenNone : formatRating(ratingAvg)}
-        {ratingAvg !== null && (
-          <Text variant="meta" color="muted">{` (${countRatings(ratingCount)})`}</Text>
-        )}
+        {rating ? formatRating(rating.average) : whenNone}
+        {rating && <Text variant="meta" color="muted">{` (${rating.basis})`}</Text>}
       </Text>
     </Row>
   );

@@ -4,6 +4,7 @@ import {Icon} from '../basics/Icon';
 import {Row, Stack} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {formatMonth} from './facts';
+import {FoldedText} from './FoldedText';
 
 export const countStars = (count: number) => t('profile.person.stars', {count});
 
@@ -22,6 +23,7 @@ function StarRow({stars, size = 16}: {stars: number; size?: number}) {
   );
 }
 
+/** Inside a button, give `maxLines`: a long comment is then cut off, with no button of its own. */
 export function ReviewBody({review, maxLines}: {review: Review; maxLines?: number}) {
   const {stars, role, comment, reviewer, month} = review;
   return (
@@ -32,7 +34,12 @@ export function ReviewBody({review, maxLines}: {review: Review; maxLines?: numbe
           {t(`profile.person.as.${role}`)}
         </Text>
       </Row>
-      {comment !== null && <Text numberOfLines={maxLines}>{comment}</Text>}
+      {comment !== null &&
+        (maxLines ? (
+          <Text numberOfLines={maxLines}>{comment}</Text>
+        ) : (
+          <FoldedText>{comment}</FoldedText>
+        ))}
       <Text variant="caption" color="muted" align="left">
         {/* The marks keep a right-to-left name from reordering what follows it. */}
         {`\u200E${reviewer.firstName}\u200E · ${reviewer.school} · ${formatMonth(month)}`}

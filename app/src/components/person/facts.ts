@@ -28,19 +28,27 @@ export const studyLine = (person: Person) => `${yearLabel(person)} · ${person.s
 
 export const countRatings = (count: number) => t('profile.card.ratings', {count});
 
-/** A rating earned only as a passenger says nothing about someone's driving. */
-const hasOnlyRidden = (person: Person) =>
-  person.ridesAsDriver === 0 && person.ridesAsRider + person.ratingCount > 0;
+/** An average, and what it rests on in words. */
+export interface ShownRating {
+  average: number;
+  basis: string;
+}
+
+export const overallRating = ({ratingAvg, ratingCount}: Average): ShownRating | null =>
+  ratingAvg === null ? null : {average: ratingAvg, basis: countRatings(ratingCount)};
+
+/** Stars earned as a passenger say nothing about someone's driving, so a driver's leave them out. */
+export function ratingAs(role: Role, person: Person): ShownRating | null {
+  if (role === 'rider') return overallRating(person);
+  const {driverRatingAvg: average, driverRaters: count} = person;
+  return average ? {average, basis: t('profile.card.raters', {count})} : null;
+}
+
+export const isDeleted = (person: Person | PersonCard) => 'isDeleted' in person && person.isDeleted;
 
 /** The tags that every card carries, whoever is looking. */
-export function personTags(person: Person, role?: Role): Fact[] {
-  const tags: Fact[] = [];
-  if (role === 'driver' && hasOnlyRidden(person)) {
-    tags.push({label: t('profile.card.firstDrive'), tone: 'warning'});
-  }
-  if (person.isSample) tags.push({label: t('profile.card.sample')});
-  return tags;
-}
+export const personTags = (person: Person): Fact[] =>
+  person.isSample ? [{label: t('profile.card.sample')}] : [];
 
 /** What the viewer has in common with someone else. */
 export function sharedTags(person: PersonCard, viewer: Person): Fact[] {
@@ -85,19 +93,18 @@ export function trackRecord(person: PersonCard, role: Role, car?: CarLook): Fact
   return facts;
 }
 
-const describeRating = ({ratingAvg, ratingCount}: Average, whenNone: string) =>
-  ratingAvg === null
-    ? whenNone
-    : t('profile.card.spokenRating', {
-        average: formatRating(ratingAvg),
-        ratings: countRatings(ratingCount),
-      });
+const describeRating = (rating: ShownRating | null, whenNone: string) =>
+  rating
+    ? t('profile.card.spokenRating', {average: formatRating(rating.average), basis: rating.basis})
+    : whenNone;
 
 /** The compact card as one sentence. A ride card with its own label should include it. */
-export const describePerson = (person: Person, role: Role): string =>
-  [
+export function describePerson(person: Person, role: Role): string {
+  if (isDeleted(person)) return `${person.name}, ${t('profile.card.deleted')}`;
+  return [
     person.name,
     t('profile.card.spokenStudy', {year: yearLabel(person), school: person.school}),
-    describeRating(person, t(`profile.card.new.${role}`)),
-    ...personTags(person, role).map(({label}) => label),
+    describeRating(ratingAs(role, person), t(`profile.card.new.${role}`)),
+    ...personTags(person).map(({label}) => label),
   ].join(', ');
+}

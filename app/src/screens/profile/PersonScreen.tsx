@@ -1,4 +1,5 @@
-import {firstName, type Profile} from '@carpool/core';
+import {firstName, FORMER_STUDENT, type Profile} from '@carpool/core';
+import {toApiError} from '../../api';
 import {useGetProfileQuery} from '../../api/people';
 import {
   Button,
@@ -9,10 +10,10 @@ import {
   Skeleton,
   SkeletonCards,
   Stack,
-  Text,
 } from '../../components';
 import {FactList, TagList} from '../../components/person/FactList';
 import {cancellations, memberSince, personTags, sharedTags} from '../../components/person/facts';
+import {FoldedText} from '../../components/person/FoldedText';
 import {VerifiedBadge} from '../../components/person/VerifiedBadge';
 import {Section} from '../../components/basics/Section';
 import {useMe} from '../../hooks';
@@ -22,6 +23,7 @@ import {BlockButton} from '../safety/BlockButton';
 import {ProfileHeader} from './ProfileHeader';
 import {RatingBreakdown} from './RatingBreakdown';
 import {ReviewList} from './ReviewList';
+import {WithheldReviews} from './WithheldReviews';
 
 function Ratings({profile}: {profile: Profile}) {
   if (profile.ratingCount === 0) {
@@ -39,13 +41,14 @@ function Ratings({profile}: {profile: Profile}) {
         <RatingBreakdown profile={profile} />
       </Section>
       <Section title={t('profile.person.reviews')}>
-        <ReviewList profile={profile} />
+        <WithheldReviews count={profile.withheldReviews} />
+        {profile.reviews.length > 0 && <ReviewList profile={profile} />}
       </Section>
     </>
   );
 }
 
-function SafetyActions({profile}: {profile: Profile}) {
+function SafetyActions({person}: {person: Pick<Profile, 'id' | 'name'>}) {
   const navigation = useAppNavigation();
   return (
     <Stack gap="none">
@@ -53,11 +56,25 @@ function SafetyActions({profile}: {profile: Profile}) {
         compact
         variant="danger-text"
         icon="flag-outline"
-        label={t('profile.person.report', {name: firstName(profile.name)})}
-        onPress={() => navigation.navigate('Report', {userId: profile.id})}
+        label={t('profile.person.report', {name: firstName(person.name)})}
+        onPress={() => navigation.navigate('Report', {userId: person.id})}
       />
-      <BlockButton person={profile} />
+      <BlockButton person={person} />
     </Stack>
+  );
+}
+
+/** Someone who has left can still be reported and blocked, which follows them if they rejoin. */
+function DeletedProfile({userId}: {userId: string}) {
+  return (
+    <Screen title={t('profile.person.title')}>
+      <EmptyState
+        icon="account-off-outline"
+        title={t('profile.person.gone')}
+        message={t('profile.person.goneHelp')}
+      />
+      <SafetyActions person={{id: userId, name: FORMER_STUDENT}} />
+    </Screen>
   );
 }
 
@@ -84,6 +101,9 @@ export function PersonScreen({route, navigation}: ScreenProps<'Person'>) {
     label: t('profile.person.flag'),
     onPress: () => navigation.navigate('Report', {userId}),
   } as const;
+  if (query.error && toApiError(query.error).status === 404) {
+    return <DeletedProfile userId={userId} />;
+  }
   return (
     <Screen
       title={t('profile.person.title')}
@@ -98,14 +118,14 @@ export function PersonScreen({route, navigation}: ScreenProps<'Person'>) {
             <Section title={t('profile.person.about')}>
               <Card gap="none" style={{paddingBottom: 2}}>
                 <Stack>
-                  {profile.bio !== '' && <Text>{profile.bio}</Text>}
+                  {profile.bio !== '' && <FoldedText>{profile.bio}</FoldedText>}
                   <FactList facts={[memberSince(profile), ...cancellations(profile)]} />
                 </Stack>
                 <VerifiedBadge school={profile.school} />
               </Card>
             </Section>
             <Ratings profile={profile} />
-            {!isMine && <SafetyActions profile={profile} />}
+            {!isMine && <SafetyActions person={profile} />}
           </>
         )}
       </QueryState>

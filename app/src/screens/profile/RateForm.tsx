@@ -80,7 +80,7 @@ export function RateForm({booking, role, onDone}: Props) {
         multiline
         label={t('profile.rate.comment')}
         placeholder={t(`profile.rate.placeholder.${role}`)}
-        hint={t('profile.rate.commentHint')}
+        hint={t('profile.rate.commentHint', {name})}
         counter={MAX_COMMENT_LENGTH}
         {...form.field('comment')}
       />

@@ -1,7 +1,7 @@
 import type {Profile} from '@carpool/core';
 import {View} from 'react-native';
 import {Card, Divider, Icon, Row, Stack, Text} from '../../components';
-import {countRatings} from '../../components/person/facts';
+import {countRatings, overallRating, ratingAs} from '../../components/person/facts';
 import {RatingLine} from '../../components/person/RatingLine';
 import {countStars} from '../../components/person/ReviewBody';
 import {t} from '../../i18n';
@@ -45,27 +45,31 @@ function Bar({stars, count, total}: {stars: number; count: number; total: number
 export function RatingBreakdown({profile}: {profile: Profile}) {
   const styles = useStyles();
   const averages = [
-    {role: 'driver', average: profile.asDriver},
-    {role: 'rider', average: profile.asRider},
+    {role: 'driver', rating: ratingAs('driver', profile)},
+    {role: 'rider', rating: overallRating(profile.asRider)},
   ] as const;
   return (
     <Card>
       <Row wrap gap="md" align="flex-start">
-        {averages.map(({role, average}) => (
+        {averages.map(({role, rating}) => (
           <Stack key={role} accessible gap="xxs" style={styles.average}>
             <Text variant="label" color="muted">
               {t(`profile.person.as.${role}`)}
             </Text>
-            <RatingLine of={average} whenNone={t('profile.person.noRatings')} />
+            <RatingLine rating={rating} whenNone={t('profile.person.noRatings')} />
           </Stack>
         ))}
       </Row>
-      <Divider />
-      <Stack gap="xs">
-        {profile.breakdown.map(bar => (
-          <Bar key={bar.stars} {...bar} total={profile.ratingCount} />
-        ))}
-      </Stack>
+      {profile.breakdown.some(({count}) => count > 0) && (
+        <>
+          <Divider />
+          <Stack gap="xs">
+            {profile.breakdown.map(bar => (
+              <Bar key={bar.stars} {...bar} total={profile.ratingCount - profile.withheldReviews} />
+            ))}
+          </Stack>
+        </>
+      )}
     </Card>
   );
 }

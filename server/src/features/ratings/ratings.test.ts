@@ -30,7 +30,7 @@ test('acceptance check 11: a rating updates the average, and a second is refused
 });
 
 test('each party rates the other in their role, and the booking says who still can', async () => {
-  const {driver, rider, bookingId, profileOf} = await boardedRide();
+  const {driver, rider, bookingId} = await boardedRide();
   await driver.post('/ratings', {bookingId, stars: 3, comment: '  '});
 
   expect((await driver.get(`/bookings/${bookingId}`)).body).toMatchObject({
@@ -41,7 +41,7 @@ test('each party rates the other in their role, and the booking says who still c
     canRate: true,
     myStars: null,
   });
-  expect(await profileOf(rider)).toMatchObject({
+  expect((await driver.get(`/users/${rider.id}`)).body).toMatchObject({
     asRider: {ratingAvg: 3, ratingCount: 1},
     asDriver: {ratingAvg: null, ratingCount: 0},
     reviews: [{role: 'rider', stars: 3, comment: null}],
@@ -56,7 +56,7 @@ test('ratings of 5, 5 and 4 read 4.7 on the profile, the trip and the booking', 
   for (const [index, rider] of riders.entries()) {
     await rider.post('/ratings', {bookingId: bookingIds[index], stars: [5, 5, 4][index]});
   }
-  const profile = (await driver.get<Profile>(`/users/${driver.id}`)).body;
+  const profile = (await riders[0].get<Profile>(`/users/${driver.id}`)).body;
   const cards = [
     profile,
     profile.asDriver,

@@ -1,3 +1,4 @@
+import {FORMER_STUDENT} from '@carpool/core';
 import type {Db} from '../../../platform/db/database';
 import {defineEvent} from '../../../platform/events';
 import {forbidden, invalid} from '../../../platform/http/errors';
@@ -52,7 +53,7 @@ export const eraseAccount = (services: Services, userId: string) =>
     await accountDeleted.emit(services, trx, {userId});
     await trx
       .updateTable('users')
-      .set({name: 'Former student', dob: '1900-01-01', bio: '', payoutAccountId: null})
+      .set({name: FORMER_STUDENT, dob: '1900-01-01', bio: '', payoutAccountId: null})
       .where('id', '=', userId)
       .execute();
     await replacePhoto(trx, userId, null);

@@ -107,6 +107,7 @@ test("a deleted student's profile and words go, and the stars they gave stay", a
   const [driver, rider] = [await world.driver(), await world.student()];
   const {bookingIds} = await shareRide(world, driver, [rider]);
   await rider.post('/ratings', {bookingId: bookingIds[0], stars: 2, comment: 'I am Sam Rider'});
+  await driver.post('/ratings', {bookingId: bookingIds[0], stars: 5});
   await world.services.db
     .updateTable('users')
     .set({deletedAt: new Date()})

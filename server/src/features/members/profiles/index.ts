@@ -36,7 +36,7 @@ export const profiles: Feature = {
           response: {200: reviewsSchema},
         },
       },
-      ({params, query}) => loadReviews(services.db, params.id, query.cursor),
+      ({params, query, viewer}) => loadReviews(services, params.id, viewer.id, query.cursor),
     );
 
     app.patch(

@@ -21,20 +21,27 @@ export async function loadProfile(
   userId: string,
   viewerId: string,
 ): Promise<Profile> {
-  const {db} = services;
+  const {db, clock} = services;
+  const reader = {id: viewerId, now: clock.now()};
   const [{bio}, cards, summary, reviews, nameLocked] = await Promise.all([
     findStudent(db, userId),
     loadCards(services, [userId], viewerId),
-    summarizeRatings(db, userId),
-    listReviews(db, userId),
+    summarizeRatings(db, userId, reader),
+    listReviews(db, userId, reader),
     userId === viewerId ? hasUpcomingRide(db, userId) : undefined,
   ]);
   const card = cards.get(userId);
   if (!card) throw notFound('student');
-  return {...card, ...summary, ...reviews, bio, nameLocked};
+  const latestReview = card.latestReview ?? reviews.reviews.find(({comment}) => comment) ?? null;
+  return {...card, ...summary, ...reviews, latestReview, bio, nameLocked};
 }
 
-export async function loadReviews(db: Db, userId: string, cursor?: string): Promise<Reviews> {
+export async function loadReviews(
+  {db, clock}: Services,
+  userId: string,
+  viewerId: string,
+  cursor?: string,
+): Promise<Reviews> {
   await findStudent(db, userId);
-  return listReviews(db, userId, cursor);
+  return listReviews(db, userId, {id: viewerId, now: clock.now()}, cursor);
 }

@@ -1,16 +1,15 @@
-import {firstName, idSchema, type Review, type Reviews} from '@carpool/core';
+import {firstName, FORMER_STUDENT, idSchema, type Review, type Reviews} from '@carpool/core';
 import {sql, type Expression} from 'kysely';
 import type {Db} from '../../../platform/db/database';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
-
-const DELETED_REVIEWER = 'Former student';
+import {isWithheldFrom, type Reader} from './withheld';
 
 /** A month is as exact as a profile gets about time. */
 export const monthOf = (instant: string, timeZone: string) =>
   sql<string>`to_char(${sql.ref(instant)} at time zone ${sql.ref(timeZone)}, 'YYYY-MM')`;
 
-/** The ratings that one person has received, newest first. */
-export const selectReviews = (db: Db, rateeId: string | Expression<string>) =>
+/** The ratings of one person that a reader may see, newest first. */
+export const selectReviews = (db: Db, rateeId: string | Expression<string>, reader: Reader) =>
   db
     .selectFrom('ratings')
     .innerJoin('users as raters', 'raters.id', 'ratings.raterId')
@@ -26,6 +25,7 @@ export const selectReviews = (db: Db, rateeId: string | Expression<string>) =>
     ])
     .where('ratings.rateeId', '=', rateeId)
     .where('ratings.hiddenAt', 'is', null)
+    .where(row => row.not(isWithheldFrom(reader)))
     .orderBy('ratings.createdAt', 'desc')
     .orderBy('ratings.serial', 'desc');
 
@@ -33,12 +33,17 @@ type ReviewRow = Omit<Review, 'reviewer'> & {name: string | null; school: string
 
 export const toReview = ({name, school, ...review}: ReviewRow): Review => ({
   ...review,
-  reviewer: {firstName: name === null ? DELETED_REVIEWER : firstName(name), school},
+  reviewer: {firstName: firstName(name ?? FORMER_STUDENT), school},
 });
 
 /** The cursor is a rating's id: its time would tell when someone travelled. */
-export async function listReviews(db: Db, rateeId: string, cursor?: string): Promise<Reviews> {
-  let query = selectReviews(db, rateeId).limit(PAGE_SIZE + 1);
+export async function listReviews(
+  db: Db,
+  rateeId: string,
+  reader: Reader,
+  cursor?: string,
+): Promise<Reviews> {
+  let query = selectReviews(db, rateeId, reader).limit(PAGE_SIZE + 1);
   if (cursor) {
     query = query.where(sql<boolean>`(ratings.created_at, ratings.serial) <
       (select created_at, serial from ratings where id = ${decodeCursor(cursor, idSchema)})`);
