@@ -77,6 +77,9 @@ export type Verification = z.infer<typeof verificationSchema>;
 export const signInSchema = z.object({email: emailSchema, password: passwordSchema});
 export type SignIn = z.infer<typeof signInSchema>;
 
+export const deviceTokenSchema = z.object({deviceToken: z.string()});
+export type DeviceToken = z.infer<typeof deviceTokenSchema>;
+
 export const passwordResetSchema = z.object({token: linkTokenSchema, password: newPasswordSchema});
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 

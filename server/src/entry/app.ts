@@ -8,6 +8,7 @@ import {
 import {viewerFinder} from '../features/members';
 import {features} from './features';
 import {identifyViewers, PUBLIC, requireSessions} from '../platform/http/authentication';
+import {identifyDevices} from '../platform/http/devices';
 import {sendError} from '../platform/http/error-handler';
 import {notFound} from '../platform/http/errors';
 import type {Api} from '../platform/http/feature';
@@ -69,6 +70,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   });
   await options.extend?.(app);
   identifyViewers(app, viewerFinder(services), track);
+  identifyDevices(app, services.secrets);
   if (options.limitRates) await limitRates(app);
   requireSessions(app);
   rememberRequests(app, services, track);

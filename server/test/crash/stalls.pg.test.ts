@@ -59,6 +59,29 @@ test('a slow statement is cancelled, as an outage', async () => {
   expect([error.code, isOutage(error)]).toEqual(['57014', true]);
 });
 
+test("only a locked trip's own bookings wait for it", async () => {
+  const [locked, other] = [await world.postTrip(await world.driver()), trip];
+  const riders = await Promise.all(Array.from({length: 13}, () => world.student()));
+  const book = (by, {id}) => by.post(`/trips/${id}/bookings`, {seat: 2, cardToken: 'tok_ok'});
+  const holder = await direct.startTransaction().execute();
+  await holder.selectFrom('trips').where('id', '=', locked.id).forUpdate().execute();
+  const queued = vi.spyOn(world.services.db, 'queued');
+  const waiting = Promise.all(riders.slice(1).map(each => book(each, locked)));
+  await vi.waitFor(() => expect(queued.mock.calls.length).toBeGreaterThanOrEqual(12), 20_000);
+
+  const others = [rider.get('/me'), rider.get('/health'), book(riders[0], other)];
+  expect([await search(), ...(await Promise.all(others)).map(({status}) => status)]).toEqual([
+    200, 200, 200, 201,
+  ]);
+  const {rows} = await sql`select from pg_stat_activity where wait_event_type = 'Lock'`.execute(
+    direct,
+  );
+  expect(rows.length).toBeLessThanOrEqual(1);
+  expect((await waiting).map(({status}) => status)).toEqual(Array(12).fill(503));
+  await holder.rollback().execute();
+  expect((await book(riders[1], locked)).status).toBe(201);
+});
+
 test('a full disk gives 503', async () => {
   await sql`
     create function fill_disk() returns trigger language plpgsql as 'begin raise disk_full; end';

@@ -66,6 +66,7 @@ export const CALLS: Record<string, Calls> = {
   ],
 
   'GET /me': plain(),
+  'GET /me/device-token': plain(),
   'PATCH /me': plain({bio: 'Hello'}),
   'PUT /me/photo': ({photo}) => [{body: photo}],
   'GET /photos/{token}': async ({world}) =>

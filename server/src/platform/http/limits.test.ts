@@ -1,8 +1,8 @@
 import {HOUR, MAX_PHOTO_BYTES, MINUTE} from '@carpool/core';
 import {once} from 'node:events';
 import {connect} from 'node:net';
-import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
-import {newAddress} from '../../../test/accounts';
+import {afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test} from 'vitest';
+import {accountCalls, newAddress, PASSWORD} from '../../../test/accounts';
 import {bookedPair, openChat} from '../../../test/chat-client';
 import {useWorld} from '../../../test/use-world';
 import {RESET_MAILS} from '../../features/members/accounts/limits';
@@ -80,10 +80,8 @@ test('JSON may nest only so deep', async () => {
   expect((await student.patch('/me', nested(MAX_NESTING + 1))).status).toBe(413);
 });
 
-const remainingFor = async (remoteAddress, headers = {}) =>
-  Number(
-    (await app.inject({url: '/cars', remoteAddress, headers})).headers['x-ratelimit-remaining'],
-  );
+const remainingFor = async (remoteAddress, headers = {}, url = '/cars') =>
+  Number((await app.inject({url, remoteAddress, headers})).headers['x-ratelimit-remaining']);
 
 test("one student's flood stops that student, and nobody else at the address", async () => {
   const [flooder, neighbour] = [await world.student(), await world.student()];
@@ -99,9 +97,10 @@ test("one student's flood stops that student, and nobody else at the address", a
 
 test("a student's chat socket spends nothing of their network's quota", async () => {
   const {id, rider} = await bookedPair(world);
-  const before = await remainingFor('127.0.0.1');
-  (await openChat(app.listeningOrigin, id, rider)).socket.terminate();
-  expect(await remainingFor('127.0.0.1')).toBe(before - 1);
+  const {socket} = await openChat(app.listeningOrigin, id, rider);
+  socket.terminate();
+  const {pathname} = new URL(socket.url);
+  expect(await remainingFor('127.0.0.1', {}, pathname)).toBe(SIGNED_OUT_REQUESTS_PER_NETWORK - 1);
 });
 
 test('a made-up token, a claimed address or another of one /64 earns no new quota', async () => {
@@ -128,3 +127,76 @@ test('a network may mail a whole campus and no more, and is told how long to wai
   });
   expect((await askForReset('192.0.2.4')).statusCode).toBe(202);
 });
+
+test("junk spends nothing of a network's count for photos or any other public route", async () => {
+  const FULL = SIGNED_OUT_REQUESTS_PER_NETWORK - 1;
+  const remaining = url => remainingFor('192.0.2.5', {}, url);
+  for (const url of ['/cars', '/nothing', '/health', '/photos/junk']) await remaining(url);
+  expect([await remaining('/photos/hers'), await remaining('/auth/schools')]).toEqual([FULL, FULL]);
+  expect(await remaining('/photos/%6aunk?another=spelling')).toBe(FULL - 1);
+  expect(await remaining('/another-nothing')).toBe(FULL - 2);
+});
+
+describe('on a network where a stranger has used up the limits', () => {
+  const post = (url, body, deviceToken = '') =>
+    app.inject({
+      method: 'POST',
+      url,
+      body,
+      remoteAddress: '192.0.2.6',
+      headers: {'device-token': deviceToken},
+    });
+  const useUpCounts = () => world.services.db.updateTable('allowances').set({used: 6000}).execute();
+  const tokenOf = async student => (await student.get('/me/device-token')).body.deviceToken;
+  beforeEach(() => world.services.db.deleteFrom('allowances').execute());
+
+  test('only a device that has signed in to the account still signs in and resets', async () => {
+    const student = await accountCalls(world).join();
+    const {email} = student;
+    const [hers, anothers] = [await tokenOf(student), await tokenOf(await world.student())];
+    await post('/auth/signin', {email, password: 'only a guess'});
+    await post('/auth/reset', {email});
+    await useUpCounts();
+
+    const signIn = token => post('/auth/signin', {email, password: PASSWORD}, token);
+    for (const token of ['', anothers, `${hers.split('.')[0]}.${anothers.split('.')[1]}`]) {
+      expect((await signIn(token)).statusCode).toBe(429);
+    }
+    expect((await post('/auth/reset', {email}, hers)).statusCode).toBe(202);
+    expect(await signIn(hers)).toMatchObject({
+      statusCode: 200,
+      headers: {'x-ratelimit-remaining': String(REQUESTS_PER_STUDENT - 2)},
+    });
+  });
+
+  test('a known device gets ten guesses more, and no more', async () => {
+    const student = await world.student();
+    const guess = {email: student.email, password: 'only a guess'};
+    await post('/auth/signin', guess);
+    await useUpCounts();
+    const token = await tokenOf(student);
+    const statuses = [];
+    while (statuses.length < 11)
+      statuses.push((await post('/auth/signin', guess, token)).statusCode);
+    expect(statuses).toEqual([...Array(10).fill(401), 429]);
+  });
+});
+
+test.each(['/auth/reset', '/auth/resend', '/auth/signin'])(
+  "%s for an outside address leaves the network's last try to a student",
+  async url => {
+    const attempt = async email =>
+      (
+        await app.inject({
+          method: 'POST',
+          url,
+          remoteAddress: '192.0.2.7',
+          body: {email, password: PASSWORD},
+        })
+      ).statusCode;
+    const usual = await attempt(newAddress());
+    await world.services.db.updateTable('allowances').set({used: 5999}).execute();
+    expect(await attempt(newAddress('example.com'))).toBe(usual);
+    expect([await attempt(newAddress()), await attempt(newAddress())]).toEqual([usual, 429]);
+  },
+);

@@ -36,9 +36,7 @@ export async function spendQuota(services: Services, quota: Quota, subject: stri
   if (used > quota.limit) throw tooFast(quota.message, resetsAt.getTime() - now.getTime());
 }
 
-export async function resetQuota(services: Services, quota: Quota, subject: string) {
-  await services.db
-    .deleteFrom('allowances')
-    .where('key', '=', keyOf(services, quota, subject))
-    .execute();
+export async function resetQuota(services: Services, quota: Quota, ...subjects: string[]) {
+  const keys = subjects.map(subject => keyOf(services, quota, subject));
+  await services.db.deleteFrom('allowances').where('key', 'in', keys).execute();
 }

@@ -1,12 +1,13 @@
 import {FORMER_STUDENT} from '@carpool/core';
 import type {Db} from '../../../platform/db/database';
 import {defineEvent} from '../../../platform/events';
+import {deviceOf} from '../../../platform/http/devices';
 import {forbidden, invalid} from '../../../platform/http/errors';
 import {discardMailOf, queueMail} from '../../../platform/mail/outbox';
 import type {Services} from '../../../platform/services';
 import {replacePhoto} from '../profiles/photos';
 import {rememberAddress} from './former-addresses';
-import {PASSWORD_GUESSES, spendAttempt} from './limits';
+import {admitAttempt, PASSWORD_GUESSES} from './limits';
 import {deletedMail} from './mails';
 import {passwordMatches} from './passwords';
 import {endAllSessions} from './sessions';
@@ -22,7 +23,8 @@ export async function confirmPassword(services: Services, id: string, given: str
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   if (account.isSample) throw forbidden('sample_account', "A sample account can't be deleted");
-  await spendAttempt(services, PASSWORD_GUESSES, account.emailKey, ip);
+  const device = deviceOf(services.secrets, account.emailKey);
+  await admitAttempt(services, PASSWORD_GUESSES, account.emailKey, {ip, device});
   if (await passwordMatches(account.passwordHash, given)) return account;
   throw invalid({password: "That isn't your password"}, 'wrong_password');
 }

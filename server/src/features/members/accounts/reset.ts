@@ -6,16 +6,16 @@ import type {Services} from '../../../platform/services';
 import {findAccount} from './find-account';
 import {findReset} from './links';
 import {nothingToResetMail, passwordChangedMail, resetMail} from './mails';
-import {resetPasswordAttempts, RESET_MAILS, spendAttempt} from './limits';
+import {admitAttempt, RESET_MAILS, resetPasswordAttempts, type Caller} from './limits';
 import {hashPassword} from './passwords';
 import {deadLink} from './errors';
 import {endAllSessions} from './sessions';
 import {selectSignUps} from './sign-up';
 
 /** The address is looked up later, so that this takes as long with an account as without. */
-export async function requestReset(services: Services, email: string, ip: string) {
+export async function requestReset(services: Services, email: string, caller: Caller) {
   const key = emailKey(email);
-  await spendAttempt(services, RESET_MAILS, key, ip);
+  if (!(await admitAttempt(services, RESET_MAILS, key, caller))) return;
   await schedule(services.db, 'send_reset_link', services.secrets.seal(key), AT_ONCE);
 }
 

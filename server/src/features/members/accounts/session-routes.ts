@@ -1,4 +1,5 @@
 import {
+  deviceTokenSchema,
   emptySchema,
   meSchema,
   resetRequestSchema,
@@ -6,6 +7,7 @@ import {
   signInSchema,
 } from '@carpool/core';
 import {bearerToken, PUBLIC} from '../../../platform/http/authentication';
+import {deviceOf, deviceToken} from '../../../platform/http/devices';
 import {invalid} from '../../../platform/http/errors';
 import type {Api} from '../../../platform/http/feature';
 import {loadMe} from '../profiles/person';
@@ -21,10 +23,27 @@ export function addSessionRoutes(app: Api, services: Services): void {
     ({viewer}) => loadMe(services, viewer.id),
   );
 
+  app.get(
+    '/me/device-token',
+    {
+      schema: {
+        summary:
+          "A token to send as Device-Token when signed out, so that strangers' tries don't count against this device",
+        response: {200: deviceTokenSchema},
+      },
+    },
+    async ({viewer}) => {
+      const {db, secrets} = services;
+      const user = db.selectFrom('users').select('emailKey').where('id', '=', viewer.id);
+      const {emailKey} = await user.executeTakeFirstOrThrow();
+      return {deviceToken: deviceToken(secrets, deviceOf(secrets, emailKey))};
+    },
+  );
+
   app.post(
     '/auth/signin',
     {...PUBLIC, schema: {summary: 'Sign in', body: signInSchema, response: {200: sessionSchema}}},
-    ({body, ip}) => signIn(services, body, ip),
+    ({body, ip, device}) => signIn(services, body, {ip, device}),
   );
 
   app.post(
@@ -46,14 +65,14 @@ export function addSessionRoutes(app: Api, services: Services): void {
         response: {200: emptySchema, 202: emptySchema},
       },
     },
-    async ({body: {email, token, password}, ip}, reply) => {
+    async ({body: {email, token, password}, ip, device}, reply) => {
       if (token) {
         if (!password) throw invalid({password: 'Choose a new password'});
         await resetPassword(services, {token, password}, ip);
         return {};
       }
       if (!email) throw invalid({email: 'Enter your school e-mail'});
-      await requestReset(services, email, ip);
+      await requestReset(services, email, {ip, device});
       return reply.status(202).send({});
     },
   );

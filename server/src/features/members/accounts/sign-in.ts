@@ -3,7 +3,7 @@ import {ApiError, forbidden} from '../../../platform/http/errors';
 import {loadMe} from '../profiles/person';
 import type {Services} from '../../../platform/services';
 import {findAccount} from './find-account';
-import {resetPasswordAttempts, PASSWORD_GUESSES, spendAttempt} from './limits';
+import {admitAttempt, PASSWORD_GUESSES, resetPasswordAttempts, type Caller} from './limits';
 import {passwordMatches} from './passwords';
 import {startSession} from './sessions';
 import {renewLink, selectSignUps} from './sign-up';
@@ -30,10 +30,10 @@ async function matchSignUp({db, clock}: Services, key: string, password: string)
 export async function signIn(
   services: Services,
   {email, password}: SignIn,
-  ip: string,
+  caller: Caller,
 ): Promise<Session> {
   const key = emailKey(email);
-  await spendAttempt(services, PASSWORD_GUESSES, key, ip);
+  if (!(await admitAttempt(services, PASSWORD_GUESSES, key, caller))) throw mismatch();
   const account = await findAccount(services.db, key);
   const matches = await passwordMatches(account?.passwordHash, password);
   if (!account || !matches) {
@@ -55,6 +55,6 @@ export async function signIn(
       .executeTakeFirstOrThrow(mismatch);
     return startSession(trx, account.id, services.clock.now());
   });
-  await resetPasswordAttempts(services, key, ip);
+  await resetPasswordAttempts(services, key, caller.ip);
   return {token, user: await loadMe(services, account.id)};
 }

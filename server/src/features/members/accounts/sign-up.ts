@@ -13,7 +13,7 @@ import {
   verifyMail,
   type MailContent,
 } from './mails';
-import {SIGN_UP_MAILS, spendAttempt} from './limits';
+import {admitAttempt, SIGN_UP_MAILS, spendAttempt} from './limits';
 import {hashPassword} from './passwords';
 
 /** Longer than its link lasts, so that a late student can ask for another without retyping. */
@@ -76,7 +76,7 @@ const latestSignUp = ({clock}: Services, db: Db, key: string) =>
 /** Sends a fresh link for the latest sign-up. Earlier links, which may arrive late, stay good. */
 export async function resendLink(services: Services, email: string, ip: string) {
   const key = emailKey(email);
-  await spendAttempt(services, SIGN_UP_MAILS, key, ip);
+  if (!(await admitAttempt(services, SIGN_UP_MAILS, key, {ip}))) return;
   await services.db.transaction().execute(async trx => {
     const latest = await latestSignUp(services, trx, key).executeTakeFirst();
     if (latest) return storeAndMail(services, trx, latest);
