@@ -35,5 +35,6 @@ export * from './rules/splits';
 export * from './rules/stops';
 export * from './rules/top-rated';
 export * from './rules/typed-price';
+export * from './rules/vias';
 export * from './rules/windows';
 export * from './rules/year-confirmation';

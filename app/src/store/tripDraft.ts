@@ -1,4 +1,4 @@
-import type {Place} from '@carpool/core';
+import type {Luggage, Place} from '@carpool/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {changeChecked} from './changes';
 
@@ -16,6 +16,7 @@ export interface TripDraft {
   /** Null stands for the student's campus. */
   origin: Place | null;
   dest: Place | null;
+  vias: Place[];
   stopsOnTheWay: boolean;
   skippedStopIds: string[];
   departure: Departure;
@@ -24,6 +25,8 @@ export interface TripDraft {
   blockedSeats: number[];
   /** As typed. Null follows the suggestion. */
   price: string | null;
+  partWayFares: boolean;
+  luggage: Luggage | null;
   pickupNote: string;
 }
 
@@ -31,12 +34,15 @@ const blank: TripDraft = {
   step: 0,
   origin: null,
   dest: null,
+  vias: [],
   stopsOnTheWay: true,
   skippedStopIds: [],
   departure: {day: '', time: '09:00', occurrence: null},
   carId: null,
   blockedSeats: [],
   price: null,
+  partWayFares: true,
+  luggage: null,
   pickupNote: '',
 };
 

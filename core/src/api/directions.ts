@@ -1,13 +1,24 @@
 import * as z from 'zod';
+import {MAX_VIAS} from '../rules/vias';
 import {daySchema} from './common';
-import {placeIdSchema, routeSchema, routeStopSchema} from './places';
+import {placeIdSchema, placeSchema, routeSchema, routeStopSchema} from './places';
+
+export const viaIdsSchema = z
+  .array(placeIdSchema, 'Give a list of place ids')
+  .max(MAX_VIAS, `A trip can go via at most ${MAX_VIAS} places`);
 
 export const directionsQuerySchema = z.object({
   origin: placeIdSchema,
   dest: placeIdSchema,
+  via: z
+    .string()
+    .transform(ids => ids.split(',').filter(id => id.trim()))
+    .pipe(viaIdsSchema)
+    .optional()
+    .describe('Place ids in driving order, separated by commas'),
   date: daySchema.optional(),
 });
-export type DirectionsQuery = z.infer<typeof directionsQuerySchema>;
+export type DirectionsQuery = z.input<typeof directionsQuerySchema>;
 
 export const suggestionSchema = z.object({
   reason: z
@@ -21,6 +32,13 @@ export const suggestionSchema = z.object({
 
 export const directionsSchema = routeSchema.extend({
   stops: z.array(routeStopSchema),
+  alternatives: z
+    .array(
+      routeSchema
+        .omit({polyline: true})
+        .extend({viaIds: z.array(z.string()), vias: z.array(placeSchema)}),
+    )
+    .describe('Up to two other roads within 15% of the time. Empty when `via` is given'),
   suggestedPriceCents: z.int(),
   suggestion: suggestionSchema,
   otherPrices: z

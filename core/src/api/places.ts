@@ -36,7 +36,10 @@ export const routeStopSchema = z.object({
   place: placeSchema,
   miles: z.number(),
   minutes: z.number(),
+  population: z.int().optional().describe('Of a town on the way'),
+  isVia: z.boolean().optional().describe('Set where the driver chose to route through the place'),
 });
+export type RouteStop = z.infer<typeof routeStopSchema>;
 
 /** A stop on a trip. Every time after the first is an estimate. */
 export const stopSchema = routeStopSchema.extend({at: instantSchema});

@@ -3,6 +3,8 @@ import {MAX_PRICE_CENTS, MIN_PRICE_CENTS, PRICE_RANGE_MESSAGE} from '../rules/pr
 import {MAX_PASSENGERS} from '../rules/seats';
 import {carDetailsSchema} from './cars';
 import {instantSchema, typedText} from './common';
+import {viaIdsSchema} from './directions';
+import {luggageSchema} from './luggage';
 import {personCardSchema, yearSchema} from './people';
 import {placeIdSchema, placeSchema, routeSchema, stopSchema} from './places';
 
@@ -32,6 +34,11 @@ export const tripChangesSchema = z.object({
     .array(seatNoSchema)
     .max(MAX_PASSENGERS + 1)
     .optional(),
+  viaIds: viaIdsSchema.optional().describe('In driving order. Fixed once someone has booked'),
+  stopsOnTheWay: z.boolean('Give true or false').optional().describe('On unless given'),
+  skippedStopIds: z.array(placeIdSchema).max(400).optional(),
+  partWayFares: z.boolean('Give true or false').optional().describe('Off unless given'),
+  luggage: luggageSchema.nullable().optional().describe('The most that each rider can bring'),
 });
 export type TripChanges = z.infer<typeof tripChangesSchema>;
 
@@ -41,8 +48,6 @@ export const newTripSchema = tripChangesSchema.extend({
   departAt: departureSchema,
   priceCents: priceCentsSchema,
   carId: z.guid('Choose one of your cars'),
-  stopsOnTheWay: z.boolean().default(true),
-  skippedStopIds: z.array(placeIdSchema).max(400).optional(),
 });
 export type NewTrip = z.input<typeof newTripSchema>;
 
@@ -66,6 +71,7 @@ export const tripSummarySchema = z.object({
   priceCents: z.int(),
   seatsFree: z.int(),
   pickupNote: z.string(),
+  luggage: luggageSchema.nullable(),
   car: carDetailsSchema,
 });
 export type TripSummary = z.infer<typeof tripSummarySchema>;
@@ -75,6 +81,8 @@ export const tripSchema = tripSummarySchema.extend({
   seats: z.array(seatSchema),
   route: routeSchema,
   stops: z.array(stopSchema),
+  partWayFares: z.boolean(),
+  usualPriceCents: z.int().describe('For the whole trip, and not held to the $60 limit'),
   goodPrice: z.boolean(),
   carId: z.string().optional().describe('For the driver alone'),
   myBookingId: z.string().nullable(),

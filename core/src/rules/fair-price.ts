@@ -39,12 +39,15 @@ export function priceByDistance(miles: number, centsPerMile: number) {
 export const estimateFuelCents = (miles: number): number =>
   Math.max(100, toWholeDollars((miles / MILES_PER_GALLON) * CENTS_PER_GALLON));
 
-/** What a driver takes home at this price if every one of these seats is filled. */
-export function earningsAt(priceCents: number, seats: number) {
+/** What a driver takes home if every free seat is filled at this price, beside the fares booked. */
+export function earningsAt(priceCents: number, seats: number, bookedFares: number[] = []) {
   const {driverShareCents, platformShareCents} = boardingSplit(priceCents);
   return {
     feeCents: platformShareCents,
     perSeatCents: driverShareCents,
-    totalCents: driverShareCents * seats,
+    totalCents: bookedFares.reduce(
+      (sum, fare) => sum + boardingSplit(fare).driverShareCents,
+      driverShareCents * seats,
+    ),
   };
 }

@@ -13,6 +13,7 @@ import type {Dice} from './dice';
 export interface Ride {
   id: string;
   driverId: string;
+  stopIds: string[];
   departAt: Date;
   bookings: {id: string; riderId: string}[];
 }
@@ -43,6 +44,7 @@ async function book({services, dice, ride, personId: riderId}: Turn) {
     tripId: ride.id,
     riderId,
     seat: dice.between(2, 5),
+    pickupId: dice.pick(ride.stopIds.slice(0, -1)),
     cardToken: dice.pick(CARDS),
     idempotencyKey: `${ride.id}:${dice.between(1, 3)}`,
   });

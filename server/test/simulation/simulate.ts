@@ -59,13 +59,20 @@ export async function simulate(world: World, {steps, seed, onProgress}: Options)
 
   async function post({id: driverId, carId}: {id: string; carId: string}) {
     const body = world.tripBody(carId, {
-      to: 'Syracuse, NY',
+      to: 'Scranton, PA',
+      partWayFares: dice.chance(0.6),
       hoursAhead: someLead(dice),
       priceCents: somePrice(dice),
       blockedSeats: dice.chance(0.3) ? [dice.between(2, 5)] : [],
     });
-    const {id} = await postTrip(services, driverId, body);
-    rides.push({id, driverId, departAt: new Date(body.departAt), bookings: []});
+    const {id, stops} = await postTrip(services, driverId, body);
+    rides.push({
+      id,
+      driverId,
+      stopIds: stops.map(({place}) => place.id),
+      departAt: new Date(body.departAt),
+      bookings: [],
+    });
   }
 
   function chooseStep(person: {id: string; carId: string}): [string, Ride[], () => unknown] {

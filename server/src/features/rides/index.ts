@@ -21,7 +21,7 @@ export type {BookingRow, TripRow} from './states/lock';
 export {UPCOMING} from './states/rules';
 export {loadBooking} from './bookings/load';
 export {completeTrip} from './trips/end-trip';
-export {findRoute} from './trips/find-route';
+export {findRoute, findRouteVia} from './trips/find-route';
 export {postTrip} from './trips/post-trip';
 export {endsOf, timeAtStop} from './trips/summary';
 

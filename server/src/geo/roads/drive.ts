@@ -8,6 +8,9 @@ import {streetMinutes} from './streets';
 /** Miles and minutes are counted from the start. */
 export interface RouteStop extends Progress {
   place: Place;
+  population?: number;
+  /** Set where the driver chose to route through the place. */
+  isVia?: boolean;
 }
 
 /** The roads that join a list of places, with one leg from each to the next. */

@@ -30,11 +30,12 @@ export function planRoute(waypoints: Place[], directory: Directory): RoadRoute |
   const listed = new Set(waypoints.map(({id}) => id));
   for (const {path, start, end} of legs) {
     for (const found of stopsAlong(path, directory)) {
-      const {place} = found.listing;
+      const {place, size} = found.listing;
       const last = stops.at(-1)!;
       // A city and its campus can tie or swap; a timeline must still run forwards.
       const stop = {
         place,
+        ...(place.kind === 'town' && {population: size}),
         miles: roundMiles(Math.max(start.miles + found.miles, last.miles + 0.1)),
         minutes: Math.max(Math.round(start.minutes + found.minutes), last.minutes + 1),
       };
@@ -42,7 +43,7 @@ export function planRoute(waypoints: Place[], directory: Directory): RoadRoute |
       listed.add(place.id);
       stops.push(stop);
     }
-    stops.push(end);
+    stops.push(end.place === waypoints.at(-1) ? end : {...end, isVia: true});
   }
   const via = mainRoad(legs.flatMap(({path}) => path.arcs));
   return {miles, minutes, polyline: drawLine(drive), via, stops};

@@ -1,15 +1,19 @@
+import {driveQuery} from '../road/driveQuery';
 import {PriceEditor} from '../price/PriceEditor';
 import {Anchor} from './ProblemScroll';
 import type {Posting} from './usePosting';
 
-export function PriceStep({draft, route, seats, refused, edit}: Posting) {
+export function PriceStep({draft, route, stops, seats, refused, edit}: Posting) {
   if (!draft.dest) return null;
   return (
     <Anchor field="priceCents">
       <PriceEditor
-        ride={{origin: draft.origin.id, dest: draft.dest.id, date: draft.departure.day}}
+        ride={{...driveQuery(draft.origin, draft.dest, draft.vias), date: draft.departure.day}}
         known={route.currentData}
         seats={seats}
+        stops={stops}
+        partWayFares={draft.partWayFares}
+        onPartWayFares={partWayFares => edit({partWayFares})}
         value={draft.price}
         error={refused.fields.priceCents}
         onChange={price => edit({price})}

@@ -1,6 +1,7 @@
-import {chosenStops, formatPrice, parsePrice} from '@carpool/core';
+import {formatPrice, parsePrice} from '@carpool/core';
 import {Card, Divider, MenuRow, Stack, Text} from '../../../components';
 import {PersonCard} from '../../../components/person/PersonCard';
+import {luggageLabel} from '../../../format/luggage';
 import {formatDateTime, routeLabel} from '../../../format/time';
 import {useMe, useRedrawAtMidnight} from '../../../hooks';
 import {t} from '../../../i18n';
@@ -11,13 +12,12 @@ import {earningsLine} from '../price/Earnings';
 import {Anchor} from './ProblemScroll';
 import type {Posting} from './usePosting';
 
-export function ReviewStep({draft, route, car, seats, refused, edit, setAskingForBank}: Posting) {
+export function ReviewStep({draft, stops, car, seats, refused, edit, setAskingForBank}: Posting) {
   useRedrawAtMidnight();
   const me = useMe();
   const {origin, dest} = draft;
   const {departAt, problem} = readDeparture(draft.departure, origin.timeZone);
   const {cents} = parsePrice(draft.price);
-  const stops = route.currentData && chosenStops(route.currentData.stops, draft);
   const schedule = [
     departAt ? formatDateTime(departAt, origin.timeZone) : problem,
     stops && t('drive.route.stops', {count: stops.length - 2}),
@@ -36,7 +36,10 @@ export function ReviewStep({draft, route, car, seats, refused, edit, setAskingFo
         <MenuRow
           icon="car-seat"
           label={car ? t('drive.seats.offered', {count: seats}) : t('drive.car.notLoaded')}
-          detail={car && carName(car)}
+          detail={
+            car &&
+            [carName(car), draft.luggage && luggageLabel(draft.luggage)].filter(Boolean).join('\n')
+          }
           onPress={() => edit({step: 1})}
         />
         <Divider />
@@ -45,7 +48,12 @@ export function ReviewStep({draft, route, car, seats, refused, edit, setAskingFo
           label={
             cents ? `${formatPrice(cents)} ${t('drive.price.perSeat')}` : t('drive.steps.price')
           }
-          detail={cents ? earningsLine(cents, seats) : undefined}
+          detail={[
+            cents && earningsLine(cents, seats),
+            draft.partWayFares && t('drive.partWay.summary'),
+          ]
+            .filter(Boolean)
+            .join('\n')}
           onPress={() => edit({step: 2})}
         />
       </Card>

@@ -1,14 +1,14 @@
 import {formatPrice, MAX_PRICE_CENTS, MIN_PRICE_CENTS, PLATFORM_FEE_PERCENT} from '@carpool/core';
-import {Banner, QueryState, Skeleton} from '../../../components';
+import {Banner} from '../../../components';
 import {PlaceField} from '../../../components/places/PlaceField';
 import {t} from '../../../i18n';
 import {DepartureFields} from '../DepartureFields';
+import {RoadEditor} from '../road/RoadEditor';
 import {Anchor} from './ProblemScroll';
-import {RoutePreview} from './RoutePreview';
 import type {Posting} from './usePosting';
 import {UsualTrips} from './UsualTrips';
 
-export function RouteStep({draft, route, refusal, refused, edit}: Posting) {
+export function RouteStep({draft, refusal, refused, edit}: Posting) {
   return (
     <>
       <Anchor field="originId">
@@ -17,7 +17,7 @@ export function RouteStep({draft, route, refusal, refused, edit}: Posting) {
           label={t('drive.route.from')}
           value={draft.origin}
           error={refused.fields.originId ?? refusal.origin}
-          onChange={origin => edit({origin})}
+          onChange={origin => edit({origin, vias: []})}
         />
       </Anchor>
       <Anchor field="destId">
@@ -25,7 +25,7 @@ export function RouteStep({draft, route, refusal, refused, edit}: Posting) {
           label={t('drive.route.to')}
           value={draft.dest}
           error={refused.fields.destId ?? refusal.dest}
-          onChange={dest => edit({dest})}
+          onChange={dest => edit({dest, vias: []})}
         />
       </Anchor>
       <Anchor field="departAt">
@@ -38,9 +38,9 @@ export function RouteStep({draft, route, refusal, refused, edit}: Posting) {
       </Anchor>
       {!draft.dest && <UsualTrips whenNone={<Pitch />} />}
       {draft.dest && !refusal.origin && !refusal.dest && (
-        <QueryState query={route} skeleton={<Skeleton height={210} />}>
-          {directions => <RoutePreview directions={directions} draft={draft} edit={edit} />}
-        </QueryState>
+        <Anchor field="viaIds">
+          <RoadEditor origin={draft.origin} dest={draft.dest} value={draft} onChange={edit} />
+        </Anchor>
       )}
     </>
   );

@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import {t} from '../../../i18n';
 import {carName} from '../describe';
+import {LuggageField} from '../LuggageField';
 import {SeatBlocker} from '../SeatBlocker';
 import {AddCarSheet} from './AddCarSheet';
 import {Anchor} from './ProblemScroll';
@@ -71,6 +72,7 @@ export function SeatsStep({draft, garage, car, refused, edit}: Posting) {
           </Card>
         </Anchor>
       )}
+      {car && <LuggageField value={draft.luggage} onChange={luggage => edit({luggage})} />}
       <OptionSheet
         visible={sheet === 'choose'}
         onClose={close}

@@ -1,6 +1,6 @@
 /** Each step, with the fields of a new trip whose problems it shows, from the top down. */
 export const STEPS = [
-  {name: 'route', fields: ['originId', 'destId', 'departAt']},
+  {name: 'route', fields: ['originId', 'destId', 'departAt', 'viaIds']},
   {name: 'seats', fields: ['carId', 'blockedSeats']},
   {name: 'price', fields: ['priceCents']},
   {name: 'review', fields: ['pickupNote']},

@@ -1,5 +1,6 @@
 import {
   blockedSeatsProblem,
+  chosenStops,
   offeredSeats,
   parsePrice,
   tripChangesSchema,
@@ -14,16 +15,17 @@ import {t} from '../../../i18n';
 import {useAppSelector} from '../../../store';
 import {readDeparture} from '../departure';
 import {priceText} from '../price/usePriceControl';
+import {driveQuery} from '../road/driveQuery';
 import type {Problems} from './steps';
 
 /** The saved draft with its defaults filled in, and what it would publish. */
 export function useTripDraft() {
   const me = useMe();
   const draft = useAppSelector(state => state.tripDraft);
-  const {dest, pickupNote} = draft;
+  const {dest, vias, pickupNote} = draft;
   const origin = draft.origin ?? me.campus;
 
-  const route = useDirectionsQuery(dest ? {origin: origin.id, dest: dest.id} : skipToken);
+  const route = useDirectionsQuery(dest ? driveQuery(origin, dest, vias) : skipToken);
   const refusal = route.error && !route.isFetching ? toApiError(route.error).fields : {};
   const directions = route.currentData;
 
@@ -42,23 +44,35 @@ export function useTripDraft() {
       originId: refusal.origin,
       destId: dest ? refusal.dest : t('drive.route.chooseDest'),
       departAt: timeProblem,
+      viaIds: refusal.via,
       carId: car ? undefined : t(garage.data ? 'drive.car.required' : 'drive.car.notLoaded'),
       blockedSeats: car && blockedSeatsProblem(car.layout, blockedSeats),
       priceCents: priceProblem,
       pickupNote: tripChangesSchema.safeParse({pickupNote}).error?.issues[0]?.message,
     };
     if (!dest || !departAt || !car || !priceCents) return {problems};
-    const {stopsOnTheWay, skippedStopIds} = draft;
+    const {stopsOnTheWay, skippedStopIds, partWayFares, luggage} = draft;
+    const road = {viaIds: vias.map(({id}) => id), stopsOnTheWay, skippedStopIds};
     const ids = {originId: origin.id, destId: dest.id, carId: car.id};
     return {
       problems,
-      trip: {...ids, departAt, priceCents, pickupNote, blockedSeats, stopsOnTheWay, skippedStopIds},
+      trip: {
+        ...ids,
+        ...road,
+        departAt,
+        priceCents,
+        partWayFares,
+        pickupNote,
+        blockedSeats,
+        luggage,
+      },
     };
   }
 
   return {
     draft: {...draft, origin, price, blockedSeats},
     route,
+    stops: directions && chosenStops(directions.stops, draft),
     refusal,
     garage,
     car,

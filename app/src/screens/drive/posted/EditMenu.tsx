@@ -1,12 +1,21 @@
 import {formatPrice, type Trip} from '@carpool/core';
 import {useState} from 'react';
 import {Card, Divider, MenuRow} from '../../../components';
+import {luggageLabel} from '../../../format/luggage';
 import {formatDateTime} from '../../../format/time';
 import {useRedrawAtMidnight} from '../../../hooks';
 import {t} from '../../../i18n';
-import {NoteChange, PriceChange, SeatsChange, TimeChange} from './changes';
+import {LuggageChange, NoteChange, PriceChange, SeatsChange, TimeChange} from './changes';
+import {RoadChange} from './RoadChange';
 
-const SHEETS = {price: PriceChange, seats: SeatsChange, note: NoteChange, time: TimeChange};
+const SHEETS = {
+  price: PriceChange,
+  seats: SeatsChange,
+  road: RoadChange,
+  luggage: LuggageChange,
+  note: NoteChange,
+  time: TimeChange,
+};
 
 export function EditMenu({trip}: {trip: Trip}) {
   useRedrawAtMidnight();
@@ -28,6 +37,20 @@ export function EditMenu({trip}: {trip: Trip}) {
           label={t('drive.trip.editSeats')}
           detail={t('drive.seats.free', {count: trip.seatsFree})}
           onPress={() => setEditing('seats')}
+        />
+        <Divider />
+        <MenuRow
+          icon="map-marker-path"
+          label={t('drive.trip.editRoute')}
+          detail={t('drive.route.stops', {count: trip.stops.length - 2})}
+          onPress={() => setEditing('road')}
+        />
+        <Divider />
+        <MenuRow
+          icon="bag-suitcase-outline"
+          label={t('drive.trip.editLuggage')}
+          detail={trip.luggage ? luggageLabel(trip.luggage) : t('drive.luggage.unsaid')}
+          onPress={() => setEditing('luggage')}
         />
         <Divider />
         <MenuRow

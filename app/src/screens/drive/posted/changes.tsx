@@ -1,4 +1,4 @@
-import {blockedSeatsProblem, dayIn, parsePrice, tripChangesSchema} from '@carpool/core';
+import {blockedSeatsProblem, dayIn, parsePrice, tripChangesSchema, viasOf} from '@carpool/core';
 import * as z from 'zod';
 import {Banner} from '../../../components';
 import {useForm} from '../../../hooks';
@@ -6,12 +6,15 @@ import {t} from '../../../i18n';
 import type {Departure} from '../../../store/tripDraft';
 import {departureAt, readDeparture} from '../departure';
 import {DepartureFields} from '../DepartureFields';
+import {LuggageField} from '../LuggageField';
 import {PickupNoteField} from '../PickupNoteField';
 import {blockedSeatsOf} from '../blockedSeats';
 import {PriceEditor} from '../price/PriceEditor';
 import {priceText} from '../price/usePriceControl';
+import {driveQuery} from '../road/driveQuery';
 import {SeatBlocker} from '../SeatBlocker';
 import {ChangeSheet, type ChangeProps} from './ChangeSheet';
+import {useSeatedRiders} from './useSeatedRiders';
 
 /** A field that turns what was entered into what is sent, or gives its problem. */
 const readWith = <Entered, Sent>(
@@ -28,19 +31,26 @@ const priceSchema = z.object({
     const {cents, problem} = parsePrice(text);
     return [cents, problem];
   }),
+  partWayFares: z.boolean(),
 });
 
 export function PriceChange(props: ChangeProps) {
-  const {origin, dest, departAt, priceCents, seats, seatsFree} = props.trip;
-  const form = useForm(priceSchema, {priceCents: priceText(priceCents)});
+  const {id, origin, dest, stops, departAt, priceCents, partWayFares, seats, seatsFree} =
+    props.trip;
+  const riders = useSeatedRiders(id);
+  const form = useForm(priceSchema, {priceCents: priceText(priceCents), partWayFares});
   return (
     <ChangeSheet {...props} title={t('drive.trip.editPrice')} form={form}>
       {seats.some(({state}) => state === 'booked') && (
         <Banner message={t('drive.trip.faresKept')} />
       )}
       <PriceEditor
-        ride={{origin: origin.id, dest: dest.id, date: dayIn(departAt, origin.timeZone)}}
+        ride={{...driveQuery(origin, dest, viasOf(stops)), date: dayIn(departAt, origin.timeZone)}}
         seats={seatsFree}
+        bookedFares={riders.map(({fareCents}) => fareCents)}
+        stops={stops}
+        partWayFares={form.values.partWayFares}
+        onPartWayFares={offered => form.set('partWayFares', offered)}
         value={form.values.priceCents}
         error={form.errors.priceCents}
         onChange={text => form.set('priceCents', text)}
@@ -80,6 +90,15 @@ export function NoteChange(props: ChangeProps) {
   return (
     <ChangeSheet {...props} title={t('drive.trip.editNote')} form={form}>
       <PickupNoteField {...form.field('pickupNote')} />
+    </ChangeSheet>
+  );
+}
+
+export function LuggageChange(props: ChangeProps) {
+  const form = useForm(tripChangesSchema, {luggage: props.trip.luggage});
+  return (
+    <ChangeSheet {...props} title={t('drive.trip.editLuggage')} form={form}>
+      <LuggageField value={form.values.luggage} onChange={size => form.set('luggage', size)} />
     </ChangeSheet>
   );
 }

@@ -21,23 +21,35 @@ export function earningsLine(cents: number, seats: number) {
 
 const NO_AMOUNT = '—';
 
+interface Props {
+  cents?: number;
+  seats: number;
+  bookedFares: number[];
+  partWayFares: boolean;
+  miles?: number;
+}
+
 /** It keeps its shape while the price is half typed, so that nothing below it jumps. */
-export function Earnings({cents, seats, miles}: {cents?: number; seats: number; miles?: number}) {
-  const earned = cents === undefined ? undefined : earningsAt(cents, seats);
+export function Earnings({cents, seats, bookedFares, partWayFares, miles}: Props) {
+  const allSeats = seats + bookedFares.length;
+  const earned = cents === undefined ? undefined : earningsAt(cents, seats, bookedFares);
   const money = (amount?: number, sign = '') =>
     amount === undefined ? NO_AMOUNT : sign + formatMoney(amount);
   return (
     <Card gap="sm">
-      <ReceiptRow label={t('drive.earnings.riderPays')} value={money(cents)} />
+      <ReceiptRow
+        label={t(partWayFares ? 'drive.earnings.wholeWay' : 'drive.earnings.riderPays')}
+        value={money(cents)}
+      />
       <ReceiptRow
         label={t('drive.earnings.fee', {percent: PLATFORM_FEE_PERCENT})}
         value={money(earned?.feeCents, '−')}
       />
       <ReceiptRow total label={t('drive.earnings.yours')} value={money(earned?.perSeatCents)} />
-      {(seats > 1 || miles !== undefined) && <Divider dashed />}
-      {seats > 1 && (
+      {(allSeats > 1 || miles !== undefined) && <Divider dashed />}
+      {allSeats > 1 && (
         <ReceiptRow
-          label={t('drive.earnings.allBooked', {count: seats})}
+          label={t('drive.earnings.allBooked', {count: allSeats})}
           value={money(earned?.totalCents)}
         />
       )}

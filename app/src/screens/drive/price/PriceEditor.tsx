@@ -1,24 +1,39 @@
-import {parsePrice, type Directions, type DirectionsQuery} from '@carpool/core';
+import {parsePrice, type Directions, type DirectionsQuery, type RouteStop} from '@carpool/core';
 import {useDirectionsQuery} from '../../../api/trips';
 import {Banner, Skeleton, Stack} from '../../../components';
 import {t} from '../../../i18n';
 import {Earnings} from './Earnings';
+import {PartWayFares} from './PartWayFares';
 import {PriceAdvice} from './PriceAdvice';
 import {PriceControl} from './PriceControl';
 import {priceText} from './usePriceControl';
 
 interface Props {
-  ride: Required<DirectionsQuery>;
+  ride: DirectionsQuery;
   /** Shown until the day's own answer comes. */
   known?: Directions;
+  /** The free ones. */
   seats: number;
+  bookedFares?: number[];
+  stops?: RouteStop[];
+  partWayFares: boolean;
+  onPartWayFares: (offered: boolean) => void;
   value: string;
   onChange: (text: string) => void;
   error?: string;
 }
 
 /** The price control with what it earns and what others ask: the same for posting and repricing. */
-export function PriceEditor({ride, known, seats, ...field}: Props) {
+export function PriceEditor({
+  ride,
+  known,
+  seats,
+  bookedFares = [],
+  stops,
+  partWayFares,
+  onPartWayFares,
+  ...field
+}: Props) {
   const query = useDirectionsQuery(ride);
   const directions = query.currentData ?? known;
   const {cents} = parsePrice(field.value);
@@ -29,7 +44,8 @@ export function PriceEditor({ride, known, seats, ...field}: Props) {
         suggestedCents={directions?.suggestedPriceCents}
         band={directions?.suggestion}
       />
-      <Earnings cents={cents} seats={seats} miles={directions?.miles} />
+      <Earnings {...{cents, seats, bookedFares, partWayFares}} miles={directions?.miles} />
+      <PartWayFares cents={cents} stops={stops} value={partWayFares} onChange={onPartWayFares} />
       {directions ? (
         <PriceAdvice
           directions={directions}

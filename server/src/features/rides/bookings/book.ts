@@ -1,4 +1,4 @@
-import {formatPrice, type Booking, type NewBooking} from '@carpool/core';
+import {fareFor, formatPrice, milesBetween, type Booking, type NewBooking} from '@carpool/core';
 import {randomUUID} from 'node:crypto';
 import {conflict, forbidden} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
@@ -11,7 +11,7 @@ import {checkSeat, checkTrip, loadBookingFacts} from './booking-checks';
 import {loadBooking} from './load';
 import {acceptCard, cardDeclined} from './payment-card';
 import {newPickupCode} from './pickup-code';
-import {chooseStops} from './stops';
+import {chooseStops, stopAt} from './stops';
 
 export interface BookingRequest extends NewBooking {
   tripId: string;
@@ -45,8 +45,12 @@ async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: 
   checkTrip(locked, riderId, facts);
   const stops = chooseStops(facts.stops, request);
   checkSeat(seat, facts);
-  const fareCents = trip.priceCents;
-  if ((request.fareCents ?? fareCents) !== fareCents) {
+  const [pickup, dropoff] = [
+    stopAt(facts.stops, stops.pickupId),
+    stopAt(facts.stops, stops.dropoffId),
+  ];
+  const fareCents = fareFor(trip, milesBetween(facts.stops, pickup, dropoff));
+  if ((request.fareCents ?? fareCents) < fareCents) {
     throw conflict(
       'price_changed',
       `The driver changed the price to ${formatPrice(fareCents)}. You haven't been charged.`,

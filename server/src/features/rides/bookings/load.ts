@@ -1,5 +1,6 @@
 import {isRatingOpen, type Booking} from '@carpool/core';
 import {sql} from 'kysely';
+import type {RouteStop} from '../../../geo/geography';
 import type {Db} from '../../../platform/db/database';
 import {notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
@@ -22,13 +23,16 @@ export const selectBookings = (db: Db, viewerId: string) =>
     .innerJoin(
       db
         .selectFrom('trips')
-        .innerJoin('routes', 'routes.id', 'trips.routeId')
-        .select(['trips.id as tripKey', 'status as tripStatus', ...TRIP_DETAILS, 'stops'])
+        .select(['trips.id as tripKey', 'status as tripStatus', 'routeId', ...TRIP_DETAILS])
         .as('trip'),
       'tripKey',
       'tripId',
     )
     .selectAll()
+    .select(
+      sql<RouteStop[]>`(
+        select stops from routes where id = coalesce(former_route_id, route_id))`.as('stops'),
+    )
     .select(
       sql<number | null>`(
         select stars from ratings where booking_id = bookings.id and rater_id = ${viewerId})`.as(

@@ -49,7 +49,10 @@ export const selectTripBookings = ({trx, trip}: LockedTrip) =>
     .selectFrom('bookings')
     .selectAll()
     .select([
-      stopsOf(trip),
+      sql<RouteStop[]>`(
+        select stops from routes where id = coalesce(former_route_id, ${trip.routeId}))`.as(
+        'stops',
+      ),
       sql<string>`(select name from users where id = rider_id)`.as('riderName'),
       sql<string>`(select name from users where id = driver_id)`.as('driverName'),
     ])

@@ -6,6 +6,7 @@ import {tripChanged} from '../states/events';
 import {selectTripBookings, type LockedTrip} from '../states/lock';
 import {chargeOf, isSeated} from '../states/rules';
 import {withTrip} from '../states/settle';
+import {changedRoute, moveToRoute} from './change-route';
 import {scheduleTripDeadlines} from './deadlines';
 import {refuseProblems} from './refuse-problems';
 
@@ -14,18 +15,20 @@ export async function changeTrip(
   services: Services,
   driverId: string,
   tripId: string,
-  {priceCents, pickupNote, blockedSeats, ...changes}: TripChanges,
+  {priceCents, partWayFares, pickupNote, luggage, blockedSeats, ...changes}: TripChanges,
 ): Promise<void> {
   const route = await services.db
     .selectFrom('trips')
     .innerJoin('routes', 'routes.id', 'trips.routeId')
-    .select(['driverId', 'miles', 'stops'])
+    .select(['driverId', 'miles', 'minutes', 'via', 'polyline', 'stops'])
     .where('trips.id', '=', tripId)
     .executeTakeFirst();
   if (!route) throw notFound('trip');
   if (route.driverId !== driverId)
     throw forbidden('not_driver', 'Only the driver can change a trip');
-  const suggestedPriceCents = priceCents && (await services.suggestPrice(route));
+  const newRoute = changedRoute(services, route, changes);
+  const suggestedPriceCents =
+    (priceCents ?? newRoute) && (await services.suggestPrice(newRoute ?? route));
 
   await withTrip(services, tripId, async locked => {
     const {trx, trip: before, now} = locked;
@@ -38,7 +41,9 @@ export async function changeTrip(
     });
     if (moves) await refuseIfTimeFixed(locked);
 
-    await updateTrip(locked, {departAt, priceCents, pickupNote, suggestedPriceCents});
+    const routeId = newRoute && (await moveToRoute(locked, newRoute));
+    const price = {priceCents, partWayFares, suggestedPriceCents};
+    await updateTrip(locked, {departAt, routeId, pickupNote, luggage, ...price});
     if (blockedSeats) await blockSeats(locked, [DRIVER_SEAT, ...blockedSeats]);
     if (moves) await scheduleTripDeadlines(trx, locked.trip);
     await tripChanged.emit(services, trx, {trip: locked.trip, before, now});

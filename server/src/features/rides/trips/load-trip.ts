@@ -1,4 +1,4 @@
-import {firstName, isGoodPrice, type Seat, type Trip, type Year} from '@carpool/core';
+import {firstName, isGoodPrice, usualPrice, type Seat, type Trip, type Year} from '@carpool/core';
 import {sql} from 'kysely';
 import {runPrepared} from '../../../platform/db/run-prepared';
 import {notFound} from '../../../platform/http/errors';
@@ -41,7 +41,7 @@ export async function loadTrip(
     services.db
       .selectFrom('trips')
       .innerJoin('routes', 'routes.id', 'trips.routeId')
-      .select([...SUMMARY_COLUMNS, 'driverId', 'carId', 'suggestedPriceCents'])
+      .select([...SUMMARY_COLUMNS, 'driverId', 'carId', 'suggestedPriceCents', 'partWayFares'])
       .select(['miles', 'minutes', 'via', 'polyline', 'stops'])
       .select([seatRows.as('seats'), seatedBookingOf(viewerId).as('myBookingId')])
       .where('trips.id', '=', tripId)
@@ -58,6 +58,8 @@ export async function loadTrip(
     seats: trip.seats.map(toSeat),
     route: {miles, minutes, via, polyline},
     stops: trip.stops.map(stop => timedStop(trip.departAt, stop)),
+    partWayFares: trip.partWayFares,
+    usualPriceCents: usualPrice(trip.suggestedPriceCents, miles, services.settings.centsPerMile),
     goodPrice: isGoodPrice(trip.priceCents, trip.suggestedPriceCents),
     carId: trip.driverId === viewerId ? trip.carId : undefined,
     myBookingId: trip.myBookingId,

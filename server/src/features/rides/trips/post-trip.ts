@@ -17,7 +17,7 @@ import {saveRoute} from './save-route';
 import type {Services} from '../../../platform/services';
 import {tripPosted} from '../states/events';
 import {scheduleTripDeadlines} from './deadlines';
-import {findRoute} from './find-route';
+import {findRouteVia} from './find-route';
 import {loadTrip} from './load-trip';
 import {refuseProblems} from './refuse-problems';
 
@@ -58,12 +58,12 @@ async function createTrip(
   newTrip: NewTrip,
   idempotencyKey?: string,
 ): Promise<string> {
-  const {priceCents, pickupNote, blockedSeats = []} = newTrip;
+  const {priceCents, partWayFares, pickupNote, luggage, viaIds, blockedSeats = []} = newTrip;
   const now = services.clock.now();
   const departAt = new Date(newTrip.departAt);
   const origin = knownPlace(services, newTrip.originId, 'originId');
   const dest = knownPlace(services, newTrip.destId, 'destId');
-  const route = findRoute(services, origin, dest, 'destId');
+  const route = findRouteVia(services, {origin, dest, viaIds}, {dest: 'destId', via: 'viaIds'});
   const car = (await listCars(services.db, driverId)).find(({id}) => id === newTrip.carId);
   if (!car) throw invalid({carId: 'Choose one of your cars'});
   refuseProblems({
@@ -94,7 +94,9 @@ async function createTrip(
         destLng: dest.lng,
         departAt,
         pickupNote,
+        luggage,
         priceCents,
+        partWayFares,
         suggestedPriceCents,
         seatsFree: offeredSeats(car.layout, blockedSeats).length,
         idempotencyKey,

@@ -22,6 +22,7 @@ export const TRIP_DETAILS = [
   'priceCents',
   'seatsFree',
   'pickupNote',
+  'luggage',
   'carModel',
   'carColor',
   'carLayout',
@@ -41,6 +42,7 @@ export function toTripSummary(trip: SummaryRow & {stops: Pick<RouteStop, 'place'
     priceCents: trip.priceCents,
     seatsFree: trip.seatsFree,
     pickupNote: trip.pickupNote,
+    luggage: trip.luggage,
     car: {model: trip.carModel, color: trip.carColor, layout: trip.carLayout},
   };
 }

@@ -21,6 +21,7 @@ import outbox from './024-outbox';
 import rideStates from './025-ride-states';
 import idempotency from './026-idempotency';
 import searchAndFares from './027-search-and-fares';
+import formerRoute from './028-former-route';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -47,4 +48,5 @@ export const migrations: Record<string, string> = {
   '025-ride-states': rideStates,
   '026-idempotency': idempotency,
   '027-search-and-fares': searchAndFares,
+  '028-former-route': formerRoute,
 };

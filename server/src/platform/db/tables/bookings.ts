@@ -10,6 +10,8 @@ export interface BookingTables {
     driverId: string;
     departAt: Date;
     seatNo: number;
+    /** The route that it was made on, where it had ended before its trip took another. */
+    formerRouteId: number | null;
     pickupId: string;
     dropoffId: string;
     fareCents: number;
