@@ -38,3 +38,4 @@ export * from './rules/typed-price';
 export * from './rules/vias';
 export * from './rules/windows';
 export * from './rules/year-confirmation';
+export * from './rules/place-name';

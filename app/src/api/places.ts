@@ -7,7 +7,8 @@ const placesApi = api.injectEndpoints({
       query: params => ({url: '/places', params}),
       transformResponse: ({places}: Places) => places,
     }),
+    searchPlaces: build.query<Places, string>({query: q => ({url: '/places', params: {q}})}),
   }),
 });
 
-export const {useFindPlacesQuery, useLazyFindPlacesQuery} = placesApi;
+export const {useLazyFindPlacesQuery, useSearchPlacesQuery} = placesApi;

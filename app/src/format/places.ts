@@ -1,17 +1,15 @@
-import type {Place} from '@carpool/core';
+import {placeName, type Place} from '@carpool/core';
 import {t} from '../i18n';
 
-type Named = Pick<Place, 'name' | 'state' | 'kind'>;
+type Named = Pick<Place, 'name' | 'state' | 'kind' | 'shortName' | 'hasNamesake'>;
 
-/** "Ithaca, NY". A campus or an airport is known by its name alone. */
-export const placeLabel = ({name, state, kind}: Named): string =>
-  kind === 'town' ? `${name}, ${state}` : name;
+/** "Ithaca, NY". A campus or an airport has its state only where it could be mistaken. */
+export const placeLabel = (place: Named): string =>
+  place.kind === 'town' ? `${place.name}, ${place.state}` : placeName(place);
 
-/** "Ithaca → New York City", with states only where the names alone would be the same. */
+/** "Ithaca → Portland, ME", with a state only where the name alone could mislead. */
 export const routeLabel = (origin: Named, dest: Named): string =>
-  origin.name === dest.name
-    ? `${placeLabel(origin)} → ${placeLabel(dest)}`
-    : `${origin.name} → ${dest.name}`;
+  (origin.name === dest.name ? [origin, dest].map(placeLabel) : [origin, dest].map(placeName)).join(' → ');
 
 /** "225 mi", and never "0 mi" for a distance that there is. */
 export function formatMiles(miles: number): string {

@@ -13,6 +13,8 @@ export const placeSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   timeZone: z.string(),
+  shortName: z.string().optional().describe('What students call a campus with a long name'),
+  hasNamesake: z.boolean().optional().describe('It could be taken for a place in another state'),
 });
 export type Place = z.infer<typeof placeSchema>;
 
@@ -28,7 +30,16 @@ export const placesQuerySchema = z
   });
 export type PlacesQuery = z.infer<typeof placesQuerySchema>;
 
-export const placesSchema = z.object({places: z.array(placeSchema)});
+const foundPlaceSchema = placeSchema.extend({
+  county: z.string().optional(),
+  guess: z.boolean().optional().describe('The text does not name it. Ask before using it.'),
+});
+export type FoundPlace = z.infer<typeof foundPlaceSchema>;
+
+export const placesSchema = z.object({
+  places: z.array(foundPlaceSchema),
+  abroad: z.boolean().optional().describe('The text names a place outside the states'),
+});
 export type Places = z.infer<typeof placesSchema>;
 
 /** A stop on a route, with the miles and minutes from its start. */

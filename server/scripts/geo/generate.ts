@@ -3,8 +3,11 @@ import {dirname, join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {format, resolveConfig} from 'prettier';
 import {geoFilePath, type GeoFileName} from '../../src/geo/loading/geo-files';
-import {listingOf} from '../../src/geo/places/listing';
+import {packNames} from '../../src/geo/places/name-index';
+import type {PlacesFile} from '../../src/geo/places/place-list';
+import {packTable} from '../../src/geo/places/place-table';
 import {packAccess} from '../../src/geo/roads/access-table';
+import {isCutOff} from '../../src/geo/roads/islands';
 import {RoadNetwork} from '../../src/geo/roads/network';
 import {Streets} from '../../src/geo/roads/streets';
 import {Waters} from '../../src/geo/roads/waters';
@@ -13,9 +16,11 @@ import {buildGraph} from './graph';
 import {readHighways} from './highways';
 import {cutAtJunctions} from './junctions';
 import {mapOutlines} from './outlines';
-import {airportRows, townRows, zipTable} from './places';
+import {gatherPlaces} from './places';
+import {inContiguousUs} from './sources';
 import {speedModel} from './speeds';
 import {readWaters} from './waters';
+import {zipTable} from './zips';
 
 const OUTLINES_FILE = new URL('../../../app/src/assets/map/outlines.json', import.meta.url);
 
@@ -27,29 +32,33 @@ if (!shapefile?.endsWith('.shp')) {
 
 const highways = await readHighways(shapefile);
 const waters = await readWaters(join(dirname(shapefile), '..', 'physical'));
-const towns = townRows();
-const townListings = towns.map(listingOf);
-const places = [...towns, ...airportRows()];
-const points = places.map(row => listingOf(row).place);
+const {records, stops, towns} = gatherPlaces();
 
-const roads = buildGraph(cutAtJunctions(highways, points), speedModel(townListings));
+const junctions = cutAtJunctions(highways, stops.map(({place}) => place));
+const roads = buildGraph(junctions, speedModel(towns));
 const network = new RoadNetwork(roads);
 const streets = new Streets(network.nodeCount, network.nodeAt, new Waters(waters));
-const accessByPlace = points.map(point => streets.accessFrom(point));
+const accessByPlace = records.map(({place}) => {
+  const found = streets.accessFrom(place);
+  const isOnMainland = inContiguousUs(place) && !isCutOff(place);
+  return found.length === 0 && isOnMainland ? [streets.nearestAccess(place)] : found;
+});
 const access = packAccess(accessByPlace);
-const areas = packAccess(cityAreas(townListings, accessByPlace, network));
-const zips = zipTable(towns);
+const areas = packAccess(cityAreas(towns, accessByPlace, network));
+const places: PlacesFile = {...packTable(records), stopSizes: stops.map(({size}) => size)};
+const names = packNames(records);
+const zips = zipTable(records, towns.length);
 
 // The files refer to each other by position, so none is written until all are ready.
-const files: Record<GeoFileName, object> = {places, zips, roads, access, areas, waters};
+const files: Record<GeoFileName, object> = {places, names, zips, roads, access, areas, waters};
 for (const [name, contents] of Object.entries(files)) {
   writeFileSync(geoFilePath(name as GeoFileName), gzipSync(JSON.stringify(contents), {level: 9}));
 }
 writeFileSync(
   OUTLINES_FILE,
-  await format(JSON.stringify(mapOutlines(townListings)), {
+  await format(JSON.stringify(mapOutlines(towns)), {
     ...(await resolveConfig(OUTLINES_FILE)),
     parser: 'json',
   }),
 );
-console.log(`${places.length} places, ${network.nodeCount} nodes, ${roads.miles.length} edges`);
+console.log(`${records.length} places, ${network.nodeCount} nodes, ${roads.miles.length} edges`);

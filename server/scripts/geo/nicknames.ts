@@ -54,6 +54,7 @@ export const NICKNAMES: Record<string, string[]> = {
     'New York',
     'NYC',
     'NY',
+    'NY City',
     'Big Apple',
     'Penn Station',
     'Grand Central',
@@ -103,4 +104,18 @@ export const NICKNAMES: Record<string, string[]> = {
   'airport:MDW': ['Midway'],
   'airport:ORD': ["O'Hare"],
   'airport:SEA': ['Sea-Tac Airport'],
+};
+
+/** Cities that an airport serves, besides the one that it is in. */
+export const ALSO_SERVES: Record<string, string[]> = {
+  BUR: ['Los Angeles, CA'],
+  BWI: ['Washington, DC'],
+  DAL: ['Dallas, TX'],
+  DFW: ['Dallas, TX', 'Fort Worth, TX'],
+  EWR: ['New York City, NY'],
+  FLL: ['Miami, FL'],
+  IAD: ['Washington, DC'],
+  DCA: ['Washington, DC'],
+  LGB: ['Los Angeles, CA'],
+  OAK: ['San Francisco, CA'],
 };

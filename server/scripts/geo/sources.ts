@@ -1,5 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
+import {gunzipSync} from 'node:zlib';
+import {parse} from 'csv-parse/sync';
 import type {Point} from '../../src/geo/roads/distance';
 
 // These packages are installed in this folder alone, and only to generate. They are required, with
@@ -43,6 +45,44 @@ export function stateShapes(): Shape<{name: string}>[] {
   const atlas = load('us-atlas/states-10m.json');
   return shapesOf(load('topojson-client').feature(atlas, atlas.objects.states));
 }
+
+export interface CountyShape {
+  /** The county's five-digit FIPS code. */
+  id: string;
+  name: string;
+  outline: Point[];
+  contains: (point: Point) => boolean;
+}
+
+export function countyShapes(): CountyShape[] {
+  const atlas = load('us-atlas/counties-10m.json');
+  const {booleanPointInPolygon} = load('@turf/boolean-point-in-polygon');
+  const counties: (Feature<{name: string}> & {id: string})[] = load('topojson-client').feature(
+    atlas,
+    atlas.objects.counties,
+  ).features;
+  return counties.map(county => ({
+    id: county.id,
+    name: county.properties.name,
+    outline: linesOf(county.geometry?.coordinates ?? []).flat(),
+    contains: ({lat, lng}) => booleanPointInPolygon([lng, lat], county),
+  }));
+}
+
+const readTable = <Column extends string>(name: string): Record<Column, string>[] =>
+  parse(gunzipSync(readFileSync(new URL(`sources/${name}.tsv.gz`, import.meta.url))), {
+    delimiter: '\t',
+    columns: true,
+    quote: false,
+  });
+
+export const censusAreas = readTable<
+  'geoid' | 'kind' | 'name' | 'state' | 'lat' | 'lng' | 'population' | 'squareMiles'
+>('census-places');
+
+export const colleges = readTable<
+  'unitid' | 'name' | 'aliases' | 'state' | 'lat' | 'lng' | 'webDomain'
+>('campuses');
 
 export const cities: {
   cityId: number;

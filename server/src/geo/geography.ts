@@ -1,15 +1,17 @@
-import type {Place} from '@carpool/core';
+import type {Place, Places} from '@carpool/core';
 import {LRUCache} from 'lru-cache';
-import type {Campus} from './places/campus-listing';
+import type {Campus} from './places/campus-record';
 import {Directory} from './places/directory';
-import {townList} from './places/place-list';
+import {mainTownPoints, mainTowns} from './places/place-list';
 import {cached, once} from './loading/cache';
-import {MAX_RESULTS, searchDirectory} from './places/search';
 import {findAlternatives, type Alternative} from './roads/alternatives';
-import type {Point} from './roads/distance';
+import {straightMiles, type Point} from './roads/distance';
 import {planDrive, type RouteStop} from './roads/drive';
-import {placesByRoad, type NearbyPlace} from './roads/nearby';
+import {placesByRoad, type NearbyChoice, type NearbyPlace} from './roads/nearby';
 import {planRoute, type RoadRoute} from './roads/route';
+import type {Near} from './search/matches';
+import {searchDirectory} from './search/search';
+import {MAX_RESULTS} from './search/shortlist';
 
 export type {Campus, RoadRoute, RouteStop};
 
@@ -22,8 +24,12 @@ export interface Geography {
   /** Builds every index now and after each `setCampuses`, so that no request waits for one. */
   warmUp(): void;
   place(id: string): Place | undefined;
-  /** Best first, at most 8. */
-  searchPlaces(query: string, near?: Point): Place[];
+  /** Whether it is a small town or an outside campus, which is a stop only if a driver names it. */
+  isMinor(place: Place): boolean;
+  /** What typed text may mean: best first, at most 8. */
+  search(query: string, near?: Near): Places;
+  /** The same places, without what a list of results says about them. */
+  searchPlaces(query: string, near?: Near): Place[];
   /** Nearest first, at most 8. Empty far from any listed place, such as abroad. */
   placesAt(point: Point): Place[];
   nearestTown(point: Point): Place;
@@ -33,9 +39,14 @@ export interface Geography {
   minutesToDrive(origin: Place, dest: Place, vias?: Place[]): number | undefined;
   /** Up to two other roads that take little longer, quickest first. */
   alternatives(origin: Place, dest: Place): Alternative[];
-  /** The place itself at 0, then every listed place within that many road miles, nearest first. */
-  placesWithin(place: Place, roadMiles: number): NearbyPlace[];
-  /** Largest first. */
+  /**
+   * The place itself at 0, then the places within that many road miles, nearest first. Minor places
+   * are left out, but for those in `also`.
+   */
+  placesWithin(place: Place, roadMiles: number, choice?: NearbyChoice): NearbyPlace[];
+  /** The same with every minor place, which takes longer. */
+  allPlacesWithin(place: Place, roadMiles: number): NearbyPlace[];
+  /** The towns that can be stops, largest first. */
   towns(): readonly {place: Place; population: number}[];
 }
 
@@ -46,12 +57,9 @@ const CACHED_DRIVES = 5000;
 
 const keyOf = (places: Place[]) => places.map(({id}) => id).join(' ');
 
-const towns = once(() => townList().listings.map(({place, size}) => ({place, population: size})));
+const towns = once(() => mainTowns().map(({place, size}) => ({place, population: size})));
 
-function nearestTown(point: Point): Place {
-  const {listings, points} = townList();
-  return listings[points().nearest(point).at]!.place;
-}
+const nearestTown = (point: Point) => mainTowns()[mainTownPoints().nearest(point).at]!.place;
 
 /** The generated data is loaded once for the process. Each geography has its own campuses. */
 export function loadGeography(): Geography {
@@ -81,15 +89,19 @@ export function loadGeography(): Geography {
       keptWarm = true;
       directory.warmUp();
       // One real drive loads the roads and compiles the router.
-      const [first, second] = townList().listings;
+      const [first, second] = mainTowns();
       planRoute([first!.place, second!.place], directory);
       nearestTown(first!.place);
+      searchDirectory(directory, 'Toronto, Ontario');
     },
     get version() {
       return version;
     },
     place: id => directory.get(id),
-    searchPlaces: (query, near) => searchDirectory(directory, query, near),
+    isMinor: place => directory.isMinor(place),
+    search: (query, near) => searchDirectory(directory, query, near),
+    searchPlaces: (query, near) =>
+      searchDirectory(directory, query, near).places.map(({id}) => directory.get(id)!),
     placesAt: point =>
       directory
         .around(point, HERE_MILES)
@@ -104,9 +116,17 @@ export function loadGeography(): Geography {
       planDrive([origin, ...vias, dest], directory)?.minutes,
     alternatives: (origin, dest) =>
       cached(otherRoads, keyOf([origin, dest]), () => findAlternatives(origin, dest, directory)),
-    placesWithin: (place, roadMiles) =>
-      cached(surroundings, `${place.id} ${roadMiles}`, () =>
-        placesByRoad(place, roadMiles, directory),
+    placesWithin(centre, roadMiles, {among, also: others = []} = {}) {
+      const also = others.filter(
+        place => straightMiles(centre, place) <= roadMiles && directory.isMinor(place),
+      );
+      const find = () => placesByRoad(centre, roadMiles, directory, {among, also});
+      const isUsual = !among && also.length === 0;
+      return isUsual ? cached(surroundings, `${centre.id} ${roadMiles}`, find) : find();
+    },
+    allPlacesWithin: (centre, roadMiles) =>
+      cached(surroundings, `${centre.id} ${roadMiles} all`, () =>
+        placesByRoad(centre, roadMiles, directory, {also: directory.minorAround(centre, roadMiles)}),
       ),
     towns,
   };

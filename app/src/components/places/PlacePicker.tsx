@@ -1,15 +1,14 @@
-import type {Place} from '@carpool/core';
+import type {FoundPlace, Place} from '@carpool/core';
 import {useEffect, useState} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator} from 'react-native';
 import {t} from '../../i18n';
 import {placeUsed, useAppDispatch} from '../../store';
 import {IconButton} from '../buttons/Button';
-import {EmptyState} from '../feedback/EmptyState';
 import {QueryState} from '../feedback/QueryState';
 import {Sheet} from '../dialogs/Sheet';
 import {TextField} from '../forms/TextField';
 import {FamiliarPlaces} from './FamiliarPlaces';
-import {PlaceRow} from './PlaceRow';
+import {FoundPlaces} from './FoundPlaces';
 import {usePlaceSearch} from './usePlaceSearch';
 
 interface Props {
@@ -28,7 +27,7 @@ export function PlacePicker({title, canLocate, onPick, onClose}: Props) {
   const [submitted, setSubmitted] = useState(false);
   const {query, text, settled} = usePlaceSearch(typed);
 
-  function pick(place: Place) {
+  function pick({county: _county, guess: _guess, ...place}: FoundPlace) {
     dispatch(placeUsed(place));
     onClose();
     onPick(place);
@@ -39,10 +38,10 @@ export function PlacePicker({title, canLocate, onPick, onClose}: Props) {
     setTyped(next);
   }
 
-  // Return takes the best match for the whole text, which may still be on its way.
-  const best = submitted && settled ? query.currentData?.[0] : undefined;
+  // Return takes the best match for the whole text, which may still be on its way. A guess needs a tap.
+  const best = submitted && settled ? query.currentData?.places[0] : undefined;
   useEffect(() => {
-    if (best) pick(best);
+    if (best && !best.guess) pick(best);
   });
 
   return (
@@ -72,21 +71,7 @@ export function PlacePicker({title, canLocate, onPick, onClose}: Props) {
       />
       {typed.trim() ? (
         <QueryState query={query} skeleton={<ActivityIndicator aria-label={t('common.loading')} />}>
-          {places =>
-            places.length > 0 ? (
-              <View>
-                {places.map(place => (
-                  <PlaceRow key={place.id} place={place} onPick={pick} />
-                ))}
-              </View>
-            ) : (
-              <EmptyState
-                icon="map-search-outline"
-                title={t('find.place.none', {text})}
-                message={t('find.place.noneHelp')}
-              />
-            )
-          }
+          {found => <FoundPlaces {...found} text={text} onPick={pick} />}
         </QueryState>
       ) : (
         <FamiliarPlaces canLocate={canLocate} onPick={pick} />

@@ -1,4 +1,4 @@
-import type {Place} from '@carpool/core';
+import type {FoundPlace} from '@carpool/core';
 import {placeLabel} from '../../format/places';
 import {t} from '../../i18n';
 import {DiscRow} from '../lists/DiscRow';
@@ -10,9 +10,16 @@ export const PLACE_ICONS = {
 } as const;
 
 interface Props {
-  place: Place;
+  place: FoundPlace;
   detail?: string;
-  onPick: (place: Place) => void;
+  onPick: (place: FoundPlace) => void;
+}
+
+function describe({kind, name, state, county, shortName}: FoundPlace): string {
+  // A lesser namesake has its county in its name.
+  if (county && !name.includes(county)) return county;
+  const what = t(`find.place.kinds.${kind}`, {state});
+  return shortName ? `${shortName} · ${what}` : what;
 }
 
 export function PlaceRow({place, detail, onPick}: Props) {
@@ -20,8 +27,8 @@ export function PlaceRow({place, detail, onPick}: Props) {
     <DiscRow
       icon={PLACE_ICONS[place.kind]}
       tone={place.kind === 'campus' ? 'brand' : 'neutral'}
-      title={placeLabel(place)}
-      detail={detail ?? t(`find.place.kinds.${place.kind}`, {state: place.state})}
+      title={place.kind === 'town' ? placeLabel(place) : place.name}
+      detail={detail ?? describe(place)}
       onPress={() => onPick(place)}
     />
   );

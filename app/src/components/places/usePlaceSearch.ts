@@ -1,6 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useState} from 'react';
-import {useFindPlacesQuery} from '../../api/places';
+import {useSearchPlacesQuery} from '../../api/places';
 
 const TYPING_PAUSE_MS = 120;
 
@@ -13,7 +13,7 @@ export function usePlaceSearch(typed: string) {
     return () => clearTimeout(timer);
   }, [wanted]);
 
-  const query = useFindPlacesQuery(text ? {q: text} : skipToken);
+  const query = useSearchPlacesQuery(text || skipToken);
   // The last rows stay while the next load, so that the list doesn't blink at every letter.
   const currentData = query.isFetching ? query.data : query.currentData;
   return {query: {...query, currentData}, text, settled: text === wanted && !query.isFetching};

@@ -108,7 +108,7 @@ export const auth = {
     },
     credits: {
       title: 'Map data',
-      text: 'Places come from GeoNames (CC BY 4.0) and OurAirports, roads from Natural Earth, and state outlines from the US Census Bureau. Time zone boundaries are © OpenStreetMap contributors.',
+      text: 'Places come from GeoNames (CC BY 4.0), the US Census Bureau and OurAirports, campuses from the US Department of Education, roads from Natural Earth, and state outlines from the US Census Bureau. Time zone boundaries are © OpenStreetMap contributors.',
     },
     conduct: {
       title: 'Behavior',

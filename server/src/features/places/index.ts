@@ -23,9 +23,7 @@ export const placeSearch: Feature = {
       async ({query: {q, lat, lng}, viewer}) => {
         const point = lat === undefined || lng === undefined ? undefined : {lat, lng};
         if (point && q === undefined) return {places: geography.placesAt(point)};
-        return {
-          places: geography.searchPlaces(q ?? '', point ?? campusOf(services, viewer.schoolId)),
-        };
+        return geography.search(q ?? '', point ?? campusOf(services, viewer.schoolId));
       },
     );
   },

@@ -1,28 +1,61 @@
 import type {Place} from '@carpool/core';
+import {once} from '../loading/cache';
 import type {Point} from '../roads/distance';
 import {accessAt} from '../roads/road-map';
 import type {Access} from '../roads/streets';
-import {campusListing, type Campus} from './campus-listing';
+import {campusRecord, type Campus} from './campus-record';
+import {findTwin} from './campus-twins';
 import type {Listing} from './listing';
-import {gazetteer, PlaceList, townAreas} from './place-list';
+import {markNamesakes} from './namesakes';
+import {gazetteer, listOfStops, minorPoints, townAreas, type PlaceList} from './place-list';
 import {hasZip} from './zips';
 
-/** Every listed place: the towns and airports that ship with the server, and a set of campuses. */
+export const LARGE_AIRPORT_SIZE = 100_000;
+
+function isAirportCode(text: string): boolean {
+  const {table} = gazetteer();
+  const at = text.length === 3 ? gazetteer().positionOf(`airport:${text.toUpperCase()}`) : undefined;
+  return at !== undefined && table.sizes[at]! >= LARGE_AIRPORT_SIZE;
+}
+
+/** Every listed place: those that ship with the server, and the participating schools' campuses. */
 export class Directory {
+  readonly schools: PlaceList;
   readonly lists: PlaceList[];
+  /** For each campus in the gazetteer that is a participating school, its position in `schools`. */
+  readonly twins: () => ReadonlyMap<number, number>;
 
   constructor(campuses: Campus[]) {
-    this.lists = [gazetteer(), new PlaceList(campuses.map(campusListing))];
+    const records = campuses.map(campus => campusRecord(campus, isAirportCode));
+    markNamesakes(records);
+    this.schools = listOfStops(records);
+    this.lists = [gazetteer(), this.schools];
+    this.twins = once(() => {
+      const twins = new Map<number, number>();
+      records.forEach((record, at) => {
+        const twin = findTwin(record);
+        if (twin !== undefined) twins.set(twin, at);
+      });
+      return twins;
+    });
   }
 
   /** Builds the indexes that would otherwise wait for their first use. */
   warmUp(): void {
     for (const {names, points, access} of this.lists)
       for (const build of [names, points, access]) build();
+    this.twins();
+    minorPoints();
   }
 
   get(id: string): Place | undefined {
-    return this.lists.find(list => list.positions.has(id))?.get(id)?.place;
+    const found = this.locate(id);
+    return found?.list.placeAt(found.at);
+  }
+
+  /** A minor place is never chosen as a stop on the way, though a trip may go to it. */
+  isMinor({id}: Place): boolean {
+    return !this.lists.some(list => list.isStop(id));
   }
 
   /** A neighbourhood or census district, which has no ZIP code of its own. */
@@ -30,7 +63,7 @@ export class Directory {
     return listing.place.kind === 'town' && !hasZip(listing);
   }
 
-  /** Places within straight-line `miles`, nearest first. */
+  /** The possible stops within straight-line `miles`, nearest first. */
   around(point: Point, miles: number): {place: Place; miles: number}[] {
     return this.lists
       .flatMap(({points, listings}) =>
@@ -41,13 +74,21 @@ export class Directory {
       .sort((a, b) => a.miles - b.miles);
   }
 
-  /** Works for a place that is no longer listed too, such as a removed campus on an old trip. */
-  accessOf(place: Place): Access[] {
-    const list = this.lists.find(({positions}) => positions.has(place.id));
-    return list ? list.access().of(list.positions.get(place.id)!) : accessAt(place);
+  /** The minor places within straight-line `miles`. */
+  minorAround(point: Point, miles: number): Place[] {
+    const {table, listings} = gazetteer();
+    return minorPoints()
+      .within(point, miles)
+      .map(({at}) => table.placeAt(listings.length + at));
   }
 
-  /** Visits the places that join the highways at `node`, with their street miles from it. */
+  /** Works for a place that is no longer listed too, such as a removed campus on an old trip. */
+  accessOf(place: Place): Access[] {
+    const found = this.locate(place.id);
+    return found ? found.list.access().of(found.at) : accessAt(place);
+  }
+
+  /** Visits the possible stops that join the highways at `node`, with their street miles from it. */
   eachAt(node: number, visit: (listing: Listing, miles: number) => void): void {
     for (const {access, listings} of this.lists) {
       access().eachAt(node, listings, visit);
@@ -57,5 +98,11 @@ export class Directory {
   /** Visits the other towns that `node` lies inside, with the road miles to their centres. */
   eachAround(node: number, visit: (listing: Listing, miles: number) => void): void {
     townAreas().eachAt(node, gazetteer().listings, visit);
+  }
+
+  private locate(id: string): {list: PlaceList; at: number} | undefined {
+    const list = this.schools.isStop(id) ? this.schools : gazetteer();
+    const at = list.positionOf(id);
+    return at === undefined ? undefined : {list, at};
   }
 }

@@ -1,91 +1,87 @@
-import {distance} from 'fastest-levenshtein';
-import type {Listing} from './listing';
-import {keysOf, plainWords, shortName, slipsOf, wordsOf} from './spelling';
+import type {PlaceRecord} from './listing';
+import {keysFor, ROLES, type Role} from './name-keys';
+import {bisect, compareText, END_CODE, PackedStrings, packStrings} from './packed-strings';
 
-/** What a key is to its place. */
-export type Role = 'name' | 'label' | 'word' | 'alias' | 'short' | 'code' | 'part';
+/** One entry for each key of each place, in key order. */
+export interface NamesFile {
+  keys: string;
+  places: number[];
+  roles: number[];
+}
 
-export interface Entry {
+/** `untyped` counts the letters of the key that are still to come. */
+export type OnMatch = (place: number, role: Role, keyLength: number, untyped: number) => void;
+
+export interface Lookup {
   key: string;
-  listing: Listing;
-  role: Role;
+  /** How many letters may be added, dropped, changed or swapped with the next. */
+  slips: number;
+  /** Leaves out the keys that the text only begins. */
+  wholeOnly: boolean;
 }
 
-/** `untyped` counts the letters of the entry's key that are still to come. */
-export type OnMatch = (entry: Entry, untyped: number) => void;
-
-// In shorter text, slips would make any name of any other. In longer, they are too many to try.
-const ONE_SLIP_LENGTH = 4;
-const TWO_SLIP_LENGTH = 8;
-const MAX_SLIP_LENGTH = 32;
-
-function* keysFor({place, aliases, labels}: Listing): Generator<[string, Role]> {
-  const words = wordsOf(place.name);
-  const plain = plainWords(words);
-  for (const key of keysOf(words)) yield [key, 'name'];
-  for (let from = 1; from < plain.length; from++) yield [plain.slice(from).join(''), 'part'];
-
-  if (place.kind === 'airport') {
-    const code = place.id.slice('airport:'.length).toLowerCase();
-    yield [code, 'code'];
-    for (const word of [code, ...plain]) yield [`${word}airport`, 'part'];
-  }
-  if (place.kind === 'campus') {
-    const short = shortName(plain);
-    yield [short, 'short'];
-    for (const key of [`${short}university`, `university${short}`]) yield [key, 'part'];
-  }
-  // A label that is a word of the name, as in buffalo.edu, may be a town's name as well.
-  for (const label of labels) yield [label, plain.includes(label) ? 'word' : 'label'];
-  for (const alias of aliases) {
-    const aliasWords = wordsOf(alias);
-    for (const key of keysOf(aliasWords)) yield [key, 'alias'];
-    if (place.kind === 'campus') yield [shortName(plainWords(aliasWords)), 'short'];
-  }
+export function packNames(records: readonly PlaceRecord[]): NamesFile {
+  const entries = records
+    .flatMap((record, place) => {
+      const distinct = new Map(Array.from(keysFor(record), entry => [entry.join(), entry]));
+      return Array.from(distinct.values(), ([key, role]) => ({key, role, place}));
+    })
+    .filter(({key}) => key !== '')
+    .sort((a, b) => compareText(a.key, b.key));
+  return {
+    keys: packStrings(entries.map(({key}) => key)),
+    places: entries.map(({place}) => place),
+    roles: entries.map(({role}) => ROLES.indexOf(role)),
+  };
 }
 
-/** Finds places by the start of any of their names, or of any word in them. */
+/** Finds places by the start of their keys. Sorted keys with one beginning form a trie's node. */
 export class NameIndex {
-  /** In key order. */
-  private readonly entries: Entry[] = [];
+  private readonly keys: PackedStrings;
+  private readonly places: Uint32Array;
+  private readonly roles: Uint8Array;
 
-  constructor(listings: readonly Listing[]) {
-    for (const listing of listings) {
-      for (const [key, role] of keysFor(listing)) this.entries.push({key, listing, role});
-    }
-    this.entries.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
+  constructor(file: NamesFile) {
+    this.keys = new PackedStrings(file.keys);
+    this.places = new Uint32Array(file.places);
+    this.roles = new Uint8Array(file.roles);
   }
 
-  eachMatch(text: string, onMatch: OnMatch): void {
-    for (let at = this.firstFrom(text); this.entries[at]?.key.startsWith(text); at++) {
-      const entry = this.entries[at]!;
-      onMatch(entry, entry.key.length - text.length);
-    }
-  }
+  /** With slips, a key may be visited more than once. */
+  eachMatch({key, slips, wholeOnly}: Lookup, onMatch: OnMatch): void {
+    const {keys, places, roles} = this;
+    const firstFrom = (low: number, high: number, depth: number, code: number) =>
+      bisect(low, high, at => keys.codeAt(at, depth) < code);
 
-  /** Matches for text with one slip in it, even if it is unfinished. */
-  eachNearMatch(text: string, onMatch: OnMatch): void {
-    if (text.length < ONE_SLIP_LENGTH || text.length > MAX_SLIP_LENGTH) return;
-    for (const slip of slipsOf(text)) this.eachMatch(slip, onMatch);
-  }
-
-  /** Whole names with the same initial, two slips away, such as Cincinnati from "cincinatti". */
-  eachFarMatch(text: string, onMatch: OnMatch): void {
-    if (text.length < TWO_SLIP_LENGTH) return;
-    this.eachMatch(text[0]!, entry => {
-      if (Math.abs(entry.key.length - text.length) > 2) return;
-      if (distance(entry.key, text) <= 2) onMatch(entry, 0);
-    });
-  }
-
-  private firstFrom(text: string): number {
-    let low = 0;
-    let high = this.entries.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (this.entries[middle]!.key < text) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    // The entries from `low` to `high` share their first `depth` letters, and `rest` is to match.
+    const walk = (low: number, high: number, depth: number, rest: string, spare: number): void => {
+      if (rest === '' && (spare === 0 || !wholeOnly)) return report(low, high, depth);
+      if (rest === '') report(low, high, depth);
+      else follow(low, high, depth, rest, spare);
+      // Two slips would make too many names of any text, were its first letter not trusted.
+      if (spare === 0 || (slips > 1 && depth === 0)) return;
+      if (rest.length > 0) walk(low, high, depth, rest.slice(1), spare - 1);
+      if (rest.length > 1) follow(low, high, depth, rest[1]! + rest[0] + rest.slice(2), spare - 1);
+      for (let from = firstFrom(low, high, depth, END_CODE + 1); from < high; ) {
+        const to = firstFrom(from, high, depth, keys.codeAt(from, depth) + 1);
+        walk(from, to, depth + 1, rest, spare - 1);
+        if (rest.length > 0) walk(from, to, depth + 1, rest.slice(1), spare - 1);
+        from = to;
+      }
+    };
+    const follow = (low: number, high: number, depth: number, rest: string, spare: number) => {
+      const from = firstFrom(low, high, depth, rest.charCodeAt(0));
+      if (from === high || keys.codeAt(from, depth) !== rest.charCodeAt(0)) return;
+      const to = firstFrom(from, high, depth, rest.charCodeAt(0) + 1);
+      walk(from, to, depth + 1, rest.slice(1), spare);
+    };
+    const report = (low: number, high: number, depth: number) => {
+      for (let at = low; at < high; at++) {
+        const length = keys.lengthOf(at);
+        if (wholeOnly && length > depth) return;
+        onMatch(places[at]!, ROLES[roles[at]!]!, length, length - depth);
+      }
+    };
+    if (key !== '') walk(0, keys.count, 0, key, slips);
   }
 }

@@ -1,47 +1,91 @@
+import type {Place} from '@carpool/core';
+import {once} from '../loading/cache';
+import {readGeoFile} from '../loading/geo-files';
 import {AccessTable, packAccess, type AccessFile} from '../roads/access-table';
 import {PointIndex} from '../roads/point-index';
 import {accessAt, network} from '../roads/road-map';
-import {readGeoFile} from '../loading/geo-files';
-import {listingOf, type Listing, type PlaceRow} from './listing';
-import {NameIndex} from './name-index';
-import {once} from '../loading/cache';
+import {listingOf, type Listing, type PlaceRecord} from './listing';
+import {NameIndex, packNames, type NamesFile} from './name-index';
+import {bisect} from './packed-strings';
+import {packTable, PlaceTable, type TableFile} from './place-table';
+
+/** The places that can be stops come first. The minor ones follow, in order of id. */
+export interface PlacesFile extends TableFile {
+  stopSizes: number[];
+}
 
 /** A fixed list of places, with indexes that are built on first use. */
 export class PlaceList {
-  readonly positions: ReadonlyMap<string, number>;
-  readonly names = once(() => new NameIndex(this.listings));
-  readonly points = once(
-    () => new PointIndex(this.listings.length, at => this.listings[at]!.place),
-  );
+  readonly table: PlaceTable;
+  /** The places that can be stops, which keep their positions. */
+  readonly listings: readonly Listing[];
+  readonly names: () => NameIndex;
   readonly access: () => AccessTable;
+  readonly points = once(() => new PointIndex(this.listings.length, this.table.pointAt));
+  private readonly stopPositions: ReadonlyMap<string, number>;
 
-  constructor(
-    readonly listings: readonly Listing[],
-    findAccess = () => packAccess(listings.map(({place}) => accessAt(place))),
-  ) {
-    this.positions = new Map(listings.map(({place}, at) => [place.id, at]));
-    this.access = once(() => new AccessTable(findAccess(), network().nodeCount));
+  constructor(file: PlacesFile, loadNames: () => NamesFile, loadAccess: () => AccessFile) {
+    this.table = new PlaceTable(file);
+    this.listings = file.stopSizes.map((size, at) => listingOf(this.table.placeAt(at), size));
+    this.stopPositions = new Map(this.listings.map(({place}, at) => [place.id, at]));
+    this.names = once(() => new NameIndex(loadNames()));
+    this.access = once(
+      () => new AccessTable(loadAccess(), network().nodeCount, this.listings.length),
+    );
   }
 
-  get(id: string): Listing | undefined {
-    const at = this.positions.get(id);
-    return at === undefined ? undefined : this.listings[at];
+  isStop(id: string): boolean {
+    return this.stopPositions.has(id);
+  }
+
+  positionOf(id: string): number | undefined {
+    return this.stopPositions.get(id) ?? this.minorPositionOf(id);
+  }
+
+  placeAt(at: number): Place {
+    return this.listings[at]?.place ?? this.table.placeAt(at);
+  }
+
+  private minorPositionOf(id: string): number | undefined {
+    const {ids, count} = this.table;
+    const at = bisect(this.listings.length, count, other => ids.get(other) < id);
+    return at < count && ids.get(at) === id ? at : undefined;
   }
 }
 
-/** Towns, largest first, then airports. */
+/** A list in which every place can be a stop. */
+export const listOfStops = (records: PlaceRecord[]) =>
+  new PlaceList(
+    {...packTable(records), stopSizes: records.map(({size}) => size)},
+    () => packNames(records),
+    () => packAccess(records.map(({place}) => accessAt(place))),
+  );
+
+/** Main towns, largest first, then airports, then the minor towns and campuses. */
 export const gazetteer = once(
   () =>
-    new PlaceList(readGeoFile<PlaceRow[]>('places').map(listingOf), () =>
-      readGeoFile<AccessFile>('access'),
+    new PlaceList(
+      readGeoFile<PlacesFile>('places'),
+      () => readGeoFile<NamesFile>('names'),
+      () => readGeoFile<AccessFile>('access'),
     ),
 );
 
-/** The highway nodes inside each town, by its position in the gazetteer. */
+/** The highway nodes inside each main town, by its position in the gazetteer. */
 export const townAreas = once(
   () => new AccessTable(readGeoFile<AccessFile>('areas'), network().nodeCount),
 );
 
-export const townList = once(
-  () => new PlaceList(gazetteer().listings.filter(({place}) => place.kind === 'town')),
+/** Largest first. */
+export const mainTowns = once(() =>
+  gazetteer().listings.filter(({place}) => place.kind === 'town'),
 );
+
+export const mainTownPoints = once(
+  () => new PointIndex(mainTowns().length, gazetteer().table.pointAt),
+);
+
+export const minorPoints = once(() => {
+  const {table, listings} = gazetteer();
+  return new PointIndex(table.count - listings.length, at => table.pointAt(listings.length + at));
+});

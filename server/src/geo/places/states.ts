@@ -1,67 +1,73 @@
 import {distance} from 'fastest-levenshtein';
 
-/** Each state's name, then any customary short form that names it outright. */
+/** Each state's name, then its customary short forms, such as newspapers use. */
 const STATE_NAMES = Object.entries({
-  AL: 'alabama',
-  AK: 'alaska',
-  AZ: 'arizona',
-  AR: 'arkansas',
-  CA: 'california cali',
-  CO: 'colorado',
-  CT: 'connecticut',
-  DE: 'delaware',
+  AL: 'alabama ala',
+  AK: 'alaska alas',
+  AZ: 'arizona ariz',
+  AR: 'arkansas ark',
+  CA: 'california calif cali',
+  CO: 'colorado colo',
+  CT: 'connecticut conn',
+  DE: 'delaware del',
   DC: 'districtofcolumbia',
   FL: 'florida fla',
   GA: 'georgia',
   HI: 'hawaii',
-  ID: 'idaho',
-  IL: 'illinois',
-  IN: 'indiana',
+  ID: 'idaho ida',
+  IL: 'illinois ill',
+  IN: 'indiana ind',
   IA: 'iowa',
-  KS: 'kansas',
+  KS: 'kansas kan kans',
   KY: 'kentucky',
   LA: 'louisiana',
   ME: 'maine',
   MD: 'maryland',
-  MA: 'massachusetts',
-  MI: 'michigan',
-  MN: 'minnesota',
-  MS: 'mississippi',
+  MA: 'massachusetts mass',
+  MI: 'michigan mich',
+  MN: 'minnesota minn',
+  MS: 'mississippi miss',
   MO: 'missouri',
-  MT: 'montana',
-  NE: 'nebraska',
-  NV: 'nevada',
+  MT: 'montana mont',
+  NE: 'nebraska neb nebr',
+  NV: 'nevada nev',
   NH: 'newhampshire',
   NJ: 'newjersey',
-  NM: 'newmexico nmex',
-  NY: 'newyork',
-  NC: 'northcarolina ncarolina',
-  ND: 'northdakota ndakota',
+  NM: 'newmexico nmex newmex',
+  NY: 'newyork nys newyorkstate',
+  NC: 'northcarolina ncarolina ncar',
+  ND: 'northdakota ndakota ndak',
   OH: 'ohio',
-  OK: 'oklahoma',
-  OR: 'oregon',
-  PA: 'pennsylvania',
+  OK: 'oklahoma okla',
+  OR: 'oregon ore oreg',
+  PA: 'pennsylvania penn penna',
   RI: 'rhodeisland',
   SC: 'southcarolina scarolina',
-  SD: 'southdakota sdakota',
-  TN: 'tennessee',
-  TX: 'texas',
+  SD: 'southdakota sdakota sdak',
+  TN: 'tennessee tenn',
+  TX: 'texas tex',
   UT: 'utah',
   VT: 'vermont',
-  VA: 'virginia',
-  WA: 'washington',
-  WV: 'westvirginia wvirginia wva',
-  WI: 'wisconsin',
-  WY: 'wyoming',
+  VA: 'virginia virg',
+  WA: 'washington wash',
+  WV: 'westvirginia wvirginia wva westva',
+  WI: 'wisconsin wis wisc',
+  WY: 'wyoming wyo',
 }).map(([code, names]) => ({code, names: names.split(' ')}));
 
 export const STATE_CODES = STATE_NAMES.map(({code}) => code);
 
-/** The state with exactly this code or name, given in lower case without spaces. */
-export const stateCalled = (text: string): string | undefined =>
-  STATE_NAMES.find(({code, names}) => code === text.toUpperCase() || names.includes(text))?.code;
+const BY_NAME = new Map(
+  STATE_NAMES.flatMap(({code, names}) => [code.toLowerCase(), ...names].map(name => [name, code])),
+);
 
-/** The states that someone who has typed this much could mean: "mass", "calif", "new". */
+/** The state with exactly this code or name, given in lower case without spaces. */
+export const stateCalled = (text: string): string | undefined => BY_NAME.get(text.toLowerCase());
+
+export const isStateName = (text: string): boolean =>
+  STATE_NAMES.some(({names}) => names[0] === text);
+
+/** The states that someone who has typed this much could mean: "mai", "pennsy", "new". */
 export const statesBeginning = (text: string): string[] =>
   STATE_NAMES.filter(
     ({code, names}) =>

@@ -23,13 +23,16 @@ export class AccessTable {
   /** The same entries again, in order of node. */
   private readonly byNode: {start: Uint32Array; places: Uint32Array; miles: Float32Array};
 
-  constructor(file: AccessFile, nodeCount: number) {
+  /** Only the first `indexedPlaces` places can be found by node. */
+  constructor(file: AccessFile, nodeCount: number, indexedPlaces = file.start.length - 1) {
     this.start = new Uint32Array(file.start);
     this.nodes = new Uint32Array(file.nodes);
     this.miles = new Float32Array(file.miles);
-    const owners = new Uint32Array(file.nodes.length);
-    file.start.forEach((first, place) => owners.fill(place, first, file.start[place + 1]));
-    const {start, items} = bucketsOf(this.nodes, nodeCount);
+    const owners = new Uint32Array(file.start[indexedPlaces]!);
+    for (let place = 0; place < indexedPlaces; place++) {
+      owners.fill(place, file.start[place], file.start[place + 1]);
+    }
+    const {start, items} = bucketsOf(this.nodes.subarray(0, owners.length), nodeCount);
     this.byNode = {
       start,
       places: items.map(entry => owners[entry]!),

@@ -1,5 +1,6 @@
 import type {Place} from '@carpool/core';
 import type {Directory} from '../places/directory';
+import type {Listing} from '../places/listing';
 import {roundMiles} from './distance';
 import {network, streets, sweep} from './road-map';
 import {NEIGHBOURHOOD_MILES} from './streets';
@@ -9,8 +10,15 @@ export interface NearbyPlace {
   miles: number;
 }
 
-/** `centre` itself, then every listed place within `limit` road miles, nearest first. */
-export function placesByRoad(centre: Place, limit: number, directory: Directory): NearbyPlace[] {
+export interface NearbyChoice {
+  /** Keeps only some of the possible stops. */
+  among?: (place: Place) => boolean;
+  /** Minor places to measure too. */
+  also?: readonly Place[];
+}
+
+/** `centre` itself, then the chosen places within `limit` road miles, nearest first. */
+export function placesByRoad(centre: Place, limit: number, directory: Directory, {among = () => true, also = []}: NearbyChoice = {}): NearbyPlace[] {
   const shortest = new Map<Place, number>();
   const offer = (place: Place, miles: number) => {
     if (place.id === centre.id || miles > limit) return;
@@ -18,20 +26,29 @@ export function placesByRoad(centre: Place, limit: number, directory: Directory)
   };
 
   for (const {place} of directory.around(centre, NEIGHBOURHOOD_MILES)) {
-    offer(place, streets().milesBetween(centre, place) ?? Infinity);
+    if (among(place)) offer(place, streets().milesBetween(centre, place) ?? Infinity);
   }
+  let totalSoFar = 0;
+  const offerBeside = ({place}: Listing, miles: number) => {
+    if (among(place)) offer(place, totalSoFar + miles);
+  };
   sweep().run({
     weights: network().miles,
     starts: directory.accessOf(centre).map(({node, miles}) => ({node, total: miles})),
     visit(node, total) {
       if (total > limit) return 'stop';
-      directory.eachAt(node, ({place}, miles) => offer(place, total + miles));
+      totalSoFar = total;
+      directory.eachAt(node, offerBeside);
       return 'expand';
     },
   });
+  for (const place of also) {
+    offer(place, streets().milesBetween(centre, place) ?? Infinity);
+    for (const {node, miles} of directory.accessOf(place)) offer(place, sweep().totalAt(node) + miles);
+  }
 
-  const others = [...shortest]
+  const found = [...shortest]
     .sort((a, b) => a[1] - b[1])
     .map(([place, miles]) => ({place, miles: roundMiles(miles)}));
-  return [{place: centre, miles: 0}, ...others];
+  return [{place: centre, miles: 0}, ...found];
 }

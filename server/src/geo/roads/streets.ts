@@ -62,6 +62,11 @@ export class Streets {
     return nearest.miles <= CAUSEWAY_MILES ? [accessTo(nearest)] : [];
   }
 
+  /** The nearest highway, however far and over whatever water, for a town known to have a road. */
+  nearestAccess(point: Point): Access {
+    return accessTo(this.nodes.nearest(point));
+  }
+
   /** Street miles between neighbours, or undefined when they are far apart or across water. */
   milesBetween(a: Located, b: Located): number | undefined {
     const miles = straightMiles(a, b);

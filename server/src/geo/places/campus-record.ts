@@ -1,8 +1,8 @@
 import {parse} from 'tldts';
 import {CAMPUS_NICKNAMES} from './campus-nicknames';
-import type {Listing} from './listing';
-import {gazetteer} from './place-list';
-import {plainWords, shortName, wordsOf} from './spelling';
+import {shortCampusName} from './campus-short-names';
+import type {PlaceRecord} from './listing';
+import {coreName, initialsOf, plainWords, wordsOf} from './spelling';
 
 export interface Campus {
   /** `campus:<school id>` */
@@ -26,15 +26,9 @@ const MAIN_CAMPUS = /^main campus$/i;
 const SITE_OF_SYSTEM = /^(.*?\bUniversity\b.*?|.*?)(?: ?[-–,] ?| at | in )(.+)$/;
 /** The length of "Mich", "Penn" and "Mass". */
 const CLIPPED_LENGTH = 4;
-const LARGE_AIRPORT_SIZE = 100_000;
 
-const initialsOf = (words: string[]) => words.map(word => word[0]).join('');
-
-/** "MSP" is an airport to far more people than it is a school. */
-const isNoAirport = (name: string) =>
-  (gazetteer().get(`airport:${name.toUpperCase()}`)?.size ?? 0) < LARGE_AIRPORT_SIZE;
-
-export function campusListing({aliases, domains = [], ...campus}: Campus): Listing {
+/** `isAirportCode` keeps "MSP" for the airport, which it means to far more people than a school. */
+export function campusRecord({aliases, domains = [], ...campus}: Campus, isAirportCode: (text: string) => boolean): PlaceRecord {
   const {id, name, state, lat, lng, timeZone} = campus;
   const [, system = name, site = ''] = SITE_OF_SYSTEM.exec(name) ?? [];
   const words = plainWords(wordsOf(system));
@@ -47,8 +41,10 @@ export function campusListing({aliases, domains = [], ...campus}: Campus): Listi
   const leads = labels.some(label => standsFor(label, words));
   const main = MAIN_CAMPUS.test(site) || (leads && site === '' && rank === 'university');
   const flagship = site !== '' && (main || leads);
+  const shortName = shortCampusName(name, domains);
   const names = [
     ...aliases,
+    ...(shortName ? [shortName] : []),
     ...domains.flatMap(domain => CAMPUS_NICKNAMES.get(domain) ?? []),
     ...hosts.filter(host => host.subdomain).map(host => `${labelOf(host)} ${host.subdomain}`),
     ...(flagship ? [system, ...clippedNames(words, '')] : []),
@@ -56,22 +52,21 @@ export function campusListing({aliases, domains = [], ...campus}: Campus): Listi
     ...(words[1] === 'state' && site && !main ? [`${site} State`] : []),
   ];
   return {
-    place: {id, name, state, kind: 'campus', lat, lng, timeZone},
+    place: {id, name, state, kind: 'campus', lat, lng, timeZone, ...(shortName && {shortName})},
     size: SIZE[main ? 'main' : flagship ? 'flagship' : rank],
-    milesToEdge: 0,
-    aliases: names.filter(isNoAirport),
-    labels: labels.filter(isNoAirport),
+    aliases: names.filter(text => !isAirportCode(text)),
+    labels: labels.filter(text => !isAirportCode(text)),
   };
 }
 
 const rankByName = (name: string) =>
   MINOR.test(name) ? 'minor' : UNIVERSITY.test(name) ? 'university' : 'college';
 
-/** The campus whose domain is named for its whole system, as unc.edu and utexas.edu are, leads it. */
+/** A domain named for a whole system, such as unc.edu or utexas.edu, marks its main campus. */
 const standsFor = (label: string, system: string[]) =>
   label === initialsOf(system) ||
   [label, label.replace(/^u/, '')].some(
-    start => start.length >= CLIPPED_LENGTH && shortName(system).startsWith(start),
+    start => start.length >= CLIPPED_LENGTH && coreName(system).startsWith(start),
   );
 
 /** "UW Madison", "UMass Boston" and "Mich State". */

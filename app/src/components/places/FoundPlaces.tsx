@@ -1,0 +1,42 @@
+import type {FoundPlace, Places} from '@carpool/core';
+import {View} from 'react-native';
+import {t} from '../../i18n';
+import {Text} from '../basics/Text';
+import {EmptyState} from '../feedback/EmptyState';
+import {PlaceRow} from './PlaceRow';
+
+interface Props extends Places {
+  /** What was typed. */
+  text: string;
+  onPick: (place: FoundPlace) => void;
+}
+
+/** The places that typed text names, then the guesses under their own heading. */
+export function FoundPlaces({places, abroad, text, onPick}: Props) {
+  if (abroad) {
+    return (
+      <EmptyState icon="map-search-outline" title={t('find.place.abroad')} message={t('find.place.abroadHelp')} />
+    );
+  }
+  if (places.length === 0) {
+    return (
+      <EmptyState icon="map-search-outline" title={t('find.place.none', {text})} message={t('find.place.noneHelp')} />
+    );
+  }
+  const toRow = (place: FoundPlace) => <PlaceRow key={place.id} place={place} onPick={onPick} />;
+  const matches = places.filter(({guess}) => !guess);
+  const guesses = places.filter(({guess}) => guess);
+  return (
+    <>
+      {matches.length > 0 && <View>{matches.map(toRow)}</View>}
+      {guesses.length > 0 && (
+        <View>
+          <Text role="heading" aria-live="polite" variant="label" color="muted">
+            {t('find.place.guesses')}
+          </Text>
+          {guesses.map(toRow)}
+        </View>
+      )}
+    </>
+  );
+}
