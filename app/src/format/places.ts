@@ -9,7 +9,9 @@ export const placeLabel = (place: Named): string =>
 
 /** "Ithaca → Portland, ME", with a state only where the name alone could mislead. */
 export const routeLabel = (origin: Named, dest: Named): string =>
-  (origin.name === dest.name ? [origin, dest].map(placeLabel) : [origin, dest].map(placeName)).join(' → ');
+  (origin.name === dest.name ? [origin, dest].map(placeLabel) : [origin, dest].map(placeName)).join(
+    ' → ',
+  );
 
 /** "225 mi", and never "0 mi" for a distance that there is. */
 export function formatMiles(miles: number): string {

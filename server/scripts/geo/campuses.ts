@@ -17,7 +17,9 @@ const MAIN_SITE =
 /** Of the campuses on one domain, the one that the others' names begin with, or that is marked. */
 const mainOf = (group: College[]) =>
   group.find(({name}) => MAIN_SITE.test(name)) ??
-  group.find(({name}) => group.filter(other => other.name.startsWith(name)).length * 2 > group.length);
+  group.find(
+    ({name}) => group.filter(other => other.name.startsWith(name)).length * 2 > group.length,
+  );
 
 /** Every campus in the federal list, whether or not it participates. */
 export function campusRecords(isAirportCode: (text: string) => boolean): PlaceRecord[] {

@@ -34,7 +34,10 @@ const highways = await readHighways(shapefile);
 const waters = await readWaters(join(dirname(shapefile), '..', 'physical'));
 const {records, stops, towns} = gatherPlaces();
 
-const junctions = cutAtJunctions(highways, stops.map(({place}) => place));
+const junctions = cutAtJunctions(
+  highways,
+  stops.map(({place}) => place),
+);
 const roads = buildGraph(junctions, speedModel(towns));
 const network = new RoadNetwork(roads);
 const streets = new Streets(network.nodeCount, network.nodeAt, new Waters(waters));

@@ -63,7 +63,8 @@ export function mainTownRecords(): PlaceRecord[] {
 function namesOf(town: string, state: string): string[] {
   const [label = town, nicknames = []] =
     Object.entries(NICKNAMES).find(
-      ([key, names]) => key === `${town}, ${state}` || (key.endsWith(state) && names.includes(town)),
+      ([key, names]) =>
+        key === `${town}, ${state}` || (key.endsWith(state) && names.includes(town)),
     ) ?? [];
   return [town, label.split(',')[0]!, ...nicknames];
 }

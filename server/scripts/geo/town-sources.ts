@@ -42,7 +42,8 @@ export function censusTowns(kind: 'place' | 'subdivision'): SourceTown[] {
       const [bare = '', ...aliases] = namesOf(area.name);
       const isTownship = area.name.endsWith(' township');
       const name = isTownship ? `${bare.replace(/ Township$/, '')} Township` : bare;
-      const share = isTownship && SURVEY_TOWNSHIP_STATES.includes(state) ? SURVEY_TOWNSHIP_SHARE : 1;
+      const share =
+        isTownship && SURVEY_TOWNSHIP_STATES.includes(state) ? SURVEY_TOWNSHIP_SHARE : 1;
       const population = Math.round(Number(area.population) * share);
       const size = kind === 'place' ? population : Math.min(population, MAX_TOWNSHIP_SIZE);
       const least = MIN_REACH[kind === 'place' ? 'place' : isTownship ? 'township' : 'town'];

@@ -18,7 +18,9 @@ const bareKey = (name: string, state: string) => nameKey(name.replace(/ Township
 
 /** In search, "Moon" fits Moon Township as well as it would a Moon of this size. */
 const bareSize = ({place, size}: PlaceRecord) =>
-  place.name.endsWith(' Township') ? size * 10 ** (fitOf('bare', 0, 0) - fitOf('name', 0, 0)) : size;
+  place.name.endsWith(' Township')
+    ? size * 10 ** (fitOf('bare', 0, 0) - fitOf('name', 0, 0))
+    : size;
 
 /** One record for each town. The first source to list it gives its id, its name and its point. */
 class Towns {
@@ -37,7 +39,9 @@ class Towns {
   }
 
   namesakesOf({place, aliases = []}: PlaceRecord): PlaceRecord[] {
-    return [place.name, ...aliases].flatMap(name => this.byName.get(bareKey(name, place.state)) ?? []);
+    return [place.name, ...aliases].flatMap(
+      name => this.byName.get(bareKey(name, place.state)) ?? [],
+    );
   }
 
   /** Gives the town's record, which may be one that another source began. */
@@ -73,9 +77,7 @@ export function minorTowns(main: PlaceRecord[]): PlaceRecord[] {
   const [places, subdivisions] = [censusTowns('place'), censusTowns('subdivision')];
   for (const town of main) towns.add(town);
   for (const town of places) towns.merge(town);
-  const postal = postalTowns([...places, ...subdivisions]).map(town =>
-    towns.merge(town),
-  );
+  const postal = postalTowns([...places, ...subdivisions]).map(town => towns.merge(town));
   for (const town of subdivisions) towns.merge(town);
 
   markCountyLeaders(towns.all);

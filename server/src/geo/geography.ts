@@ -121,12 +121,15 @@ export function loadGeography(): Geography {
         place => straightMiles(centre, place) <= roadMiles && directory.isMinor(place),
       );
       const find = () => placesByRoad(centre, roadMiles, directory, {among, also});
-      const isUsual = !among && also.length === 0;
-      return isUsual ? cached(surroundings, `${centre.id} ${roadMiles}`, find) : find();
+      return among
+        ? find()
+        : cached(surroundings, `${roadMiles} ${keyOf([centre, ...also])}`, find);
     },
     allPlacesWithin: (centre, roadMiles) =>
-      cached(surroundings, `${centre.id} ${roadMiles} all`, () =>
-        placesByRoad(centre, roadMiles, directory, {also: directory.minorAround(centre, roadMiles)}),
+      cached(surroundings, `all ${roadMiles} ${centre.id}`, () =>
+        placesByRoad(centre, roadMiles, directory, {
+          also: directory.minorAround(centre, roadMiles),
+        }),
       ),
     towns,
   };

@@ -15,12 +15,20 @@ interface Props extends Places {
 export function FoundPlaces({places, abroad, text, onPick}: Props) {
   if (abroad) {
     return (
-      <EmptyState icon="map-search-outline" title={t('find.place.abroad')} message={t('find.place.abroadHelp')} />
+      <EmptyState
+        icon="map-search-outline"
+        title={t('find.place.abroad')}
+        message={t('find.place.abroadHelp')}
+      />
     );
   }
   if (places.length === 0) {
     return (
-      <EmptyState icon="map-search-outline" title={t('find.place.none', {text})} message={t('find.place.noneHelp')} />
+      <EmptyState
+        icon="map-search-outline"
+        title={t('find.place.none', {text})}
+        message={t('find.place.noneHelp')}
+      />
     );
   }
   const toRow = (place: FoundPlace) => <PlaceRow key={place.id} place={place} onPick={onPick} />;

@@ -23,7 +23,8 @@ export const find = {
     noneHelp: 'Check the spelling, or try a nearby town or a ZIP code.',
     guesses: 'Did you mean',
     abroad: 'Rides don’t go there',
-    abroadHelp: 'Carpool rides stay within the 48 contiguous states and DC. Try a town near the border, or an airport.',
+    abroadHelp:
+      'Carpool rides stay within the 48 contiguous states and DC. Try a town near the border, or an airport.',
     locate: 'Use my location',
     locating: 'Finding the nearest place…',
     denied: "Carpool isn't allowed to see your location. Type a place, or allow it in Settings.",

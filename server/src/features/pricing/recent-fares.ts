@@ -39,7 +39,7 @@ export async function medianRecentFare(
   dest: Place,
 ) {
   const around = (centre: Place) =>
-    geography.placesWithin(centre, FARE_HISTORY_MILES).map(({place}) => place);
+    geography.allPlacesWithin(centre, FARE_HISTORY_MILES).map(({place}) => place);
   const [from, to] = [around(origin), around(dest)];
   const toCells = [...new Set(to.map(mapCell))];
   const corridors = [...new Set(from.map(mapCell))].flatMap(one =>

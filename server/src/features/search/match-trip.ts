@@ -23,7 +23,7 @@ export function legFor(
   journey: Journey,
 ): Leg | undefined {
   const gapsAround = (centre: Place, reach: number) => {
-    const near = geography.placesWithin(centre, reach);
+    const near = geography.placesWithin(centre, reach, {also: stops.map(({place}) => place)});
     const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
     return (stop: number) => gaps.get(stops[stop]!.place.id) ?? FAR;
   };

@@ -28,7 +28,10 @@ const SITE_OF_SYSTEM = /^(.*?\bUniversity\b.*?|.*?)(?: ?[-–,] ?| at | in )(.+)
 const CLIPPED_LENGTH = 4;
 
 /** `isAirportCode` keeps "MSP" for the airport, which it means to far more people than a school. */
-export function campusRecord({aliases, domains = [], ...campus}: Campus, isAirportCode: (text: string) => boolean): PlaceRecord {
+export function campusRecord(
+  {aliases, domains = [], ...campus}: Campus,
+  isAirportCode: (text: string) => boolean,
+): PlaceRecord {
   const {id, name, state, lat, lng, timeZone} = campus;
   const [, system = name, site = ''] = SITE_OF_SYSTEM.exec(name) ?? [];
   const words = plainWords(wordsOf(system));

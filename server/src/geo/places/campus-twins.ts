@@ -6,7 +6,14 @@ import {coreName, keysOf, plainWords, wordsOf} from './spelling';
 
 /** Two sources may put one campus this far apart. Its branches are nearly always farther. */
 const SAME_CAMPUS_MILES = 6;
-const EVIDENCE: Partial<Record<Role, number>> = {name: 4, label: 2, wordLabel: 2, core: 2, alias: 1, weakAlias: 1};
+const EVIDENCE: Partial<Record<Role, number>> = {
+  name: 4,
+  label: 2,
+  wordLabel: 2,
+  core: 2,
+  alias: 1,
+  weakAlias: 1,
+};
 
 /** The position in the gazetteer of the campus that a participating school is, if it is there. */
 export function findTwin({place, labels = []}: PlaceRecord): number | undefined {

@@ -14,7 +14,8 @@ export const LARGE_AIRPORT_SIZE = 100_000;
 
 function isAirportCode(text: string): boolean {
   const {table} = gazetteer();
-  const at = text.length === 3 ? gazetteer().positionOf(`airport:${text.toUpperCase()}`) : undefined;
+  const at =
+    text.length === 3 ? gazetteer().positionOf(`airport:${text.toUpperCase()}`) : undefined;
   return at !== undefined && table.sizes[at]! >= LARGE_AIRPORT_SIZE;
 }
 
@@ -55,7 +56,7 @@ export class Directory {
 
   /** A minor place is never chosen as a stop on the way, though a trip may go to it. */
   isMinor({id}: Place): boolean {
-    return !this.lists.some(list => list.isStop(id));
+    return !gazetteer().isStop(id) && gazetteer().positionOf(id) !== undefined;
   }
 
   /** A neighbourhood or census district, which has no ZIP code of its own. */

@@ -15,7 +15,9 @@ it("keeps the meaning of 1.0.0's 16,845 ids", () => {
     .map(({place: {id}}) => geography.place(id))
     .map(({id, name, state, lat, lng, timeZone}) => [id, name, state, lat, lng, timeZone]);
   // The digest of the same six columns of 1.0.0's places.json.gz.
-  expect(createHash('sha256').update(JSON.stringify(places)).digest('hex')).toBe('0426888aecd0bc86cb03742ed309096603214a525235d4efe96cff28bdabb7df');
+  expect(createHash('sha256').update(JSON.stringify(places)).digest('hex')).toBe(
+    '0426888aecd0bc86cb03742ed309096603214a525235d4efe96cff28bdabb7df',
+  );
 });
 
 it('knows every place by its id, and joins each on the mainland to the roads', () => {

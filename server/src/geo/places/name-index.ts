@@ -62,7 +62,7 @@ export class NameIndex {
       if (spare === 0 || (slips > 1 && depth === 0)) return;
       if (rest.length > 0) walk(low, high, depth, rest.slice(1), spare - 1);
       if (rest.length > 1) follow(low, high, depth, rest[1]! + rest[0] + rest.slice(2), spare - 1);
-      for (let from = firstFrom(low, high, depth, END_CODE + 1); from < high; ) {
+      for (let from = firstFrom(low, high, depth, END_CODE + 1); from < high;) {
         const to = firstFrom(from, high, depth, keys.codeAt(from, depth) + 1);
         walk(from, to, depth + 1, rest, spare - 1);
         if (rest.length > 0) walk(from, to, depth + 1, rest.slice(1), spare - 1);

@@ -11,14 +11,19 @@ export interface NearbyPlace {
 }
 
 export interface NearbyChoice {
-  /** Keeps only some of the possible stops. */
+  /** Keeps only some of the possible stops. Such a list is not cached. */
   among?: (place: Place) => boolean;
   /** Minor places to measure too. */
   also?: readonly Place[];
 }
 
 /** `centre` itself, then the chosen places within `limit` road miles, nearest first. */
-export function placesByRoad(centre: Place, limit: number, directory: Directory, {among = () => true, also = []}: NearbyChoice = {}): NearbyPlace[] {
+export function placesByRoad(
+  centre: Place,
+  limit: number,
+  directory: Directory,
+  {among = () => true, also = []}: NearbyChoice = {},
+): NearbyPlace[] {
   const shortest = new Map<Place, number>();
   const offer = (place: Place, miles: number) => {
     if (place.id === centre.id || miles > limit) return;
@@ -44,7 +49,8 @@ export function placesByRoad(centre: Place, limit: number, directory: Directory,
   });
   for (const place of also) {
     offer(place, streets().milesBetween(centre, place) ?? Infinity);
-    for (const {node, miles} of directory.accessOf(place)) offer(place, sweep().totalAt(node) + miles);
+    for (const {node, miles} of directory.accessOf(place))
+      offer(place, sweep().totalAt(node) + miles);
   }
 
   const found = [...shortest]

@@ -122,7 +122,9 @@ describe('a route', () => {
         const leg = (from, to) => (from === to ? 0 : geography.route(from, to).minutes);
         // Each leg is routed afresh and rounded, and may trade a few minutes for fewer miles.
         // The legs run to a town's centre, where the detour need only reach its edge.
-        const inTown = 2 * streetMinutes(gazetteer().listings[gazetteer().positionOf(stop.id)]?.milesToEdge ?? 0);
+        const inTown =
+          2 *
+          streetMinutes(gazetteer().listings[gazetteer().positionOf(stop.id)]?.milesToEdge ?? 0);
         expect(leg(origin, stop) + leg(stop, dest) - minutes).toBeLessThanOrEqual(15 + inTown);
       }),
       {seed: 7, numRuns: 150},

@@ -47,12 +47,14 @@ export function addGuesses(guesses: Matches, found: Matches, {parts, states}: Na
     return;
   }
 
-  if (states) guesses.add(words, {states, keep: isRoundabout, wholeOnly: true, bonus: BONUS.roundabout});
+  if (states)
+    guesses.add(words, {states, keep: isRoundabout, wholeOnly: true, bonus: BONUS.roundabout});
   if (maySlip) guesses.add(words, {states, keep: isOwnName, slips: 1});
   const misspeltState = states ? undefined : stateNearly(words.join(''));
   if (misspeltState) offerTownsOf(misspeltState, guesses, 1);
   if (found.length + guesses.length > 0) return;
-  if (maySlip && length >= TWO_SLIP_LENGTH) guesses.add(words, {states, keep: isOwnName, slips: 2, wholeOnly: true});
+  if (maySlip && length >= TWO_SLIP_LENGTH)
+    guesses.add(words, {states, keep: isOwnName, slips: 2, wholeOnly: true});
   addLongestRuns(guesses, words.slice(-MAX_ADDRESS_WORDS), states);
 }
 

@@ -59,7 +59,9 @@ describe('a hometown', () => {
       fc.property(anyTown, town => {
         const found = rows(label(town).toUpperCase());
         expect(found[0].guess).toBeUndefined();
-        expect(found.filter(row => row.kind === 'town' && label(row) === label(town))).toMatchObject([{id: town.id}]);
+        expect(
+          found.filter(row => row.kind === 'town' && label(row) === label(town)),
+        ).toMatchObject([{id: town.id}]);
       }),
       seeded,
     );
@@ -132,12 +134,16 @@ describe('a guess', () => {
     expect(rows(`zzyzxq ${word}`)).toEqual([]);
   });
 
-  it.each(['Toronto, Ontario', 'Vancouver BC', 'Montreal, Quebec', 'London, England', 'madrid spain', 'Calgary, Alta., Canada'])(
-    'is not made for %s',
-    typed => {
-      expect(geography.search(typed)).toEqual({places: [], abroad: true});
-    },
-  );
+  it.each([
+    'Toronto, Ontario',
+    'Vancouver BC',
+    'Montreal, Quebec',
+    'London, England',
+    'madrid spain',
+    'Calgary, Alta., Canada',
+  ])('is not made for %s', typed => {
+    expect(geography.search(typed)).toEqual({places: [], abroad: true});
+  });
 });
 
 describe('a campus', () => {
@@ -169,7 +175,8 @@ describe('a campus', () => {
     for (const typed of ['cornell university', 'university of michigan ann arbor', 'ucla']) {
       const [first, ...others] = rows(typed);
       expect(first.id).toMatch(/^campus:\w+\.edu$/);
-      for (const {lat, kind} of others) expect(kind === 'campus' && Math.abs(lat - first.lat) < 0.02).toBe(false);
+      for (const {lat, kind} of others)
+        expect(kind === 'campus' && Math.abs(lat - first.lat) < 0.02).toBe(false);
     }
   });
 

@@ -41,7 +41,11 @@ export function parseQuery(typed: string): Query {
     .replace(/[ ,](edu|usa?|united states( of america)?)$/, '')
     .replace(/^(downtown|(city|town|township|village|borough) of) /, '');
   const zip = /(?:^|[ ,])(\d{5})(?: ?\d{1,4})?$|^(\d{2,4})$/.exec(text);
-  const parts = text.slice(0, zip?.index).split(',').filter(Boolean).map(part => part.split(' '));
+  const parts = text
+    .slice(0, zip?.index)
+    .split(',')
+    .filter(Boolean)
+    .map(part => part.split(' '));
   return {zip: zip?.[1] ?? zip?.[2], whole: {parts}, ending: endingOf(parts)};
 }
 

@@ -67,11 +67,13 @@ class Search {
   /** The places that the text names or begins to, with no guesswork. */
   private match({parts, states}: Name): Matches {
     const words = parts.flat();
-    const found = this.newMatches().add(words, {states, keep: states && ((...match) => !isRoundabout(...match))});
+    const found = this.newMatches().add(words, {
+      states,
+      keep: states && ((...match) => !isRoundabout(...match)),
+    });
     if (found.named) return found;
     if (KINDS_OF_TOWN.includes(plainWords(words).at(-1) ?? '') && words.length > 1) {
-      const keep: Keep = ({table}, at, role) =>
-        role === 'name' && table.kindAt(at) === 'town';
+      const keep: Keep = ({table}, at, role) => role === 'name' && table.kindAt(at) === 'town';
       found.add(words.slice(0, -1), {states, keep, wholeOnly: true, bonus: BONUS.droppedWord});
     }
     if (parts.length < 2 || found.length > 0) return found;
@@ -95,7 +97,8 @@ class Search {
       return together([], guesses.add(words, {states: name.states, keep}).places());
     }
     addGuesses(guesses, found, name);
-    const isDoubtful = !found.named && !name.states && guesses.leadingSize > found.leadingSize * LIKELIER_SLIP;
+    const isDoubtful =
+      !found.named && !name.states && guesses.leadingSize > found.leadingSize * LIKELIER_SLIP;
     if (!isDoubtful) return together(found.places(), guesses.places());
     const [likeliest, ...others] = guesses.places();
     return together([], [likeliest!, ...found.places(), ...others]);

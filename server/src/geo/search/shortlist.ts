@@ -40,7 +40,8 @@ export class Shortlist {
     let score = fit + Math.log10(size);
     if (score + (near ? NEARNESS : 0) <= this.lowest) return;
     if (near) {
-      const nearness = 1 / (1 + (straightMiles(list.table.pointAt(at), near) / NEARNESS_MILES) ** 2);
+      const nearness =
+        1 / (1 + (straightMiles(list.table.pointAt(at), near) / NEARNESS_MILES) ** 2);
       score += NEARNESS * nearness * Math.min(1, Math.sqrt(size / FULL_NEARNESS_SIZE));
     }
     if (score <= this.lowest) return;

@@ -35,6 +35,8 @@ export class StopPlaces {
   private readonly numbers = new Numbering<string>();
   private readonly ids: string[] = [];
   private readonly places: (Place | undefined)[] = [];
+  /** The geography measures the way to these only when it is given them. */
+  private readonly minorPlaces: Place[] = [];
   /** Two a place. A campus that is moved keeps its first, which its routes were filed under. */
   private readonly masks: number[] = [];
   /** Two a place: from the origin and to the destination. `FAR` between searches. */
@@ -56,6 +58,7 @@ export class StopPlaces {
     if (no === this.ids.length) {
       const {latitudes, longitudes} = place ? maskOf(place) : EVERYWHERE;
       this.ids.push(id);
+      if (place && this.geography.isMinor(place)) this.minorPlaces.push(place);
       this.masks.push(latitudes, longitudes);
       if (this.gaps.length <= 2 * no) this.gaps = new Uint16Array(4 * no + 2).fill(FAR);
     }
@@ -115,9 +118,10 @@ export class StopPlaces {
     if (this.version !== this.geography.version) this.followCampuses();
     let near = this.neighbours.get(centre.id);
     if (!near || this.hasNewStop(centre, near)) {
+      const isStop = ({id}: Place) => this.numbers.find(id) !== undefined;
       const stops = this.geography
-        .placesWithin(centre, CLOSE_MILES)
-        .filter(({place}) => this.numbers.find(place.id) !== undefined);
+        .placesWithin(centre, CLOSE_MILES, {among: isStop, also: this.minorPlaces})
+        .slice(isStop(centre) ? 0 : 1);
       near = {
         gaps: Int32Array.from(
           stops.flatMap(({place, miles}) => [this.numbers.find(place.id)!, toGap(miles)]),
