@@ -23,7 +23,7 @@ const journeysOn = platform => ({
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   globals: {PLATFORM: platform},
   roots: ['<rootDir>/test/phone'],
-  testMatch: ['**/*.journey.ts'],
+  testMatch: ['**/*.journey.ts', `**/*.${platform}-journey.ts`],
   testEnvironment: '<rootDir>/test/phone/harness/environment.mjs',
   setupFiles: [...reactNative.setupFiles, '@shopify/flash-list/jestSetup'],
 });

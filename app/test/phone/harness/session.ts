@@ -10,6 +10,9 @@ const HARMLESS_WARNINGS = [
   /Middleware took \d+ms/,
   // React Navigation's stack still uses it.
   /^InteractionManager has been deprecated/,
+  // The bottom sheet also serves the web, and looks for a native view that isn't here.
+  /^\[Reanimated\] Dependencies should only be used on the web/,
+  /^Couldn't find the scrollable node handle/,
 ];
 
 /** A fresh server for each journey, its clock held at TEST_START. Set the scene through it. */
