@@ -1,10 +1,12 @@
 // Fixed, so that dates and times read the same on every machine.
 process.env.TZ = 'America/New_York';
 
-const reactNative = {
-  // Projects with one id share what Babel has compiled.
+module.exports = {
+  // Settings with one id share what Babel has compiled.
   id: 'carpool-app',
   preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.{ts,tsx}'],
   resolver: '<rootDir>/jest.resolver.js',
   setupFiles: ['<rootDir>/jest.setup.js'],
   transform: {
@@ -13,33 +15,9 @@ const reactNative = {
   },
   // These are published as ES modules, Flow or JSX.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@gorhom|@shopify|@reduxjs|react-redux|immer|nanoid))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@gorhom|@shopify|@expo|@reduxjs|react-redux|immer|nanoid))',
   ],
-};
-
-const journeysOn = platform => ({
-  ...reactNative,
-  displayName: platform,
-  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
-  globals: {PLATFORM: platform},
-  roots: ['<rootDir>/test/phone'],
-  testMatch: ['**/*.journey.ts', `**/*.${platform}-journey.ts`],
-  testEnvironment: '<rootDir>/test/phone/harness/environment.mjs',
-  setupFiles: [...reactNative.setupFiles, '@shopify/flash-list/jestSetup'],
-});
-
-module.exports = {
-  projects: [
-    {
-      ...reactNative,
-      displayName: 'units',
-      roots: ['<rootDir>/src'],
-      testMatch: ['**/*.test.{ts,tsx}'],
-      clearMocks: true,
-    },
-    journeysOn('ios'),
-    journeysOn('android'),
-  ],
+  clearMocks: true,
   // The first render compiles React Native, which is slow with a cold cache.
   testTimeout: 300_000,
 };

@@ -13,11 +13,9 @@ const BROWSER_ONLY = /react-native-web[\\/]|[\\/]react-dom[\\/]|app[\\/]src[\\/]
 
 const megabytes = bytes => `${(bytes / 1e6).toFixed(2)} MB`;
 
-/** Makes the release bundle and its bytecode with the flags that Xcode and Gradle use. */
-export async function buildRelease(platform, scratch) {
-  const [bundle, map, bytecode] = ['js', 'map', 'hbc'].map(end =>
-    join(scratch, `${platform}.${end}`),
-  );
+/** Makes the release bundle with the flags that Xcode and Gradle use. */
+export async function buildBundle(platform, scratch) {
+  const [bundle, map] = ['js', 'map'].map(end => join(scratch, `${platform}.${end}`));
   await runReactNative('cli.js', [
     'bundle',
     `--platform=${platform}`,
@@ -28,6 +26,13 @@ export async function buildRelease(platform, scratch) {
     `--sourcemap-output=${map}`,
     `--assets-dest=${join(scratch, `${platform}-assets`)}`,
   ]);
+  return {bundle, map};
+}
+
+/** Makes the release bundle and its bytecode. */
+export async function buildRelease(platform, scratch) {
+  const {bundle, map} = await buildBundle(platform, scratch);
+  const bytecode = join(scratch, `${platform}.hbc`);
   const {sources} = JSON.parse(await readFile(map, 'utf8'));
   const hermesc = join(
     packageFolder('hermes-compiler'),

@@ -5,8 +5,18 @@ import {app} from './session';
 const ROW_HEIGHT = 60;
 const measured = new WeakSet<ReactTestInstance>();
 
-function frameOf({props}: ReactTestInstance) {
-  const style = require('react-native').StyleSheet.flatten(props.style) ?? {};
+const styleOf = ({props}: ReactTestInstance) =>
+  require('react-native').StyleSheet.flatten(props.style) ?? {};
+
+export function takesTouches(view: ReactTestInstance | null): boolean {
+  if (!view) return true;
+  const isNative = typeof view.type === 'string';
+  const ignores = isNative && (view.props.pointerEvents ?? styleOf(view).pointerEvents) === 'none';
+  return !ignores && takesTouches(view.parent);
+}
+
+function frameOf(view: ReactTestInstance) {
+  const style = styleOf(view);
   const fills = style.flex || style.flexGrow || (style.top != null && style.bottom != null);
   const height = typeof style.height === 'number' ? style.height : ROW_HEIGHT;
   return {x: 0, y: 0, width: WINDOW.width, height: fills ? WINDOW.height : height};

@@ -1,6 +1,6 @@
 import type {ReactTestInstance} from 'react-test-renderer';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {layOutNewViews} from './layout';
+import {layOutNewViews, takesTouches} from './layout';
 import {app, isRunning} from './session';
 
 type Name = string | RegExp;
@@ -31,7 +31,7 @@ function describeScreen() {
 
 /** Lets the app run until the check stops throwing, and gives its result. */
 export async function until<Result>(check: () => Result): Promise<Awaited<Result>> {
-  const failure = new Error();
+  const caller = new Error().stack?.replace(/^.*(\n.*\/harness\/.*)*/, '');
   const deadline = Date.now() + PATIENCE_MS;
   for (;;) {
     await sleep(LOOK_EVERY_MS);
@@ -40,9 +40,8 @@ export async function until<Result>(check: () => Result): Promise<Awaited<Result
       return await check();
     } catch (error) {
       if (Date.now() < deadline) continue;
-      failure.message = `${(error as Error).message}\n\n${isRunning() ? describeScreen() : ''}`;
-      failure.stack = failure.stack!.replace(/^.*/, () => failure.message);
-      throw failure;
+      const shown = isRunning() ? describeScreen() : '';
+      throw Object.assign(new Error(`${(error as Error).message}\n\n${shown}`), {stack: caller});
     }
   }
 }
@@ -69,11 +68,12 @@ export const gone = (text: Name) =>
 export const find = (role: Name, name: Name) =>
   until(() => first(front().queryAllByRole(role, {name}), `${role} named ${name}`));
 
-/** Waits for an enabled button, tab, radio or the like with this whole name, and presses it. */
+/** Waits until a button, tab, radio or the like with this whole name can be pressed, and presses it. */
 export async function tap(name: Name, role: Name = TAPPABLE) {
-  const target = await until(() =>
-    first(front().queryAllByRole(role, {name, disabled: false}), `enabled control named ${name}`),
-  );
+  const target = await until(() => {
+    const enabled = front().queryAllByRole(role, {name, disabled: false});
+    return first(enabled.filter(takesTouches), `enabled control named ${name}`);
+  });
   await app().library.userEvent.press(target);
 }
 
