@@ -2,7 +2,7 @@ import type {Page, Route} from '@playwright/test';
 import type {World} from '../server/test/world';
 import {expectAccessible} from './accessibility';
 import {changeSearch, dayChip, rideCards, searchFor, TRIP_DAY} from './finding';
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, scrollToTop, shown, test} from './fixtures';
 import {choosePlace} from './posting';
 
 /** The list recycles its cards, so their order is where they stand and not where the page has them. */
@@ -149,16 +149,8 @@ test('paging reaches every ride, and going back keeps the place in the list', as
   await searchFor(page, 'Ithaca, NY', 'New York City');
   await expect(page.getByRole('heading', {name: '45 rides'})).toBeVisible();
 
-  const seen = new Set<string | undefined>();
-  await page.mouse.move(200, 500);
-  await expect(async () => {
-    const drawn = await pricesInOrder(page);
-    expect(new Set(drawn).size).toBe(drawn.length);
-    drawn.forEach(price => seen.add(price));
-    await page.mouse.wheel(0, 500);
-    expect(seen.size).toBe(prices.length);
-  }).toPass({intervals: [100]});
-  expect([...seen].sort()).toEqual(prices.map(dollars => `$${dollars}`));
+  // The list draws only what is near the view. A ride that is drawn twice fails its locator.
+  for (const dollars of prices) await scrollToTop(rideCards(page).filter({hasText: `$${dollars}`}));
 
   const last = rideCards(page).filter({hasText: '$59'});
   await button(page, 'Alert me').scrollIntoViewIfNeeded();

@@ -1,4 +1,4 @@
-import {test as base, expect, type Page} from '@playwright/test';
+import {test as base, expect, type Locator, type Page} from '@playwright/test';
 import {fileURLToPath} from 'node:url';
 import {createWorld, type Student, type World} from '../server/test/world';
 
@@ -58,3 +58,5 @@ export const shown = (page: Page, text: string | RegExp) =>
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name}).filter({visible: true});
+
+export const scrollToTop = (item: Locator) => item.evaluate(element => element.scrollIntoView());

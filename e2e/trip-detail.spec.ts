@@ -73,6 +73,26 @@ test('a seat stays under a finger that lands as the page stops scrolling', async
   expect(await button(page, 'Seat 2, free').boundingBox()).toMatchObject({x, y});
 });
 
+test('a seat can be tapped as soon as "Choose a seat" shows it', async ({open, page, world}) => {
+  await page.emulateMedia({reducedMotion: 'no-preference'});
+  const trip = await world.postTrip(await world.driver());
+  await open(await world.student(), `trips/${trip.id}`);
+  const seat = button(page, 'Seat 2, free');
+  const firstSeenAt = (element: Element) =>
+    new Promise<DOMRect>(seen => {
+      const look = () => seen(element.getBoundingClientRect().toJSON());
+      addEventListener('scroll', look, {capture: true, once: true});
+    });
+  await seat.waitFor();
+  const [{x, y}] = await Promise.all([
+    seat.evaluate(firstSeenAt),
+    button(page, 'Choose a seat').click(),
+  ]);
+  await expect(button(page, 'Choose a seat')).toBeHidden();
+  await page.mouse.click(x + 20, y + 20, {delay: 100});
+  await expect(page).toHaveURL(/checkout\/2/);
+});
+
 test('the stops can be changed, and the note belongs to the origin', async ({open, world}) => {
   const trip = await world.postTrip(await world.driver(), {pickupNote: NOTE});
   const page = await open(await world.student(), `trips/${trip.id}?pickupId=nowhere`);

@@ -1,5 +1,5 @@
 import {expectAccessible} from './accessibility';
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, scrollToTop, shown, test} from './fixtures';
 
 test('Trips starts empty, then pages through every booking', async ({open, world}) => {
   const [driver, rider] = [await world.driver(), await world.student()];
@@ -12,9 +12,9 @@ test('Trips starts empty, then pages through every booking', async ({open, world
   }
   await page.getByRole('tab', {name: 'Find'}).click();
   await page.getByRole('tab', {name: 'Trips', exact: true}).click();
-  await button(page, /\$20, Booked/).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(button(page, /\$41, Booked/)).toBeVisible({timeout: 300});
-  }).toPass({intervals: [100]});
+  // The list draws only what is near the view, so each card is reached from the one before.
+  for (let dollars = 20; dollars <= 41; dollars++) {
+    await scrollToTop(button(page, `$${dollars}, Booked`));
+  }
+  await expect(button(page, '$41, Booked')).toBeInViewport();
 });

@@ -2,6 +2,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {announce} from '../../device/announce';
 import {AboveLayers} from '../../device/Layer';
+import {useReducedMotion} from '../../device/reducedMotion';
 import {makeStyles, space} from '../../theme';
 import {STATUS_ICONS} from './Banner';
 import {Icon} from '../basics/Icon';
@@ -34,11 +35,14 @@ const pill: ToastConfig[string] = ({type, text1, isVisible}) =>
   isVisible ? <Pill kind={type as Kind} message={text1} /> : null;
 const config: ToastConfig = {success: pill, error: pill, info: pill};
 
+const AT_ONCE = {type: 'timing', duration: 0} as const;
+
 export function ToastHost() {
+  const animation = useReducedMotion() ? AT_ONCE : undefined;
   const {top} = useSafeAreaInsets();
   return (
     <AboveLayers>
-      <Toast config={config} topOffset={top + space.sm} />
+      <Toast config={config} animationConfig={animation} topOffset={top + space.sm} />
     </AboveLayers>
   );
 }

@@ -5,7 +5,6 @@ import type {
   NativeSyntheticEvent,
   ScrollView,
 } from 'react-native';
-import {useReducedMotion} from '../../device/reducedMotion';
 import {space} from '../../theme';
 
 /** Once this much of the section shows, the footer would cover its front seats. */
@@ -16,7 +15,6 @@ export function useSeatsInView() {
   const page = useRef<ScrollView>(null);
   const sizes = useRef({content: 0, seats: 0, window: 0, scrolled: 0});
   const [inView, setInView] = useState(false);
-  const still = useReducedMotion();
   const seatsTop = () => sizes.current.content - space.lg - sizes.current.seats;
 
   function measured(change: Partial<typeof sizes.current>) {
@@ -26,7 +24,8 @@ export function useSeatsInView() {
 
   return {
     inView,
-    scrollIntoView: () => page.current?.scrollTo({y: seatsTop() - space.sm, animated: !still}),
+    // A jump, since a tap on a page that is still gliding is lost, or lands on another seat.
+    scrollIntoView: () => page.current?.scrollTo({y: seatsTop() - space.sm, animated: false}),
     onLayout: ({nativeEvent}: LayoutChangeEvent) => measured({seats: nativeEvent.layout.height}),
     scroller: {
       ref: page,

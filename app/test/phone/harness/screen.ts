@@ -9,14 +9,8 @@ const PATIENCE_MS = 20_000;
 const LOOK_EVERY_MS = 40;
 const TAPPABLE = /^(button|tab|radio|link|checkbox|switch|menuitem)$/;
 
-export const viewsOfType = (type: string) =>
-  app().screen.UNSAFE_root.findAll(view => view.type === type);
-
-/** Testing Library's queries over what a finger can reach: the top dialog, or else the whole app. */
-export function front() {
-  const {library, screen} = app();
-  return library.within(viewsOfType('Modal').at(-1) ?? screen.UNSAFE_root);
-}
+/** Testing Library's queries. They skip whatever a sheet or another screen covers. */
+export const front = () => app().screen;
 
 const textOf = (view: ReactTestInstance | string): string =>
   typeof view === 'string' ? view : view.children.map(textOf).join('');
@@ -31,7 +25,7 @@ function describeScreen() {
 
 /** Lets the app run until the check stops throwing, and gives its result. */
 export async function until<Result>(check: () => Result): Promise<Awaited<Result>> {
-  const caller = new Error().stack?.replace(/^.*(\n.*\/harness\/.*)*/, '');
+  const caller = new Error().stack?.match(/^.*test\/phone\/[^/]*$/gm) ?? [];
   const deadline = Date.now() + PATIENCE_MS;
   for (;;) {
     await sleep(LOOK_EVERY_MS);
@@ -40,8 +34,8 @@ export async function until<Result>(check: () => Result): Promise<Awaited<Result
       return await check();
     } catch (error) {
       if (Date.now() < deadline) continue;
-      const shown = isRunning() ? describeScreen() : '';
-      throw Object.assign(new Error(`${(error as Error).message}\n\n${shown}`), {stack: caller});
+      const message = `${(error as Error).message}\n\n${isRunning() ? describeScreen() : ''}`;
+      throw Object.assign(new Error(message), {stack: [`Error: ${message}`, ...caller].join('\n')});
     }
   }
 }
@@ -52,7 +46,7 @@ function first(views: ReactTestInstance[], what: string) {
 }
 
 function showing(text: Name) {
-  const {screen} = app();
+  const screen = front();
   const options = {exact: false};
   return [...screen.queryAllByText(text, options), ...screen.queryAllByLabelText(text, options)];
 }

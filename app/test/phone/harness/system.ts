@@ -1,6 +1,6 @@
 import {openDialogs, type Picker, type PickerMode} from '../natives/dateDialogs';
 import {platform} from './phone';
-import {front, tap, until, viewsOfType} from './screen';
+import {front, tap, until} from './screen';
 import {app, closeApp, isRunning, launch, phone} from './session';
 
 async function setAppState(appState: typeof phone.appState) {
@@ -53,11 +53,9 @@ export const notification = (text: RegExp) =>
     return found;
   });
 
-/** Android's Back. A modal takes it before the app hears of it. */
+/** Android's Back button or gesture. */
 export async function pressBack() {
-  const modal = viewsOfType('Modal').at(-1);
-  if (modal) modal.props.onRequestClose();
-  else app().emit('hardwareBackPress');
+  app().emit('hardwareBackPress');
   await until(() => undefined);
 }
 
