@@ -1,3 +1,4 @@
+import {accountCalls} from '../../../server/test/accounts';
 import type {StackParams, TabParams} from '../../src/routes';
 import {followLink, gone, open, see, until, world} from './harness';
 import {bookedRide} from './steps';
@@ -7,8 +8,7 @@ type Visitor = 'guest' | 'rider' | 'driver';
 
 /**
  * Every screen: who opens it, by which link, and something that it shows once it has loaded.
- * In a link, TRIP and BOOKING are tomorrow's ride, PAST is a booking that has boarded, and OFFER is a
- * trip that the rider hasn't booked.
+ * A word in capitals in a link stands for one of the ids in `setScene`.
  */
 const SCREENS: Record<Screen, [Visitor, link: string, shows: string | RegExp]> = {
   Welcome: ['guest', '', 'Create account'],
@@ -16,8 +16,8 @@ const SCREENS: Record<Screen, [Visitor, link: string, shows: string | RegExp]> =
   CheckInbox: ['guest', 'check-inbox?email=ann%40cornell.edu', '@cornell.edu'],
   SignIn: ['guest', 'signin', 'Welcome back'],
   ForgotPassword: ['guest', 'forgot', 'Reset your password'],
-  Verify: ['guest', 'verify?token=abc', 'Verify your e-mail'],
-  ResetPassword: ['guest', 'reset?token=abc', 'Choose a new password'],
+  Verify: ['guest', 'verify#token=VERIFY', 'Verify your e-mail'],
+  ResetPassword: ['guest', 'reset#token=RESET', 'Choose a new password'],
   Terms: ['guest', 'terms', 'Who can join'],
   DemoMail: ['guest', 'mail', /mail/i],
 
@@ -49,9 +49,19 @@ async function setScene() {
   await world.succeeded(driver.post(`/trips/${past.trip.id}/complete`));
   const trip = await world.postTrip(driver, {hoursAhead: 24});
   const [booking, offer] = [await world.book(rider, trip), await world.postTrip(driver)];
-  const named = {DRIVER: driver, TRIP: trip, BOOKING: booking, PAST: past, OFFER: offer};
-  const withIds = (link: string) =>
-    link.replace(/\b[A-Z]{4,}\b/g, name => named[name as keyof typeof named].id);
+  const {signUp, mailedToken} = accountCalls(world);
+  await world.succeeded(signUp('ann@cornell.edu'));
+  await world.succeeded(world.guest.post('/auth/forgot', {email: rider.email}));
+  const ids: Record<string, string | undefined> = {
+    DRIVER: driver.id,
+    TRIP: trip.id,
+    BOOKING: booking.id,
+    PAST: past.id,
+    OFFER: offer.id,
+    VERIFY: await mailedToken('ann@cornell.edu'),
+    RESET: await mailedToken(rider.email),
+  };
+  const withIds = (link: string) => link.replace(/\b[A-Z]{4,}\b/g, name => ids[name]!);
   return {guest: undefined, rider, driver, withIds};
 }
 
