@@ -11,4 +11,4 @@ const on = platform => ({
   setupFiles: [...units.setupFiles, '@shopify/flash-list/jestSetup'],
 });
 
-module.exports = {projects: [on('ios'), on('android')], testTimeout};
+module.exports = {projects: [on('ios'), on('android')], testTimeout, maxWorkers: '100%'};

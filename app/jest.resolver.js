@@ -12,5 +12,9 @@ module.exports = (request, options) =>
   resolveReanimated(request, {
     ...options,
     defaultResolver: (path, narrowed) =>
-      resolveReactNative(path, {...narrowed, packageFilter, defaultResolver: options.defaultResolver}),
+      resolveReactNative(path, {
+        ...narrowed,
+        packageFilter,
+        defaultResolver: options.defaultResolver,
+      }),
   });

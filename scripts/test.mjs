@@ -23,10 +23,15 @@ const suites = {
   phone: 'npm run test:phone',
   ...(chromiumPath && {browser: 'playwright test'}),
 };
-const results = Object.entries(suites).map(([name, commandLine]) => ({name, ok: run(commandLine)}));
+// One after another, since each keeps every core busy.
+const results = Object.entries(suites).map(([name, commandLine]) => {
+  const start = Date.now();
+  return {name, ok: run(commandLine), seconds: Math.round((Date.now() - start) / 1000)};
+});
 
 console.log();
-for (const {name, ok} of results) console.log(`${ok ? 'Passed' : 'FAILED'}: ${name} tests`);
+for (const {name, ok, seconds} of results)
+  console.log(`${ok ? 'Passed' : 'FAILED'}: ${name} tests (${seconds} s)`);
 for (const reason of skipped) console.log(`SKIPPED ${reason}`);
 const failures = results.filter(({ok}) => !ok).length;
 console.log(

@@ -1,6 +1,18 @@
 import {openChat} from '../../../server/test/chat-client';
 import {
-  bringBack, fill, gone, notification, open, phone, putAway, quit, see, setOnline, tap, tapNotification, until,
+  bringBack,
+  fill,
+  gone,
+  notification,
+  open,
+  phone,
+  putAway,
+  quit,
+  see,
+  setOnline,
+  tap,
+  tapNotification,
+  until,
 } from './harness';
 import {bookedRide} from './steps';
 

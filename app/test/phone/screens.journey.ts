@@ -51,7 +51,7 @@ async function setScene() {
   const [booking, offer] = [await world.book(rider, trip), await world.postTrip(driver)];
   const {signUp, mailedToken} = accountCalls(world);
   await world.succeeded(signUp('ann@cornell.edu'));
-  await world.succeeded(world.guest.post('/auth/forgot', {email: rider.email}));
+  await world.succeeded(world.guest.post('/auth/reset', {email: rider.email}));
   const ids: Record<string, string | undefined> = {
     DRIVER: driver.id,
     TRIP: trip.id,

@@ -26,7 +26,11 @@ const FRESH_INSTALL: Record<string, object | null> = {
   // With no answer, each flag takes its default.
   NativeReactNativeFeatureFlagsCxx: new Proxy({}, {has: () => true, get: () => () => null}),
   NotifeeApiModule: {getInitialNotification: answers(null)},
-  PlatformConstants: constants({osVersion: '27.0', Version: 36, reactNativeVersion: {major: 0, minor: 86}}),
+  PlatformConstants: constants({
+    osVersion: '27.0',
+    Version: 36,
+    reactNativeVersion: {major: 0, minor: 86},
+  }),
   RNAsyncStorage: {legacy_multiGet: answers([]), legacy_multiSet: answers(undefined)},
   RNCConfigModule: {getConfig: () => ({config: {API_URL: SERVER}})},
   RNCNetInfo: {getCurrentState: answers({type: 'wifi', isConnected: true})},

@@ -37,7 +37,9 @@ export function Anchor({field, children}: PropsWithChildren<{field: TripField}>)
   const {scroll, content, refused} = useContext(Context) ?? {};
   useEffect(() => {
     if (refused?.at !== field || !content?.current) return;
-    view.current?.measureLayout(content.current, (_, y) => scroll?.current?.scrollTo({y, animated: false}));
+    view.current?.measureLayout(content.current, (_, y) =>
+      scroll?.current?.scrollTo({y, animated: false}),
+    );
   }, [refused, field, scroll, content]);
   return (
     <View ref={view} collapsable={false}>
