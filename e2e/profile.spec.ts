@@ -1,3 +1,4 @@
+import {HOUR} from '@carpool/core';
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {addPastRatings} from '../server/test/past-ratings';
@@ -20,6 +21,9 @@ test('acceptance check 11: rating the driver updates their average, once', async
   const {bookingIds} = await shareRide(world, driver, [rider]);
   const page = await open(rider, `bookings/${bookingIds[0]}`);
   await expect(button(page, /^Dana Driver, .*New driver/)).toBeVisible();
+  await expect(button(page, /^Rate/)).toHaveCount(0);
+  await world.advance(5 * HOUR);
+  await page.reload();
 
   await button(page, /^Rate/).click();
   await button(page, 'Submit rating').click();

@@ -80,9 +80,9 @@ const USER_FACTS = `
   from users
   left join driver_balances on driver_balances.driver_id = users.id
   left join (select rider_id as id, count(*) as rode
-    from bookings where boarded_at is not null group by 1) riders using (id)
+    from bookings where status = 'completed' group by 1) riders using (id)
   left join (select driver_id as id, count(distinct trip_id) as drove
-    from bookings where boarded_at is not null group by 1) drivers using (id)
+    from bookings where status = 'completed' group by 1) drivers using (id)
   left join (select driver_id as id, sum(amount_cents) filter (where account = 'driver') as owed,
       sum(amount_cents) filter (where account = 'driver_bank') as paid
     from ledger_entries join bookings on bookings.id = booking_id group by 1) earned using (id)`;

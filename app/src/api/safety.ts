@@ -1,10 +1,11 @@
-import type {AccountDeletion, BlockedPeople, NewReport} from '@carpool/core';
+import type {AccountDeletion, BlockedPeople, DeletionPreview, NewReport} from '@carpool/core';
 import {api} from './api';
 
 export const {
   useBlockedPeopleQuery,
   useSetBlockedMutation,
   useReportMutation,
+  useDeletionPreviewQuery,
   useDeleteAccountMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -21,6 +22,11 @@ export const {
     }),
     report: build.mutation<unknown, NewReport>({
       query: body => ({url: '/reports', method: 'POST', body}),
+    }),
+    deletionPreview: build.query<DeletionPreview, void>({
+      query: () => '/me/deletion',
+      providesTags: ['Booking', 'Trip', 'Payouts'],
+      keepUnusedDataFor: 0,
     }),
     deleteAccount: build.mutation<unknown, AccountDeletion>({
       query: body => ({url: '/me', method: 'DELETE', body}),

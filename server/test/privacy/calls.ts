@@ -67,6 +67,7 @@ export const CALLS: Record<string, Calls> = {
 
   'GET /me': plain(),
   'GET /me/device-token': plain(),
+  'GET /me/deletion': plain(),
   'PATCH /me': plain({bio: 'Hello'}),
   'PUT /me/photo': ({photo}) => [{body: photo}],
   'GET /photos/{token}': async ({world}) =>

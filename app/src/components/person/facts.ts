@@ -86,7 +86,7 @@ export function trackRecord(person: PersonCard, role: Role, car?: CarLook): Fact
         ]
       : [{icon: 'seat-passenger', label: t('profile.card.ridden', {count: person.ridesAsRider})}];
   facts.push(memberSince(person));
-  if (car) {
+  if (car?.model) {
     const label = t('profile.card.car', {color: car.color, model: car.model});
     facts.push({icon: 'car-outline', label});
   }

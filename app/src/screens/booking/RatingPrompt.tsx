@@ -1,5 +1,6 @@
-import {firstName, type Booking} from '@carpool/core';
+import {firstName, isDroppedOff, type Booking} from '@carpool/core';
 import {Button, Card, Icon, IconDisc, Row, Text, Titled} from '../../components';
+import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes/params';
 
@@ -9,12 +10,15 @@ type Props = {booking: Booking};
 export const otherName = ({role, driver, rider}: Booking) =>
   firstName((role === 'rider' ? driver : rider).name);
 
+/** Not offered in the car. */
 export function RateButton({booking}: Props) {
   const navigation = useAppNavigation();
-  if (!booking.canRate) return null;
+  const due = isDroppedOff(booking, useServerNow());
+  if (!booking.canRate || (booking.status === 'boarded' && !due)) return null;
   return (
     <Button
       compact
+      variant={due ? 'primary' : 'quiet'}
       icon="star-outline"
       label={t('booking.rating.action', {name: otherName(booking)})}
       onPress={() => navigation.navigate('Rate', {bookingId: booking.id})}
@@ -35,7 +39,8 @@ export function StarsGiven({booking}: Props) {
 }
 
 export function RatingPrompt({booking, detail}: Props & {detail?: string}) {
-  if (!booking.canRate) return null;
+  const due = isDroppedOff(booking, useServerNow());
+  if (!booking.canRate || !due) return <RateButton booking={booking} />;
   return (
     <Card>
       <Row gap="md">

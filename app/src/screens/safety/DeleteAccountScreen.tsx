@@ -1,40 +1,27 @@
-import {accountDeletionSchema, FREE_CANCELLATION_HOURS, LATE_REFUND_PERCENT} from '@carpool/core';
+import {accountDeletionSchema} from '@carpool/core';
 import {useState} from 'react';
-import {useDeleteAccountMutation} from '../../api/safety';
-import {
-  Banner,
-  Button,
-  Card,
-  ConfirmDialog,
-  IconDisc,
-  Row,
-  Screen,
-  showToast,
-  Text,
-  TextField,
-  Titled,
-} from '../../components';
+import {useDeleteAccountMutation, useDeletionPreviewQuery} from '../../api/safety';
+import {Banner, Button, ConfirmDialog, QueryState, Screen, showToast, SkeletonCards, Text, TextField} from '../../components';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
 import {signOut} from '../../api/session';
 import {useAppDispatch} from '../../store';
-
-const CONSEQUENCES = [
-  ['rides', 'car-off'],
-  ['money', 'bank-outline'],
-  ['erased', 'account-remove-outline'],
-  ['kept', 'archive-outline'],
-] as const;
-
-const POLICY = {refund: LATE_REFUND_PERCENT, hours: FREE_CANCELLATION_HOURS};
+import {DeletionEffects, describeLosses} from './DeletionEffects';
 
 export function DeleteAccountScreen({navigation}: ScreenProps<'DeleteAccount'>) {
   const dispatch = useAppDispatch();
   const form = useForm(accountDeletionSchema, {password: ''});
   const [deleteAccount] = useDeleteAccountMutation();
   const [asking, setAsking] = useState(false);
-  const ask = () => form.submit(() => setAsking(true));
+  const preview = useDeletionPreviewQuery();
+  const refusal = form.formError ?? preview.data?.refusal;
+  // Asked afresh, since the 48-hour line may have passed while this screen was open.
+  const ask = () =>
+    form.submit(async () => {
+      const fresh = await preview.refetch().unwrap();
+      setAsking(!fresh.refusal);
+    });
   const toPayouts = {
     label: t('safety.delete.openPayouts'),
     onPress: () => navigation.navigate('Payouts'),
@@ -53,18 +40,9 @@ export function DeleteAccountScreen({navigation}: ScreenProps<'DeleteAccount'>) 
       <Text role="heading" variant="title">
         {t('safety.delete.heading')}
       </Text>
-      <Card gap="lg">
-        {CONSEQUENCES.map(([key, icon]) => (
-          <Row key={key} gap="md" align="flex-start">
-            <IconDisc name={icon} />
-            <Titled
-              gap="xxs"
-              title={t(`safety.delete.${key}.title`)}
-              detail={t(`safety.delete.${key}.text`, POLICY)}
-            />
-          </Row>
-        ))}
-      </Card>
+      <QueryState query={preview} skeleton={<SkeletonCards count={1} />}>
+        {data => <DeletionEffects preview={data} />}
+      </QueryState>
       <TextField
         password
         label={t('safety.delete.password')}
@@ -76,16 +54,16 @@ export function DeleteAccountScreen({navigation}: ScreenProps<'DeleteAccount'>) 
       />
       <Banner
         tone="danger"
-        message={form.formError?.message}
-        action={form.formError?.code === 'money_owed' ? toPayouts : undefined}
+        message={refusal?.message}
+        action={refusal?.code === 'money_owed' ? toPayouts : undefined}
       />
-      <Button variant="danger" label={t('safety.delete.submit')} onPress={ask} />
+      <Button variant="danger" label={t('safety.delete.submit')} loading={form.submitting && !asking} onPress={ask} />
       <ConfirmDialog
         visible={asking}
         tone="danger"
         icon="delete-outline"
         title={t('safety.delete.confirmTitle')}
-        message={t('safety.delete.confirmMessage')}
+        message={[...(preview.data ? describeLosses(preview.data) : []), t('safety.delete.confirmMessage')].join(' ')}
         confirmLabel={t('safety.delete.confirm')}
         loading={form.submitting}
         onConfirm={confirm}

@@ -1,13 +1,14 @@
 export {accounts} from './accounts';
 export {accountDeleted, closeAccount, confirmPassword, eraseAccount} from './accounts/deletion';
 export {findAccount} from './accounts/find-account';
+export {currentAccountId, studentRejoined} from './accounts/former-addresses';
+export {findOtherUser} from './accounts/other-user';
 export {startSession, viewerFinder} from './accounts/sessions';
 export {reinstateUser, suspendAccount} from './accounts/suspension';
 export {blocks} from './blocks';
 export {blockedBetween, isUnavailableTo, unavailableTo} from './blocks/availability';
 export {profiles} from './profiles';
 export {loadCards as loadPersonCards} from './profiles/cards';
-export {checkOtherUser} from './profiles/other-user';
 export {loadMe, selectPeople} from './profiles/person';
 export {campusId, campusOf} from './schools/campuses';
 export type {Viewer} from '../../platform/http/authentication';

@@ -3,12 +3,14 @@ import {schedule} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
 import {closeAccount, confirmPassword, eraseAccount} from '../members';
 import {withdrawFromRides} from '../rides';
-import {checkNothingOwed} from './money-owed';
+import {moneyRefusal} from './money-owed';
+import {keepMessages} from './report-messages';
 
 export async function deleteAccount(services: Services, id: string, password: string, ip: string) {
   const now = services.clock.now();
   const account = await confirmPassword(services, id, password, ip);
-  await checkNothingOwed(services.db, id, now);
+  const refusal = await moneyRefusal(services.db, id, now);
+  if (refusal) throw refusal;
   await services.db.transaction().execute(async trx => {
     await closeAccount(services, trx, account);
     // Runs again shortly, in case this process dies or a booking was in flight.
@@ -22,5 +24,6 @@ export async function deleteAccount(services: Services, id: string, password: st
 /** Rides go first: their notices name the person, and their payouts need the bank account. */
 export async function finishDeletion(services: Services, userId: string): Promise<void> {
   await withdrawFromRides(services, userId, 'deleted');
+  await keepMessages(services.db, userId);
   await eraseAccount(services, userId);
 }

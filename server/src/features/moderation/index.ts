@@ -1,13 +1,9 @@
-import {
-  accountDeletionSchema,
-  emptySchema,
-  newReportSchema,
-  reportReceiptSchema,
-} from '@carpool/core';
+import {accountDeletionSchema, deletionPreviewSchema, emptySchema, newReportSchema, reportReceiptSchema} from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
 import {deleteAccount, finishDeletion} from './deletion';
+import {previewDeletion} from './deletion-preview';
 import {forgetElsewhere} from './forget';
-import {fileReport} from './reports';
+import {fileReport, moveReports} from './reports';
 import {finishSuspension} from './suspension';
 
 export {suspendUser} from './suspension';
@@ -27,6 +23,17 @@ export const moderation: Feature = {
         reply.status(201).send(await fileReport(services, viewer.id, body)),
     );
 
+    app.get(
+      '/me/deletion',
+      {
+        schema: {
+          summary: 'What deleting your account now would cancel and cost',
+          response: {200: deletionPreviewSchema},
+        },
+      },
+      ({viewer}) => previewDeletion(services, viewer.id),
+    );
+
     app.delete(
       '/me',
       {
@@ -43,5 +50,5 @@ export const moderation: Feature = {
     );
   },
   deadlines: {finish_deletion: finishDeletion, finish_suspension: finishSuspension},
-  subscriptions: [forgetElsewhere],
+  subscriptions: [moveReports, forgetElsewhere],
 };

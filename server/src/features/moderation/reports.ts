@@ -4,7 +4,8 @@ import {spendQuota, type Quota} from '../../platform/http/quota';
 import {notFound} from '../../platform/http/errors';
 import {queueMail} from '../../platform/mail/outbox';
 import type {Services} from '../../platform/services';
-import {checkOtherUser} from '../members';
+import {findOtherUser, studentRejoined} from '../members';
+import {keepMessages} from './report-messages';
 
 const REPORTS: Quota = {
   name: 'reports',
@@ -34,23 +35,33 @@ async function mailSupport(services: Services, trx: Db, reportId: string, reason
   });
 }
 
+type ReportRow = Omit<NewReport, 'userId'> & {reporterId: string; reportedId: string};
+
 /** Only the operator reads reports. The person reported is never told. */
-export async function fileReport(
-  services: Services,
-  reporterId: string,
-  {userId: reportedId, ...report}: NewReport,
-) {
-  const {db, clock} = services;
-  await checkOtherUser(db, reporterId, reportedId);
-  if (report.bookingId) await checkSharedBooking(db, report.bookingId, [reporterId, reportedId]);
-  await spendQuota(services, REPORTS, reporterId);
-  return db.transaction().execute(async trx => {
-    const {id} = await trx
-      .insertInto('reports')
-      .values({...report, reporterId, reportedId, createdAt: clock.now()})
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await mailSupport(services, trx, id, report.reason);
-    return {id};
-  });
+export async function saveReport(services: Services, trx: Db, report: ReportRow): Promise<string> {
+  const {id} = await trx
+    .insertInto('reports')
+    .values({...report, createdAt: services.clock.now()})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await keepMessages(trx, report.reporterId);
+  await mailSupport(services, trx, id, report.reason);
+  return id;
 }
+
+export async function fileReport(services: Services, reporterId: string, {userId, ...report}: NewReport) {
+  const {db} = services;
+  const reportedId = await findOtherUser(db, reporterId, userId);
+  if (report.bookingId) await checkSharedBooking(db, report.bookingId, [reporterId, userId]);
+  await spendQuota(services, REPORTS, reporterId);
+  const row = {...report, reporterId, reportedId};
+  return {id: await db.transaction().execute(trx => saveReport(services, trx, row))};
+}
+
+export const moveReports = studentRejoined.subscribe(async (_, trx, {userId, formerIds}) => {
+  await trx
+    .updateTable('reports')
+    .set({reportedId: userId})
+    .where('reportedId', 'in', formerIds)
+    .execute();
+});

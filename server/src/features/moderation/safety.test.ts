@@ -1,14 +1,14 @@
 import {DAY, type BlockedPeople, type ErrorBody} from '@carpool/core';
 import {describe, expect, test} from 'vitest';
 import {useWorld} from '../../../test/use-world';
-import {isBlockedBetween} from '../members/blocks/blocks';
+import {isUnavailableTo} from '../members';
 
 const world = useWorld();
 
 describe('blocking', () => {
   test('works both ways, is listed only for the blocker, and only they can lift it', async () => {
     const [sam, dana] = [await world.student(), await world.student({name: 'Dana Driver'})];
-    const blocked = () => isBlockedBetween(world.services.db, dana.id, sam.id);
+    const blocked = () => isUnavailableTo(world.services.db, dana.id, sam.id);
     for (let time = 0; time < 2; time++)
       expect((await sam.put(`/blocks/${dana.id}`)).status).toBe(200);
     const {people} = (await sam.get<BlockedPeople>('/blocks')).body;

@@ -1,11 +1,12 @@
 import {MINUTE, shift} from '@carpool/core';
 import {schedule} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
-import {suspendAccount} from '../members';
+import {currentAccountId, suspendAccount} from '../members';
 import {withdrawFromRides} from '../rides';
 
 /** Locks a student out and cancels their future rides with full refunds. Safe to repeat. */
-export async function suspendUser(services: Services, userId: string): Promise<void> {
+export async function suspendUser(services: Services, id: string): Promise<void> {
+  const userId = await currentAccountId(services.db, id);
   await services.db.transaction().execute(async trx => {
     await suspendAccount(services, trx, userId);
     // Runs again shortly, in case this process dies or a booking was in flight.

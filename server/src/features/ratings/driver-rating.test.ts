@@ -1,4 +1,4 @@
-import type {Profile, Rating} from '@carpool/core';
+import {DAY, dayIn, type Profile, type Rating} from '@carpool/core';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {addPastRatings} from '../../../test/past-ratings';
@@ -54,4 +54,29 @@ test("the driver rating is the mean of the riders' means, whichever ratings are 
     }),
     {seed: 15, numRuns: 12},
   );
+});
+
+test('one star as a driver and four 5s as a passenger read 1.0 on every ride', async () => {
+  const [dana, host, sam] = [await world.driver(), await world.driver(), await world.student()];
+  const [driven] = (await shareRide(world, dana, [sam])).bookingIds;
+  await sam.post('/ratings', {bookingId: driven, stars: 1, comment: 'Reckless'});
+  let ridden;
+  for (let ride = 0; ride < 4; ride++) {
+    await world.advance(DAY);
+    [ridden] = (await shareRide(world, host, [dana])).bookingIds;
+    await host.post('/ratings', {bookingId: ridden, stars: 5, comment: 'Lovely passenger'});
+  }
+  const trip = await world.postTrip(dana);
+  const asDriver = {ratingAvg: 4.2, driverRatingAvg: 1, driverRaters: 1};
+  const featured = {...asDriver, latestReview: {comment: 'Reckless'}};
+  const date = dayIn(trip.departAt, trip.origin.timeZone);
+  const search = `/trips?${new URLSearchParams({origin: trip.origin.id, dest: trip.dest.id, date})}`;
+  const listed = async (filter = '') =>
+    (await sam.get(search + filter)).body.trips.filter(({id}) => id === trip.id);
+
+  expect(await listed()).toMatchObject([{driver: asDriver}]);
+  expect(await listed('&minRating=4')).toEqual([]);
+  expect((await sam.get(`/trips/${trip.id}`)).body.driver).toMatchObject(featured);
+  expect((await world.book(sam, trip)).driver).toMatchObject(featured);
+  expect((await host.get(`/bookings/${ridden}`)).body.rider.latestReview.role).toBe('rider');
 });

@@ -1,8 +1,9 @@
 import {newRatingSchema, ratingSchema} from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
-import {forgetComments} from './forget';
-import {inviteRatings} from './invitations';
+import {forgetComments, moveRatings} from './accounts';
+import {inviteRatings, scheduleInvitations} from './invitations';
 import {rateBooking} from './rate-booking';
+import {countRides} from './ride-counts';
 
 export {hideRating} from './hide-rating';
 export {rateBooking};
@@ -22,5 +23,6 @@ export const ratings: Feature = {
         reply.status(201).send(await rateBooking(services, viewer.id, body)),
     );
   },
-  subscriptions: [inviteRatings, forgetComments],
+  deadlines: {invite_ratings: inviteRatings},
+  subscriptions: [countRides, scheduleInvitations, forgetComments, moveRatings],
 };

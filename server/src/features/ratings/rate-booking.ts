@@ -1,21 +1,20 @@
-import {firstName, isRatingOpen, type NewRating, type Rating} from '@carpool/core';
-import type {Db} from '../../platform/db/database';
-import {conflict, notFound} from '../../platform/http/errors';
-import {notify} from '../notices';
-import {selectPeople} from '../members';
+import {firstName, isDroppedOff, isRatingOpen, type NewRating, type Rating} from '@carpool/core';
+import {conflict} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
+import {currentAccountId, selectPeople} from '../members';
+import {notify} from '../notices';
+import {loadBooking} from '../rides';
 
-async function findOwnBooking(db: Db, bookingId: string, userId: string) {
-  const booking = await db
-    .selectFrom('bookings')
-    .innerJoin('users', user => user.on('users.id', '=', userId))
-    .select(['riderId', 'driverId', 'boardedAt', 'departAt', 'users.name as raterName'])
-    .where('bookings.id', '=', bookingId)
-    .where(row => row('riderId', '=', userId).or('driverId', '=', userId))
-    .executeTakeFirst();
-  if (!booking) throw notFound('booking');
-  return booking;
-}
+/** Names nobody, since the review is withheld from its subject. */
+const WITHHELD = {
+  title: 'You have a new rating',
+  body: 'You can read it once you have rated that ride too, or 14 days after it.',
+};
+
+const shown = (raterName: string) => ({
+  title: `${firstName(raterName)} rated your ride`,
+  body: 'The rating is now on your profile.',
+});
 
 /** Either party rates the other once. Boarding is never undone, so no lock on the trip is needed. */
 export async function rateBooking(
@@ -24,15 +23,15 @@ export async function rateBooking(
   {bookingId, stars, comment}: NewRating,
 ): Promise<Rating> {
   const now = services.clock.now();
-  const booking = await findOwnBooking(services.db, bookingId, raterId);
+  const booking = await loadBooking(services, bookingId, raterId);
   if (!booking.boardedAt) {
     throw conflict('not_boarded', 'A ride can be rated once its pickup code has been entered');
   }
-  if (!isRatingOpen(booking.departAt, now)) {
+  if (!isRatingOpen(new Date(booking.trip.departAt), now)) {
     throw conflict('rating_closed', 'Rating closes 14 days after departure');
   }
-  const role = raterId === booking.riderId ? 'driver' : 'rider';
-  const rateeId = role === 'driver' ? booking.driverId : booking.riderId;
+  const role = booking.role === 'rider' ? 'driver' : 'rider';
+  const rateeId = await currentAccountId(services.db, booking[role].id);
 
   return services.db.transaction().execute(async trx => {
     const rating = await trx
@@ -42,14 +41,14 @@ export async function rateBooking(
       .returning(['id', 'bookingId', 'stars', 'comment'])
       .executeTakeFirst();
     if (!rating) throw conflict('already_rated', "You've already rated this ride");
-    await notify(services, trx, {
-      userId: rateeId,
-      kind: 'rating',
-      title: `${firstName(booking.raterName)} rated your ride`,
-      body: 'The rating is now on your profile.',
-      path: `people/${rateeId}`,
-    });
-    const ratee = await selectPeople(trx).where('users.id', '=', rateeId).executeTakeFirstOrThrow();
+
+    const both = await trx.selectFrom('ratings').select('id').where('bookingId', '=', bookingId).execute();
+    const text = both.length > 1 ? shown(booking[booking.role].name) : WITHHELD;
+    // A notice in the car would tell who wrote it.
+    if (isDroppedOff(booking, now)) {
+      await notify(services, trx, {userId: rateeId, kind: 'rating', ...text, path: `people/${rateeId}`});
+    }
+    const ratee = await selectPeople(trx).where('users.id', '=', booking[role].id).executeTakeFirstOrThrow();
     return {...rating, ratee};
   });
 }

@@ -18,7 +18,7 @@ test('averages stay exact when everyone rates everyone, twice over, at once', as
     for (const [index, rider] of riders.entries()) {
       const bookingId = bookingIds[index];
       ratings.push(
-        {by: rider, of: driver, body: {bookingId, stars: 1 + ((ride + index) % 5)}},
+        {by: rider, of: driver, asDriver: true, body: {bookingId, stars: 1 + ((ride + index) % 5)}},
         {by: driver, of: rider, body: {bookingId, stars: 1 + ((ride * index) % 5)}},
       );
     }
@@ -35,11 +35,16 @@ test('averages stay exact when everyone rates everyone, twice over, at once', as
 
   expect(completions.filter(({status}) => status >= 500)).toEqual([]);
   for (const pair of replies) expect(pair.map(({status}) => status).sort()).toEqual([201, 409]);
+  const onlooker = await world.student();
   for (const person of people) {
     const stars = ratings.filter(({of}) => of === person).map(({body}) => body.stars);
-    const {body: profile} = await person.get<Profile>(`/users/${person.id}`);
+    const {body: profile} = await onlooker.get<Profile>(`/users/${person.id}`);
     expect(profile.ratingCount).toBe(stars.length);
     expect(profile.ratingAvg).toBeCloseTo(stars.reduce((a, b) => a + b) / stars.length, 12);
+    const given = ratings.filter(({of, asDriver}) => of === person && asDriver).map(({body}) => body.stars);
+    // Each rider rated equally often, so the mean of their means is the plain mean.
+    expect(profile.driverRaters).toBe(people.length - 1);
+    expect(profile.driverRatingAvg).toBeCloseTo(given.reduce((a, b) => a + b) / given.length, 12);
     for (const bar of profile.breakdown) {
       expect(bar.count).toBe(stars.filter(given => given === bar.stars).length);
     }

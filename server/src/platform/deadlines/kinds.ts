@@ -15,6 +15,8 @@ export interface DeadlinePayloads {
   end_thread: BookingId;
   finish_deletion: UserId;
   finish_suspension: UserId;
+  /** Separated by commas. */
+  invite_ratings: BookingId;
   push_notice: NoticeId;
   retry_payouts: UserId;
   send_bulk_mail: MailId;

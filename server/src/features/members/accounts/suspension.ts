@@ -2,6 +2,7 @@ import type {Db} from '../../../platform/db/database';
 import {notFound} from '../../../platform/http/errors';
 import {queueMail} from '../../../platform/mail/outbox';
 import type {Services} from '../../../platform/services';
+import {currentAccountId} from './former-addresses';
 import {suspendedMail} from './mails';
 import {endAllSessions} from './sessions';
 
@@ -26,7 +27,7 @@ export async function reinstateUser({db}: Pick<Services, 'db'>, userId: string):
   await db
     .updateTable('users')
     .set({suspendedAt: null})
-    .where('id', '=', userId)
+    .where('id', 'in', [userId, await currentAccountId(db, userId)])
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('person'));
 }

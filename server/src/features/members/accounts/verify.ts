@@ -3,6 +3,7 @@ import {loadMe} from '../profiles/person';
 import {hashToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
 import {checkEligibility} from './eligibility';
+import {linkFormerAccounts} from './former-addresses';
 import {resetPasswordAttempts, PASSWORD_GUESSES, spendAttempt} from './limits';
 import {findSignUp} from './links';
 import {passwordMatches} from './passwords';
@@ -34,6 +35,7 @@ export async function verifySignUp(
       .executeTakeFirst();
     if (!user) throw deadLink();
     await trx.deleteFrom('signUps').where('emailKey', '=', applicant.emailKey).execute();
+    await linkFormerAccounts(services, trx, user.id, applicant.emailKey);
     return {userId: user.id, token: await startSession(trx, user.id, now)};
   });
   await resetPasswordAttempts(services, applicant.emailKey, ip);

@@ -1,22 +1,11 @@
 import type {Db} from '../../../platform/db/database';
 import {conflict} from '../../../platform/http/errors';
 import {selectPeople} from '../profiles/person';
-import {checkOtherUser} from '../profiles/other-user';
+import {currentAccountId} from '../accounts/former-addresses';
+import {findOtherUser} from '../accounts/other-user';
 
 /** Every search reads a student's blocks, and the list comes in one page. */
 const MAX_BLOCKS = 200;
-
-/** A block works both ways, whoever made it. */
-export async function isBlockedBetween(db: Db, oneId: string, otherId: string): Promise<boolean> {
-  const pair = [oneId, otherId];
-  const block = await db
-    .selectFrom('blocks')
-    .select('blockerId')
-    .where('blockerId', 'in', pair)
-    .where('blockedId', 'in', pair)
-    .executeTakeFirst();
-  return block !== undefined;
-}
 
 export const listBlocked = (db: Db, blockerId: string) =>
   selectPeople(db)
@@ -26,8 +15,8 @@ export const listBlocked = (db: Db, blockerId: string) =>
     .orderBy('users.id')
     .execute();
 
-export async function block(db: Db, blockerId: string, blockedId: string, now: Date) {
-  await checkOtherUser(db, blockerId, blockedId);
+export async function block(db: Db, blockerId: string, userId: string, now: Date) {
+  const blockedId = await findOtherUser(db, blockerId, userId);
   const others = await db
     .selectFrom('blocks')
     .select('blockedId')
@@ -44,17 +33,11 @@ export async function block(db: Db, blockerId: string, blockedId: string, now: D
     .execute();
 }
 
-export async function unblock(db: Db, blockerId: string, blockedId: string) {
+export async function unblock(db: Db, blockerId: string, userId: string) {
+  const blockedId = await currentAccountId(db, userId);
   await db
     .deleteFrom('blocks')
     .where('blockerId', '=', blockerId)
     .where('blockedId', '=', blockedId)
-    .execute();
-}
-
-export async function forgetBlocks(db: Db, userId: string) {
-  await db
-    .deleteFrom('blocks')
-    .where(row => row('blockerId', '=', userId).or('blockedId', '=', userId))
     .execute();
 }

@@ -1,7 +1,7 @@
 import {blockedPeopleSchema, blockParamsSchema, emptySchema} from '@carpool/core';
 import type {Feature} from '../../../platform/http/feature';
-import {accountDeleted} from '../accounts/deletion';
-import {block, forgetBlocks, listBlocked, unblock} from './blocks';
+import {block, listBlocked, unblock} from './blocks';
+import {forgetBlocks, moveBlocks} from './subscriptions';
 
 export const blocks: Feature = {
   routes(app, {db, clock}) {
@@ -31,5 +31,5 @@ export const blocks: Feature = {
       },
     );
   },
-  subscriptions: [accountDeleted.subscribe((_, trx, {userId}) => forgetBlocks(trx, userId))],
+  subscriptions: [forgetBlocks, moveBlocks],
 };

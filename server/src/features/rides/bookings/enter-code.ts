@@ -1,5 +1,4 @@
 import {CODE_LOCK, MAX_WRONG_CODES, MINUTE, shift, tripWindows} from '@carpool/core';
-import {sql} from 'kysely';
 import {conflict, invalid, TryLater, type ApiError} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {transitionBooking, updateBooking} from '../states/apply';
@@ -67,17 +66,6 @@ async function countWrongCode(locked: LockedTrip, booking: LockedBooking): Promi
 }
 
 async function board(locked: LockedTrip, held: LockedBooking): Promise<undefined> {
-  await countRide(locked, held);
   const booking = await transitionBooking(locked, held, 'board', {boardedAt: locked.now});
   if (locked.trip.status === 'completed') await completeRides(locked, [booking]);
 }
-
-/** The driver's ride counts with the first rider. Locks in id order: each may be boarding the other. */
-const countRide = ({trx}: LockedTrip, {tripId, riderId, driverId}: LockedBooking) =>
-  sql`
-    update users set rides_as_rider = rides_as_rider + (id = ${riderId})::int,
-      rides_as_driver = rides_as_driver + (id = ${driverId})::int
-    where id = any(array(
-      select id from users where id = ${riderId} or id = ${driverId} and not exists (
-        select from bookings where trip_id = ${tripId} and boarded_at is not null)
-      order by id for no key update))`.execute(trx);

@@ -71,11 +71,13 @@ test("seated riders come first in the driver's list, however many have cancelled
   expect([ids[0], new Set(ids).size]).toEqual([seated.id, PAGE_SIZE + 2]);
 });
 
-test('a rating is owed by each side from boarding until given or 14 days pass', async () => {
+test('a rating is owed by each side from the drop-off until given or 14 days pass', async () => {
   const {rider, driver, booking} = await bookedScene(world);
   const owedBy = person => allIds(person, '/me/ratings-owed');
   expect(await owedBy(rider)).toEqual([]);
   await world.board(driver, booking);
+  expect([await owedBy(rider), await owedBy(driver)]).toEqual([[], []]);
+  await world.setClock(booking.dropoff.at);
   expect([await owedBy(rider), await owedBy(driver)]).toEqual([[booking.id], [booking.id]]);
   await rider.post('/ratings', {bookingId: booking.id, stars: 4});
   expect([await owedBy(rider), await owedBy(driver)]).toEqual([[], [booking.id]]);

@@ -1,11 +1,4 @@
-import {
-  idSchema,
-  instantSchema,
-  shift,
-  tripWindows,
-  type Bookings,
-  type PeriodQuery,
-} from '@carpool/core';
+import {idSchema, instantSchema, isDroppedOff, shift, tripWindows, type Bookings, type PeriodQuery} from '@carpool/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
@@ -78,7 +71,7 @@ export async function listTripBookings(
   return {bookings: await toBookings(services, page, driverId), nextCursor};
 }
 
-/** Boarded bookings, in either role, that the viewer can still rate: the latest page of them. */
+/** Rides that are over, in either role, that the viewer can still rate: the latest page of them. */
 export async function listRatingsOwed(services: Services, viewerId: string): Promise<Bookings> {
   const rows = await selectBookings(services.db, viewerId)
     .where(({or}) => or({riderId: viewerId, driverId: viewerId}))
@@ -99,5 +92,5 @@ export async function listRatingsOwed(services: Services, viewerId: string): Pro
     .limit(PAGE_SIZE)
     .execute();
   const bookings = await toBookings(services, rows, viewerId);
-  return {bookings: bookings.filter(({canRate}) => canRate), nextCursor: null};
+  return {bookings: bookings.filter(booking => isDroppedOff(booking, services.clock.now())), nextCursor: null};
 }

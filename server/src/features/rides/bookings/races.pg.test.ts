@@ -3,6 +3,7 @@ import {expect, test, vi} from 'vitest';
 import {bookedScene, holdsFor, postedScene, refusal} from '../../../../test/money-scene';
 import {useMoneyWorld} from '../../../../test/use-money-world';
 import {createWorkers} from '../../../entry/workers';
+import {HOUR} from '@carpool/core';
 
 const world = useMoneyWorld({postgres: true});
 const ROUNDS = 10;
@@ -84,14 +85,20 @@ test('wrong codes sent at once get five tries between them', async () => {
   expect(statuses.toSorted()).toEqual([...Array(5).fill(422), ...Array(15).fill(429)]);
 });
 
-test("two drivers can board each other's trips at the same moment", async () => {
+test("two drivers can board, then complete, each other's trips at the same moment", async () => {
   const pair = await several(2, () => world.driver());
   const entries = await several(2 * ROUNDS, async at => {
     const [driver, rider] = at % 2 ? pair : pair.toReversed();
-    const {id, pickupCode} = await world.book(rider, await world.postTrip(driver, {hoursAhead: 2}));
-    return () => driver.post(`/bookings/${id}/code`, {code: pickupCode});
+    const {id, tripId, pickupCode} = await world.book(rider, await world.postTrip(driver, {hoursAhead: 2}));
+    return [
+() => driver.post(`/bookings/${id}/code`, {code: pickupCode}),
+() => driver.post(`/trips/${tripId}/complete`)];
   });
-  for (const {status} of await Promise.all(entries.map(enter => enter()))) expect(status).toBe(200);
+  for (const step of [0, 1]) {
+    const replies = await Promise.all(entries.map(calls => calls[step]()));
+    for (const {status} of replies) expect(status).toBe(200);
+    await world.advance(2 * HOUR);
+  }
   const {body} = await pair[0].get('/me');
   expect([body.ridesAsDriver, body.ridesAsRider]).toEqual([ROUNDS, ROUNDS]);
 });

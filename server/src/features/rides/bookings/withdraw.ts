@@ -1,13 +1,18 @@
+import {firstName, FORMER_STUDENT} from '@carpool/core';
 import type {Services} from '../../../platform/services';
+import {notify} from '../../notices';
 import {transitionBooking} from '../states/apply';
-import {cancellationOf} from '../states/rules';
+import {selectTripBookings, type LockedBooking, type LockedTrip} from '../states/lock';
+import {awaitsBoarding, cancellationOf, chargeOf} from '../states/rules';
 import {withBooking, withTrip} from '../states/settle';
 import {cancelLockedTrip, completeLockedTrip} from '../trips/end-trip';
+import {timeAtStop} from '../trips/summary';
+import {describeRide, stopAt} from './stops';
 
 type Reason = 'deleted' | 'suspended';
 
 /**
- * Takes someone out of every ride that hasn't left. Call it outside a transaction, once they can
+ * Takes someone out of every ride that hasn't picked them, or its rider, up. Call it outside a transaction, once they can
  * no longer book or post, and before their payout account is erased. Repeating it is harmless.
  */
 export async function withdrawFromRides(services: Services, userId: string, reason: Reason) {
@@ -27,24 +32,55 @@ async function withdrawAsRider(services: Services, riderId: string, reason: Reas
   for (const {id} of bookings) {
     await withBooking(services, id, async (locked, booking) => {
       const usual = cancellationOf(booking, locked.now);
-      if (!usual) return;
-      await transitionBooking(locked, booking, reason === 'deleted' ? usual.action : 'cancel_free');
+      if (usual && reason === 'deleted') await transitionBooking(locked, booking, usual.action);
+      else if (usual || isYetToBePickedUp(locked, booking)) {
+        await transitionBooking(locked, booking, 'cancel_free');
+      } else if (booking.status === 'held' && reason === 'deleted') {
+        await tellDriverRiderLeft(locked, booking);
+      }
     });
   }
 }
 
-/** A trip under way keeps its earnings: paid now to someone leaving, and otherwise when it ends. */
+const isYetToBePickedUp = ({now}: LockedTrip, booking: LockedBooking) =>
+  awaitsBoarding(booking) &&
+  now < timeAtStop(booking.departAt, stopAt(booking.stops, booking.pickupId));
+
+/** The rider may be in the car, so their code stays good. Once their name is erased, this was sent. */
+async function tellDriverRiderLeft({services, trx}: LockedTrip, booking: LockedBooking) {
+  if (booking.riderName === FORMER_STUDENT) return;
+  await notify(services, trx, {
+    userId: booking.driverId,
+    kind: 'booking',
+    title: `${firstName(booking.riderName)} deleted their account`,
+    body: `They had seat ${booking.seatNo}, ${describeRide(booking).ride}. Don't wait for them. If they are riding with you, their pickup code still works.`,
+    path: `drive/${booking.tripId}`,
+  });
+}
+
+/**
+ * A trip under way keeps its earnings: paid now to someone leaving, and otherwise when it ends.
+ * Nobody is left to enter a code, so the riders still waiting are refunded and told.
+ */
 async function withdrawAsDriver(services: Services, driverId: string, reason: Reason) {
-  const trips = await services.db
+  const {db} = services;
+  const trips = await db
     .selectFrom('trips')
     .select('id')
     .where('driverId', '=', driverId)
     .where('status', 'in', ['open', 'full', 'departed'])
+    .union(db.selectFrom('bookings').select('tripId as id').where(({and}) => and({driverId, status: 'held'})))
     .execute();
   for (const {id} of trips) {
     await withTrip(services, id, async locked => {
-      if (locked.now < locked.trip.departAt) await cancelLockedTrip(locked);
-      else if (reason === 'deleted') await completeLockedTrip(locked);
+      const bookings = await selectTripBookings(locked).execute();
+      const hasEarned = bookings.some(each => each.boardedAt ?? chargeOf(each) > 0);
+      const isUnderWay = locked.now >= locked.trip.departAt && hasEarned;
+      if (!isUnderWay && locked.trip.status !== 'completed') return cancelLockedTrip(locked);
+      for (const waiting of bookings.filter(awaitsBoarding)) {
+        await transitionBooking(locked, waiting, 'cancel_trip');
+      }
+      if (reason === 'deleted') await completeLockedTrip(locked);
     });
   }
 }

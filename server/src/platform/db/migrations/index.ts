@@ -22,6 +22,7 @@ import rideStates from './025-ride-states';
 import idempotency from './026-idempotency';
 import searchAndFares from './027-search-and-fares';
 import formerRoute from './028-former-route';
+import fairCards from './029-fair-cards';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -49,4 +50,5 @@ export const migrations: Record<string, string> = {
   '026-idempotency': idempotency,
   '027-search-and-fares': searchAndFares,
   '028-former-route': formerRoute,
+  '029-fair-cards': fairCards,
 };

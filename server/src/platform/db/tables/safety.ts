@@ -12,5 +12,6 @@ export interface SafetyTables {
     createdAt: Date;
     closedAt: Date | null;
   };
-  formerAddresses: {userId: string; addressHash: string};
+  reportMessages: {reportId: string; messageId: number; bookingId: string; senderId: string; body: string; sentAt: Date};
+  formerAddresses: {userId: string; addressHash: string; rejoinedId: string | null};
 }
