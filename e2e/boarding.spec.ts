@@ -20,7 +20,7 @@ test('acceptance check 6: the right code boards the rider and credits $36', asyn
   await button(page, 'Enter code').click();
   await codeField(page).pressSequentially(await shownCode(riderPhone));
   await expect(shown(page, '$36.00 credited to you, after a $4.00 fee')).toBeVisible();
-  await expect(button(page, 'Rate Sam')).toBeVisible();
+  await expect(button(page, 'Rate Sam')).toBeHidden();
   await expectAccessible(page);
   expect((await driver.get(`/bookings/${booking.id}`)).body).toMatchObject({
     status: 'boarded',

@@ -59,7 +59,10 @@ test('deleting an account takes its password and ends at Welcome', async ({open,
   expect((await signIn(ann.email)).status).toBe(401);
 });
 
-test('a deleted driver is a former student, unverified, who can be rated and reported', async ({open, world}) => {
+test('a deleted driver is a former student, unverified, who can be rated and reported', async ({
+  open,
+  world,
+}) => {
   const [dana, sam] = [await world.driver(), await world.student()];
   const {bookingIds} = await shareRide(world, dana, [sam]);
   await world.advance(DAY);

@@ -48,7 +48,8 @@ export const safety = {
     refund: 'You get {{amount}} back.',
     costs: 'It costs you money',
     fees: 'You pay {{amount}} for cancelling late.',
-    forfeited: 'You give up {{amount}} that your upcoming trips have earned, which goes back to the riders.',
+    forfeited:
+      'You give up {{amount}} that your upcoming trips have earned, which goes back to the riders.',
     free: 'It costs you nothing',
     freeDetail: 'No fee is due, and no payout is waiting.',
     erased: {
@@ -57,7 +58,7 @@ export const safety = {
     },
     kept: {
       title: 'A few records stay',
-      text: "We keep rides, payments and safety reports, with any reported chat, without your name. If you sign up again with this address, your stars and any blocks or reports against you come back.",
+      text: 'We keep rides, payments and safety reports, with any reported chat, without your name. If you sign up again with this address, your stars and any blocks or reports against you come back.',
     },
     password: 'Password',
     passwordHint: "Enter your password to confirm it's you.",

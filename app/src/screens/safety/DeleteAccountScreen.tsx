@@ -1,7 +1,17 @@
 import {accountDeletionSchema} from '@carpool/core';
 import {useState} from 'react';
 import {useDeleteAccountMutation, useDeletionPreviewQuery} from '../../api/safety';
-import {Banner, Button, ConfirmDialog, QueryState, Screen, showToast, SkeletonCards, Text, TextField} from '../../components';
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  QueryState,
+  Screen,
+  showToast,
+  SkeletonCards,
+  Text,
+  TextField,
+} from '../../components';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
@@ -57,13 +67,21 @@ export function DeleteAccountScreen({navigation}: ScreenProps<'DeleteAccount'>) 
         message={refusal?.message}
         action={refusal?.code === 'money_owed' ? toPayouts : undefined}
       />
-      <Button variant="danger" label={t('safety.delete.submit')} loading={form.submitting && !asking} onPress={ask} />
+      <Button
+        variant="danger"
+        label={t('safety.delete.submit')}
+        loading={form.submitting && !asking}
+        onPress={ask}
+      />
       <ConfirmDialog
         visible={asking}
         tone="danger"
         icon="delete-outline"
         title={t('safety.delete.confirmTitle')}
-        message={[...(preview.data ? describeLosses(preview.data) : []), t('safety.delete.confirmMessage')].join(' ')}
+        message={[
+          ...(preview.data ? describeLosses(preview.data) : []),
+          t('safety.delete.confirmMessage'),
+        ].join(' ')}
         confirmLabel={t('safety.delete.confirm')}
         loading={form.submitting}
         onConfirm={confirm}

@@ -6,7 +6,9 @@ import {t} from '../../i18n';
 /** What deleting costs, a sentence for each amount that isn't zero. */
 export const describeLosses = ({feeCents, forfeitedCents}: DeletionPreview): string[] => [
   ...(feeCents > 0 ? [t('safety.delete.fees', {amount: formatMoney(feeCents)})] : []),
-  ...(forfeitedCents > 0 ? [t('safety.delete.forfeited', {amount: formatMoney(forfeitedCents)})] : []),
+  ...(forfeitedCents > 0
+    ? [t('safety.delete.forfeited', {amount: formatMoney(forfeitedCents)})]
+    : []),
 ];
 
 function Effect({icon, title, detail}: {icon: IconName; title: string; detail: string}) {
@@ -24,7 +26,11 @@ export function DeletionEffects({preview}: {preview: DeletionPreview}) {
   return (
     <Card gap="lg">
       {trips > 0 && (
-        <Effect icon="car-off" title={t('safety.delete.trips', {count: trips})} detail={t('safety.delete.ridersRefunded')} />
+        <Effect
+          icon="car-off"
+          title={t('safety.delete.trips', {count: trips})}
+          detail={t('safety.delete.ridersRefunded')}
+        />
       )}
       {bookings > 0 && (
         <Effect
@@ -40,8 +46,16 @@ export function DeletionEffects({preview}: {preview: DeletionPreview}) {
           detail={losses || t('safety.delete.freeDetail')}
         />
       )}
-      <Effect icon="account-remove-outline" title={t('safety.delete.erased.title')} detail={t('safety.delete.erased.text')} />
-      <Effect icon="archive-outline" title={t('safety.delete.kept.title')} detail={t('safety.delete.kept.text')} />
+      <Effect
+        icon="account-remove-outline"
+        title={t('safety.delete.erased.title')}
+        detail={t('safety.delete.erased.text')}
+      />
+      <Effect
+        icon="archive-outline"
+        title={t('safety.delete.kept.title')}
+        detail={t('safety.delete.kept.text')}
+      />
     </Card>
   );
 }

@@ -8,7 +8,7 @@ export {reinstateUser, suspendAccount} from './accounts/suspension';
 export {blocks} from './blocks';
 export {blockedBetween, isUnavailableTo, unavailableTo} from './blocks/availability';
 export {profiles} from './profiles';
-export {loadCards as loadPersonCards} from './profiles/cards';
+export {loadDriverCard, loadPersonCards} from './profiles/person-cards';
 export {loadMe, selectPeople} from './profiles/person';
 export {campusId, campusOf} from './schools/campuses';
 export type {Viewer} from '../../platform/http/authentication';

@@ -13,7 +13,8 @@ async function justLeft() {
   const scene = await bookedScene(world);
   const {trip} = scene;
   const wanda = await world.student({name: 'Wanda Waiting'});
-  const pickupId = trip.stops.find(({at}) => new Date(at) > shift(new Date(trip.departAt), HOUR))!.place.id;
+  const pickupId = trip.stops.find(({at}) => new Date(at) > shift(new Date(trip.departAt), HOUR))!
+    .place.id;
   const {id} = await world.book(wanda, trip, {seat: 3, pickupId});
   await world.setClock(shift(new Date(trip.departAt), 5 * MINUTE));
   return {...scene, wanda, id, seenBy: async person => (await person.get(`/bookings/${id}`)).body};
@@ -47,7 +48,10 @@ test('a driver is told when a rider deletes after departure', async () => {
   });
   await leave(rider);
   await world.advance(2 * MINUTE);
-  expect((await subjectsFor(world, driver)).slice(0, 2)).toEqual(['Sam deleted their account', 'Wanda cancelled']);
+  expect((await subjectsFor(world, driver)).slice(0, 2)).toEqual([
+    'Sam deleted their account',
+    'Wanda cancelled',
+  ]);
   // Sam's pickup time had passed, so he may be in the car.
   expect((await enterCode()).body).toMatchObject({status: 'boarded', driverShareCents: 3600});
 });
@@ -57,7 +61,8 @@ test('the preview says in cents what deleting then does', async () => {
   await cancel();
   const host = await world.driver();
   const seats = [];
-  for (const hoursAhead of [10, 100]) seats.push(await world.book(ann, await world.postTrip(host, {hoursAhead})));
+  for (const hoursAhead of [10, 100])
+    seats.push(await world.book(ann, await world.postTrip(host, {hoursAhead})));
   expect((await ann.get('/me/deletion')).body).toEqual({
     trips: 1,
     forfeitedCents: 1000,

@@ -6,7 +6,10 @@ import {moneyRefusal} from './money-owed';
 const total = (amounts: number[]) => amounts.reduce((sum, cents) => sum + cents, 0);
 
 /** What deleting this account now would cancel, and what that would cost. */
-export async function previewDeletion({db, clock}: Services, userId: string): Promise<DeletionPreview> {
+export async function previewDeletion(
+  {db, clock}: Services,
+  userId: string,
+): Promise<DeletionPreview> {
   const now = clock.now();
   const [trips, seats, refusal] = await Promise.all([
     db

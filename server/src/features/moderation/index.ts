@@ -1,4 +1,10 @@
-import {accountDeletionSchema, deletionPreviewSchema, emptySchema, newReportSchema, reportReceiptSchema} from '@carpool/core';
+import {
+  accountDeletionSchema,
+  deletionPreviewSchema,
+  emptySchema,
+  newReportSchema,
+  reportReceiptSchema,
+} from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
 import {deleteAccount, finishDeletion} from './deletion';
 import {previewDeletion} from './deletion-preview';

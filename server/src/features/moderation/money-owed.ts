@@ -28,8 +28,11 @@ export async function moneyRefusal(db: Db, driverId: string, now: Date) {
     .where('driverShareCents', '>', 0)
     .groupBy('trips.id')
     .executeTakeFirst();
-  return underWay && conflict(
+  return (
+    underWay &&
+    conflict(
       'trip_under_way',
       `Mark your trip to ${underWay.destName} complete first, so that we can pay you its ${formatMoney(underWay.cents)}.`,
-    );
+    )
+  );
 }

@@ -44,7 +44,8 @@ async function tablesAboutPeople() {
 async function busyStudent() {
   const [ann, dana] = [await world.driver({name: 'Ann Zebra'}), await world.driver()];
   const {succeeded} = world;
-  const carId = (await succeeded(ann.post('/cars', {model: 'Zebra GT', color: 'Zebra', layout: 5}))).id;
+  const carId = (await succeeded(ann.post('/cars', {model: 'Zebra GT', color: 'Zebra', layout: 5})))
+    .id;
   await succeeded(ann.patch('/me', {bio: 'Zebra keeper'}));
   await succeeded(ann.put('/me/push-token', {pushToken: 'Zebra phone'}));
   const payload = new FormData();

@@ -60,7 +60,9 @@ test('blocks, reports, stars and cancellations follow someone through two deleti
   expect(await reportsAgainst(back)).toHaveLength(1);
   expect((await sam.get('/blocks')).body.people).toMatchObject([{id: back.id}]);
   const {id} = await world.postTrip(sam);
-  expect((await back.post(`/trips/${id}/bookings`, {seat: 2, cardToken: 'tok_ok'})).status).toBe(403);
+  expect((await back.post(`/trips/${id}/bookings`, {seat: 2, cardToken: 'tok_ok'})).status).toBe(
+    403,
+  );
 });
 
 test('what is aimed at the old account after rejoining lands on the new one', async () => {

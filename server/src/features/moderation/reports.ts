@@ -49,7 +49,11 @@ export async function saveReport(services: Services, trx: Db, report: ReportRow)
   return id;
 }
 
-export async function fileReport(services: Services, reporterId: string, {userId, ...report}: NewReport) {
+export async function fileReport(
+  services: Services,
+  reporterId: string,
+  {userId, ...report}: NewReport,
+) {
   const {db} = services;
   const reportedId = await findOtherUser(db, reporterId, userId);
   if (report.bookingId) await checkSharedBooking(db, report.bookingId, [reporterId, userId]);

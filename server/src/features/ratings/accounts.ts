@@ -11,5 +11,9 @@ export const forgetComments = accountDeleted.subscribe(async (_, trx, {userId}) 
 });
 
 export const moveRatings = studentRejoined.subscribe(async (_, trx, {userId, formerIds}) => {
-  await trx.updateTable('ratings').set({rateeId: userId}).where('rateeId', 'in', formerIds).execute();
+  await trx
+    .updateTable('ratings')
+    .set({rateeId: userId})
+    .where('rateeId', 'in', formerIds)
+    .execute();
 });

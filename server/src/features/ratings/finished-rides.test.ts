@@ -20,7 +20,10 @@ const ratingNotices = async person =>
 test('a ride counts when it is over, and a trip once for its driver', async () => {
   const {driver, rider, trip, enterCode, goTo, endTrip} = await bookedScene(world);
   const [friend, late] = [await world.student(), await world.student()];
-  const [second, third] = [await world.book(friend, trip, {seat: 3}), await world.book(late, trip, {seat: 4})];
+  const [second, third] = [
+    await world.book(friend, trip, {seat: 3}),
+    await world.book(late, trip, {seat: 4}),
+  ];
   await goTo(-1);
   await enterCode();
   await world.board(driver, second);

@@ -42,13 +42,24 @@ export async function rateBooking(
       .executeTakeFirst();
     if (!rating) throw conflict('already_rated', "You've already rated this ride");
 
-    const both = await trx.selectFrom('ratings').select('id').where('bookingId', '=', bookingId).execute();
+    const both = await trx
+      .selectFrom('ratings')
+      .select('id')
+      .where('bookingId', '=', bookingId)
+      .execute();
     const text = both.length > 1 ? shown(booking[booking.role].name) : WITHHELD;
     // A notice in the car would tell who wrote it.
     if (isDroppedOff(booking, now)) {
-      await notify(services, trx, {userId: rateeId, kind: 'rating', ...text, path: `people/${rateeId}`});
+      await notify(services, trx, {
+        userId: rateeId,
+        kind: 'rating',
+        ...text,
+        path: `people/${rateeId}`,
+      });
     }
-    const ratee = await selectPeople(trx).where('users.id', '=', booking[role].id).executeTakeFirstOrThrow();
+    const ratee = await selectPeople(trx)
+      .where('users.id', '=', booking[role].id)
+      .executeTakeFirstOrThrow();
     return {...rating, ratee};
   });
 }

@@ -41,7 +41,9 @@ test('averages stay exact when everyone rates everyone, twice over, at once', as
     const {body: profile} = await onlooker.get<Profile>(`/users/${person.id}`);
     expect(profile.ratingCount).toBe(stars.length);
     expect(profile.ratingAvg).toBeCloseTo(stars.reduce((a, b) => a + b) / stars.length, 12);
-    const given = ratings.filter(({of, asDriver}) => of === person && asDriver).map(({body}) => body.stars);
+    const given = ratings
+      .filter(({of, asDriver}) => of === person && asDriver)
+      .map(({body}) => body.stars);
     // Each rider rated equally often, so the mean of their means is the plain mean.
     expect(profile.driverRaters).toBe(people.length - 1);
     expect(profile.driverRatingAvg).toBeCloseTo(given.reduce((a, b) => a + b) / given.length, 12);

@@ -4,7 +4,7 @@ import {notFound} from '../../../platform/http/errors';
 import {listReviews} from './reviews';
 import {summarizeRatings} from './rating-summary';
 import type {Services} from '../../../platform/services';
-import {loadCards} from './cards';
+import {loadDriverCard} from './person-cards';
 import {hasUpcomingRide} from './edit-profile';
 
 /** A deleted account has no profile. */
@@ -23,14 +23,13 @@ export async function loadProfile(
 ): Promise<Profile> {
   const {db, clock} = services;
   const reader = {id: viewerId, now: clock.now()};
-  const [{bio}, cards, summary, reviews, nameLocked] = await Promise.all([
+  const [{bio}, card, summary, reviews, nameLocked] = await Promise.all([
     findStudent(db, userId),
-    loadCards(services, [userId], viewerId),
+    loadDriverCard(services, userId, viewerId),
     summarizeRatings(db, userId, reader),
     listReviews(db, userId, reader),
     userId === viewerId ? hasUpcomingRide(db, userId) : undefined,
   ]);
-  const card = cards.get(userId);
   if (!card) throw notFound('student');
   const latestReview = card.latestReview ?? reviews.reviews.find(({comment}) => comment) ?? null;
   return {...card, ...summary, ...reviews, latestReview, bio, nameLocked};

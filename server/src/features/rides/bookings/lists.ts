@@ -1,4 +1,12 @@
-import {idSchema, instantSchema, isDroppedOff, shift, tripWindows, type Bookings, type PeriodQuery} from '@carpool/core';
+import {
+  idSchema,
+  instantSchema,
+  isDroppedOff,
+  shift,
+  tripWindows,
+  type Bookings,
+  type PeriodQuery,
+} from '@carpool/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
@@ -92,5 +100,8 @@ export async function listRatingsOwed(services: Services, viewerId: string): Pro
     .limit(PAGE_SIZE)
     .execute();
   const bookings = await toBookings(services, rows, viewerId);
-  return {bookings: bookings.filter(booking => isDroppedOff(booking, services.clock.now())), nextCursor: null};
+  return {
+    bookings: bookings.filter(booking => isDroppedOff(booking, services.clock.now())),
+    nextCursor: null,
+  };
 }

@@ -48,7 +48,7 @@ export async function toBookings(
   rows: Row[],
   viewerId: string,
 ): Promise<Booking[]> {
-  const peopleIds = rows.flatMap(({riderId, driverId}) => [riderId, driverId]);
+  const peopleIds = {driver: rows.map(row => row.driverId), rider: rows.map(row => row.riderId)};
   const people = await loadPersonCards(services, peopleIds, viewerId);
   const now = services.clock.now();
 
@@ -72,8 +72,8 @@ export async function toBookings(
           ? services.secrets.unseal(row.sealedPickupCode)
           : undefined,
       trip: toTripSummary({...row, id: row.tripId, status: row.tripStatus}),
-      driver: required(people, row.driverId),
-      rider: required(people, row.riderId),
+      driver: required(people.driver, row.driverId),
+      rider: required(people.rider, row.riderId),
       pickup: timedStop(row.departAt, stopAt(row.stops, row.pickupId)),
       dropoff: timedStop(row.departAt, stopAt(row.stops, row.dropoffId)),
       createdAt: row.createdAt.toISOString(),

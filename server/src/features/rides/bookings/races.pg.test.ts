@@ -89,10 +89,14 @@ test("two drivers can board, then complete, each other's trips at the same momen
   const pair = await several(2, () => world.driver());
   const entries = await several(2 * ROUNDS, async at => {
     const [driver, rider] = at % 2 ? pair : pair.toReversed();
-    const {id, tripId, pickupCode} = await world.book(rider, await world.postTrip(driver, {hoursAhead: 2}));
+    const {id, tripId, pickupCode} = await world.book(
+      rider,
+      await world.postTrip(driver, {hoursAhead: 2}),
+    );
     return [
-() => driver.post(`/bookings/${id}/code`, {code: pickupCode}),
-() => driver.post(`/trips/${tripId}/complete`)];
+      () => driver.post(`/bookings/${id}/code`, {code: pickupCode}),
+      () => driver.post(`/trips/${tripId}/complete`),
+    ];
   });
   for (const step of [0, 1]) {
     const replies = await Promise.all(entries.map(calls => calls[step]()));

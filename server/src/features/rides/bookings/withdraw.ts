@@ -69,7 +69,12 @@ async function withdrawAsDriver(services: Services, driverId: string, reason: Re
     .select('id')
     .where('driverId', '=', driverId)
     .where('status', 'in', ['open', 'full', 'departed'])
-    .union(db.selectFrom('bookings').select('tripId as id').where(({and}) => and({driverId, status: 'held'})))
+    .union(
+      db
+        .selectFrom('bookings')
+        .select('tripId as id')
+        .where(({and}) => and({driverId, status: 'held'})),
+    )
     .execute();
   for (const {id} of trips) {
     await withTrip(services, id, async locked => {

@@ -2,7 +2,7 @@ import {firstName, isGoodPrice, usualPrice, type Seat, type Trip, type Year} fro
 import {sql} from 'kysely';
 import {runPrepared} from '../../../platform/db/run-prepared';
 import {notFound} from '../../../platform/http/errors';
-import {blockedBetween, loadPersonCards} from '../../members';
+import {blockedBetween, loadDriverCard} from '../../members';
 import type {Services} from '../../../platform/services';
 import {SUMMARY_COLUMNS, timedStop, toTripSummary} from './summary';
 
@@ -47,8 +47,7 @@ export async function loadTrip(
       .where('trips.id', '=', tripId)
       .where(isShownTo(viewerId)),
   );
-  const driver =
-    trip && (await loadPersonCards(services, [trip.driverId], viewerId)).get(trip.driverId);
+  const driver = trip && (await loadDriverCard(services, trip.driverId, viewerId));
   if (!trip || !driver) throw notFound('trip');
 
   const {miles, minutes, via, polyline} = trip;

@@ -12,6 +12,13 @@ export interface SafetyTables {
     createdAt: Date;
     closedAt: Date | null;
   };
-  reportMessages: {reportId: string; messageId: number; bookingId: string; senderId: string; body: string; sentAt: Date};
+  reportMessages: {
+    reportId: string;
+    messageId: number;
+    bookingId: string;
+    senderId: string;
+    body: string;
+    sentAt: Date;
+  };
   formerAddresses: {userId: string; addressHash: string; rejoinedId: string | null};
 }

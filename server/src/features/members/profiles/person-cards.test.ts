@@ -4,12 +4,12 @@ import {addPastRatings} from '../../../../test/past-ratings';
 import {shareRide} from '../../../../test/shared-ride';
 import {useWorld} from '../../../../test/use-world';
 import {eraseAccount} from '../accounts/deletion';
-import {loadCards} from './cards';
+import {loadDriverCard, loadPersonCards} from './person-cards';
 
 const world = useWorld();
 
 const cardOf = async (person: {id: string}, viewer = person) =>
-  (await loadCards(world.services, [person.id], viewer.id)).get(person.id);
+  loadDriverCard(world.services, person.id, viewer.id);
 
 test('a new student has the four facts and no invented record', async () => {
   await world.setClock('2027-02-01T03:00:00Z');
@@ -70,7 +70,8 @@ test('twenty cards cost one query, as one card does', async () => {
   const students = await Promise.all(Array.from({length: 20}, () => world.student()));
   const queries = vi.spyOn(world.services.db, 'prepared');
   const ids = students.map(({id}) => id);
-  expect((await loadCards(world.services, ids, 'viewer')).size).toBe(20);
+  const cards = await loadPersonCards(world.services, {driver: ids, rider: ids}, 'viewer');
+  expect([cards.driver.size, cards.rider.size]).toEqual([20, 20]);
   expect(queries).toHaveBeenCalledOnce();
   queries.mockRestore();
 });
