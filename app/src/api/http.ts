@@ -1,5 +1,6 @@
 import axios from 'axios';
 import {settings} from '../device/settings';
+import {readDeviceToken} from './deviceToken';
 import {toApiError, type ApiError} from './errors';
 import {noteServerTime} from './serverClock';
 
@@ -34,6 +35,7 @@ async function send(request: ApiRequest, token: string | null, signal?: AbortSig
     signal,
     headers: {
       Authorization: token ? `Bearer ${token}` : undefined,
+      'Device-Token': token ? undefined : await readDeviceToken(),
       'Idempotency-Key': request.idempotencyKey,
       // Axios would otherwise call an empty POST a form, which the server refuses.
       ...(request.body === undefined && {'Content-Type': false}),

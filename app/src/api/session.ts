@@ -1,9 +1,10 @@
-import type {Me} from '@carpool/core';
+import type {DeviceToken, Me} from '@carpool/core';
 import {ask} from './http';
 import {secureStore} from '../device/secureStore';
 import {effects, inKeychain} from '../store/effects';
 import {sessionCleared, sessionStarted, userLoaded} from '../store/session';
 import {api} from './api';
+import {saveDeviceToken} from './deviceToken';
 import {meApi} from './me';
 import type {AppThunk} from '../store';
 
@@ -37,6 +38,14 @@ export const restoreSession = (): AppThunk => async (dispatch, getState) => {
 effects.startListening({
   predicate: meApi.endpoints.getMe.matchFulfilled,
   effect: ({payload}, {dispatch}) => void dispatch(userLoaded(payload)),
+});
+
+effects.startListening({
+  actionCreator: sessionStarted,
+  async effect({payload: {token}}) {
+    const answer = token ? await ask({url: '/me/device-token'}, token) : undefined;
+    if (answer?.data) await saveDeviceToken((answer.data as DeviceToken).deviceToken);
+  },
 });
 
 effects.startListening({

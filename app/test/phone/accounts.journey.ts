@@ -1,4 +1,4 @@
-import {fill, find, followLink, open, quit, restart, see, tap, world} from './harness';
+import {fill, find, followLink, open, phone, quit, restart, see, tap, until, world} from './harness';
 
 const [EMAIL, PASSWORD] = ['maya@cornell.edu', 'correct horse battery'];
 
@@ -23,6 +23,20 @@ test('a student signs up, and the mailed link starts the app and signs them in',
   await restart();
   await tap('Profile');
   await see('Maya Chen');
+  await tap(/^Contact support/);
+  await until(() => expect(phone.opened).toEqual(['mailto:support@example.edu']));
+
+  // A stranger's guesses from the same network don't lock this phone out.
+  await tap('Sign out');
+  await tap('Sign out');
+  const guess = () => world.guest.post('/auth/signin', {email: EMAIL, password: 'only a guess'});
+  for (let count = 0; count < 10; count++) await guess();
+  expect((await guess()).status).toBe(429);
+  await tap('Sign in');
+  await fill('School e-mail', EMAIL);
+  await fill('Password', PASSWORD);
+  await tap('Sign in');
+  await find('tab', 'Find');
 });
 
 test.each(['#', '?'])(

@@ -82,6 +82,8 @@ export const profile = {
     notices: 'Notices',
     blocked: 'Blocked people',
     terms: 'Terms',
+    support: 'Contact support',
+    supportCopied: 'Address copied',
     deleteAccount: 'Delete account',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',

@@ -8,6 +8,7 @@ import {
   PLATFORM_FEE_PERCENT,
 } from '@carpool/core';
 import {Screen, Stack, Text} from '../../components';
+import {SupportRow} from '../../components/lists/SupportRow';
 import {t} from '../../i18n';
 
 const SECTIONS = [
@@ -42,6 +43,7 @@ export function TermsScreen() {
           <Text color="muted">{t(`auth.terms.${section}.text`, FIGURES)}</Text>
         </Stack>
       ))}
+      <SupportRow inset={false} />
     </Screen>
   );
 }

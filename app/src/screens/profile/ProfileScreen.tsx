@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useGetMeQuery} from '../../api/me';
 import {Card, ConfirmDialog, MenuRow, Screen} from '../../components';
+import {SupportRow} from '../../components/lists/SupportRow';
 import {TagList} from '../../components/person/FactList';
 import {personTags} from '../../components/person/facts';
 import {useMe, useRefetchOnFocus} from '../../hooks';
@@ -53,6 +54,7 @@ export function ProfileScreen({navigation}: TabProps<'Profile'>) {
             onPress={() => navigation.navigate(screen)}
           />
         ))}
+        <SupportRow />
       </Card>
       <Card padded={false}>
         <MenuRow

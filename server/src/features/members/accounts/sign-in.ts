@@ -42,7 +42,11 @@ export async function signIn(
     await renewLink(services, key, signUpHash);
     throw forbidden('email_unverified', 'Open the link in your inbox to verify your e-mail first');
   }
-  if (account.suspendedAt) throw forbidden('account_suspended', 'This account is suspended');
+  if (account.suspendedAt) {
+    const {supportEmail} = services.settings;
+    const appeal = supportEmail ? `. To ask why, write to ${supportEmail}` : '';
+    throw forbidden('account_suspended', `This account is suspended${appeal}`);
+  }
 
   const token = await services.db.transaction().execute(async trx => {
     // A reset that lands while the old password is being checked must not leave a session behind.
