@@ -1,4 +1,16 @@
-import {fill, find, followLink, open, phone, quit, restart, see, tap, until, world} from './harness';
+import {
+  fill,
+  find,
+  followLink,
+  open,
+  phone,
+  quit,
+  restart,
+  see,
+  tap,
+  until,
+  world,
+} from './harness';
 
 const [EMAIL, PASSWORD] = ['maya@cornell.edu', 'correct horse battery'];
 

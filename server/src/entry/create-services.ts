@@ -12,19 +12,26 @@ type Parts = Pick<Services, 'settings' | 'db' | 'clock' | 'mailer' | 'log'> & {
   secret: string;
 };
 
+/** Adds the services that query `db`. Call it again to have the same services use another. */
+export function bindServices(parts: Omit<Services, 'gateway' | 'suggestPrice'>): Services {
+  const services: Services = {
+    ...parts,
+    gateway: createLocalGateway(parts.db, parts.clock),
+    suggestPrice: async route => (await suggestPrice(services, route)).suggestedPriceCents,
+  };
+  return services;
+}
+
 /** Migrates the database and wires up what every way of starting shares. */
 export async function createServices({secret, ...parts}: Parts): Promise<Services> {
-  const {db} = parts;
-  await migrate(db);
-  const services: Services = {
+  await migrate(parts.db);
+  const services = bindServices({
     ...parts,
     secrets: createSecrets(secret),
     geography: loadGeography(),
-    gateway: createLocalGateway(db, parts.clock),
     push: createLocalPush(parts.log),
-    suggestPrice: async route => (await suggestPrice(services, route)).suggestedPriceCents,
     subscriptions: features.flatMap(({subscriptions = []}) => subscriptions),
-  };
+  });
   await followCampuses(services);
   return services;
 }
