@@ -142,12 +142,9 @@ test('a draft survives going offline, a lost answer and a restart', async ({
   await page.getByLabel('Pickup note').fill('North gate');
 
   await context.setOffline(true);
-  await expect(async () => {
-    await button(page, 'Publish').click();
-    await expect(page.getByRole('main').getByRole('alert')).toContainText("You're offline", {
-      timeout: 1000,
-    });
-  }).toPass();
+  await expect(page.getByTestId('offline-strip')).toBeVisible();
+  await button(page, 'Publish').click();
+  await expect(page.getByRole('main').getByRole('alert')).toContainText("You're offline");
   await context.setOffline(false);
   await page.reload();
   await expect(page.getByLabel('Pickup note')).toHaveValue('North gate');
