@@ -1,4 +1,5 @@
 export * from './api/accounts';
+export * from './api/alerts';
 export * from './api/bookings';
 export * from './api/cars';
 export * from './api/chat';

@@ -126,17 +126,3 @@ export const suggestionsSchema = z.object({
     .describe('Routes that have rides, each with its next day'),
 });
 export type Suggestions = z.infer<typeof suggestionsSchema>;
-
-/** POST /alerts takes a wanted ride; GET /alerts lists them; DELETE /alerts/:id removes one. */
-export const alertSchema = z.object({
-  id: z.string(),
-  origin: placeSchema,
-  dest: placeSchema,
-  date: daySchema,
-  seats: z.int(),
-});
-export type Alert = z.infer<typeof alertSchema>;
-
-export const alertsSchema = z.object({alerts: z.array(alertSchema)});
-
-export const MAX_ALERTS = 20;

@@ -84,6 +84,7 @@ export const CALLS: Record<string, Calls> = {
   'GET /trips/calendar': ({wanted}) => [{query: {...wanted, month: wanted.date.slice(0, 7)}}],
   'GET /trips/suggested': plain(),
   'POST /alerts': ({wanted}) => [{body: wanted}],
+  'GET /demand': ({wanted}) => [{query: wanted}, {query: {origin: wanted.origin}}],
   'POST /cars': plain({model: 'Mazda 3', color: 'Red', layout: 5}),
   'GET /cars': plain(),
   'POST /trips': ({world, people}, {carId}) =>

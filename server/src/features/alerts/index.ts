@@ -1,25 +1,33 @@
 import {
   alertSchema,
   alertsSchema,
+  demandQuerySchema,
+  demandSchema,
   emptySchema,
   idParamsSchema,
-  wantedRideSchema,
+  newAlertSchema,
 } from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
-import {addAlert, END_ALERT, endAlert, listAlerts, removeAlert} from './alerts';
-import {ANNOUNCE_TRIP, announceTrips} from './announce-trip';
+import {knownPlace} from '../places';
+import {findRouteVia} from '../rides';
+import {demandAlong} from './demand-along';
+import {demandNear} from './demand-near';
+import {addAlert, endAlert, listAlerts, removeAlert} from './saved-alerts';
 import {sendAlerts} from './send-alerts';
+import {subscriptions} from './subscriptions';
+
+export {addAlert};
 
 export const alerts: Feature = {
-  deadlines: {[ANNOUNCE_TRIP]: sendAlerts, [END_ALERT]: endAlert},
-  subscriptions: announceTrips,
+  bulkDeadlines: {'announce-trip': sendAlerts, 'end-alert': endAlert},
+  subscriptions,
   routes(app, services) {
     app.post(
       '/alerts',
       {
         schema: {
-          summary: 'Ask to hear of new rides on a route and date',
-          body: wantedRideSchema,
+          summary: 'Ask to hear of new rides on a route, for up to seven days',
+          body: newAlertSchema,
           response: {201: alertSchema},
         },
       },
@@ -37,6 +45,23 @@ export const alerts: Feature = {
       async ({viewer, params}) => {
         await removeAlert(services, viewer.id, params.id);
         return {};
+      },
+    );
+    app.get(
+      '/demand',
+      {
+        schema: {
+          summary: 'Count the rides that students want, near a place or along a drive',
+          querystring: demandQuerySchema,
+          response: {200: demandSchema},
+        },
+      },
+      async ({viewer, query: {date, via: viaIds, ...ids}}) => {
+        const origin = knownPlace(services, ids.origin, 'origin');
+        if (!ids.dest || !date) return {wanted: await demandNear(services, viewer.id, origin)};
+        const dest = knownPlace(services, ids.dest, 'dest');
+        const route = findRouteVia(services, {origin, dest, viaIds}, {dest: 'dest', via: 'via'});
+        return {wanted: await demandAlong(services, viewer.id, route, date)};
       },
     );
   },

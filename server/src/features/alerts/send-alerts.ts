@@ -1,86 +1,131 @@
-import {pickupStops, dayIn, describeInstant, formatPrice, NEAR_MILES} from '@carpool/core';
+import {addDays, CLOSE_MILES, dayIn, MAX_ALERT_DAYS, pickupStops, shownRating} from '@carpool/core';
 import {sql} from 'kysely';
+import {setImmediate} from 'node:timers/promises';
 import type {RouteStop} from '../../geo/geography';
-import {notify} from '../notices';
-import {straightMiles} from '../../geo/roads/distance';
-import {isClose, legFor} from '../search';
+import type {TripTerms} from '../../platform/db/tables/alerts';
 import type {Services} from '../../platform/services';
+import {selectPeople, unavailableTo} from '../members';
+import {notify} from '../notices';
 import {timeAtStop} from '../rides';
+import {legFor, rideFor, type Journey, type Leg} from '../search';
+import {alertNotice, type AlertedRide} from './alert-notice';
+import {liesAlong, straightMilesToStops, withPlaces} from './locations';
+import {termsOf} from './subscriptions';
 
-/** No road is shorter than the straight line; the extra mile covers rounding. */
-const STRAIGHT_REACH_MILES = NEAR_MILES + 1;
+/** Other work gets its turn after each batch. */
+const BATCH = 200;
 
-const loadBookableTrip = ({db, clock}: Services, tripId: string) =>
+const stopsOfRoute = (id: unknown) => sql<RouteStop[]>`(select stops from routes where id = ${id})`;
+
+const loadAnnounced = ({db, clock}: Services, id: string) =>
   db
-    .selectFrom('trips')
-    .innerJoin('routes', 'routes.id', 'trips.routeId')
-    .innerJoin('users', 'users.id', 'trips.driverId')
-    .select(['driverId', 'departAt', 'priceCents', 'seatsFree', 'stops'])
-    .where('trips.id', '=', tripId)
+    .selectFrom('tripAnnouncements as announced')
+    .innerJoin('trips', 'trips.id', 'tripId')
+    .selectAll('trips')
+    .select([
+      'before',
+      'onlyUserId',
+      stopsOfRoute(sql.ref('route_id')).as('stops'),
+      stopsOfRoute(sql`(before ->> 'routeId')::int`).as('stopsBefore'),
+    ])
+    .where('announced.id', '=', id)
     .where('status', '=', 'open')
     .where('departAt', '>', clock.now())
-    .where('suspendedAt', 'is', null)
     .executeTakeFirst();
 
-type BookableTrip = NonNullable<Awaited<ReturnType<typeof loadBookableTrip>>>;
+type Announced = NonNullable<Awaited<ReturnType<typeof loadAnnounced>>>;
 
-const dayAtStop = ({departAt}: BookableTrip, stop: RouteStop) =>
-  dayIn(timeAtStop(departAt, stop), stop.place.timeZone);
-
-/** Other students' alerts that start beside the route on a day when the car passes. */
-async function alertsAlong({db, geography}: Services, trip: BookableTrip) {
-  const pickups = pickupStops(trip.stops);
-  const dates = [...new Set(pickups.map(stop => dayAtStop(trip, stop)))];
-  const onThoseDays = db.selectFrom('alerts').where('date', 'in', dates);
-  const origins = await onThoseDays.select('originId').distinct().execute();
-  const besideRoute = origins
-    .flatMap(({originId}) => geography.place(originId) ?? [])
-    .filter(from => pickups.some(({place}) => straightMiles(from, place) <= STRAIGHT_REACH_MILES))
-    .map(({id}) => id);
-  if (besideRoute.length === 0) return [];
-  return onThoseDays
-    .selectAll()
-    .where('originId', '=', sql<string>`any(${besideRoute})`)
+/** The alerts that the trip might answer, of students who could book it and never have. */
+function alertsAlong({db}: Services, trip: Announced) {
+  const days = pickupStops(trip.stops)
+    .map(stop => dayIn(timeAtStop(trip.departAt, stop), stop.place.timeZone))
+    .sort();
+  return db
+    .selectFrom('alerts')
+    .select(['id', 'userId', 'originId', 'destId', 'date', 'lastDate', 'seats', 'filters'])
+    .select(sql<string>`(select school_id from users where id = user_id)`.as('schoolId'))
+    .where('date', '>', addDays(days[0]!, -MAX_ALERT_DAYS))
+    .where('date', '<=', days.at(-1)!)
+    .where('lastDate', '>=', days[0]!)
+    .where(liesAlong(trip.stops, CLOSE_MILES))
     .where('seats', '<=', trip.seatsFree)
     .where('userId', '<>', trip.driverId)
-    .where(
-      sql<boolean>`not exists (select from blocks
-      where (blocker_id, blocked_id) in ((user_id, ${trip.driverId}), (${trip.driverId}, user_id)))`,
-    )
+    .$if(trip.onlyUserId !== null, query => query.where('userId', '=', trip.onlyUserId))
+    .where(sql<boolean>`not ${unavailableTo(trip.driverId, sql.ref<string>('alerts.user_id'))}`)
+    .where(sql<boolean>`user_id not in (select rider_id from bookings where trip_id = ${trip.id})`)
     .execute();
 }
 
-/** Tells everyone whose search would now list this trip. Running it again tells nobody twice. */
-export async function sendAlerts(services: Services, tripId: string): Promise<void> {
-  const {db, geography} = services;
-  const trip = await loadBookableTrip(services, tripId);
-  if (!trip) return;
-  for (const {id, userId, originId, destId, date} of await alertsAlong(services, trip)) {
-    const [origin, dest] = [geography.place(originId), geography.place(destId)];
-    const leg = origin && dest && legFor(geography, trip.stops, {origin, dest});
-    if (!leg || isClose(leg)) continue;
-    const match = {pickup: trip.stops[leg.pickup]!, dropoff: trip.stops[leg.dropoff]!};
-    if (dayAtStop(trip, match.pickup) !== date) continue;
+type Alert = Awaited<ReturnType<typeof alertsAlong>>[number] & Journey;
 
-    const {place} = match.pickup;
-    const when = describeInstant(timeAtStop(trip.departAt, match.pickup), place.timeZone);
-    const estimate = match.pickup.minutes > 0 ? 'about ' : '';
-    const stops = new URLSearchParams({pickupId: place.id, dropoffId: match.dropoff.place.id});
-    await db.transaction().execute(async trx => {
-      const isFirst = await trx
-        .insertInto('alertedTrips')
-        .values({tripId, userId, alertId: id})
-        .onConflict(told => told.doNothing())
-        .returning('tripId')
-        .executeTakeFirst();
-      if (!isFirst) return;
-      await notify(services, trx, {
-        userId,
-        kind: 'alert',
-        title: `New ride: ${origin.name} to ${dest.name}`,
-        body: `Pickup in ${place.name}, ${estimate}${when}. ${formatPrice(trip.priceCents)} a seat.`,
-        path: `trips/${tripId}?${stops}`,
-      });
-    });
+/** Gives the ride that an alert's search would list on a trip with these terms. */
+function rideFinder(
+  {geography}: Services,
+  stops: RouteStop[],
+  trip: TripTerms & {driverSchoolId: string; driverRating: number},
+) {
+  const legs = new Map<string, Leg | undefined>();
+  const isInReach = ({origin, dest}: Journey) =>
+    [origin, dest].every(place => straightMilesToStops(place, stops) <= CLOSE_MILES);
+  return (alert: Alert) => {
+    const key = `${alert.originId} ${alert.destId}`;
+    if (!legs.has(key)) legs.set(key, isInReach(alert) ? legFor(geography, stops, alert) : undefined);
+    const leg = legs.get(key);
+    return leg && rideFor(trip, leg, {...alert, ...alert.filters}, alert);
+  };
+}
+
+/** Tells those whose search lists the trip now and didn't before. A second run tells nobody twice. */
+export async function sendAlerts(services: Services, announcementId: string): Promise<void> {
+  const trip = await loadAnnounced(services, announcementId);
+  if (trip) await tellAlong(services, trip);
+  await services.db.deleteFrom('tripAnnouncements').where('id', '=', announcementId).execute();
+}
+
+async function tellAlong(services: Services, trip: Announced): Promise<void> {
+  const alerts = withPlaces(services.geography, await alertsAlong(services, trip));
+  if (alerts.length === 0) return;
+  const driver = await selectPeople(services.db)
+    .select('users.schoolId')
+    .where('users.id', '=', trip.driverId)
+    .executeTakeFirstOrThrow();
+  const card = {driverSchoolId: driver.schoolId, driverRating: shownRating(driver.driverRatingAvg)};
+  const listedNow = rideFinder(services, trip.stops, {...card, ...termsOf(trip)});
+  const listedBefore = trip.before && rideFinder(services, trip.stopsBefore, {...card, ...trip.before});
+
+  // One ride for each student: the match, where one alert finds it a match and another only close.
+  const news = new Map<string, News>();
+  for (const [at, alert] of alerts.entries()) {
+    if (at % BATCH === 0) await setImmediate();
+    const ride = listedNow(alert);
+    if (!ride || news.get(alert.userId)?.ride.isClose === false) continue;
+    const seen = listedBefore?.(alert);
+    if (seen?.date === ride.date && (ride.isClose || !seen.isClose)) continue;
+    news.set(alert.userId, {alert, ride: {...ride, trip, driver}});
   }
+  const waiting = [...news.values()];
+  while (waiting.length > 0) await tellOnce(services, trip.id, waiting.splice(0, BATCH));
+}
+
+interface News {
+  alert: Alert;
+  ride: AlertedRide;
+}
+
+function tellOnce(services: Services, tripId: string, news: News[]): Promise<void> {
+  const given = news.map(({alert, ride}) => ({id: alert.id, day: ride.date, close: ride.isClose}));
+  return services.db.transaction().execute(async trx => {
+    // An alert may have been removed since it was read.
+    const {rows} = await sql<{userId: string}>`
+      insert into alerted_trips (trip_id, user_id, date, is_close, alert_id)
+      select ${tripId}, user_id, day, close, id
+      from json_to_recordset(${JSON.stringify(given)}::text::json) given (id uuid, day date, close boolean)
+      join alerts using (id) for key share of alerts
+      on conflict do nothing returning user_id`.execute(trx);
+    const untold = new Set(rows.map(({userId}) => userId));
+    const notices = news
+      .filter(({alert}) => untold.has(alert.userId))
+      .map(({alert, ride}) => alertNotice(alert, ride));
+    await notify(services, trx, ...notices);
+  });
 }

@@ -8,7 +8,6 @@ import {
 import type {Feature} from '../../platform/http/feature';
 import {deleteAccount, finishDeletion} from './deletion';
 import {previewDeletion} from './deletion-preview';
-import {forgetElsewhere} from './forget';
 import {fileReport, moveReports} from './reports';
 import {finishSuspension} from './suspension';
 
@@ -56,5 +55,5 @@ export const moderation: Feature = {
     );
   },
   deadlines: {finish_deletion: finishDeletion, finish_suspension: finishSuspension},
-  subscriptions: [moveReports, forgetElsewhere],
+  subscriptions: [moveReports],
 };

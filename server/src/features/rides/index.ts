@@ -18,7 +18,7 @@ export {withdrawFromRides} from './bookings/withdraw';
 export {addCar} from './cars/garage';
 export {setPayoutAccount} from './payouts/account';
 export {bookingChanged, ridesCompleted, seatsFreed, tripChanged, tripPosted} from './states/events';
-export type {BookingRow, TripRow} from './states/lock';
+export type {BookingRow, LockedBooking, TripRow} from './states/lock';
 export {cancellationOf, UPCOMING} from './states/rules';
 export {loadBooking} from './bookings/load';
 export {completeTrip} from './trips/end-trip';

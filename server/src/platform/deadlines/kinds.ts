@@ -1,4 +1,5 @@
 type AlertId = string;
+type AnnouncementId = string;
 type BookingId = string;
 type MailId = string;
 type NoticeId = string;
@@ -8,7 +9,7 @@ type UserId = string;
 
 /** Each kind of deadline, and its payload. The names are stored, so renaming one takes a migration. */
 export interface DeadlinePayloads {
-  'announce-trip': TripId;
+  'announce-trip': AnnouncementId;
   complete_trip: TripId;
   depart_trip: TripId;
   'end-alert': AlertId;

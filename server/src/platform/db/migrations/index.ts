@@ -23,6 +23,7 @@ import idempotency from './026-idempotency';
 import searchAndFares from './027-search-and-fares';
 import formerRoute from './028-former-route';
 import fairCards from './029-fair-cards';
+import alerts from './030-alerts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -51,4 +52,5 @@ export const migrations: Record<string, string> = {
   '027-search-and-fares': searchAndFares,
   '028-former-route': formerRoute,
   '029-fair-cards': fairCards,
+  '030-alerts': alerts,
 };

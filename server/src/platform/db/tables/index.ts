@@ -8,13 +8,13 @@ import type {PeopleTables} from './people';
 import type {PaymentTables} from './payments';
 import type {RouteTables} from './routes';
 import type {SafetyTables} from './safety';
-import type {SearchTables} from './search';
+import type {AlertTables} from './alerts';
 import type {TripTables} from './trips';
 
 export type Tables = FoundationTables &
   AccountTables &
   RouteTables &
-  SearchTables &
+  AlertTables &
   SafetyTables &
   TripTables &
   BookingTables &

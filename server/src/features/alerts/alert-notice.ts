@@ -1,0 +1,42 @@
+import {describeInstant, formatPrice, NEAR_MILES, placeName, shownRating, type Person} from '@carpool/core';
+import type {NewNotice} from '../notices';
+import type {TripRow} from '../rides';
+import type {Journey, rideFor} from '../search';
+
+export type AlertedRide = NonNullable<ReturnType<typeof rideFor>> & {
+  trip: Pick<TripRow, 'id' | 'departAt'>;
+  driver: Pick<Person, 'name' | 'year' | 'school' | 'driverRatingAvg' | 'driverRaters'>;
+};
+
+function describeDriver({name, year, school, driverRatingAvg, driverRaters}: AlertedRide['driver']) {
+  const riders = driverRaters === 1 ? '1 rider' : `${driverRaters} riders`;
+  const rating = driverRatingAvg
+    ? `rated ${shownRating(driverRatingAvg).toFixed(1)} by ${riders}`
+    : 'new driver';
+  return `${name}, ${year === 'grad' ? 'grad student' : year} at ${school}, ${rating}.`;
+}
+
+function describeGap({origin, dest}: Journey, {pickup, dropoff}: AlertedRide) {
+  const [verb, stop, wanted] =
+    pickup.milesAway > NEAR_MILES ? ['Picks you up', pickup, origin] : ['Drops you', dropoff, dest];
+  return `${verb} in ${placeName(stop.place)}, ${Math.round(stop.milesAway)} mi from ${placeName(wanted)}.`;
+}
+
+export function alertNotice(alert: Journey & {userId: string}, ride: AlertedRide): NewNotice {
+  const {trip, driver, pickup, dropoff, fareCents, isClose} = ride;
+  const estimate = pickup.at > trip.departAt ? 'about ' : '';
+  const when = estimate + describeInstant(pickup.at, pickup.place.timeZone);
+  const stops = new URLSearchParams({pickupId: pickup.place.id, dropoffId: dropoff.place.id});
+  const lines = [
+    isClose && describeGap(alert, ride),
+    `Pickup in ${placeName(pickup.place)}, ${when}. ${formatPrice(fareCents)} a seat.`,
+    describeDriver(driver),
+  ];
+  return {
+    userId: alert.userId,
+    kind: 'alert',
+    title: `${isClose ? 'Gets you close' : 'New ride'}: ${placeName(alert.origin)} to ${placeName(alert.dest)}`,
+    body: lines.filter(Boolean).join(' '),
+    path: `trips/${trip.id}?${stops}`,
+  };
+}
