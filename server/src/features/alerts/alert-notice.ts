@@ -1,4 +1,11 @@
-import {describeInstant, formatPrice, NEAR_MILES, placeName, shownRating, type Person} from '@carpool/core';
+import {
+  describeInstant,
+  formatPrice,
+  NEAR_MILES,
+  placeName,
+  shownRating,
+  type Person,
+} from '@carpool/core';
 import type {NewNotice} from '../notices';
 import type {TripRow} from '../rides';
 import type {Journey, rideFor} from '../search';
@@ -8,7 +15,13 @@ export type AlertedRide = NonNullable<ReturnType<typeof rideFor>> & {
   driver: Pick<Person, 'name' | 'year' | 'school' | 'driverRatingAvg' | 'driverRaters'>;
 };
 
-function describeDriver({name, year, school, driverRatingAvg, driverRaters}: AlertedRide['driver']) {
+function describeDriver({
+  name,
+  year,
+  school,
+  driverRatingAvg,
+  driverRaters,
+}: AlertedRide['driver']) {
   const riders = driverRaters === 1 ? '1 rider' : `${driverRaters} riders`;
   const rating = driverRatingAvg
     ? `rated ${shownRating(driverRatingAvg).toFixed(1)} by ${riders}`

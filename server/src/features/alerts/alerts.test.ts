@@ -1,4 +1,4 @@
-import {addDays, MAX_ALERTS} from '@carpool/core';
+import {addDays, instantsAt, MAX_ALERTS, shift} from '@carpool/core';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {useWorld} from '../../../test/use-world';
 
@@ -43,7 +43,9 @@ it("sends one notice for each new matching trip, opening it at the rider's stops
     {
       kind: 'alert',
       title: 'New ride: Binghamton to New York City',
-      body: expect.stringMatching(/^Pickup in Binghamton, about .* EST\. \$40 a seat\. Dana Driver, junior at Cornell University, new driver\.$/),
+      body: expect.stringMatching(
+        /^Pickup in Binghamton, about .* EST\. \$40 a seat\. Dana Driver, junior at Cornell University, new driver\.$/,
+      ),
       path: `trips/${trip.id}?${stops}`,
     },
   ]);
@@ -78,7 +80,12 @@ it('covers its range of days and keeps its filters', async () => {
   const alert = await addAlert(rider, wanted(undefined, undefined, {...asked, mySchool: false}));
   expect(alert.filters).toEqual({maxPriceCents: 3000, luggage: 'carry_on'});
   const on = (days, terms) =>
-    post({departAt: `${addDays(date, days)}T15:00:00Z`, priceCents: 3000, luggage: 'suitcase', ...terms});
+    post({
+      departAt: `${addDays(date, days)}T15:00:00Z`,
+      priceCents: 3000,
+      luggage: 'suitcase',
+      ...terms,
+    });
   await on(3);
   await on(1, {priceCents: 3100});
   await on(1, {luggage: 'backpack'});
@@ -92,7 +99,10 @@ it('tells of a close ride as such, and again if it comes to match', async () => 
   const trip = await post();
   await change(trip, {viaIds: [world.place('Edison, NJ').id]});
   expect(await noticesOf(rider)).toMatchObject([
-    {title: 'Gets you close: Ithaca to Edison', body: expect.stringMatching(/^Drops you in .*, 2\d mi from Edison/)},
+    {
+      title: 'Gets you close: Ithaca to Edison',
+      body: expect.stringMatching(/^Drops you in .*, 2\d mi from Edison/),
+    },
     {title: 'New ride: Ithaca to Edison'},
   ]);
 });
@@ -130,6 +140,29 @@ describe('a ride that becomes bookable tells her once', () => {
     expect(await noticesOf(rider)).toHaveLength(2);
   });
 
+  it('when its driver unblocks her', async () => {
+    const blocker = await world.driver();
+    await world.succeeded(blocker.put(`/blocks/${rider.id}`));
+    await addAlert(rider);
+    await post({}, blocker);
+    await world.succeeded(blocker.delete(`/blocks/${rider.id}`));
+    await world.workers.runDue();
+    expect(await noticesOf(rider)).toHaveLength(1);
+  });
+
+  it('when its driver earns the rating that she asks for', async () => {
+    await addAlert(rider, wanted(undefined, undefined, {minRating: 4}));
+    await post();
+    const passenger = await world.student();
+    const booking = await world.book(passenger, await world.postTrip(driver, {hoursAhead: 2}));
+    await world.board(driver, booking);
+    await world.succeeded(passenger.post('/ratings', {bookingId: booking.id, stars: 5}));
+    await world.workers.runDue();
+    expect(await noticesOf(rider)).toMatchObject([
+      {body: expect.stringContaining('5.0 by 1 rider')},
+    ]);
+  });
+
   it('and one that she could already book does not', async () => {
     const trip = await post();
     await addAlert(rider);
@@ -165,7 +198,7 @@ it('is removed by its owner alone', async () => {
 
 it('ends with its date at the origin', async () => {
   const {id} = await addAlert(rider);
-  await world.setClock(`${date}T23:59:59-05:00`);
+  await world.setClock(shift(instantsAt(date, '23:59', 'America/New_York')[0], 59_000));
   expect(await alertsOf(rider)).toHaveLength(1);
   await world.advance(1000);
   expect(await alertsOf(rider)).toEqual([]);

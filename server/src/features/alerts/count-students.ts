@@ -28,10 +28,10 @@ export type AlertGroup = Journey &
 export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Item[][] {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
- const group = groups.get(keyOf(item));
- if (group) group.push(item);
- else groups.set(keyOf(item), [item]);
-}
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
   return [...groups.values()];
 }
 
@@ -49,7 +49,10 @@ export function countTogether(groups: AlertGroup[]): Wanted {
   return {
     origin: commonestOrigin(groups),
     dest: groups[0]!.dest,
-    date: groups.map(({date}) => date).sort().at(-1)!,
+    date: groups
+      .map(({date}) => date)
+      .sort()
+      .at(-1)!,
     lastDate: groups.map(({lastDate}) => lastDate).sort()[0]!,
     students: limits.size,
     priceLimitsCents: [...limits.values()].filter(Number.isFinite).sort((a, b) => a - b),

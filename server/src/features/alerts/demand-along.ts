@@ -41,7 +41,8 @@ export async function demandAlong(
   const start = route.stops[0]!.place;
   const all = groupBy(
     withPlaces(geography, rows),
-    ({origin, dest}) => `${straightMiles(origin, start) <= NEARBY_MILES ? start.id : origin.id} ${dest.id}`,
+    ({origin, dest}) =>
+      `${straightMiles(origin, start) <= NEARBY_MILES ? start.id : origin.id} ${dest.id}`,
   )
     .map(countTogether)
     .filter(wanted => headsTheSameWay(wanted, route))
@@ -67,7 +68,12 @@ function legOn(geography: Geography, {stops}: RoadRoute, wanted: Wanted): Wanted
   const leg = legFor(geography, stops, wanted);
   if (!leg || isClose(leg)) return undefined;
   const {pickup, dropoff, legMiles, tripMiles} = leg;
-  return {pickupId: stops[pickup]!.place.id, dropoffId: stops[dropoff]!.place.id, legMiles, tripMiles};
+  return {
+    pickupId: stops[pickup]!.place.id,
+    dropoffId: stops[dropoff]!.place.id,
+    legMiles,
+    tripMiles,
+  };
 }
 
 function headsTheSameWay({origin, dest}: Wanted, {stops}: RoadRoute): boolean {

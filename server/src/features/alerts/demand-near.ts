@@ -20,7 +20,9 @@ export async function demandNear(
     .execute();
   const today = dayIn(services.clock.now(), place.timeZone);
   const nearby = withPlaces(services.geography, rows)
-    .filter(({origin, dest}) => straightMiles(origin, place) <= NEARBY_MILES && dest.id !== place.id)
+    .filter(
+      ({origin, dest}) => straightMiles(origin, place) <= NEARBY_MILES && dest.id !== place.id,
+    )
     .filter(({lastDate}) => lastDate >= today)
     .map(group => (group.date < today ? {...group, date: today} : group));
   return groupBy(nearby, ({destId}) => destId)

@@ -9,7 +9,9 @@ const idOf = query => world.place(query).id;
 
 async function want(from, to, date, rest = {}, student) {
   student ??= await world.student();
-  await world.succeeded(student.post('/alerts', {origin: idOf(from), dest: idOf(to), date, ...rest}));
+  await world.succeeded(
+    student.post('/alerts', {origin: idOf(from), dest: idOf(to), date, ...rest}),
+  );
   return student;
 }
 
@@ -29,8 +31,22 @@ it('counts the students near a campus by destination and day, and names nobody',
 
   const origin = world.place('Cornell');
   expect(await demand(driver, {origin: origin.id})).toEqual([
-    {origin, dest: world.place('New York City'), date: '2027-02-05', lastDate: '2027-02-05', students: 2, priceLimitsCents: [3500]},
-    {origin, dest: world.place('Boston'), date: '2027-02-10', lastDate: '2027-02-11', students: 1, priceLimitsCents: []},
+    {
+      origin,
+      dest: world.place('New York City'),
+      date: '2027-02-05',
+      lastDate: '2027-02-05',
+      students: 2,
+      priceLimitsCents: [3500],
+    },
+    {
+      origin,
+      dest: world.place('Boston'),
+      date: '2027-02-10',
+      lastDate: '2027-02-11',
+      students: 1,
+      priceLimitsCents: [],
+    },
   ]);
 });
 
@@ -68,7 +84,12 @@ it('gives, for any ranges, true counts that leave out no student and no busiest 
   fc.assert(
     fc.property(fc.array(range, {minLength: 1}), ranges => {
       const counts = countByDays(
-        ranges.map((days, id) => ({...days, origin: place, dest: place, askers: [[`${id}`, null]]})),
+        ranges.map((days, id) => ({
+          ...days,
+          origin: place,
+          dest: place,
+          askers: [[`${id}`, null]],
+        })),
       );
       const wanting = day => ranges.filter(({date, lastDate}) => date <= day && day <= lastDate);
       for (const {date, lastDate, students} of counts) {

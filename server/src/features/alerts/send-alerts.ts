@@ -69,7 +69,8 @@ function rideFinder(
     [origin, dest].every(place => straightMilesToStops(place, stops) <= CLOSE_MILES);
   return (alert: Alert) => {
     const key = `${alert.originId} ${alert.destId}`;
-    if (!legs.has(key)) legs.set(key, isInReach(alert) ? legFor(geography, stops, alert) : undefined);
+    if (!legs.has(key))
+      legs.set(key, isInReach(alert) ? legFor(geography, stops, alert) : undefined);
     const leg = legs.get(key);
     return leg && rideFor(trip, leg, {...alert, ...alert.filters}, alert);
   };
@@ -91,7 +92,8 @@ async function tellAlong(services: Services, trip: Announced): Promise<void> {
     .executeTakeFirstOrThrow();
   const card = {driverSchoolId: driver.schoolId, driverRating: shownRating(driver.driverRatingAvg)};
   const listedNow = rideFinder(services, trip.stops, {...card, ...termsOf(trip)});
-  const listedBefore = trip.before && rideFinder(services, trip.stopsBefore, {...card, ...trip.before});
+  const listedBefore =
+    trip.before && rideFinder(services, trip.stopsBefore, {...card, ...trip.before});
 
   // One ride for each student: the match, where one alert finds it a match and another only close.
   const news = new Map<string, News>();

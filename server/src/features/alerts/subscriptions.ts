@@ -1,4 +1,4 @@
-import {dayIn} from '@carpool/core';
+import {dayIn, shownRating} from '@carpool/core';
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import type {Db} from '../../platform/db/database';
@@ -6,7 +6,8 @@ import type {TripTerms} from '../../platform/db/tables/alerts';
 import {writeTogether} from '../../platform/db/write-together';
 import {AT_ONCE, scheduleWrite} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
-import {accountDeleted} from '../members';
+import {accountDeleted, blockLifted} from '../members';
+import {driverRated} from '../ratings';
 import {
   bookingChanged,
   seatsFreed,
@@ -19,7 +20,7 @@ import {
 import {legFor} from '../search';
 import {withPlaces} from './locations';
 
-export const termsOf = (trip: Pick<TripRow, keyof TripTerms>): TripTerms => ({
+export const termsOf = (trip: TripRow): TripTerms => ({
   routeId: trip.routeId,
   departAt: trip.departAt.getTime(),
   priceCents: trip.priceCents,
@@ -38,6 +39,14 @@ function announce(trx: Db, tripId: string, before?: TripTerms, onlyUserId?: stri
     scheduleWrite(trx, 'announce-trip', id, AT_ONCE),
   ]);
 }
+
+const openTripsOf = (trx: Db, driverId: string) =>
+  trx
+    .selectFrom('trips')
+    .selectAll()
+    .where('driverId', '=', driverId)
+    .where('status', '=', 'open')
+    .execute();
 
 /** She has her ride, so the alerts that it answers are done. */
 async function endAnswered({geography}: Services, trx: Db, booking: LockedBooking) {
@@ -66,6 +75,17 @@ export const subscriptions = [
   seatsFreed.subscribe((_, trx, {trip}) =>
     announce(trx, trip.id, {...termsOf(trip), seatsFree: trip.seatsFree - 1}),
   ),
+  driverRated.subscribe(async (_, trx, {driverId, averageBefore}) => {
+    for (const trip of await openTripsOf(trx, driverId)) {
+      await announce(trx, trip.id, {...termsOf(trip), driverRating: shownRating(averageBefore)});
+    }
+  }),
+  blockLifted.subscribe(async (_, trx, {blockerId, blockedId}) => {
+    for (const {id} of await openTripsOf(trx, blockerId))
+      await announce(trx, id, undefined, blockedId);
+    for (const {id} of await openTripsOf(trx, blockedId))
+      await announce(trx, id, undefined, blockerId);
+  }),
   bookingChanged.subscribe(async (services, trx, {action, booking}) => {
     if (action === 'confirm') await endAnswered(services, trx, booking);
   }),

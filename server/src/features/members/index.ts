@@ -7,6 +7,7 @@ export {startSession, viewerFinder} from './accounts/sessions';
 export {reinstateUser, suspendAccount} from './accounts/suspension';
 export {blocks} from './blocks';
 export {blockedBetween, isUnavailableTo, unavailableTo} from './blocks/availability';
+export {blockLifted} from './blocks/blocks';
 export {profiles} from './profiles';
 export {loadDriverCard, loadPersonCards} from './profiles/person-cards';
 export {loadMe, selectPeople} from './profiles/person';

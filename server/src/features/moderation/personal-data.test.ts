@@ -14,6 +14,7 @@ const {leave, tablesHolding} = deletionCalls(world);
 const KEPT = {
   users: 'the anonymous row that the rest refer to',
   user_changes: "tells each process's search index of the deletion",
+  trip_announcements: 'each goes as soon as it has been matched against alerts',
   former_addresses: 'knows the address if it rejoins',
   trips: 'the ledger',
   bookings: 'the ledger',

@@ -8,6 +8,8 @@ import {countRides} from './ride-counts';
 export {hideRating} from './hide-rating';
 export {rateBooking};
 
+export {driverRated} from './rate-booking';
+
 export const ratings: Feature = {
   routes(app, services) {
     app.post(

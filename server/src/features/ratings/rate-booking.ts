@@ -1,9 +1,12 @@
 import {firstName, isDroppedOff, isRatingOpen, type NewRating, type Rating} from '@carpool/core';
+import {defineEvent} from '../../platform/events';
 import {conflict} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
 import {currentAccountId, selectPeople} from '../members';
 import {notify} from '../notices';
 import {loadBooking} from '../rides';
+
+export const driverRated = defineEvent<{driverId: string; averageBefore: number | null}>();
 
 /** Names nobody, since the review is withheld from its subject. */
 const WITHHELD = {
@@ -41,6 +44,11 @@ export async function rateBooking(
       .returning(['id', 'bookingId', 'stars', 'comment'])
       .executeTakeFirst();
     if (!rating) throw conflict('already_rated', "You've already rated this ride");
+
+    if (role === 'driver') {
+      const averageBefore = booking.driver.driverRatingAvg;
+      await driverRated.emit(services, trx, {driverId: rateeId, averageBefore});
+    }
 
     const both = await trx
       .selectFrom('ratings')

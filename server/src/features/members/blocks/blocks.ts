@@ -1,4 +1,6 @@
 import type {Db} from '../../../platform/db/database';
+import type {Services} from '../../../platform/services';
+import {defineEvent} from '../../../platform/events';
 import {conflict} from '../../../platform/http/errors';
 import {selectPeople} from '../profiles/person';
 import {currentAccountId} from '../accounts/former-addresses';
@@ -33,11 +35,16 @@ export async function block(db: Db, blockerId: string, userId: string, now: Date
     .execute();
 }
 
-export async function unblock(db: Db, blockerId: string, userId: string) {
-  const blockedId = await currentAccountId(db, userId);
-  await db
-    .deleteFrom('blocks')
-    .where('blockerId', '=', blockerId)
-    .where('blockedId', '=', blockedId)
-    .execute();
-}
+export const blockLifted = defineEvent<{blockerId: string; blockedId: string}>();
+
+export const unblock = (services: Services, blockerId: string, userId: string) =>
+  services.db.transaction().execute(async trx => {
+    const blockedId = await currentAccountId(trx, userId);
+    const lifted = await trx
+      .deleteFrom('blocks')
+      .where('blockerId', '=', blockerId)
+      .where('blockedId', '=', blockedId)
+      .returning(['blockerId', 'blockedId'])
+      .executeTakeFirst();
+    if (lifted) await blockLifted.emit(services, trx, lifted);
+  });

@@ -4,7 +4,8 @@ import {block, listBlocked, unblock} from './blocks';
 import {forgetBlocks, moveBlocks} from './subscriptions';
 
 export const blocks: Feature = {
-  routes(app, {db, clock}) {
+  routes(app, services) {
+    const {db, clock} = services;
     const onePerson = {params: blockParamsSchema, response: {200: emptySchema}};
 
     app.get(
@@ -26,7 +27,7 @@ export const blocks: Feature = {
       '/blocks/:id',
       {schema: {summary: 'Unblock a student', ...onePerson}},
       async ({viewer, params}) => {
-        await unblock(db, viewer.id, params.id);
+        await unblock(services, viewer.id, params.id);
         return {};
       },
     );

@@ -10,6 +10,8 @@ export interface TripTerms {
   partWayFares: boolean;
   seatsFree: number;
   luggage: Luggage | null;
+  /** Given only where it is what changed. */
+  driverRating?: number;
 }
 
 export interface AlertTables {
