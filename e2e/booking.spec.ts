@@ -63,6 +63,8 @@ test('a rider sees the terms, pays with a double tap and gets one booking', asyn
     {
       seat: 2,
       cardToken: 'tok_ok',
+      departAt: trip.departAt,
+      pickupAt: trip.departAt,
       fareCents: 4000,
       pickupId: trip.origin.id,
       dropoffId: trip.dest.id,
@@ -79,7 +81,7 @@ test('a pickup on the way, within 48 hours, gets its own words', async ({open, w
   const {place} = scene.trip.stops[2]!;
   const query = new URLSearchParams({pickupId: place.id});
   const page = await open(scene.rider, `${scene.checkout}?${query}`);
-  await expect(shown(page, 'Cancel before departure and get $14.00 back')).toBeVisible();
+  await expect(shown(page, /Cancel before \w+ .* and get \$14.00 back/)).toBeVisible();
   await fillTestCard(page);
   await button(page, 'Pay $19.99').click();
   await expectBooked(page);

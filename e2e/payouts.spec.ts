@@ -28,6 +28,9 @@ test('a failed payout is sent again once the bank is changed', async ({open, wor
   await expectAccessible(page);
   await expect(shown(page, '$36.00 more is waiting for a working bank')).toBeVisible();
   await button(page, 'Change bank').click();
+  await page.getByRole('radio', {name: 'Closed test account'}).click();
+  await button(page, 'Connect bank').click();
+  await expect(shown(page, 'That bank refused your payout too')).toBeVisible();
   await page.getByRole('radio', {name: 'Test Bank'}).click();
   await expectAccessible(page);
   await button(page, 'Connect bank').click();

@@ -35,6 +35,8 @@ export function testGatewayContract(name: string, setUp: () => GatewayUnderTest)
       const others = ['4242424242424242', '4242 4242 4242 4242', terms.cardRef, ''];
       expect(others.map(gateway.isCardToken)).not.toContain(true);
       expect(await gateway.connectBank('000123456789')).toBeUndefined();
+      const account = (await gateway.connectBank(setUp().banks.good)) ?? '';
+      expect(await gateway.bankName(account)).toMatch(/\w/);
     });
 
     test('a key gives one outcome, however often it is sent or looked up', async () => {

@@ -48,6 +48,10 @@ export const bookingsApi = api.injectEndpoints({
       query: tripId => `/trips/${tripId}/bookings`,
       providesTags: ['Booking'],
     }),
+    getHeldSeats: build.query<Bookings, string>({
+      query: riderId => `/me/riders/${riderId}/bookings`,
+      providesTags: ['Booking'],
+    }),
     getRatingsOwed: build.query<Bookings, void>({
       query: () => '/me/ratings-owed',
       providesTags: ['Booking'],
@@ -65,6 +69,10 @@ export const bookingsApi = api.injectEndpoints({
     cancelBooking: build.mutation<Booking, {id: string; refundCents: number}>({
       query: ({id, ...body}) => ({url: `${bookingPath(id)}/cancel`, method: 'POST', body}),
       onQueryStarted: keepAnswer,
+      invalidatesTags: CHANGED_BY_MONEY,
+    }),
+    removeRider: build.mutation<Booking, string>({
+      query: id => ({url: `${bookingPath(id)}/remove`, method: 'POST'}),
       invalidatesTags: CHANGED_BY_MONEY,
     }),
     changeCard: build.mutation<Booking, {id: string; cardToken: string}>({
@@ -88,7 +96,9 @@ export const {
   useGetMyBookingsInfiniteQuery: useMyBookingsInfiniteQuery,
   useGetTripBookingsQuery: useTripBookingsQuery,
   useGetRatingsOwedQuery: useRatingsOwedQuery,
+  useGetHeldSeatsQuery: useHeldSeatsQuery,
   useBookSeatMutation,
+  useRemoveRiderMutation,
   useCancelBookingMutation,
   useChangeCardMutation,
   useEnterCodeMutation,

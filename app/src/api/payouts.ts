@@ -1,4 +1,4 @@
-import type {Me, Payouts} from '@carpool/core';
+import type {ConnectedBank, Payouts} from '@carpool/core';
 import {api} from './api';
 
 const payoutsApi = api.injectEndpoints({
@@ -11,7 +11,7 @@ const payoutsApi = api.injectEndpoints({
       query: ({pageParam}) => ({url: '/payouts', params: {cursor: pageParam}}),
       providesTags: ['Payouts'],
     }),
-    connectBank: build.mutation<Me, {bankToken: string}>({
+    connectBank: build.mutation<ConnectedBank, {bankToken: string}>({
       query: body => ({url: '/me/payout-account', method: 'PUT', body}),
       invalidatesTags: ['Me', 'Payouts'],
     }),

@@ -20,6 +20,8 @@ export interface TripDraft {
   stopsOnTheWay: boolean;
   skippedStopIds: string[];
   departure: Departure;
+  /** For a return: the day on which the outbound trip arrives. */
+  earliestDay: string | null;
   /** Null stands for the newest car. */
   carId: string | null;
   blockedSeats: number[];
@@ -38,6 +40,7 @@ const blank: TripDraft = {
   stopsOnTheWay: true,
   skippedStopIds: [],
   departure: {day: '', time: '09:00', occurrence: null},
+  earliestDay: null,
   carId: null,
   blockedSeats: [],
   price: null,

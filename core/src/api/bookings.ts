@@ -10,7 +10,12 @@ export const cardChangeSchema = z.object({cardToken: typedLine(200, 'Enter a car
 
 export const newBookingSchema = cardChangeSchema.extend({
   seat: seatNoSchema,
-  fareCents: z.int('Give the fare shown, in whole cents').optional(),
+  fareCents: z
+    .int('Give the fare shown, in whole cents')
+    .optional()
+    .describe('As shown. A lower fare is taken, and a higher one refused'),
+  departAt: instantSchema.optional().describe("The trip's, as shown"),
+  pickupAt: instantSchema.optional().describe('As shown, since a new road moves it too'),
   pickupId: placeIdSchema.optional(),
   dropoffId: placeIdSchema.optional(),
 });
@@ -38,6 +43,9 @@ export const bookingStatusSchema = z.enum([
 ]);
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
+/** `declined` is tried again daily for about a week, and the rider can give another card. */
+const chargeStateSchema = z.enum(['pending', 'declined', 'paid', 'returning']);
+
 export const bookingSchema = z.object({
   id: z.string(),
   tripId: z.string(),
@@ -58,6 +66,17 @@ export const bookingSchema = z.object({
   boardedAt: instantSchema.nullable(),
   cancelRefundCents: z.int().nullable().describe("The rider's refund now; null if too late"),
   needsCardBy: instantSchema.nullable().describe('Set when renewing the hold was declined'),
+  checkingCard: z.boolean().describe('A replacement card awaits its answer'),
+  holdLapsesAt: instantSchema
+    .nullable()
+    .describe('Set if the hold lapses early, to be renewed 72 hours before departure'),
+  chargeState: chargeStateSchema
+    .nullable()
+    .describe('Null while nothing is to be charged or returned'),
+  endReason: z
+    .enum(['removed', 'refunded'])
+    .nullable()
+    .describe('Set if the driver removed this rider, or the operator ended the booking'),
   codeLockedUntil: instantSchema.nullable(),
   canRate: z.boolean(),
   myStars: z.int().nullable(),

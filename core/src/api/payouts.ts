@@ -1,23 +1,37 @@
 import * as z from 'zod';
 import {instantSchema, typedLine} from './common';
+import {meSchema} from './me';
 
 export const payoutAccountSchema = z.object({bankToken: typedLine(200, 'Enter a bank account')});
 
-export const payoutSchema = z.object({
-  id: z.string(),
+const bankStatusSchema = z.enum(['missing', 'connected', 'failing']);
+
+/** `failing` if the new account has already refused what was owed. */
+export const connectedBankSchema = meSchema.extend({bank: bankStatusSchema});
+export type ConnectedBank = z.infer<typeof connectedBankSchema>;
+
+const earningSchema = z.object({
   bookingId: z.string(),
   amountCents: z.int(),
-  status: z.enum(['scheduled', 'paid', 'failed']),
   reason: z.enum(['ride', 'late_cancellation']),
+  riderName: z.string(),
   originName: z.string(),
   destName: z.string(),
+});
+export type Earning = z.infer<typeof earningSchema>;
+
+export const payoutSchema = earningSchema.extend({
+  id: z.string(),
+  status: z.enum(['scheduled', 'paid', 'failed']),
   createdAt: instantSchema,
 });
 export type Payout = z.infer<typeof payoutSchema>;
 
 export const payoutsSchema = z.object({
   payouts: z.array(payoutSchema),
-  bank: z.enum(['missing', 'connected', 'failing']),
+  upcoming: z.array(earningSchema).describe('Charged, and paid out once its trip is complete'),
+  bank: bankStatusSchema,
+  bankName: z.string().nullable(),
   paidCents: z.int(),
   owedCents: z.int().describe('Earned and not yet paid out'),
   nextCursor: z.string().nullable(),

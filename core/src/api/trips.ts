@@ -86,6 +86,8 @@ export const tripSchema = tripSummarySchema.extend({
   goodPrice: z.boolean(),
   carId: z.string().optional().describe('For the driver alone'),
   myBookingId: z.string().nullable(),
+  wasRemoved: z.boolean().describe("The driver removed the viewer, who can't book it again"),
+  timeFixed: z.boolean().describe('Someone is booked, paid a late fee or was removed'),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

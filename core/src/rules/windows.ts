@@ -6,6 +6,7 @@ export const DAY = 24 * HOUR;
 export const MIN_POSTING_LEAD = HOUR;
 export const MAX_POSTING_LEAD = 365 * DAY;
 export const PAYMENT_WINDOW = 10 * MINUTE;
+export const HOLD_LIFE = 7 * DAY;
 export const FREE_CANCELLATION_HOURS = 48;
 export const MAX_WRONG_CODES = 5;
 export const RATING_WINDOW = 14 * DAY;
@@ -24,6 +25,12 @@ export const tripWindows = (departAt: Date) => ({
   chatClosesAt: shift(departAt, 7 * DAY),
   ratingClosesAt: shift(departAt, RATING_WINDOW),
 });
+
+/** When a card held now would be held again, if this hold would lapse before code entry closes. */
+export function holdRenewalOf(departAt: Date, now: Date): Date | undefined {
+  const {holdRenewsAt, codeClosesAt} = tripWindows(departAt);
+  return shift(now, HOLD_LIFE) < codeClosesAt ? holdRenewsAt : undefined;
+}
 
 /** Exactly 48 hours before departure is already late. */
 export const isFreeCancellation = (departAt: Date, now: Date) =>

@@ -4,7 +4,7 @@ import {PUBLIC} from '../platform/http/authentication';
 import type {Feature} from '../platform/http/feature';
 
 export const health: Feature = {
-  routes(app, {db, settings}) {
+  routes(app, {db, settings, gateway}) {
     app.get(
       '/health',
       {
@@ -17,7 +17,12 @@ export const health: Feature = {
       async () => {
         await sql`select 1`.execute(db);
         const {mode, supportEmail} = settings;
-        return {status: 'ok' as const, testPayments: true, demo: mode === 'demo', supportEmail};
+        return {
+          status: 'ok' as const,
+          testPayments: gateway.isTest,
+          demo: mode === 'demo',
+          supportEmail,
+        };
       },
     );
   },

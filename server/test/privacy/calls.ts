@@ -97,6 +97,7 @@ export const CALLS: Record<string, Calls> = {
   'GET /me/trips': eachPeriod,
 
   'GET /trips/{id}/bookings': eachTrip(),
+  'GET /me/riders/{id}/bookings': eachPerson,
   'GET /bookings/{id}': eachBooking(),
   'GET /me/bookings': eachPeriod,
   'PUT /bookings/{id}/card': eachBooking({cardToken: 'tok_ok'}),
@@ -118,6 +119,12 @@ export const CALLS: Record<string, Calls> = {
     [2, 4].map(seat => ({id: trip.id, body: {seat, cardToken: 'tok_ok'}})),
   'POST /bookings/{id}/code': ({booking: {id, pickupCode}}) =>
     [pickupCode === '000000' ? '111111' : '000000', pickupCode].map(code => ({id, body: {code}})),
+  'POST /bookings/{id}/remove': async ({world, people, trip, booking}, {id}) => [
+    {id: booking.id},
+    ...(id === people.driver.id
+      ? [{id: (await world.book(await world.student(), trip, {seat: 5})).id}]
+      : []),
+  ],
   'POST /bookings/{id}/cancel': eachBooking(),
   'POST /trips/{id}/complete': eachTrip(),
   'POST /trips/{id}/cancel': eachTrip(),

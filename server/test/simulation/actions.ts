@@ -1,12 +1,14 @@
-import {HOUR, MAX_PRICE_CENTS, MIN_PRICE_CENTS} from '@carpool/core';
+import {HOUR, MAX_PRICE_CENTS, MIN_PRICE_CENTS, shift} from '@carpool/core';
 import {enterCode} from '../../src/features/rides/bookings/enter-code';
 import {bookSeat} from '../../src/features/rides/bookings/book';
-import {cancelBooking} from '../../src/features/rides/bookings/cancel';
+import {cancelBooking, removeRider} from '../../src/features/rides/bookings/cancel';
 import {changeCard} from '../../src/features/rides/bookings/payment-card';
 import {refundBooking} from '../../src/features/rides/bookings/operator-refund';
 import {cancelTrip, completeTrip} from '../../src/features/rides/trips/end-trip';
 import {withdrawFromRides} from '../../src/features/rides/bookings/withdraw';
 import {setPayoutAccount} from '../../src/features/rides/payouts/account';
+import {changeTrip} from '../../src/features/rides/trips/change-trip';
+import {conflict} from '../../src/platform/http/errors';
 import type {Services} from '../../src/platform/services';
 import type {Dice} from './dice';
 
@@ -71,6 +73,38 @@ async function giveCode(turn: Turn) {
   await enterCode(services, id, ride.driverId, code);
 }
 
+/** Any rider, on any trip, whose charge waits for another card. */
+async function payDeclined(turn: Turn) {
+  const {services, dice} = turn;
+  const owing = await services.db
+    .selectFrom('bookings')
+    .select(['id', 'riderId'])
+    .where('paymentFailures', '>', 0)
+    .where('paymentIntentId', 'is', null)
+    .where('driverShareCents', '>', 0)
+    .orderBy('createdAt', 'desc')
+    .orderBy('fareCents')
+    .orderBy('seatNo')
+    .executeTakeFirst();
+  if (!owing) throw conflict('nobody_owes', 'Nobody owes');
+  await changeCard(services, owing.id, owing.riderId, dice.pick(CARDS));
+}
+
+async function editTrip({services, dice, ride}: Turn) {
+  const departAt = shift(ride.departAt, dice.between(-12, 12) * HOUR);
+  const changes = dice.pick([
+    {departAt: departAt.toISOString()},
+    {priceCents: somePrice(dice)},
+    {blockedSeats: [dice.between(2, 5)]},
+  ]);
+  try {
+    await changeTrip(services, ride.driverId, ride.id, changes);
+  } finally {
+    const stored = services.db.selectFrom('trips').select('departAt').where('id', '=', ride.id);
+    Object.assign(ride, await stored.executeTakeFirstOrThrow());
+  }
+}
+
 type Action = (turn: Turn) => Promise<unknown>;
 
 /** Each action with its weights before and after code entry opens. Most can also be mistimed. */
@@ -85,6 +119,9 @@ export const ACTIONS: Record<string, [before: number, after: number, act: Action
       changeCard(services, id, riderId, dice.pick(CARDS)),
     ),
   ],
+  remove: [6, 4, onBooking(({services, ride}, {id}) => removeRider(services, id, ride.driverId))],
+  payDeclined: [0, 10, payDeclined],
+  changeTrip: [8, 1, editTrip],
   refund: [2, 12, onBooking(({services}, {id}) => refundBooking(services, id))],
   cancelTrip: [2, 6, ({services, ride}) => cancelTrip(services, ride.id, ride.driverId)],
   complete: [2, 20, ({services, ride}) => completeTrip(services, ride.id, ride.driverId)],

@@ -8,15 +8,17 @@ export const booking = {
   policy: {
     free: 'Cancel free until {{deadline}}, then get {{refund}} back',
     freeDetail: 'Cancelling in the last 48 hours costs {{fee}}, most of which goes to your driver.',
-    late: 'Cancel before departure and get {{refund}} back',
+    late: 'Cancel before {{departure}} and get {{refund}} back',
     lateDetail:
       'This trip leaves within 48 hours, so cancelling costs {{fee}}. Most of that goes to your driver.',
+    partWay: 'Cancelling ends {{departure}}, when the car leaves {{origin}}.',
     driverCancels: 'If the driver cancels, you get everything back.',
   },
   checkout: {
     title: 'Checkout',
     fare: 'Seat price',
     heldToday: 'Held today',
+    seatHeldToday: 'Seat {{seatNo}}, held today',
     changeSeat: 'Change seat',
     noSeat: 'No seat chosen',
     fees: 'Booking fee',
@@ -25,17 +27,27 @@ export const booking = {
     heldTitle: 'Held now, charged when you board',
     heldDetail:
       'The fare is only held on your card. You pay when your driver enters your pickup code, and nothing if they never do.',
+    heldAgain: 'A hold lasts about a week, so we hold it again on {{renewal}}.',
     toPayment: 'Continue to payment',
     pay: 'Pay {{amount}}',
-    summary: 'Seat {{seatNo}} with {{name}}. {{amount}} is held until your code is entered.',
+    summary:
+      'Seat {{seatNo}} with {{name}}. {{amount}} is held now, and charged when your code is entered.',
     cancelling: 'Change of plans? {{terms}}.',
     priceChanged: 'The price changed',
     priceChangedDetail: "This seat was {{was}} and is now {{now}}. You haven't been charged.",
     acceptPrice: 'Accept {{amount}}',
+    priceDropped: 'The price dropped from {{was}} to {{now}}.',
+    timeChanged: 'The time changed',
+    timeChangedDetail: "Your pickup was {{was}} and is now {{now}}. You haven't been charged.",
+    acceptTime: 'Accept the new time',
     chooseSeat: 'Choose a seat',
     chooseAnother: 'Choose another seat',
     seatTaken: 'Seat just taken',
     seatTakenDetail: "Someone else booked it first. You haven't been charged.",
+    seatLost: 'Seat just taken',
+    seatLostDetail: "Choose another. You haven't been charged.",
+    seatBlocked: "That seat isn't available",
+    seatBlockedDetail: "The driver isn't offering it. You haven't been charged.",
     seatGone: "That seat isn't available",
     seatGoneDetail: 'Choose one of the free seats.',
     checking: 'Checking your payment',
@@ -45,6 +57,10 @@ export const booking = {
     viewTrip: 'Open your trip',
     closed: {
       booked: {title: 'You have a seat on this trip', message: 'Each rider books one seat.'},
+      removed: {
+        title: 'The driver removed you from this trip',
+        message: "You can't book it again.",
+      },
       own: {title: 'This is your trip', message: "You can't book a seat in your own car."},
       cancelled: {title: 'This trip was cancelled', message: "You haven't been charged."},
       departed: {title: 'This trip has left', message: "You haven't been charged."},
@@ -57,6 +73,8 @@ export const booking = {
     expiry: 'Expiry',
     expiryShape: 'MM/YY',
     cvc: 'CVC',
+    expiresEarly:
+      'This card expires before {{renewal}}, when we hold the fare again. Use another, or we will ask you for one then.',
     fill: 'Use test card',
     others: 'Other test cards',
     tests: {
@@ -85,6 +103,8 @@ export const booking = {
     cancelled_driver: 'Driver cancelled',
     no_show: 'No-show',
     expired: 'Expired',
+    removed: 'Removed',
+    refunded: 'Refunded',
   },
   detail: {
     title: 'Your booking',
@@ -97,10 +117,20 @@ export const booking = {
       cancelled_driver: 'Your driver cancelled',
       no_show: 'No code was entered',
       expired: 'This booking expired',
+      removed: 'Your driver removed you',
+      refunded: 'Support refunded this booking',
     },
     meaning: {
       pending_payment: 'Your seat is saved while we hear from your bank. This updates by itself.',
       held: '{{fare}} is held on your card until your code is entered.',
+      heldForNow:
+        '{{fare}} is held on your card. A hold lasts about a week, so we hold it again on {{renewal}}.',
+      lapsed:
+        'Nothing is held right now, since a hold lasts about a week. We hold {{fare}} again on {{renewal}}.',
+      renewing: 'We are renewing the hold of {{fare}} on your card.',
+      pending: 'The charge of {{paid}} is pending. This updates by itself.',
+      declined: 'Your card was declined, so {{paid}} is still to pay.',
+      returning: 'The full {{fare}} is on its way back to your card.',
       boarded: '{{name}} entered your code, and you paid {{paid}}.',
       completed: 'You rode with {{name}} and paid {{paid}}.',
       cancelled_rider: '{{refund}} of {{fare}} went back to your card.',
@@ -119,16 +149,27 @@ export const booking = {
     notCharged: 'Not charged',
     totalHeld: 'Held on your card',
     totalPending: 'To be held',
+    totalCharging: 'Pending',
+    totalOwed: 'Still to pay',
     totalPaid: 'You paid',
     totalLate: 'Late cancellation fee',
   },
   newCard: {
     title: 'Your card needs replacing',
-    message:
-      "We couldn't renew the hold on it. Give another card by {{deadline}} to keep your seat, or the booking ends at no cost.",
     action: 'Give another card',
-    confirm: 'Hold {{amount}} on this card',
-    done: 'Your seat is safe',
+    checking: 'Checking your new card',
+    hold: {
+      message:
+        "We couldn't renew the hold on it. Give another card by {{deadline}} to keep your seat, or the booking ends at no cost.",
+      confirm: 'Hold {{amount}} on this card',
+      done: 'Your seat is safe',
+    },
+    charge: {
+      message:
+        "We couldn't charge {{amount}} to it. Give another card, so that your driver is paid.",
+      confirm: 'Pay {{amount}}',
+      done: 'Your new card was accepted',
+    },
   },
   cancel: {
     action: 'Cancel booking',
@@ -153,10 +194,11 @@ export const booking = {
     none: 'No riders yet',
     noneDetail: "We'll tell you as soon as someone books.",
     nobodyRode: 'Nobody rode on this trip',
-    refunded: 'Refunded',
     money: {
-      held: '{{fare}} is held. You get {{share}} when you enter their code.',
+      held: 'Booked at {{fare}}. You get {{share}} when you enter their code.',
       credited: '{{share}} credited to you, after a {{fee}} fee',
+      pending: '{{share}} is pending, until their payment goes through',
+      declined: '{{share}} is pending. Their card was declined, and we have asked for another.',
       lateFee: 'Cancelled late, so {{share}} goes to you',
       none: 'Nothing was charged',
       refunded: 'This fare was refunded. Anything already paid out to you stays yours.',
@@ -171,6 +213,15 @@ export const booking = {
     lockedDetail:
       'After {{tries}} wrong codes it locks for {{minutes}} minutes. Try again at {{time}}.',
     boarded: '{{name}} is on board',
+    remove: {
+      action: 'Remove {{name}}',
+      title: 'Remove {{name}} from this trip?',
+      message:
+        "{{name}} gets the whole {{fare}} back, is told, and can't book this trip again. The seat is free for others, and your time stays fixed.",
+      confirm: 'Yes, remove',
+      keep: 'Keep',
+      done: '{{name}} was removed and refunded',
+    },
     complete: {
       action: 'Mark complete',
       notYet: 'You can mark the trip complete once it has left.',

@@ -72,6 +72,7 @@ export const drive = {
     afterChange: 'After the clocks change',
   },
   car: {
+    replaced: 'You removed the car from that trip, so this one uses your {{car}}.',
     label: 'Car',
     name: '{{color}} {{model}}',
     size: '{{count}} seats, counting yours',
@@ -180,6 +181,7 @@ export const drive = {
     fuelBasis: '{{miles}} at {{mpg}} mpg and {{gallon}} a gallon, without tolls.',
   },
   note: {
+    cleared: 'Your pickup note was for the old start, so it was cleared',
     label: 'Pickup note',
     optional: 'Pickup note (optional)',
     example: 'Outside the main library, by the bus stop.',

@@ -3,7 +3,13 @@ export const safety = {
     button: 'Block {{name}}',
     title: 'Block {{name}}?',
     message:
-      "You won't find or book each other's rides, and your chats close. We won't tell them. A seat that is already booked stays booked until you cancel it.",
+      "You won't find or book each other's rides, and your chats close. We won't tell them. A seat that you booked in their car stays booked until you cancel it.",
+    riderMessage:
+      "You won't find or book each other's rides, and your chats close. We won't tell them about the block.",
+    remove_one: 'Remove {{name}} from your trip',
+    remove_other: 'Remove {{name}} from {{count}} of your trips',
+    removeDetail: '{{name}} is refunded in full and told.',
+    removed: '{{name}} is blocked, and was removed and refunded',
     confirm: 'Block',
     done: '{{name}} is blocked',
   },

@@ -14,6 +14,12 @@ export const trips = {
   free_one: '{{count}} seat free',
   free_other: '{{count}} seats free',
   needsCard: 'Needs another card',
+  cost: {
+    none: 'No charge',
+    fee: '{{amount}} fee',
+    pending: '{{amount}} pending',
+    declined: '{{amount}} unpaid',
+  },
   empty: {
     bookings: {
       upcoming: 'Nothing booked yet',

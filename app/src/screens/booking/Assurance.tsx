@@ -3,7 +3,7 @@ import {
   isFreeCancellation,
   lateCancellationSplit,
   tripWindows,
-  type TripSummary,
+  type Booking,
 } from '@carpool/core';
 import {IconDisc, Row, Titled, type IconName} from '../../components';
 import {useServerNow} from '../../hooks/useServerNow';
@@ -27,22 +27,30 @@ export function Assurance({icon, title, detail}: Props) {
   );
 }
 
+type Ride = Pick<Booking, 'trip' | 'pickup' | 'fareCents'>;
+
 /** The cancellation rule, in this fare's dollars and this trip's deadline. */
-export function useCancellationTerms(trip: TripSummary, fareCents: number) {
+export function useCancellationTerms({trip, pickup, fareCents}: Ride) {
   const departAt = new Date(trip.departAt);
   const stage = isFreeCancellation(departAt, useServerNow()) ? 'free' : 'late';
   const {refundCents} = lateCancellationSplit(fareCents);
   const terms = {
     deadline: formatDeadline(tripWindows(departAt).freeCancellationEndsAt, trip),
+    departure: formatDeadline(departAt, trip),
+    origin: trip.origin.name,
     refund: formatMoney(refundCents),
     fee: formatMoney(fareCents - refundCents),
   };
   return {
     title: t(`booking.policy.${stage}`, terms),
-    detail: `${t(`booking.policy.${stage}Detail`, terms)} ${t('booking.policy.driverCancels')}`,
+    detail: [
+      t(`booking.policy.${stage}Detail`, terms),
+      ...(pickup.place.id === trip.origin.id ? [] : [t('booking.policy.partWay', terms)]),
+      t('booking.policy.driverCancels'),
+    ].join(' '),
   };
 }
 
-export function CancellationPolicy({trip, fareCents}: {trip: TripSummary; fareCents: number}) {
-  return <Assurance icon="calendar-remove-outline" {...useCancellationTerms(trip, fareCents)} />;
+export function CancellationPolicy(ride: Ride) {
+  return <Assurance icon="calendar-remove-outline" {...useCancellationTerms(ride)} />;
 }

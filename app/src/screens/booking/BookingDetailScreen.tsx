@@ -12,6 +12,7 @@ import {CancelBooking} from './detail/CancelBooking';
 import {ReplaceCard} from './detail/ReplaceCard';
 import {StatusCard} from './detail/StatusCard';
 import {useLiveBooking} from './detail/useLiveBooking';
+import {needsCard} from './money';
 import {RatingPrompt} from './RatingPrompt';
 import {RideCard} from './RideCard';
 
@@ -49,7 +50,7 @@ export function BookingDetailScreen({route, navigation}: ScreenProps<'BookingDet
 
 function Details({booking, now}: {booking: Booking; now: Date}) {
   const navigation = useAppNavigation();
-  const {trip, status, pickup, dropoff, seatNo, needsCardBy, cancelRefundCents} = booking;
+  const {trip, status, pickup, dropoff, seatNo, cancelRefundCents} = booking;
   const held = status === 'held';
   const departed = now >= new Date(trip.departAt);
   const openTrip = () =>
@@ -61,8 +62,8 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
 
   return (
     <>
-      {held && needsCardBy && <ReplaceCard booking={booking} by={needsCardBy} />}
-      <StatusCard booking={booking} />
+      {needsCard(booking) && <ReplaceCard booking={booking} />}
+      <StatusCard booking={booking} now={now} />
       <RatingPrompt booking={booking} />
       {status === 'expired' && trip.status === 'open' && (
         <Button label={t('booking.detail.bookAgain')} onPress={openTrip} />
@@ -81,7 +82,7 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
         }
       />
       <PersonCard variant="full" role="driver" person={booking.driver} car={trip.car} />
-      <BookingReceipt booking={booking} />
+      <BookingReceipt booking={booking} now={now} />
       {held &&
         (departed || cancelRefundCents === null ? (
           <Banner icon="shield-lock-outline" message={t('booking.detail.afterDeparture')} />

@@ -1,17 +1,28 @@
 import {formatMoney, type Trip} from '@carpool/core';
 import {useTripQuery} from '../../api/trips';
-import {Button, Card, QueryState, Receipt, ReceiptRow, Screen} from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  QueryState,
+  Receipt,
+  ReceiptRow,
+  Screen,
+  Stack,
+  Text,
+} from '../../components';
 import {PersonCard} from '../../components/person/PersonCard';
 import {useMe} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
 import {TestModeNotice} from '../../payments/TestModeNotice';
 import {useLargeText} from '../../theme';
-import {Assurance, CancellationPolicy} from './Assurance';
+import {Assurance, CancellationPolicy, useCancellationTerms} from './Assurance';
 import {CheckoutSheet, SeatProblem} from './checkout/CheckoutSheet';
-import {PriceChange} from './checkout/PriceChange';
+import {TermsChange} from './checkout/TermsChange';
 import {Unbookable, whyUnbookable} from './checkout/Unbookable';
 import {useCheckout, type Checkout, type Choice} from './checkout/useCheckout';
+import {formatDeadline} from './deadline';
 import {RideCard} from './RideCard';
 
 export function CheckoutScreen({route: {params}}: ScreenProps<'Checkout'>) {
@@ -27,7 +38,7 @@ export function CheckoutScreen({route: {params}}: ScreenProps<'Checkout'>) {
 
 function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: () => unknown}) {
   const checkout = useCheckout(trip, choice);
-  const {pickup, dropoff, seatNo, fareCents} = checkout;
+  const {pickup, dropoff, seatNo, fareCents, holdRenewsAt} = checkout;
   const fare = formatMoney(fareCents);
   const unbookable = whyUnbookable(trip, useMe().id);
 
@@ -44,6 +55,7 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
       onRefresh={refresh}
       footer={<NextStep checkout={checkout} />}>
       {!checkout.sheet && <SeatProblem checkout={checkout} />}
+      <Banner tone="success" message={checkout.priceDrop} />
       <PersonCard variant="full" role="driver" person={trip.driver} car={trip.car} />
       <RideCard
         {...{trip, pickup, dropoff}}
@@ -70,9 +82,15 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
         <Assurance
           icon="shield-lock-outline"
           title={t('booking.checkout.heldTitle')}
-          detail={t('booking.checkout.heldDetail')}
+          detail={[
+            t('booking.checkout.heldDetail'),
+            holdRenewsAt &&
+              t('booking.checkout.heldAgain', {renewal: formatDeadline(holdRenewsAt, trip)}),
+          ]
+            .filter(Boolean)
+            .join(' ')}
         />
-        <CancellationPolicy trip={trip} fareCents={fareCents} />
+        <CancellationPolicy {...checkout} />
       </Card>
       <TestModeNotice />
       <CheckoutSheet checkout={checkout} />
@@ -81,13 +99,27 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
 }
 
 function NextStep({checkout}: {checkout: Checkout}) {
-  const {seatProblem, priceMoved, sheet, showSheet, fareCents} = checkout;
+  const {seatProblem, changed, sheet, showSheet, seatNo, fareCents} = checkout;
+  const policy = useCancellationTerms(checkout);
   const roomy = !useLargeText();
-  if (priceMoved && !sheet) return <PriceChange checkout={checkout} />;
+  if (changed && !sheet) return <TermsChange checkout={checkout} />;
   return (
     <>
       {roomy && (
-        <ReceiptRow total label={t('booking.checkout.heldToday')} value={formatMoney(fareCents)} />
+        <Stack gap="xxs" testID="checkout-terms">
+          <ReceiptRow
+            total
+            label={
+              seatProblem
+                ? t('booking.checkout.heldToday')
+                : t('booking.checkout.seatHeldToday', {seatNo})
+            }
+            value={formatMoney(fareCents)}
+          />
+          <Text variant="meta" color="muted">
+            {policy.title}
+          </Text>
+        </Stack>
       )}
       <Button
         label={t(seatProblem ? 'booking.checkout.chooseAnother' : 'booking.checkout.toPayment')}

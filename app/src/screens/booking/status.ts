@@ -1,6 +1,9 @@
-import type {BookingStatus} from '@carpool/core';
+import type {Booking, BookingStatus} from '@carpool/core';
 import type {IconName} from '../../components';
 import type {Tone} from '../../theme';
+
+/** The status, unless its words would name the wrong person. */
+export const statusName = ({status, endReason}: Booking) => endReason ?? status;
 
 export const STATUS_LOOKS: Record<BookingStatus, {icon: IconName; tone: Tone}> = {
   pending_payment: {icon: 'timer-sand', tone: 'warning'},

@@ -14,9 +14,11 @@ interface Props {
   value: Departure;
   onChange: (departure: Departure) => void;
   error?: string;
+  /** Today, unless this is later. */
+  earliestDay?: string | null;
 }
 
-export function DepartureFields({origin, value, onChange, error}: Props) {
+export function DepartureFields({origin, value, onChange, error, earliestDay}: Props) {
   const {dark} = useTheme();
   const fontScale = useFontScale();
   const atLeast = (width: number) => ({flexGrow: 1, flexShrink: 1, flexBasis: width * fontScale});
@@ -32,7 +34,7 @@ export function DepartureFields({origin, value, onChange, error}: Props) {
           <DayField
             label={t('drive.when.day')}
             value={value.day}
-            min={today(timeZone)}
+            min={earliestDay && earliestDay > today(timeZone) ? earliestDay : today(timeZone)}
             onChange={day => onChange({...value, day, occurrence: null})}
           />
         </Stack>

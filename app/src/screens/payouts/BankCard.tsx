@@ -10,7 +10,7 @@ const LOOKS = {
   failing: {name: 'bank-remove', tone: 'danger'},
 } as const;
 
-export function BankCard({bank}: Pick<Payouts, 'bank'>) {
+export function BankCard({bank, bankName}: Pick<Payouts, 'bank' | 'bankName'>) {
   const [choosing, setChoosing] = useState(false);
   return (
     <Card dashed={bank === 'missing'}>
@@ -20,7 +20,7 @@ export function BankCard({bank}: Pick<Payouts, 'bank'>) {
           gap="xxs"
           variant="subheading"
           title={t(`payouts.bank.${bank}.title`)}
-          detail={t(`payouts.bank.${bank}.detail`)}
+          detail={t(`payouts.bank.${bank}.detail`, {bankName: bankName ?? ''})}
         />
       </Row>
       <Button

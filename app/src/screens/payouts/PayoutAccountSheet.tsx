@@ -1,4 +1,5 @@
 import {payoutAccountSchema} from '@carpool/core';
+import {useState} from 'react';
 import {useConnectBankMutation} from '../../api/payouts';
 import {
   Banner,
@@ -28,11 +29,16 @@ interface Props {
 export function PayoutAccountSheet({visible, onClose}: Props) {
   const dispatch = useAppDispatch();
   const [connectBank] = useConnectBankMutation();
+  const [refusedBy, setRefusedBy] = useState<string>();
   const form = useForm(payoutAccountSchema, {bankToken: TEST_BANKS[0] as BankToken});
+  const refusal = refusedBy === form.values.bankToken ? t('payouts.sheet.refused') : undefined;
 
   const connect = () =>
     form.submit(async body => {
-      dispatch(userLoaded(await connectBank(body).unwrap()));
+      const {bank, ...me} = await connectBank(body).unwrap();
+      dispatch(userLoaded(me));
+      if (bank === 'failing') return setRefusedBy(body.bankToken);
+      setRefusedBy(undefined);
       onClose();
       showToast(t('payouts.sheet.connected'));
     });
@@ -55,7 +61,7 @@ export function PayoutAccountSheet({visible, onClose}: Props) {
         ))}
       </Stack>
       <TestModeNotice />
-      <Banner tone="danger" message={form.errors.bankToken ?? form.formError?.message} />
+      <Banner tone="danger" message={form.errors.bankToken ?? form.formError?.message ?? refusal} />
       <Button label={t('payouts.sheet.connect')} loading={form.submitting} onPress={connect} />
     </Sheet>
   );

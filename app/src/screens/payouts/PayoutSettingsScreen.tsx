@@ -17,7 +17,7 @@ export function PayoutSettingsScreen({navigation}: ScreenProps<'PayoutSettings'>
   return (
     <Screen title={t('payouts.settings.title')} onRefresh={query.refetch}>
       <QueryState query={query} skeleton={<Skeleton height={138} />}>
-        {({pages: [summary]}) => summary && <BankCard bank={summary.bank} />}
+        {({pages: [summary]}) => summary && <BankCard {...summary} />}
       </QueryState>
       <TestModeNotice />
       <Card>

@@ -33,18 +33,27 @@ export function PayoutsScreen() {
         renderItem={payout => <PayoutRow payout={payout} />}
         header={summary && <Summary {...summary} />}
         empty={
-          <EmptyState
-            icon="cash-multiple"
-            title={t('payouts.empty.title')}
-            message={t('payouts.empty.message')}
-          />
+          !summary?.upcoming.length && (
+            <EmptyState
+              icon="cash-multiple"
+              title={t('payouts.empty.title')}
+              message={t('payouts.empty.message')}
+            />
+          )
         }
       />
     </Screen>
   );
 }
 
-function Summary({paidCents, owedCents, bank, payouts}: Payouts) {
+function describeOwed({owedCents, bank, upcoming}: Payouts) {
+  if (owedCents === 0) return t('payouts.nothingOwed');
+  const why = bank !== 'connected' ? 'stuck' : upcoming.length > 0 ? 'earned' : 'owed';
+  return t(`payouts.${why}`, {amount: formatMoney(owedCents)});
+}
+
+function Summary(summary: Payouts) {
+  const {paidCents, payouts, upcoming} = summary;
   const styles = useStyles();
   const {colors} = useTheme();
   return (
@@ -57,15 +66,19 @@ function Summary({paidCents, owedCents, bank, payouts}: Payouts) {
           {formatMoney(paidCents)}
         </Text>
         <Text weight={600} color="onDark" tabular>
-          {owedCents > 0
-            ? t(bank === 'connected' ? 'payouts.owed' : 'payouts.stuck', {
-                amount: formatMoney(owedCents),
-              })
-            : t('payouts.nothingOwed')}
+          {describeOwed(summary)}
         </Text>
       </Gradient>
       <TestModeNotice />
-      <BankCard bank={bank} />
+      <BankCard {...summary} />
+      {upcoming.length > 0 && (
+        <Text role="heading" variant="heading" style={styles.history}>
+          {t('payouts.upcoming')}
+        </Text>
+      )}
+      {upcoming.map(earning => (
+        <PayoutRow key={earning.bookingId} payout={earning} />
+      ))}
       {payouts.length > 0 && (
         <Text role="heading" variant="heading" style={styles.history}>
           {t('payouts.history')}

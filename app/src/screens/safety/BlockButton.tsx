@@ -1,8 +1,10 @@
 import {firstName, type Person} from '@carpool/core';
 import {useState} from 'react';
 import {toApiError} from '../../api';
+import {useHeldSeatsQuery, useRemoveRiderMutation} from '../../api/bookings';
 import {useBlockedPeopleQuery, useSetBlockedMutation} from '../../api/safety';
-import {Button, ConfirmDialog, showToast} from '../../components';
+import {Button, ConfirmDialog, showToast, ToggleRow} from '../../components';
+import {describeLeg} from '../../components/ride/leg';
 import {t} from '../../i18n';
 
 /** Blocks the person, or unblocks them, after asking. */
@@ -13,12 +15,22 @@ export function BlockButton({person}: {person: Pick<Person, 'id' | 'name'>}) {
   const [asking, setAsking] = useState<'block' | 'unblock'>();
   const offered = data?.people.some(({id}) => id === person.id) ? 'unblock' : 'block';
   const name = firstName(person.name);
+  const heldSeats = useHeldSeatsQuery(person.id, {
+    skip: asking !== 'block',
+    refetchOnMountOrArgChange: true,
+  });
+  const seats = heldSeats.currentData?.bookings ?? [];
+  const [removeRider, removal] = useRemoveRiderMutation();
+  const [removing, setRemoving] = useState(true);
+  const removed = removing && asking === 'block' ? seats : [];
+  const failure = error ?? removal.error;
 
   async function confirm() {
     const result = await setBlocked({userId: person.id, blocked: asking === 'block'});
     if (result.error || !asking) return;
+    for (const {id} of removed) if ((await removeRider(id)).error) return;
     setAsking(undefined);
-    showToast(t(`safety.${asking}.done`, {name}));
+    showToast(t(removed.length > 0 ? 'safety.block.removed' : `safety.${asking}.done`, {name}));
   }
 
   return (
@@ -30,6 +42,7 @@ export function BlockButton({person}: {person: Pick<Person, 'id' | 'name'>}) {
         label={t(`safety.${offered}.button`, {name})}
         onPress={() => {
           reset();
+          removal.reset();
           setAsking(offered);
         }}
       />
@@ -39,13 +52,27 @@ export function BlockButton({person}: {person: Pick<Person, 'id' | 'name'>}) {
           tone={asking === 'block' ? 'danger' : 'brand'}
           icon={asking === 'block' ? 'account-cancel-outline' : 'account-check-outline'}
           title={t(`safety.${asking}.title`, {name})}
-          message={t(`safety.${asking}.message`)}
+          message={t(
+            asking === 'block' && seats.length > 0
+              ? 'safety.block.riderMessage'
+              : `safety.${asking}.message`,
+          )}
           confirmLabel={t(`safety.${asking}.confirm`)}
-          loading={isLoading}
-          error={error && toApiError(error).message}
+          loading={isLoading || removal.isLoading || heldSeats.isLoading}
+          error={failure && toApiError(failure).message}
           onConfirm={confirm}
-          onCancel={() => setAsking(undefined)}
-        />
+          onCancel={() => setAsking(undefined)}>
+          {asking === 'block' && seats.length > 0 && (
+            <ToggleRow
+              label={t('safety.block.remove', {name, count: seats.length})}
+              detail={[...seats.map(describeLeg), t('safety.block.removeDetail', {name})].join(
+                '\n',
+              )}
+              value={removing}
+              onChange={setRemoving}
+            />
+          )}
+        </ConfirmDialog>
       )}
     </>
   );

@@ -1,22 +1,35 @@
-import type {Booking} from '@carpool/core';
+import {formatPrice, type Booking} from '@carpool/core';
 import {describePerson, PersonCard} from '../../components/person/PersonCard';
 import {formatStopDateTime} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes/params';
-import {STATUS_LOOKS} from '../booking/status';
+import {chargeOf, needsCard} from '../booking/money';
+import {STATUS_LOOKS, statusName} from '../booking/status';
 import {TripCard, unreadTag, type TagProps} from './TripCard';
+
+/** What the booking cost, where that isn't simply its fare. */
+function unusualCost(booking: Booking) {
+  const {status, chargeState} = booking;
+  if (status === 'pending_payment' || status === 'held') return undefined;
+  if (chargeOf(booking) === 0) return t('trips.cost.none');
+  const amount = formatPrice(chargeOf(booking));
+  if (chargeState === 'pending' || chargeState === 'declined')
+    return t(`trips.cost.${chargeState}`, {amount});
+  return status === 'cancelled_rider' ? t('trips.cost.fee', {amount}) : undefined;
+}
 
 export function BookingCard({booking}: {booking: Booking}) {
   useRedrawAtMidnight();
   const navigation = useAppNavigation();
   const unread = useUnread();
   const {id, status, trip, pickup, dropoff, driver, seatNo} = booking;
+  const cost = unusualCost(booking);
   const tags: TagProps[] = [
-    status === 'held' && booking.needsCardBy
+    needsCard(booking) && !booking.checkingCard
       ? {label: t('trips.needsCard'), tone: 'warning', icon: 'alert-outline'}
-      : {label: t(`booking.status.${status}`), ...STATUS_LOOKS[status]},
+      : {label: t(`booking.status.${statusName(booking)}`), ...STATUS_LOOKS[status]},
     {label: t('booking.seat', {seatNo})},
   ];
   if (unread.bookingIds.includes(id)) tags.push(unreadTag());
@@ -25,7 +38,8 @@ export function BookingCard({booking}: {booking: Booking}) {
       when={formatStopDateTime(pickup, trip.departAt)}
       from={pickup.place}
       to={dropoff.place}
-      priceCents={booking.fareCents}
+      price={cost ?? formatPrice(booking.fareCents)}
+      mutedPrice={cost !== undefined}
       tags={tags}
       person={{
         view: <PersonCard variant="compact" role="driver" person={driver} />,

@@ -1,4 +1,4 @@
-import type {PostedTrips, TripStatus} from '@carpool/core';
+import {formatPrice, type PostedTrips, type TripStatus} from '@carpool/core';
 import {formatDateTime} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
@@ -36,7 +36,7 @@ export function PostedTripCard({trip}: {trip: PostedTrips['trips'][number]}) {
       when={formatDateTime(trip.departAt, trip.origin.timeZone)}
       from={trip.origin}
       to={trip.dest}
-      priceCents={trip.priceCents}
+      price={formatPrice(trip.priceCents)}
       tags={tags}
       onPress={() => navigation.navigate('MyTrip', {tripId: trip.id})}
     />

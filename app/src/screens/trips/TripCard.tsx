@@ -1,4 +1,4 @@
-import {formatPrice, type Place} from '@carpool/core';
+import type {Place} from '@carpool/core';
 import type {ComponentProps, ReactNode} from 'react';
 import {Card, Divider, Icon, RouteTimeline, Row, Tag, Text} from '../../components';
 import {placeLabel, routeLabel, spoken} from '../../format/time';
@@ -16,15 +16,16 @@ interface Props {
   when: string;
   from: Place;
   to: Place;
-  priceCents: number;
+  price: string;
+  /** For anything but a fare that is held or paid. */
+  mutedPrice?: boolean;
   tags: TagProps[];
   /** Who it is with, to look at and to hear. */
   person?: {view: ReactNode; sentence: string};
   onPress: () => void;
 }
 
-export function TripCard({when, from, to, priceCents, tags, person, onPress}: Props) {
-  const price = formatPrice(priceCents);
+export function TripCard({when, from, to, price, mutedPrice, tags, person, onPress}: Props) {
   const facts = [routeLabel(from, to), when, price, ...tags.map(tag => tag.label)];
   return (
     <Card
@@ -35,7 +36,10 @@ export function TripCard({when, from, to, priceCents, tags, person, onPress}: Pr
         <Text grow variant="metaStrong" color="link">
           {when}
         </Text>
-        <Text variant="price" color="money" style={{flexShrink: 0}}>
+        <Text
+          variant={mutedPrice ? 'metaStrong' : 'price'}
+          color={mutedPrice ? 'muted' : 'money'}
+          style={{flexShrink: 0}}>
           {price}
         </Text>
       </Row>

@@ -31,11 +31,12 @@ export async function notify(services: Services, db: Db, ...notices: NewNotice[]
       select 'push_notice', id, created_at from told where push_token is not null
     )
     select * from told where kind in ('booking', 'money') order by id`.execute(db);
+  const footer = services.gateway.isTest ? '\n\nTest mode: no real money moves.' : '';
   const mails = rows.map(({userId, email, title, body, path}) => ({
     to: email,
     ownerId: userId,
     subject: title,
-    text: `${body}\n\n${appLink(services, path)}`,
+    text: `${body}${footer}\n\n${appLink(services, path)}`,
   }));
   await queueMails(services, db, mails);
 }

@@ -20,10 +20,14 @@ export type Outcome = {status: 'succeeded'; ref: string; terms?: HoldTerms} | {s
  * have happened: the server looks its key up, and sends it again if it is unknown.
  */
 export interface PaymentGateway {
+  /** No real money moves, which the app and the mail then say. */
+  isTest: boolean;
   /** Whether a client's text is one of this gateway's tokens. A card number never is. */
   isCardToken(text: string): boolean;
   /** The account that payouts go to, or undefined if the token is refused. */
   connectBank(bankToken: string): Promise<string | undefined>;
+  /** An account as its owner knows it, such as its bank and last four digits. */
+  bankName(accountId: string): Promise<string>;
   /** `card` is a token, or the `cardRef` of an earlier hold. */
   hold(request: GatewayRequest & {card: string}): Promise<Outcome>;
   /** Takes up to the amount held, once, and releases the rest. */

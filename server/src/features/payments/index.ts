@@ -10,6 +10,6 @@ export {
   type Attempt,
   type Intent,
 } from './operations';
-export type {PaymentOrder, PaymentReport, PaymentResult} from './order';
+export {lacksCard, type PaymentOrder, type PaymentReport, type PaymentResult} from './order';
 export {nextAttempt} from './plan';
 export {recordOutcome} from './record';

@@ -1,4 +1,4 @@
-import {DAY, shift} from '@carpool/core';
+import {HOLD_LIFE, shift} from '@carpool/core';
 import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import type {Clock} from '../../platform/clock';
@@ -6,7 +6,6 @@ import type {Db} from '../../platform/db/database';
 import type {Write} from '../../platform/db/write-together';
 import type {GatewayRequest, Outcome, PaymentGateway} from './gateway';
 
-const HOLD_LIFE = 7 * DAY;
 const DECLINED: Outcome = {status: 'declined'};
 
 const CARD_TOKENS = new Set(['tok_ok', 'tok_declined', 'tok_timeout', 'tok_declines_later']);
@@ -59,6 +58,7 @@ export function createLocalGateway(db: Db, clock: Clock): PaymentGateway {
     db.updateTable('localGatewayHolds').where('id', '=', holdId).returning('id');
 
   return {
+    isTest: true,
     lookUp,
     isCardToken: text => CARD_TOKENS.has(text),
 
@@ -66,6 +66,11 @@ export function createLocalGateway(db: Db, clock: Clock): PaymentGateway {
       const account = BANK_ACCOUNTS.get(bankToken);
       return account && newRef(account);
     },
+
+    bankName: async accountId =>
+      accountId.startsWith(FAILING_ACCOUNT)
+        ? 'Closed test account ···· 1113'
+        : 'Test Bank ···· 6789',
 
     async hold(request) {
       const {bookingId, amountCents, card} = request;

@@ -16,6 +16,10 @@ export interface PaymentProgress {
   paymentRetryAt: Date | null;
 }
 
+/** A charge has no hold left to take, and waits for its daily retry or another card. */
+export const lacksCard = ({paymentIntentId, paymentRetryAt}: PaymentProgress) =>
+  paymentIntentId === null && paymentRetryAt !== null;
+
 /** Where one fare should stand. With no hold and no charge, all of it goes back to the rider. */
 export interface PaymentOrder extends PaymentProgress {
   bookingId: string;
@@ -31,6 +35,9 @@ export type PaymentResult =
   | 'held'
   | 'hold_declined'
   | 'renewal_declined'
+  | 'new_card_declined'
+  | 'charged'
+  | 'charge_declined'
   | 'charge_abandoned'
   | 'paid_out'
   | 'payout_refused';

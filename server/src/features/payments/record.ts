@@ -3,7 +3,7 @@ import {writeTogether} from '../../platform/db/write-together';
 import type {HoldTerms, Outcome} from './gateway';
 import {ledgerWrite} from './ledger';
 import type {Operation} from './operations';
-import type {PaymentContext, PaymentOrder, PaymentReport} from './order';
+import {lacksCard, type PaymentContext, type PaymentOrder, type PaymentReport} from './order';
 import {recordPayout} from './payout';
 import {MAX_CHARGE_FAILURES} from './plan';
 
@@ -47,13 +47,13 @@ export async function recordOutcome(
     trx.updateTable('holds').set({state: HOLD_STATES[kind]}).where('id', '=', target),
     ...(kind === 'void' ? [] : [ledgerWrite(context, operation, amounts)]),
   ]);
-  return {};
+  return kind === 'capture' ? {result: 'charged'} : {};
 }
 
 /** The newest hold becomes the current one. If it is no longer wanted, it is voided next. */
 async function recordHold(
   {trx, now, services}: PaymentContext,
-  {bookingId, amountCents}: Operation,
+  {bookingId, amountCents, kind}: Operation,
   {ref, terms}: {ref: string; terms?: HoldTerms},
 ): Promise<PaymentReport> {
   if (!terms) throw new Error('The gateway gave a hold without its terms');
@@ -68,23 +68,23 @@ async function recordHold(
       .values({bookingId, sealedCardRef})
       .onConflict(existing => existing.column('bookingId').doUpdateSet({sealedCardRef})),
   ]);
-  return {result: 'held', progress: {paymentIntentId: ref}};
+  const freshStart = kind === 'change_card' && {paymentFailures: 0, paymentRetryAt: null};
+  return {result: 'held', progress: {paymentIntentId: ref, ...freshStart}};
 }
 
 function reportDecline(order: PaymentOrder, {kind}: Operation, now: Date): PaymentReport {
-  if (kind === 'change_card') return {};
+  if (kind === 'change_card') return {result: 'new_card_declined'};
   if (kind === 'hold') return {result: 'hold_declined'};
   if (kind === 'renew_hold') return {result: 'renewal_declined'};
 
   const paymentFailures = order.paymentFailures + 1;
-  const isCharge = (kind === 'capture' || kind === 'recover_hold') && order.chargeCents > 0;
-  return {
-    result: isCharge && paymentFailures === MAX_CHARGE_FAILURES ? 'charge_abandoned' : undefined,
-    progress: {
-      paymentFailures,
-      paymentRetryAt: paymentFailures > 1 ? shift(now, DAY) : null,
-      // A hold that can't be captured, most likely because it lapsed, gives way to a new one.
-      ...(kind === 'capture' && {paymentIntentId: null}),
-    },
+  const progress = {
+    paymentFailures,
+    paymentRetryAt: paymentFailures > 1 ? shift(now, DAY) : null,
+    // A hold that can't be captured, most likely because it lapsed, gives way to a new one.
+    paymentIntentId: kind === 'capture' ? null : order.paymentIntentId,
   };
+  if (order.chargeCents === 0 || !lacksCard(progress)) return {progress};
+  if (paymentFailures === MAX_CHARGE_FAILURES) return {result: 'charge_abandoned', progress};
+  return {result: lacksCard(order) ? undefined : 'charge_declined', progress};
 }

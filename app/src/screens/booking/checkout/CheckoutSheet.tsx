@@ -5,10 +5,12 @@ import {Banner, Button, Sheet, Stack, Text} from '../../../components';
 import {SeatMap} from '../../../components/seats/SeatMap';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {t} from '../../../i18n';
+import {expiresBefore} from '../../../payments/card';
 import {CardFields} from '../../../payments/CardFields';
 import {makeStyles, useTheme} from '../../../theme';
 import {useCancellationTerms} from '../Assurance';
-import {PriceChange} from './PriceChange';
+import {formatDeadline} from '../deadline';
+import {TermsChange} from './TermsChange';
 import type {Checkout} from './useCheckout';
 
 type Props = {checkout: Checkout};
@@ -55,20 +57,27 @@ function SeatStep({checkout}: Props) {
 }
 
 function CardStep({checkout}: Props) {
-  const {trip, card, seatNo, busy, checking, priceMoved} = checkout;
+  const {trip, card, seatNo, busy, checking, changed, holdRenewsAt} = checkout;
   const amount = formatMoney(checkout.fareCents);
-  const policy = useCancellationTerms(trip, checkout.fareCents);
-  const justRepriced = useJustRepriced(priceMoved);
+  const policy = useCancellationTerms(checkout);
+  const justAccepted = useJustAccepted(changed !== undefined);
   return (
     <>
       <Text color="muted">
         {t('booking.checkout.summary', {seatNo, name: firstName(trip.driver.name), amount})}
       </Text>
       <CardFields form={card} />
+      {holdRenewsAt && expiresBefore(card.values.expiry, holdRenewsAt) && (
+        <Banner
+          announced
+          tone="warning"
+          message={t('booking.card.expiresEarly', {renewal: formatDeadline(holdRenewsAt, trip)})}
+        />
+      )}
       {checking ? (
         <Checking />
-      ) : priceMoved ? (
-        <PriceChange checkout={checkout} />
+      ) : changed ? (
+        <TermsChange checkout={checkout} />
       ) : (
         <>
           <Banner tone="danger" message={card.formError?.message} />
@@ -76,7 +85,7 @@ function CardStep({checkout}: Props) {
             icon="lock-outline"
             label={t('booking.checkout.pay', {amount})}
             loading={busy}
-            disabled={justRepriced}
+            disabled={justAccepted}
             onPress={card.submit}
           />
           <Text variant="meta" color="muted" align="center">
@@ -89,13 +98,13 @@ function CardStep({checkout}: Props) {
 }
 
 /** Pay appears where Accept was, so it waits out the second half of a double tap. */
-function useJustRepriced(priceMoved: boolean) {
+function useJustAccepted(changed: boolean) {
   const [recently, setRecently] = useState(false);
   useEffect(() => {
-    if (priceMoved) return setRecently(true);
+    if (changed) return setRecently(true);
     const timer = setTimeout(() => setRecently(false), SECOND / 2);
     return () => clearTimeout(timer);
-  }, [priceMoved]);
+  }, [changed]);
   return recently;
 }
 

@@ -5,6 +5,7 @@ import {useAppNavigation} from '../../../routes/params';
 
 const ICONS = {
   booked: 'ticket-confirmation-outline',
+  removed: 'account-remove-outline',
   own: 'steering',
   cancelled: 'car-off',
   departed: 'clock-outline',
@@ -15,6 +16,7 @@ type Reason = keyof typeof ICONS;
 
 export function whyUnbookable(trip: Trip, viewerId: string): Reason | undefined {
   if (trip.myBookingId) return 'booked';
+  if (trip.wasRemoved) return 'removed';
   if (trip.driver.id === viewerId) return 'own';
   if (trip.status === 'open') return undefined;
   return trip.status === 'completed' ? 'departed' : trip.status;

@@ -1,8 +1,18 @@
-import type {Trip} from '@carpool/core';
+import {
+  fareFor,
+  formatMoney,
+  holdRenewalOf,
+  milesBetween,
+  type Seat,
+  type Trip,
+} from '@carpool/core';
 import {useState} from 'react';
 import {toApiError} from '../../../api';
 import {bookingsApi, useBookSeatMutation} from '../../../api/bookings';
+import {showToast} from '../../../components';
 import {useChecking, useHaptics} from '../../../hooks';
+import {useServerNow} from '../../../hooks/useServerNow';
+import {t} from '../../../i18n';
 import {useAppNavigation, type StackParams} from '../../../routes/params';
 import {useCardForm} from '../../../payments/CardFields';
 
@@ -18,6 +28,19 @@ function chosenStops({stops}: Trip, {pickupId, dropoffId}: Choice) {
   return {pickup, dropoff};
 }
 
+const priceDropped = (wasCents: number, nowCents: number) =>
+  nowCents < wasCents
+    ? t('booking.checkout.priceDropped', {was: formatMoney(wasCents), now: formatMoney(nowCents)})
+    : undefined;
+
+type SeatProblem = 'seatLost' | 'seatTaken' | 'seatBlocked' | 'seatGone';
+
+/** The map is the better witness, once it has caught up with a refusal. */
+function problemWith(state: Seat['state'] | undefined, refused: boolean): SeatProblem | undefined {
+  if (state === 'available') return refused ? 'seatLost' : undefined;
+  return state === 'booked' ? 'seatTaken' : state === 'blocked' ? 'seatBlocked' : 'seatGone';
+}
+
 export function useCheckout(trip: Trip, choice: Choice) {
   const navigation = useAppNavigation();
   const haptic = useHaptics();
@@ -25,28 +48,35 @@ export function useCheckout(trip: Trip, choice: Choice) {
   const [bookSeat] = useBookSeatMutation();
   const checking = useChecking(bookingsApi.endpoints.bookSeat);
   const [sheet, setSheet] = useState<'card' | 'seat'>();
-  // Only a fare that the rider has seen and agreed to is ever sent.
-  const [fareCents, setFareCents] = useState(trip.priceCents);
+  const stops = chosenStops(trip, choice);
+  const offered = {
+    fareCents: fareFor(trip, milesBetween(trip.stops, stops.pickup, stops.dropoff)),
+    departAt: trip.departAt,
+    pickupAt: stops.pickup.at,
+  };
+  // Only a time and a fare that the rider has seen and agreed to are ever sent.
+  const [agreed, setAgreed] = useState(offered);
+  const fareCents = Math.min(agreed.fareCents, offered.fareCents);
   const [seatLost, setSeatLost] = useState(false);
   const [paid, setPaid] = useState(false);
 
-  const stops = chosenStops(trip, choice);
   const busy = card.submitting || checking || paid;
   const seat = trip.seats.find(({seatNo}) => seatNo === choice.seatNo);
   // The rider's own payment takes the seat too, so the map says nothing while one is under way.
-  const seatProblem = busy
-    ? undefined
-    : seatLost || seat?.state === 'booked'
-      ? ('seatTaken' as const)
-      : seat?.state === 'available'
-        ? undefined
-        : ('seatGone' as const);
+  const seatProblem = busy ? undefined : problemWith(seat?.state, seatLost);
+  const moved = agreed.departAt !== offered.departAt || agreed.pickupAt !== offered.pickupAt;
+  const changed = moved
+    ? ('time' as const)
+    : offered.fareCents > fareCents
+      ? ('price' as const)
+      : undefined;
 
   async function pay(cardToken: string): Promise<void> {
     try {
       const order = {
         seat: choice.seatNo,
         cardToken,
+        ...agreed,
         fareCents,
         pickupId: stops.pickup.place.id,
         dropoffId: stops.dropoff.place.id,
@@ -56,6 +86,8 @@ export function useCheckout(trip: Trip, choice: Choice) {
       if (!navigation.isFocused()) return;
       setPaid(true);
       if (booking.status === 'held') haptic('success');
+      const dropped = priceDropped(fareCents, booking.fareCents);
+      if (dropped) showToast(dropped);
       navigation.replace('BookingDetail', {bookingId: booking.id});
     } catch (error) {
       if (toApiError(error).code !== 'seat_taken') throw error;
@@ -81,9 +113,13 @@ export function useCheckout(trip: Trip, choice: Choice) {
       setSheet(seatProblem && card.values.number ? 'card' : undefined);
     },
     fareCents,
-    priceMoved: !busy && trip.priceCents !== fareCents,
-    acceptPrice() {
-      setFareCents(trip.priceCents);
+    agreed,
+    offered,
+    changed: busy ? undefined : changed,
+    priceDrop: priceDropped(agreed.fareCents, fareCents),
+    holdRenewsAt: holdRenewalOf(new Date(trip.departAt), useServerNow()),
+    accept() {
+      setAgreed(moved ? {...offered, fareCents} : offered);
       card.reset(card.values);
     },
   };

@@ -1,21 +1,32 @@
 import {formatMoney, type Booking} from '@carpool/core';
 import {Card, Receipt, Text} from '../../../components';
 import {t} from '../../../i18n';
+import {chargeOf, moneyState, type MoneyState} from '../money';
 
-function outcomeOf({status, fareCents, refundCents, needsCardBy}: Booking) {
-  if (status === 'pending_payment' || (status === 'held' && needsCardBy)) {
-    return {total: 'totalPending', backCents: 0} as const;
-  }
-  if (status === 'held') return {total: 'totalHeld', backCents: 0} as const;
-  if (status === 'no_show' || status === 'expired') {
-    return {total: 'totalPaid', backCents: fareCents, back: 'notCharged'} as const;
-  }
-  const late = status === 'cancelled_rider' && refundCents < fareCents;
-  return {total: late ? 'totalLate' : 'totalPaid', backCents: refundCents} as const;
-}
+const TOTALS = {
+  pending_payment: 'totalPending',
+  held: 'totalHeld',
+  heldForNow: 'totalHeld',
+  lapsed: 'totalPending',
+  renewing: 'totalPending',
+  needsCard: 'totalPending',
+  pending: 'totalCharging',
+  declined: 'totalOwed',
+  boarded: 'totalPaid',
+  completed: 'totalPaid',
+  cancelled_rider: 'totalLate',
+  returning: 'totalPaid',
+  refunded: 'totalPaid',
+  no_show: 'totalPaid',
+  expired: 'totalPaid',
+} as const satisfies Record<MoneyState, string>;
 
-export function BookingReceipt({booking}: {booking: Booking}) {
-  const {total, backCents, back = 'returned'} = outcomeOf(booking);
+export function BookingReceipt({booking, now}: {booking: Booking; now: Date}) {
+  const state = moneyState(booking, now);
+  const total = TOTALS[state];
+  const isUndecided = total === 'totalHeld' || total === 'totalPending';
+  const backCents = isUndecided ? 0 : booking.fareCents - chargeOf(booking);
+  const back = state === 'no_show' || state === 'expired' ? 'notCharged' : 'returned';
   const rows = [
     {label: t('booking.checkout.fare'), value: formatMoney(booking.fareCents)},
     ...(backCents > 0

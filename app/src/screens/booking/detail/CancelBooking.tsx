@@ -18,7 +18,7 @@ export function CancelBooking(props: Props) {
   return (
     <>
       <Card>
-        <CancellationPolicy trip={props.booking.trip} fareCents={props.booking.fareCents} />
+        <CancellationPolicy {...props.booking} />
       </Card>
       <Button
         variant="danger-text"

@@ -5,26 +5,42 @@ import {Banner, Button, Sheet, showToast} from '../../../components';
 import {t} from '../../../i18n';
 import {CardFields, useCardForm} from '../../../payments/CardFields';
 import {formatDeadline} from '../deadline';
+import {chargeOf, needsCard} from '../money';
 
-export function ReplaceCard({booking, by}: {booking: Booking; by: string}) {
+/** Asks for another card: to keep a seat whose hold wasn't renewed, or to pay a declined charge. */
+export function ReplaceCard({booking}: {booking: Booking}) {
   const [changeCard] = useChangeCardMutation();
   const [open, setOpen] = useState(false);
+  const {needsCardBy, checkingCard, trip} = booking;
+  const purpose = needsCardBy ? 'hold' : 'charge';
+  const terms = {
+    amount: formatMoney(needsCardBy ? booking.fareCents : chargeOf(booking)),
+    deadline: needsCardBy ? formatDeadline(needsCardBy, trip) : '',
+  };
   const card = useCardForm(async cardToken => {
-    const {needsCardBy} = await changeCard({id: booking.id, cardToken}).unwrap();
+    const changed = await changeCard({id: booking.id, cardToken}).unwrap();
     setOpen(false);
-    if (needsCardBy) showToast(t('booking.checkout.checking'), 'info');
-    else showToast(t('booking.newCard.done'));
+    if (!needsCard(changed)) showToast(t(`booking.newCard.${purpose}.done`));
   });
 
   return (
     <>
-      <Banner
-        tone="warning"
-        icon="credit-card-refresh-outline"
-        title={t('booking.newCard.title')}
-        message={t('booking.newCard.message', {deadline: formatDeadline(by, booking.trip)})}
-        action={{label: t('booking.newCard.action'), onPress: () => setOpen(true)}}
-      />
+      {checkingCard ? (
+        <Banner
+          announced
+          icon="timer-sand"
+          title={t('booking.newCard.checking')}
+          message={t('booking.checkout.checkingDetail')}
+        />
+      ) : (
+        <Banner
+          tone="warning"
+          icon="credit-card-refresh-outline"
+          title={t('booking.newCard.title')}
+          message={t(`booking.newCard.${purpose}.message`, terms)}
+          action={{label: t('booking.newCard.action'), onPress: () => setOpen(true)}}
+        />
+      )}
       <Sheet
         visible={open}
         dismissible={!card.submitting}
@@ -34,7 +50,7 @@ export function ReplaceCard({booking, by}: {booking: Booking; by: string}) {
         <Banner tone="danger" message={card.formError?.message} />
         <Button
           icon="lock-outline"
-          label={t('booking.newCard.confirm', {amount: formatMoney(booking.fareCents)})}
+          label={t(`booking.newCard.${purpose}.confirm`, terms)}
           loading={card.submitting}
           onPress={card.submit}
         />

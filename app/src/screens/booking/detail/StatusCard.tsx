@@ -1,20 +1,16 @@
-import {firstName, formatMoney, type Booking} from '@carpool/core';
+import {firstName, formatMoney, tripWindows, type Booking} from '@carpool/core';
 import {Card, IconDisc, Row, Stack, Text} from '../../../components';
 import {t} from '../../../i18n';
 import {useLargeText} from '../../../theme';
+import {formatDeadline} from '../deadline';
+import {chargeOf, moneyState} from '../money';
 import {StarsGiven} from '../RatingPrompt';
-import {STATUS_LOOKS} from '../status';
+import {STATUS_LOOKS, statusName} from '../status';
 import {PickupCode} from './PickupCode';
 
-function meaningOf({status, needsCardBy, refundCents, fareCents}: Booking) {
-  if (status === 'held' && needsCardBy) return 'needsCard';
-  if (status === 'no_show' || status === 'expired') return status;
-  return status === 'cancelled_driver' || refundCents === fareCents ? 'refunded' : status;
-}
-
 /** Where the booking and its money stand, and the code for as long as it is good. */
-export function StatusCard({booking}: {booking: Booking}) {
-  const {status, pickupCode} = booking;
+export function StatusCard({booking, now}: {booking: Booking; now: Date}) {
+  const {status, pickupCode, trip} = booking;
   const {icon, tone} = STATUS_LOOKS[status];
   const name = firstName(booking.driver.name);
   return (
@@ -23,14 +19,15 @@ export function StatusCard({booking}: {booking: Booking}) {
         {!useLargeText() && <IconDisc name={icon} tone={tone} size={48} />}
         <Stack grow gap="xxs">
           <Text role="heading" aria-live="polite" variant="title">
-            {t(`booking.detail.headline.${status}`)}
+            {t(`booking.detail.headline.${statusName(booking)}`)}
           </Text>
           <Text aria-live="polite" color="muted">
-            {t(`booking.detail.meaning.${meaningOf(booking)}`, {
+            {t(`booking.detail.meaning.${moneyState(booking, now)}`, {
               name,
               fare: formatMoney(booking.fareCents),
               refund: formatMoney(booking.refundCents),
-              paid: formatMoney(booking.fareCents - booking.refundCents),
+              paid: formatMoney(chargeOf(booking)),
+              renewal: formatDeadline(tripWindows(new Date(trip.departAt)).holdRenewsAt, trip),
             })}
           </Text>
         </Stack>

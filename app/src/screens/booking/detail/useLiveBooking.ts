@@ -5,7 +5,8 @@ import {useOnline, useRefetchOnFocus} from '../../../hooks';
 
 /** Often while a payment or the code is awaited, seldom before then, and never once it is over. */
 function pollingInterval(booking: Booking | undefined, now: Date) {
-  if (booking?.status === 'pending_payment') return 2 * SECOND;
+  if (booking?.status === 'pending_payment' || booking?.checkingCard) return 2 * SECOND;
+  if (booking?.chargeState === 'pending' || booking?.chargeState === 'returning') return 5 * SECOND;
   if (booking?.status !== 'held' && booking?.status !== 'boarded') return 0;
   const {codeOpensAt} = tripWindows(new Date(booking.trip.departAt));
   return (booking.status === 'held' && now >= codeOpensAt ? 3 : 30) * SECOND;

@@ -5,9 +5,13 @@ import {t} from '../../../i18n';
 import {useAppNavigation} from '../../../routes/params';
 import {BookingChat} from '../BookingChat';
 import {RateButton, StarsGiven} from '../RatingPrompt';
-import {STATUS_LOOKS} from '../status';
+import {STATUS_LOOKS, statusName} from '../status';
 import {legStops} from '../../../components/ride/leg';
 import {CodeEntry} from './CodeEntry';
+import {RemoveRider} from './RemoveRider';
+
+const isUnpaid = ({chargeState}: Booking) =>
+  chargeState === 'pending' || chargeState === 'declined';
 
 function describeMoney(booking: Booking) {
   const {status, boardedAt, fareCents, driverShareCents, platformShareCents} = booking;
@@ -17,6 +21,12 @@ function describeMoney(booking: Booking) {
   }
   if (driverShareCents === 0) return t(`booking.driver.money.${boardedAt ? 'refunded' : 'none'}`);
   const share = formatMoney(driverShareCents);
+  if (isUnpaid(booking)) {
+    return t(
+      `booking.driver.money.${booking.chargeState === 'declined' ? 'declined' : 'pending'}`,
+      {share},
+    );
+  }
   return status === 'cancelled_rider'
     ? t('booking.driver.money.lateFee', {share})
     : t('booking.driver.money.credited', {share, fee: formatMoney(platformShareCents)});
@@ -25,9 +35,9 @@ function describeMoney(booking: Booking) {
 export function RiderCard({booking, now}: {booking: Booking; now: Date}) {
   const navigation = useAppNavigation();
   const {status, rider, seatNo} = booking;
-  const earned = status !== 'held' && booking.driverShareCents > 0;
-  const statusLabel =
-    status === 'cancelled_driver' ? t('booking.driver.refunded') : t(`booking.status.${status}`);
+  const earned = status !== 'held' && booking.driverShareCents > 0 && !isUnpaid(booking);
+  const shown = statusName(booking);
+  const statusLabel = t(`booking.status.${shown === 'cancelled_driver' ? 'refunded' : shown}`);
   return (
     <Card testID="rider-booking">
       <Row wrap justify="space-between">
@@ -53,6 +63,7 @@ export function RiderCard({booking, now}: {booking: Booking; now: Date}) {
       <StarsGiven booking={booking} />
       <RateButton booking={booking} />
       <BookingChat booking={booking} now={now} />
+      {status === 'held' && <RemoveRider booking={booking} />}
     </Card>
   );
 }

@@ -1,5 +1,11 @@
-import {formatPrice, MAX_PRICE_CENTS, MIN_PRICE_CENTS, PLATFORM_FEE_PERCENT} from '@carpool/core';
-import {Banner} from '../../../components';
+import {
+  formatPrice,
+  MAX_PRICE_CENTS,
+  MIN_PRICE_CENTS,
+  PLATFORM_FEE_PERCENT,
+  type Place,
+} from '@carpool/core';
+import {Banner, showToast} from '../../../components';
 import {PlaceField} from '../../../components/places/PlaceField';
 import {t} from '../../../i18n';
 import {DepartureFields} from '../DepartureFields';
@@ -9,6 +15,13 @@ import type {Posting} from './usePosting';
 import {UsualTrips} from './UsualTrips';
 
 export function RouteStep({draft, refusal, refused, edit}: Posting) {
+  // The note says where to meet in the town that was the start.
+  function moveOrigin(origin: Place) {
+    if (origin.id === draft.origin.id) return;
+    if (draft.pickupNote) showToast(t('drive.note.cleared'), 'info');
+    edit({origin, vias: [], pickupNote: '', earliestDay: null});
+  }
+
   return (
     <>
       <Anchor field="originId">
@@ -17,7 +30,7 @@ export function RouteStep({draft, refusal, refused, edit}: Posting) {
           label={t('drive.route.from')}
           value={draft.origin}
           error={refused.fields.originId ?? refusal.origin}
-          onChange={origin => edit({origin, vias: []})}
+          onChange={moveOrigin}
         />
       </Anchor>
       <Anchor field="destId">
@@ -32,6 +45,7 @@ export function RouteStep({draft, refusal, refused, edit}: Posting) {
         <DepartureFields
           origin={draft.origin}
           value={draft.departure}
+          earliestDay={draft.earliestDay}
           error={refused.fields.departAt}
           onChange={departure => edit({departure})}
         />

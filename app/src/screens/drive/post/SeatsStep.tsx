@@ -1,6 +1,7 @@
 import type {Car} from '@carpool/core';
 import {useState} from 'react';
 import {
+  Banner,
   Button,
   Card,
   EmptyState,
@@ -33,6 +34,9 @@ export function SeatsStep({draft, garage, car, refused, edit}: Posting) {
 
   return (
     <>
+      {car && draft.carId && draft.carId !== car.id && !garage.isFetching && (
+        <Banner tone="warning" message={t('drive.car.replaced', {car: carName(car)})} />
+      )}
       <Anchor field="carId">
         {car ? (
           <PickerField

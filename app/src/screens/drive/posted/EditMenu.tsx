@@ -21,7 +21,6 @@ export function EditMenu({trip}: {trip: Trip}) {
   useRedrawAtMidnight();
   const [editing, setEditing] = useState<keyof typeof SHEETS>();
   const Change = editing && SHEETS[editing];
-  const booked = trip.seats.some(({state}) => state === 'booked');
   return (
     <>
       <Card padded={false}>
@@ -64,9 +63,11 @@ export function EditMenu({trip}: {trip: Trip}) {
           icon="clock-outline"
           label={t('drive.trip.editTime')}
           detail={
-            booked ? t('drive.trip.timeFixed') : formatDateTime(trip.departAt, trip.origin.timeZone)
+            trip.timeFixed
+              ? t('drive.trip.timeFixed')
+              : formatDateTime(trip.departAt, trip.origin.timeZone)
           }
-          disabled={booked}
+          disabled={trip.timeFixed}
           onPress={() => setEditing('time')}
         />
       </Card>

@@ -1,4 +1,4 @@
-import {fareFor, formatPrice, milesBetween, type Booking, type NewBooking} from '@carpool/core';
+import {fareFor, milesBetween, type Booking, type NewBooking} from '@carpool/core';
 import {randomUUID} from 'node:crypto';
 import {conflict, forbidden} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
@@ -7,7 +7,7 @@ import type {LockedTrip} from '../states/lock';
 import {holdCard} from '../states/payment';
 import {isSeated} from '../states/rules';
 import {settleBooking, withTrip} from '../states/settle';
-import {checkSeat, checkTrip, loadBookingFacts} from './booking-checks';
+import {checkAsShown, checkSeat, checkTrip, loadBookingFacts} from './booking-checks';
 import {loadBooking} from './load';
 import {acceptCard, cardDeclined} from './payment-card';
 import {newPickupCode} from './pickup-code';
@@ -50,12 +50,7 @@ async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: 
     stopAt(facts.stops, stops.dropoffId),
   ];
   const fareCents = fareFor(trip, milesBetween(facts.stops, pickup, dropoff));
-  if ((request.fareCents ?? fareCents) < fareCents) {
-    throw conflict(
-      'price_changed',
-      `The driver changed the price to ${formatPrice(fareCents)}. You haven't been charged.`,
-    );
-  }
+  checkAsShown(locked, request, pickup, fareCents);
 
   const id = randomUUID();
   await trx
@@ -92,14 +87,12 @@ async function lockRider({trx}: LockedTrip, riderId: string): Promise<void> {
 }
 
 async function refuseIfNeverHeld({db}: Services, id: string): Promise<void> {
-  const {heldAt, holdStatus} = await db
+  const {heldAt, statusAction} = await db
     .selectFrom('bookings')
-    .innerJoin('paymentOperations', 'paymentOperations.bookingId', 'bookings.id')
-    .select(['heldAt', 'paymentOperations.status as holdStatus'])
-    .where('bookings.id', '=', id)
-    .where('kind', '=', 'hold')
+    .select(['heldAt', 'statusAction'])
+    .where('id', '=', id)
     .executeTakeFirstOrThrow();
   if (heldAt) return;
-  if (holdStatus === 'declined') throw cardDeclined();
+  if (statusAction === 'decline' || statusAction === 'decline_late') throw cardDeclined();
   throw conflict('booking_dropped', "That booking didn't go through, and you won't be charged");
 }

@@ -1,9 +1,11 @@
-import {DRIVER_SEAT, type Seat} from '@carpool/core';
+import {describeInstant, DRIVER_SEAT, formatPrice, type Seat} from '@carpool/core';
 import {sql} from 'kysely';
+import type {RouteStop} from '../../../geo/geography';
 import {conflict, forbidden, invalid} from '../../../platform/http/errors';
-import {unavailableTo} from '../../members';
+import {blockedBetween, unavailableTo} from '../../members';
 import {stopsOf, type LockedTrip} from '../states/lock';
 import {SEATED} from '../states/rules';
+import {timeAtStop} from '../trips/summary';
 import type {BookingRequest} from './book';
 
 /** All that the checks need, in one query. Read it once the trip and the rider are locked. */
@@ -21,6 +23,17 @@ export function loadBookingFacts({trx, trip}: LockedTrip, request: BookingReques
       exists(own.select('id').where('tripId', '=', trip.id).where('status', 'in', SEATED)).as(
         'hasSeat',
       ),
+      exists(
+        own.select('id').where('tripId', '=', trip.id).where('statusAction', '=', 'remove'),
+      ).as('wasRemoved'),
+      exists(
+        trx
+          .selectFrom('bookings')
+          .select('id')
+          .where('tripId', '=', trip.id)
+          .where('status', 'in', SEATED)
+          .where(blockedBetween(sql.ref<string>('bookings.rider_id'), riderId)),
+      ).as('hasBlockedRider'),
       unavailableTo(trip.driverId, riderId).as('isUnavailable'),
     ])
     .executeTakeFirstOrThrow();
@@ -34,7 +47,16 @@ export function checkTrip({trip, now}: LockedTrip, riderId: string, facts: Facts
   if (now >= trip.departAt || trip.status === 'departed' || trip.status === 'completed') {
     throw conflict('trip_departed', 'This trip has already left');
   }
-  if (facts.isUnavailable) throw forbidden('not_bookable', "This ride isn't available");
+  // One answer for both, so that it gives away neither a block nor whose it is.
+  if (facts.isUnavailable || (facts.hasBlockedRider && !facts.hasSeat)) {
+    throw forbidden('not_bookable', "This ride isn't available");
+  }
+  if (facts.wasRemoved) {
+    throw forbidden(
+      'not_bookable',
+      "The driver removed you from this trip, so you can't book it again",
+    );
+  }
 }
 
 export function checkSeat(seatNo: number, {seatState, hasSeat}: Facts): void {
@@ -43,4 +65,29 @@ export function checkSeat(seatNo: number, {seatState, hasSeat}: Facts): void {
   }
   if (hasSeat) throw conflict('already_booked', 'You already have a seat on this trip');
   if (seatState !== 'available') throw conflict('seat_taken', 'Seat just taken');
+}
+
+/** She books what she saw: the same times, and no higher a fare. */
+export function checkAsShown(
+  {trip}: LockedTrip,
+  shown: BookingRequest,
+  pickup: RouteStop,
+  fareCents: number,
+): void {
+  const pickupAt = timeAtStop(trip.departAt, pickup);
+  const differs = (seen: string | undefined, actual: Date) =>
+    seen && Date.parse(seen) !== actual.getTime();
+  if (differs(shown.departAt, trip.departAt) || differs(shown.pickupAt, pickupAt)) {
+    const when = describeInstant(pickupAt, pickup.place.timeZone);
+    throw conflict(
+      'trip_changed',
+      `The driver moved your pickup to ${when}. You haven't been charged.`,
+    );
+  }
+  if (fareCents > (shown.fareCents ?? fareCents)) {
+    throw conflict(
+      'price_changed',
+      `The driver changed the price to ${formatPrice(fareCents)}. You haven't been charged.`,
+    );
+  }
 }

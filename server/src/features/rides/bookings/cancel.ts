@@ -7,17 +7,18 @@ import {awaitsBoarding, cancellationOf} from '../states/rules';
 import {withBooking} from '../states/settle';
 import {requireRole} from './roles';
 
-function refusal(booking: BookingRow) {
-  if (awaitsBoarding(booking)) {
-    return conflict(
-      'trip_departed',
-      "This trip has left. You won't be charged unless your code is entered.",
-    );
-  }
-  return booking.status === 'boarded' || booking.status === 'completed'
-    ? conflict('already_boarded', "You can't cancel after boarding")
+const tooLate = ({status}: BookingRow, ifBoarded: string) =>
+  status === 'boarded' || status === 'completed'
+    ? conflict('already_boarded', ifBoarded)
     : conflict('booking_ended', 'This booking has already ended');
-}
+
+const refusal = (booking: BookingRow) =>
+  awaitsBoarding(booking)
+    ? conflict(
+        'trip_departed',
+        "This trip has left. You won't be charged unless your code is entered.",
+      )
+    : tooLate(booking, "You can't cancel after boarding");
 
 /** The rider's cancellation. Repeating it changes nothing. */
 export async function cancelBooking(
@@ -41,3 +42,12 @@ export async function cancelBooking(
     await transitionBooking(locked, booking, action);
   });
 }
+
+/** The driver's removal of one rider. Repeating it changes nothing. */
+export const removeRider = (services: Services, bookingId: string, driverId: string) =>
+  withBooking(services, bookingId, async (locked, booking) => {
+    requireRole(booking, driverId, 'driver');
+    if (booking.status === 'cancelled_driver') return;
+    if (booking.status === 'held') await transitionBooking(locked, booking, 'remove');
+    else throw tooLate(booking, 'This rider has already boarded');
+  });

@@ -24,6 +24,9 @@ const timePosition = z.tuple([
 ]);
 const seatPosition = z.tuple([z.boolean(), z.int32(), idSchema]);
 
+/** An attempt that was declined on the spot was never a booking. One that she waited on was. */
+const wasListed = sql<boolean>`(held_at is not null or status_action <> 'decline')`;
+
 /** The rider's own: upcoming soonest first, past latest first. */
 export async function listRiderBookings(
   services: Services,
@@ -35,7 +38,7 @@ export async function listRiderBookings(
   let query = selectBookings(services.db, riderId)
     .where('riderId', '=', riderId)
     .where('status', isUpcoming ? 'in' : 'not in', UPCOMING)
-    .$if(!isUpcoming, past => past.where('heldAt', 'is not', null))
+    .$if(!isUpcoming, past => past.where(wasListed))
     .orderBy('departAt', order)
     .orderBy('id', order)
     .limit(PAGE_SIZE + 1);
@@ -77,6 +80,20 @@ export async function listTripBookings(
   const rows = await query.execute();
   const {page, nextCursor} = toPage(rows, row => [!isSeated(row), row.seatNo, row.id]);
   return {bookings: await toBookings(services, page, driverId), nextCursor};
+}
+
+/** What a driver who blocks a rider can still remove. */
+export async function listHeldSeats(
+  services: Services,
+  driverId: string,
+  riderId: string,
+): Promise<Bookings> {
+  const rows = await selectBookings(services.db, driverId)
+    .where(({and}) => and({riderId, driverId, status: 'held'}))
+    .orderBy('departAt')
+    .limit(PAGE_SIZE)
+    .execute();
+  return {bookings: await toBookings(services, rows, driverId), nextCursor: null};
 }
 
 /** Rides that are over, in either role, that the viewer can still rate: the latest page of them. */

@@ -6,9 +6,16 @@ import {notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {loadPersonCards} from '../../members';
 import {cancellationOf} from '../states/rules';
+import type {BookingAction} from '../states/transitions';
 import {timedStop, toTripSummary, TRIP_DETAILS} from '../trips/summary';
+import {PAYMENT_COLUMNS, paymentStatus} from './payment-status';
 import {roleIn} from './roles';
 import {stopAt} from './stops';
+
+const END_REASONS: Partial<Record<BookingAction, Booking['endReason']>> = {
+  remove: 'removed',
+  refund: 'refunded',
+};
 
 function required<Value>(found: Map<string, Value>, id: string): Value {
   const value = found.get(id);
@@ -29,6 +36,7 @@ export const selectBookings = (db: Db, viewerId: string) =>
       'tripId',
     )
     .selectAll()
+    .select(PAYMENT_COLUMNS)
     .select(
       sql<RouteStop[]>`(
         select stops from routes where id = coalesce(former_route_id, route_id))`.as('stops'),
@@ -79,7 +87,8 @@ export async function toBookings(
       createdAt: row.createdAt.toISOString(),
       boardedAt: row.boardedAt?.toISOString() ?? null,
       cancelRefundCents: isRider ? (cancellationOf(row, now)?.refundCents ?? null) : null,
-      needsCardBy: isRider ? (row.needsCardBy?.toISOString() ?? null) : null,
+      ...paymentStatus(row, isRider),
+      endReason: (row.statusAction && END_REASONS[row.statusAction]) ?? null,
       codeLockedUntil: lockedUntil?.toISOString() ?? null,
       canRate: row.boardedAt !== null && row.myStars === null && isRatingOpen(row.departAt, now),
       myStars: row.myStars,

@@ -1,4 +1,10 @@
-import {formatMoney, isFreeCancellation, LATE_REFUND_PERCENT, tripWindows} from '@carpool/core';
+import {
+  formatMoney,
+  holdRenewalOf,
+  isFreeCancellation,
+  LATE_REFUND_PERCENT,
+  tripWindows,
+} from '@carpool/core';
 import type {PaymentResult} from '../../payments';
 import type {BookingEvent} from '../states/events';
 import {chargeOf} from '../states/rules';
@@ -37,14 +43,24 @@ export const ACTION_TEXTS: Partial<Record<BookingAction, NoticeTexts>> = {
     const policy = isFreeCancellation(booking.departAt, now)
       ? `You can cancel for free until ${describe(tripWindows(booking.departAt).freeCancellationEndsAt)}.`
       : `Cancelling now refunds ${LATE_REFUND_PERCENT}%.`;
+    const renewsAt = holdRenewalOf(booking.departAt, now);
+    const renewal = renewsAt
+      ? ` A hold lasts about a week, so we hold it again on ${describe(renewsAt)}.`
+      : '';
     return {
       rider: text(
         `You're booked to ${to}`,
-        `Seat ${booking.seatNo} with ${driver}, ${ride}. ${formatMoney(booking.fareCents)} is held on your card, and is charged when ${driver} enters your pickup code. ${policy}`,
+        `Seat ${booking.seatNo} with ${driver}, ${ride}. ${formatMoney(booking.fareCents)} is held on your card, and is charged when ${driver} enters your pickup code.${renewal} ${policy}`,
       ),
       driver: text(`${rider} booked seat ${booking.seatNo}`, `${rider} is riding ${ride}.`),
     };
   },
+  decline_late: ({ride}) => ({
+    rider: text(
+      'Your card was declined',
+      `Your seat, ${ride}, was released and you weren't charged. You can book again with another card.`,
+    ),
+  }),
   time_out: ({ride}) => ({
     rider: text(
       "We couldn't confirm your payment",
@@ -60,6 +76,12 @@ export const ACTION_TEXTS: Partial<Record<BookingAction, NoticeTexts>> = {
   }),
   cancel_free: riderCancelled,
   cancel_late: riderCancelled,
+  remove: ({booking, driver, to, ride}) => ({
+    rider: text(
+      `Your seat to ${to} was cancelled`,
+      `${driver} removed you from the trip, ${ride}. You get the whole ${formatMoney(booking.fareCents)} back.`,
+    ),
+  }),
   cancel_trip: ({booking, driver, to, ride}) => ({
     rider: text(
       `Your ride to ${to} was cancelled`,
@@ -74,12 +96,6 @@ export const ACTION_TEXTS: Partial<Record<BookingAction, NoticeTexts>> = {
     driver: text(
       `${rider}'s fare was refunded`,
       `We refunded the booking for ${ride}. Anything already paid out to you stays yours.`,
-    ),
-  }),
-  board: ({booking, driver, to, ride}) => ({
-    rider: text(
-      `Your receipt for the ride to ${to}`,
-      `${driver} entered your pickup code. Seat ${booking.seatNo}, ${ride}: ${formatMoney(booking.fareCents)}, with no added fees.`,
     ),
   }),
   no_show: ({rider, ride}) => ({
@@ -104,10 +120,31 @@ export const PAYMENT_TEXTS: Partial<Record<PaymentResult, NoticeTexts>> = {
       ),
     };
   },
+  new_card_declined: ({ride}) => ({
+    rider: text(
+      'Your new card was declined',
+      `The card that you gave for ${ride} was declined. Try another.`,
+    ),
+  }),
+  charged({booking, driver, to, ride}) {
+    if (!booking.boardedAt || chargeOf(booking) === 0) return {};
+    return {
+      rider: text(
+        `Your receipt for the ride to ${to}`,
+        `${driver} entered your pickup code. Seat ${booking.seatNo}, ${ride}: ${formatMoney(booking.fareCents)}, with no added fees.`,
+      ),
+    };
+  },
+  charge_declined: ({booking, ride}) => ({
+    rider: text(
+      `Add a card to pay ${formatMoney(chargeOf(booking))}`,
+      `Your card was declined, so the ${booking.boardedAt ? 'fare' : 'late cancellation fee'} for ${ride} is still unpaid. Add another card. Until then we try this one daily, for about a week.`,
+    ),
+  }),
   charge_abandoned: ({booking, rider, ride}) => ({
     driver: text(
       `We couldn't charge ${rider}`,
-      `Their card kept being declined for ${ride}, so your ${formatMoney(booking.driverShareCents)} can't be paid out.`,
+      `Their card kept being declined for ${ride}, so your ${formatMoney(booking.driverShareCents)} can't be paid out unless they add another.`,
     ),
   }),
   paid_out: facts => ({
@@ -123,3 +160,13 @@ export const PAYMENT_TEXTS: Partial<Record<PaymentResult, NoticeTexts>> = {
     ),
   }),
 };
+
+/** It doesn't quote the note, which may hold an address and is erased with its driver. */
+export const pickupNoteChanged: NoticeTexts = ({driver, ride, trip}) => ({
+  rider: text(
+    `${driver} changed the pickup note`,
+    trip.pickupNote
+      ? `Open your booking to see where to meet for ${ride}.`
+      : `The note for ${ride} was removed. Agree the spot in chat.`,
+  ),
+});

@@ -2,9 +2,10 @@ import {firstName} from '@carpool/core';
 import type {Db} from '../../../platform/db/database';
 import type {Services} from '../../../platform/services';
 import {notify, type NewNotice} from '../../notices';
-import {bookingChanged, paymentReported, type BookingEvent} from '../states/events';
+import {bookingChanged, paymentReported, tripChanged, type BookingEvent} from '../states/events';
+import {selectTripBookings} from '../states/lock';
 import {awaitsBoarding, chargeOf} from '../states/rules';
-import {ACTION_TEXTS, PAYMENT_TEXTS, type NoticeTexts} from './notice-texts';
+import {ACTION_TEXTS, PAYMENT_TEXTS, pickupNoteChanged, type NoticeTexts} from './notice-texts';
 import {describeRide} from './stops';
 
 /** Tells the rider and the driver, as far as it concerns each. */
@@ -39,4 +40,12 @@ export const bookingNotices = [
   paymentReported.subscribe((services, trx, event) =>
     tell(services, trx, event, PAYMENT_TEXTS[event.result]),
   ),
+  tripChanged.subscribe(async (services, trx, {trip, before, now}) => {
+    if (trip.pickupNote === before.pickupNote) return;
+    for (const booking of await selectTripBookings({trx, trip}).execute()) {
+      // The note is about the start, so riders who join later never see it.
+      if (!awaitsBoarding(booking) || booking.pickupId !== booking.stops[0]?.place.id) continue;
+      await tell(services, trx, {trip, booking, now}, pickupNoteChanged);
+    }
+  }),
 ];

@@ -4,6 +4,7 @@ import {spendQuota, type Quota} from '../../../platform/http/quota';
 import type {Services} from '../../../platform/services';
 import {operationStatus, pendingOperation} from '../../payments';
 import {holdCard} from '../states/payment';
+import {chargeOf, isChargeDeclined} from '../states/rules';
 import {withBooking} from '../states/settle';
 import {requireRole} from './roles';
 
@@ -27,7 +28,7 @@ export async function acceptCard(services: Services, riderId: string, cardToken:
   return services.secrets.seal(cardToken);
 }
 
-/** Moves a booking's hold to another card. The old hold stands until the new one is placed. */
+/** Moves a hold, or a declined charge, to another card. An old hold stands until the new one is placed. */
 export async function changeCard(
   services: Services,
   bookingId: string,
@@ -43,13 +44,14 @@ export async function changeCard(
     if (await pendingOperation(locked.trx, bookingId)) {
       throw conflict('payment_pending', "We're still checking your last payment. Try again soon.");
     }
-    if (booking.status !== 'held' || locked.now >= booking.departAt) {
+    const isOwed = isChargeDeclined(booking);
+    if (!isOwed && (booking.status !== 'held' || locked.now >= booking.departAt)) {
       throw conflict('card_fixed', "This booking's card can no longer be changed");
     }
     return holdCard(locked, booking.id, {
       kind: 'change_card',
       target,
-      amountCents: booking.fareCents,
+      amountCents: isOwed ? chargeOf(booking) : booking.fareCents,
     });
   });
   const status = await operationStatus(services.db, operation.id);

@@ -1,4 +1,5 @@
 import {
+  blockParamsSchema,
   bookingSchema,
   bookingsSchema,
   cancellationSchema,
@@ -14,9 +15,9 @@ import type {Api} from '../../../platform/http/feature';
 import type {Services} from '../../../platform/services';
 import {enterCode} from './enter-code';
 import {bookSeat} from './book';
-import {cancelBooking} from './cancel';
+import {cancelBooking, removeRider} from './cancel';
 import {changeCard} from './payment-card';
-import {listRatingsOwed, listRiderBookings, listTripBookings} from './lists';
+import {listHeldSeats, listRatingsOwed, listRiderBookings, listTripBookings} from './lists';
 import {loadBooking} from './load';
 
 export function addBookingRoutes(app: Api, services: Services): void {
@@ -61,11 +62,27 @@ export function addBookingRoutes(app: Api, services: Services): void {
     },
   );
 
+  app.post(
+    '/bookings/:id/remove',
+    {
+      schema: {
+        summary: "Remove and refund a rider who hasn't boarded, as the driver",
+        params,
+        response,
+      },
+    },
+    async ({viewer, params: {id}}) => {
+      await removeRider(services, id, viewer.id);
+      return loadBooking(services, id, viewer.id);
+    },
+  );
+
   app.put(
     '/bookings/:id/card',
     {
       schema: {
-        summary: 'Move the hold to another card: 202 while the payment is still unknown',
+        summary:
+          'Move the hold, or a declined charge, to another card: 202 while the payment is still unknown',
         params,
         body: cardChangeSchema,
         response: {...response, 202: bookingSchema},
@@ -106,6 +123,17 @@ function addListRoutes(app: Api, services: Services): void {
     '/me/ratings-owed',
     {schema: {summary: 'List the bookings that the student can still rate', response}},
     ({viewer}) => listRatingsOwed(services, viewer.id),
+  );
+  app.get(
+    '/me/riders/:id/bookings',
+    {
+      schema: {
+        summary: "List the seats that one rider holds on the driver's trips",
+        params: blockParamsSchema,
+        response,
+      },
+    },
+    ({viewer, params: {id}}) => listHeldSeats(services, viewer.id, id),
   );
   app.get(
     '/trips/:id/bookings',

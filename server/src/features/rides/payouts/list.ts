@@ -1,26 +1,36 @@
-import type {Payouts} from '@carpool/core';
+import {firstName, type Earning, type Payouts} from '@carpool/core';
 import * as z from 'zod';
+import type {Db} from '../../../platform/db/database';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 import type {Services} from '../../../platform/services';
 
-/** Newest first. */
-export async function listPayouts(
-  {db}: Services,
-  driverId: string,
-  cursor?: string,
-): Promise<Payouts> {
-  let query = db
-    .selectFrom('payouts')
-    .innerJoin('bookings', 'bookings.id', 'payouts.bookingId')
+const selectEarnings = (db: Db) =>
+  db
+    .selectFrom('bookings')
     .innerJoin('trips', 'trips.id', 'bookings.tripId')
-    .selectAll('payouts')
-    .select(['boardedAt', 'originName', 'destName'])
-    .where('payouts.driverId', '=', driverId)
-    .orderBy('position', 'desc')
-    .limit(PAGE_SIZE + 1);
-  if (cursor) query = query.where('position', '<', decodeCursor(cursor, z.int()));
-  const {page, nextCursor} = toPage(await query.execute(), ({position}) => position);
+    .innerJoin('users', 'users.id', 'bookings.riderId')
+    .select(['bookings.id as bookingId', 'boardedAt', 'originName', 'destName', 'users.name']);
 
+const toEarning = <Row extends {boardedAt: Date | null; name: string}>({name, ...row}: Row) => ({
+  ...row,
+  reason: (row.boardedAt ? 'ride' : 'late_cancellation') as Earning['reason'],
+  riderName: firstName(name),
+});
+
+const listUpcoming = (db: Db, driverId: string) =>
+  selectEarnings(db)
+    .innerJoin('holds', 'holds.id', 'paymentIntentId')
+    .select('driverShareCents as amountCents')
+    .where('trips.driverId', '=', driverId)
+    .where('trips.status', 'in', ['open', 'full', 'departed'])
+    .where('driverShareCents', '>', 0)
+    .where('holds.state', '=', 'captured')
+    .orderBy('trips.departAt')
+    .orderBy('seatNo')
+    .limit(PAGE_SIZE)
+    .execute();
+
+export async function loadBank({db, gateway}: Services, driverId: string) {
   const {payoutAccountId, isFailing, paidCents, owedCents} = await db
     .selectFrom('users')
     .leftJoin('driverBalances', 'driverBalances.driverId', 'users.id')
@@ -37,16 +47,32 @@ export async function listPayouts(
     ])
     .where('users.id', '=', driverId)
     .executeTakeFirstOrThrow();
-
   return {
-    payouts: page.map(payout => ({
-      ...payout,
-      reason: payout.boardedAt ? 'ride' : 'late_cancellation',
-      createdAt: payout.createdAt.toISOString(),
-    })),
     bank: !payoutAccountId ? 'missing' : isFailing ? 'failing' : 'connected',
+    bankName: payoutAccountId && (await gateway.bankName(payoutAccountId)),
     paidCents: paidCents ?? 0,
     owedCents: owedCents ?? 0,
+  } as const;
+}
+
+/** Newest first. */
+export async function listPayouts(
+  services: Services,
+  driverId: string,
+  cursor?: string,
+): Promise<Payouts> {
+  let query = selectEarnings(services.db)
+    .innerJoin('payouts', 'payouts.bookingId', 'bookings.id')
+    .select(['payouts.id', 'position', 'amountCents', 'payouts.status', 'payouts.createdAt'])
+    .where('payouts.driverId', '=', driverId)
+    .orderBy('position', 'desc')
+    .limit(PAGE_SIZE + 1);
+  if (cursor) query = query.where('position', '<', decodeCursor(cursor, z.int()));
+  const {page, nextCursor} = toPage(await query.execute(), ({position}) => position);
+  return {
+    payouts: page.map(row => ({...toEarning(row), createdAt: row.createdAt.toISOString()})),
+    upcoming: cursor ? [] : (await listUpcoming(services.db, driverId)).map(toEarning),
+    ...(await loadBank(services, driverId)),
     nextCursor,
   };
 }

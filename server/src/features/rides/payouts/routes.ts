@@ -1,9 +1,14 @@
-import {meSchema, pageQuerySchema, payoutAccountSchema, payoutsSchema} from '@carpool/core';
+import {
+  connectedBankSchema,
+  pageQuerySchema,
+  payoutAccountSchema,
+  payoutsSchema,
+} from '@carpool/core';
 import type {Api} from '../../../platform/http/feature';
 import type {Services} from '../../../platform/services';
 import {loadMe} from '../../members';
 import {setPayoutAccount} from './account';
-import {listPayouts} from './list';
+import {listPayouts, loadBank} from './list';
 
 export function addPayoutRoutes(app: Api, services: Services): void {
   app.put(
@@ -12,12 +17,13 @@ export function addPayoutRoutes(app: Api, services: Services): void {
       schema: {
         summary: 'Connect the bank account that payouts go to, and retry any that failed',
         body: payoutAccountSchema,
-        response: {200: meSchema},
+        response: {200: connectedBankSchema},
       },
     },
     async ({viewer, body}) => {
       await setPayoutAccount(services, viewer.id, body.bankToken);
-      return loadMe(services, viewer.id);
+      const {bank} = await loadBank(services, viewer.id);
+      return {...(await loadMe(services, viewer.id)), bank};
     },
   );
   app.get(

@@ -17,7 +17,7 @@ import {
 } from './transitions';
 
 type TripDetails = Omit<Updateable<Tables['trips']>, 'status' | 'seatsFree'>;
-type BookingDetails = Omit<Updateable<Tables['bookings']>, 'status'>;
+type BookingDetails = Omit<Updateable<Tables['bookings']>, 'status' | 'statusAction'>;
 
 /** Undefined if the trip can't make this transition. */
 export function tripStatusAfter({status}: TripRow, action: TripAction): TripStatus | undefined {
@@ -110,7 +110,8 @@ export async function transitionBooking(
   const status = moves[before.status];
   if (!status) throw new Error(`A ${before.status} booking has no transition ${action}`);
   const split = fare && {...fare(before.fareCents), ...NO_TROUBLE};
-  const booking = await saveBooking(locked, before, {...details, ...split, status});
+  const statusAction = status === before.status ? before.statusAction : action;
+  const booking = await saveBooking(locked, before, {...details, ...split, status, statusAction});
   if (isSeated(before) && !isSeated(booking)) {
     await transitionSeats(locked, 'release', [booking.seatNo]);
   }

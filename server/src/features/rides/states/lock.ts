@@ -1,6 +1,6 @@
 import {sql, type Selectable} from 'kysely';
 import type {RouteStop} from '../../../geo/geography';
-import type {Trx} from '../../../platform/db/database';
+import type {Db, Trx} from '../../../platform/db/database';
 import type {Tables} from '../../../platform/db/tables';
 import {notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
@@ -44,7 +44,7 @@ export const lockTripOf = (trx: Trx, bookingId: string): Promise<TripRow> =>
 export const stopsOf = ({routeId}: TripRow) =>
   sql<RouteStop[]>`(select stops from routes where id = ${routeId})`.as('stops');
 
-export const selectTripBookings = ({trx, trip}: LockedTrip) =>
+export const selectTripBookings = ({trx, trip}: {trx: Db; trip: TripRow}) =>
   trx
     .selectFrom('bookings')
     .selectAll()

@@ -1,5 +1,11 @@
 import {tripWindows} from '@carpool/core';
-import {beginOperation, type Intent, type PaymentOrder, type PaymentReport} from '../../payments';
+import {
+  beginOperation,
+  type Attempt,
+  type Intent,
+  type PaymentOrder,
+  type PaymentReport,
+} from '../../payments';
 import {transitionBooking, updateBooking} from './apply';
 import {paymentReported} from './events';
 import type {BookingRow, LockedBooking, LockedTrip} from './lock';
@@ -37,7 +43,7 @@ export async function applyReport(
   locked: LockedTrip,
   before: LockedBooking,
   {result, progress}: PaymentReport,
-  amountCents: number,
+  {operation: {amountCents}, resumed}: Attempt,
 ): Promise<unknown> {
   const {services, trx, trip, now} = locked;
   if (before.status === 'pending_payment' && result === 'held') {
@@ -45,8 +51,12 @@ export async function applyReport(
   }
   if (before.status === 'pending_payment' && result === 'hold_declined') {
     // Nothing was booked, so the same key may be sent again with another card.
-    return transitionBooking(locked, before, 'decline', {idempotencyKey: null});
+    return transitionBooking(locked, before, resumed ? 'decline_late' : 'decline', {
+      idempotencyKey: null,
+    });
   }
+  // The request that gave the card answers with this itself.
+  if (result === 'new_card_declined' && !resumed) return undefined;
   const needsCard = before.status === 'held' && result === 'renewal_declined';
   const details = needsCard
     ? {needsCardBy: tripWindows(before.departAt).freeCancellationEndsAt}

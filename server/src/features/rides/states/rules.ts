@@ -1,4 +1,5 @@
 import {isFreeCancellation, PAYMENT_WINDOW, shift, tripWindows} from '@carpool/core';
+import {lacksCard} from '../../payments';
 import type {BookingRow} from './lock';
 import {BOOKING_TRANSITIONS, type BookingAction} from './transitions';
 
@@ -15,6 +16,10 @@ export const awaitsBoarding = ({status}: BookingRow) =>
 /** What the rider pays in the end, as the booking now stands. */
 export const chargeOf = (booking: BookingRow) =>
   booking.driverShareCents + booking.platformShareCents;
+
+/** The ride or the late fee is still owed, since the card was declined. */
+export const isChargeDeclined = (booking: BookingRow) =>
+  chargeOf(booking) > 0 && lacksCard(booking);
 
 /** When and how a booking ends by itself, unless something happens first. */
 export function expiryOf(booking: BookingRow): {at: Date; action: BookingAction} | undefined {

@@ -82,7 +82,7 @@ async function callGateway(services: Services, attempt: Attempt): Promise<void> 
     if (outcome) {
       const order = paymentOrder(locked, booking);
       const report = await recordOutcome(locked, order, operation, outcome);
-      return applyReport(locked, booking, report, operation.amountCents);
+      return applyReport(locked, booking, report, attempt);
     }
     const lookUpAt = await recordNoAnswer(locked, operation);
     if (!lookUpAt) return undefined;

@@ -37,19 +37,21 @@ export interface BookingTransition {
 /** A booking starts as `pending_payment`. */
 // prettier-ignore
 export const BOOKING_TRANSITIONS = {
-  confirm:     {moves: {pending_payment: 'held'}},
-  decline:     {moves: {pending_payment: 'expired'}},
-  time_out:    {moves: {pending_payment: 'expired'}},
-  miss_card:   {moves: {held: 'expired'}, fare: fullRefundSplit},
-  no_show:     {moves: {held: 'no_show'}, fare: fullRefundSplit},
-  board:       {moves: {held: 'boarded'}, fare: boardingSplit},
-  complete:    {moves: {boarded: 'completed'}},
-  cancel_free: {moves: {pending_payment: 'cancelled_rider', held: 'cancelled_rider'}, fare: fullRefundSplit},
-  cancel_late: {moves: {held: 'cancelled_rider'}, fare: lateCancellationSplit},
-  cancel_trip: {moves: {pending_payment: 'cancelled_driver', held: 'cancelled_driver',
-                        boarded: 'cancelled_driver', cancelled_rider: 'cancelled_rider'}, fare: fullRefundSplit},
-  refund:      {moves: {pending_payment: 'cancelled_rider', held: 'cancelled_rider', boarded: 'boarded',
-                        completed: 'completed', cancelled_rider: 'cancelled_rider'}, fare: fullRefundSplit},
+  confirm:      {moves: {pending_payment: 'held'}},
+  decline:      {moves: {pending_payment: 'expired'}},
+  decline_late: {moves: {pending_payment: 'expired'}},
+  time_out:     {moves: {pending_payment: 'expired'}},
+  miss_card:    {moves: {held: 'expired'}, fare: fullRefundSplit},
+  no_show:      {moves: {held: 'no_show'}, fare: fullRefundSplit},
+  board:        {moves: {held: 'boarded'}, fare: boardingSplit},
+  complete:     {moves: {boarded: 'completed'}},
+  cancel_free:  {moves: {pending_payment: 'cancelled_rider', held: 'cancelled_rider'}, fare: fullRefundSplit},
+  cancel_late:  {moves: {held: 'cancelled_rider'}, fare: lateCancellationSplit},
+  remove:       {moves: {held: 'cancelled_driver'}, fare: fullRefundSplit},
+  cancel_trip:  {moves: {pending_payment: 'cancelled_driver', held: 'cancelled_driver',
+                         boarded: 'cancelled_driver', cancelled_rider: 'cancelled_rider'}, fare: fullRefundSplit},
+  refund:       {moves: {pending_payment: 'cancelled_rider', held: 'cancelled_rider', boarded: 'boarded',
+                         completed: 'completed', cancelled_rider: 'cancelled_rider'}, fare: fullRefundSplit},
 } satisfies Record<string, BookingTransition>;
 
 export type TripAction = keyof typeof TRIP_TRANSITIONS;

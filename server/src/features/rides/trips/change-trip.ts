@@ -1,14 +1,29 @@
-import {blockedSeatsProblem, departureProblem, DRIVER_SEAT, type TripChanges} from '@carpool/core';
+import {
+  blockedSeatsProblem,
+  DAY,
+  departureProblem,
+  DRIVER_SEAT,
+  type TripChanges,
+} from '@carpool/core';
 import {conflict, forbidden, notFound} from '../../../platform/http/errors';
+import {spendQuota, type Quota} from '../../../platform/http/quota';
 import type {Services} from '../../../platform/services';
 import {transitionSeats, tripStatusAfter, updateTrip} from '../states/apply';
 import {tripChanged} from '../states/events';
-import {selectTripBookings, type LockedTrip} from '../states/lock';
-import {chargeOf, isSeated} from '../states/rules';
+import type {LockedTrip} from '../states/lock';
 import {withTrip} from '../states/settle';
 import {changedRoute, moveToRoute} from './change-route';
 import {scheduleTripDeadlines} from './deadlines';
+import {isTimeFixed} from './load-trip';
 import {refuseProblems} from './refuse-problems';
+
+/** Each one mails the riders. */
+const NOTE_CHANGES: Quota = {
+  name: 'change-note',
+  limit: 20,
+  window: DAY,
+  message: "You've changed this note a lot today. Tell your riders in chat.",
+};
 
 /** Bookings keep the fare that they were made at, whatever happens to the price here. */
 export async function changeTrip(
@@ -20,12 +35,14 @@ export async function changeTrip(
   const route = await services.db
     .selectFrom('trips')
     .innerJoin('routes', 'routes.id', 'trips.routeId')
-    .select(['driverId', 'miles', 'minutes', 'via', 'polyline', 'stops'])
+    .select(['driverId', 'pickupNote', 'miles', 'minutes', 'via', 'polyline', 'stops'])
     .where('trips.id', '=', tripId)
     .executeTakeFirst();
   if (!route) throw notFound('trip');
   if (route.driverId !== driverId)
     throw forbidden('not_driver', 'Only the driver can change a trip');
+  if ((pickupNote ?? route.pickupNote) !== route.pickupNote)
+    await spendQuota(services, NOTE_CHANGES, tripId);
   const newRoute = changedRoute(services, route, changes);
   const suggestedPriceCents =
     (priceCents ?? newRoute) && (await services.suggestPrice(newRoute ?? route));
@@ -57,14 +74,10 @@ function refuseIfOver({trip, now}: LockedTrip): void {
   }
 }
 
-async function refuseIfTimeFixed(locked: LockedTrip): Promise<void> {
-  const bookings = await selectTripBookings(locked).execute();
-  if (bookings.some(isSeated)) {
+async function refuseIfTimeFixed({trx, trip}: LockedTrip): Promise<void> {
+  const fixed = trx.selectFrom('trips').select('id').where('id', '=', trip.id).where(isTimeFixed);
+  if (await fixed.executeTakeFirst()) {
     throw conflict('time_fixed', "The time can't change now that someone has booked");
-  }
-  // Moving such a trip would keep a fee that cancelling it gives back.
-  if (bookings.some(booking => chargeOf(booking) > 0)) {
-    throw conflict('time_fixed', "A rider paid a late fee for this time, so it can't change");
   }
 }
 

@@ -10,7 +10,9 @@ import {withTrip} from '../states/settle';
 /** Returns everything: holds, captured fares and earlier late fees. */
 export async function cancelLockedTrip(locked: LockedTrip): Promise<void> {
   const bookings = await selectTripBookings(locked).execute();
-  const letRidersDown = bookings.some(booking => booking.heldAt && isSeated(booking));
+  const letRidersDown = bookings.some(
+    booking => booking.heldAt && (isSeated(booking) || booking.statusAction === 'remove'),
+  );
   if (!(await transitionTrip(locked, 'cancel', {cancelledAt: locked.now, letRidersDown}))) return;
   for (const booking of bookings.filter(each => isSeated(each) || chargeOf(each) > 0)) {
     await transitionBooking(locked, booking, 'cancel_trip');

@@ -23,6 +23,13 @@ const seatedBookingOf = (viewerId: string) => sql<string | null>`(
   select id from bookings
   where trip_id = trips.id and rider_id = ${viewerId} and (status = 'pending_payment' or ${isPaidFor}))`;
 
+/** Moving a trip would also keep a late fee that cancelling gives back, or let a driver clear the car first. */
+export const isTimeFixed = sql<boolean>`exists (select from bookings where trip_id = trips.id and (
+  bookings.status = 'pending_payment' or ${isPaidFor} or driver_share_cents > 0 or status_action = 'remove'))`;
+
+const removed = (viewerId: string) => sql<boolean>`exists (
+  select from bookings where trip_id = trips.id and rider_id = ${viewerId} and status_action = 'remove')`;
+
 /** A block hides a trip, unless the viewer has had a booking on it. */
 const isShownTo = (viewerId: string) => sql<boolean>`(
   not ${blockedBetween(sql.ref<string>('trips.driver_id'), viewerId)}
@@ -44,6 +51,7 @@ export async function loadTrip(
       .select([...SUMMARY_COLUMNS, 'driverId', 'carId', 'suggestedPriceCents', 'partWayFares'])
       .select(['miles', 'minutes', 'via', 'polyline', 'stops'])
       .select([seatRows.as('seats'), seatedBookingOf(viewerId).as('myBookingId')])
+      .select([isTimeFixed.as('timeFixed'), removed(viewerId).as('wasRemoved')])
       .where('trips.id', '=', tripId)
       .where(isShownTo(viewerId)),
   );
@@ -62,6 +70,8 @@ export async function loadTrip(
     goodPrice: isGoodPrice(trip.priceCents, trip.suggestedPriceCents),
     carId: trip.driverId === viewerId ? trip.carId : undefined,
     myBookingId: trip.myBookingId,
+    wasRemoved: trip.wasRemoved,
+    timeFixed: trip.timeFixed,
   };
 }
 

@@ -24,6 +24,7 @@ import searchAndFares from './027-search-and-fares';
 import formerRoute from './028-former-route';
 import fairCards from './029-fair-cards';
 import alerts from './030-alerts';
+import statusAction from './031-status-action';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -53,4 +54,5 @@ export const migrations: Record<string, string> = {
   '028-former-route': formerRoute,
   '029-fair-cards': fairCards,
   '030-alerts': alerts,
+  '031-status-action': statusAction,
 };

@@ -1,5 +1,6 @@
 import type {BookingStatus} from '@carpool/core';
 import type {Generated} from 'kysely';
+import type {BookingAction} from '../../../features/rides/states/transitions';
 
 export interface BookingTables {
   bookings: {
@@ -18,6 +19,8 @@ export interface BookingTables {
     pickupCodeHash: string;
     sealedPickupCode: string;
     status: BookingStatus;
+    /** The transition that gave it this status. */
+    statusAction: BookingAction | null;
     /** The hold that stands for this booking. Any other is released. */
     paymentIntentId: string | null;
     refundCents: Generated<number>;
