@@ -56,7 +56,7 @@ test('a dropped connection loses and repeats nothing', async ({open, page, world
   await page.clock.fastForward('00:11');
   await expect(bubble(page, /^You: Second.*Not sent$/)).toBeVisible();
 
-  // The failed message and a half-typed one outlive the app.
+  // The failed message and a half-typed one outlive the app, and the first goes by itself.
   await field(page).fill('Half typed');
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
@@ -64,7 +64,6 @@ test('a dropped connection loses and repeats nothing', async ({open, page, world
   cut = false;
   await page.reload();
   await expect(field(page)).toHaveValue('Half typed');
-  await button(page, 'Retry').click();
   await expect(bubble(page, /^You: Second.*Sent$/)).toBeVisible();
 
   for (const socket of sockets) await socket.close();
@@ -94,7 +93,9 @@ test('earlier messages load, and text that is too long is kept', async ({open, w
 test('a block closes the thread on both phones', async ({open, otherPhone, world}) => {
   const {id, rider, driver} = await bookedPair(world);
   const riderPhone = await open(rider, `bookings/${id}/chat`);
-  const driverPhone = await open(driver, `bookings/${id}/chat`, await otherPhone());
+  const driverPhone = await otherPhone();
+  await driverPhone.clock.install();
+  await open(driver, `bookings/${id}/chat`, driverPhone);
   await expect(field(driverPhone)).toBeVisible();
   await button(riderPhone, 'Report or block').click();
   await button(riderPhone, 'Block Dana').click();
@@ -107,6 +108,8 @@ test('a block closes the thread on both phones', async ({open, otherPhone, world
   await button(riderPhone, 'Unblock Dana').click();
   await button(riderPhone, /^Unblock$/).click();
   await expect(shown(riderPhone, 'Say hello to Dana')).toBeVisible();
+  await driverPhone.clock.fastForward('00:10');
+  await expect(field(driverPhone)).toBeVisible();
   await button(riderPhone, 'Report Dana').click();
   await expect(riderPhone).toHaveURL(/\/report\?bookingId=/);
 });
@@ -130,6 +133,19 @@ test('dots lead to a message about a past ride, which can be read for 7 days', a
   await page.reload();
   await expect(shown(page, 'This chat has ended')).toBeVisible();
   await expect(shown(page, 'I left my scarf')).toBeHidden();
+});
+
+test("a cancelled rider's thread stays in My trip once read", async ({open, world}) => {
+  const {id, trip, rider, driver} = await bookedPair(world);
+  await world.succeeded(rider.post(`/bookings/${id}/cancel`));
+  await (await openChat(world.url, id, rider)).send('Sorry');
+  const page = await open(driver, `drive/${trip.id}`);
+  await button(page, 'New message from Sam').click();
+  await expect(bubble(page, /^Sam: Sorry/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'No riders yet')).toBeVisible();
+  await button(page, 'Message Sam').click();
+  await expect(button(page, 'Report or block')).toBeVisible();
 });
 
 test("someone else's thread can't be found", async ({open, world}) => {

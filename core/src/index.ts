@@ -36,6 +36,7 @@ export * from './rules/splits';
 export * from './rules/stops';
 export * from './rules/top-rated';
 export * from './rules/typed-price';
+export * from './rules/upcoming';
 export * from './rules/vias';
 export * from './rules/windows';
 export * from './rules/year-confirmation';

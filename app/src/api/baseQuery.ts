@@ -1,11 +1,10 @@
 import type {BaseQueryFn} from '@reduxjs/toolkit/query';
 import type {AppDispatch, RootState} from '../store';
-import {serverAnswered, servedFromCache} from '../store/connection';
-import {answerForgotten, answerSaved, openAnswer, sealAnswer} from '../store/offlineCache';
-import {OFFLINE_ENDPOINTS} from '../store/offlineEndpoints';
+import {serverAnswered} from '../store/connection';
+import {concernsRides, rideRefused, ridesReceived} from '../store/rides';
 import {sessionCleared} from '../store/session';
 import {sendChange} from './changes';
-import {isUnanswered, offlineError, type ApiError} from './errors';
+import {offlineError, type ApiError} from './errors';
 import {ask, pathOf, type ApiRequest} from './http';
 
 interface Options {
@@ -22,7 +21,7 @@ export const baseQuery: BaseQueryFn<string | ApiRequest, unknown, ApiError, Opti
   const request = typeof input === 'string' ? {url: input} : input;
   const path = pathOf(request);
   const {token} = state().session;
-  const keptOffline = type === 'query' && OFFLINE_ENDPOINTS.includes(endpoint);
+  const sentAt = Date.now();
 
   if (type === 'mutation' && !state().connection.online) return {error: offlineError()};
   const answer = await (type === 'mutation' && !options?.unchecked
@@ -34,18 +33,16 @@ export const baseQuery: BaseQueryFn<string | ApiRequest, unknown, ApiError, Opti
 
   if (!error) {
     if (state().connection.showingSaved) dispatch(serverAnswered());
-    if (keptOffline) dispatch(answerSaved(sealAnswer(endpoint, path, data)));
+    const arrivedAt = Date.now();
+    // A change's answer outranks every read that began before it arrived.
+    const askedAt = type === 'mutation' ? arrivedAt : sentAt;
+    const received = {path, data: Object(data) as object, askedAt, arrivedAt};
+    if (concernsRides(received)) dispatch(ridesReceived(received));
     return answer;
   }
   // A change of her own may be what ended the session, and its outcome will say so.
   if (error.code === 'unauthenticated' && state().changes.pending.length === 0)
     dispatch(sessionCleared({expired: true}));
-
-  const saved = keptOffline && state().offlineCache.answers.find(one => one.path === path);
-  if (saved && isUnanswered(error)) {
-    dispatch(servedFromCache());
-    return {data: await openAnswer(saved)};
-  }
-  if (saved && (error.status === 403 || error.status === 404)) dispatch(answerForgotten(path));
+  if (type === 'query' && [403, 404].includes(error.status)) dispatch(rideRefused(path));
   return answer;
 };

@@ -1,14 +1,8 @@
-import type {Booking, Bookings, NewBooking, PeriodQuery, Trip} from '@carpool/core';
-import type {Dispatch} from '@reduxjs/toolkit';
-import {answerSaved, sealAnswer} from '../store/offlineCache';
-import type {SessionState} from '../store/session';
+import type {Booking, Bookings, NewBooking, Trip} from '@carpool/core';
+import {skipToken, type SkipToken} from '@reduxjs/toolkit/query';
+import {savedBooking, savedMyBookings, savedTripBookings, type Period} from '../store/rides';
 import {api} from './api';
-
-interface Lifecycle {
-  dispatch: Dispatch;
-  getState: () => unknown;
-  queryFulfilled: Promise<{data: Booking}>;
-}
+import {useSaved, type Polling} from './useSaved';
 
 // The outcome can be looked up, so the rider need not wait long to hear that the answer is late.
 const PAYMENT_TIMEOUT_MS = 10_000;
@@ -16,24 +10,10 @@ const CHANGED_BY_MONEY = ['Booking', 'Trip', 'Search', 'Payouts', 'Person'] as c
 
 const bookingPath = (id: string) => `/bookings/${id}`;
 
-/** Shows and saves a change's own answer, in case the network drops before the next fetch. */
-async function keepAnswer(_: unknown, {dispatch, getState, queryFulfilled}: Lifecycle) {
-  const token = () => (getState() as {session: SessionState}).session.token;
-  const askedWith = token();
-  const booking = (await queryFulfilled.catch(() => undefined))?.data;
-  if (!booking || token() !== askedWith) return;
-  dispatch(answerSaved(sealAnswer('getBooking', bookingPath(booking.id), booking)));
-  dispatch(
-    bookingsApi.util.upsertQueryEntries([
-      {endpointName: 'getBooking', arg: booking.id, value: booking},
-    ]),
-  );
-}
-
 export const bookingsApi = api.injectEndpoints({
   endpoints: build => ({
     getBooking: build.query<Booking, string>({query: bookingPath, providesTags: ['Booking']}),
-    getMyBookings: build.infiniteQuery<Bookings, PeriodQuery['when'], string | undefined>({
+    getMyBookings: build.infiniteQuery<Bookings, Period, string | undefined>({
       infiniteQueryOptions: {
         initialPageParam: undefined,
         getNextPageParam: ({nextCursor}) => nextCursor,
@@ -63,12 +43,10 @@ export const bookingsApi = api.injectEndpoints({
         body: booking,
         timeoutMs: PAYMENT_TIMEOUT_MS,
       }),
-      onQueryStarted: keepAnswer,
       invalidatesTags: ['Booking', 'Trip', 'Search'],
     }),
     cancelBooking: build.mutation<Booking, {id: string; refundCents: number}>({
       query: ({id, ...body}) => ({url: `${bookingPath(id)}/cancel`, method: 'POST', body}),
-      onQueryStarted: keepAnswer,
       invalidatesTags: CHANGED_BY_MONEY,
     }),
     removeRider: build.mutation<Booking, string>({
@@ -77,7 +55,6 @@ export const bookingsApi = api.injectEndpoints({
     }),
     changeCard: build.mutation<Booking, {id: string; cardToken: string}>({
       query: ({id, ...body}) => ({url: `${bookingPath(id)}/card`, method: 'PUT', body}),
-      onQueryStarted: keepAnswer,
       invalidatesTags: ['Booking'],
     }),
     enterCode: build.mutation<Booking, {id: string; code: string}>({
@@ -92,9 +69,6 @@ export const bookingsApi = api.injectEndpoints({
 });
 
 export const {
-  useGetBookingQuery: useBookingQuery,
-  useGetMyBookingsInfiniteQuery: useMyBookingsInfiniteQuery,
-  useGetTripBookingsQuery: useTripBookingsQuery,
   useGetRatingsOwedQuery: useRatingsOwedQuery,
   useGetHeldSeatsQuery: useHeldSeatsQuery,
   useBookSeatMutation,
@@ -104,3 +78,16 @@ export const {
   useEnterCodeMutation,
   useEndTripMutation,
 } = bookingsApi;
+
+export const useBookingQuery = (id: string | SkipToken, polling?: Polling) =>
+  useSaved(bookingsApi.useGetBookingQuery(id, polling), rides =>
+    id === skipToken ? undefined : savedBooking(rides, id),
+  );
+
+export const useMyBookingsInfiniteQuery = (when: Period) =>
+  useSaved(bookingsApi.useGetMyBookingsInfiniteQuery(when), rides => savedMyBookings(rides, when));
+
+export const useTripBookingsQuery = (tripId: string, polling?: Polling) =>
+  useSaved(bookingsApi.useGetTripBookingsQuery(tripId, polling), rides =>
+    savedTripBookings(rides, tripId),
+  );

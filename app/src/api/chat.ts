@@ -1,6 +1,7 @@
 import type {ChatTicket, ClientEvent, Messages, MessagesQuery, ServerEvent} from '@carpool/core';
 import {openSocket} from '../device/chatSocket';
-import type {AppDispatch} from '../store';
+import type {AppDispatch, AppThunk} from '../store';
+import {threadSeen} from '../store/savedChat';
 import {api, UNCHECKED} from './api';
 import {serverUrl} from './http';
 
@@ -48,6 +49,15 @@ const {endpoints, useMarkThreadReadMutation} = api.injectEndpoints({
 export {useMarkThreadReadMutation};
 
 const UNTRACKED = {track: false};
+
+/** Saves a thread's latest messages on the phone, without marking them read. */
+export const saveThread =
+  (bookingId: string): AppThunk =>
+  async (dispatch, getState) => {
+    const {token} = getState().session;
+    const page = await dispatch(endpoints.fetchMessages.initiate({bookingId}, UNTRACKED)).unwrap();
+    if (getState().session.token === token) dispatch(threadSeen({bookingId, ...page}));
+  };
 
 export function createChatLink(dispatch: AppDispatch, token: string, bookingId: string): ChatLink {
   const url = serverUrl(`/bookings/${bookingId}/chat`).replace(/^http/, 'ws');

@@ -1,20 +1,43 @@
 import type {DeviceToken, Me} from '@carpool/core';
-import {ask} from './http';
+import {isAnyOf} from '@reduxjs/toolkit';
 import {secureStore} from '../device/secureStore';
-import {effects, inKeychain} from '../store/effects';
+import type {AppThunk} from '../store';
+import {inFrontChanged, onlineChanged} from '../store/connection';
+import {effects} from '../store/effects';
+import {
+  CODES_KEY,
+  inKeychain,
+  readJson,
+  SIGN_OUTS_KEY,
+  TOKEN_KEY,
+  writeJson,
+} from '../store/keychain';
+import {codesRestored} from '../store/rides';
 import {sessionCleared, sessionStarted, userLoaded} from '../store/session';
 import {api} from './api';
 import {saveDeviceToken} from './deviceToken';
+import {ask} from './http';
 import {meApi} from './me';
-import type {AppThunk} from '../store';
 
-const TOKEN_KEY = 'session-token';
+const readSignOuts = () => readJson<string[]>(SIGN_OUTS_KEY, []);
 
-/** Signs out here at once, with or without a network, and asks the server to end the session. */
+const editSignOuts = (edit: (tokens: string[]) => string[]) =>
+  inKeychain(async () => writeJson(SIGN_OUTS_KEY, edit(await readSignOuts())));
+
+/** Ends each session that was signed out of here. One that can't be ended waits for the next try. */
+async function finishSignOuts() {
+  for (const token of await inKeychain(readSignOuts)) {
+    const {error} = await ask({url: '/auth/signout', method: 'POST'}, token);
+    if (!error || error.status === 401)
+      await editSignOuts(tokens => tokens.filter(other => other !== token));
+  }
+}
+
+/** Signs out here at once, with or without a network. The server is told as soon as it can be. */
 export const signOut = (): AppThunk => async (dispatch, getState) => {
   const {token} = getState().session;
+  if (token) void editSignOuts(tokens => [...tokens, token]);
   dispatch(sessionCleared({expired: false}));
-  if (token) void ask({url: '/auth/signout', method: 'POST'}, token);
 };
 
 export const signedIn =
@@ -32,6 +55,7 @@ export const restoreSession = (): AppThunk => async (dispatch, getState) => {
   const user = token
     ? (getState().session.user ?? (((await ask({url: '/me'}, token)).data ?? null) as Me | null))
     : null;
+  dispatch(codesRestored(await readJson(CODES_KEY, {})));
   dispatch(sessionStarted({token: user && token, user}));
 };
 
@@ -51,4 +75,9 @@ effects.startListening({
 effects.startListening({
   actionCreator: sessionCleared,
   effect: (_, {dispatch}) => void dispatch(api.util.resetApiState()),
+});
+
+effects.startListening({
+  matcher: isAnyOf(sessionCleared, sessionStarted, onlineChanged, inFrontChanged),
+  effect: finishSignOuts,
 });

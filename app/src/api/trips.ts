@@ -2,17 +2,18 @@ import type {
   Directions,
   DirectionsQuery,
   NewTrip,
-  PeriodQuery,
   PostedTrips,
   Trip,
   TripChanges,
 } from '@carpool/core';
+import {savedPostedTrips, savedTrip, type Period} from '../store/rides';
 import {api} from './api';
+import {useSaved, type Polling} from './useSaved';
 
 export const tripsApi = api.injectEndpoints({
   endpoints: build => ({
     getTrip: build.query<Trip, string>({query: id => `/trips/${id}`, providesTags: ['Trip']}),
-    getMyTrips: build.infiniteQuery<PostedTrips, PeriodQuery['when'], string | undefined>({
+    getMyTrips: build.infiniteQuery<PostedTrips, Period, string | undefined>({
       infiniteQueryOptions: {
         initialPageParam: undefined,
         getNextPageParam: ({nextCursor}) => nextCursor,
@@ -35,9 +36,13 @@ export const tripsApi = api.injectEndpoints({
 });
 
 export const {
-  useGetTripQuery: useTripQuery,
-  useGetMyTripsInfiniteQuery: usePostedTripsInfiniteQuery,
   useGetDirectionsQuery: useDirectionsQuery,
   usePostTripMutation,
   useChangeTripMutation,
 } = tripsApi;
+
+export const useTripQuery = (id: string, polling?: Polling) =>
+  useSaved(tripsApi.useGetTripQuery(id, polling), rides => savedTrip(rides, id));
+
+export const usePostedTripsInfiniteQuery = (when: Period) =>
+  useSaved(tripsApi.useGetMyTripsInfiniteQuery(when), rides => savedPostedTrips(rides, when));

@@ -1,8 +1,9 @@
 import type {combineSlices, ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {changesSlice} from './changes';
 import {connectionSlice} from './connection';
-import {offlineCacheSlice} from './offlineCache';
 import {recentsSlice} from './recents';
+import {ridesSlice} from './rides';
+import {savedChatSlice} from './savedChat';
 import {sessionSlice} from './session';
 import {tripDraftSlice} from './tripDraft';
 import {unsentChatSlice} from './unsentChat';
@@ -11,7 +12,8 @@ export const slices = [
   sessionSlice,
   connectionSlice,
   changesSlice,
-  offlineCacheSlice,
+  ridesSlice,
+  savedChatSlice,
   recentsSlice,
   tripDraftSlice,
   unsentChatSlice,

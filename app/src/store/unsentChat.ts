@@ -4,6 +4,8 @@ export interface UnsentMessage {
   clientId: string;
   body: string;
   writtenAt: string;
+  /** It has never been put on a socket, so it can't have been delivered. */
+  neverLeft?: boolean;
 }
 
 /** What was typed in a thread but isn't known to have reached the server. */

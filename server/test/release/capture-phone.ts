@@ -16,7 +16,7 @@ export async function capturePhone(serverUrl: string, facts: Facts): Promise<Pho
     await page.getByLabel('Password', {exact: true}).press('Enter');
     await page.getByRole('tab', {name: 'Trips'}).click();
     const {id, tripId} = facts.upcoming;
-    for (const wanted of [`pickup-codes:/bookings/${id}`, `/trips/${tripId}`, 'getMyBookings']) {
+    for (const wanted of ['pickup-codes', 'polyline', id, tripId]) {
       await expect
         .poll(async () => JSON.stringify(await stored()), {timeout: 60_000})
         .toContain(wanted);

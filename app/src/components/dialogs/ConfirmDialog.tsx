@@ -1,10 +1,11 @@
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {Animated, ScrollView, View} from 'react-native';
 import {KeyboardLift} from '../../device/KeyboardLift';
 import {t} from '../../i18n';
 import {makeStyles, useLargeText, type Tone} from '../../theme';
 import {Banner} from '../feedback/Banner';
 import {Button} from '../buttons/Button';
+import {CheckingContext} from '../basics/CheckingContext';
 import {Headline} from '../basics/Headline';
 import {IconDisc, type IconName} from '../basics/Icon';
 import {Stack} from '../basics/layout';
@@ -47,7 +48,10 @@ function OpenDialog({
   const styles = useStyles();
   const stacked = useLargeText();
   const scale = useSpring(1, 0.9);
-  const cancel = () => !loading && onCancel();
+  // A check may take long, and leaving doesn't undo the change, so the way out says only Close.
+  const checking = useContext(CheckingContext) && loading;
+  const locked = loading && !checking;
+  const cancel = () => !locked && onCancel();
   const button = !stacked && styles.half;
   return (
     <Overlay label={title} onClose={cancel}>
@@ -66,8 +70,8 @@ function OpenDialog({
                 <Button
                   compact
                   variant="quiet"
-                  label={cancelLabel}
-                  disabled={loading}
+                  label={checking ? t('common.close') : cancelLabel}
+                  disabled={locked}
                   onPress={cancel}
                   style={[styles.button, button]}
                 />

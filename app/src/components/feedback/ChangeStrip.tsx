@@ -1,16 +1,17 @@
 import {SECOND} from '@carpool/core';
 import {useEffect, type PropsWithChildren} from 'react';
-import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet} from 'react-native';
 import {t} from '../../i18n';
 import {changes} from '../../i18n/en/changes';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {beingChecked, resultSeen, type CheckedChange} from '../../store/changes';
-import {MIN_TARGET, space, tones, useTheme} from '../../theme';
+import {MIN_TARGET, space, tones} from '../../theme';
 import {Icon} from '../basics/Icon';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {IconButton} from '../buttons/Button';
 import {STATUS_ICONS} from './Banner';
+import {TopStrip} from './TopStrip';
 
 const SUCCESS_SHOWN_FOR = 8 * SECOND;
 
@@ -27,8 +28,6 @@ function describe({endpoint, outcome: {state, status, error}}: CheckedChange) {
 /** Says above the whole app that a change is being checked, and then what became of it. */
 export function ChangeStrip({children}: PropsWithChildren) {
   const dispatch = useAppDispatch();
-  const insets = useSafeAreaInsets();
-  const {colors} = useTheme();
   const checking = useAppSelector(beingChecked);
   const result = useAppSelector(state => state.changes.result);
   const done = result?.outcome.state === 'done';
@@ -45,35 +44,29 @@ export function ChangeStrip({children}: PropsWithChildren) {
   }, [dispatch, done, result]);
 
   const {ink, tint} = tones[tone];
-  return (
-    <>
-      {message && (
-        <Row
-          testID="change-strip"
-          style={{
-            minHeight: insets.top + MIN_TARGET,
-            paddingTop: insets.top,
-            paddingLeft: space.lg,
-            paddingRight: space.xs,
-            backgroundColor: colors[tint],
-          }}>
-          <Icon name={checking ? 'timer-sand' : STATUS_ICONS[tone]} size={16} color={ink} />
-          <Text grow role="status" aria-live="polite" variant="metaStrong" color={ink}>
-            {message}
-          </Text>
-          {!checking && (
-            <IconButton
-              icon="close"
-              color={ink}
-              label={t('changes.dismiss')}
-              onPress={() => dispatch(resultSeen())}
-            />
-          )}
-        </Row>
+  const strip = message && (
+    <Row testID="change-strip" style={styles.strip}>
+      <Icon name={checking ? 'timer-sand' : STATUS_ICONS[tone]} size={16} color={ink} />
+      <Text grow role="status" aria-live="polite" variant="metaStrong" color={ink}>
+        {message}
+      </Text>
+      {!checking && (
+        <IconButton
+          icon="close"
+          color={ink}
+          label={t('changes.dismiss')}
+          onPress={() => dispatch(resultSeen())}
+        />
       )}
-      <SafeAreaInsetsContext value={message ? {...insets, top: 0} : insets}>
-        {children}
-      </SafeAreaInsetsContext>
-    </>
+    </Row>
+  );
+  return (
+    <TopStrip strip={strip} ground={tint}>
+      {children}
+    </TopStrip>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: {minHeight: MIN_TARGET, paddingLeft: space.lg, paddingRight: space.xs},
+});

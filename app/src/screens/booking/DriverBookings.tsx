@@ -1,18 +1,17 @@
-import type {Booking, Trip} from '@carpool/core';
+import {tripWindows, type Booking, type Trip} from '@carpool/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useTripBookingsQuery} from '../../api/bookings';
 import {Card, IconDisc, QueryState, Row, SkeletonCards, Titled} from '../../components';
 import {Section} from '../../components/basics/Section';
 import {useRefetchOnFocus} from '../../hooks';
 import {useServerNow} from '../../hooks/useServerNow';
-import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import {EndTrip} from './driver/EndTrip';
 import {RiderCard} from './driver/RiderCard';
 
 const POLL_MS = 15_000;
 
-/** A booking that came to nothing is left out, unless it earned money or a rating. */
+/** A booking that came to nothing counts as no rider, unless it earned money or a rating. */
 const concernsDriver = ({status, driverShareCents, boardedAt}: Booking) =>
   ['held', 'no_show', 'cancelled_driver'].includes(status) ||
   driverShareCents > 0 ||
@@ -27,24 +26,28 @@ export function DriverBookings({trip}: {trip: Trip}) {
     skipPollingIfUnfocused: true,
   });
   useRefetchOnFocus(query);
-  // Someone who cancelled can still write, and their card is the way to the thread.
-  const unread = useUnread().bookingIds;
-  const riders = query.currentData?.bookings
-    .filter(booking => concernsDriver(booking) || unread.includes(booking.id))
-    .sort((one, other) => one.seatNo - other.seatNo);
+  const bookings = [...(query.currentData?.bookings ?? [])].sort(
+    (one, other) => one.seatNo - other.seatNo,
+  );
+  const riders = bookings.filter(concernsDriver);
+  // Someone who cancelled can still write, and their card is the way to the thread, Report and Block.
+  const chatsOpen = now < tripWindows(new Date(trip.departAt)).chatClosesAt;
+  const former = bookings.filter(booking => chatsOpen && !concernsDriver(booking));
+  const cardOf = (booking: Booking) => <RiderCard key={booking.id} booking={booking} now={now} />;
 
   return (
     <Section title={t('booking.driver.riders')}>
       <QueryState query={query} skeleton={<SkeletonCards count={1} />}>
         {() =>
-          riders?.length ? (
-            riders.map(booking => <RiderCard key={booking.id} booking={booking} now={now} />)
+          riders.length > 0 ? (
+            riders.map(cardOf)
           ) : (
             <NoRiders over={ended || now >= new Date(trip.departAt)} />
           )
         }
       </QueryState>
-      {!ended && riders && <EndTrip trip={trip} bookings={riders} now={now} />}
+      {former.map(cardOf)}
+      {!ended && query.currentData && <EndTrip trip={trip} bookings={riders} now={now} />}
     </Section>
   );
 }

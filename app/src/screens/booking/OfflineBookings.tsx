@@ -1,41 +1,47 @@
 import {useEffect, useRef} from 'react';
 import {bookingsApi, useMyBookingsInfiniteQuery} from '../../api/bookings';
+import {saveThread} from '../../api/chat';
 import {tripsApi} from '../../api/trips';
+import {useUnread} from '../../hooks/useUnread';
 import {useAppDispatch} from '../../store';
 
-/**
- * Fetches each upcoming booking and its trip whenever it appears or changes. That saves them on the
- * phone, so a pickup code shows without a network even if its booking was never opened here.
- */
+const ONCE = {subscribe: false, forceRefetch: true};
+
+const fetchBooking = (id: string) => bookingsApi.endpoints.getBooking.initiate(id, ONCE);
+
+/** Saves what an upcoming ride needs with no network, even if it was never opened on this phone. */
 export function OfflineBookings() {
   const dispatch = useAppDispatch();
   const {currentData, fulfilledTimeStamp} = useMyBookingsInfiniteQuery('upcoming');
   const bookings = currentData?.pages[0]?.bookings;
-  const saved = useRef(new Map<string, string>());
+  /** By booking id: whether its trip and thread have been saved since the app opened. */
+  const saved = useRef(new Map<string, boolean>());
 
   useEffect(() => {
-    if (!bookings) return;
-    const versions = saved.current;
-    const once = {subscribe: false, forceRefetch: true};
-    const fetchBooking = (id: string) =>
-      dispatch(bookingsApi.endpoints.getBooking.initiate(id, once));
-
-    // One that has left the list may be cancelled, and its saved code must go.
-    for (const id of [...versions.keys()]) {
-      if (bookings.some(booking => booking.id === id)) continue;
-      versions.delete(id);
-      void fetchBooking(id);
+    const known = saved.current;
+    // One that has left the list has ended, and its own page says how.
+    for (const id of [...known.keys()]) {
+      if (bookings?.some(booking => booking.id === id)) continue;
+      known.delete(id);
+      void dispatch(fetchBooking(id));
     }
-    for (const booking of bookings) {
-      const version = JSON.stringify(booking);
-      if (versions.get(booking.id) === version) continue;
-      versions.set(booking.id, version);
-      void Promise.all([
-        fetchBooking(booking.id),
-        dispatch(tripsApi.endpoints.getTrip.initiate(booking.tripId, once)),
-      ]).then(answers => answers.some(({isError}) => isError) && versions.set(booking.id, ''));
+    for (const {id, tripId} of bookings ?? []) {
+      if (known.get(id)) continue;
+      known.set(id, true);
+      Promise.all([
+        dispatch(tripsApi.endpoints.getTrip.initiate(tripId, ONCE)).unwrap(),
+        dispatch(saveThread(id)),
+      ]).catch(() => known.has(id) && known.set(id, false));
     }
   }, [bookings, fulfilledTimeStamp, dispatch]);
+
+  const unread = useUnread();
+  useEffect(() => {
+    for (const id of unread.bookingIds) {
+      void dispatch(fetchBooking(id));
+      dispatch(saveThread(id)).catch(() => undefined);
+    }
+  }, [unread, dispatch]);
 
   return null;
 }

@@ -9,13 +9,14 @@ const STATUS_ICONS = {
   sending: 'clock-outline',
   sent: 'check',
   failed: 'alert-circle-outline',
+  unconfirmed: 'alert-circle-outline',
 } as const;
 
 interface Props {
   row: ChatRow;
   otherName: string;
   /** Absent once the thread has closed. */
-  onRetry?: (clientId: string) => void;
+  onRetry?: () => void;
   onDiscard: (clientId: string) => void;
 }
 
@@ -42,18 +43,18 @@ export function Bubble({row, otherName, onRetry, onDiscard}: Props) {
           {status && <Icon name={STATUS_ICONS[status]} size={14} color="onBrand" />}
         </Row>
       </View>
-      {status === 'failed' && (
+      {(status === 'failed' || status === 'unconfirmed') && (
         <Row wrap gap="none" justify="flex-end">
-          <FieldError>{problem ?? t('chat.status.failed')}</FieldError>
-          {onRetry && (
-            <Button compact variant="text" label={t('chat.retry')} onPress={() => onRetry(_id)} />
+          <FieldError>{problem ?? t(`chat.status.${status}`)}</FieldError>
+          {onRetry && <Button compact variant="text" label={t('chat.retry')} onPress={onRetry} />}
+          {status === 'failed' && (
+            <Button
+              compact
+              variant="danger-text"
+              label={t('chat.discard')}
+              onPress={() => onDiscard(_id)}
+            />
           )}
-          <Button
-            compact
-            variant="danger-text"
-            label={t('chat.discard')}
-            onPress={() => onDiscard(_id)}
-          />
         </Row>
       )}
     </Stack>

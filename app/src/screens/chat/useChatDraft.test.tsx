@@ -7,7 +7,7 @@ import {signedIn, signOut} from '../../api/session';
 import {startStore} from '../../startup/startStore';
 import {TYPING_PAUSE_MS, useChatDraft} from './useChatDraft';
 
-jest.mock('../../api/http', () => ({send: async () => undefined}));
+jest.mock('../../api/http', () => ({ask: async () => ({data: {}})}));
 jest.useFakeTimers();
 
 const store = startStore();

@@ -8,6 +8,7 @@ import {useMe, useOnline} from '../../hooks';
 import {t} from '../../i18n';
 import {dismissMessageNotice} from '../../push/presentNotice';
 import {useAppDispatch, useAppSelector, type RootState} from '../../store';
+import {threadSeen} from '../../store/savedChat';
 import {unsentChanged} from '../../store/unsentChat';
 import {unsentOf} from './thread/state';
 import {createThread} from './thread/thread';
@@ -18,9 +19,9 @@ export function useThread(bookingId: string) {
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
   const [thread] = useState(() => {
-    const {session, unsentChat} = store.getState();
+    const {session, unsentChat, savedChat} = store.getState();
     const link = createChatLink(dispatch, session.token ?? '', bookingId);
-    return createThread(bookingId, link, unsentChat[bookingId]?.messages);
+    return createThread(bookingId, link, unsentChat[bookingId]?.messages, savedChat[bookingId]);
   });
   const state = useSyncExternalStore(thread.subscribe, thread.getState);
 
@@ -40,6 +41,11 @@ export function useThread(bookingId: string) {
   useEffect(() => {
     dispatch(unsentChanged({bookingId, messages: unsentOf(state.outgoing)}));
   }, [dispatch, bookingId, state.outgoing]);
+
+  const {loaded, messages, closedReason} = state;
+  useEffect(() => {
+    if (loaded) dispatch(threadSeen({bookingId, messages, closedReason}));
+  }, [dispatch, bookingId, loaded, messages, closedReason]);
 
   const [markRead] = useMarkThreadReadMutation();
   const upTo = state.messages.filter(({senderId}) => senderId !== me.id).at(-1)?.id;

@@ -3,20 +3,24 @@ import type {ChatLink, ChatSocket} from '../../../api/chat';
 
 export const ANSWER_TIMEOUT = 10 * SECOND;
 export const PING_INTERVAL = 20 * SECOND;
+export const REOPENING_CHECK = 10 * SECOND;
 
 /** Doubles from about half a second to 15, spread out so that phones don't all return at once. */
 const retryDelay = (failures: number) =>
   Math.min(0.5 * SECOND * 2 ** failures, 15 * SECOND) * (1 - Math.random() / 4);
 
+/** A closed thread may open again, as when a block is lifted. One that is over never will. */
+export type Access = 'open' | 'closed' | 'over';
+
 interface Owner {
-  /** Fetches what was missed, and says whether the thread is open. */
-  catchUp(): Promise<boolean>;
+  /** Fetches what was missed. */
+  catchUp(): Promise<Access>;
   onUp(): void;
   onDown(): void;
   onEvent(event: ServerEvent): void;
 }
 
-/** Keeps a socket open until it is stopped or the thread closes. */
+/** Keeps a socket open whenever the thread is, until it is stopped. */
 export function openLine(link: ChatLink, owner: Owner) {
   let socket: ChatSocket | undefined;
   let up = false;
@@ -44,6 +48,11 @@ export function openLine(link: ChatLink, owner: Owner) {
     next(dial, retryDelay(failures++));
   }
 
+  function closed(access: Access) {
+    hangUp();
+    if (access === 'closed') next(dial, REOPENING_CHECK);
+  }
+
   // A socket can die without closing, as when a phone changes network. Only silence shows it.
   function send(event: ClientEvent) {
     if (!up) return;
@@ -67,7 +76,7 @@ export function openLine(link: ChatLink, owner: Owner) {
         void (mine === turn && step(...args));
     const catchUpThen = (step?: () => void) =>
       owner.catchUp().then(
-        inTurn((open: boolean) => (open ? step?.() : hangUp())),
+        inTurn((access: Access) => (access === 'open' ? step?.() : closed(access))),
         inTurn(dropped),
       );
 
@@ -88,7 +97,7 @@ export function openLine(link: ChatLink, owner: Owner) {
   }
 
   dial();
-  return {send, stop: hangUp};
+  return {send, isUp: () => up, stop: hangUp};
 }
 
 export type Line = ReturnType<typeof openLine>;

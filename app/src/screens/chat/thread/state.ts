@@ -1,4 +1,5 @@
 import type {ClosedReason, Message} from '@carpool/core';
+import type {SavedThread} from '../../../store/savedChat';
 import type {UnsentMessage} from '../../../store/unsentChat';
 
 export type SendStatus = 'sending' | 'sent' | 'failed';
@@ -15,20 +16,21 @@ export interface ThreadState {
   error?: unknown;
   /** Oldest first. */
   messages: Message[];
-  /** The student's own messages, until the server's copies arrive. */
+  /** The student's own messages, in the order written, until the server's copies arrive. */
   outgoing: Outgoing[];
   hasEarlier: boolean;
   closedReason: ClosedReason | null;
   reconnecting: boolean;
 }
 
-export const startingState = (unsent: UnsentMessage[]): ThreadState => ({
-  loaded: false,
+export const startingState = (unsent: UnsentMessage[], saved?: SavedThread): ThreadState => ({
+  loaded: saved !== undefined,
   messages: [],
   outgoing: unsent.map(message => ({...message, status: 'failed'})),
   hasEarlier: false,
   closedReason: null,
   reconnecting: false,
+  ...saved,
 });
 
 /** A message may come by socket and by HTTP, in any order, and is shown once. */
@@ -41,7 +43,19 @@ export function withMessages({messages, outgoing}: ThreadState, arrived: Message
   };
 }
 
-export const unsentOf = (outgoing: Outgoing[]): UnsentMessage[] =>
-  outgoing
+export function unsentOf(outgoing: Outgoing[]): UnsentMessage[] {
+  // While one is on its way, any of them may go after this was saved.
+  const still = outgoing.every(({status}) => status !== 'sending');
+  return outgoing
     .filter(({status}) => status !== 'sent')
-    .map(({clientId, body, writtenAt}) => ({clientId, body, writtenAt}));
+    .map(({clientId, body, writtenAt, neverLeft}) => ({
+      clientId,
+      body,
+      writtenAt,
+      neverLeft: neverLeft && still,
+    }));
+}
+
+/** Only then can it be called "Not sent", and deleted. Otherwise just its ack may have been lost. */
+export const isUndelivered = ({neverLeft, problem}: Outgoing, {closedReason}: ThreadState) =>
+  Boolean(neverLeft) || problem !== undefined || closedReason !== null;

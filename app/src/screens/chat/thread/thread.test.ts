@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {createEchoLink} from '../../../../test/echoLink';
-import {ANSWER_TIMEOUT, PING_INTERVAL} from './line';
-import {unsentOf} from './state';
+import {ANSWER_TIMEOUT, PING_INTERVAL, REOPENING_CHECK} from './line';
+import {isUndelivered, unsentOf} from './state';
 import {createThread} from './thread';
 
 beforeEach(() => jest.useFakeTimers());
@@ -17,8 +17,9 @@ async function start(server = createEchoLink(), unsent = unsentOf([])) {
     ...thread.getState().messages.map(({body}) => body),
     ...thread.getState().outgoing.map(({body, status}) => `${body} (${status})`),
   ];
-  const retryAll = () => thread.getState().outgoing.forEach(({clientId}) => thread.retry(clientId));
-  return {server, thread, shown, retryAll};
+  const deletable = () =>
+    thread.getState().outgoing.map(one => isUndelivered(one, thread.getState()));
+  return {server, thread, shown, deletable};
 }
 
 test('a message is sending until it is acked', async () => {
@@ -30,18 +31,45 @@ test('a message is sending until it is acked', async () => {
   expect(shown()).toEqual(['Hi', 'Hello']);
 });
 
-test('with no answer it fails, and goes only when retried', async () => {
-  const {server, thread, shown, retryAll} = await start();
+test('messages written during a long cut fail, and then go by themselves in order', async () => {
+  const {server, thread, shown} = await start();
   server.faults.unreachable = true;
   server.drop();
-  thread.send('Hi');
-  await wait(ANSWER_TIMEOUT);
+  for (const body of 'ABC') {
+    thread.send(body);
+    await wait(4000);
+  }
+  expect(shown()).toEqual(['A (failed)', 'B (sending)', 'C (sending)']);
   server.faults.unreachable = false;
   await wait(20_000);
-  expect(shown()).toEqual(['Hi (failed)']);
-  retryAll();
+  expect(shown()).toEqual([...'ABC']);
+});
+
+test("only a message that can't have been delivered can be deleted, also after a restart", async () => {
+  const {server, thread, deletable} = await start();
+  Object.assign(server.faults, {silent: true, unreachable: true});
+  thread.send('Delivered, with its ack lost');
+  thread.send('Waiting behind it');
+  await wait(ANSWER_TIMEOUT);
+  expect([deletable(), server.stored.length]).toEqual([[false, true], 1]);
+  thread.leave();
+  expect((await start(server, unsentOf(thread.getState().outgoing))).deletable()).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test('nothing overtakes a refused message until it is retried or deleted', async () => {
+  const {server, thread, shown} = await start();
+  server.faults.refusal = 'Too fast';
+  [...'AB'].forEach(thread.send);
   await wait();
-  expect(shown()).toEqual(['Hi']);
+  server.faults.refusal = undefined;
+  await wait(ANSWER_TIMEOUT);
+  expect(shown()).toEqual(['A (failed)', 'B (failed)']);
+  thread.retry();
+  await wait();
+  expect(shown()).toEqual([...'AB']);
 });
 
 test('one written during a short drop goes by itself', async () => {
@@ -137,13 +165,16 @@ test('earlier messages load a page at a time', async () => {
   expect([shown(), thread.getState().hasEarlier]).toEqual([[...'abcde'], false]);
 });
 
-test('a closed thread says why and stops reconnecting', async () => {
+test('a closed thread says why, and opens again by itself', async () => {
   const {server, thread} = await start();
   server.faults.closedReason = 'unavailable';
   server.drop();
   await wait(1000);
   expect(thread.getState().closedReason).toBe('unavailable');
-  expect([server.sockets.size, jest.getTimerCount()]).toEqual([0, 0]);
+  expect(server.sockets.size).toBe(0);
+  server.faults.closedReason = null;
+  await wait(REOPENING_CHECK);
+  expect([thread.getState().closedReason, server.sockets.size]).toEqual([null, 1]);
 });
 
 test('whatever the network does, each message ends up shown once, in order', () => {
@@ -161,12 +192,12 @@ test('whatever the network does, each message ends up shown once, in order', () 
   );
   return fc.assert(
     fc.asyncProperty(fc.array(step, {maxLength: 40, size: 'max'}), async steps => {
-      const {server, thread, shown, retryAll} = await start();
+      const {server, thread, shown} = await start();
       const written: string[] = [];
       for (const [index, action] of steps.entries()) {
         if (typeof action === 'number') await wait(action);
         else if (action === 'drop') server.drop();
-        else if (action === 'retry') retryAll();
+        else if (action === 'retry') thread.retry();
         else if (action === 'reopen') thread.connect();
         else if (action === 'unreachable' || action === 'silent') {
           // Frames are never lost on a socket that stays open.
@@ -180,10 +211,10 @@ test('whatever the network does, each message ends up shown once, in order', () 
       if (server.faults.silent) server.drop();
       Object.assign(server.faults, {unreachable: false, silent: false});
       await wait(60_000);
-      retryAll();
-      await wait();
       thread.leave();
       expect(shown()).toEqual(server.stored.map(({body}) => body));
+      const isMine = (body: string) => steps[Number(body.slice(1))] === 'send';
+      expect(shown().filter(isMine)).toEqual(written.filter(isMine));
       expect(shown().sort()).toEqual(written.sort());
     }),
     {seed: 1, numRuns: 100},

@@ -3,16 +3,23 @@ import {nanoid} from 'nanoid';
 import type {ChatLink} from '../../../api/chat';
 import {toApiError} from '../../../api/errors';
 import {serverNow} from '../../../api/serverClock';
+import type {SavedThread} from '../../../store/savedChat';
 import type {UnsentMessage} from '../../../store/unsentChat';
-import {ANSWER_TIMEOUT, openLine, type Line} from './line';
-import {startingState, withMessages, type SendStatus, type ThreadState} from './state';
+import {ANSWER_TIMEOUT, openLine, type Access, type Line} from './line';
+import {startingState, withMessages, type Outgoing, type ThreadState} from './state';
 
 /** One booking's conversation, apart from how it is drawn. */
-export function createThread(bookingId: string, link: ChatLink, unsent: UnsentMessage[] = []) {
-  let state = startingState(unsent);
+export function createThread(
+  bookingId: string,
+  link: ChatLink,
+  unsent: UnsentMessage[] = [],
+  saved?: SavedThread,
+) {
+  let state = startingState(unsent, saved);
   let line: Line | undefined;
   // Only HTTP moves this on: a message from the socket says nothing of those before it.
   let fetchedTo: string | undefined;
+  let onItsWay: string | undefined;
   let onSent: (() => void) | undefined;
   let fetching: Promise<unknown> = Promise.resolve();
   const listeners = new Set<() => void>();
@@ -21,69 +28,83 @@ export function createThread(bookingId: string, link: ChatLink, unsent: UnsentMe
   function update(change: Partial<ThreadState>) {
     state = {...state, ...change};
     listeners.forEach(listener => listener());
+    sendNext();
     if (state.outgoing.every(({status}) => status !== 'sending')) onSent?.();
   }
 
-  function mark(clientId: string, status: SendStatus, problem?: string) {
+  function mark(clientId: string, change: Partial<Outgoing> & Pick<Outgoing, 'status'>) {
     clearTimeout(ackTimers.get(clientId));
     ackTimers.delete(clientId);
-    const outgoing = state.outgoing.map(one =>
-      one.clientId === clientId ? {...one, status, problem} : one,
-    );
-    update({outgoing});
+    if (change.status === 'sending')
+      ackTimers.set(
+        clientId,
+        setTimeout(() => mark(clientId, {status: 'failed'}), ANSWER_TIMEOUT),
+      );
+    update({
+      outgoing: state.outgoing.map(one => (one.clientId === clientId ? {...one, ...change} : one)),
+    });
   }
 
-  const transmit = ({clientId, body}: UnsentMessage) =>
-    line?.send({type: 'send', bookingId, body, clientId});
-
-  /** Sending again is safe, since the server stores a clientId once. */
-  function attempt(message: UnsentMessage) {
-    const {clientId} = message;
-    mark(clientId, 'sending');
-    ackTimers.set(
-      clientId,
-      setTimeout(() => mark(clientId, 'failed'), ANSWER_TIMEOUT),
-    );
-    transmit(message);
+  /**
+   * Only the oldest unsent message is ever on its way, so none overtakes another. It goes again on
+   * each new socket, which is safe since the server stores a clientId once.
+   */
+  function sendNext() {
+    const next = state.outgoing.find(({status}) => status !== 'sent');
+    if (!next || next.problem || next.clientId === onItsWay || !line?.isUp()) return;
+    const {clientId, body} = next;
+    onItsWay = clientId;
+    line.send({type: 'send', bookingId, body, clientId});
+    mark(clientId, {status: 'sending', neverLeft: false});
   }
 
-  async function fetchMissed(): Promise<boolean> {
+  function retry() {
+    for (const {clientId, status, problem} of state.outgoing) {
+      if (status !== 'failed') continue;
+      if (problem) onItsWay = undefined;
+      mark(clientId, {status: 'sending', problem: undefined});
+    }
+  }
+
+  async function fetchMissed(): Promise<Access> {
     const first = fetchedTo === undefined;
     const {messages, hasMore, open, closedReason} = await link.fetch({after: fetchedTo});
     fetchedTo = messages.at(-1)?.id ?? fetchedTo ?? '0';
     const hasEarlier = first ? hasMore : state.hasEarlier;
     update({
-      ...withMessages(state, messages),
+      // The first page replaces what the phone saved, which may have a gap after it or be erased.
+      ...withMessages(first ? {...state, messages: []} : state, messages),
       hasEarlier,
       closedReason,
       loaded: true,
       error: undefined,
     });
-    return hasMore && !first ? fetchMissed() : open;
+    return hasMore && !first ? fetchMissed() : open ? 'open' : 'closed';
   }
 
-  function catchUp(): Promise<boolean> {
-    const open = fetching.then(fetchMissed).catch((error: unknown) => {
+  function catchUp(): Promise<Access> {
+    const access = fetching.then(fetchMissed).catch((error: unknown) => {
       const {status, code} = toApiError(error);
       const ended = code === 'chat_closed';
       update(ended ? {...startingState([]), loaded: true, closedReason: 'ended'} : {error});
       // Neither a thread whose time is up nor someone else's will ever open.
-      if (ended || status === 404) return false;
+      if (ended || status === 404) return 'over' as const;
       throw error;
     });
-    fetching = open.catch(() => undefined);
-    return open;
+    fetching = access.catch(() => undefined);
+    return access;
   }
 
   function onEvent(event: ServerEvent) {
     if (event.type === 'message') update(withMessages(state, [event]));
-    if (event.type === 'ack') mark(event.clientId, 'sent');
-    if (event.type === 'error' && event.clientId) mark(event.clientId, 'failed', event.message);
+    if (event.type === 'ack') mark(event.clientId, {status: 'sent', problem: undefined});
+    if (event.type === 'error' && event.clientId)
+      mark(event.clientId, {status: 'failed', problem: event.message});
   }
 
   function onUp() {
+    onItsWay = undefined;
     update({reconnecting: false});
-    state.outgoing.filter(({status}) => status === 'sending').forEach(transmit);
   }
 
   function disconnect() {
@@ -114,12 +135,18 @@ export function createThread(bookingId: string, link: ChatLink, unsent: UnsentMe
       };
     },
     send(body: string) {
-      const message = {clientId: nanoid(), body, writtenAt: serverNow().toISOString()};
-      update({outgoing: [...state.outgoing, {...message, status: 'sending'}]});
-      attempt(message);
+      const message = {
+        clientId: nanoid(),
+        body,
+        writtenAt: serverNow().toISOString(),
+        neverLeft: true,
+      };
+      retry();
+      state = {...state, outgoing: [...state.outgoing, {...message, status: 'sending'}]};
+      mark(message.clientId, {status: 'sending'});
     },
-    retry: (clientId: string) =>
-      state.outgoing.filter(one => one.clientId === clientId).forEach(attempt),
+    /** Tries every unsent message again, in the order written. */
+    retry,
     discard: (clientId: string) =>
       update({outgoing: state.outgoing.filter(one => one.clientId !== clientId)}),
     async loadEarlier() {
