@@ -1,3 +1,4 @@
+export * from './api/absences';
 export * from './api/accounts';
 export * from './api/alerts';
 export * from './api/bookings';

@@ -1,10 +1,17 @@
-import type {AccountDeletion, BlockedPeople, DeletionPreview, NewReport} from '@carpool/core';
+import type {
+  AccountDeletion,
+  BlockedPeople,
+  Booking,
+  DeletionPreview,
+  NewReport,
+} from '@carpool/core';
 import {api} from './api';
 
 export const {
   useBlockedPeopleQuery,
   useSetBlockedMutation,
   useReportMutation,
+  useAbsenceMutation,
   useDeletionPreviewQuery,
   useDeleteAccountMutation,
 } = api.injectEndpoints({
@@ -22,6 +29,10 @@ export const {
     }),
     report: build.mutation<unknown, NewReport>({
       query: body => ({url: '/reports', method: 'POST', body}),
+    }),
+    absence: build.mutation<Booking, string>({
+      query: bookingId => ({url: `/bookings/${bookingId}/absence`, method: 'POST'}),
+      invalidatesTags: ['Booking', 'Trip', 'Person'],
     }),
     deletionPreview: build.query<DeletionPreview, void>({
       query: () => '/me/deletion',

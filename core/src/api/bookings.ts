@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {absenceSchema} from './absences';
 import {instantSchema, typedLine} from './common';
 import {personCardSchema, roleSchema} from './people';
 import {placeIdSchema, stopSchema} from './places';
@@ -80,6 +81,10 @@ export const bookingSchema = z.object({
   codeLockedUntil: instantSchema.nullable(),
   canRate: z.boolean(),
   myStars: z.int().nullable(),
+  absenceOpensAt: instantSchema
+    .nullable()
+    .describe("From when either side can say that the other didn't come"),
+  absence: absenceSchema.nullable(),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

@@ -39,6 +39,8 @@ export type Review = z.infer<typeof reviewSchema>;
 export const personCardSchema = personSchema.extend({
   memberSince: z.string().describe('YYYY-MM'),
   cancelledTrips: z.int().describe('Booked trips cancelled as the driver in the last year'),
+  missedTrips: z.int().describe("Trips in the last year where they didn't come for a rider"),
+  missedRides: z.int().describe("Seats in the last year that they didn't come for"),
   rodeTogether: z.boolean(),
   isDeleted: z.boolean(),
   latestReview: reviewSchema.nullable().describe('On a ride, from the role that they have in it'),

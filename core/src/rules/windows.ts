@@ -11,6 +11,9 @@ export const FREE_CANCELLATION_HOURS = 48;
 export const MAX_WRONG_CODES = 5;
 export const RATING_WINDOW = 14 * DAY;
 export const CODE_ENTRY_LEAD = 2 * HOUR;
+/** How long after the pickup time one side can say that the other didn't come. */
+export const ABSENCE_WAIT = 30 * MINUTE;
+export const DISPUTE_WINDOW = 48 * HOUR;
 export const CODE_LOCK = 15 * MINUTE;
 
 export const shift = (instant: Date, milliseconds: number) =>
@@ -22,6 +25,7 @@ export const tripWindows = (departAt: Date) => ({
   freeCancellationEndsAt: shift(departAt, -FREE_CANCELLATION_HOURS * HOUR),
   codeOpensAt: shift(departAt, -CODE_ENTRY_LEAD),
   codeClosesAt: shift(departAt, 12 * HOUR),
+  absenceClosesAt: shift(departAt, 48 * HOUR),
   chatClosesAt: shift(departAt, 7 * DAY),
   ratingClosesAt: shift(departAt, RATING_WINDOW),
 });

@@ -1,6 +1,7 @@
 import {startSession} from '../../src/features/members/accounts/sessions';
 import {accountCalls, newAddress, PASSWORD} from '../accounts';
 import type {Scene, ViewerName} from './scene';
+import {DAY, shift} from '@carpool/core';
 
 export interface Call {
   /** Fills the route's one path parameter. */
@@ -119,6 +120,14 @@ export const CALLS: Record<string, Calls> = {
     [2, 4].map(seat => ({id: trip.id, body: {seat, cardToken: 'tok_ok'}})),
   'POST /bookings/{id}/code': ({booking: {id, pickupCode}}) =>
     [pickupCode === '000000' ? '111111' : '000000', pickupCode].map(code => ({id, body: {code}})),
+  'POST /bookings/{id}/absence': async ({world, booking}, viewer) => {
+    const host = await world.driver();
+    const now = world.clock.now();
+    world.clock.set(shift(now, -2 * DAY));
+    const missed = await world.book(viewer, await world.postTrip(host, {hoursAhead: 24}));
+    world.clock.set(now);
+    return [{id: missed.id}, {id: booking.id}];
+  },
   'POST /bookings/{id}/remove': async ({world, people, trip, booking}, {id}) => [
     {id: booking.id},
     ...(id === people.driver.id

@@ -6,6 +6,7 @@ import {Text} from '../basics/Text';
 import type {Fact} from './facts';
 
 export function FactList({facts}: {facts: Fact[]}) {
+  if (facts.length === 0) return null;
   return (
     <Stack gap="sm">
       {facts.map(({label, icon, tone}) => (

@@ -68,23 +68,37 @@ export const memberSince = (person: PersonCard): Fact => ({
   label: t('profile.card.memberSince', {month: formatMonth(person.memberSince)}),
 });
 
-/** Left out for someone who has never driven or cancelled, where a clean record would be unearned. */
-export function cancellations({cancelledTrips: count, ridesAsDriver}: PersonCard): Fact[] {
-  if (count === 0 && ridesAsDriver === 0) return [];
-  const label = t('profile.card.cancelled', {count});
-  return count === 0
-    ? [{label, icon: 'calendar-check-outline'}]
-    : [{label, icon: 'calendar-remove-outline', tone: 'warning'}];
+const mark = (label: string, icon: IconName): Fact => ({label, icon, tone: 'warning'});
+
+/** A clean record is claimed only for someone who has driven, since otherwise it is unearned. */
+export function drivingRecord({cancelledTrips, missedTrips, ridesAsDriver}: PersonCard): Fact[] {
+  const marks: Fact[] = [];
+  if (missedTrips > 0) {
+    marks.push(mark(t('profile.card.missedTrips', {count: missedTrips}), 'account-clock-outline'));
+  }
+  if (cancelledTrips > 0) {
+    marks.push(
+      mark(t('profile.card.cancelled', {count: cancelledTrips}), 'calendar-remove-outline'),
+    );
+  }
+  if (marks.length > 0 || ridesAsDriver === 0) return marks;
+  return [{label: t('profile.card.clean'), icon: 'calendar-check-outline'}];
 }
+
+export const ridingRecord = ({missedRides: count}: PersonCard): Fact[] =>
+  count > 0 ? [mark(t('profile.card.missedRides', {count}), 'account-clock-outline')] : [];
 
 export function trackRecord(person: PersonCard, role: Role, car?: CarLook): Fact[] {
   const facts: Fact[] =
     role === 'driver'
       ? [
           {icon: 'steering', label: t('profile.card.driven', {count: person.ridesAsDriver})},
-          ...cancellations(person),
+          ...drivingRecord(person),
         ]
-      : [{icon: 'seat-passenger', label: t('profile.card.ridden', {count: person.ridesAsRider})}];
+      : [
+          {icon: 'seat-passenger', label: t('profile.card.ridden', {count: person.ridesAsRider})},
+          ...ridingRecord(person),
+        ];
   facts.push(memberSince(person));
   if (car?.model) {
     const label = t('profile.card.car', {color: car.color, model: car.model});

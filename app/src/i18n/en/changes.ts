@@ -23,6 +23,7 @@ export const changes = {
     postTrip: 'your trip',
     changeTrip: 'the change to your trip',
     rateBooking: 'your rating',
+    absence: 'what you said about the missed ride',
     report: 'your report',
     signUp: 'your sign-up',
     verify: 'your verification',

@@ -1,3 +1,4 @@
+import {absence} from './absence';
 import {auth} from './auth';
 import {booking} from './booking';
 import {changes} from './changes';
@@ -15,6 +16,7 @@ import {trips} from './trips';
 export const en = {
   common,
   changes,
+  absence,
   auth,
   find,
   trip,

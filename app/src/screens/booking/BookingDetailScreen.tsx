@@ -13,6 +13,7 @@ import {ReplaceCard} from './detail/ReplaceCard';
 import {StatusCard} from './detail/StatusCard';
 import {useLiveBooking} from './detail/useLiveBooking';
 import {needsCard} from './money';
+import {MissedRide} from './MissedRide';
 import {RatingPrompt} from './RatingPrompt';
 import {RideCard} from './RideCard';
 
@@ -64,6 +65,7 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
     <>
       {needsCard(booking) && <ReplaceCard booking={booking} />}
       <StatusCard booking={booking} now={now} />
+      <MissedRide booking={booking} now={now} />
       <RatingPrompt booking={booking} />
       {status === 'expired' && trip.status === 'open' && (
         <Button label={t('booking.detail.bookAgain')} onPress={openTrip} />

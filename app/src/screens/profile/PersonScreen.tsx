@@ -12,7 +12,13 @@ import {
   Stack,
 } from '../../components';
 import {FactList, TagList} from '../../components/person/FactList';
-import {cancellations, memberSince, personTags, sharedTags} from '../../components/person/facts';
+import {
+  drivingRecord,
+  memberSince,
+  personTags,
+  ridingRecord,
+  sharedTags,
+} from '../../components/person/facts';
 import {FoldedText} from '../../components/person/FoldedText';
 import {VerifiedBadge} from '../../components/person/VerifiedBadge';
 import {Section} from '../../components/basics/Section';
@@ -119,7 +125,13 @@ export function PersonScreen({route, navigation}: ScreenProps<'Person'>) {
               <Card gap="none" style={{paddingBottom: 2}}>
                 <Stack>
                   {profile.bio !== '' && <FoldedText>{profile.bio}</FoldedText>}
-                  <FactList facts={[memberSince(profile), ...cancellations(profile)]} />
+                  <FactList
+                    facts={[
+                      memberSince(profile),
+                      ...drivingRecord(profile),
+                      ...ridingRecord(profile),
+                    ]}
+                  />
                 </Stack>
                 <VerifiedBadge school={profile.school} />
               </Card>

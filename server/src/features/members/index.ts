@@ -9,6 +9,7 @@ export {blocks} from './blocks';
 export {blockedBetween, isUnavailableTo, unavailableTo} from './blocks/availability';
 export {blockLifted} from './blocks/blocks';
 export {profiles} from './profiles';
+export {absenceCountsFrom} from './profiles/absences';
 export {loadDriverCard, loadPersonCards} from './profiles/person-cards';
 export {loadMe, selectPeople} from './profiles/person';
 export {campusId, campusOf} from './schools/campuses';

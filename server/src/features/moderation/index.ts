@@ -8,7 +8,7 @@ import {
 import type {Feature} from '../../platform/http/feature';
 import {deleteAccount, finishDeletion} from './deletion';
 import {previewDeletion} from './deletion-preview';
-import {fileReport, moveReports} from './reports';
+import {fileReport, moveReports, reportDispute} from './reports';
 import {finishSuspension} from './suspension';
 
 export {suspendUser} from './suspension';
@@ -55,5 +55,5 @@ export const moderation: Feature = {
     );
   },
   deadlines: {finish_deletion: finishDeletion, finish_suspension: finishSuspension},
-  subscriptions: [moveReports],
+  subscriptions: [moveReports, reportDispute],
 };

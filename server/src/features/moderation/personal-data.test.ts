@@ -26,6 +26,7 @@ const KEPT = {
   star_counts: 'stars count on',
   rider_stars: 'stars count on',
   blocks: "other people's blocks",
+  absences: 'missed rides count on',
   reports: 'safety',
   report_messages: 'safety',
 };

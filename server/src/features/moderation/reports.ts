@@ -5,6 +5,7 @@ import {notFound} from '../../platform/http/errors';
 import {queueMail} from '../../platform/mail/outbox';
 import type {Services} from '../../platform/services';
 import {findOtherUser, studentRejoined} from '../members';
+import {absenceDisputed} from '../rides';
 import {keepMessages} from './report-messages';
 
 const REPORTS: Quota = {
@@ -38,7 +39,7 @@ async function mailSupport(services: Services, trx: Db, reportId: string, reason
 type ReportRow = Omit<NewReport, 'userId'> & {reporterId: string; reportedId: string};
 
 /** Only the operator reads reports. The person reported is never told. */
-export async function saveReport(services: Services, trx: Db, report: ReportRow): Promise<string> {
+async function saveReport(services: Services, trx: Db, report: ReportRow): Promise<string> {
   const {id} = await trx
     .insertInto('reports')
     .values({...report, createdAt: services.clock.now()})
@@ -68,4 +69,14 @@ export const moveReports = studentRejoined.subscribe(async (_, trx, {userId, for
     .set({reportedId: userId})
     .where('reportedId', 'in', formerIds)
     .execute();
+});
+
+export const reportDispute = absenceDisputed.subscribe(async (services, trx, claim) => {
+  await saveReport(services, trx, {
+    reporterId: claim.claimantId,
+    reportedId: claim.absentId,
+    bookingId: claim.bookingId,
+    reason: 'no_show',
+    details: "The reporter says that the other didn't come, and the other disputes it.",
+  });
 });

@@ -1,5 +1,6 @@
 import type {Feature} from '../../platform/http/feature';
 import {accountDeleted} from '../members';
+import {withdrawClaim} from './bookings/absence';
 import {bookingNotices} from './bookings/notices';
 import {addBookingRoutes} from './bookings/routes';
 import {addCarRoutes} from './cars/routes';
@@ -10,6 +11,7 @@ import {settleBooking} from './states/settle';
 import {tripDeadlines} from './trips/deadlines';
 import {addTripRoutes} from './trips/routes';
 
+export {absenceDisputed} from './bookings/absence';
 export {bookSeat} from './bookings/book';
 export {enterCode} from './bookings/enter-code';
 export {refundBooking} from './bookings/operator-refund';
@@ -34,5 +36,5 @@ export const rides: Feature = {
     addPayoutRoutes(app, services);
   },
   deadlines: {...tripDeadlines, settle_booking: settleBooking, retry_payouts: retryPayouts},
-  subscriptions: [...bookingNotices, accountDeleted.subscribe(forgetDriver)],
+  subscriptions: [...bookingNotices, withdrawClaim, accountDeleted.subscribe(forgetDriver)],
 };

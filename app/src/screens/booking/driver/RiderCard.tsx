@@ -1,9 +1,12 @@
 import {boardingSplit, formatMoney, type Booking} from '@carpool/core';
 import {Card, Divider, RouteTimeline, Row, Tag, Text} from '../../../components';
+import {FactList} from '../../../components/person/FactList';
+import {ridingRecord} from '../../../components/person/facts';
 import {PersonCard} from '../../../components/person/PersonCard';
 import {t} from '../../../i18n';
 import {useAppNavigation} from '../../../routes/params';
 import {BookingChat} from '../BookingChat';
+import {MissedRide} from '../MissedRide';
 import {RateButton, StarsGiven} from '../RatingPrompt';
 import {STATUS_LOOKS, statusName} from '../status';
 import {legStops} from '../../../components/ride/leg';
@@ -52,6 +55,7 @@ export function RiderCard({booking, now}: {booking: Booking; now: Date}) {
         person={rider}
         onPress={() => navigation.navigate('Person', {userId: rider.id})}
       />
+      <FactList facts={ridingRecord(rider)} />
       {(status === 'held' || status === 'boarded') && (
         <RouteTimeline compact stops={legStops(booking)} />
       )}
@@ -60,6 +64,7 @@ export function RiderCard({booking, now}: {booking: Booking; now: Date}) {
         {describeMoney(booking)}
       </Text>
       {status === 'held' && <CodeEntry booking={booking} now={now} />}
+      <MissedRide booking={booking} now={now} />
       <StarsGiven booking={booking} />
       <RateButton booking={booking} />
       <BookingChat booking={booking} now={now} />

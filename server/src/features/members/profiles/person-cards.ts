@@ -5,15 +5,24 @@ import type {Db} from '../../../platform/db/database';
 import {runPrepared} from '../../../platform/db/run-prepared';
 import {monthOf, selectReviews, toReview} from './reviews';
 import type {Services} from '../../../platform/services';
+import {absenceCountsFrom} from './absences';
 import {selectPeople} from './person';
 import type {Reader} from './withheld';
 
-const CANCELLATIONS_COUNT_FOR = 365 * DAY;
+const MARKS_COUNT_FOR = 365 * DAY;
+
+/** Deleting an account and rejoining clears no mark. */
+const EVERY_ACCOUNT = sql`any(users.former_ids || users.id)`;
 
 /** Cancelling a trip that nobody had booked lets nobody down, so it isn't counted. */
-const cancelledTripsSince = (since: Date) => sql<number>`(
-  select count(*) from trips
-  where driver_id = any(users.former_ids || users.id) and let_riders_down and cancelled_at > ${since})`;
+const cancelledTrips = (now: Date) => sql<number>`(
+  select count(*) from trips where driver_id = ${EVERY_ACCOUNT}
+    and let_riders_down and cancelled_at > ${shift(now, -MARKS_COUNT_FOR)})`;
+
+const missedAs = (role: Role, now: Date) => sql<number>`(
+  select count(distinct trip_id) from absences
+  where absent_id = ${EVERY_ACCOUNT} and role = ${sql.lit(role)}
+    and claimed_at > ${shift(now, -MARKS_COUNT_FOR)} and ${absenceCountsFrom} <= ${now})`;
 
 const rodeWith = (viewerId: string) => sql<boolean>`exists (
   select from companions
@@ -33,7 +42,9 @@ const selectCards = (db: Db, role: Role, userIds: string[], reader: Reader) =>
     .select([
       sql.lit(role).as('role'),
       monthOf('users.createdAt', 'schools.timeZone').as('memberSince'),
-      cancelledTripsSince(shift(reader.now, -CANCELLATIONS_COUNT_FOR)).as('cancelledTrips'),
+      cancelledTrips(reader.now).as('cancelledTrips'),
+      missedAs('driver', reader.now).as('missedTrips'),
+      missedAs('rider', reader.now).as('missedRides'),
       rodeWith(reader.id).as('rodeTogether'),
       sql<boolean>`users.deleted_at is not null`.as('isDeleted'),
       latestWrittenReview(db, role, reader).as('latestReview'),

@@ -8,6 +8,7 @@ import {loadPersonCards} from '../../members';
 import {cancellationOf} from '../states/rules';
 import type {BookingAction} from '../states/transitions';
 import {timedStop, toTripSummary, TRIP_DETAILS} from '../trips/summary';
+import {ABSENCE_COLUMN, absenceOpensAt, toAbsence} from './absence-status';
 import {PAYMENT_COLUMNS, paymentStatus} from './payment-status';
 import {roleIn} from './roles';
 import {stopAt} from './stops';
@@ -37,6 +38,7 @@ export const selectBookings = (db: Db, viewerId: string) =>
     )
     .selectAll()
     .select(PAYMENT_COLUMNS)
+    .select(ABSENCE_COLUMN)
     .select(
       sql<RouteStop[]>`(
         select stops from routes where id = coalesce(former_route_id, route_id))`.as('stops'),
@@ -65,6 +67,7 @@ export async function toBookings(
     const isRider = role === 'rider';
     const lockedUntil =
       row.codeLockedUntil && row.codeLockedUntil > now ? row.codeLockedUntil : null;
+    const pickup = timedStop(row.departAt, stopAt(row.stops, row.pickupId));
     return {
       id: row.id,
       tripId: row.tripId,
@@ -82,7 +85,7 @@ export async function toBookings(
       trip: toTripSummary({...row, id: row.tripId, status: row.tripStatus}),
       driver: required(people.driver, row.driverId),
       rider: required(people.rider, row.riderId),
-      pickup: timedStop(row.departAt, stopAt(row.stops, row.pickupId)),
+      pickup,
       dropoff: timedStop(row.departAt, stopAt(row.stops, row.dropoffId)),
       createdAt: row.createdAt.toISOString(),
       boardedAt: row.boardedAt?.toISOString() ?? null,
@@ -92,6 +95,9 @@ export async function toBookings(
       codeLockedUntil: lockedUntil?.toISOString() ?? null,
       canRate: row.boardedAt !== null && row.myStars === null && isRatingOpen(row.departAt, now),
       myStars: row.myStars,
+      absenceOpensAt:
+        absenceOpensAt(row, row.tripStatus, new Date(pickup.at))?.toISOString() ?? null,
+      absence: row.absence && toAbsence(row.absence, now),
     };
   });
 }

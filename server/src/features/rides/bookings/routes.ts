@@ -14,6 +14,7 @@ import {
 import type {Api} from '../../../platform/http/feature';
 import type {Services} from '../../../platform/services';
 import {enterCode} from './enter-code';
+import {claimOrDispute} from './absence';
 import {bookSeat} from './book';
 import {cancelBooking, removeRider} from './cancel';
 import {changeCard} from './payment-card';
@@ -73,6 +74,21 @@ export function addBookingRoutes(app: Api, services: Services): void {
     },
     async ({viewer, params: {id}}) => {
       await removeRider(services, id, viewer.id);
+      return loadBooking(services, id, viewer.id);
+    },
+  );
+
+  app.post(
+    '/bookings/:id/absence',
+    {
+      schema: {
+        summary: "Say that the other side didn't come, or dispute their saying so",
+        params,
+        response,
+      },
+    },
+    async ({viewer, params: {id}}) => {
+      await claimOrDispute(services, id, viewer.id);
       return loadBooking(services, id, viewer.id);
     },
   );

@@ -10,6 +10,9 @@ export function stopAt(stops: RouteStop[], placeId: string): RouteStop {
   return stop;
 }
 
+export const pickupTime = (booking: LockedBooking) =>
+  timeAtStop(booking.departAt, stopAt(booking.stops, booking.pickupId));
+
 /** Where a rider gets in and out: the trip's ends unless they chose other stops. */
 export function chooseStops(stops: RouteStop[], wanted: NewBooking) {
   const {first, last} = endsOf(stops);

@@ -6,8 +6,7 @@ import {selectTripBookings, type LockedBooking, type LockedTrip} from '../states
 import {awaitsBoarding, cancellationOf, chargeOf} from '../states/rules';
 import {withBooking, withTrip} from '../states/settle';
 import {cancelLockedTrip, completeLockedTrip} from '../trips/end-trip';
-import {timeAtStop} from '../trips/summary';
-import {describeRide, stopAt} from './stops';
+import {describeRide, pickupTime} from './stops';
 
 type Reason = 'deleted' | 'suspended';
 
@@ -43,8 +42,7 @@ async function withdrawAsRider(services: Services, riderId: string, reason: Reas
 }
 
 const isYetToBePickedUp = ({now}: LockedTrip, booking: LockedBooking) =>
-  awaitsBoarding(booking) &&
-  now < timeAtStop(booking.departAt, stopAt(booking.stops, booking.pickupId));
+  awaitsBoarding(booking) && now < pickupTime(booking);
 
 /** The rider may be in the car, so their code stays good. Once their name is erased, this was sent. */
 async function tellDriverRiderLeft({services, trx}: LockedTrip, booking: LockedBooking) {

@@ -17,7 +17,7 @@ import {
 } from './transitions';
 
 type TripDetails = Omit<Updateable<Tables['trips']>, 'status' | 'seatsFree'>;
-type BookingDetails = Omit<Updateable<Tables['bookings']>, 'status' | 'statusAction'>;
+type BookingDetails = Omit<Updateable<Tables['bookings']>, 'status' | 'statusAction' | 'statusAt'>;
 
 /** Undefined if the trip can't make this transition. */
 export function tripStatusAfter({status}: TripRow, action: TripAction): TripStatus | undefined {
@@ -110,8 +110,8 @@ export async function transitionBooking(
   const status = moves[before.status];
   if (!status) throw new Error(`A ${before.status} booking has no transition ${action}`);
   const split = fare && {...fare(before.fareCents), ...NO_TROUBLE};
-  const statusAction = status === before.status ? before.statusAction : action;
-  const booking = await saveBooking(locked, before, {...details, ...split, status, statusAction});
+  const change = status === before.status ? {} : {statusAction: action, statusAt: locked.now};
+  const booking = await saveBooking(locked, before, {...details, ...split, ...change, status});
   if (isSeated(before) && !isSeated(booking)) {
     await transitionSeats(locked, 'release', [booking.seatNo]);
   }

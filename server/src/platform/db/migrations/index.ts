@@ -25,6 +25,7 @@ import formerRoute from './028-former-route';
 import fairCards from './029-fair-cards';
 import alerts from './030-alerts';
 import statusAction from './031-status-action';
+import absences from './032-absences';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -55,4 +56,5 @@ export const migrations: Record<string, string> = {
   '029-fair-cards': fairCards,
   '030-alerts': alerts,
   '031-status-action': statusAction,
+  '032-absences': absences,
 };

@@ -21,6 +21,7 @@ export interface BookingTables {
     status: BookingStatus;
     /** The transition that gave it this status. */
     statusAction: BookingAction | null;
+    statusAt: Date | null;
     /** The hold that stands for this booking. Any other is released. */
     paymentIntentId: string | null;
     refundCents: Generated<number>;

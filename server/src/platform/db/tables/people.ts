@@ -20,5 +20,14 @@ export interface PeopleTables {
   starCounts: {userId: string; role: Role; stars: number; count: number};
   /** Filled by a trigger as riders board. */
   companions: {firstId: string; secondId: string; tripId: string};
+  absences: {
+    bookingId: string;
+    tripId: string;
+    absentId: string;
+    /** The role of the person said to be absent. */
+    role: Role;
+    claimedAt: Date;
+    disputedAt: Date | null;
+  };
   photos: {userId: string; token: string; jpeg: Uint8Array};
 }

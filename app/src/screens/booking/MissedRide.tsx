@@ -1,0 +1,77 @@
+import {tripWindows, type Absence, type Booking} from '@carpool/core';
+import {useState} from 'react';
+import {toApiError} from '../../api';
+import {useAbsenceMutation} from '../../api/safety';
+import {Banner, Button, ConfirmDialog} from '../../components';
+import {formatDateTime} from '../../format/time';
+import {t} from '../../i18n';
+import {otherName} from './RatingPrompt';
+
+type Props = {booking: Booking; now: Date};
+
+function standingOf({disputed, counts, disputeBy}: Absence, now: Date) {
+  if (disputed) return counts ? 'seconded' : 'disputed';
+  return counts || now >= new Date(disputeBy) ? 'counts' : 'open';
+}
+
+function stepOpenTo({absence, absenceOpensAt, role, trip}: Booking, now: Date) {
+  if (absence) {
+    const canDispute =
+      absence.absent === role && !absence.disputed && now < new Date(absence.disputeBy);
+    return canDispute ? 'dispute' : undefined;
+  }
+  const closesAt = tripWindows(new Date(trip.departAt)).absenceClosesAt;
+  return absenceOpensAt && now >= new Date(absenceOpensAt) && now < closesAt ? 'claim' : undefined;
+}
+
+/** For either side of a booking: saying that the other didn't come, disputing it, and where it stands. */
+export function MissedRide({booking, now}: Props) {
+  const [send, {isLoading, error, reset}] = useAbsenceMutation();
+  const [asked, setAsked] = useState<'claim' | 'dispute'>();
+  const {absence, role, pickup} = booking;
+  const name = otherName(booking);
+  const step = stepOpenTo(booking, now);
+  const side = absence?.absent === role ? 'absent' : 'claimant';
+
+  return (
+    <>
+      {absence && (
+        <Banner
+          tone={side === 'absent' ? 'warning' : 'info'}
+          icon="account-clock-outline"
+          title={t(`absence.${side}.title`, {name})}
+          message={t(`absence.${side}.${standingOf(absence, now)}`, {
+            name,
+            by: formatDateTime(absence.disputeBy, pickup.place.timeZone),
+          })}
+        />
+      )}
+      {step && (
+        <Button
+          compact
+          variant="outline"
+          icon={step === 'claim' ? 'account-clock-outline' : undefined}
+          label={t(`absence.${step}.button`, {name})}
+          onPress={() => {
+            reset();
+            setAsked(step);
+          }}
+        />
+      )}
+      {step && step === asked && (
+        <ConfirmDialog
+          visible
+          tone="warning"
+          icon="account-clock-outline"
+          title={t(`absence.${step}.title`, {name})}
+          message={t(`absence.${step}.message`, {name})}
+          confirmLabel={t(`absence.${step}.confirm`)}
+          loading={isLoading}
+          error={error && toApiError(error).message}
+          onConfirm={() => send(booking.id).then(({data}) => data && setAsked(undefined))}
+          onCancel={() => setAsked(undefined)}
+        />
+      )}
+    </>
+  );
+}
