@@ -43,12 +43,12 @@ export class LocalDay {
 }
 
 // Time zone arithmetic would cost more than the rest of a search. Callers bound the days asked for.
-const daysByZone = new Map<string, Map<number, LocalDay>>();
+const zones = new Map<string, {name: string; days: Map<number, LocalDay>}>();
 
 export function localDay(number: number, timeZone: string): LocalDay {
-  let days = daysByZone.get(timeZone);
-  if (!days) daysByZone.set(timeZone, (days = new Map()));
-  let day = days.get(number);
-  if (!day) days.set(number, (day = new LocalDay(number, timeZone)));
+  let zone = zones.get(timeZone);
+  if (!zone) zones.set(timeZone, (zone = {name: timeZone, days: new Map()}));
+  let day = zone.days.get(number);
+  if (!day) zone.days.set(number, (day = new LocalDay(number, zone.name)));
   return day;
 }

@@ -1,5 +1,4 @@
-import {DAY, fareFor, isGoodFare, MINUTE, placeSchema, usualPrice, type Place} from '@carpool/core';
-import {jsonFragmentWriter} from '../../platform/http/serializer';
+import {DAY, fareFor, isGoodFare, MINUTE, usualPrice} from '@carpool/core';
 import type {Settings} from '../../platform/services';
 import type {FoundRides} from './find-rides';
 import {dateOf} from './local-days';
@@ -29,15 +28,15 @@ export function matchesJson(
     const fare = fareFor(trip, leg);
     const usual = usualPrice(trip.suggestedPriceCents, leg.tripMiles, centsPerMile);
     json +=
-      `${json && ','}{"id":"${trip.id}","departAt":"${instantText(trip.departAt)}` +
-      `","origin":${placeJson(route.placeAt(0))}` +
-      `,"dest":${placeJson(route.placeAt(route.stopCount - 1))}` +
-      `,"priceCents":${fare},"seatPriceCents":${trip.priceCents}` +
+      `${json ? ',{"id":"' : '{"id":"'}${trip.id}","departAt":"${instantText(trip.departAt)}` +
+      `","origin":{${route.placeJsonAt(0)}` +
+      `},"dest":{${route.placeJsonAt(route.stopCount - 1)}` +
+      `},"priceCents":${fare},"seatPriceCents":${trip.priceCents}` +
       `,"goodPrice":${isGoodFare(fare, usual, leg)},"seatsFree":${trip.seatsFree}` +
-      `,"luggage":${quoted(trip.luggage)}` +
-      `,"myBookingId":${quoted(bookingIds?.get(trip.id))},"driver":${trip.driverJson}` +
-      `,"pickup":${stopJson(route.placeAt(leg.pickup), ride.pickupAt, leg.pickupGap)}` +
-      `,"dropoff":${stopJson(route.placeAt(leg.dropoff), dropoffAt(trip, leg), leg.dropoffGap)}}`;
+      `,"luggage":${quoted(trip.luggage)},"myBookingId":${quoted(bookingIds?.get(trip.id))}` +
+      `,"driver":{${trip.driverJson}` +
+      `},"pickup":{"place":{${stopJson(route.placeJsonAt(leg.pickup), ride.pickupAt, leg.pickupGap)}` +
+      `},"dropoff":{"place":{${stopJson(route.placeJsonAt(leg.dropoff), dropoffAt(trip, leg), leg.dropoffGap)}}}`;
   }
   return `[${json}]`;
 }
@@ -45,17 +44,8 @@ export function matchesJson(
 /** For ids and fixed words, which need no escaping. */
 const quoted = (word?: string | null) => (word ? `"${word}"` : 'null');
 
-const stopJson = (place: Place, at: number, gap: number) =>
-  `{"place":${placeJson(place)},"at":"${instantText(at)}","milesAway":${toMiles(gap)}}`;
-
-const writePlace = jsonFragmentWriter(placeSchema);
-const placeFragments = new WeakMap<Place, string>();
-
-function placeJson(place: Place): string {
-  let json = placeFragments.get(place);
-  if (!json) placeFragments.set(place, (json = writePlace(place)));
-  return json;
-}
+const stopJson = (place: string, at: number, gap: number) =>
+  `${place}},"at":"${instantText(at)}","milesAway":${toMiles(gap)}`;
 
 const dates = new Map<number, string>();
 const CLOCK_TIMES = Array.from({length: DAY / MINUTE}, (_, minute) =>

@@ -24,10 +24,15 @@ export const toMiles = (gap: number) => gap / 10;
 /** The gap of a stop that is out of reach. */
 export const FAR = 0xffff;
 
-/** The longest gap allowed at each end. */
+/** The gaps allowed at each end, both limits included. */
 export interface Reach {
-  pickup: number;
-  dropoff: number;
+  pickup: Gaps;
+  dropoff: Gaps;
+}
+
+export interface Gaps {
+  min: number;
+  max: number;
 }
 
 /** The part of a route that a rider would travel. */

@@ -1,7 +1,7 @@
 import type {SearchFilters} from '@carpool/core';
 import {filtersFor, passesAll, type Filter} from './filters';
 import {localDay, type Days, type LocalDay} from './local-days';
-import {closeLeg, FAR_DROPOFF, FAR_PICKUP, matchingLeg, maxTotalGap, NEAR} from './matching';
+import {closeLeg, FAR_DROPOFF, FAR_PICKUP, MATCH, matchingLeg, maxTotalGap} from './matching';
 import {pickupAt, type Journey} from './ride';
 import type {IndexedLeg, IndexedTrip, IndexView} from './trip-index';
 
@@ -12,7 +12,9 @@ type RideVisitor = (trip: IndexedTrip, leg: IndexedLeg, day: LocalDay, passes: b
 export class Search {
   private readonly seats: number;
   private readonly filters: Filter[];
-  private readonly maxTotalGap: number;
+  private readonly maxTotal: number;
+  /** Known to match, and so not worth trying as close rides. */
+  private matched: IndexedLeg[] = [];
 
   constructor(
     readonly view: IndexView,
@@ -21,18 +23,23 @@ export class Search {
   ) {
     this.seats = wanted.seats;
     this.filters = filtersFor(wanted, view.viewer);
-    this.maxTotalGap = maxTotalGap(journey);
+    this.maxTotal = maxTotalGap(journey);
   }
 
   matchingLegs(days: Days): IndexedLeg[] {
-    return this.view.legsBetween(this.journey, [NEAR], days, route =>
-      matchingLeg(route, this.maxTotalGap),
+    const {journey, maxTotal} = this;
+    this.matched = this.view.legsBetween(
+      {journey, days, reaches: [MATCH], maxTotal, except: []},
+      route => matchingLeg(route, maxTotal),
     );
+    return this.matched;
   }
 
   closeLegs(days: Days): IndexedLeg[] {
-    return this.view.legsBetween(this.journey, [FAR_DROPOFF, FAR_PICKUP], days, route =>
-      closeLeg(route, this.maxTotalGap),
+    const {journey, maxTotal} = this;
+    return this.view.legsBetween(
+      {journey, days, reaches: [FAR_DROPOFF, FAR_PICKUP], maxTotal, except: this.matched},
+      route => closeLeg(route, maxTotal),
     );
   }
 
@@ -42,7 +49,7 @@ export class Search {
     let first = localDay(days.first, this.journey.origin.timeZone);
     let last = localDay(days.last, first.timeZone);
     for (const leg of legs) {
-      const {timeZone} = leg.route.placeAt(leg.pickup);
+      const timeZone = leg.route.timeZoneAt(leg.pickup);
       if (timeZone !== first.timeZone) {
         [first, last] = [localDay(days.first, timeZone), localDay(days.last, timeZone)];
       }

@@ -24,7 +24,7 @@ interface NextPickup {
 /** The next rides from the student's campus and where they go, or else the busiest routes. */
 export function suggestRides(services: Services, view: IndexView): Suggestions {
   const campus = campusOf(services, view.viewer.schoolId);
-  const fromCampus = view.legsFrom(campus, NEAR.pickup, route => {
+  const fromCampus = view.legsFrom(campus, NEAR, route => {
     const dest = route.placeAt(route.stopCount - 1);
     return dest.id === campus.id
       ? undefined

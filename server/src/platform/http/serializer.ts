@@ -19,10 +19,11 @@ export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({schema}
   serializerOf(schema);
 
 /**
- * For JSON that is kept and joined into replies. Each character of a fragment is one byte
- * of UTF-8, so `Buffer.from(joined, 'latin1')` is a plain copy with nothing left to encode.
+ * Writes an object's fields without its braces, to be kept and joined into replies. Each character
+ * is one byte of UTF-8, so `Buffer.from(joined, 'latin1')` is a plain copy with nothing to encode.
  */
-export function jsonFragmentWriter<Shape extends z.ZodType>(schema: Shape) {
+export function jsonFragmentWriter<Shape extends z.ZodObject>(schema: Shape) {
   const serialize = serializerOf(schema);
-  return (data: z.infer<Shape>): string => Buffer.from(serialize(data)).toString('latin1');
+  return (data: z.infer<Shape>): string =>
+    Buffer.from(serialize(data).slice(1, -1)).toString('latin1');
 }

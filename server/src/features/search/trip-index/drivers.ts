@@ -1,4 +1,5 @@
 import {personSchema, shownRating, topRatedScore} from '@carpool/core';
+import {LRUCache} from 'lru-cache';
 import type {Geography} from '../../../geo/geography';
 import {jsonFragmentWriter} from '../../../platform/http/serializer';
 import {campusId} from '../../members';
@@ -6,10 +7,12 @@ import {withRoom} from './lists';
 import {Numbering} from './numbering';
 import type {DriverRow} from './queries';
 
-// A school's part of the card is kept once for all its students.
-const SCHOOL_FIELDS = {school: true, schoolId: true} as const;
-const writePerson = jsonFragmentWriter(personSchema.omit(SCHOOL_FIELDS));
-const writeSchool = jsonFragmentWriter(personSchema.pick(SCHOOL_FIELDS));
+// A card is kept in three parts, and drivers share the last two to save memory.
+const OWN = {id: true, name: true, photoUrl: true} as const;
+const SCHOOL = {school: true, schoolId: true} as const;
+const writeOwn = jsonFragmentWriter(personSchema.pick(OWN));
+const writeSchool = jsonFragmentWriter(personSchema.pick(SCHOOL));
+const writeRest = jsonFragmentWriter(personSchema.omit({...OWN, ...SCHOOL}));
 
 interface School {
   schoolId: string;
@@ -28,7 +31,9 @@ export class Drivers {
   readonly ratings: number[] = [];
   readonly schools: School[] = [];
   readonly ids: string[] = [];
-  private readonly cards: string[] = [];
+  private readonly ownFields: string[] = [];
+  private readonly otherFields: string[] = [];
+  private readonly shared = new LRUCache<string, string>({max: 10_000});
   private tripCounts: Int32Array = new Int32Array(0);
   private readonly schoolsById = new Map<string, School>();
 
@@ -44,7 +49,10 @@ export class Drivers {
     this.hidden[no] = Number(row.isClosed);
     this.scores[no] = topRatedScore(row.driverRatingAvg, row.driverRaters);
     this.ratings[no] = shownRating(row.driverRatingAvg);
-    this.cards[no] = writePerson(row).slice(1);
+    this.ownFields[no] = writeOwn(row);
+    const rest = writeRest(row);
+    if (!this.shared.has(rest)) this.shared.set(rest, rest);
+    this.otherFields[no] = this.shared.get(rest)!;
   }
 
   /** Renaming a school changes no student's row, so its name comes from the list of campuses. */
@@ -53,14 +61,14 @@ export class Drivers {
     if (school.version !== this.geography.version) {
       school.version = this.geography.version;
       school.school = this.geography.place(campusId(school.schoolId))?.name ?? school.school;
-      school.json = `${writeSchool(school).slice(0, -1)},`;
+      school.json = writeSchool(school);
     }
-    return school.json + this.cards[no]!;
+    return `${this.ownFields[no]},${school.json},${this.otherFields[no]}`;
   }
 
   /** Runs `look` with these people hidden too. */
   hiding<Result>(userIds: string[], look: () => Result): Result {
-    const nos = [...new Set(userIds)].flatMap(id => this.numbers.find(id) ?? []);
+    const nos = userIds.map(id => this.numbers.find(id)).filter(no => no !== undefined);
     for (const no of nos) this.hidden[no]!++;
     try {
       return look();
@@ -76,7 +84,7 @@ export class Drivers {
   dropIfIdle(no: number): void {
     if (this.tripCounts[no]! > 0) return;
     this.numbers.release(this.ids[no]!);
-    this.ids[no] = this.cards[no] = '';
+    this.ids[no] = this.ownFields[no] = '';
   }
 
   private makeRoom(no: number): void {

@@ -57,7 +57,7 @@ export async function openTripIndex(services: Services): Promise<TripIndex> {
       const {blocks, bookings} = await joinNextCatchUp(viewer.id);
       // In a turn of its own, so that its reply leaves before the batch's other searches run.
       await setImmediate();
-      const avoided = (blocks ?? []).filter(([id]) => id === viewer.id).flat();
+      const avoided = (blocks ?? []).filter(([id]) => id === viewer.id).map(([, other]) => other);
       const booked = bookings?.filter(({riderId}) => riderId === viewer.id);
       const bookingIds = booked?.length
         ? new Map(booked.map(({tripId, id}) => [tripId, id]))

@@ -3,7 +3,7 @@ import type {Place} from '@carpool/core';
 const REGION_DEGREES = 3;
 /** The bits in a word. */
 export const BLOCK = 32;
-export const blockOf = (routeNo: number) => Math.floor(routeNo / BLOCK);
+export const blockOf = (routeNo: number) => routeNo >> 5;
 export const bitOf = (routeNo: number) => 1 << (routeNo % BLOCK);
 
 /** Gives a bit for each route of a block that is wanted. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
 import {RoutesByStop} from './routes-by-stop';
+import {neighbour} from './stop-places';
 import {bitOf} from './route-numbers';
 
 const PLACES = 30;
@@ -8,7 +9,7 @@ function addToMask(mask, placeNo) {
   mask.latitudes |= 1 << placeNo;
   mask.longitudes |= 1 << (placeNo * 7);
 }
-const only = placeNo => ({gaps: Int32Array.of(placeNo, 0)});
+const only = placeNo => Int32Array.of(neighbour(placeNo, 0));
 const place = fc.nat(PLACES - 1);
 const routes = fc.array(
   fc.record({stops: fc.uniqueArray(place, {minLength: 2}), isDropped: fc.boolean()}),
@@ -32,7 +33,8 @@ it('finds each chosen route that joins two places once, and no dropped or unrela
         const inOrder = stopAtBoth.filter(
           no => all[no].stops.indexOf(from) < all[no].stops.indexOf(to),
         );
-        const found = byStop.between(only(from), only(to), {pickup: 0, dropoff: 0}, () => chosen);
+        const found = byStop.startList([]);
+        byStop.addBetween(found, only(from), only(to), () => chosen);
         expect(found).toEqual(expect.arrayContaining(inOrder));
         expect(stopAtBoth).toEqual(expect.arrayContaining(found));
         expect(new Set(found).size).toBe(found.length);

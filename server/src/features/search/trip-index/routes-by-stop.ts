@@ -1,7 +1,6 @@
-import type {Reach} from '../ride';
 import {Lists, withRoom} from './lists';
 import {bitOf, BLOCK, blockOf, type RouteChoice} from './route-numbers';
-import {EVERYWHERE, type MapMask, type Neighbours, type StopPlaces} from './stop-places';
+import {EVERYWHERE, placeNoOf, type MapMask, type StopPlaces} from './stop-places';
 
 // An entry holds one block's routes that stop at a place, and a mask of where they go on to.
 const [BLOCK_NO, ROUTES, LATITUDES, LONGITUDES, ENTRY] = [0, 1, 2, 3, 4];
@@ -9,13 +8,15 @@ const [BLOCK_NO, ROUTES, LATITUDES, LONGITUDES, ENTRY] = [0, 1, 2, 3, 4];
 /** Which routes stop at each place. A route is one bit, so a search takes a block at a time. */
 export class RoutesByStop {
   private readonly entries = new Lists();
-  /** By block. Every look-up leaves it clear. */
+  /** By block: the routes that leave the origin, and those that a list has or leaves out. */
   private marks: Int32Array = new Int32Array(0);
+  private listed: Int32Array = new Int32Array(0);
 
   constructor(private readonly places: StopPlaces) {}
 
   add(routeNo: number, placeNos: number[]): void {
     this.marks = withRoom(this.marks, blockOf(routeNo));
+    this.listed = withRoom(this.listed, blockOf(routeNo));
     const onward = {latitudes: 0, longitudes: 0};
     for (const placeNo of placeNos.toReversed()) {
       const entry = this.find(placeNo, routeNo) ?? this.open(placeNo, routeNo);
@@ -37,63 +38,62 @@ export class RoutesByStop {
     }
   }
 
-  /** Every chosen route that stops near the origin and later near the destination, and a few others. */
-  between(origin: Neighbours, dest: Neighbours, reach: Reach, choose: RouteChoice): number[] {
+  /** An empty list of routes to add to, one list at a time. No route joins it twice. */
+  startList(leftOut: number[]): number[] {
+    this.listed.fill(0);
+    for (const no of leftOut) this.listed[blockOf(no)]! |= bitOf(no);
+    return [];
+  }
+
+  /** Adds every chosen route that stops at one of `from` and later at one of `to`, and a few others. */
+  addBetween(list: number[], from: Int32Array, to: Int32Array, choose: RouteChoice): void {
+    if (from.length === 0 || to.length === 0) return;
     const towards = {latitudes: 0, longitudes: 0};
-    const {gaps} = dest;
-    for (let at = 0; at < gaps.length && gaps[at + 1]! <= reach.dropoff; at += 2) {
-      this.places.addToMask(towards, gaps[at]!);
-    }
-    this.mark(origin, reach.pickup, towards);
-    return this.takeMarked(dest, reach.dropoff, choose);
+    for (let at = 0; at < to.length; at++) this.places.addToMask(towards, placeNoOf(to[at]!));
+    this.mark(from, towards);
+    this.addMarked(list, to, choose);
   }
 
-  /** Every route that stops near a place and goes on from there. */
-  leaving(origin: Neighbours, reach: number): number[] {
-    this.mark(origin, reach, EVERYWHERE);
-    return this.takeMarked(origin, reach, () => -1);
+  /** Adds every route that stops at one of these places and goes on from there. */
+  addLeaving(list: number[], from: Int32Array): void {
+    this.mark(from, EVERYWHERE);
+    this.addMarked(list, from, () => -1);
   }
 
-  private mark({gaps}: Neighbours, maxGap: number, {latitudes, longitudes}: MapMask): void {
+  private mark(stops: Int32Array, {latitudes, longitudes}: MapMask): void {
     const {entries, marks} = this;
     const {words} = entries;
-    for (let at = 0; at < gaps.length && gaps[at + 1]! <= maxGap; at += 2) {
-      const start = entries.start(gaps[at]!);
-      for (
-        let entry = start, end = start + entries.length(gaps[at]!);
-        entry < end;
-        entry += ENTRY
-      ) {
-        if (words[entry + LATITUDES]! & latitudes && words[entry + LONGITUDES]! & longitudes) {
-          marks[words[entry + BLOCK_NO]!]! |= words[entry + ROUTES]!;
-        }
+    marks.fill(0);
+    for (let at = 0; at < stops.length; at++) {
+      const start = entries.start(placeNoOf(stops[at]!));
+      const end = start + entries.length(placeNoOf(stops[at]!));
+      for (let entry = start; entry < end; entry += ENTRY) {
+        const north = words[entry + LATITUDES]! & latitudes;
+        const east = words[entry + LONGITUDES]! & longitudes;
+        // All ones if both have a bit. A branch here would be guessed wrong too often.
+        const isOnward = ((north | -north) & (east | -east)) >> 31;
+        marks[words[entry + BLOCK_NO]!]! |= words[entry + ROUTES]! & isOnward;
       }
     }
   }
 
-  private takeMarked({gaps}: Neighbours, maxGap: number, choose: RouteChoice): number[] {
-    const {entries, marks} = this;
+  private addMarked(list: number[], stops: Int32Array, choose: RouteChoice): void {
+    const {entries, marks, listed} = this;
     const {words} = entries;
-    const routeNos: number[] = [];
-    for (let at = 0; at < gaps.length && gaps[at + 1]! <= maxGap; at += 2) {
-      const start = entries.start(gaps[at]!);
-      for (
-        let entry = start, end = start + entries.length(gaps[at]!);
-        entry < end;
-        entry += ENTRY
-      ) {
+    for (let at = 0; at < stops.length; at++) {
+      const start = entries.start(placeNoOf(stops[at]!));
+      const end = start + entries.length(placeNoOf(stops[at]!));
+      for (let entry = start; entry < end; entry += ENTRY) {
         const block = words[entry + BLOCK_NO]!;
         let found = marks[block]! & words[entry + ROUTES]!;
         if (found === 0) continue;
-        const chosen = choose(block);
-        marks[block] = marks[block]! & chosen & ~found;
-        for (found &= chosen; found !== 0; found &= found - 1) {
-          routeNos.push(block * BLOCK + 31 - Math.clz32(found & -found));
-        }
+        const wanted = choose(block) & ~listed[block]!;
+        marks[block]! &= wanted & ~found;
+        listed[block]! |= found &= wanted;
+        for (; found !== 0; found &= found - 1)
+          list.push(block * BLOCK + 31 - Math.clz32(found & -found));
       }
     }
-    marks.fill(0);
-    return routeNos;
   }
 
   private find(placeNo: number, routeNo: number): number | undefined {

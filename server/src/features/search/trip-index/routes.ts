@@ -5,7 +5,7 @@ import type {OpenTrips} from './open-trips';
 import type {RouteRow} from './queries';
 import {RouteNumbers} from './route-numbers';
 import {RoutesByStop} from './routes-by-stop';
-import {StopPlaces} from './stop-places';
+import {FROM_ORIGIN, StopPlaces, TO_DEST} from './stop-places';
 import {TripCursor} from './timetables';
 import type {IndexedRoute} from './view';
 
@@ -52,17 +52,17 @@ export class StoredRoute implements IndexedRoute {
   readonly pickupCount: number;
   private readonly words: Int32Array;
   private readonly first: number;
-  private readonly places: StopPlaces;
+  private readonly gaps: Uint16Array;
 
   constructor(
     private readonly open: OpenTrips,
-    private readonly no: number,
+    readonly no: number,
     private readonly now: number,
   ) {
     const {stops, places} = open.routes;
     this.words = stops.words;
     this.first = stops.start(no) + 1;
-    this.places = places;
+    this.gaps = places.gaps;
     this.stopCount = countStops(stops, no);
     this.pickupCount = stops.words[this.first - 1]!;
   }
@@ -82,7 +82,15 @@ export class StoredRoute implements IndexedRoute {
   }
 
   placeAt(stop: number): Place {
-    return this.places.place(this.placeNoAt(stop));
+    return this.open.routes.places.place(this.placeNoAt(stop));
+  }
+
+  timeZoneAt(stop: number): string {
+    return this.open.routes.places.timeZone(this.placeNoAt(stop));
+  }
+
+  placeJsonAt(stop: number): string {
+    return this.open.routes.places.json(this.placeNoAt(stop));
   }
 
   minutesTo(stop: number): number {
@@ -94,10 +102,10 @@ export class StoredRoute implements IndexedRoute {
   }
 
   gapFromOrigin(stop: number): number {
-    return this.places.gapFromOrigin(this.placeNoAt(stop));
+    return this.gaps[2 * this.placeNoAt(stop) + FROM_ORIGIN]!;
   }
 
   gapToDest(stop: number): number {
-    return this.places.gapToDest(this.placeNoAt(stop));
+    return this.gaps[2 * this.placeNoAt(stop) + TO_DEST]!;
   }
 }

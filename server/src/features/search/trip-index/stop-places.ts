@@ -1,12 +1,15 @@
-import {CLOSE_MILES, type Place} from '@carpool/core';
+import {CLOSE_MILES, placeSchema, type Place} from '@carpool/core';
 import {LRUCache} from 'lru-cache';
 import type {Geography} from '../../../geo/geography';
 import {straightMiles} from '../../../geo/roads/distance';
+import {jsonFragmentWriter} from '../../../platform/http/serializer';
+import {localDay} from '../local-days';
 import {FAR, toGap} from '../ride';
 import {Numbering} from './numbering';
 
 const STRIPS_PER_DEGREE = 3;
-const CACHED_NEIGHBOURS = 4_000_000;
+const CACHED_NEIGHBOURS = 3_000_000;
+const writePlace = jsonFragmentWriter(placeSchema);
 
 /** Roughly where some places lie: a bit for each strip of the map. The strips repeat after 32. */
 export interface MapMask {
@@ -23,11 +26,27 @@ const maskOf = ({lat, lng}: Place): MapMask => ({
 
 /** The stops within the longest reach of a place. */
 export interface Neighbours {
-  /** Place numbers and their gaps, in turn, nearest first. */
-  gaps: Int32Array;
+  /** Each is a `neighbour`, and the nearest come first. */
+  stops: Int32Array;
   timeZones: string[];
   /** How many places had a number when this was last known to be whole. */
   placeCount: number;
+}
+
+const GAP_BITS = 10;
+export const neighbour = (placeNo: number, gap: number) => (placeNo << GAP_BITS) | gap;
+export const placeNoOf = (stop: number) => stop >> GAP_BITS;
+const gapOf = (stop: number) => stop & ((1 << GAP_BITS) - 1);
+
+export const NOWHERE: Neighbours = {stops: new Int32Array(0), timeZones: [], placeCount: 0};
+export const [FROM_ORIGIN, TO_DEST] = [0, 1];
+
+export function within({stops}: Neighbours, minGap: number, maxGap: number): Int32Array {
+  let start = 0;
+  while (start < stops.length && gapOf(stops[start]!) < minGap) start++;
+  let end = start;
+  while (end < stops.length && gapOf(stops[end]!) <= maxGap) end++;
+  return stops.subarray(start, end);
 }
 
 /** The places where routes stop, by number, and their distances from the places searched for. */
@@ -37,13 +56,15 @@ export class StopPlaces {
   private readonly places: (Place | undefined)[] = [];
   /** The geography measures the way to these only when it is given them. */
   private readonly minorPlaces: Place[] = [];
+  private readonly timeZones: string[] = [];
+  private readonly fragments: (string | undefined)[] = [];
   /** Two a place. A campus that is moved keeps its first, which its routes were filed under. */
   private readonly masks: number[] = [];
-  /** Two a place: from the origin and to the destination. `FAR` between searches. */
-  private gaps = new Uint16Array(0);
+  /** Two a place, as `setGaps` left them: `FROM_ORIGIN` and `TO_DEST`. */
+  gaps = new Uint16Array(0);
   private readonly neighbours = new LRUCache<string, Neighbours>({
     maxSize: CACHED_NEIGHBOURS,
-    sizeCalculation: ({gaps}) => gaps.length + 100,
+    sizeCalculation: ({stops}) => stops.length + 100,
   });
   private version: number;
 
@@ -54,13 +75,14 @@ export class StopPlaces {
   /** `stored` stands in for a campus that is no longer listed. */
   numberOf(id: string, stored?: Place): number {
     const no = this.numbers.assign(id);
-    const place = (this.places[no] ??= this.geography.place(id) ?? stored);
+    if (!this.places[no]) this.store(no, this.geography.place(id) ?? stored);
     if (no === this.ids.length) {
+      const place = this.places[no];
       const {latitudes, longitudes} = place ? maskOf(place) : EVERYWHERE;
       this.ids.push(id);
       if (place && this.geography.isMinor(place)) this.minorPlaces.push(place);
       this.masks.push(latitudes, longitudes);
-      if (this.gaps.length <= 2 * no) this.gaps = new Uint16Array(4 * no + 2).fill(FAR);
+      if (this.gaps.length <= 2 * no) this.gaps = new Uint16Array(2 * no + 256);
     }
     return no;
   }
@@ -70,48 +92,39 @@ export class StopPlaces {
     return this.places[no]!;
   }
 
+  /** Saves a search from reading the place itself for every route. */
+  timeZone(no: number): string {
+    return this.timeZones[no]!;
+  }
+
+  json(no: number): string {
+    return (this.fragments[no] ??= writePlace(this.place(no)));
+  }
+
   addToMask(mask: MapMask, no: number): void {
     mask.latitudes |= this.masks[2 * no]!;
     mask.longitudes |= this.masks[2 * no + 1]!;
   }
 
-  gapFromOrigin(no: number): number {
-    return this.gaps[2 * no]!;
+  /** Every place beyond `maxGap` is `FAR`. */
+  setGaps(origin: Neighbours, dest: Neighbours, maxGap: number): void {
+    this.gaps.fill(FAR);
+    this.writeGaps(origin.stops, FROM_ORIGIN, maxGap);
+    this.writeGaps(dest.stops, TO_DEST, maxGap);
   }
 
-  gapToDest(no: number): number {
-    return this.gaps[2 * no + 1]!;
-  }
-
-  /** Runs `look` while the places within reach know their gaps. */
-  withGaps<Result>(
-    origin: Neighbours,
-    dest: Neighbours | undefined,
-    reach: number,
-    look: () => Result,
-  ) {
-    const write = (isSet: boolean) =>
-      [origin, dest].forEach((near, side) => {
-        const [all, some] = [this.gaps, near?.gaps ?? NONE];
-        for (let at = 0; at < some.length && some[at + 1]! <= reach; at += 2) {
-          all[2 * some[at]! + side] = isSet ? some[at + 1]! : FAR;
-        }
-      });
-    write(true);
-    try {
-      return look();
-    } finally {
-      write(false);
+  private writeGaps(stops: Int32Array, side: number, maxGap: number): void {
+    const {gaps} = this;
+    for (let at = 0; at < stops.length && gapOf(stops[at]!) <= maxGap; at++) {
+      gaps[2 * placeNoOf(stops[at]!) + side] = gapOf(stops[at]!);
     }
   }
 
   withDestination<Result>(no: number, look: () => Result): Result {
-    this.gaps[2 * no + 1] = 0;
-    try {
-      return look();
-    } finally {
-      this.gaps[2 * no + 1] = FAR;
-    }
+    this.gaps[2 * no + TO_DEST] = 0;
+    const result = look();
+    this.gaps[2 * no + TO_DEST] = FAR;
+    return result;
   }
 
   around(centre: Place): Neighbours {
@@ -123,8 +136,8 @@ export class StopPlaces {
         .placesWithin(centre, CLOSE_MILES, {among: isStop, also: this.minorPlaces})
         .slice(isStop(centre) ? 0 : 1);
       near = {
-        gaps: Int32Array.from(
-          stops.flatMap(({place, miles}) => [this.numbers.find(place.id)!, toGap(miles)]),
+        stops: new Int32Array(
+          stops.map(({place, miles}) => neighbour(this.numbers.find(place.id)!, toGap(miles))),
         ),
         timeZones: [...new Set([centre.timeZone, ...stops.map(({place}) => place.timeZone)])],
         placeCount: this.ids.length,
@@ -146,8 +159,13 @@ export class StopPlaces {
   private followCampuses(): void {
     this.version = this.geography.version;
     this.neighbours.clear();
-    this.ids.forEach((id, no) => (this.places[no] = this.geography.place(id) ?? this.places[no]));
+    this.ids.forEach((id, no) => this.store(no, this.geography.place(id) ?? this.places[no]));
+  }
+
+  private store(no: number, place: Place | undefined): void {
+    this.places[no] = place;
+    // The one copy of the zone's name, which compares quickest.
+    this.timeZones[no] = localDay(0, place?.timeZone ?? 'UTC').timeZone;
+    this.fragments[no] = undefined;
   }
 }
-
-const NONE = new Int32Array(0);

@@ -28,6 +28,15 @@ const LUGGAGE_SIZES = [null, ...LUGGAGE];
 const read = (words: Int32Array, row: number, {word, shift, mask}: Field) =>
   (words[row + word]! >> shift) & mask;
 
+function write(words: Int32Array, row: number, {word, shift, mask}: Field, value: number): void {
+  words[row + word]! |= (value & mask) << shift;
+}
+
+const HEX_DIGITS = Buffer.from('0123456789abcdef');
+/** Where each byte of an id goes in its text. */
+const ID_COLUMNS = Uint8Array.of(0, 2, 4, 6, 9, 11, 14, 16, 19, 21, 24, 26, 28, 30, 32, 34);
+const idText = Buffer.alloc(36, '-');
+
 const departureOf = (words: Int32Array, row: number) =>
   read(words, row, MINUTES) * MINUTE + read(words, row, MILLISECONDS);
 
@@ -57,24 +66,26 @@ export class Timetables {
 
   id(routeNo: number, row: number): string {
     const at = 4 * (this.ids.start(routeNo) + row - this.rows.start(routeNo));
-    const hex = this.ids.bytes.toString('hex', at, at + 16);
-    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+    const {bytes} = this.ids;
+    for (let byte = 0; byte < ID_COLUMNS.length; byte++) {
+      idText[ID_COLUMNS[byte]!] = HEX_DIGITS[bytes[at + byte]! >> 4]!;
+      idText[ID_COLUMNS[byte]! + 1] = HEX_DIGITS[bytes[at + byte]! & 15]!;
+    }
+    return idText.toString('latin1');
   }
 
   add(routeNo: number, driverNo: number, trip: OpenTrip): void {
     const offset = this.firstFrom(routeNo, trip.departAt) - this.rows.start(routeNo);
     const row = this.rows.open(routeNo, offset, ROW);
     const words = this.rows.words.fill(0, row, row + ROW);
-    const write = ({word, shift, mask}: Field, value: number) =>
-      (words[row + word]! |= (value & mask) << shift);
-    write(MINUTES, trip.departAt / MINUTE);
-    write(MILLISECONDS, trip.departAt % MINUTE);
-    write(SUGGESTED_PRICE, trip.suggestedPriceCents);
-    write(DRIVER, driverNo);
-    write(PRICE, trip.priceCents);
-    write(SEATS_FREE, trip.seatsFree);
-    write(PART_WAY_FARES, Number(trip.partWayFares));
-    write(LUGGAGE_SIZE, LUGGAGE_SIZES.indexOf(trip.luggage));
+    write(words, row, MINUTES, trip.departAt / MINUTE);
+    write(words, row, MILLISECONDS, trip.departAt % MINUTE);
+    write(words, row, SUGGESTED_PRICE, trip.suggestedPriceCents);
+    write(words, row, DRIVER, driverNo);
+    write(words, row, PRICE, trip.priceCents);
+    write(words, row, SEATS_FREE, trip.seatsFree);
+    write(words, row, PART_WAY_FARES, Number(trip.partWayFares));
+    write(words, row, LUGGAGE_SIZE, LUGGAGE_SIZES.indexOf(trip.luggage));
     const idAt = this.ids.open(routeNo, offset, ROW);
     this.ids.bytes.write(trip.id.replaceAll('-', ''), 4 * idAt, 'hex');
     this.byTime.set(routeNo, trip.departAt, true);
@@ -107,7 +118,7 @@ export interface IndexedTrip extends Trip {
   readonly driverId: string;
   /** What "Top rated" sorts by. */
   readonly driverScore: number;
-  /** The driver's card, as a fragment of a reply. */
+  /** The fields of the driver's card, as a fragment of a reply. */
   readonly driverJson: string;
   /** Moves to the next trip, if there is one. */
   next(): boolean;

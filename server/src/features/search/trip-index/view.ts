@@ -1,21 +1,47 @@
 import {MAX_PICKUP_MINUTES, MINUTE, type Place} from '@carpool/core';
 import type {Viewer} from '../../members';
 import {localDay, type Days} from '../local-days';
-import type {Journey, Leg, Reach, Route} from '../ride';
+import type {Gaps, Journey, Leg, Reach, Route} from '../ride';
 import type {OpenTrips} from './open-trips';
 import {StoredRoute} from './routes';
+import type {Period} from './routes-by-time';
+import {NOWHERE, within} from './stop-places';
 import type {IndexedTrip} from './timetables';
 
 export interface IndexedRoute extends Route {
   readonly tripCount: number;
+  timeZoneAt(stop: number): string;
+  /** The place's fields, as a fragment of a reply. */
+  placeJsonAt(stop: number): string;
   /** The trips that leave from one instant until another, soonest first. */
   trips(from: number, until: number): IndexedTrip;
 }
 
 export type IndexedLeg = Leg<IndexedRoute>;
 
+export interface RouteQuery {
+  journey: Journey;
+  /** When the pickup is, in its own time zone. */
+  days: Days;
+  /** Any one of these will do. */
+  reaches: Reach[];
+  /** The longest that the two gaps may be together. */
+  maxTotal: number;
+  except: IndexedLeg[];
+}
+
 /** Applies the rule. A route knows its gaps only during this call. */
 type LegFinder = (route: IndexedRoute) => IndexedLeg | undefined;
+
+/** When a trip can leave and pick up on those days in one of the time zones. */
+function departuresFor({first, last}: Days, timeZones: string[]): Period {
+  const period = {from: Infinity, until: -Infinity};
+  for (const zone of timeZones) {
+    period.from = Math.min(period.from, localDay(first, zone).from - MAX_PICKUP_MINUTES * MINUTE);
+    period.until = Math.max(period.until, localDay(last, zone).until);
+  }
+  return period;
+}
 
 /**
  * The trips that one student may book. Left out are her own, those that have left, and those of
@@ -30,31 +56,35 @@ export class IndexView {
     readonly bookingIds: Map<string, string> | undefined,
   ) {}
 
-  /** Tries every route that could pick up on those days within one of the reaches, and a few more. */
-  legsBetween(journey: Journey, reaches: Reach[], days: Days, findLeg: LegFinder): IndexedLeg[] {
+  /** Tries every route that could meet the query, and a few more. */
+  legsBetween(query: RouteQuery, findLeg: LegFinder): IndexedLeg[] {
+    const {journey, days, reaches, maxTotal, except} = query;
     const {places, byStop} = this.open.routes;
-    const [origin, dest] = [places.around(journey.origin), places.around(journey.dest)];
-    const running = this.open.timetables.byTime.during({
-      from:
-        Math.min(...origin.timeZones.map(zone => localDay(days.first, zone).from)) -
-        MAX_PICKUP_MINUTES * MINUTE,
-      until: Math.max(...origin.timeZones.map(zone => localDay(days.last, zone).until)),
-    });
-    const routeNos = [
-      ...new Set(reaches.flatMap(reach => byStop.between(origin, dest, reach, running))),
-    ];
-    const farthest = Math.max(...reaches.map(({pickup, dropoff}) => Math.max(pickup, dropoff)));
-    return places.withGaps(origin, dest, farthest, () => this.tryRoutes(routeNos, findLeg));
+    const origin = places.around(journey.origin);
+    const dest = places.around(journey.dest);
+    const running = this.open.timetables.byTime.during(departuresFor(days, origin.timeZones));
+    const found = byStop.startList(except.map(({route}) => (route as StoredRoute).no));
+    let farthest = 0;
+    for (const {pickup, dropoff} of reaches) {
+      const from = within(origin, pickup.min, Math.min(pickup.max, maxTotal - dropoff.min));
+      const to = within(dest, dropoff.min, Math.min(dropoff.max, maxTotal - pickup.min));
+      byStop.addBetween(found, from, to, running);
+      farthest = Math.max(farthest, pickup.max, dropoff.max);
+    }
+    if (found.length === 0) return [];
+    places.setGaps(origin, dest, Math.min(farthest, maxTotal));
+    return this.tryRoutes(found, findLeg);
   }
 
   /** Tries every route that stops within reach of a place, as if its own end were the destination. */
-  legsFrom(place: Place, reach: number, findLeg: LegFinder): IndexedLeg[] {
+  legsFrom(place: Place, {min, max}: Gaps, findLeg: LegFinder): IndexedLeg[] {
     const {places, byStop} = this.open.routes;
     const origin = places.around(place);
-    return places.withGaps(origin, undefined, reach, () =>
-      this.tryRoutes(byStop.leaving(origin, reach), route =>
-        places.withDestination(route.placeNoAt(route.stopCount - 1), () => findLeg(route)),
-      ),
+    const found = byStop.startList([]);
+    byStop.addLeaving(found, within(origin, min, max));
+    places.setGaps(origin, NOWHERE, max);
+    return this.tryRoutes(found, route =>
+      places.withDestination(route.placeNoAt(route.stopCount - 1), () => findLeg(route)),
     );
   }
 
