@@ -21,7 +21,7 @@ const SURVEY_TOWNSHIP_STATES = ['IA', 'IL', 'IN', 'KS', 'MO', 'NE', 'OH'];
 const SURVEY_TOWNSHIP_SHARE = 0.2;
 /** The largest townships are groups of better-known towns. */
 const MAX_TOWNSHIP_SIZE = 70_000;
-const MIN_REACH = {place: 6, township: 5, town: 8};
+const MIN_REACH = {unincorporated: 6, incorporated: 15, township: 5, town: 8};
 const POSTAL_REACH = 20;
 /** A postal town's size is taken to be this share of the people who live this near. */
 const POSTAL_SIZE = {share: 0.1, miles: 4, most: 15_000};
@@ -46,7 +46,8 @@ export function censusTowns(kind: 'place' | 'subdivision'): SourceTown[] {
         isTownship && SURVEY_TOWNSHIP_STATES.includes(state) ? SURVEY_TOWNSHIP_SHARE : 1;
       const population = Math.round(Number(area.population) * share);
       const size = kind === 'place' ? population : Math.min(population, MAX_TOWNSHIP_SIZE);
-      const least = MIN_REACH[kind === 'place' ? 'place' : isTownship ? 'township' : 'town'];
+      const placeKind = area.name.endsWith(' CDP') ? 'unincorporated' : 'incorporated';
+      const least = MIN_REACH[kind === 'place' ? placeKind : isTownship ? 'township' : 'town'];
       return {
         place: placeOf(`town:census-${geoid}`, name, state, {lat: +area.lat, lng: +area.lng}),
         size: Math.max(size, MIN_SIZE),

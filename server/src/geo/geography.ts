@@ -92,6 +92,7 @@ export function loadGeography(): Geography {
       const [first, second] = mainTowns();
       planRoute([first!.place, second!.place], directory);
       nearestTown(first!.place);
+      // This loads the names of countries.
       searchDirectory(directory, 'Toronto, Ontario');
     },
     get version() {

@@ -20,7 +20,8 @@ export interface Campus {
 /** Enrolment is unknown, so a campus ranks like a town of a size that its name suggests. */
 const SIZE = {main: 45_000, flagship: 35_000, university: 25_000, college: 12_000, minor: 5000};
 const UNIVERSITY = /universit|polytechnic|institute of technology|\btech$/i;
-const MINOR = /community|technical|seminary|theolog|online|global|health|medic|nursing|school of/i;
+const MINOR =
+  /community|technical|seminary|theolog|online|global|\bflex\b|adult|continuing|professional|health|medic|nursing|school of/i;
 const MAIN_CAMPUS = /^main campus$/i;
 /** Splits "University of Texas at Austin" into its system and its site. */
 const SITE_OF_SYSTEM = /^(.*?\bUniversity\b.*?|.*?)(?: ?[-–,] ?| at | in )(.+)$/;
@@ -41,7 +42,7 @@ export function campusRecord(
   const labels = hosts.filter(host => !host.subdomain).map(labelOf);
 
   const rank = rankByName(name);
-  const leads = labels.some(label => standsFor(label, words));
+  const leads = rank !== 'minor' && labels.some(label => standsFor(label, words));
   const main = MAIN_CAMPUS.test(site) || (leads && site === '' && rank === 'university');
   const flagship = site !== '' && (main || leads);
   const shortName = shortCampusName(name, domains);

@@ -37,7 +37,7 @@ const LONG_FORMS = new Map(
 );
 
 /** Words that people put in or leave out as they please. */
-const FILLERS = new Set(['the', 'of', 'at', 'and', 'charter']);
+const FILLERS = new Set(['the', 'of', 'at', 'and']);
 const AIRPORT_FILLERS = new Set([...FILLERS, 'international', 'intl', 'regional', 'municipal']);
 const SCHOOL_WORDS = new Set(['university', 'college']);
 

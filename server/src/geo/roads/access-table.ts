@@ -36,7 +36,7 @@ export class AccessTable {
     this.byNode = {
       start,
       places: items.map(entry => owners[entry]!),
-      miles: Float32Array.from(items, entry => this.miles[entry]!),
+      miles: new Float32Array(items.length).map((_, at) => this.miles[items[at]!]!),
     };
   }
 

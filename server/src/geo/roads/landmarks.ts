@@ -1,6 +1,6 @@
 import type {Point} from './distance';
 import type {RoadNetwork} from './network';
-import {PointIndex} from './point-index';
+import type {Streets} from './streets';
 import {Sweep} from './sweep';
 
 /** Round the rim of the country, so that one lies roughly behind or beyond any trip. */
@@ -19,14 +19,13 @@ const RIM: Point[] = [
 const UNITS_PER_COST = 10;
 
 /** Every node's cost from each landmark, rounded down: `RIM.length` numbers a node. */
-export function measureLandmarks(network: RoadNetwork): Uint16Array {
+export function measureLandmarks(network: RoadNetwork, streets: Streets): Uint16Array {
   const costs = new Uint16Array(network.nodeCount * RIM.length);
-  const nodes = new PointIndex(network.nodeCount, network.nodeAt);
   const sweep = new Sweep(network);
   RIM.forEach((point, landmark) =>
     sweep.run({
       weights: network.costs,
-      starts: [{node: nodes.nearest(point).at, total: 0}],
+      starts: [{node: streets.nearestAccess(point).node, total: 0}],
       visit(node, total) {
         costs[node * RIM.length + landmark] = total * UNITS_PER_COST;
         return 'expand';

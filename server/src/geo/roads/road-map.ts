@@ -11,7 +11,7 @@ import {Waters, type WatersFile} from './waters';
 // Each part is built on first use and then serves the whole process.
 export const network = once(() => new RoadNetwork(readGeoFile<RoadsFile>('roads')));
 export const sweep = once(() => new Sweep(network()));
-export const landmarks = once(() => measureLandmarks(network()));
+export const landmarks = once(() => measureLandmarks(network(), streets()));
 export const streets = once(() => {
   const waters = new Waters(readGeoFile<WatersFile>('waters'));
   return new Streets(network().nodeCount, network().nodeAt, waters);

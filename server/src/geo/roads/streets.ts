@@ -62,7 +62,7 @@ export class Streets {
     return nearest.miles <= CAUSEWAY_MILES ? [accessTo(nearest)] : [];
   }
 
-  /** The nearest highway, however far and over whatever water, for a town known to have a road. */
+  /** The nearest highway, however far and over whatever water. */
   nearestAccess(point: Point): Access {
     return accessTo(this.nodes.nearest(point));
   }

@@ -55,12 +55,16 @@ export function addGuesses(guesses: Matches, found: Matches, {parts, states}: Na
   if (found.length + guesses.length > 0) return;
   if (maySlip && length >= TWO_SLIP_LENGTH)
     guesses.add(words, {states, keep: isOwnName, slips: 2, wholeOnly: true});
-  addLongestRuns(guesses, words.slice(-MAX_ADDRESS_WORDS), states);
+  if (guesses.length > 0) return;
+  // Without a state, a later part is more often a region abroad than the end of an address.
+  const isAddress = states || /^\d/.test(words[0] ?? '') || parts.length === 1;
+  const read = isAddress ? words : (parts[0] ?? []);
+  addLongestRuns(guesses, read.slice(-MAX_ADDRESS_WORDS), states);
 }
 
 /** The longest runs of words that are whole names, for a name with other text around it. */
 function addLongestRuns(guesses: Matches, words: string[], states: string[] | undefined): void {
-  const longest = Math.min(MAX_RUN_WORDS, words.length - 1);
+  const longest = Math.min(MAX_RUN_WORDS, words.length);
   for (let length = longest; length > 0 && guesses.length === 0; length--) {
     for (let from = 0; from + length <= words.length; from++) {
       const run = words.slice(from, from + length);

@@ -20,6 +20,7 @@ describe('a hometown', () => {
     ['Clifton Park, N.Y.', 'Clifton Park, NY'],
     ['Cicero, N.Y.', 'Cicero, NY'],
     ['Moon Township, Pa.', 'Moon Township, PA'],
+    ['Canton Charter Township, Mich.', 'Canton, MI'],
     ['moon twp pa', 'Moon Township, PA'],
     ['Moon, Penn.', 'Moon Township, PA'],
     ['Brick, N.J.', 'Brick, NJ'],
@@ -140,6 +141,8 @@ describe('a guess', () => {
     'Montreal, Quebec',
     'London, England',
     'madrid spain',
+    'Castries, Saint Lucia',
+    'Melbourne, Austrailia',
     'Calgary, Alta., Canada',
   ])('is not made for %s', typed => {
     expect(geography.search(typed)).toEqual({places: [], abroad: true});

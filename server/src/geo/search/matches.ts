@@ -1,10 +1,13 @@
 import type {Directory} from '../places/directory';
 import type {Role} from '../places/name-keys';
 import type {PlaceList} from '../places/place-list';
-import {keysOfTyped} from '../places/spelling';
+import {keysOf, keysOfTyped} from '../places/spelling';
 import type {Point} from '../roads/distance';
 import {BONUS, fitOf, identifies, minorBonus} from './fit';
 import {Shortlist} from './shortlist';
+
+/** Fewer letters than this begin too many main places for a minor one to get a row. */
+const MIN_MINOR_LETTERS = 3;
 
 /** Where the student is. With an id, it is her campus. */
 export type Near = Point & {id?: string};
@@ -36,9 +39,13 @@ export class Matches extends Shortlist {
 
   add(words: string[], rules: MatchRules = {}): this {
     const {states, bonus = 0, slips = 0, wholeOnly = false, keep} = rules;
-    for (const key of keysOfTyped(words)) {
+    // Each slip multiplies the work, so fewer readings of the words are tried.
+    const keys = slips === 0 ? keysOfTyped(words) : keysOf(words).slice(0, slips === 1 ? 2 : 1);
+    for (const key of keys) {
+      const mainOnly = !states && key.length < MIN_MINOR_LETTERS;
       for (const list of this.directory.lists) {
         list.names().eachMatch({key, slips, wholeOnly}, (at, role, keyLength, untyped) => {
+          if (mainOnly && untyped > 0 && at >= list.listings.length) return;
           if (states && !states.includes(list.table.stateAt(at))) return;
           if (keep && !keep(list, at, role, untyped)) return;
           const fit = bonus + fitOf(role, keyLength, untyped);

@@ -1,6 +1,6 @@
 import {wordsOf} from '../places/spelling';
 import {stateCalled, stateNearly, statesBeginning} from '../places/states';
-import {isAbroad} from './abroad';
+import {isAbroad, isNearlyAbroad} from './abroad';
 
 /** The name of a place, as far as it was typed. */
 export interface Name {
@@ -39,6 +39,7 @@ export function parseQuery(typed: string): Query {
     .filter(Boolean)
     .join(',')
     .replace(/[ ,](edu|usa?|united states( of america)?)$/, '')
+    .replace(/\bcharter (?=township|twp)/, '')
     .replace(/^(downtown|(city|town|township|village|borough) of) /, '');
   const zip = /(?:^|[ ,])(\d{5})(?: ?\d{1,4})?$|^(\d{2,4})$/.exec(text);
   const parts = text
@@ -64,6 +65,7 @@ function endingOf(parts: string[][]): Ending | undefined {
     ['abroad', text => (isAbroad(text) ? [] : undefined)],
     ['begunState', text => listOf(...statesBeginning(text))],
     ['state', text => listOf(stateNearly(text))],
+    ['abroad', text => (isNearlyAbroad(text) ? [] : undefined)],
   ];
   for (const [kind, statesFor] of readings) {
     for (const {before, text, certain} of splits) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {sampleGeography} from '../../../test/sample-geography';
+import {parseQuery} from './query';
 
 const {geography, find} = sampleGeography();
 const label = ({name, state}) => `${name}, ${state}`;
@@ -133,4 +134,11 @@ describe('searching for a place', () => {
       seeded,
     );
   });
+});
+
+it('reads only 100 characters of text that grows when it is written out', () => {
+  for (const wide of ['\uFDFA', '\u33C6', '\u3316']) {
+    const {parts} = parseQuery(wide.repeat(100)).whole;
+    expect(parts.flat().join(' ').length).toBeLessThanOrEqual(100);
+  }
 });

@@ -44,7 +44,7 @@ class Search {
     // The last words may belong to the name, as in "Port Washington", "West Jordan" and "San Ma".
     const {kind, name, certain} = ending;
     if (kind === 'abroad') {
-      return found.named || (found.length > 0 && !certain) ? this.answer(whole, found) : ABROAD;
+      return found.length > 0 ? this.answer(whole, found) : ABROAD;
     }
     const inState = this.match(name);
     const isState = kind === 'state' || certain;
