@@ -18,7 +18,7 @@ const LAYERS = {
   'app/src':
     'startup navigation screens push payments components hooks routes format api store device theme i18n assets',
   'app/src/screens': 'drive find trips booking chat trip profile payouts notices safety',
-  'app/src/screens/drive': 'post posted price road',
+  'app/src/screens/drive': 'post posted price demand road',
   'app/src/components':
     'places map seats person ride lists forms dialogs page feedback buttons basics',
 };

@@ -27,6 +27,8 @@ export interface Action {
 export interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
+  /** Where the label alone doesn't say what it acts on. */
+  accessibilityLabel?: string;
   compact?: boolean;
   loading?: boolean;
   disabled?: boolean;
@@ -38,6 +40,7 @@ export interface ButtonProps extends Action {
 export function Button({
   label,
   onPress,
+  accessibilityLabel,
   variant = 'primary',
   icon,
   compact,
@@ -67,7 +70,7 @@ export function Button({
   return (
     <Touchable
       {...rest}
-      label={words}
+      label={accessibilityLabel ?? words}
       aria-busy={loading}
       onPress={press}
       style={[

@@ -1,9 +1,11 @@
 import {absence} from './absence';
+import {alerts} from './alerts';
 import {auth} from './auth';
 import {booking} from './booking';
 import {changes} from './changes';
 import {chat} from './chat';
 import {common} from './common';
+import {demand} from './demand';
 import {drive} from './drive';
 import {find} from './find';
 import {notices} from './notices';
@@ -19,6 +21,8 @@ export const en = {
   absence,
   auth,
   find,
+  alerts,
+  demand,
   trip,
   booking,
   trips,

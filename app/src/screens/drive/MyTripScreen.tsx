@@ -14,6 +14,7 @@ import {shareTrip} from '../trip/shareTrip';
 import {EditMenu} from './posted/EditMenu';
 import {Overview} from './posted/Overview';
 import {RouteDetails} from './posted/RouteDetails';
+import {WantedRides} from './posted/WantedRides';
 
 /** Seats fill while the driver watches. */
 const POLL_MS = 15_000;
@@ -59,6 +60,7 @@ function Details({trip}: {trip: Trip}) {
   return (
     <>
       <Overview trip={trip} />
+      <WantedRides trip={trip} />
       <DriverBookings trip={trip} />
       {(trip.status === 'open' || trip.status === 'full') && (
         <Section title={t('drive.trip.edit')}>

@@ -1,34 +1,47 @@
 import {
   formatPrice,
+  MAX_PASSENGERS,
   MAX_PRICE_CENTS,
   MIN_PRICE_CENTS,
+  parsePrice,
   PLATFORM_FEE_PERCENT,
   type Place,
 } from '@carpool/core';
 import {Banner, showToast} from '../../../components';
 import {PlaceField} from '../../../components/places/PlaceField';
 import {t} from '../../../i18n';
+import {WantedNearby} from '../demand/WantedNearby';
+import {WantedOnRoute} from '../demand/WantedOnRoute';
 import {DepartureFields} from '../DepartureFields';
 import {RoadEditor} from '../road/RoadEditor';
 import {Anchor} from './ProblemScroll';
 import type {Posting} from './usePosting';
 import {UsualTrips} from './UsualTrips';
 
-export function RouteStep({draft, refusal, refused, edit}: Posting) {
+export function RouteStep({draft, stops, seats, refusal, refused, edit}: Posting) {
+  const {origin, dest, departure, partWayFares} = draft;
+  const {cents: priceCents} = parsePrice(draft.price);
+
   // The note says where to meet in the town that was the start.
-  function moveOrigin(origin: Place) {
-    if (origin.id === draft.origin.id) return;
+  function moveOrigin(moved: Place) {
+    if (moved.id === origin.id) return;
     if (draft.pickupNote) showToast(t('drive.note.cleared'), 'info');
-    edit({origin, vias: [], pickupNote: '', earliestDay: null});
+    edit({origin: moved, vias: [], pickupNote: '', earliestDay: null});
   }
 
   return (
     <>
+      {!dest && (
+        <WantedNearby
+          place={origin}
+          onPick={wanted => edit({dest: wanted.dest, departure: {...departure, day: wanted.date}})}
+        />
+      )}
       <Anchor field="originId">
         <PlaceField
           canLocate
           label={t('drive.route.from')}
-          value={draft.origin}
+          value={origin}
           error={refused.fields.originId ?? refusal.origin}
           onChange={moveOrigin}
         />
@@ -36,24 +49,36 @@ export function RouteStep({draft, refusal, refused, edit}: Posting) {
       <Anchor field="destId">
         <PlaceField
           label={t('drive.route.to')}
-          value={draft.dest}
+          value={dest}
           error={refused.fields.destId ?? refusal.dest}
-          onChange={dest => edit({dest, vias: []})}
+          onChange={place => edit({dest: place, vias: []})}
         />
       </Anchor>
       <Anchor field="departAt">
         <DepartureFields
-          origin={draft.origin}
-          value={draft.departure}
+          origin={origin}
+          value={departure}
           earliestDay={draft.earliestDay}
           error={refused.fields.departAt}
-          onChange={departure => edit({departure})}
+          onChange={changed => edit({departure: changed})}
         />
       </Anchor>
-      {!draft.dest && <UsualTrips whenNone={<Pitch />} />}
-      {draft.dest && !refusal.origin && !refusal.dest && (
+      {!dest && <UsualTrips whenNone={<Pitch />} />}
+      {dest && stops && departure.day !== '' && (
+        <WantedOnRoute
+          origin={origin}
+          dest={dest}
+          date={departure.day}
+          stops={stops}
+          price={priceCents === undefined ? undefined : {priceCents, partWayFares}}
+          // Until she has added her car, any number might fit.
+          seats={seats || MAX_PASSENGERS}
+          onAdd={edit}
+        />
+      )}
+      {dest && !refusal.origin && !refusal.dest && (
         <Anchor field="viaIds">
-          <RoadEditor origin={draft.origin} dest={draft.dest} value={draft} onChange={edit} />
+          <RoadEditor origin={origin} dest={dest} value={draft} onChange={edit} />
         </Anchor>
       )}
     </>

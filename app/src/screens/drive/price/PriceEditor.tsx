@@ -2,6 +2,7 @@ import {parsePrice, type Directions, type DirectionsQuery, type RouteStop} from 
 import {useDirectionsQuery} from '../../../api/trips';
 import {Banner, Skeleton, Stack} from '../../../components';
 import {t} from '../../../i18n';
+import {PriceSuits} from '../demand/PriceSuits';
 import {Earnings} from './Earnings';
 import {PartWayFares} from './PartWayFares';
 import {PriceAdvice} from './PriceAdvice';
@@ -44,6 +45,8 @@ export function PriceEditor({
         suggestedCents={directions?.suggestedPriceCents}
         band={directions?.suggestion}
       />
+      {stops && cents !== undefined && (
+<PriceSuits drive={ride} stops={stops} price={{priceCents: cents, partWayFares}} />)}
       <Earnings {...{cents, seats, bookedFares, partWayFares}} miles={directions?.miles} />
       <PartWayFares cents={cents} stops={stops} value={partWayFares} onChange={onPartWayFares} />
       {directions ? (

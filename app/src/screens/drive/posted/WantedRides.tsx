@@ -1,0 +1,33 @@
+import {dayIn, type Trip} from '@carpool/core';
+import {toApiError} from '../../../api';
+import {useChangeTripMutation} from '../../../api/trips';
+import {showToast} from '../../../components';
+import {t} from '../../../i18n';
+import {WantedOnRoute} from '../demand/WantedOnRoute';
+import type {Road} from '../road/RoadEditor';
+
+/** Shown until someone books, since the road is fixed from then on. */
+export function WantedRides({trip}: {trip: Trip}) {
+  const [changeTrip, {isLoading}] = useChangeTripMutation();
+  if (trip.status !== 'open' || trip.seats.some(({state}) => state === 'booked')) return null;
+
+  async function add({vias, ...choices}: Partial<Road>, place: string) {
+    const changes = {...choices, viaIds: vias?.map(({id}) => id)};
+    const {error} = await changeTrip({id: trip.id, changes});
+    if (error) showToast(toApiError(error).message, 'error');
+    else showToast(t('demand.added', {place}), 'success');
+  }
+
+  return (
+    <WantedOnRoute
+      origin={trip.origin}
+      dest={trip.dest}
+      date={dayIn(trip.departAt, trip.origin.timeZone)}
+      stops={trip.stops}
+      price={trip}
+      seats={trip.seatsFree}
+      adding={isLoading}
+      onAdd={add}
+    />
+  );
+}
