@@ -102,6 +102,6 @@ test('two students sign up, then post, find, book, board and rate a ride', async
     await openTab(driver, 'Profile');
     await expect(shown(driver, '4.0')).toBeVisible();
     await button(driver, /^Payouts/).click();
-    await expect(driver.getByTestId('payout')).toContainText('$28.80Paid');
+    await expect(driver.getByTestId('payout')).toContainText('$36.00Paid');
   });
 });

@@ -1,13 +1,19 @@
 import {type Place, type Wanted} from '@carpool/core';
 import {sql} from 'kysely';
 import type {Services} from '../../platform/services';
-import {unavailableTo} from '../members';
+import {blockedBetween} from '../members';
 import type {Journey} from '../search';
 
-/** The open alerts that a driver may count: not her own, nor those of anyone unavailable to her. */
-export const selectCountable = ({db, clock}: Services, viewerId: string) =>
+/** The open alerts that a driver may count: not her own, nor those of anyone blocked either way. */
+export const countableAlerts = ({db, clock}: Services, viewerId: string) =>
   db
     .selectFrom('alerts')
+    .where('endsAt', '>', clock.now())
+    .where('userId', '<>', viewerId)
+    .where(sql<boolean>`not ${blockedBetween(viewerId, sql.ref<string>('alerts.user_id'))}`);
+
+export const selectGroups = (alerts: ReturnType<typeof countableAlerts>) =>
+  alerts
     .select([
       'originId',
       'destId',
@@ -16,14 +22,11 @@ export const selectCountable = ({db, clock}: Services, viewerId: string) =>
       sql<[string, number | null][]>`json_agg(
         json_build_array(user_id, filters -> 'maxPriceCents'))`.as('askers'),
     ])
-    .where('endsAt', '>', clock.now())
-    .where('userId', '<>', viewerId)
-    .where(sql<boolean>`not ${unavailableTo(sql.ref<string>('alerts.user_id'), viewerId)}`)
     .groupBy(['originId', 'destId', 'date', 'lastDate']);
 
 /** The alerts for one route and range of days, each with its owner and her highest price. */
 export type AlertGroup = Journey &
-  Awaited<ReturnType<ReturnType<typeof selectCountable>['execute']>>[number];
+  Awaited<ReturnType<ReturnType<typeof selectGroups>['execute']>>[number];
 
 export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Item[][] {
   const groups = new Map<string, Item[]>();

@@ -15,7 +15,13 @@ import {straightMiles} from '../../geo/roads/distance';
 import type {Services} from '../../platform/services';
 import {endsOf} from '../rides';
 import {isClose, legFor} from '../search';
-import {countTogether, groupBy, mostWantedFirst, selectCountable} from './count-students';
+import {
+  countTogether,
+  groupBy,
+  countableAlerts,
+  mostWantedFirst,
+  selectGroups,
+} from './count-students';
 import {NEARBY_MILES} from './demand-near';
 import {liesAlong, straightMilesToStops, withPlaces} from './locations';
 
@@ -31,7 +37,7 @@ export async function demandAlong(
   day: string,
 ): Promise<Wanted[]> {
   const {geography} = services;
-  const rows = await selectCountable(services, viewerId)
+  const rows = await selectGroups(countableAlerts(services, viewerId))
     .where('date', '>', addDays(day, -MAX_ALERT_DAYS))
     .where('date', '<=', day)
     .where('lastDate', '>=', day)

@@ -12,11 +12,11 @@ import {knownPlace} from '../places';
 import {findRouteVia} from '../rides';
 import {demandAlong} from './demand-along';
 import {demandNear} from './demand-near';
-import {addAlert, endAlert, listAlerts, removeAlert} from './saved-alerts';
+import {addAlert, endAlert, listAlerts, removeAlert, removeAlertsOf} from './saved-alerts';
 import {sendAlerts} from './send-alerts';
 import {subscriptions} from './subscriptions';
 
-export {addAlert};
+export {addAlert, removeAlertsOf};
 
 export const alerts: Feature = {
   bulkDeadlines: {'announce-trip': sendAlerts, 'end-alert': endAlert},

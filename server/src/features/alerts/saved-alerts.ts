@@ -77,6 +77,10 @@ export async function removeAlert({db}: Services, userId: string, id: string): P
     .executeTakeFirstOrThrow(() => notFound('alert'));
 }
 
+export async function removeAlertsOf(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('alerts').where('userId', '=', userId).execute();
+}
+
 export async function endAlert({db}: Services, id: string): Promise<void> {
   await db.deleteFrom('alerts').where('id', '=', id).execute();
 }

@@ -19,6 +19,7 @@ import {
 } from '../rides';
 import {legFor} from '../search';
 import {withPlaces} from './locations';
+import {removeAlertsOf} from './saved-alerts';
 
 export const termsOf = (trip: TripRow): TripTerms => ({
   routeId: trip.routeId,
@@ -89,7 +90,5 @@ export const subscriptions = [
   bookingChanged.subscribe(async (services, trx, {action, booking}) => {
     if (action === 'confirm') await endAnswered(services, trx, booking);
   }),
-  accountDeleted.subscribe(async (_, trx, {userId}) => {
-    await trx.deleteFrom('alerts').where('userId', '=', userId).execute();
-  }),
+  accountDeleted.subscribe((_, trx, {userId}) => removeAlertsOf(trx, userId)),
 ];

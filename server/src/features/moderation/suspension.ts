@@ -1,6 +1,7 @@
 import {MINUTE, shift} from '@carpool/core';
 import {schedule} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
+import {removeAlertsOf} from '../alerts';
 import {currentAccountId, suspendAccount} from '../members';
 import {withdrawFromRides} from '../rides';
 
@@ -9,6 +10,7 @@ export async function suspendUser(services: Services, id: string): Promise<void>
   const userId = await currentAccountId(services.db, id);
   await services.db.transaction().execute(async trx => {
     await suspendAccount(services, trx, userId);
+    await removeAlertsOf(trx, userId);
     // Runs again shortly, in case this process dies or a booking was in flight.
     await schedule(trx, 'finish_suspension', userId, shift(services.clock.now(), MINUTE));
   });

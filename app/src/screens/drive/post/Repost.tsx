@@ -11,11 +11,16 @@ function useRoad(trip: Trip | undefined, reverse: boolean) {
 }
 
 /** Fills the draft from an earlier trip. */
-export function Repost({tripId, reverse, ...props}: PrefillProps & {tripId: string; reverse: boolean}) {
+export function Repost({
+  tripId,
+  reverse,
+  ...props
+}: PrefillProps & {tripId: string; reverse: boolean}) {
   const {currentData: trip, error} = useTripQuery(tripId);
   const outbound = useRoad(trip, false);
   const planned = useRoad(trip, reverse);
   const ready = [outbound, planned].every(road => road.currentData !== undefined || road.isError);
-  const fresh = trip && ready ? draftFrom(trip, reverse, outbound.currentData, planned.currentData) : undefined;
+  const fresh =
+    trip && ready ? draftFrom(trip, reverse, outbound.currentData, planned.currentData) : undefined;
   return <Prefill {...props} fresh={fresh} error={trip ? undefined : error} />;
 }

@@ -46,7 +46,8 @@ export function PriceEditor({
         band={directions?.suggestion}
       />
       {stops && cents !== undefined && (
-<PriceSuits drive={ride} stops={stops} price={{priceCents: cents, partWayFares}} />)}
+        <PriceSuits drive={ride} stops={stops} price={{priceCents: cents, partWayFares}} />
+      )}
       <Earnings {...{cents, seats, bookedFares, partWayFares}} miles={directions?.miles} />
       <PartWayFares cents={cents} stops={stops} value={partWayFares} onChange={onPartWayFares} />
       {directions ? (
