@@ -13,7 +13,7 @@ const LAYERS = {
     'moderation alerts pricing search ratings chat rides payments notices places members',
   'server/src/features/rides': 'payouts bookings trips states cars',
   'server/src/features/members': 'blocks accounts profiles schools',
-  'server/src/geo': 'search places roads',
+  'server/src/geo': 'search places roads loading',
   'server/src/platform': 'http mail deadlines db',
   'app/src':
     'startup navigation screens push payments components hooks routes format api store device theme i18n assets',

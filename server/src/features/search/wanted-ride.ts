@@ -2,7 +2,7 @@ import {DAY, type CalendarQuery, type WantedRide} from '@carpool/core';
 import moment from 'moment-timezone';
 import {invalid} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
-import {knownPlace} from '../places/known-place';
+import {knownPlace} from '../places';
 import {dayNumber, localDay, type Days} from './local-days';
 import type {Journey} from './ride';
 
