@@ -34,8 +34,6 @@ const peopleApi = api.injectEndpoints({
         url: '/me/photo',
         method: 'PUT',
         body: photoFormData(photo),
-        // Android sends a form only under this type. Browsers replace it with one that has a boundary.
-        headers: {'Content-Type': 'multipart/form-data'},
         timeoutMs: UPLOAD_TIMEOUT_MS,
       }),
       invalidatesTags: CARDS,

@@ -7,6 +7,8 @@ type Name = string | RegExp;
 
 const PATIENCE_MS = 20_000;
 const LOOK_EVERY_MS = 40;
+/** Compiling a module can use up the time at one stroke, while the app and server stand still. */
+const FEWEST_LOOKS = 50;
 const TAPPABLE = /^(button|tab|radio|link|checkbox|switch|menuitem)$/;
 
 /** Testing Library's queries. They skip whatever a sheet or another screen covers. */
@@ -27,13 +29,13 @@ function describeScreen() {
 export async function until<Result>(check: () => Result): Promise<Awaited<Result>> {
   const caller = new Error().stack?.match(/^.*test\/phone\/[^/]*$/gm) ?? [];
   const deadline = Date.now() + PATIENCE_MS;
-  for (;;) {
+  for (let looks = 1; ; looks++) {
     await sleep(LOOK_EVERY_MS);
     if (isRunning()) layOutNewViews();
     try {
       return await check();
     } catch (error) {
-      if (Date.now() < deadline) continue;
+      if (Date.now() < deadline || looks < FEWEST_LOOKS) continue;
       const message = `${(error as Error).message}\n\n${isRunning() ? describeScreen() : ''}`;
       throw Object.assign(new Error(message), {stack: [`Error: ${message}`, ...caller].join('\n')});
     }
