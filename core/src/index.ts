@@ -25,6 +25,7 @@ export * from './rules/birth-date';
 export * from './rules/calendar';
 export * from './rules/departure';
 export * from './rules/email';
+export * from './rules/estimates';
 export * from './rules/fair-price';
 export * from './rules/fares';
 export * from './rules/luggage';

@@ -1,4 +1,4 @@
-import type {SearchQuery, SearchResults, Suggestions} from '@carpool/core';
+import type {Calendar, CalendarQuery, SearchQuery, SearchResults, Suggestions} from '@carpool/core';
 import {api} from './api';
 
 export const searchApi = api.injectEndpoints({
@@ -8,6 +8,10 @@ export const searchApi = api.injectEndpoints({
       query: ({queryArg, pageParam: cursor}) => ({url: '/trips', params: {...queryArg, cursor}}),
       providesTags: ['Search'],
     }),
+    getCalendar: build.query<Calendar, CalendarQuery>({
+      query: params => ({url: '/trips/calendar', params}),
+      providesTags: ['Search'],
+    }),
     getSuggestions: build.query<Suggestions, void>({
       query: () => '/trips/suggested',
       providesTags: ['Search'],
@@ -15,4 +19,4 @@ export const searchApi = api.injectEndpoints({
   }),
 });
 
-export const {useSearchRidesInfiniteQuery, useGetSuggestionsQuery} = searchApi;
+export const {useSearchRidesInfiniteQuery, useGetCalendarQuery, useGetSuggestionsQuery} = searchApi;

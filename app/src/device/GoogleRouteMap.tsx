@@ -23,13 +23,13 @@ function regionAround(points: Position[]) {
 }
 
 export function GoogleRouteMap(props: GoogleRouteMapProps) {
-  const {line, leg, pickup, dropoff, colors, label, style} = props;
+  const {line, leg, pickup, dropoff, asked, colors, label, style} = props;
   return (
     <View accessible accessibilityRole="image" accessibilityLabel={label} style={style}>
       <View pointerEvents="none" style={StyleSheet.absoluteFill}>
         <MapView
           provider={PROVIDER_GOOGLE}
-          region={regionAround([...line, pickup, dropoff])}
+          region={regionAround([...leg, ...asked])}
           toolbarEnabled={false}
           style={StyleSheet.absoluteFill}>
           <Polyline
@@ -43,6 +43,9 @@ export function GoogleRouteMap(props: GoogleRouteMapProps) {
             strokeWidth={5}
             zIndex={1}
           />
+          {asked.map((place, index) => (
+            <Marker key={index} coordinate={toCoordinate(place)} pinColor={colors.asked} />
+          ))}
           <Marker coordinate={toCoordinate(pickup)} pinColor={colors.pickup} />
           <Marker coordinate={toCoordinate(dropoff)} pinColor={colors.dropoff} />
         </MapView>

@@ -5,7 +5,7 @@ import {pickerField, pickerText} from './pickerField';
 import type {WallClockPickerProps} from './types';
 
 export function WallClockPicker(props: WallClockPickerProps) {
-  const {mode, value, min, max, onChange, label, dark} = props;
+  const {mode, value, min, max, onChange, onInvalid, label, dark} = props;
   // Typing passes through empty and out-of-range values, which the caller must never be given.
   const [draft, setDraft] = useState<string | null>(null);
   const [focused, setFocused] = useState(false);
@@ -21,11 +21,12 @@ export function WallClockPicker(props: WallClockPickerProps) {
       onChange={({target}) => {
         setDraft(target.validity.valid ? null : target.value);
         if (target.validity.valid) onChange(target.value);
+        else onInvalid?.();
       }}
       onFocus={() => setFocused(true)}
       onBlur={() => {
         setFocused(false);
-        setDraft(null);
+        if (!onInvalid) setDraft(null);
       }}
       style={{
         ...field,

@@ -70,6 +70,8 @@ export interface TimePickerProps {
 export interface DatePickerProps extends TimePickerProps {
   min?: string;
   max?: string;
+  /** A browser lets her type a day that is unfinished or out of range. With this, it stays typed. */
+  onInvalid?: () => void;
 }
 
 export interface WallClockPickerProps extends DatePickerProps {
@@ -89,7 +91,9 @@ export interface GoogleRouteMapProps {
   leg: readonly Position[];
   pickup: Position;
   dropoff: Position;
-  colors: {line: string; leg: string; pickup: string; dropoff: string};
+  /** The places that she searched for, where they aren't her stops. */
+  asked: readonly Position[];
+  colors: Record<'line' | 'leg' | 'pickup' | 'dropoff' | 'asked', string>;
   label: string;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,4 +1,4 @@
-import {addDays, dayIn, type Place} from '@carpool/core';
+import {addDays, dayIn, MINUTE, roundEstimate, roundMinutes, type Place} from '@carpool/core';
 import moment from 'moment-timezone';
 import {serverNow} from '../api/serverClock';
 import {t} from '../i18n';
@@ -56,13 +56,18 @@ interface Call {
 
 const dayOf = ({at, place}: Call) => dayIn(at, place.timeZone);
 
+const isEstimate = (stop: Call, departAt: string) => Date.parse(stop.at) !== Date.parse(departAt);
+
+const shownInstant = (stop: Call, departAt: string) =>
+  isEstimate(stop, departAt) ? roundEstimate(stop.at, stop.place.timeZone) : new Date(stop.at);
+
 /**
  * When a trip that leaves at `departAt` reaches a stop. Given the stop that the reader counts
  * `from`, it names the weekday once midnight has passed: "about 1:10 AM Fri".
  */
 export function formatStopTime(stop: Call, departAt: string, from?: Call): string {
-  const estimate = Date.parse(stop.at) !== Date.parse(departAt);
-  const time = formatTime(stop.at, stop.place.timeZone, {estimate});
+  const estimate = isEstimate(stop, departAt);
+  const time = formatTime(shownInstant(stop, departAt), stop.place.timeZone, {estimate});
   const day = dayOf(stop);
   return from && dayOf(from) !== day ? `${time} ${moment.utc(day).format('ddd')}` : time;
 }
@@ -79,6 +84,12 @@ export function formatDuration(totalMinutes: number): string {
   return minutes === 0
     ? t('find.time.hours', {hours})
     : t('find.time.hoursAndMinutes', {hours, minutes});
+}
+
+/** The time between two stops, which agrees with the times shown for them. */
+export function formatRideTime(from: Call, to: Call, departAt: string): string {
+  const elapsed = shownInstant(to, departAt).getTime() - shownInstant(from, departAt).getTime();
+  return formatDuration(roundMinutes(elapsed / MINUTE));
 }
 
 /** Text for a screen reader, which would otherwise say "right arrow" and "bullet". */

@@ -7,7 +7,8 @@ import {
 import type {StackNavigationProp, StackScreenProps} from '@react-navigation/stack';
 
 export type TabParams = {
-  Find: undefined;
+  /** `openLatest` shows the results of the most recent search. */
+  Find: {openLatest?: boolean} | undefined;
   Drive: {fromTripId?: string; reverse?: boolean} | undefined;
   Trips: undefined;
   Profile: undefined;

@@ -1,3 +1,11 @@
 export {useAppDispatch, useAppSelector, type AppDispatch} from './hooks';
-export {placeUsed, recentsCleared, searchMade, type RecentSearch} from './recents';
+export {
+  placeUsed,
+  recentsCleared,
+  rideOpened,
+  searchMade,
+  type Gap,
+  type Gaps,
+  type RecentSearch,
+} from './recents';
 export type {AppThunk, RootState} from './state';

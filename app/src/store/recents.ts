@@ -8,10 +8,30 @@ export interface RecentSearch {
   seats: number;
 }
 
+/** The road miles between a ride's stop and the place that the rider asked for. */
+export interface Gap {
+  stop: Place;
+  asked: Place;
+  miles: number;
+}
+
+export interface Gaps {
+  pickup?: Gap;
+  dropoff?: Gap;
+}
+
+/** A result that she opened, so that later screens know where she really wants to go. */
+type OpenedRide = Gaps & {tripId: string};
+
+const MAX_RIDES = 30;
 const MAX_PLACES = 8;
 const MAX_SEARCHES = 5;
 
-const initialState: {places: Place[]; searches: RecentSearch[]} = {places: [], searches: []};
+const initialState: {places: Place[]; searches: RecentSearch[]; rides: OpenedRide[]} = {
+  places: [],
+  searches: [],
+  rides: [],
+};
 
 export const recentsSlice = createSlice({
   name: 'recents',
@@ -27,8 +47,12 @@ export const recentsSlice = createSlice({
       );
       state.searches = [payload, ...others].slice(0, MAX_SEARCHES);
     },
+    rideOpened(state, {payload}: PayloadAction<OpenedRide>) {
+      const others = state.rides.filter(({tripId}) => tripId !== payload.tripId);
+      state.rides = [payload, ...others].slice(0, MAX_RIDES);
+    },
     recentsCleared: () => initialState,
   },
 });
 
-export const {placeUsed, searchMade, recentsCleared} = recentsSlice.actions;
+export const {placeUsed, searchMade, rideOpened, recentsCleared} = recentsSlice.actions;

@@ -2,7 +2,7 @@ import {addDays} from '@carpool/core';
 import moment from 'moment-timezone';
 import {useState} from 'react';
 import {DatePicker} from '../../device/DatePicker';
-import {formatDay, today} from '../../format/time';
+import {formatCalendarDay, formatDay, today} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks/useRedrawAtMidnight';
 import {t} from '../../i18n';
 import {useTheme} from '../../theme';
@@ -23,6 +23,9 @@ interface DayChoice {
 const FRIDAY = 5;
 const DAYS_AHEAD = 365;
 
+/** Trips are posted up to a year ahead. */
+export const lastDayAfter = (first: string) => addDays(first, DAYS_AHEAD);
+
 /** The first two days, then the Friday, Saturday and Sunday that follow: when students travel. */
 function quickDays(first: string) {
   const days = Array.from({length: 9}, (_, index) => addDays(first, index));
@@ -39,6 +42,9 @@ export function DaySheet({
 }: DayChoice & {title: string; onClose: () => void}) {
   const {dark} = useTheme();
   const [picked, setPicked] = useState(value && value > min ? value : min);
+  const [typed, setTyped] = useState<'valid' | 'invalid' | 'refused'>('valid');
+  const max = lastDayAfter(min);
+  const range = {first: formatCalendarDay(min), last: formatCalendarDay(max)};
   const choose = (day: string) => {
     onClose();
     onChange(day);
@@ -48,25 +54,36 @@ export function DaySheet({
       visible
       title={title}
       onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={() => choose(picked)} />}>
+      footer={
+        <Button
+          label={t('common.done')}
+          onPress={() => (typed === 'valid' ? choose(picked) : setTyped('refused'))}
+        />
+      }>
       <ChipRow wrap>
         {quickDays(min).map(day => (
           <Chip
             key={day}
             label={formatDay(day)}
-            selected={day === picked}
+            selected={typed === 'valid' && day === picked}
             onPress={() => choose(day)}
           />
         ))}
       </ChipRow>
-      <Field label={t('find.day.other')}>
+      <Field
+        label={t('find.day.other')}
+        error={typed === 'refused' ? t('find.day.outOfRange', range) : undefined}>
         <DatePicker
           label={t('find.day.other')}
           value={picked}
           min={min}
-          max={addDays(min, DAYS_AHEAD)}
+          max={max}
           dark={dark}
-          onChange={setPicked}
+          onChange={day => {
+            setPicked(day);
+            setTyped('valid');
+          }}
+          onInvalid={() => setTyped('invalid')}
         />
       </Field>
     </Sheet>

@@ -6,6 +6,8 @@ import {END_FONT_SIZE, TOWN_FONT_SIZE, type Label} from './labels';
 import {composeScene, type MappedRoute} from './scene';
 import {useOutlines} from './useOutlines';
 
+/** The rider's two stops are named first, and then the places that she asked for. */
+const STOPS = 2;
 const LINE = {fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round'} as const;
 
 /** The route over state outlines, for wherever Google's map can't be had. */
@@ -42,14 +44,21 @@ export function DrawnMap({route, width, height}: {route: MappedRoute} & Size) {
       {scene.otherEnds.map((end, index) => (
         <Marker key={index} at={end} radius={5} color={colors.borderStrong} />
       ))}
+      {scene.asked.map((place, index) => (
+        <Marker key={index} at={place} radius={7} color={colors.star} />
+      ))}
       <Marker at={scene.pickup} radius={8} color={colors.money} />
       <Marker at={scene.dropoff} radius={8} color={colors.danger} />
-      {scene.endLabels.map((label, index) => (
-        <Fragment key={index}>
-          <Rect {...label.box} rx={8} fill={colors.brand} />
-          <Name label={label} size={END_FONT_SIZE} fill={colors.onBrand} fontFamily={fonts[700]} />
-        </Fragment>
-      ))}
+      {scene.endLabels.map((label, index) => {
+        const [ground, ink] =
+          index < STOPS ? [colors.brand, colors.onBrand] : [colors.warningTint, colors.warningText];
+        return (
+          <Fragment key={index}>
+            <Rect {...label.box} rx={8} fill={ground} />
+            <Name label={label} size={END_FONT_SIZE} fill={ink} fontFamily={fonts[700]} />
+          </Fragment>
+        );
+      })}
     </Svg>
   );
 }

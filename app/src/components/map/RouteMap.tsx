@@ -1,4 +1,4 @@
-import type {Place} from '@carpool/core';
+import {placeName, type Place} from '@carpool/core';
 import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {canDrawGoogleMap, GoogleRouteMap} from '../../device/GoogleRouteMap';
@@ -11,14 +11,17 @@ interface Props {
   polyline: string;
   /** In order, with both ends. */
   stops: readonly {place: Place}[];
-  /** The leg to highlight: by default the whole route. */
+  /** The leg to frame and highlight: by default the whole route. */
   pickupId?: string;
   dropoffId?: string;
+  /** The places that the rider searched for. */
+  askedFrom?: Place;
+  askedTo?: Place;
 }
 
 const HEIGHT = 232;
 
-export function RouteMap({polyline, stops, pickupId, dropoffId}: Props) {
+export function RouteMap({polyline, stops, pickupId, dropoffId, askedFrom, askedTo}: Props) {
   const styles = useStyles();
   const {colors} = useTheme();
   const [width, setWidth] = useState(0);
@@ -28,18 +31,24 @@ export function RouteMap({polyline, stops, pickupId, dropoffId}: Props) {
     const dropoff = places.find(({id}) => id === dropoffId) ?? places.at(-1);
     if (!pickup || !dropoff) return undefined;
     const line = decodeLine(polyline);
-    return {line, leg: legOf(line, pickup, dropoff), places, pickup, dropoff};
-  }, [polyline, stops, pickupId, dropoffId]);
+    const asked = [askedFrom, askedTo].flatMap(place =>
+      place && place.id !== pickup.id && place.id !== dropoff.id ? [place] : [],
+    );
+    return {line, leg: legOf(line, pickup, dropoff), places, pickup, dropoff, asked};
+  }, [polyline, stops, pickupId, dropoffId, askedFrom, askedTo]);
   if (!route) return null;
 
-  const label = t('trip.map', {from: route.pickup.name, to: route.dropoff.name});
+  const label = [
+    t('trip.map', {from: placeName(route.pickup), to: placeName(route.dropoff)}),
+    ...route.asked.map(place => t('trip.mapMarks', {place: placeName(place)})),
+  ].join(', ');
   if (canDrawGoogleMap) {
-    const {borderStrong: line, link: leg, money: pickup, danger: dropoff} = colors;
+    const {borderStrong: line, link: leg, money: pickup, danger: dropoff, star: asked} = colors;
     return (
       <GoogleRouteMap
         {...route}
         label={label}
-        colors={{line, leg, pickup, dropoff}}
+        colors={{line, leg, pickup, dropoff, asked}}
         style={styles.frame}
       />
     );

@@ -1,5 +1,6 @@
 export const trip = {
   map: 'Map of the route from {{from}} to {{to}}',
+  mapMarks: 'with {{place}} marked',
   share: {
     action: 'Share this ride',
     message: 'Ride {{route}}, {{when}}, {{price}} a seat on Carpool',
@@ -9,6 +10,10 @@ export const trip = {
   title: 'Ride details',
   perSeat: 'per seat',
   yourFare: 'your fare',
+  fare: {
+    share: '{{leg}} of {{whole}}',
+    why: 'Lower fare for part of the way: you ride {{share}}. The whole trip costs {{price}}.',
+  },
   via: 'via {{road}}',
   stops: {
     start: 'Trip starts',
@@ -21,6 +26,7 @@ export const trip = {
     note: '“{{note}}”',
     showAll: 'Show all {{count}} stops',
     showFewer: 'Show fewer stops',
+    partWay: 'The fare follows the miles that you ride, and is never under $15.',
     onePrice: 'The price is the same from any stop.',
   },
   driver: 'Driver',

@@ -1,32 +1,20 @@
-import {addDays, formatPrice, type SearchResults} from '@carpool/core';
+import {addDays, type DayCount} from '@carpool/core';
 import {useEffect, useRef, useState} from 'react';
 import {View, type ScrollView} from 'react-native';
 import {Chip, ChipRow} from '../../components';
 import {formatDay, today} from '../../format/time';
 import {t} from '../../i18n';
 import {space} from '../../theme';
+import {colorOfDay, describeDay, priceLine} from './days';
 import type {Search} from './search';
-
-export type Day = SearchResults['days'][number];
 
 interface Props {
   search: Search;
-  days: Day[];
+  days: DayCount[];
   onPick: (date: string) => void;
 }
 
 const OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
-
-function priceLine(day: Day | undefined) {
-  if (!day) return '…';
-  return day.fromCents === null
-    ? t('find.days.none')
-    : t('find.fromPrice', {price: formatPrice(day.fromCents)});
-}
-
-/** "2 rides from $25" */
-export const describeRides = (day: Day) =>
-  day.count > 0 ? `${t('find.rides', {count: day.count})} ${priceLine(day)}` : priceLine(day);
 
 export function DayStrip({search: {origin, date: chosen}, days, onPick}: Props) {
   const row = useRef<ScrollView>(null);
@@ -57,10 +45,10 @@ export function DayStrip({search: {origin, date: chosen}, days, onPick}: Props) 
             <Chip
               key={date}
               label={label}
-              detail={priceLine(day)}
-              detailColor={day?.count ? 'money' : 'muted'}
+              detail={day ? priceLine(day) : '…'}
+              detailColor={colorOfDay(day)}
               count={day?.count || undefined}
-              accessibilityLabel={day ? `${label}, ${describeRides(day)}` : label}
+              accessibilityLabel={day ? `${label}, ${describeDay(day)}` : label}
               selected={date === chosen}
               onLayout={({nativeEvent: {layout}}) =>
                 setWidths(known => ({...known, [date]: layout.width}))

@@ -1,4 +1,4 @@
-import {formatPrice, type Place} from '@carpool/core';
+import {formatPrice, LUGGAGE, placeName} from '@carpool/core';
 import {View} from 'react-native';
 import {
   Button,
@@ -14,11 +14,12 @@ import {
 import {useMe} from '../../hooks';
 import {t} from '../../i18n';
 import {useLargeText} from '../../theme';
-import {countFilters, type Filters} from './search';
+import {ArriveBy} from './ArriveBy';
+import {countFilters, type Filters, type Search} from './search';
 import type {Rides} from './useRides';
 
 interface Props {
-  origin: Place;
+  search: Search;
   found: Pick<Rides, 'total'>;
   filters: Filters;
   onChange: (filters: Filters) => void;
@@ -30,7 +31,7 @@ const PRICES = [2000, 2500, 3000, 4000, 5000];
 const RATINGS = [4, 4.5, 4.8];
 
 /** Each change applies at once, so the button can say how many rides are left. */
-export function FilterSheet({origin, found: {total}, filters, onChange, onClose}: Props) {
+export function FilterSheet({search, found: {total}, filters, onChange, onClose}: Props) {
   const {school} = useMe();
 
   /** A chip that sets a filter, and lifts it when tapped again. */
@@ -76,6 +77,15 @@ export function FilterSheet({origin, found: {total}, filters, onChange, onClose}
           ))}
         </ChipRow>
       </Field>
+      <View>
+        <Divider />
+        <ArriveBy
+          dest={search.dest}
+          value={filters.arriveBy}
+          onChange={arriveBy => onChange({...filters, arriveBy})}
+        />
+        <Divider />
+      </View>
       <Field label={t('find.filters.maxPrice')}>
         <ChipRow wrap>
           {PRICES.map(cents => (
@@ -101,13 +111,20 @@ export function FilterSheet({origin, found: {total}, filters, onChange, onClose}
           ))}
         </ChipRow>
       </Field>
+      <Field label={t('find.filters.luggage')} hint={t('find.filters.luggageHelp')}>
+        <ChipRow wrap>
+          {LUGGAGE.map(size => (
+            <Chip key={size} label={t(`find.luggage.${size}`)} {...choice('luggage', size)} />
+          ))}
+        </ChipRow>
+      </Field>
       <View>
         <Divider />
         <ToggleRow {...toggle('mySchool')} detail={school} />
         <Divider />
         <ToggleRow
           {...toggle('startsAtOrigin')}
-          detail={t('find.filters.startsAtOriginHelp', {place: origin.name})}
+          detail={t('find.filters.startsAtOriginHelp', {place: placeName(search.origin)})}
         />
       </View>
     </Sheet>

@@ -1,12 +1,30 @@
-import {Banner, SkeletonCards} from '../../components';
+import {Banner, SkeletonCards, Stack, Text} from '../../components';
 import {t} from '../../i18n';
+import {space} from '../../theme';
 import {AlertOffer} from './AlertOffer';
+import {CloseRides} from './CloseRides';
 import type {Search} from './search';
 import type {Rides} from './useRides';
 
+export function TrafficNote() {
+  return (
+    <Text variant="meta" color="muted" align="center">
+      {t('find.time.traffic')}
+    </Text>
+  );
+}
+
 /** What follows the last ride that has loaded. */
-export function ListEnd({search, query}: {search: Search; query: Rides['query']}) {
-  if (!query.hasNextPage) return <AlertOffer search={search} />;
+export function ListEnd({search, found: {query, closeRides}}: {search: Search; found: Rides}) {
+  if (!query.hasNextPage) {
+    return (
+      <Stack style={closeRides.length > 0 && {paddingTop: space.sm}}>
+        <CloseRides rides={closeRides} search={search} />
+        <TrafficNote />
+        <AlertOffer search={search} />
+      </Stack>
+    );
+  }
   if (!query.isError || query.isFetching) return <SkeletonCards count={1} />;
   return (
     <Banner

@@ -1,24 +1,27 @@
-import {Fragment} from 'react';
 import {toApiError} from '../../api';
-import {Card, Divider, EmptyState, MenuRow, QueryState, Stack} from '../../components';
-import {formatCalendarDay, formatDay} from '../../format/time';
+import {Banner, EmptyState, QueryState, Stack} from '../../components';
+import {formatCalendarDay} from '../../format/time';
 import {t} from '../../i18n';
 import {AlertOffer} from './AlertOffer';
-import {describeRides} from './DayStrip';
+import {CloseRides} from './CloseRides';
+import {TrafficNote} from './ListEnd';
+import {OtherDays, otherDaysOf} from './OtherDays';
 import type {Search} from './search';
 import type {Rides} from './useRides';
 
 interface Props {
   search: Search;
   found: Rides;
+  filtered: boolean;
   onPickDay: (date: string) => void;
   onEdit: () => void;
   onClearFilters: () => void;
 }
 
 /** Stands in for the list while it loads, when it fails, and when it is empty. */
-export function NoRides({search, found, onPickDay, onEdit, onClearFilters}: Props) {
-  const {query, hidden} = found;
+export function NoRides(props: Props) {
+  const {search, found, onPickDay, onEdit} = props;
+  const {query, closeRides} = found;
   const error = query.error && !query.isFetching ? toApiError(query.error) : undefined;
   if (error?.status === 422) {
     return (
@@ -32,45 +35,35 @@ export function NoRides({search, found, onPickDay, onEdit, onClearFilters}: Prop
     );
   }
 
-  const nearby = found.days.filter(({date, count}) => count > 0 && date !== search.date);
   return (
     <QueryState query={query}>
       {() => (
         <Stack>
-          {hidden > 0 ? (
-            <EmptyState
-              icon="filter-off-outline"
-              title={t('find.filters.none')}
-              message={t('find.filters.hidden', {count: hidden})}
-              action={{label: t('find.filters.clear'), onPress: onClearFilters}}
-            />
-          ) : (
-            <EmptyState
-              icon="car-search-outline"
-              title={t('find.empty.title')}
-              message={t(nearby.length > 0 ? 'find.empty.tryNearby' : 'find.empty.nothingNear', {
-                day: formatCalendarDay(search.date),
-              })}
-            />
-          )}
-          {nearby.length > 0 && (
-            <Card padded={false}>
-              {nearby.map((day, index) => (
-                <Fragment key={day.date}>
-                  {index > 0 && <Divider />}
-                  <MenuRow
-                    icon="calendar-blank-outline"
-                    label={formatDay(day.date, search.origin.timeZone)}
-                    detail={describeRides(day)}
-                    onPress={() => onPickDay(day.date)}
-                  />
-                </Fragment>
-              ))}
-            </Card>
-          )}
+          <WhyNone {...props} />
+          <CloseRides rides={closeRides} search={search} />
+          {closeRides.length > 0 && <TrafficNote />}
+          <OtherDays search={search} found={found} onPick={onPickDay} />
           <AlertOffer search={search} prominent />
         </Stack>
       )}
     </QueryState>
   );
+}
+
+function WhyNone({search, found, filtered, onClearFilters}: Props) {
+  const {date, seats} = search;
+  const day = formatCalendarDay(date);
+  const close = found.closeRides.length;
+  const next = otherDaysOf(search, found).length > 0 ? 'tryAnother' : 'nothingNear';
+  const advice = close
+    ? t('find.empty.close', {count: close})
+    : t(`find.empty.${filtered ? 'filtered' : next}`);
+  const words = {
+    title: t(found.hidden ? 'find.filters.none' : 'find.empty.title'),
+    message: found.hidden ?? `${t('find.empty.nothing', {count: seats, day})} ${advice}`,
+    action: filtered ? {label: t('find.filters.clear'), onPress: onClearFilters} : undefined,
+  };
+  const icon = found.hidden ? 'filter-off-outline' : 'car-search-outline';
+  // Close rides are what she can act on, so they must start in view.
+  return close ? <Banner icon={icon} {...words} /> : <EmptyState icon={icon} {...words} />;
 }

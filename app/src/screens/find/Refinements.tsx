@@ -1,13 +1,13 @@
-import {SORTS, type Place, type Sort} from '@carpool/core';
+import {SORTS, type Sort} from '@carpool/core';
 import {useState} from 'react';
 import {Banner, Button, Chip, OptionSheet, Row, Text} from '../../components';
 import {t} from '../../i18n';
 import {FilterSheet} from './FilterSheet';
-import {countFilters, type Filters} from './search';
+import {countFilters, type Filters, type Search} from './search';
 import type {Rides} from './useRides';
 
 interface Props {
-  origin: Place;
+  search: Search;
   found: Rides;
   sort: Sort;
   filters: Filters;
@@ -30,7 +30,7 @@ const SORT_OPTIONS = SORTS.map(value => ({
 }));
 
 /** What stands above the rides: their number, their order and what the filters leave out. */
-export function Refinements({origin, found, sort, filters, onSort, onFilter}: Props) {
+export function Refinements({search, found, sort, filters, onSort, onFilter}: Props) {
   const [sheet, setSheet] = useState<'sort' | 'filters'>();
   const close = () => setSheet(undefined);
   const {total, hidden, query} = found;
@@ -64,10 +64,10 @@ export function Refinements({origin, found, sort, filters, onSort, onFilter}: Pr
           </Row>
         </Row>
       )}
-      {Boolean(total) && hidden > 0 && (
-        <Row wrap gap="none" justify="space-between" style={{marginVertical: -8}}>
-          <Text variant="meta" color="muted">
-            {t('find.filters.hidden', {count: hidden})}
+      {Boolean(total && hidden) && (
+        <Row gap="none" style={{marginVertical: -8}}>
+          <Text grow variant="meta" color="muted">
+            {hidden}
           </Text>
           <Button
             compact
@@ -94,7 +94,7 @@ export function Refinements({origin, found, sort, filters, onSort, onFilter}: Pr
       />
       {sheet === 'filters' && (
         <FilterSheet
-          origin={origin}
+          search={search}
           found={found}
           filters={filters}
           onChange={onFilter}

@@ -9,10 +9,11 @@ import {t} from '../../i18n';
 import {makeStyles, useLargeText} from '../../theme';
 import {DayStrip} from './DayStrip';
 import {ListEnd} from './ListEnd';
+import {NextRide} from './NextRide';
 import {NoRides} from './NoRides';
 import {Refinements} from './Refinements';
 import {RideCard} from './RideCard';
-import type {Filters, Search} from './search';
+import {countFilters, type Filters, type Search} from './search';
 import {SearchBar} from './SearchBar';
 import {SearchForm, type SearchFormProps} from './SearchForm';
 import {useRides} from './useRides';
@@ -49,6 +50,8 @@ export function Results({search, onChange, onLeave}: Props) {
     [styles, origin, dest],
   );
 
+  const isListed = (tripId: string) =>
+    [...found.rides, ...found.closeRides].some(({id}) => id === tripId);
   const pickDay = (date: string) => onChange({date});
   const dayStrip = <DayStrip search={search} days={found.days} onPick={pickDay} />;
 
@@ -73,8 +76,9 @@ export function Results({search, onChange, onLeave}: Props) {
         ListHeaderComponent={
           <Stack style={styles.refinements}>
             {largeText && dayStrip}
+            {found.total !== undefined && <NextRide date={search.date} listed={isListed} />}
             <Refinements
-              origin={origin}
+              search={search}
               found={found}
               sort={sort}
               filters={filters}
@@ -85,11 +89,12 @@ export function Results({search, onChange, onLeave}: Props) {
         }
         ListFooterComponent={
           found.rides.length > 0 ? (
-            <ListEnd search={search} query={found.query} />
+            <ListEnd search={search} found={found} />
           ) : (
             <NoRides
               search={search}
               found={found}
+              filtered={countFilters(filters) > 0}
               onPickDay={pickDay}
               onEdit={() => setEditing(true)}
               onClearFilters={() => setFilters({})}
@@ -102,7 +107,7 @@ export function Results({search, onChange, onLeave}: Props) {
         title={t('find.form.change')}
         onClose={() => setEditing(false)}
         footer={<Button label={t('find.form.show')} onPress={() => setEditing(false)} />}>
-        <SearchForm draft={search} onChange={onChange} />
+        <SearchForm draft={search} filters={filters} onChange={onChange} />
       </Sheet>
     </>
   );
@@ -116,6 +121,6 @@ const useStyles = makeStyles(({colors, space}) => ({
     borderBottomColor: colors.border,
   },
   list: {paddingHorizontal: space.lg, paddingBottom: space.lg},
-  refinements: {paddingVertical: space.md},
-  ride: {paddingBottom: space.md},
+  refinements: {paddingVertical: space.sm},
+  ride: {paddingBottom: space.sm},
 }));

@@ -1,102 +1,110 @@
-import {formatPrice, MINUTE, type Match, type Place} from '@carpool/core';
+import {formatPrice, type Match, type Place} from '@carpool/core';
 import {memo} from 'react';
-import {Card, Divider, GoodPriceTag, Icon, RouteTimeline, Row, Text} from '../../components';
-import {describePerson, PersonCard} from '../../components/person/PersonCard';
-import {
-  formatDuration,
-  formatMiles,
-  formatStopDateTime,
-  formatStopTime,
-  placeLabel,
-  routeLabel,
-  spoken,
-} from '../../format/time';
+import {Card, Divider, Icon, Row, Stack, Tag, Text} from '../../components';
+import {describePerson} from '../../components/person/PersonCard';
+import {GapNotice} from '../../components/ride/GapNotice';
 import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
-import {useLargeText} from '../../theme';
-import {SeatsLeftTag} from '../trip/SeatsLeftTag';
+import {rideOpened, useAppDispatch} from '../../store';
+import {makeStyles, useLargeText} from '../../theme';
+import {describeRide} from './describeRide';
+import {DriverLine} from './DriverLine';
+import {StopLine} from './StopLine';
 
 interface Props {
   ride: Match;
   /** The places that were asked for. */
-  origin?: Place;
+  origin: Place;
   dest?: Place;
 }
 
-const joined = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(' · ');
+const gapTo = (asked: Place, {place, milesAway}: Match['pickup']) => ({
+  asked,
+  stop: place,
+  miles: milesAway,
+});
 
-/** A narrow card never wraps between "2:34" and "PM". */
-const withWholeTime = (text: string) => text.replace(/ (?=[AP]M)/, '\u00a0');
-
-const distanceFrom = (asked: Place | undefined, {place, milesAway}: Match['pickup']) =>
-  asked &&
-  asked.id !== place.id &&
-  milesAway > 0 &&
-  t('find.card.away', {miles: formatMiles(milesAway), place: asked.name});
-
+/** Short enough that three fit on a phone, with each fact in the same spot on every card. */
 export const RideCard = memo(function RideCard({ride, origin, dest}: Props) {
   useRedrawAtMidnight();
+  const styles = useStyles();
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const largeText = useLargeText();
-  const {pickup, dropoff, departAt} = ride;
-  const when = formatStopDateTime(pickup, departAt);
-  const price = formatPrice(ride.priceCents);
-  const arrives = t('find.card.arrives', {time: formatStopTime(dropoff, departAt, pickup)});
-  const duration = formatDuration((Date.parse(dropoff.at) - Date.parse(pickup.at)) / MINUTE);
-  const start = {title: placeLabel(pickup.place), detail: joined(distanceFrom(origin, pickup))};
-  const end = {
-    title: placeLabel(dropoff.place),
-    detail: joined(arrives, duration, distanceFrom(dest, dropoff)),
-  };
-  const partWay = pickup.place.id !== ride.origin.id || dropoff.place.id !== ride.dest.id;
-  const wholeRoute = partWay && t('find.card.partOf', {route: routeLabel(ride.origin, ride.dest)});
+  const {id: tripId, pickup, dropoff} = ride;
+  const gaps = {pickup: gapTo(origin, pickup), dropoff: dest && gapTo(dest, dropoff)};
+  const words = describeRide(ride, gaps);
+  const hers = Boolean(ride.myBookingId);
 
-  const sentence = joined(
-    when,
-    `${joined(start.title, start.detail)} → ${end.title}`,
-    end.detail,
-    wholeRoute,
-    price,
-    ride.goodPrice && t('find.goodPrice'),
-    t('find.card.seatsLeft', {count: ride.seatsFree}),
-  );
+  function open() {
+    if (!hers) dispatch(rideOpened({tripId, ...gaps}));
+    navigation.navigate('TripDetail', {
+      tripId,
+      pickupId: pickup.place.id,
+      dropoffId: dropoff.place.id,
+    });
+  }
 
   return (
     <Card
       testID="ride-card"
-      label={`${spoken(sentence)}. ${describePerson(ride.driver, 'driver')}`}
-      onPress={() =>
-        navigation.navigate('TripDetail', {
-          tripId: ride.id,
-          pickupId: pickup.place.id,
-          dropoffId: dropoff.place.id,
-        })
-      }>
-      <Row wrap={largeText} gap="md">
-        <Icon name="calendar-blank-outline" color="link" />
-        <Text grow variant="bodyStrong" color="link" style={largeText && {minWidth: '80%'}}>
-          {withWholeTime(when)}
-        </Text>
-        <Text variant="total" color="money" style={{flexShrink: 0}}>
-          {price}
-        </Text>
-      </Row>
-      <RouteTimeline compact stops={[start, end]} />
-      {wholeRoute && (
-        <Row gap="md" align="flex-start">
-          <Icon name="map-marker-path" color="muted" />
-          <Text grow variant="meta" color="muted">
-            {wholeRoute}
+      padded={false}
+      label={`${words.spoken}. ${describePerson(ride.driver, 'driver')}`}
+      onPress={open}
+      style={[styles.card, hers && styles.hers]}>
+      <Stack gap="xxs">
+        <Row wrap={largeText}>
+          <Icon name="calendar-blank-outline" size={16} color="link" />
+          <Text grow variant="metaStrong" color="link" style={largeText && styles.wholeLine}>
+            {words.when}
           </Text>
+          {/* She booked at her own fare, which today's price may not be. */}
+          {hers ? (
+            <Tag tone="success" icon="check-circle" label={t('find.card.yours')} />
+          ) : (
+            <Price ride={ride} />
+          )}
         </Row>
-      )}
-      <Row wrap gap="xs">
-        <SeatsLeftTag count={ride.seatsFree} />
-        {ride.goodPrice && <GoodPriceTag />}
-      </Row>
+        <StopLine end="pickup" {...words.pickup}>
+          <Text variant="caption" color={ride.seatsFree === 1 ? 'warningText' : 'muted'}>
+            {words.seatsLeft}
+          </Text>
+        </StopLine>
+        <StopLine end="dropoff" {...words.dropoff}>
+          <Text variant="caption" color="link">
+            {words.arrival}
+          </Text>
+        </StopLine>
+        <Text variant="caption" weight={500} color="muted" style={!largeText && styles.facts}>
+          {words.facts}
+        </Text>
+      </Stack>
+      <GapNotice gaps={gaps} />
       <Divider />
-      <PersonCard variant="compact" role="driver" person={ride.driver} />
+      <DriverLine driver={ride.driver} />
     </Card>
   );
 });
+
+function Price({ride}: {ride: Match}) {
+  return (
+    <Row wrap gap="xs">
+      {ride.goodPrice && (
+        <Text variant="caption" color="money">
+          {t('find.goodPrice')}
+        </Text>
+      )}
+      <Text variant="total" color="money">
+        {formatPrice(ride.priceCents)}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({colors, space}) => ({
+  card: {gap: 6, paddingHorizontal: space.md, paddingVertical: space.sm},
+  hers: {borderColor: colors.money},
+  wholeLine: {minWidth: '80%'},
+  facts: {marginLeft: 16 + space.sm},
+}));

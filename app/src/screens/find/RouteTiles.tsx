@@ -1,4 +1,4 @@
-import {formatPrice, type Suggestions} from '@carpool/core';
+import {formatPrice, placeName, type Suggestions} from '@carpool/core';
 import {Card, ChipRow, Row, Stack, Text} from '../../components';
 import {Section} from '../../components/basics/Section';
 import {formatDay, routeLabel, spoken} from '../../format/time';
@@ -29,10 +29,10 @@ export function RouteTiles({routes, onPick}: Props) {
               style={{width, justifyContent: 'space-between'}}>
               <Stack gap="none">
                 <Text variant="meta" color="muted" numberOfLines={1}>
-                  {t('find.start.routeFrom', {place: origin.name})}
+                  {t('find.start.routeFrom', {place: placeName(origin)})}
                 </Text>
                 <Text variant="subheading" weight={800} numberOfLines={2}>
-                  {dest.name}
+                  {placeName(dest)}
                 </Text>
               </Stack>
               <Row wrap gap="xs" justify="space-between">

@@ -13,20 +13,22 @@ import {
   Stepper,
   Text,
 } from '../../components';
-import {DaySheet} from '../../components/forms/DayField';
 import {PlacePicker} from '../../components/places/PlacePicker';
-import {formatDay, placeLabel, today} from '../../format/time';
+import {formatDay, placeLabel} from '../../format/time';
 import {t} from '../../i18n';
 import {makeStyles, useLargeText} from '../../theme';
-import type {Draft} from './search';
+import {MonthSheet} from './MonthSheet';
+import type {Draft, Filters} from './search';
 import {Slot} from './Slot';
 
 export interface SearchFormProps {
   draft: Draft;
+  /** The month counts only the rides that pass them. */
+  filters?: Filters;
   onChange: (changes: Partial<Draft>) => void;
 }
 
-export function SearchForm({draft, onChange}: SearchFormProps) {
+export function SearchForm({draft, filters, onChange}: SearchFormProps) {
   const styles = useStyles();
   const stacked = useLargeText();
   const [editing, setEditing] = useState<keyof Draft>();
@@ -104,11 +106,10 @@ export function SearchForm({draft, onChange}: SearchFormProps) {
         />
       )}
       {editing === 'date' && (
-        <DaySheet
-          title={t('find.form.date')}
-          value={date}
-          min={today(origin?.timeZone)}
-          onChange={day => onChange({date: day})}
+        <MonthSheet
+          draft={draft}
+          filters={filters}
+          onPick={day => onChange({date: day})}
           onClose={close}
         />
       )}

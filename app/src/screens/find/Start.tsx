@@ -1,4 +1,4 @@
-import type {Match, Place} from '@carpool/core';
+import {placeName, type Match, type Place} from '@carpool/core';
 import {useScrollToTop} from '@react-navigation/native';
 import {useDeferredValue, useRef} from 'react';
 import {ScrollView} from 'react-native';
@@ -10,6 +10,7 @@ import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
 import {space} from '../../theme';
 import {Heading} from './Heading';
+import {NextRide} from './NextRide';
 import {RecentSearches} from './RecentSearches';
 import {RideCard} from './RideCard';
 import {RouteTiles} from './RouteTiles';
@@ -42,6 +43,7 @@ export function Start({draft, onChange}: SearchFormProps) {
       contentContainerStyle={{padding: space.lg, gap: space.xl}}>
       <Stack>
         <Heading />
+        <NextRide />
         <SearchForm draft={draft} onChange={onChange} />
       </Stack>
       <RecentSearches onPick={onChange} />
@@ -52,7 +54,7 @@ export function Start({draft, onChange}: SearchFormProps) {
               <RouteTiles routes={routes} onPick={route => onChange({...route, seats: 1})} />
             )}
             {trips.length > 0 ? (
-              <Section title={t('find.start.upcoming', {campus: campus.name})}>
+              <Section title={t('find.start.upcoming', {campus: placeName(campus)})}>
                 <Rides rides={trips} origin={campus} />
               </Section>
             ) : (

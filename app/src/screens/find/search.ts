@@ -1,4 +1,4 @@
-import type {Place, SearchQuery, WantedRide} from '@carpool/core';
+import type {Place, SearchFilters, WantedRide} from '@carpool/core';
 import {formatDay, routeLabel} from '../../format/time';
 import {t} from '../../i18n';
 import type {RecentSearch} from '../../store';
@@ -8,10 +8,7 @@ export type Search = RecentSearch;
 /** A search that may still lack a place. */
 export type Draft = Omit<Search, 'origin' | 'dest'> & {origin?: Place; dest?: Place};
 
-export type Filters = Pick<
-  SearchQuery,
-  'timeOfDay' | 'maxPriceCents' | 'minRating' | 'mySchool' | 'startsAtOrigin'
->;
+export type Filters = SearchFilters;
 
 export const countFilters = (filters: Filters) => Object.values(filters).filter(Boolean).length;
 

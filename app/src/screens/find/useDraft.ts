@@ -1,11 +1,12 @@
 import {useEffect, useMemo, useState} from 'react';
 import {today} from '../../format/time';
 import {useMe} from '../../hooks';
-import {searchMade, useAppDispatch} from '../../store';
+import type {TabProps} from '../../routes';
+import {searchMade, useAppDispatch, useAppSelector} from '../../store';
 import type {Draft} from './search';
 
 /** What the student is looking for. It is a search as soon as it has two different places. */
-export function useDraft() {
+export function useDraft({route, navigation}: TabProps<'Find'>) {
   const {campus} = useMe();
   const dispatch = useAppDispatch();
   const [chosen, setChosen] = useState<Draft>({origin: campus, date: '', seats: 1});
@@ -22,9 +23,20 @@ export function useDraft() {
     if (search) dispatch(searchMade(search));
   }, [dispatch, search]);
 
+  const [handovers, setHandovers] = useState(0);
+  const handedOver = useAppSelector(({recents}) => route.params?.openLatest && recents.searches[0]);
+  useEffect(() => {
+    if (!handedOver) return;
+    navigation.setParams({openLatest: undefined});
+    setChosen(handedOver);
+    setHandovers(count => count + 1);
+  }, [handedOver, navigation]);
+
   return {
     draft: {...chosen, date},
     search,
+    /** Counts the searches that other screens have made, each of which starts without filters. */
+    handovers,
     change: (changes: Partial<Draft>) => setChosen(current => ({...current, ...changes})),
   };
 }

@@ -2,6 +2,7 @@ import type {Sort} from '@carpool/core';
 import {useEffect, useMemo, useState} from 'react';
 import {useSearchRidesInfiniteQuery} from '../../api/search';
 import {useRefetchOnFocus} from '../../hooks';
+import {describeHidden} from './days';
 import {toWantedRide, type Filters, type Search} from './search';
 
 /** Coming back reloads every page in turn, which is only worth it while there are few. */
@@ -45,7 +46,10 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
     days,
     /** Undefined until the first page has come. */
     total: first && (hasNextPage ? Math.max(counted, rides.length) : rides.length),
-    hidden: first?.hiddenByFilters ?? 0,
+    closeRides: first?.nearTrips ?? [],
+    nextDate: first?.nextDate,
+    /** What the filters leave out, in words. */
+    hidden: first && describeHidden(first.days, search.date),
     loadMore: () => setEndReached(end),
     refresh: () => refetch({refetchCachedPages: false}),
   };

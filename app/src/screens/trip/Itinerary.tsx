@@ -1,31 +1,35 @@
-import type {Stop, Trip} from '@carpool/core';
+import {formatPrice, type Stop, type Trip} from '@carpool/core';
 import {useState} from 'react';
 import {
   Button,
   Card,
   OptionSheet,
   RouteTimeline,
-  Row,
+  Stack,
   Text,
   Touchable,
   type TimelineStop,
 } from '../../components';
 import {PLACE_ICONS} from '../../components/places/PlaceRow';
-import {formatDuration, formatMiles, formatStopTime, placeLabel} from '../../format/time';
+import {legFare} from '../../components/ride/fare';
+import {distanceLeft} from '../../components/ride/GapNotice';
+import {formatMiles, formatRideTime, formatStopTime, placeLabel} from '../../format/time';
 import {t} from '../../i18n';
+import type {Gaps} from '../../store';
 import {makeStyles, useLargeText} from '../../theme';
 import type {ChosenStops, Leg} from './leg';
 
-interface Props {
+export interface ItineraryProps {
   trip: Trip;
   leg: Leg;
+  gaps: Gaps;
   /** Without it, the stops are fixed. */
   onChange?: (stops: ChosenStops) => void;
 }
 
 type End = 'pickup' | 'dropoff';
 
-export function Itinerary({trip, leg, onChange}: Props) {
+export function Itinerary({trip, leg, gaps, onChange}: ItineraryProps) {
   const styles = useStyles();
   const largeText = useLargeText();
   const [expanded, setExpanded] = useState(false);
@@ -36,6 +40,9 @@ export function Itinerary({trip, leg, onChange}: Props) {
   const choices = {pickup: leg.pickups, dropoff: leg.dropoffs};
   const keyStops = stops.filter(stop => [first, pickup, dropoff, last].includes(stop));
   const timeAt = (stop: Stop) => formatStopTime(stop, departAt, pickup);
+
+  const fareWith = (end: End, stop: Stop) =>
+    formatPrice(legFare(trip, {...leg, [end]: stop}).cents);
 
   const changeButton = (end: End) =>
     onChange &&
@@ -48,11 +55,12 @@ export function Itinerary({trip, leg, onChange}: Props) {
     const time = timeAt(stop);
     if (stop === pickup) {
       const noted = stop === first && pickupNote;
+      const spot = noted ? t('trip.stops.note', {note: pickupNote}) : t('trip.stops.agree');
       return {
         title,
         marker: 'start',
         label: `${t('trip.stops.pickup')} · ${time}`,
-        detail: noted ? t('trip.stops.note', {note: pickupNote}) : t('trip.stops.agree'),
+        detail: [distanceLeft(gaps.pickup), spot].filter(Boolean).join('\n'),
         trailing: !largeText && changeButton('pickup'),
       };
     }
@@ -61,6 +69,7 @@ export function Itinerary({trip, leg, onChange}: Props) {
         title,
         marker: 'end',
         label: `${t('trip.stops.dropoff')} · ${time}`,
+        detail: distanceLeft(gaps.dropoff),
         trailing: !largeText && changeButton('dropoff'),
       };
     }
@@ -75,7 +84,7 @@ export function Itinerary({trip, leg, onChange}: Props) {
 
   const facts = [
     formatMiles(dropoff.miles - pickup.miles),
-    t('find.time.estimate', {time: formatDuration(dropoff.minutes - pickup.minutes)}),
+    t('find.time.estimate', {time: formatRideTime(pickup, dropoff, departAt)}),
     // The named road is the whole trip's, and a part of the trip may never touch it.
     pickup === first && dropoff === last && route.via && t('trip.via', {road: route.via}),
   ];
@@ -96,11 +105,14 @@ export function Itinerary({trip, leg, onChange}: Props) {
           style={styles.toggle}
         />
       )}
-      <Row justify="center" style={styles.facts}>
+      <Stack gap="xxs" style={styles.facts}>
         <Text variant="metaStrong" align="center">
           {facts.filter(Boolean).join('  ·  ')}
         </Text>
-      </Row>
+        <Text variant="caption" weight={500} color="muted" align="center">
+          {t('find.time.traffic')}
+        </Text>
+      </Stack>
       {changing && (
         <OptionSheet
           visible
@@ -110,9 +122,15 @@ export function Itinerary({trip, leg, onChange}: Props) {
             value: stop.place.id,
             icon: PLACE_ICONS[stop.place.kind],
             label: placeLabel(stop.place),
-            detail: timeAt(stop),
+            detail: trip.partWayFares
+              ? `${timeAt(stop)} · ${fareWith(changing, stop)}`
+              : timeAt(stop),
           }))}
-          footer={<Text color="muted">{t('trip.stops.onePrice')}</Text>}
+          footer={
+            <Text color="muted">
+              {t(trip.partWayFares ? 'trip.stops.partWay' : 'trip.stops.onePrice')}
+            </Text>
+          }
           onSelect={id => onChange?.({[`${changing}Id`]: id})}
           onClose={() => setChanging(undefined)}
         />

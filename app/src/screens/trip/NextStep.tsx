@@ -1,11 +1,13 @@
 import type {Trip} from '@carpool/core';
 import {Button} from '../../components';
 import {useMe} from '../../hooks';
+import {useSearchAgain} from '../../hooks/useSearchAgain';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
+import {chooseLeg, type ChosenStops} from './leg';
 
 /** The way on from a trip that this student can't book. */
-export function NextStep({trip}: {trip?: Trip}) {
+export function NextStep({trip, stops}: {trip?: Trip; stops: ChosenStops}) {
   const navigation = useAppNavigation();
   const me = useMe();
   const bookingId = trip?.myBookingId;
@@ -25,10 +27,16 @@ export function NextStep({trip}: {trip?: Trip}) {
       />
     );
   }
+  if (trip) return <FindAnother trip={trip} stops={stops} />;
   return (
     <Button
       label={t('trip.findOther')}
       onPress={() => navigation.popTo('Tabs', {screen: 'Find'})}
     />
   );
+}
+
+function FindAnother({trip, stops}: {trip: Trip; stops: ChosenStops}) {
+  const search = useSearchAgain(trip.id, chooseLeg(trip.stops, stops));
+  return <Button label={t('trip.findOther')} onPress={search.replacement} />;
 }

@@ -1,10 +1,13 @@
 import {formatPrice, type Trip} from '@carpool/core';
-import {GoodPriceTag, Icon, Row, Stack, Text} from '../../components';
+import {GoodPriceTag, Icon, Row, Stack, Tag, Text} from '../../components';
+import {legFare} from '../../components/ride/fare';
+import {luggageLabel} from '../../format/luggage';
 import {formatStopDateTime, routeLabel, spoken} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {t} from '../../i18n';
 import {makeStyles, space, useLargeText} from '../../theme';
 import type {Leg} from './leg';
+import {PartWayNote} from './PartWayNote';
 import {SeatsLeftTag} from './SeatsLeftTag';
 
 interface Props {
@@ -15,11 +18,13 @@ interface Props {
   fareCents?: number;
 }
 
-export function Summary({trip, leg: {pickup, dropoff}, open, fareCents}: Props) {
+export function Summary({trip, leg, open, fareCents}: Props) {
   useRedrawAtMidnight();
   const styles = useStyles();
   const stacked = useLargeText();
   const Pair = stacked ? Stack : Row;
+  const {pickup, dropoff} = leg;
+  const fare = legFare(trip, leg);
   const route = routeLabel(pickup.place, dropoff.place);
   return (
     <Stack>
@@ -49,22 +54,22 @@ export function Summary({trip, leg: {pickup, dropoff}, open, fareCents}: Props) 
                 </Text>
               ))}
           </Row>
-          {open && (
-            <Row wrap gap="xs">
-              <SeatsLeftTag count={trip.seatsFree} />
-              {trip.goodPrice && <GoodPriceTag />}
-            </Row>
-          )}
+          <Row wrap gap="xs">
+            {open && <SeatsLeftTag count={trip.seatsFree} />}
+            {open && fare.isGood && <GoodPriceTag />}
+            {trip.luggage && <Tag icon="bag-suitcase-outline" label={luggageLabel(trip.luggage)} />}
+          </Row>
         </Stack>
         <Stack gap="none" align={stacked ? 'flex-start' : 'flex-end'}>
-          <Text variant="amount" color="money">
-            {formatPrice(fareCents ?? trip.priceCents)}
+          <Text testID="fare" aria-live="polite" variant="amount" color="money">
+            {formatPrice(fareCents ?? fare.cents)}
           </Text>
           <Text variant="caption" color="muted">
-            {t(fareCents ? 'trip.yourFare' : 'trip.perSeat')}
+            {t(fareCents || fare.cents < trip.priceCents ? 'trip.yourFare' : 'trip.perSeat')}
           </Text>
         </Stack>
       </Pair>
+      {(fareCents ?? fare.cents) === fare.cents && <PartWayNote trip={trip} leg={leg} />}
     </Stack>
   );
 }

@@ -7,16 +7,16 @@ import {useBookingQuery} from '../../api/bookings';
 import {serverNow} from '../../api/serverClock';
 import {useTripQuery} from '../../api/trips';
 import {Banner, Button, QueryState, Screen} from '../../components';
-import {RouteMap} from '../../components/map/RouteMap';
 import {PersonCard} from '../../components/person/PersonCard';
+import {LegGaps} from '../../components/ride/GapNotice';
 import {Section} from '../../components/basics/Section';
 import {useMe, usePullToRefresh, useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
 import {space} from '../../theme';
-import {Itinerary} from './Itinerary';
 import {chooseLeg, standingOf} from './leg';
 import {NextStep} from './NextStep';
+import {RouteSection} from './RouteSection';
 import {Seats} from './Seats';
 import {shareTrip} from './shareTrip';
 import {Summary} from './Summary';
@@ -64,14 +64,12 @@ export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>)
           />
         )}
         <Summary trip={trip} leg={leg} open={open} fareCents={booking?.fareCents} />
+        <LegGaps trip={trip} {...leg} />
         <Section title={t('trip.driver')}>
           <PersonCard variant="full" role="driver" person={trip.driver} car={trip.car} />
         </Section>
         {whole && (
-          <Section title={t('trip.route')}>
-            <RouteMap polyline={trip.route.polyline} stops={trip.stops} {...stops} />
-            <Itinerary trip={trip} leg={leg} onChange={open ? navigation.setParams : undefined} />
-          </Section>
+          <RouteSection trip={trip} leg={leg} onChange={open ? navigation.setParams : undefined} />
         )}
         {whole && standing !== 'cancelled' && (
           <Seats trip={trip} onLayout={seats.onLayout} onChoose={open ? checkOut : undefined} />
@@ -83,7 +81,7 @@ export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>)
   const footer = open
     ? whole &&
       !seats.inView && <Button label={t('trip.seats.choose')} onPress={seats.scrollIntoView} />
-    : (trip || gone) && <NextStep trip={trip} />;
+    : (trip || gone) && <NextStep trip={trip} stops={chosen} />;
 
   return (
     <Screen
@@ -96,7 +94,7 @@ export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>)
           ? {
               icon: 'share-variant-outline',
               label: t('trip.share.action'),
-              onPress: () => shareTrip(trip),
+              onPress: () => shareTrip(trip, chosen),
             }
           : undefined
       }>
