@@ -1,8 +1,9 @@
 import type {Page, Route} from '@playwright/test';
-import type {World} from '../server/test/world';
+import type {TripOptions, World} from '../server/test/world';
 import {expectAccessible} from './accessibility';
 import {changeSearch, dayChip, rideCards, searchFor, TRIP_DAY} from './finding';
 import {button, expect, scrollToTop, shown, test} from './fixtures';
+import {heldBooking} from './paying';
 import {choosePlace} from './posting';
 
 /** The list recycles its cards, so their order is where they stand and not where the page has them. */
@@ -52,10 +53,11 @@ test('Find opens on rides from the campus, and a route is one tap away', async (
   await button(page, 'Cornell University to New York City, Thu, Feb 4, from $22').click();
   await expect(dayChip(page, /^Thu, Feb 4, 3 rides from \$22$/)).toBeChecked();
   const cheapest = rideCards(page).filter({hasText: '$22'});
-  for (const fact of ['Thu, Feb 4 • 2:00 PM', 'Arrives about', '1 seat left', 'Good price']) {
+  for (const fact of ['Thu, Feb 4 • 2:00 PM', 'about 6:', '1 seat left', 'Good price']) {
     await expect(cheapest).toContainText(fact);
   }
-  await expect(cheapest).toContainText(/Dana Driver.*Junior · Cornell University.*New driver/);
+  await expect(cheapest).toContainText(/Dana Driver.*New driver.*Junior · Cornell University/);
+  for (const card of await rideCards(page).all()) await expect(card).toBeInViewport({ratio: 1});
   await expectAccessible(page);
 
   await button(page, 'New search').click();
@@ -223,4 +225,87 @@ test('a search made offline says so, and a refused one says why', async ({open, 
   await world.guest.post('/dev/faults', {route: 'GET /trips', respond: 422, times: 1});
   await dayChip(page, /^Fri, Feb 5/).click();
   await expect(shown(page, "We can't search for that")).toBeVisible();
+});
+
+test('the strip says what a forgotten filter hides on other days', async ({open, world}) => {
+  await world.postTrip(await world.driver(), {to: 'Boston, MA', priceCents: 4100});
+  const page = await open(await world.student());
+  await searchFor(page, 'Ithaca, NY', 'Boston, MA');
+  await button(page, 'Filters').click();
+  await page.getByRole('checkbox', {name: 'Up to $40'}).click();
+  await button(page, 'No rides match').click();
+
+  await dayChip(page, /^Wed, Feb 3, No rides/).click();
+  await expect(dayChip(page, /^Thu, Feb 4, 1 hidden/)).toBeVisible();
+  await expect(shown(page, 'Filters hide 1 ride on a nearby day')).toBeVisible();
+  await button(page, 'Clear filters').click();
+  await expect(dayChip(page, /^Thu, Feb 4, 1 ride from \$41/)).toBeVisible();
+});
+
+test('rides are filtered by arrival, luggage and first pickup', async ({open, world}) => {
+  const post = async (options: TripOptions) => world.postTrip(await world.driver(), options);
+  await post({luggage: 'suitcase'});
+  await post({luggage: 'backpack', priceCents: 2200, from: 'Binghamton, NY'});
+  await post({hoursAhead: 79, priceCents: 3000});
+  const page = await open(await world.student());
+  await searchFor(page, 'Binghamton, NY', 'New York City');
+  await expect(rideCards(page).filter({hasText: '$40'})).toContainText('Suitcase');
+
+  await button(page, 'Filters').click();
+  await page.getByRole('switch', {name: 'Arrive by'}).click();
+  await expect(button(page, 'Show 2 rides')).toBeVisible();
+  await page.getByLabel('Latest arrival').fill('23:30');
+  await expect(button(page, 'Show 3 rides')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('switch', {name: 'Picks me up first'}).click();
+  await button(page, 'Show 1 ride').click();
+  await expectPrices(page, ['$22']);
+
+  await button(page, 'Clear filters').click();
+  await button(page, 'Filters').click();
+  await page.getByRole('checkbox', {name: 'Carry-on'}).click();
+  await button(page, 'Show 1 ride').click();
+  await expectPrices(page, ['$40']);
+});
+
+test('a ride weeks away is found from an empty day, and in the month', async ({open, world}) => {
+  const driver = await world.driver();
+  await world.postTrip(driver, {hoursAhead: 24 * 18, partWayFares: true, priceCents: 6000});
+  await world.postTrip(driver, {hoursAhead: 24 * 39, priceCents: 2500});
+  const page = await open(await world.student());
+  await searchFor(page, 'Ithaca, NY', 'Binghamton, NY');
+  await expect(shown(page, 'No rides yet for this route')).toBeVisible();
+  await button(page, /Fri, Feb 19.*The next day with a ride/).click();
+  await expectPrices(page, ['$15']);
+
+  await changeSearch(page, async () => {
+    await button(page, /^Date:/).click();
+    const day = (name: string) => page.getByRole('dialog').getByRole('radio', {name});
+    await expect(day('Fri, Feb 19, 1 ride from $15')).toBeChecked();
+    await expect(button(page, 'Previous month')).toBeDisabled();
+    await expectAccessible(page);
+    await button(page, 'Next month').click();
+    await day('Fri, Mar 12, 1 ride from $25').click();
+  });
+  await expectPrices(page, ['$25']);
+});
+
+test('her own seat is marked in results, and pinned on the day', async ({open, world}) => {
+  const {driver, rider, booking} = await heldBooking(world);
+  const lastSeat = await world.postTrip(driver, {hoursAhead: 96, blockedSeats: [3, 4, 5]});
+  await world.book(rider, lastSeat);
+  const page = await open(rider);
+  const pinned = page.getByTestId('next-ride');
+  await searchFor(page, 'Ithaca, NY', 'New York City');
+  await expect(rideCards(page)).toContainText('You have a seat');
+  await expect(pinned).toBeHidden();
+  await dayChip(page, /^Fri, Feb 5/).click();
+  await expect(pinned).toContainText('Fri, Feb 5');
+
+  await world.setClock('2027-02-04T12:00:00Z');
+  await open(driver);
+  await expect(pinned).toContainText('You drive: Ithaca → New York City');
+  await open(rider);
+  await button(page, 'Your ride: Ithaca to New York City, Today, 10:00 AM').click();
+  await expect(page).toHaveURL(new RegExp(booking.id));
 });

@@ -1,6 +1,14 @@
 import moment from 'moment-timezone';
 import {noteServerTime} from '../api/serverClock';
-import {formatDay, formatDuration, formatMiles, formatStopTime, formatTime, spoken} from './time';
+import {
+  formatDay,
+  formatDuration,
+  formatMiles,
+  formatRideTime,
+  formatStopTime,
+  formatTime,
+  spoken,
+} from './time';
 
 const EASTERN = 'America/New_York';
 const at = (instant: string, timeZone = EASTERN) => ({at: instant, place: {timeZone}});
@@ -20,6 +28,16 @@ test('times after the start are estimates, and name the day once midnight has pa
   expect(formatStopTime(start, '2027-02-04T22:00:00-05:00')).toBe('10:00 PM');
   expect(formatStopTime(at('2027-02-05T04:10:00Z'), start.at, start)).toBe('about 11:10 PM');
   expect(formatStopTime(at('2027-02-05T06:10:00Z'), start.at, start)).toBe('about 1:10 AM Fri');
+});
+
+test('estimates are rounded to five minutes, within their day, and the start is not', () => {
+  const start = at('2027-02-05T03:02:00Z');
+  const arrival = at('2027-02-05T04:08:00Z');
+  expect(formatStopTime(start, start.at)).toBe('10:02 PM');
+  expect(formatStopTime(arrival, start.at)).toBe('about 11:10 PM');
+  expect(formatStopTime(at('2027-02-05T04:59:00Z'), start.at, start)).toBe('about 11:55 PM');
+  expect(formatRideTime(start, arrival, start.at)).toBe('1 hr 10 min');
+  expect(formatRideTime(arrival, at('2027-02-05T04:09:00Z'), start.at)).toBe('5 min');
 });
 
 test('"Today" and "Tomorrow" are used only while the phone and the place agree on them', () => {
