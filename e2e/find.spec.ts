@@ -53,7 +53,7 @@ test('Find opens on rides from the campus, and a route is one tap away', async (
   await button(page, 'Cornell University to New York City, Thu, Feb 4, from $22').click();
   await expect(dayChip(page, /^Thu, Feb 4, 3 rides from \$22$/)).toBeChecked();
   const cheapest = rideCards(page).filter({hasText: '$22'});
-  for (const fact of ['Thu, Feb 4 • 2:00 PM', 'about 6:', '1 seat left', 'Good price']) {
+  for (const fact of ['Thu, Feb 4 • 2:00 PM', 'about 5:50 PM', '1 seat left', 'Good price']) {
     await expect(cheapest).toContainText(fact);
   }
   await expect(cheapest).toContainText(/Dana Driver.*New driver.*Junior · Cornell University/);

@@ -73,7 +73,7 @@ test('two students sign up, then post, find, book, board and rate a ride', async
 
   await test.step('the rider finds it, sees who drives, and pays for a seat', async () => {
     await searchFor(rider, 'Binghamton', 'New York City');
-    await expect(rideCards(rider)).toContainText(/Maya Chen.*Senior.*Cornell.*New driver/);
+    await expect(rideCards(rider)).toContainText(/Maya Chen.*New driver.*Senior.*Cornell/);
     await rideCards(rider).click();
     await expect(button(rider, 'Seat 3, blocked')).toBeDisabled();
     await tapSeat(rider, 2);

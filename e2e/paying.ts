@@ -8,7 +8,7 @@ export const cardField = (page: Page, label: 'Card number' | 'Expiry' | 'CVC') =
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', {name}).filter({visible: true});
 
-/** From Trip detail to Checkout. */
+/** From Ride details to Checkout. */
 export async function tapSeat(page: Page, seatNo: number) {
   await button(page, `Seat ${seatNo}, free`).click();
   await expect(heading(page, 'Checkout')).toBeVisible();

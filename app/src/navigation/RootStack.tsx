@@ -11,7 +11,7 @@ import {SignUpScreen} from '../screens/auth/SignUpScreen';
 import {TermsScreen} from '../screens/auth/TermsScreen';
 import {VerifyScreen} from '../screens/auth/VerifyScreen';
 import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
-import {BookingDetailScreen} from '../screens/booking/BookingDetailScreen';
+import {YourBookingScreen} from '../screens/booking/YourBookingScreen';
 import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
 import {MyTripScreen} from '../screens/drive/MyTripScreen';
 import {AlertsScreen} from '../screens/find/AlertsScreen';
@@ -24,7 +24,7 @@ import {RateScreen} from '../screens/profile/RateScreen';
 import {BlockedScreen} from '../screens/safety/BlockedScreen';
 import {DeleteAccountScreen} from '../screens/safety/DeleteAccountScreen';
 import {ReportScreen} from '../screens/safety/ReportScreen';
-import {TripDetailScreen} from '../screens/trip/TripDetailScreen';
+import {RideDetailsScreen} from '../screens/trip/RideDetailsScreen';
 import type {StackParams} from '../routes/params';
 import {screenLayout} from './screenLayout';
 import {Tabs} from './Tabs';
@@ -51,9 +51,9 @@ export function RootStack({signedIn}: {signedIn: boolean}) {
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Alerts" component={AlertsScreen} />
-          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+          <Stack.Screen name="RideDetails" component={RideDetailsScreen} />
           <Stack.Screen name="Checkout" component={CheckoutScreen} />
-          <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+          <Stack.Screen name="YourBooking" component={YourBookingScreen} />
           <Stack.Screen name="MyTrip" component={MyTripScreen} />
           <Stack.Screen name="Payouts" component={PayoutsScreen} />
           <Stack.Screen name="PayoutSettings" component={PayoutSettingsScreen} />

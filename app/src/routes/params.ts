@@ -30,9 +30,9 @@ export type StackParams = {
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Alerts: undefined;
-  TripDetail: {tripId: string} & ChosenStops;
+  RideDetails: {tripId: string} & ChosenStops;
   Checkout: {tripId: string; seatNo: number} & ChosenStops;
-  BookingDetail: {bookingId: string};
+  YourBooking: {bookingId: string};
   MyTrip: {tripId: string};
   Payouts: undefined;
   PayoutSettings: undefined;

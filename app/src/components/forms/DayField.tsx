@@ -83,7 +83,7 @@ export function DaySheet({
             setPicked(day);
             setTyped('valid');
           }}
-          onInvalid={() => setTyped('invalid')}
+          onInvalid={() => typed === 'valid' && setTyped('invalid')}
         />
       </Field>
     </Sheet>

@@ -3,7 +3,7 @@ import {formatMiles} from '../../format/places';
 import {isFar, useGaps} from '../../hooks/useGaps';
 import {t} from '../../i18n';
 import type {Gap, Gaps} from '../../store';
-import {makeStyles} from '../../theme';
+import {makeStyles, useLargeText} from '../../theme';
 import {Row, Stack} from '../basics/layout';
 import {Text} from '../basics/Text';
 import type {Leg} from './leg';
@@ -29,17 +29,20 @@ export const farEnds = (gaps: Gaps) =>
 /** The miles that a close ride leaves to the rider, set as large as the price and under it. */
 export function GapNotice({gaps, explained}: {gaps: Gaps; explained?: boolean}) {
   const styles = useStyles();
+  const roomForMiles = !useLargeText();
   return farEnds(gaps).map(({end, miles, sentence}) => (
-    <Row key={end} testID="gap" style={[styles.notice, explained && styles.roomy]}>
+    <Row key={end} testID="gap" style={[styles.notice, explained ? styles.roomy : styles.tight]}>
       <Stack grow gap="xxs">
         <Text variant={explained ? 'bodyStrong' : 'metaStrong'} color="warningText">
           {sentence}
         </Text>
         {explained && <Text variant="meta">{t(`find.close.${end}.help`)}</Text>}
       </Stack>
-      <Text aria-hidden variant={explained ? 'amount' : 'total'} color="warningText">
-        {miles}
-      </Text>
+      {roomForMiles && (
+        <Text aria-hidden variant={explained ? 'amount' : 'total'} color="warningText">
+          {miles}
+        </Text>
+      )}
     </Row>
   ));
 }
@@ -50,11 +53,7 @@ export function LegGaps({trip, pickup, dropoff}: Leg) {
 }
 
 const useStyles = makeStyles(({colors, radius, space}) => ({
-  notice: {
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    borderRadius: radius.tag,
-    backgroundColor: colors.warningTint,
-  },
+  notice: {backgroundColor: colors.warningTint},
+  tight: {paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.tag},
   roomy: {padding: space.md, borderRadius: radius.control},
 }));

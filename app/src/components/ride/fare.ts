@@ -9,9 +9,9 @@ export function legFare(trip: Trip, {pickup, dropoff}: {pickup: Stop; dropoff: S
   return {
     cents,
     isGood: isGoodFare(cents, trip.usualPriceCents, miles),
-    /** "49 mi of 225 mi" */
+    /** "49 of 225 mi" */
     share: t('trip.fare.share', {
-      leg: formatMiles(miles.legMiles),
+      leg: Math.max(1, Math.round(miles.legMiles)).toLocaleString('en-US'),
       whole: formatMiles(miles.tripMiles),
     }),
   };

@@ -16,7 +16,7 @@ export const booking = {
   },
   checkout: {
     title: 'Checkout',
-    fare: 'Seat price',
+    fare: 'Fare',
     heldToday: 'Held today',
     seatHeldToday: 'Seat {{seatNo}}, held today',
     changeSeat: 'Change seat',

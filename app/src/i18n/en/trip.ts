@@ -12,6 +12,8 @@ export const trip = {
   yourFare: 'your fare',
   fare: {
     share: '{{leg}} of {{whole}}',
+    seat: 'Seat price',
+    saving: 'Part of the way, {{share}}',
     why: 'Lower fare for part of the way: you ride {{share}}. The whole trip costs {{price}}.',
   },
   via: 'via {{road}}',
@@ -49,5 +51,6 @@ export const trip = {
   },
   manage: 'Manage trip',
   viewBooking: 'View booking',
+  findWayBack: 'Find the way back',
   findOther: 'Find another ride',
 } as const;

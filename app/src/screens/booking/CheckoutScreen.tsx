@@ -1,17 +1,8 @@
 import {formatMoney, type Trip} from '@carpool/core';
 import {useTripQuery} from '../../api/trips';
-import {
-  Banner,
-  Button,
-  Card,
-  QueryState,
-  Receipt,
-  ReceiptRow,
-  Screen,
-  Stack,
-  Text,
-} from '../../components';
+import {Banner, Button, Card, QueryState, ReceiptRow, Screen, Stack, Text} from '../../components';
 import {PersonCard} from '../../components/person/PersonCard';
+import {LegGaps} from '../../components/ride/GapNotice';
 import {useMe} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
@@ -19,6 +10,7 @@ import {TestModeNotice} from '../../payments/TestModeNotice';
 import {useLargeText} from '../../theme';
 import {Assurance, CancellationPolicy, useCancellationTerms} from './Assurance';
 import {CheckoutSheet, SeatProblem} from './checkout/CheckoutSheet';
+import {FareReceipt} from './checkout/FareReceipt';
 import {TermsChange} from './checkout/TermsChange';
 import {Unbookable, whyUnbookable} from './checkout/Unbookable';
 import {useCheckout, type Checkout, type Choice} from './checkout/useCheckout';
@@ -38,14 +30,13 @@ export function CheckoutScreen({route: {params}}: ScreenProps<'Checkout'>) {
 
 function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: () => unknown}) {
   const checkout = useCheckout(trip, choice);
-  const {pickup, dropoff, seatNo, fareCents, holdRenewsAt} = checkout;
-  const fare = formatMoney(fareCents);
+  const {pickup, dropoff, seatNo, holdRenewsAt} = checkout;
   const unbookable = whyUnbookable(trip, useMe().id);
 
   if (unbookable && !checkout.busy) {
     return (
       <Screen title={t('booking.checkout.title')} onRefresh={refresh}>
-        <Unbookable trip={trip} reason={unbookable} />
+        <Unbookable {...{trip, pickup, dropoff}} reason={unbookable} />
       </Screen>
     );
   }
@@ -56,6 +47,7 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
       footer={<NextStep checkout={checkout} />}>
       {!checkout.sheet && <SeatProblem checkout={checkout} />}
       <Banner tone="success" message={checkout.priceDrop} />
+      <LegGaps {...{trip, pickup, dropoff}} />
       <PersonCard variant="full" role="driver" person={trip.driver} car={trip.car} />
       <RideCard
         {...{trip, pickup, dropoff}}
@@ -69,15 +61,7 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
           />
         }
       />
-      <Card>
-        <Receipt
-          rows={[
-            {label: t('booking.checkout.fare'), value: fare},
-            {label: t('booking.checkout.fees'), value: t('booking.checkout.noFees')},
-          ]}
-          total={{label: t('booking.checkout.total'), value: fare}}
-        />
-      </Card>
+      <FareReceipt checkout={checkout} />
       <Card gap="lg">
         <Assurance
           icon="shield-lock-outline"

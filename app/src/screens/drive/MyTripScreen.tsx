@@ -32,7 +32,7 @@ export function MyTripScreen({navigation, route: {params}}: ScreenProps<'MyTrip'
 
   // A driver may send riders the address of this screen.
   useEffect(() => {
-    if (someoneElses) navigation.replace('TripDetail', {tripId});
+    if (someoneElses) navigation.replace('RideDetails', {tripId});
   }, [someoneElses, navigation, tripId]);
 
   return (

@@ -7,7 +7,7 @@ import {t} from '../../i18n';
 /** The driver card in two lines. They wrap rather than shorten, so no fact is ever lost. */
 export function DriverLine({driver}: {driver: Person}) {
   return (
-    <Row>
+    <Row testID="person-card">
       <Avatar name={driver.name} photoUrl={driver.photoUrl} size={34} />
       <Stack grow gap="none">
         <Row wrap justify="space-between" style={{rowGap: 0}}>

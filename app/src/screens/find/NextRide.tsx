@@ -44,7 +44,7 @@ export function NextRide({date, listed}: Props) {
       icon: 'ticket-confirmation-outline' as const,
       title: t('find.next.ride', {route: routeLabel(pickup.place, dropoff.place)}),
       detail: formatStopDateTime(pickup, trip.departAt),
-      onPress: () => navigation.navigate('BookingDetail', {bookingId: id}),
+      onPress: () => navigation.navigate('YourBooking', {bookingId: id}),
     }));
   const drives = trips.map(({id, origin, dest, departAt}) => ({
     at: departAt,

@@ -39,7 +39,7 @@ export const RideCard = memo(function RideCard({ride, origin, dest}: Props) {
 
   function open() {
     if (!hers) dispatch(rideOpened({tripId, ...gaps}));
-    navigation.navigate('TripDetail', {
+    navigation.navigate('RideDetails', {
       tripId,
       pickupId: pickup.place.id,
       dropoffId: dropoff.place.id,

@@ -17,12 +17,21 @@ const MARKERS = {
 export function StopLine({end, name, distance, children}: PropsWithChildren<Props>) {
   const largeText = useLargeText();
   return (
-    <Row wrap={largeText}>
+    <Row wrap={largeText} style={{rowGap: 0}}>
       <Icon {...MARKERS[end]} size={16} />
-      <Text grow variant="bodyStrong" style={largeText && {minWidth: '80%'}}>
-        {name}
-        {distance && <Text variant="caption" weight={500} color="muted">{` · ${distance}`}</Text>}
-      </Text>
+      <Row
+        grow
+        wrap
+        gap="xs"
+        align="baseline"
+        style={[{rowGap: 0}, largeText && {minWidth: '80%'}]}>
+        <Text variant="bodyStrong">{name}</Text>
+        {distance && (
+          <Text variant="caption" weight={500} color="muted">
+            {distance}
+          </Text>
+        )}
+      </Row>
       {children}
     </Row>
   );

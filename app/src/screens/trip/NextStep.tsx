@@ -23,7 +23,7 @@ export function NextStep({trip, stops}: {trip?: Trip; stops: ChosenStops}) {
     return (
       <Button
         label={t('trip.viewBooking')}
-        onPress={() => navigation.navigate('BookingDetail', {bookingId}, {pop: true})}
+        onPress={() => navigation.navigate('YourBooking', {bookingId}, {pop: true})}
       />
     );
   }

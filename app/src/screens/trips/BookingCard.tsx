@@ -45,7 +45,7 @@ export function BookingCard({booking}: {booking: Booking}) {
         view: <PersonCard variant="compact" role="driver" person={driver} />,
         sentence: describePerson(driver, 'driver'),
       }}
-      onPress={() => navigation.navigate('BookingDetail', {bookingId: id})}
+      onPress={() => navigation.navigate('YourBooking', {bookingId: id})}
     />
   );
 }

@@ -1,5 +1,6 @@
-import type {Trip} from '@carpool/core';
+import type {Stop, Trip} from '@carpool/core';
 import {EmptyState} from '../../../components';
+import {useSearchAgain} from '../../../hooks/useSearchAgain';
 import {t} from '../../../i18n';
 import {useAppNavigation} from '../../../routes/params';
 
@@ -22,13 +23,21 @@ export function whyUnbookable(trip: Trip, viewerId: string): Reason | undefined 
   return trip.status === 'completed' ? 'departed' : trip.status;
 }
 
-export function Unbookable({trip, reason}: {trip: Trip; reason: Reason}) {
+interface Props {
+  trip: Trip;
+  pickup: Stop;
+  dropoff: Stop;
+  reason: Reason;
+}
+
+export function Unbookable({trip, reason, ...stops}: Props) {
+  const search = useSearchAgain(trip.id, stops);
   const navigation = useAppNavigation();
   const {id: tripId, myBookingId: bookingId} = trip;
   const action = bookingId
     ? {
         label: t('booking.checkout.viewBooking'),
-        onPress: () => navigation.replace('BookingDetail', {bookingId}),
+        onPress: () => navigation.replace('YourBooking', {bookingId}),
       }
     : reason === 'own'
       ? {
@@ -37,7 +46,7 @@ export function Unbookable({trip, reason}: {trip: Trip; reason: Reason}) {
         }
       : {
           label: t('booking.checkout.findRide'),
-          onPress: () => navigation.popTo('Tabs', {screen: 'Find'}),
+          onPress: search.replacement,
         };
   return (
     <EmptyState

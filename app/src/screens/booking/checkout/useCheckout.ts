@@ -88,7 +88,7 @@ export function useCheckout(trip: Trip, choice: Choice) {
       if (booking.status === 'held') haptic('success');
       const dropped = priceDropped(fareCents, booking.fareCents);
       if (dropped) showToast(dropped);
-      navigation.replace('BookingDetail', {bookingId: booking.id});
+      navigation.replace('YourBooking', {bookingId: booking.id});
     } catch (error) {
       if (toApiError(error).code !== 'seat_taken') throw error;
       haptic('warning');

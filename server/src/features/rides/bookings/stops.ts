@@ -1,4 +1,4 @@
-import {pickupStops, describeInstant, type NewBooking} from '@carpool/core';
+import {pickupStops, describeInstant, describeStopTime, type NewBooking} from '@carpool/core';
 import type {RouteStop} from '../../../geo/geography';
 import {invalid} from '../../../platform/http/errors';
 import type {LockedBooking} from '../states/lock';
@@ -33,6 +33,10 @@ export function describeRide({stops, ...booking}: LockedBooking) {
   const pickup = stopAt(stops, booking.pickupId);
   const describe = (instant: Date) => describeInstant(instant, pickup.place.timeZone);
   const [from, to] = [pickup.place.name, stopAt(stops, booking.dropoffId).place.name];
-  const when = describe(timeAtStop(booking.departAt, pickup));
+  const when = describeStopTime(
+    timeAtStop(booking.departAt, pickup),
+    pickup.place.timeZone,
+    booking.departAt,
+  );
   return {to, ride: `${from} to ${to} on ${when}`, describe};
 }

@@ -30,7 +30,7 @@ const BANNERS = {
   cancelled: {tone: 'danger'},
 } as const;
 
-export function TripDetailScreen({navigation, route}: ScreenProps<'TripDetail'>) {
+export function RideDetailsScreen({navigation, route}: ScreenProps<'RideDetails'>) {
   const {tripId, ...asked} = route.params;
   const me = useMe();
   const query = useTripQuery(tripId);

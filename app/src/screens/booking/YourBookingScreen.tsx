@@ -1,8 +1,10 @@
-import type {Booking} from '@carpool/core';
+import type {Booking, BookingStatus} from '@carpool/core';
 import {useEffect, useRef} from 'react';
 import type {ScrollView} from 'react-native';
 import {Banner, Button, QueryState, Screen, SkeletonCards} from '../../components';
 import {PersonCard} from '../../components/person/PersonCard';
+import {LegGaps} from '../../components/ride/GapNotice';
+import {useSearchAgain} from '../../hooks/useSearchAgain';
 import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
 import {useAppNavigation, type ScreenProps} from '../../routes/params';
@@ -17,7 +19,9 @@ import {MissedRide} from './MissedRide';
 import {RatingPrompt} from './RatingPrompt';
 import {RideCard} from './RideCard';
 
-export function BookingDetailScreen({route, navigation}: ScreenProps<'BookingDetail'>) {
+const GOING: BookingStatus[] = ['held', 'boarded', 'completed'];
+
+export function YourBookingScreen({route, navigation}: ScreenProps<'YourBooking'>) {
   const now = useServerNow();
   const query = useLiveBooking(route.params.bookingId, now);
 
@@ -54,8 +58,9 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
   const {trip, status, pickup, dropoff, seatNo, cancelRefundCents} = booking;
   const held = status === 'held';
   const departed = now >= new Date(trip.departAt);
+  const search = useSearchAgain(trip.id, booking);
   const openTrip = () =>
-    navigation.navigate('TripDetail', {
+    navigation.navigate('RideDetails', {
       tripId: trip.id,
       pickupId: pickup.place.id,
       dropoffId: dropoff.place.id,
@@ -71,10 +76,7 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
         <Button label={t('booking.detail.bookAgain')} onPress={openTrip} />
       )}
       {status === 'cancelled_driver' && (
-        <Button
-          label={t('booking.checkout.findRide')}
-          onPress={() => navigation.popTo('Tabs', {screen: 'Find'})}
-        />
+        <Button label={t('booking.checkout.findRide')} onPress={search.replacement} />
       )}
       <BookingChat booking={booking} now={now} />
       <RideCard
@@ -83,6 +85,15 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
           <Button compact variant="text" label={t('booking.detail.viewTrip')} onPress={openTrip} />
         }
       />
+      {held && <LegGaps {...{trip, pickup, dropoff}} />}
+      {GOING.includes(status) && (
+        <Button
+          variant="outline"
+          icon="swap-horizontal"
+          label={t('trip.findWayBack')}
+          onPress={search.wayBack}
+        />
+      )}
       <PersonCard variant="full" role="driver" person={booking.driver} car={trip.car} />
       <BookingReceipt booking={booking} now={now} />
       {held &&
