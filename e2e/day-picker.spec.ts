@@ -1,4 +1,4 @@
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, test} from './fixtures';
 
 test('a typed day that is out of range is refused with the range, and stays typed', async ({
   open,
@@ -10,7 +10,9 @@ test('a typed day that is out of range is refused with the range, and stays type
   for (const day of ['2027-01-31', '2029-02-04', '']) {
     await field.fill(day);
     await button(page, 'Done').click();
-    await expect(shown(page, 'Choose a day from Mon, Feb 1 to Tue, Feb 1, 2028')).toBeVisible();
+    await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(
+      'Choose a day from Mon, Feb 1 to Tue, Feb 1, 2028',
+    );
     await expect(field).toHaveValue(day);
   }
   await field.fill('2027-02-11');

@@ -101,7 +101,7 @@ test('a rider changes a stop and pays the new fare', async ({open, world}) => {
   await expect(page.getByTestId('fare-receipt')).toContainText(
     /Seat price\$40\.00Part of the way.*21\.00.*Total\$19\.00/,
   );
-  await world.succeeded(driver.patch(`/trips/${trip.id}`, {priceCents: 3600}));
+  await world.succeeded(driver.patch(`/trips/${trip.id}`, {priceCents: 3500}));
   await pay(page, rider, '$19.00');
   await expect(shown(page, 'The price dropped from $19.00 to $17.00')).toBeVisible();
   await expect(page.getByTestId('receipt')).toContainText('Fare$17.00');

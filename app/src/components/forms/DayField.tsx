@@ -44,7 +44,8 @@ export function DaySheet({
   const [picked, setPicked] = useState(value && value > min ? value : min);
   const [typed, setTyped] = useState<'valid' | 'invalid' | 'refused'>('valid');
   const max = lastDayAfter(min);
-  const range = {first: formatCalendarDay(min), last: formatCalendarDay(max)};
+  // The hint turns into the error, so that Done stays where it is.
+  const range = t('find.day.range', {first: formatCalendarDay(min), last: formatCalendarDay(max)});
   const choose = (day: string) => {
     onClose();
     onChange(day);
@@ -72,7 +73,8 @@ export function DaySheet({
       </ChipRow>
       <Field
         label={t('find.day.other')}
-        error={typed === 'refused' ? t('find.day.outOfRange', range) : undefined}>
+        hint={range}
+        error={typed === 'refused' ? range : undefined}>
         <DatePicker
           label={t('find.day.other')}
           value={picked}

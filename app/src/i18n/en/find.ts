@@ -14,7 +14,7 @@ export const find = {
   day: {
     choose: 'Choose a day',
     other: 'Or pick any day',
-    outOfRange: 'Choose a day from {{first}} to {{last}}',
+    range: 'Choose a day from {{first}} to {{last}}',
   },
   place: {
     choose: 'Choose a place',
