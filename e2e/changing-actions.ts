@@ -52,6 +52,18 @@ export const CHANGING_ACTIONS: Record<string, (world: World) => Promise<Changing
     };
   },
 
+  async 'cancelling a trip'(world) {
+    const {driver, trip, myTrip} = await heldBooking(world);
+    return {
+      student: driver,
+      path: myTrip,
+      prepare: page => button(page, 'Cancel trip').click(),
+      tap: page => button(page, 'Yes, cancel').click(),
+      timesDone: hasStatus(driver, `/trips/${trip.id}`, 'cancelled'),
+      shows: (page, done) => (done ? shown(page, 'Refunded') : button(page, 'Cancel trip')),
+    };
+  },
+
   async publishing(world) {
     const driver = await world.driver();
     return {

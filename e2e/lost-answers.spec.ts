@@ -92,6 +92,19 @@ test('she can leave a payment that is being checked, and cannot pay for another 
   expect(await timesDone()).toBe(1);
 });
 
+test("a draft can't be changed while its trip is being checked", async ({open, page, world}) => {
+  const {student, path, prepare, tap, timesDone} = await CHANGING_ACTIONS.publishing(world);
+  await open(student, path);
+  await prepare(page);
+  const restore = await cutNetwork(page, 'during');
+  await tap(page);
+  await expect(shown(page, 'Checking your trip')).toBeVisible();
+  await expect(page.getByLabel('Pickup note')).toBeHidden();
+  await restore();
+  await expect(shown(page, 'Your trip is live')).toBeVisible();
+  expect(await timesDone()).toBe(1);
+});
+
 test('a deletion whose answer was lost ends at Welcome, and says that it worked', async ({
   open,
   page,

@@ -97,6 +97,20 @@ test('a booking seen cancelled in Trips has no code when opened offline', async 
   await expect(page.getByRole('img', {name: /^Pickup code/})).toBeHidden();
 });
 
+test('offline across the 48-hour line, the dialog and the page both say $28', async ({open, page, world, context}) => {
+  const {rider, detail} = await heldBooking(world, {hoursAhead: 49});
+  await page.clock.install();
+  await open(rider, detail);
+  await button(page, 'Cancel booking').click();
+  await expect(page.getByRole('dialog')).toContainText('Your refund$40.00');
+  await context.setOffline(true);
+  await expect(offlineMessage(page)).toBeVisible();
+  await page.clock.fastForward('02:00:00');
+  await expect(page.getByRole('dialog')).toContainText('Your refund$28.00');
+  await button(page, 'Keep it').click();
+  await expect(shown(page, '$28.00')).toBeVisible();
+});
+
 test('paying offline says so and keeps the card', async ({open, world, context}) => {
   const {rider, checkout} = await tripOnOffer(world);
   const page = await open(rider, checkout);

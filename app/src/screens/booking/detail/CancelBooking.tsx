@@ -1,31 +1,36 @@
-import {formatMoney, type Booking} from '@carpool/core';
+import {formatMoney, riderCancellationSplit, type Booking} from '@carpool/core';
 import {useState} from 'react';
 import {toApiError} from '../../../api';
 import {useCancelBookingMutation} from '../../../api/bookings';
 import {Banner, Button, Card, ConfirmDialog, Receipt, showToast} from '../../../components';
 import {useOnline} from '../../../hooks';
+import {useServerNow} from '../../../hooks/useServerNow';
 import {t} from '../../../i18n';
 import {CancellationPolicy} from '../Assurance';
 
 interface Props {
   booking: Booking;
-  /** What cancelling gives back at this moment. */
+  /** What cancelling gives back, as the server last said. */
   refundCents: number;
 }
 
-export function CancelBooking(props: Props) {
+export function CancelBooking({booking, refundCents: lastSaid}: Props) {
+  const {fareCents, trip, needsCardBy} = booking;
+  // With no network, free cancellation can end unannounced. A booking that needs a card owes no fee.
+  const byClock = riderCancellationSplit(fareCents, new Date(trip.departAt), useServerNow());
+  const refundCents = needsCardBy ? lastSaid : Math.min(lastSaid, byClock.refundCents);
   const [asking, setAsking] = useState(false);
   return (
     <>
       <Card>
-        <CancellationPolicy {...props.booking} />
+        <CancellationPolicy {...booking} />
       </Card>
       <Button
         variant="danger-text"
         label={t('booking.cancel.action')}
         onPress={() => setAsking(true)}
       />
-      {asking && <RefundPreview {...props} onClose={() => setAsking(false)} />}
+      {asking && <RefundPreview {...{booking, refundCents}} onClose={() => setAsking(false)} />}
     </>
   );
 }
@@ -33,10 +38,11 @@ export function CancelBooking(props: Props) {
 function RefundPreview({booking, refundCents, onClose}: Props & {onClose: () => void}) {
   const online = useOnline();
   const [cancel, {isLoading, error}] = useCancelBookingMutation();
-  // The amount stays as first shown until the server refuses it, so none is agreed to unseen.
+  // While it can be confirmed, the amount stays as first shown, so none is agreed to unseen.
   const [firstShown] = useState(refundCents);
-  const [refused, setRefused] = useState(false);
-  const shown = refused ? refundCents : firstShown;
+  const [outdated, setOutdated] = useState(false);
+  if (!online && !outdated && refundCents !== firstShown) setOutdated(true);
+  const shown = outdated ? refundCents : firstShown;
   const fee = booking.fareCents - shown;
   const failure = error && toApiError(error);
   const explained = failure?.code === 'refund_changed' && shown !== firstShown;
@@ -46,7 +52,7 @@ function RefundPreview({booking, refundCents, onClose}: Props & {onClose: () => 
     if (result.data) {
       onClose();
       showToast(t('booking.cancel.done', {refund: formatMoney(result.data.refundCents)}));
-    } else if (toApiError(result.error).code === 'refund_changed') setRefused(true);
+    } else if (toApiError(result.error).code === 'refund_changed') setOutdated(true);
   }
 
   return (
