@@ -97,7 +97,12 @@ test('a booking seen cancelled in Trips has no code when opened offline', async 
   await expect(page.getByRole('img', {name: /^Pickup code/})).toBeHidden();
 });
 
-test('offline across the 48-hour line, the dialog and the page both say $28', async ({open, page, world, context}) => {
+test('offline across the 48-hour line, the dialog and the page both say $28', async ({
+  open,
+  page,
+  world,
+  context,
+}) => {
   const {rider, detail} = await heldBooking(world, {hoursAhead: 49});
   await page.clock.install();
   await open(rider, detail);

@@ -1,9 +1,16 @@
+import type {Person} from '@carpool/core';
 import type {PersistedState} from 'redux-persist';
 import {secureStore} from '../device/secureStore';
 import {CODES_KEY, readJson, writeJson} from './keychain';
 import {NO_RIDES, withAnswer} from './rides';
 
 type Saved = Record<string, unknown>;
+
+/** Version 1 knew one rating for a person. Until the server is asked, it stands for the driver rating. */
+function withDriverRating(_: string, value: Partial<Person> | null) {
+  if (value?.ratingCount === undefined) return value;
+  return {driverRatingAvg: value.ratingAvg, driverRaters: value.ratingCount, ...value};
+}
 
 /** Version 1 kept whole answers by path, newest first, and each one's codes under a key of its own. */
 async function toOneCopyOfEachRide({offlineCache, ...saved}: Saved): Promise<Saved> {
@@ -17,7 +24,12 @@ async function toOneCopyOfEachRide({offlineCache, ...saved}: Saved): Promise<Sav
 
   const rides = answers.reduceRight(
     (rides, {path, json}) =>
-      withAnswer(rides, {path, data: JSON.parse(json) as object, askedAt: 0, arrivedAt: 0}),
+      withAnswer(rides, {
+        path,
+        data: JSON.parse(json, withDriverRating) as object,
+        askedAt: 0,
+        arrivedAt: 0,
+      }),
     NO_RIDES,
   );
   return {...saved, rides};

@@ -19,14 +19,15 @@ export interface RidesAnswer {
 }
 
 interface Page {
-  bookings?: object[];
-  trips?: object[];
+  bookings?: unknown;
+  trips?: unknown;
   nextCursor?: string | null;
 }
 
 const isBooking = (item: object): item is Booking => 'seatNo' in item && 'trip' in item;
 const isTrip = (item: object): item is SavedTrip => 'pickupNote' in item && 'status' in item;
-const itemsIn = (data: Page): object[] => data.bookings ?? data.trips ?? [data];
+const itemsIn = (data: Page): object[] =>
+  ([data.bookings, data.trips].find(Array.isArray) ?? [data]).map(Object);
 
 const LIST = /^\/me\/(bookings|trips)\?when=(upcoming|past)|^\/trips\/[^/]+\/bookings$/;
 
