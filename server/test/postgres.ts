@@ -1,6 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {chownSync, mkdtempSync, rmSync} from 'node:fs';
+import {chownSync, existsSync, mkdirSync, mkdtempSync, rmSync} from 'node:fs';
 import {createServer, type AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -23,11 +23,18 @@ export function unprivilegedOwner() {
   return {uid: idOfNobody('-u'), gid: idOfNobody('-g')};
 }
 
-/** A throwaway PostgreSQL server on loopback. `settings` are its `-c` options. */
-export async function startPostgres(settings: Record<string, string> = {fsync: 'off'}) {
+/**
+ * A throwaway PostgreSQL server on loopback. `settings` are its `-c` options.
+ * Given a folder, it keeps its data there for the next start.
+ */
+export async function startPostgres(
+  settings: Record<string, string> = {fsync: 'off'},
+  keptIn?: string,
+) {
   const programs = postgresPrograms;
   if (!programs) throw new Error("PostgreSQL's server programs are not installed");
-  const folder = mkdtempSync(join(tmpdir(), 'carpool-postgres-'));
+  const folder = keptIn ?? mkdtempSync(join(tmpdir(), 'carpool-postgres-'));
+  mkdirSync(folder, {recursive: true});
   const owner = unprivilegedOwner();
   if (owner) chownSync(folder, owner.uid, owner.gid);
   const run = (program: string, ...args: string[]) =>
@@ -49,11 +56,14 @@ export async function startPostgres(settings: Record<string, string> = {fsync: '
   const crash = () => void run('pg_ctl', 'stop', '-m', 'immediate');
   const urlOf = (name: string) => `postgres://postgres@127.0.0.1:${port}/${name}`;
 
-  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  if (!existsSync(join(folder, 'data'))) {
+    run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  }
   start();
   return {
     start,
     crash,
+    urlOf,
     stop: () => void run('pg_ctl', 'stop', '-m', 'fast'),
     /** Makes an empty database and gives its URL. */
     async createDatabase(): Promise<string> {
