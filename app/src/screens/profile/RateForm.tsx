@@ -4,6 +4,7 @@ import {
   newRatingSchema,
   type Booking,
   type Role,
+  placeName,
 } from '@carpool/core';
 import {useRateBookingMutation} from '../../api/people';
 import {
@@ -65,8 +66,8 @@ export function RateForm({booking, role, onDone}: Props) {
           </Text>
           <Text color="muted" align="center">
             {t('profile.rate.route', {
-              from: booking.pickup.place.name,
-              to: booking.dropoff.place.name,
+              from: placeName(booking.pickup.place),
+              to: placeName(booking.dropoff.place),
             })}
           </Text>
         </Stack>
