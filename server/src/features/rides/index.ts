@@ -11,7 +11,7 @@ import {settleBooking} from './states/settle';
 import {tripDeadlines} from './trips/deadlines';
 import {addTripRoutes} from './trips/routes';
 
-export {absenceDisputed} from './bookings/absence';
+export {absenceDisputed, claimOrDispute} from './bookings/absence';
 export {bookSeat} from './bookings/book';
 export {enterCode} from './bookings/enter-code';
 export {refundBooking} from './bookings/operator-refund';
