@@ -39,9 +39,9 @@ export const accountDeletionSchema = z.object({password: passwordSchema});
 export type AccountDeletion = z.infer<typeof accountDeletionSchema>;
 
 export const deletionPreviewSchema = z.object({
-  trips: z.int().describe('Your trips that would be cancelled'),
+  tripCount: z.int().describe('Your trips that would be cancelled'),
   forfeitedCents: z.int().describe('What those trips have earned you, which goes back to riders'),
-  bookings: z.int().describe('Your seats that would be cancelled'),
+  bookingCount: z.int().describe('Your seats that would be cancelled'),
   refundCents: z.int(),
   feeCents: z.int().describe('The late cancellation fees that you would pay'),
   refusal: errorSchema.shape.error.nullable().describe('Why `DELETE /me` would be refused now'),

@@ -21,21 +21,21 @@ function Effect({icon, title, detail}: {icon: IconName; title: string; detail: s
 }
 
 export function DeletionEffects({preview}: {preview: DeletionPreview}) {
-  const {trips, bookings, refundCents, refusal} = preview;
+  const {tripCount, bookingCount, refundCents, refusal} = preview;
   const losses = describeLosses(preview).join(' ');
   return (
     <Card gap="lg">
-      {trips > 0 && (
+      {tripCount > 0 && (
         <Effect
           icon="car-off"
-          title={t('safety.delete.trips', {count: trips})}
+          title={t('safety.delete.trips', {count: tripCount})}
           detail={t('safety.delete.ridersRefunded')}
         />
       )}
-      {bookings > 0 && (
+      {bookingCount > 0 && (
         <Effect
           icon="calendar-remove-outline"
-          title={t('safety.delete.bookings', {count: bookings})}
+          title={t('safety.delete.bookings', {count: bookingCount})}
           detail={t('safety.delete.refund', {amount: formatMoney(refundCents)})}
         />
       )}

@@ -64,9 +64,9 @@ test('the preview says in cents what deleting then does', async () => {
   for (const hoursAhead of [10, 100])
     seats.push(await world.book(ann, await world.postTrip(host, {hoursAhead})));
   expect((await ann.get('/me/deletion')).body).toEqual({
-    trips: 1,
+    tripCount: 1,
     forfeitedCents: 1000,
-    bookings: 2,
+    bookingCount: 2,
     refundCents: 6800,
     feeCents: 1200,
     refusal: null,

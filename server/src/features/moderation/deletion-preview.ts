@@ -31,9 +31,9 @@ export async function previewDeletion(
   ]);
   const splits = seats.flatMap(seat => cancellationOf(seat, now) ?? []);
   return {
-    trips: trips.length,
+    tripCount: trips.length,
     forfeitedCents: total(trips.map(({earnedCents}) => earnedCents ?? 0)),
-    bookings: splits.length,
+    bookingCount: splits.length,
     refundCents: total(splits.map(({refundCents}) => refundCents)),
     feeCents: total(splits.map(split => split.driverShareCents + split.platformShareCents)),
     refusal: refusal?.toBody().error ?? null,
