@@ -1,4 +1,10 @@
-import {pickupStops, describeInstant, describeStopTime, type NewBooking} from '@carpool/core';
+import {
+  placeName,
+  pickupStops,
+  describeInstant,
+  describeStopTime,
+  type NewBooking,
+} from '@carpool/core';
 import type {RouteStop} from '../../../geo/geography';
 import {invalid} from '../../../platform/http/errors';
 import type {LockedBooking} from '../states/lock';
@@ -32,7 +38,7 @@ export function chooseStops(stops: RouteStop[], wanted: NewBooking) {
 export function describeRide({stops, ...booking}: LockedBooking) {
   const pickup = stopAt(stops, booking.pickupId);
   const describe = (instant: Date) => describeInstant(instant, pickup.place.timeZone);
-  const [from, to] = [pickup.place.name, stopAt(stops, booking.dropoffId).place.name];
+  const [from, to] = [pickup.place, stopAt(stops, booking.dropoffId).place].map(placeName);
   const when = describeStopTime(
     timeAtStop(booking.departAt, pickup),
     pickup.place.timeZone,
