@@ -143,9 +143,11 @@ test('paging reaches every ride, and going back keeps the place in the list', as
   world,
 }) => {
   const prices = Array.from({length: 45}, (_, index) => 15 + index);
-  const driver = await world.driver();
   for (const dollars of prices) {
-    await world.postTrip(driver, {hoursAhead: 72 + dollars / 10, priceCents: dollars * 100});
+    await world.postTrip(await world.driver(), {
+      hoursAhead: 72 + dollars / 10,
+      priceCents: dollars * 100,
+    });
   }
   const page = await open(await world.student());
   await searchFor(page, 'Ithaca, NY', 'New York City');

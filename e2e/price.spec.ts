@@ -65,9 +65,8 @@ test('a typed price is tidied, or kept as typed with its cause', async ({world, 
 });
 
 test('steps, slider and keyboard stay in range, and earnings follow', async ({world, open}) => {
-  const other = await world.driver();
-  await world.postTrip(other, {priceCents: 3000});
-  await world.postTrip(other, {priceCents: 4500});
+  await world.postTrip(await world.driver(), {priceCents: 3000});
+  await world.postTrip(await world.driver(), {priceCents: 4500});
   const page = await open(await world.driver({layout: 4}), 'drive');
   await reachPrice(page);
   const field = priceField(page);

@@ -105,11 +105,12 @@ export async function createWorld(options: StandInOptions = {}) {
   async function driver({
     layout = 5,
     bankToken = 'btok_ok',
+    plate,
     ...who
-  }: StudentOptions & {layout?: Layout; bankToken?: string} = {}) {
+  }: StudentOptions & {layout?: Layout; bankToken?: string; plate?: string} = {}) {
     const person = await student({name: 'Dana Driver', ...who});
     const car = await succeeded(
-      person.post<Car>('/cars', {model: 'Honda Civic', color: 'Blue', layout}),
+      person.post<Car>('/cars', {model: 'Honda Civic', color: 'Blue', layout, plate}),
     );
     await succeeded(person.put('/me/payout-account', {bankToken}));
     return {...person, carId: car.id};

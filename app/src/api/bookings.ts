@@ -1,4 +1,4 @@
-import type {Booking, Bookings, NewBooking, Trip} from '@carpool/core';
+import type {Booking, Bookings, NewBooking, Trip, TripMessageSent} from '@carpool/core';
 import {skipToken, type SkipToken} from '@reduxjs/toolkit/query';
 import {savedBooking, savedMyBookings, savedTripBookings, type Period} from '../store/rides';
 import {api} from './api';
@@ -61,6 +61,9 @@ export const bookingsApi = api.injectEndpoints({
       query: ({id, ...body}) => ({url: `${bookingPath(id)}/code`, method: 'POST', body}),
       invalidatesTags: CHANGED_BY_MONEY,
     }),
+    messageRiders: build.mutation<TripMessageSent, {tripId: string; body: string}>({
+      query: ({tripId, ...body}) => ({url: `/trips/${tripId}/messages`, method: 'POST', body}),
+    }),
     endTrip: build.mutation<Trip, {id: string; how: 'complete' | 'cancel'}>({
       query: ({id, how}) => ({url: `/trips/${id}/${how}`, method: 'POST'}),
       invalidatesTags: CHANGED_BY_MONEY,
@@ -73,6 +76,7 @@ export const {
   useGetHeldSeatsQuery: useHeldSeatsQuery,
   useBookSeatMutation,
   useRemoveRiderMutation,
+  useMessageRidersMutation,
   useCancelBookingMutation,
   useChangeCardMutation,
   useEnterCodeMutation,

@@ -8,6 +8,8 @@ export interface ApiError {
   code: string;
   message: string;
   fields: Record<string, string>;
+  /** The screen of what stands in the way, such as a ride at the same time. */
+  path?: string;
 }
 
 const failure = (code: string, message: string, status = 0): ApiError => ({
@@ -22,7 +24,12 @@ export const stillCheckingError = () => failure('still_checking', t('changes.sti
 
 /** Why a change whose answer was lost didn't happen, or may not have. */
 export function outcomeError({state, status, error}: Outcome): ApiError {
-  if (error) return {...failure(error.code, error.message, status), fields: error.fields ?? {}};
+  if (error)
+    return {
+      ...failure(error.code, error.message, status),
+      path: error.path,
+      fields: error.fields ?? {},
+    };
   return state === 'not_received'
     ? failure('not_received', t('changes.notReceived'))
     : failure('outcome_unknown', t('changes.unknown'));

@@ -3,7 +3,7 @@ import type {SharedLink, ShareResult} from './types';
 
 export async function shareLink({message, url}: SharedLink): Promise<ShareResult> {
   if (!navigator.share) {
-    await copyText(`${message}\n${url}`);
+    await copyText([message, url].filter(Boolean).join('\n'));
     return 'copied';
   }
   try {

@@ -37,7 +37,7 @@ export type PhotoResult = PickedPhoto | 'cancelled' | 'denied';
 
 export interface SharedLink {
   message: string;
-  url: string;
+  url?: string;
 }
 export type ShareResult = 'shared' | 'copied' | 'cancelled';
 

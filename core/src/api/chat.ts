@@ -40,6 +40,12 @@ export const messagesSchema = z.object({
 });
 export type Messages = z.infer<typeof messagesSchema>;
 
+export const tripMessageSchema = z.object({body: messageBodySchema});
+export const tripMessageSentSchema = z.object({
+  riders: z.int().describe('How many it reached. A closed thread is passed over'),
+});
+export type TripMessageSent = z.infer<typeof tripMessageSentSchema>;
+
 export const chatTicketSchema = z.object({ticket: z.string()});
 export type ChatTicket = z.infer<typeof chatTicketSchema>;
 

@@ -60,6 +60,7 @@ export const errorSchema = z.object({
     code: z.string(),
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
+    path: z.string().optional().describe('The screen of what stands in the way, as in a notice'),
   }),
 });
 export type ErrorBody = z.infer<typeof errorSchema>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {MAX_PRICE_CENTS, MIN_PRICE_CENTS, PRICE_RANGE_MESSAGE} from '../rules/price';
 import {MAX_PASSENGERS} from '../rules/seats';
-import {carDetailsSchema} from './cars';
+import {carWithPlateSchema} from './cars';
 import {instantSchema, typedText} from './common';
 import {viaIdsSchema} from './directions';
 import {luggageSchema} from './luggage';
@@ -72,7 +72,7 @@ export const tripSummarySchema = z.object({
   seatsFree: z.int(),
   pickupNote: z.string(),
   luggage: luggageSchema.nullable(),
-  car: carDetailsSchema,
+  car: carWithPlateSchema,
 });
 export type TripSummary = z.infer<typeof tripSummarySchema>;
 

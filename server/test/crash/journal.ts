@@ -3,7 +3,7 @@ import type {Db} from '../../src/platform/db/database';
 
 /** A request that got a 503 or no answer is `unknown`: it may have been done or not. */
 export type Outcome = 'acknowledged' | 'refused' | 'unknown';
-export type Action = 'book' | 'code' | 'cancel' | 'post' | 'call off';
+export type Action = 'book' | 'code' | 'cancel' | 'post' | 'list' | 'call off';
 
 /** What the clients asked and were told, kept apart from the database that it is checked against. */
 export function createJournal() {

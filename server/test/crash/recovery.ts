@@ -18,8 +18,8 @@ export async function eventually(what: string, check: () => boolean | Promise<bo
 
 /** Opens a thread with one end on each server, and gives a check to run once the database is back. */
 export async function watchRecovery({world, servers}: Cluster) {
-  const {id, driver, rider} = await bookedPair(world);
-  const ends = [rider, driver].map(
+  const {id, ...pair} = await bookedPair(world);
+  const ends = [pair.rider, pair.driver].map(
     (person, side) => () => openChat(servers[side]!.url, id, person),
   );
   const chats = await Promise.all(ends.map(open => open()));
@@ -46,6 +46,7 @@ export async function watchRecovery({world, servers}: Cluster) {
     await eventually('chat crossed both ways', chatCrosses);
     for (const {socket} of chats) socket.terminate();
 
+    const [driver, rider] = [await world.driver(), await world.student()];
     const trip = await world.postTrip(driver, {from: 'Boston, MA', hoursAhead: 60});
     const date = dayIn(trip.departAt, trip.origin.timeZone);
     const search = `GET /trips?${new URLSearchParams({origin: trip.origin.id, dest: trip.dest.id, date})}`;

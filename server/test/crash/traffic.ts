@@ -1,4 +1,4 @@
-import type {Booking, Trip} from '@carpool/core';
+import type {Booking, PostedTrips, Trip} from '@carpool/core';
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {createDice, type Dice} from '../simulation/dice';
@@ -61,6 +61,11 @@ export async function startTraffic(
 
   async function post(dice: Dice) {
     const driver = dice.pick(drivers);
+    // Nobody is in two cars at once, so this frees the driver, and the riders too.
+    const posted = await ask<PostedTrips>(dice, 'list', driver.id, 'GET /me/trips', {
+      token: driver.token,
+    });
+    for (const {id} of posted?.trips ?? []) await cancelTrip(dice, {id, driver});
     const body = world.tripBody(driver.carId, {
       hoursAhead: dice.pick(HOURS_AHEAD),
       priceCents: dice.between(15, 60) * 100,
@@ -94,8 +99,9 @@ export async function startTraffic(
     if (cancelled) journal.refunds.set(booking.id, cancelled.refundCents);
   }
 
-  async function callOff(dice: Dice) {
-    const {id, driver} = dice.pick(trips.slice(-TRIPS_IN_PLAY));
+  const callOff = (dice: Dice) => cancelTrip(dice, dice.pick(trips.slice(-TRIPS_IN_PLAY)));
+
+  async function cancelTrip(dice: Dice, {id, driver}: (typeof trips)[number]) {
     await ask(dice, 'call off', id, `POST /trips/${id}/cancel`, {token: driver.token});
   }
 

@@ -106,6 +106,7 @@ export const CALLS: Record<string, Calls> = {
   'GET /payouts': plain(),
   'GET /bookings/{id}/messages': eachBooking(),
   'POST /bookings/{id}/messages/read': eachBooking({upTo: '1'}),
+  'POST /trips/{id}/messages': eachTrip({body: 'Running late'}),
   'POST /bookings/{id}/chat-ticket': eachBooking(),
   'GET /me/unread': plain(),
   'GET /notices': plain(),

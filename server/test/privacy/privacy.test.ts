@@ -64,5 +64,5 @@ test('nothing private reaches a stranger, a fellow rider or the driver', async (
     faults.push(...leaksIn(mail, secrets, id).map(what => `mail gave the ${name} ${what}`));
   }
   expect(faults).toEqual([]);
-  expect([...ownSecretsSeen].sort()).toEqual(['dob', 'email', 'pickupCode']);
+  expect([...ownSecretsSeen].sort()).toEqual(['dob', 'email', 'pickupCode', 'plate']);
 });

@@ -11,10 +11,10 @@ export type ViewerName = (typeof VIEWERS)[number];
 /** Four students with everything private filled in, one finished trip, and one about to leave. */
 export async function setScene(world: World) {
   const people = {
-    rider: await world.driver({name: 'Rae Quillfeather'}),
+    rider: await world.driver({name: 'Rae Quillfeather', plate: 'RAE 7421'}),
     stranger: await world.driver({name: 'Stan Outside'}),
     fellow: await world.driver({name: 'Fay Fellow'}),
-    driver: await world.driver(),
+    driver: await world.driver({plate: 'DAN 9183'}),
   };
   const {rider, fellow, driver} = people;
   for (const [index, {id}] of Object.values(people).entries()) {

@@ -28,6 +28,17 @@ export async function gatherSecrets({world, people}: Scene): Promise<Secret[]> {
     add({pickupCode: sealedPickupCode && vault.unseal(sealedPickupCode)}, booking.riderId);
     add({pickupCodeHash, sealedPickupCode, paymentIntentId});
   }
+  for (const {plate, ownerId} of await db.selectFrom('cars').selectAll().execute())
+    add({plate}, ownerId);
+  for (const {carPlate, driverId} of await db.selectFrom('trips').selectAll().execute())
+    add({plate: carPlate}, driverId);
+  const seated = await db
+    .selectFrom('bookings')
+    .innerJoin('trips', 'trips.id', 'tripId')
+    .select(['carPlate', 'riderId'])
+    .where('bookings.status', 'in', ['held', 'boarded', 'completed'])
+    .execute();
+  for (const {carPlate: plate, riderId} of seated) add({plate}, riderId);
   for (const row of await db.selectFrom('sessions').select('tokenHash').execute()) add(row);
   for (const row of await db.selectFrom('payouts').select('providerRef').execute()) add(row);
   for (const {sealedCardRef} of await db.selectFrom('bookingCards').selectAll().execute()) {

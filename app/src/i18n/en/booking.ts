@@ -154,6 +154,16 @@ export const booking = {
     totalPaid: 'You paid',
     totalLate: 'Late cancellation fee',
   },
+  check: {title: 'Check before you get in', plate: 'Plate: {{plate}}'},
+  send: {
+    action: 'Send trip details',
+    driver: "I'm sharing a ride through Carpool with {{name}} ({{school}}).",
+    car: 'Car: {{color}} {{model}}',
+    pickup: 'Pickup: {{place}}, {{when}}',
+    dropoff: 'Drop-off: {{place}}, about {{when}}',
+    copied: 'Trip details copied',
+    failed: "We couldn't share that. Try again.",
+  },
   newCard: {
     title: 'Your card needs replacing',
     action: 'Give another card',
@@ -213,6 +223,18 @@ export const booking = {
     lockedDetail:
       'After {{tries}} wrong codes it locks for {{minutes}} minutes. Try again at {{time}}.',
     boarded: '{{name}} is on board',
+    invite: 'Invite riders',
+    all: {
+      action: 'Message all riders',
+      label: 'Message',
+      help: 'Each rider gets it in their own chat.',
+      late: 'Running 15 minutes late',
+      leaving: 'Leaving now',
+      send: 'Send to all',
+      sent_zero: 'That reached nobody, since their chats are closed',
+      sent_one: 'Sent to {{count}} rider',
+      sent_other: 'Sent to {{count}} riders',
+    },
     remove: {
       action: 'Remove {{name}}',
       title: 'Remove {{name}} from this trip?',

@@ -18,6 +18,7 @@ export const changes = {
     bookSeat: 'your booking',
     cancelBooking: 'your cancellation',
     changeCard: 'your new card',
+    messageRiders: 'your message',
     removeRider: 'removing your rider',
     enterCode: 'the pickup code',
     postTrip: 'your trip',

@@ -1,4 +1,5 @@
 export const common = {
+  openRide: 'Open that ride',
   appName: 'Carpool',
   back: 'Back',
   cancel: 'Cancel',

@@ -72,6 +72,8 @@ export const drive = {
     afterChange: 'After the clocks change',
   },
   car: {
+    plate: 'Plate (optional)',
+    plateHelp: 'Only riders who hold a seat see it.',
     replaced: 'You removed the car from that trip, so this one uses your {{car}}.',
     label: 'Car',
     name: '{{color}} {{model}}',

@@ -6,7 +6,8 @@ import {Section} from '../../components/basics/Section';
 import {useRefetchOnFocus} from '../../hooks';
 import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
-import {EndTrip} from './driver/EndTrip';
+import {CancelTrip, CompleteTrip} from './driver/EndTrip';
+import {MessageRiders} from './driver/MessageRiders';
 import {RiderCard} from './driver/RiderCard';
 
 const POLL_MS = 15_000;
@@ -27,27 +28,29 @@ export function DriverBookings({trip}: {trip: Trip}) {
   });
   useRefetchOnFocus(query);
   const bookings = [...(query.currentData?.bookings ?? [])].sort(
-    (one, other) => one.seatNo - other.seatNo,
+    (one, other) => one.pickup.minutes - other.pickup.minutes || one.seatNo - other.seatNo,
   );
   const riders = bookings.filter(concernsDriver);
   // Someone who cancelled can still write, and their card is the way to the thread, Report and Block.
   const chatsOpen = now < tripWindows(new Date(trip.departAt)).chatClosesAt;
   const former = bookings.filter(booking => chatsOpen && !concernsDriver(booking));
   const cardOf = (booking: Booking) => <RiderCard key={booking.id} booking={booking} now={now} />;
+  const departed = trip.status === 'departed' || now >= new Date(trip.departAt);
+  const canEnd = !ended && query.currentData !== undefined;
+  const completionIsDue = departed && !riders.some(({status}) => status === 'held');
+  const complete = <CompleteTrip trip={trip} bookings={riders} departed={departed} />;
+  const travelling = riders.filter(({status}) => status === 'held' || status === 'boarded');
 
   return (
     <Section title={t('booking.driver.riders')}>
+      {canEnd && completionIsDue && complete}
       <QueryState query={query} skeleton={<SkeletonCards count={1} />}>
-        {() =>
-          riders.length > 0 ? (
-            riders.map(cardOf)
-          ) : (
-            <NoRiders over={ended || now >= new Date(trip.departAt)} />
-          )
-        }
+        {() => (riders.length > 0 ? riders.map(cardOf) : <NoRiders over={ended || departed} />)}
       </QueryState>
+      {travelling.length > 1 && <MessageRiders tripId={trip.id} />}
       {former.map(cardOf)}
-      {!ended && query.currentData && <EndTrip trip={trip} bookings={riders} now={now} />}
+      {canEnd && !completionIsDue && complete}
+      {canEnd && <CancelTrip trip={trip} bookings={riders} />}
     </Section>
   );
 }

@@ -12,6 +12,7 @@ import {BookingChat} from './BookingChat';
 import {BookingReceipt} from './detail/BookingReceipt';
 import {CancelBooking} from './detail/CancelBooking';
 import {ReplaceCard} from './detail/ReplaceCard';
+import {SendDetails} from './detail/SendDetails';
 import {StatusCard} from './detail/StatusCard';
 import {useLiveBooking} from './detail/useLiveBooking';
 import {needsCard} from './money';
@@ -79,6 +80,7 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
         <Button label={t('booking.checkout.findRide')} onPress={search.replacement} />
       )}
       <BookingChat booking={booking} now={now} />
+      {(held || status === 'boarded') && <SendDetails booking={booking} />}
       <RideCard
         {...{trip, pickup, dropoff, seatNo}}
         action={

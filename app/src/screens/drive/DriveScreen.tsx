@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
-import {Banner, DiscardDialog, EmptyState, Screen} from '../../components';
+import {DiscardDialog, EmptyState, Screen} from '../../components';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {t} from '../../i18n';
 import type {TabProps} from '../../routes/params';
 import {PayoutAccountSheet} from '../payouts/PayoutAccountSheet';
@@ -54,7 +55,7 @@ export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
       }
       footer={
         <>
-          <Banner tone="danger" message={refused.message} />
+          <ErrorBanner error={refused} />
           <StepButton step={step} loading={posting.publishing} onPress={posting.advance} />
         </>
       }>

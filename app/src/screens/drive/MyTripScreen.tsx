@@ -1,12 +1,13 @@
-import type {Trip} from '@carpool/core';
+import {tripWindows, type Trip} from '@carpool/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTripQuery} from '../../api/trips';
-import {Card, Divider, MenuRow, QueryState, Screen} from '../../components';
+import {Button, Card, Divider, MenuRow, QueryState, Screen} from '../../components';
 import {SeatMap} from '../../components/seats/SeatMap';
 import {Section} from '../../components/basics/Section';
 import {routeLabel} from '../../format/places';
 import {useMe, useRefetchOnFocus} from '../../hooks';
+import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
 import {useAppNavigation, type ScreenProps} from '../../routes/params';
 import {DriverBookings} from '../booking/DriverBookings';
@@ -55,13 +56,26 @@ export function MyTripScreen({navigation, route: {params}}: ScreenProps<'MyTrip'
 
 function Details({trip}: {trip: Trip}) {
   const navigation = useAppNavigation();
+  const booked = trip.seats.some(({state}) => state === 'booked');
+  const codesOpen = useServerNow() >= tripWindows(new Date(trip.departAt)).codeOpensAt;
+  // What is due comes first: finding riders, then their codes, then completing.
+  const ridersFirst =
+    trip.status === 'departed' || (booked && codesOpen && trip.status !== 'completed');
   const repost = (reverse: boolean) =>
     navigation.popTo('Tabs', {screen: 'Drive', params: {fromTripId: trip.id, reverse}});
   return (
     <>
-      <Overview trip={trip} />
+      {trip.status === 'open' && !booked && (
+        <Button
+          icon="share-variant-outline"
+          label={t('booking.driver.invite')}
+          onPress={() => shareTrip(trip)}
+        />
+      )}
+      {!ridersFirst && <Overview trip={trip} />}
       <WantedRides trip={trip} />
       <DriverBookings trip={trip} />
+      {ridersFirst && <Overview trip={trip} />}
       {(trip.status === 'open' || trip.status === 'full') && (
         <Section title={t('drive.trip.edit')}>
           <EditMenu trip={trip} />

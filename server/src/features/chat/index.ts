@@ -5,12 +5,15 @@ import {
   messagesQuerySchema,
   messagesSchema,
   readMarkSchema,
+  tripMessageSchema,
+  tripMessageSentSchema,
   unreadSchema,
 } from '@carpool/core';
 import type {Api, Feature} from '../../platform/http/feature';
 import {countUnreadNotices} from '../notices';
 import {issueTicket, chatUserOf} from './admission';
 import {clearUnread, forgetMessages} from './forget';
+import {messageRiders} from './message-riders';
 import {readMessages} from './messages';
 import {addSocketRoute} from './socket-route';
 import {loadReadableThread} from './thread';
@@ -52,6 +55,27 @@ export const chat: Feature = {
         const thread = await loadReadableThread(services, chatUserOf(request));
         await markThreadRead(services, thread, Number(request.body.upTo));
         return {};
+      },
+    );
+
+    app.post(
+      '/trips/:id/messages',
+      {
+        schema: {
+          summary: "Send one message to each of your riders' threads",
+          params,
+          body: tripMessageSchema,
+          response: {201: tripMessageSentSchema},
+        },
+      },
+      async (request, reply) => {
+        const riders = await messageRiders(
+          services,
+          chatUserOf(request),
+          request.params.id,
+          request.body.body,
+        );
+        return reply.status(201).send({riders});
       },
     );
 

@@ -166,3 +166,31 @@ test('an unread thread names the list that holds it, for each side', async () =>
   expect(await lists(rider)).toEqual([{kind: 'bookings', when: 'past'}]);
   expect(await lists(driver)).toEqual([{kind: 'posted', when: 'upcoming'}]);
 });
+
+test("the driver's message to all reaches each rider with a seat and an open thread", async () => {
+  const {driver, rider, trip, riderChat} = await talking();
+  const [second, blocker, gone] = [
+    await world.student(),
+    await world.student(),
+    await world.student(),
+  ];
+  const {id} = await world.book(second, trip, {seat: 3});
+  await world.book(blocker, trip, {seat: 4});
+  await blocker.put(`/blocks/${driver.id}`);
+  await gone.post(`/bookings/${(await world.book(gone, trip, {seat: 5})).id}/cancel`);
+
+  const send = (by, body) => by.post(`/trips/${trip.id}/messages`, {body});
+  expect([(await send(rider, 'Hi')).status, (await send(driver, ' ')).status]).toEqual([403, 422]);
+  expect(await send(driver, 'Running late')).toEqual({status: 201, body: {riders: 2}});
+  await expect.poll(riderChat.bodies).toEqual(['Running late']);
+  expect((await second.get('/me/unread')).body.bookingIds).toEqual([id]);
+});
+
+test("a cancelled rider's unread thread lasts as long as its moved trip's", async () => {
+  const {id, driver, rider, trip, riderChat} = await talking();
+  await riderChat.send('Sorry');
+  await rider.post(`/bookings/${id}/cancel`);
+  await driver.patch(`/trips/${trip.id}`, {departAt: '2027-02-24T15:00:00Z'});
+  await world.setClock('2027-02-23T15:00:00Z');
+  expect((await driver.get('/me/unread')).body.bookingIds).toEqual([id]);
+});

@@ -4,7 +4,7 @@ import {spendQuota} from '../../platform/http/quota';
 import {invalid} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
 import {MESSAGES_PER_PAGE, MESSAGES_SENT} from './limits';
-import {loadOpenThread, lockThread, type ChatUser} from './thread';
+import {loadOpenThread, lockThread, type ChatUser, type Thread} from './thread';
 import {tellRecipient} from './unread';
 
 /** The page that follows `after`; otherwise the one that precedes `before`, or the latest. */
@@ -49,20 +49,27 @@ export async function latestMessageId(db: Db, bookingId: string): Promise<string
 /** A clientId that this student has already used in this thread stores nothing more. */
 export async function storeMessage(services: Services, user: ChatUser, event: SendEvent) {
   const {bookingId, viewerId: senderId} = user;
-  const {clientId, body} = event;
   if (event.bookingId.toLowerCase() !== bookingId) {
     throw invalid({bookingId: 'This socket belongs to another booking'});
   }
   await spendQuota(services, MESSAGES_SENT, senderId);
   const thread = await loadOpenThread(services, user);
-  await services.db.transaction().execute(async trx => {
-    await lockThread(trx, bookingId);
-    const stored = await trx
-      .insertInto('messages')
-      .values({bookingId, senderId, clientId, body, sentAt: services.clock.now()})
-      .onConflict(repeat => repeat.doNothing())
-      .returning(['id', 'body'])
-      .executeTakeFirst();
-    if (stored) await tellRecipient(services, trx, thread, stored);
-  });
+  await services.db.transaction().execute(trx => insertMessage(services, trx, thread, event));
+}
+
+export async function insertMessage(
+  services: Services,
+  trx: Db,
+  thread: Thread,
+  {clientId, body}: Pick<SendEvent, 'clientId' | 'body'>,
+): Promise<void> {
+  const {bookingId, viewerId: senderId} = thread;
+  await lockThread(trx, bookingId);
+  const stored = await trx
+    .insertInto('messages')
+    .values({bookingId, senderId, clientId, body, sentAt: services.clock.now()})
+    .onConflict(repeat => repeat.doNothing())
+    .returning(['id', 'body'])
+    .executeTakeFirst();
+  if (stored) await tellRecipient(services, trx, thread, stored);
 }

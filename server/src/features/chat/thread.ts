@@ -63,7 +63,7 @@ function whyClosed({booked, blocked, otherGone}: ThreadRow, ended: boolean): Clo
   return otherGone ? 'unavailable' : null;
 }
 
-async function loadThread({db, clock}: Services, user: ChatUser): Promise<Thread> {
+export async function loadThread({db, clock}: Services, user: ChatUser): Promise<Thread> {
   const {bookingId, viewerId, sessionHash} = user;
   const [found] = await db.prepared<ThreadRow>(FIND_THREAD, [bookingId, viewerId, sessionHash]);
   if (!found) throw notFound('booking');

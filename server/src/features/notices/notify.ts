@@ -13,12 +13,14 @@ export interface NewNotice {
   body: string;
   /** The screen that a tap opens, such as `bookings/<id>`, `drive/<tripId>` or `payouts`. */
   path: string;
+  /** A paragraph for the mail alone, since it must not be stored. */
+  mailOnly?: string;
 }
 
 /** Call it in the transaction of what it tells of. Any number of notices take two queries. */
 export async function notify(services: Services, db: Db, ...notices: NewNotice[]): Promise<void> {
   if (notices.length === 0) return;
-  const {rows} = await sql<NewNotice & {email: string}>`
+  const {rows} = await sql<{userId: string; email: string}>`
     with added as (
       insert into notices (user_id, kind, title, body, path, created_at)
       select given.*, ${services.clock.now()} from json_to_recordset(${JSON.stringify(notices)}::text::json)
@@ -30,13 +32,14 @@ export async function notify(services: Services, db: Db, ...notices: NewNotice[]
       insert into deadlines (kind, subject_id, due_at)
       select 'push_notice', id, created_at from told where push_token is not null
     )
-    select * from told where kind in ('booking', 'money') order by id`.execute(db);
-  const footer = services.gateway.isTest ? '\n\nTest mode: no real money moves.' : '';
-  const mails = rows.map(({userId, email, title, body, path}) => ({
-    to: email,
-    ownerId: userId,
-    subject: title,
-    text: `${body}${footer}\n\n${appLink(services, path)}`,
-  }));
+    select user_id, email from told`.execute(db);
+  const footer = services.gateway.isTest && 'Test mode: no real money moves.';
+  const addresses = new Map(rows.map(({userId, email}) => [userId, email]));
+  const mails = notices.flatMap(({userId, kind, title, body, mailOnly, path}) => {
+    const to = addresses.get(userId);
+    if (!to || (kind !== 'booking' && kind !== 'money')) return [];
+    const text = [body, mailOnly, footer, appLink(services, path)].filter(Boolean).join('\n\n');
+    return [{to, ownerId: userId, subject: title, text}];
+  });
   await queueMails(services, db, mails);
 }

@@ -91,7 +91,7 @@ test('five drivers who carried riders near both ends make the median the suggest
   const route = {from: 'Austin, TX', to: 'Dallas'};
   const suggested = () => directions(route.from, route.to);
   const {by: regular} = await carry({...route, priceCents: 2000});
-  await carry({...route, priceCents: 2100}, regular);
+  await carry({...route, priceCents: 2100, hoursAhead: 4}, regular);
   await carry({from: 'University of Texas at Austin', to: 'Irving, TX', priceCents: 4000});
   await carry({from: 'Dallas', to: 'Austin, TX', priceCents: 4500});
   await carry({...route, priceCents: 5000});

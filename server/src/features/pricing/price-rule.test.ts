@@ -7,7 +7,7 @@ const world = useWorld();
 
 async function postAndReprice(priceCents: unknown) {
   const driver = await world.driver();
-  const {id} = await world.postTrip(driver);
+  const {id} = await world.postTrip(driver, {hoursAhead: 96});
   return [
     await driver.post<ErrorBody>('/trips', {...world.tripBody(driver.carId), priceCents}),
     await driver.patch<ErrorBody>(`/trips/${id}`, {priceCents}),

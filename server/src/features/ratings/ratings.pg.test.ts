@@ -1,4 +1,4 @@
-import type {Profile} from '@carpool/core';
+import {HOUR, type Profile} from '@carpool/core';
 import {expect, test} from 'vitest';
 import {shareRide} from '../../../test/shared-ride';
 import {useWorld} from '../../../test/use-world';
@@ -14,6 +14,7 @@ test('averages stay exact when everyone rates everyone, twice over, at once', as
     const driver = people[ride % people.length]!;
     const riders = people.filter(person => person !== driver);
     const {trip, bookingIds} = await shareRide(world, driver, riders);
+    await world.advance(HOUR);
     tripEnds.push(() => driver.post(`/trips/${trip.id}/complete`));
     for (const [index, rider] of riders.entries()) {
       const bookingId = bookingIds[index];

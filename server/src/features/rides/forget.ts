@@ -4,7 +4,7 @@ import type {EventHandler} from '../../platform/events';
 export const forgetDriver: EventHandler<{userId: string}> = async (_, trx, {userId}) => {
   await trx
     .updateTable('trips')
-    .set({pickupNote: '', carModel: '', carColor: ''})
+    .set({pickupNote: '', carModel: '', carColor: '', carPlate: null})
     .where('driverId', '=', userId)
     .where('carModel', '<>', '')
     .execute();

@@ -25,7 +25,10 @@ const changeDriver = change =>
 
 describe('what is left out', () => {
   it('any field that the schema does not name', async () => {
-    const fromCampus = await world.postTrip(driver, {from: 'Cornell', departAt: trip.departAt});
+    const fromCampus = await world.postTrip(await world.driver(), {
+      from: 'Cornell',
+      departAt: trip.departAt,
+    });
     const results = await search();
     expect(results.trips.map(({id}) => id).sort()).toEqual([trip.id, fromCampus.id].sort());
     expect(results).toEqual(searchResultsSchema.parse(results));
@@ -148,7 +151,10 @@ it('follows a campus that is added, renamed and removed while running', async ()
   const id = await changeSchools(
     db.insertInto('schools').values({...school, timeZone: 'America/New_York'}),
   );
-  const posted = await world.postTrip(driver, {from: school.name, departAt: trip.departAt});
+  const posted = await world.postTrip(await world.driver(), {
+    from: school.name,
+    departAt: trip.departAt,
+  });
   const originName = async () =>
     (await search()).trips.find(match => match.id === posted.id)?.origin.name;
   expect(await listed({origin: `campus:${id}`})).toContain(trip.id);

@@ -47,7 +47,12 @@ beforeAll(async () => {
   for (let at = 0; at < 12; at++) people.push(await world.driver({domain: DOMAINS[at % 2]}));
   for (const [at, [from, to]] of JOURNEYS.entries()) {
     for (const stopsOnTheWay of [true, false]) {
-      const trip = await world.postTrip(people[at], {from, to, stopsOnTheWay});
+      const trip = await world.postTrip(people[at], {
+        from,
+        to,
+        stopsOnTheWay,
+        hoursAhead: stopsOnTheWay ? 72 : 24,
+      });
       const copies = fc.sample(fc.noBias(tripColumns), {
         seed: SEED + tripIds.length,
         numRuns: stopsOnTheWay ? 90 : 15,

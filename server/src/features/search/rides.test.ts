@@ -120,7 +120,11 @@ describe('days and time zones', () => {
   });
 
   it('leaves Chicago in Central time and reaches Indianapolis in Eastern', async () => {
-    const trip = await world.postTrip(driver, {from: 'Chicago', to: 'Indianapolis', departAt});
+    const trip = await world.postTrip(await world.driver(), {
+      from: 'Chicago',
+      to: 'Indianapolis',
+      departAt,
+    });
     expect(await matchOf(trip, 'Chicago', 'Indianapolis')).toMatchObject({
       pickup: {place: {timeZone: 'America/Chicago'}},
       dropoff: {place: {timeZone: 'America/Indiana/Indianapolis'}},
@@ -131,7 +135,7 @@ describe('days and time zones', () => {
     const [noon, late, next] = [
       await world.postTrip(driver, {departAt: '2027-03-14T12:00:00-04:00'}),
       await world.postTrip(driver, {departAt: '2027-03-14T23:59:00-04:00'}),
-      await world.postTrip(driver, {departAt: '2027-03-15T00:00:00-04:00'}),
+      await world.postTrip(await world.driver(), {departAt: '2027-03-15T00:00:00-04:00'}),
     ];
     const listed = async (day, timeOfDay) =>
       (await searchAs(world, rider, 'Ithaca, NY', NYC, {date: day, timeOfDay})).trips.map(
@@ -144,7 +148,7 @@ describe('days and time zones', () => {
   });
 
   it('offers no pickup more than 10 hours after the start', async () => {
-    const trip = await world.postTrip(driver, {from: NYC, to: 'Denver', departAt});
+    const trip = await world.postTrip(await world.driver(), {from: NYC, to: 'Denver', departAt});
     const listedFrom = async ({place, at}) => {
       const query = {origin: place.id, date: dayIn(at, place.timeZone)};
       const {trips} = await searchAs(world, rider, NYC, 'Denver', query);

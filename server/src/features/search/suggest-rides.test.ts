@@ -16,7 +16,7 @@ it("suggests rides from the student's campus, or else other routes", async () =>
   const later = await world.postTrip(driver, {hoursAhead: 72, priceCents: 2000});
   const sooner = await world.postTrip(driver, {hoursAhead: 24, priceCents: 3000});
   const north = await world.postTrip(driver, {from: 'Cornell', to: 'Buffalo', hoursAhead: 48});
-  await world.postTrip(driver, {from: 'Buffalo', to: 'Ithaca, NY'});
+  await world.postTrip(driver, {from: 'Buffalo', to: 'Ithaca, NY', hoursAhead: 77});
 
   const {trips, routes} = await suggestedFor(cornell);
   expect(trips.map(({id}) => id)).toEqual([sooner.id, north.id, later.id]);

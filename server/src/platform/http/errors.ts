@@ -9,12 +9,15 @@ export class ApiError extends Error {
     readonly code: string,
     message: string,
     readonly fields?: FieldErrors,
+    /** The screen of what stands in the way. */
+    readonly path?: string,
   ) {
     super(message);
   }
 
   toBody(): ErrorBody {
-    return {error: {code: this.code, message: this.message, fields: this.fields}};
+    const {code, message, fields, path} = this;
+    return {error: {code, message, fields, path}};
   }
 }
 

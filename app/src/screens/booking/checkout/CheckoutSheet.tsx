@@ -2,6 +2,7 @@ import {firstName, formatMoney, SECOND} from '@carpool/core';
 import {useEffect, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {Banner, Button, Sheet, Stack, Text} from '../../../components';
+import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
 import {SeatMap} from '../../../components/seats/SeatMap';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {t} from '../../../i18n';
@@ -80,7 +81,7 @@ function CardStep({checkout}: Props) {
         <TermsChange checkout={checkout} />
       ) : (
         <>
-          <Banner tone="danger" message={card.formError?.message} />
+          <ErrorBanner error={card.formError} onLeave={() => checkout.showSheet(undefined)} />
           <Button
             icon="lock-outline"
             label={t('booking.checkout.pay', {amount})}

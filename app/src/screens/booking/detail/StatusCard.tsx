@@ -6,6 +6,7 @@ import {formatDeadline} from '../deadline';
 import {chargeOf, moneyState} from '../money';
 import {StarsGiven} from '../RatingPrompt';
 import {STATUS_LOOKS, statusName} from '../status';
+import {CarCheck} from './CarCheck';
 import {PickupCode} from './PickupCode';
 
 /** Where the booking and its money stand, and the code for as long as it is good. */
@@ -33,6 +34,7 @@ export function StatusCard({booking, now}: {booking: Booking; now: Date}) {
         </Stack>
       </Row>
       <StarsGiven booking={booking} />
+      {status === 'held' && <CarCheck booking={booking} />}
       {pickupCode !== undefined && <PickupCode code={pickupCode} driverName={name} />}
     </Card>
   );

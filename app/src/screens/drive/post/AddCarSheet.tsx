@@ -10,7 +10,7 @@ interface Props {
   onAdded: (car: Car) => void;
 }
 
-const BLANK: NewCar = {model: '', color: '', layout: 5};
+const BLANK: Required<NewCar> = {model: '', color: '', plate: '', layout: 5};
 
 /** What was typed outlives closing the sheet. */
 export function AddCarSheet({visible, onClose, onAdded}: Props) {
@@ -41,6 +41,13 @@ export function AddCarSheet({visible, onClose, onAdded}: Props) {
         placeholder={t('drive.car.colorExample')}
         autoCapitalize="words"
         {...form.field('color')}
+      />
+      <TextField
+        label={t('drive.car.plate')}
+        hint={t('drive.car.plateHelp')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.field('plate')}
       />
       <Field label={t('drive.car.layout')} error={form.errors.layout}>
         <Row wrap role="radiogroup" aria-label={t('drive.car.layout')}>

@@ -85,7 +85,9 @@ export function SeatsStep({draft, garage, car, refused, edit}: Posting) {
         options={cars.map(each => ({
           value: each.id,
           label: carName(each),
-          detail: t('drive.car.size', {count: each.layout}),
+          detail: [t('drive.car.size', {count: each.layout}), each.plate]
+            .filter(Boolean)
+            .join(' · '),
         }))}
         onSelect={carId => choose(cars.find(({id}) => id === carId))}
         footer={

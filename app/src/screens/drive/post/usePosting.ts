@@ -18,6 +18,7 @@ interface Refusal {
   /** The field to scroll to. */
   at?: TripField;
   message?: string;
+  path?: string;
 }
 
 const NO_REFUSAL: Refusal = {fields: {}};
@@ -48,10 +49,10 @@ export function usePosting() {
     dispatch(draftStarted(fresh));
   }
 
-  function refuse(fields: Problems, message?: string) {
+  function refuse(fields: Problems, message?: string, path?: string) {
     const first = firstProblem(fields);
     haptic('error');
-    setRefused(first ? {fields, at: first.field} : {fields, message});
+    setRefused(first ? {fields, at: first.field} : {fields, message, path});
     if (first) dispatch(draftEdited({step: first.step}));
     return false;
   }
@@ -65,9 +66,9 @@ export function usePosting() {
       showToast(t('drive.published'), 'success');
       dispatch(draftStarted({carId: trip.carId}));
     } catch (thrown) {
-      const {code, fields, message} = toApiError(thrown);
+      const {code, fields, message, path} = toApiError(thrown);
       if (code === 'payout_account_required') setAskingForBank(true);
-      else refuse(fields, message);
+      else refuse(fields, message, path);
     }
   }
 

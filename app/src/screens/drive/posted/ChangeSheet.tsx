@@ -39,7 +39,9 @@ export function ChangeSheet({trip, title, form, onClose, children}: PropsWithChi
       title={title}
       dismissible={!form.submitting}
       onClose={form.dirty ? () => setAsking(true) : onClose}
-      footer={<SubmitButton form={form} label={t('common.save')} onPress={save} />}>
+      footer={
+        <SubmitButton form={form} label={t('common.save')} onPress={save} onLeave={onClose} />
+      }>
       {children}
       <DiscardDialog visible={asking} onCancel={() => setAsking(false)} onConfirm={onClose} />
     </Sheet>

@@ -52,7 +52,7 @@ export function Overview({trip}: {trip: Trip}) {
       />
       <Row gap="md">
         <Icon name="car-outline" color="muted" />
-        <Text color="muted">{carName(trip.car)}</Text>
+        <Text color="muted">{[carName(trip.car), trip.car.plate].filter(Boolean).join(' · ')}</Text>
       </Row>
     </Card>
   );

@@ -7,7 +7,8 @@ import type {LockedTrip} from '../states/lock';
 import {holdCard} from '../states/payment';
 import {isSeated} from '../states/rules';
 import {settleBooking, withTrip} from '../states/settle';
-import {checkAsShown, checkSeat, checkTrip, loadBookingFacts} from './booking-checks';
+import {refuseOverlap} from '../trips/overlaps';
+import {checkAsShown, checkLimits, checkSeat, checkTrip, loadBookingFacts} from './booking-checks';
 import {loadBooking} from './load';
 import {acceptCard, cardDeclined} from './payment-card';
 import {newPickupCode} from './pickup-code';
@@ -51,6 +52,8 @@ async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: 
   ];
   const fareCents = fareFor(trip, milesBetween(facts.stops, pickup, dropoff));
   checkAsShown(locked, request, pickup, fareCents);
+  checkLimits(facts);
+  refuseOverlap(facts.otherLegs, trip.departAt, pickup, dropoff);
 
   const id = randomUUID();
   await trx

@@ -4,9 +4,16 @@ import type {RouteStop} from '../../../geo/geography';
 import {conflict, forbidden, invalid} from '../../../platform/http/errors';
 import {blockedBetween, unavailableTo} from '../../members';
 import {stopsOf, type LockedTrip} from '../states/lock';
-import {SEATED} from '../states/rules';
+import {SEATED, UPCOMING} from '../states/rules';
+import {legsDuring} from '../trips/overlaps';
 import {timeAtStop} from '../trips/summary';
 import type {BookingRequest} from './book';
+
+const MAX_UPCOMING_BOOKINGS = 30;
+/** Each booking and cancellation mails the driver. */
+const MAX_BOOKINGS_OF_A_TRIP = 3;
+
+const count = sql<number>`count(*)`.as('count');
 
 /** All that the checks need, in one query. Read it once the trip and the rider are locked. */
 export function loadBookingFacts({trx, trip}: LockedTrip, request: BookingRequest) {
@@ -34,6 +41,13 @@ export function loadBookingFacts({trx, trip}: LockedTrip, request: BookingReques
           .where('status', 'in', SEATED)
           .where(blockedBetween(sql.ref<string>('bookings.rider_id'), riderId)),
       ).as('hasBlockedRider'),
+      own.select(count).where('status', 'in', UPCOMING).as('upcomingCount'),
+      own
+        .select(count)
+        .where('tripId', '=', trip.id)
+        .where('heldAt', 'is not', null)
+        .as('timesBooked'),
+      legsDuring(riderId, trip).as('otherLegs'),
       unavailableTo(trip.driverId, riderId).as('isUnavailable'),
     ])
     .executeTakeFirstOrThrow();
@@ -65,6 +79,21 @@ export function checkSeat(seatNo: number, {seatState, hasSeat}: Facts): void {
   }
   if (hasSeat) throw conflict('already_booked', 'You already have a seat on this trip');
   if (seatState !== 'available') throw conflict('seat_taken', 'Seat just taken');
+}
+
+export function checkLimits({upcomingCount, timesBooked}: Facts): void {
+  if ((timesBooked ?? 0) >= MAX_BOOKINGS_OF_A_TRIP) {
+    throw conflict(
+      'booked_too_often',
+      `You can book one trip ${MAX_BOOKINGS_OF_A_TRIP} times, and no more`,
+    );
+  }
+  if ((upcomingCount ?? 0) >= MAX_UPCOMING_BOOKINGS) {
+    throw conflict(
+      'too_many_bookings',
+      `You can hold ${MAX_UPCOMING_BOOKINGS} upcoming bookings. Cancel one first.`,
+    );
+  }
 }
 
 /** She books what she saw: the same times, and no higher a fare. */

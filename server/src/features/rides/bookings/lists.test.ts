@@ -38,7 +38,7 @@ test('pages come in order, whole, and in a fixed number of queries', async () =>
   const {rider, driver, booking} = await bookedScene(world, {hoursAhead: 2});
   const forOne = await queriesFor(rider, '/me/bookings');
   const booked = [booking];
-  for (let hoursAhead = 3; booked.length <= PAGE_SIZE; hoursAhead++) {
+  for (let hoursAhead = 6; booked.length <= PAGE_SIZE; hoursAhead += 4) {
     booked.push(await world.book(rider, await world.postTrip(driver, {hoursAhead})));
   }
   const ids = booked.map(({id}) => id);
@@ -64,7 +64,8 @@ test("seated riders come first in the driver's list, however many have cancelled
   const {driver, rider, trip, cancel} = await bookedScene(world);
   await cancel();
   for (let count = 0; count < PAGE_SIZE; count++) {
-    await rider.post(`/bookings/${(await world.book(rider, trip)).id}/cancel`);
+    const other = await world.student();
+    await other.post(`/bookings/${(await world.book(other, trip)).id}/cancel`);
   }
   const seated = await world.book(rider, trip, {seat: 5});
   const ids = await allIds(driver, `/trips/${trip.id}/bookings?`);

@@ -5,7 +5,7 @@ import type {Db} from '../../../platform/db/database';
 import {notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {loadPersonCards} from '../../members';
-import {cancellationOf} from '../states/rules';
+import {cancellationOf, isSeated} from '../states/rules';
 import type {BookingAction} from '../states/transitions';
 import {timedStop, toTripSummary, TRIP_DETAILS} from '../trips/summary';
 import {ABSENCE_COLUMN, absenceOpensAt, toAbsence} from './absence-status';
@@ -65,6 +65,7 @@ export async function toBookings(
   return rows.map(row => {
     const role = roleIn(row, viewerId);
     const isRider = role === 'rider';
+    const withPlate = !isRider || (isSeated(row) && row.heldAt !== null);
     const lockedUntil =
       row.codeLockedUntil && row.codeLockedUntil > now ? row.codeLockedUntil : null;
     const pickup = timedStop(row.departAt, stopAt(row.stops, row.pickupId));
@@ -82,7 +83,7 @@ export async function toBookings(
         isRider && row.status === 'held'
           ? services.secrets.unseal(row.sealedPickupCode)
           : undefined,
-      trip: toTripSummary({...row, id: row.tripId, status: row.tripStatus}),
+      trip: toTripSummary({...row, id: row.tripId, status: row.tripStatus}, {withPlate}),
       driver: required(people.driver, row.driverId),
       rider: required(people.rider, row.riderId),
       pickup,

@@ -14,7 +14,7 @@ import type {describeRide} from './stops';
 type Facts = BookingEvent &
   ReturnType<typeof describeRide> & {rider: string; driver: string; amountCents: number};
 
-const text = (title: string, body: string) => ({title, body});
+const text = (title: string, body: string, mailOnly?: string) => ({title, body, mailOnly});
 type Text = ReturnType<typeof text>;
 
 /** `payee` is the driver too, in a notice that opens Payouts. */
@@ -39,10 +39,11 @@ const riderCancelled: NoticeTexts = facts => {
 };
 
 export const ACTION_TEXTS: Partial<Record<BookingAction, NoticeTexts>> = {
-  confirm({booking, now, rider, driver, to, ride, describe}) {
+  confirm({booking, trip, now, rider, driver, to, ride, describe}) {
     const policy = isFreeCancellation(booking.departAt, now)
       ? `You can cancel for free until ${describe(tripWindows(booking.departAt).freeCancellationEndsAt)}.`
       : `Cancelling now refunds ${LATE_REFUND_PERCENT}%.`;
+    const plate = trip.carPlate ? `, plate ${trip.carPlate}` : '';
     const renewsAt = holdRenewalOf(booking.departAt, now);
     const renewal = renewsAt
       ? ` A hold lasts about a week, so we hold it again on ${describe(renewsAt)}.`
@@ -51,6 +52,7 @@ export const ACTION_TEXTS: Partial<Record<BookingAction, NoticeTexts>> = {
       rider: text(
         `You're booked to ${to}`,
         `Seat ${booking.seatNo} with ${driver}, ${ride}. ${formatMoney(booking.fareCents)} is held on your card, and is charged when ${driver} enters your pickup code.${renewal} ${policy}`,
+        `Before you get in, check that it is ${booking.driverName} in a ${trip.carColor} ${trip.carModel}${plate}. Your booking shows the driver's photo, if they have one.`,
       ),
       driver: text(`${rider} booked seat ${booking.seatNo}`, `${rider} is riding ${ride}.`),
     };

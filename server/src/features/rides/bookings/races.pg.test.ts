@@ -3,7 +3,7 @@ import {expect, test, vi} from 'vitest';
 import {bookedScene, holdsFor, postedScene, refusal} from '../../../../test/money-scene';
 import {useMoneyWorld} from '../../../../test/use-money-world';
 import {createWorkers} from '../../../entry/workers';
-import {HOUR} from '@carpool/core';
+import {HOUR, shift} from '@carpool/core';
 
 const world = useMoneyWorld({postgres: true});
 const ROUNDS = 10;
@@ -24,8 +24,8 @@ test('acceptance check 5: of 200 riders paying for seat 2 at once, one is charge
 });
 
 test('a trip whose seats all sell at once always becomes full', async () => {
-  const riders = await several(4, () => world.student());
   const trips = await several(2 * ROUNDS, async () => {
+    const riders = await several(4, () => world.student());
     const {pay, readTrip} = await postedScene(world);
     await Promise.all(riders.map((rider, at) => pay({seat: at + 2}, rider)));
     return readTrip();
@@ -91,8 +91,11 @@ test("two drivers can board, then complete, each other's trips at the same momen
     const [driver, rider] = at % 2 ? pair : pair.toReversed();
     const {id, tripId, pickupCode} = await world.book(
       rider,
-      await world.postTrip(driver, {hoursAhead: 2}),
+      await world.postTrip(driver, {hoursAhead: 24 + 4 * at}),
     );
+    // Such overlaps can no longer be made, but stored ones stand.
+    const departAt = shift(world.clock.now(), 2 * HOUR);
+    await world.services.db.updateTable('trips').set({departAt}).where('id', '=', tripId).execute();
     return [
       () => driver.post(`/bookings/${id}/code`, {code: pickupCode}),
       () => driver.post(`/trips/${tripId}/complete`),

@@ -4,16 +4,21 @@ import {conflict, notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 
 const MAX_CARS = 20;
-const CAR_COLUMNS = ['id', 'model', 'color', 'layout'] as const;
+const CAR_COLUMNS = ['id', 'model', 'color', 'layout', 'plate'] as const;
 
-export const listCars = (db: Db, ownerId: string): Promise<Car[]> =>
-  db
+const toCar = ({plate, ...car}: Omit<Car, 'plate'> & {plate: string | null}): Car =>
+  plate ? {...car, plate} : car;
+
+export async function listCars(db: Db, ownerId: string): Promise<Car[]> {
+  const cars = await db
     .selectFrom('cars')
     .select(CAR_COLUMNS)
     .where('ownerId', '=', ownerId)
     .orderBy('createdAt', 'desc')
     .orderBy('id')
     .execute();
+  return cars.map(toCar);
+}
 
 /** Adding the same car again gives the first one back, so a retry makes no twin. */
 export const addCar = ({db, clock}: Services, ownerId: string, car: NewCar): Promise<Car> =>
@@ -21,8 +26,11 @@ export const addCar = ({db, clock}: Services, ownerId: string, car: NewCar): Pro
     await trx.selectFrom('users').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
     const owned = await listCars(trx, ownerId);
     const same = owned.find(
-      ({model, color, layout}) =>
-        model === car.model && color === car.color && layout === car.layout,
+      ({model, color, layout, plate = ''}) =>
+        model === car.model &&
+        color === car.color &&
+        layout === car.layout &&
+        plate === (car.plate ?? ''),
     );
     if (same) return same;
     if (owned.length >= MAX_CARS) {
@@ -30,9 +38,10 @@ export const addCar = ({db, clock}: Services, ownerId: string, car: NewCar): Pro
     }
     return trx
       .insertInto('cars')
-      .values({...car, ownerId, createdAt: clock.now()})
+      .values({...car, plate: car.plate || null, ownerId, createdAt: clock.now()})
       .returning(CAR_COLUMNS)
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow()
+      .then(toCar);
   });
 
 /** Trips posted with the car keep its details. */

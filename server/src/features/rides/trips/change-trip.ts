@@ -15,6 +15,7 @@ import {withTrip} from '../states/settle';
 import {changedRoute, moveToRoute} from './change-route';
 import {scheduleTripDeadlines} from './deadlines';
 import {isTimeFixed} from './load-trip';
+import {refuseDriverOverlap} from './overlaps';
 import {refuseProblems} from './refuse-problems';
 
 /** Each one mails the riders. */
@@ -61,6 +62,10 @@ export async function changeTrip(
     const routeId = newRoute && (await moveToRoute(locked, newRoute));
     const price = {priceCents, partWayFares, suggestedPriceCents};
     await updateTrip(locked, {departAt, routeId, pickupNote, luggage, ...price});
+    // An overlap that is already stored stands, unless this change could widen it.
+    if (moves || (newRoute && newRoute.minutes > route.minutes)) {
+      await refuseDriverOverlap(trx, locked.trip);
+    }
     if (blockedSeats) await blockSeats(locked, [DRIVER_SEAT, ...blockedSeats]);
     if (moves) await scheduleTripDeadlines(trx, locked.trip);
     await tripChanged.emit(services, trx, {trip: locked.trip, before, now});

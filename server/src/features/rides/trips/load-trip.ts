@@ -30,6 +30,9 @@ export const isTimeFixed = sql<boolean>`exists (select from bookings where trip_
 const removed = (viewerId: string) => sql<boolean>`exists (
   select from bookings where trip_id = trips.id and rider_id = ${viewerId} and status_action = 'remove')`;
 
+const holdsSeat = (viewerId: string) => sql<boolean>`exists (
+  select from bookings where trip_id = trips.id and rider_id = ${viewerId} and ${isPaidFor})`;
+
 /** A block hides a trip, unless the viewer has had a booking on it. */
 const isShownTo = (viewerId: string) => sql<boolean>`(
   not ${blockedBetween(sql.ref<string>('trips.driver_id'), viewerId)}
@@ -52,6 +55,7 @@ export async function loadTrip(
       .select(['miles', 'minutes', 'via', 'polyline', 'stops'])
       .select([seatRows.as('seats'), seatedBookingOf(viewerId).as('myBookingId')])
       .select([isTimeFixed.as('timeFixed'), removed(viewerId).as('wasRemoved')])
+      .select(holdsSeat(viewerId).as('holdsSeat'))
       .where('trips.id', '=', tripId)
       .where(isShownTo(viewerId)),
   );
@@ -60,7 +64,7 @@ export async function loadTrip(
 
   const {miles, minutes, via, polyline} = trip;
   return {
-    ...toTripSummary(trip),
+    ...toTripSummary(trip, {withPlate: trip.driverId === viewerId || trip.holdsSeat}),
     driver,
     seats: trip.seats.map(toSeat),
     route: {miles, minutes, via, polyline},

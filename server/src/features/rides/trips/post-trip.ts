@@ -19,6 +19,7 @@ import {tripPosted} from '../states/events';
 import {scheduleTripDeadlines} from './deadlines';
 import {findRouteVia} from './find-route';
 import {loadTrip} from './load-trip';
+import {refuseDriverOverlap} from './overlaps';
 import {refuseProblems} from './refuse-problems';
 
 const POSTING: Quota = {
@@ -85,6 +86,7 @@ async function createTrip(
         carModel: car.model,
         carColor: car.color,
         carLayout: car.layout,
+        carPlate: car.plate,
         routeId: await saveRoute(trx, {...route, stops: chosenStops(route.stops, newTrip)}),
         originName: origin.name,
         originLat: origin.lat,
@@ -104,6 +106,7 @@ async function createTrip(
       })
       .returningAll()
       .executeTakeFirstOrThrow();
+    await refuseDriverOverlap(trx, trip);
     await trx
       .insertInto('seats')
       .values(unbookedSeats(car.layout, blockedSeats).map(seat => ({...seat, tripId: trip.id})))

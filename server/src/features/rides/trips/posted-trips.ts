@@ -50,7 +50,7 @@ export async function listPostedTrips(
   const {page, nextCursor} = toPage(rows, ({departAt, id}) => [departAt.getTime(), id]);
   return {
     trips: page.map(trip => ({
-      ...toTripSummary({...trip, stops: trip.ends.map(place => ({place}))}),
+      ...toTripSummary({...trip, stops: trip.ends.map(place => ({place}))}, {withPlate: true}),
       seatsBooked: trip.seatsBooked ?? 0,
     })),
     nextCursor,

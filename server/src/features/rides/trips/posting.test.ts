@@ -108,8 +108,14 @@ test('stops can be removed or turned off, but the two ends stay', async () => {
   );
 
   expect(idsOf(await world.postTrip(driver))).toEqual(offered);
-  expect(idsOf(await world.postTrip(driver, {stopsOnTheWay: false}))).toEqual([originId, destId]);
-  const fewer = await world.postTrip(driver, {skippedStopIds: [originId, offered[1]!, destId]});
+  expect(idsOf(await world.postTrip(driver, {stopsOnTheWay: false, hoursAhead: 80}))).toEqual([
+    originId,
+    destId,
+  ]);
+  const fewer = await world.postTrip(driver, {
+    skippedStopIds: [originId, offered[1]!, destId],
+    hoursAhead: 90,
+  });
   expect(idsOf(fewer)).toEqual(offered.toSpliced(1, 1));
 });
 
@@ -144,7 +150,7 @@ test('posted trips page in order, and pass from upcoming to past when code entry
   const driver = await world.driver();
   const posted: string[] = [];
   for (let hoursAhead = 2; hoursAhead < 24; hoursAhead++) {
-    posted.push((await world.postTrip(driver, {hoursAhead})).id);
+    posted.push((await world.postTrip(driver, {hoursAhead, to: 'Cortland, NY'})).id);
   }
   const list = (query: string) => world.succeeded(driver.get<PostedTrips>(`/me/trips?${query}`));
   const first = await list('when=upcoming');

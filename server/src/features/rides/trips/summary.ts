@@ -26,12 +26,17 @@ export const TRIP_DETAILS = [
   'carModel',
   'carColor',
   'carLayout',
+  'carPlate',
 ] as const;
 export const SUMMARY_COLUMNS = ['trips.id', 'status', 'departAt', ...TRIP_DETAILS] as const;
 type SummaryRow = Pick<TripRow, 'id' | 'status' | 'departAt' | (typeof TRIP_DETAILS)[number]>;
 
-/** Takes a trip joined to its route's stops, of which the two ends are enough. */
-export function toTripSummary(trip: SummaryRow & {stops: Pick<RouteStop, 'place'>[]}): TripSummary {
+/** Takes a trip joined to its route's stops, of which the two ends are enough. The plate is opt-in. */
+export function toTripSummary(
+  trip: SummaryRow & {stops: Pick<RouteStop, 'place'>[]},
+  {withPlate = false} = {},
+): TripSummary {
+  const plate = withPlate && trip.carPlate ? {plate: trip.carPlate} : {};
   const {first, last} = endsOf(trip.stops);
   return {
     id: trip.id,
@@ -43,6 +48,6 @@ export function toTripSummary(trip: SummaryRow & {stops: Pick<RouteStop, 'place'
     seatsFree: trip.seatsFree,
     pickupNote: trip.pickupNote,
     luggage: trip.luggage,
-    car: {model: trip.carModel, color: trip.carColor, layout: trip.carLayout},
+    car: {model: trip.carModel, color: trip.carColor, layout: trip.carLayout, ...plate},
   };
 }

@@ -26,6 +26,7 @@ import fairCards from './029-fair-cards';
 import alerts from './030-alerts';
 import statusAction from './031-status-action';
 import absences from './032-absences';
+import plates from './033-plates';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -57,4 +58,5 @@ export const migrations: Record<string, string> = {
   '030-alerts': alerts,
   '031-status-action': statusAction,
   '032-absences': absences,
+  '033-plates': plates,
 };

@@ -8,6 +8,7 @@ export interface TripTables {
     model: string;
     color: string;
     layout: Layout;
+    plate: string | null;
     createdAt: Date;
   };
   trips: {
@@ -17,6 +18,7 @@ export interface TripTables {
     carModel: string;
     carColor: string;
     carLayout: Layout;
+    carPlate: string | null;
     routeId: number;
     originName: string;
     originLat: number;

@@ -1,0 +1,43 @@
+import {describeInstant, type Booking, type Stop} from '@carpool/core';
+import {Button, showToast} from '../../../components';
+import {shareLink} from '../../../device/share';
+import {placeLabel} from '../../../format/places';
+import {t} from '../../../i18n';
+
+// It may be read on another day and in another zone.
+const describeStop = ({place, at}: Stop) => ({
+  place: placeLabel(place),
+  when: describeInstant(at, place.timeZone),
+});
+
+/** For a parent or a roommate. It leaves out the code, which pays for the ride. */
+function describeRide({driver, trip: {car}, pickup, dropoff}: Booking) {
+  const {color, model, plate} = car;
+  return [
+    t('booking.send.driver', {name: driver.name, school: driver.school}),
+    t('booking.send.car', {color, model}),
+    ...(plate ? [t('booking.check.plate', {plate})] : []),
+    t('booking.send.pickup', describeStop(pickup)),
+    t('booking.send.dropoff', describeStop(dropoff)),
+  ].join('\n');
+}
+
+export function SendDetails({booking}: {booking: Booking}) {
+  async function send() {
+    try {
+      const result = await shareLink({message: describeRide(booking)});
+      if (result === 'copied') showToast(t('booking.send.copied'));
+    } catch {
+      showToast(t('booking.send.failed'), 'error');
+    }
+  }
+  return (
+    <Button
+      compact
+      variant="outline"
+      icon="share-variant-outline"
+      label={t('booking.send.action')}
+      onPress={send}
+    />
+  );
+}
