@@ -2,6 +2,8 @@ const {testTimeout, ...units} = require('./jest.config');
 
 const on = platform => ({
   ...units,
+  // Workers keep one resolver for each id, so only iOS can share the unit tests' id and cache.
+  id: platform === 'ios' ? units.id : `${units.id}-${platform}`,
   displayName: platform,
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   globals: {PLATFORM: platform},

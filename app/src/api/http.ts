@@ -10,7 +10,6 @@ export interface ApiRequest {
   body?: unknown;
   params?: object;
   idempotencyKey?: string;
-  headers?: Record<string, string>;
   timeoutMs?: number;
 }
 
@@ -39,7 +38,6 @@ async function send(request: ApiRequest, token: string | null, signal?: AbortSig
       'Idempotency-Key': request.idempotencyKey,
       // Axios would otherwise call an empty POST a form, which the server refuses.
       ...(request.body === undefined && {'Content-Type': false}),
-      ...request.headers,
     },
   });
   noteServerTime(response.headers?.date);

@@ -81,10 +81,12 @@ test("the driver enters the rider's code, is credited and rates them", async () 
   await see('4 tries left');
   await fill('Pickup code', booking.pickupCode!);
   await see('$36.00 credited to you');
+  await tap('Mark complete');
+  await tap('Complete');
   await tap('Rate Sam');
   await tap('5 stars');
   await tap('Submit rating');
   await gone('Submit rating');
   const {body} = await driver.get(`/bookings/${booking.id}`);
-  expect(body).toMatchObject({status: 'boarded', driverShareCents: 3600});
+  expect(body).toMatchObject({status: 'completed', driverShareCents: 3600});
 });
