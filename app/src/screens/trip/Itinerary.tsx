@@ -87,6 +87,8 @@ export function Itinerary({trip, leg, gaps, onChange}: ItineraryProps) {
     t('find.time.estimate', {time: formatRideTime(pickup, dropoff, departAt)}),
     // The named road is the whole trip's, and a part of the trip may never touch it.
     pickup === first && dropoff === last && route.via && t('trip.via', {road: route.via}),
+    // The fare at the top of the screen is out of sight while she changes stops.
+    onChange && trip.partWayFares && formatPrice(legFare(trip, leg).cents),
   ];
 
   return (
