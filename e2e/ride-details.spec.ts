@@ -129,7 +129,7 @@ test('a trip that cannot be booked says why and where to go', async ({open, worl
   ];
   const trip = await world.postTrip(driver, {blockedSeats: [3, 4, 5]});
   const calledOff = await world.postTrip(driver, {hoursAhead: 96});
-  await world.book(rider, trip);
+  const booking = await world.book(rider, trip);
   await world.succeeded(driver.post(`/trips/${calledOff.id}/cancel`));
 
   async function expectStanding(who: typeof rider, id: string, title: string, next: string) {
@@ -143,6 +143,8 @@ test('a trip that cannot be booked says why and where to go', async ({open, worl
   await expectStanding(stranger, trip.id, 'This ride is full', 'Find another ride');
   await expectStanding(stranger, calledOff.id, 'This ride was cancelled', 'Find another ride');
   await expectStanding(stranger, crypto.randomUUID(), "We couldn't load this", 'Find another ride');
+  await world.succeeded(driver.post(`/bookings/${booking.id}/remove`));
+  await expectStanding(rider, trip.id, 'The driver removed you', 'Find another ride');
   await world.setClock(trip.departAt);
   await expectStanding(stranger, trip.id, 'This ride has left', 'Find another ride');
 });

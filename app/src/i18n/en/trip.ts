@@ -42,6 +42,7 @@ export const trip = {
   standing: {
     own: {title: 'This is your trip', message: 'This is how riders see it.'},
     booked: {title: 'You have a seat on this ride', message: 'Your booking has your pickup code.'},
+    removed: {title: 'The driver removed you from this ride', message: "You can't book it again."},
     full: {title: 'This ride is full', message: 'A seat opens again if someone cancels.'},
     departed: {title: 'This ride has left', message: 'It can no longer be booked.'},
     cancelled: {

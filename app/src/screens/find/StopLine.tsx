@@ -25,7 +25,9 @@ export function StopLine({end, name, distance, children}: PropsWithChildren<Prop
         gap="xs"
         align="baseline"
         style={[{rowGap: 0}, largeText && {minWidth: '80%'}]}>
-        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="bodyStrong" style={{maxWidth: '100%'}}>
+          {name}
+        </Text>
         {distance && (
           <Text variant="caption" weight={500} color="muted">
             {distance}

@@ -25,6 +25,7 @@ import {useSeatsInView} from './useSeatsInView';
 const BANNERS = {
   own: {tone: 'info', icon: 'steering'},
   booked: {tone: 'success'},
+  removed: {tone: 'warning', icon: 'account-remove-outline'},
   full: {tone: 'warning'},
   departed: {tone: 'warning', icon: 'clock-outline'},
   cancelled: {tone: 'danger'},

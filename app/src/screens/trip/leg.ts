@@ -23,13 +23,14 @@ export function chooseLeg(stops: Stop[], {pickupId, dropoffId}: ChosenStops): Le
   return {pickup, dropoff, pickups: boardable.slice(0, stops.indexOf(dropoff)), dropoffs};
 }
 
-export type Standing = 'open' | 'own' | 'booked' | 'full' | 'departed' | 'cancelled';
+export type Standing = 'open' | 'own' | 'booked' | 'removed' | 'full' | 'departed' | 'cancelled';
 
 /** What a trip is to this viewer. The time counts too, since a saved copy may be old. */
 export function standingOf(trip: Trip, viewerId: string, now: Date): Standing {
   if (trip.status === 'cancelled') return 'cancelled';
   if (trip.driver.id === viewerId) return 'own';
   if (trip.myBookingId) return 'booked';
+  if (trip.wasRemoved) return 'removed';
   if (trip.status === 'departed' || trip.status === 'completed') return 'departed';
   return now >= new Date(trip.departAt) ? 'departed' : trip.status;
 }
