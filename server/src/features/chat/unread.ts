@@ -1,9 +1,9 @@
-import {tripWindows, type TripList} from '@carpool/core';
+import {isUpcomingBooking, tripWindows, type TripList} from '@carpool/core';
 import type {Db} from '../../platform/db/database';
 import {schedule} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
 import {markNoticesRead, notify} from '../notices';
-import {tripChanged, UPCOMING} from '../rides';
+import {tripChanged} from '../rides';
 import {chatPath, lockThread, type Thread} from './thread';
 
 const PREVIEW_LENGTH = 120;
@@ -103,7 +103,7 @@ export async function listUnreadThreads({db, clock}: Services, userId: string) {
     lists: threads.map(({riderId, status, tripStatus}): TripList => {
       const riding = riderId === userId;
       const over = riding
-        ? !UPCOMING.some(upcoming => upcoming === status)
+        ? !isUpcomingBooking({status})
         : tripStatus === 'completed' || tripStatus === 'cancelled';
       return {kind: riding ? 'bookings' : 'posted', when: over ? 'past' : 'upcoming'};
     }),

@@ -1,10 +1,10 @@
-import {describeInstant, DRIVER_SEAT, formatPrice, type Seat} from '@carpool/core';
+import {describeInstant, DRIVER_SEAT, formatPrice, type Seat, UPCOMING} from '@carpool/core';
 import {sql} from 'kysely';
 import type {RouteStop} from '../../../geo/geography';
 import {conflict, forbidden, invalid} from '../../../platform/http/errors';
 import {blockedBetween, unavailableTo} from '../../members';
 import {stopsOf, type LockedTrip} from '../states/lock';
-import {SEATED, UPCOMING} from '../states/rules';
+import {SEATED} from '../states/rules';
 import {legsDuring} from '../trips/overlaps';
 import {timeAtStop} from '../trips/summary';
 import type {BookingRequest} from './book';

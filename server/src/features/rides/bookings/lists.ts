@@ -6,6 +6,7 @@ import {
   tripWindows,
   type Bookings,
   type PeriodQuery,
+  UPCOMING,
 } from '@carpool/core';
 import {sql} from 'kysely';
 import * as z from 'zod';
@@ -13,7 +14,7 @@ import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 import {forbidden, notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {selectBookings, toBookings} from './load';
-import {isSeated, SEATED, UPCOMING} from '../states/rules';
+import {isSeated, SEATED} from '../states/rules';
 
 const RATING_PERIOD = tripWindows(new Date(0)).ratingClosesAt.getTime();
 

@@ -5,8 +5,6 @@ import {BOOKING_TRANSITIONS, type BookingAction} from './transitions';
 
 /** The statuses that keep a seat. */
 export const SEATED = ['pending_payment', 'held', 'boarded', 'completed'] as const;
-/** The statuses of a ride that is still ahead or under way. */
-export const UPCOMING = ['pending_payment', 'held', 'boarded'] as const;
 
 export const isSeated = ({status}: Pick<BookingRow, 'status'>) =>
   SEATED.some(seated => seated === status);
