@@ -89,13 +89,14 @@ test('an empty day offers nearby days and an alert, which can be removed', async
   await expect(shown(page, 'No rides yet for this route')).toBeVisible();
 
   await button(page, 'Alert me').click();
+  await button(page, 'Set alert').click();
   await expect(shown(page, 'Alert is on')).toBeVisible();
   await expectAccessible(page);
   expect((await rider.get('/alerts')).body).toMatchObject({alerts: [{date: '2027-02-03'}]});
-  await button(page, 'Manage alerts').click();
+  await button(page, 'See wanted rides').click();
   await expectAccessible(page);
   await button(page, 'Remove alert for Ithaca to New York City, Wed, Feb 3').click();
-  await expect(shown(page, 'No alerts')).toBeVisible();
+  await expect(shown(page, 'No wanted rides')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Alert me')).toBeVisible();
 

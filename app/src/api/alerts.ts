@@ -1,4 +1,4 @@
-import type {Alert, WantedRide} from '@carpool/core';
+import type {Alert, NewAlert} from '@carpool/core';
 import {api} from './api';
 
 export const alertsApi = api.injectEndpoints({
@@ -8,7 +8,7 @@ export const alertsApi = api.injectEndpoints({
       transformResponse: ({alerts}: {alerts: Alert[]}) => alerts,
       providesTags: ['Alerts'],
     }),
-    addAlert: build.mutation<Alert, WantedRide>({
+    addAlert: build.mutation<Alert, NewAlert>({
       query: body => ({url: '/alerts', method: 'POST', body}),
       invalidatesTags: ['Alerts'],
     }),

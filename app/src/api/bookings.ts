@@ -43,7 +43,7 @@ export const bookingsApi = api.injectEndpoints({
         body: booking,
         timeoutMs: PAYMENT_TIMEOUT_MS,
       }),
-      invalidatesTags: ['Booking', 'Trip', 'Search'],
+      invalidatesTags: ['Booking', 'Trip', 'Search', 'Alerts'],
     }),
     cancelBooking: build.mutation<Booking, {id: string; refundCents: number}>({
       query: ({id, ...body}) => ({url: `${bookingPath(id)}/cancel`, method: 'POST', body}),

@@ -76,6 +76,9 @@ export function formatStopTime(stop: Call, departAt: string, from?: Call): strin
 export const formatStopDateTime = (stop: Call, departAt: string): string =>
   `${formatDate(stop.at, stop.place.timeZone)} • ${formatStopTime(stop, departAt)}`;
 
+/** "3:00 PM" for an HH:MM */
+export const formatClockTime = (time: string) => moment.utc(time, 'HH:mm').format('h:mm A');
+
 /** "45 min", "4 hr" or "4 hr 5 min" */
 export function formatDuration(totalMinutes: number): string {
   const whole = Math.round(totalMinutes);

@@ -1,7 +1,7 @@
 import {addDays, dayIn, type Stop} from '@carpool/core';
-import {useAppNavigation} from '../routes';
-import {searchMade, useAppDispatch, type Gap, type RecentSearch} from '../store';
+import type {Gap, RecentSearch} from '../store';
 import {useOpenedRide} from './useGaps';
+import {useOpenSearch} from './useOpenSearch';
 
 /** The place that she searched for, unless she then chose another stop. */
 const wantedAt = ({place}: Stop, gap?: Gap) => (gap?.stop.id === place.id ? gap.asked : place);
@@ -10,15 +10,11 @@ const dayAt = ({at, place}: Stop) => dayIn(at, place.timeZone);
 
 /** Opens Find on the results for a ride like this one, or for its way back. */
 export function useSearchAgain(tripId: string, {pickup, dropoff}: {pickup: Stop; dropoff: Stop}) {
-  const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
+  const openSearch = useOpenSearch();
   const opened = useOpenedRide(tripId);
   const [from, to] = [wantedAt(pickup, opened?.pickup), wantedAt(dropoff, opened?.dropoff)];
 
-  function search(wanted: Omit<RecentSearch, 'seats'>) {
-    dispatch(searchMade({...wanted, seats: 1}));
-    navigation.popTo('Tabs', {screen: 'Find', params: {openLatest: true}});
-  }
+  const search = (wanted: Omit<RecentSearch, 'seats'>) => openSearch({...wanted, seats: 1});
 
   return {
     replacement: () => search({origin: from, dest: to, date: dayAt(pickup)}),

@@ -14,7 +14,7 @@ import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
 import {YourBookingScreen} from '../screens/booking/YourBookingScreen';
 import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
 import {MyTripScreen} from '../screens/drive/MyTripScreen';
-import {AlertsScreen} from '../screens/find/AlertsScreen';
+import {WantedRidesScreen} from '../screens/find/alerts/WantedRidesScreen';
 import {NoticesScreen} from '../screens/notices/NoticesScreen';
 import {PayoutSettingsScreen} from '../screens/payouts/PayoutSettingsScreen';
 import {PayoutsScreen} from '../screens/payouts/PayoutsScreen';
@@ -50,7 +50,7 @@ export function RootStack({signedIn}: {signedIn: boolean}) {
       {signedIn ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="Alerts" component={AlertsScreen} />
+          <Stack.Screen name="WantedRides" component={WantedRidesScreen} />
           <Stack.Screen name="RideDetails" component={RideDetailsScreen} />
           <Stack.Screen name="Checkout" component={CheckoutScreen} />
           <Stack.Screen name="YourBooking" component={YourBookingScreen} />

@@ -35,7 +35,7 @@ const studentPaths: Paths = {
       Profile: 'profile',
     },
   },
-  Alerts: 'alerts',
+  WantedRides: 'alerts',
   RideDetails: 'trips/:tripId',
   Checkout: {path: 'trips/:tripId/checkout/:seatNo', parse: {seatNo: Number}},
   YourBooking: 'bookings/:bookingId',

@@ -9,7 +9,8 @@ import type {StackNavigationProp, StackScreenProps} from '@react-navigation/stac
 export type TabParams = {
   /** `openLatest` shows the results of the most recent search. */
   Find: {openLatest?: boolean} | undefined;
-  Drive: {fromTripId?: string; reverse?: boolean} | undefined;
+  /** Fills the draft in from an earlier trip, or from the places and day of a wanted ride. */
+  Drive: {fromTripId?: string; reverse?: boolean; origin?: string; dest?: string; date?: string} | undefined;
   Trips: undefined;
   Profile: undefined;
 };
@@ -29,7 +30,7 @@ export type StackParams = {
   DemoMail: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Alerts: undefined;
+  WantedRides: undefined;
   RideDetails: {tripId: string} & ChosenStops;
   Checkout: {tripId: string; seatNo: number} & ChosenStops;
   YourBooking: {bookingId: string};

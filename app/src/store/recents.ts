@@ -1,4 +1,4 @@
-import type {Place} from '@carpool/core';
+import type {Place, SearchFilters} from '@carpool/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export interface RecentSearch {
@@ -6,6 +6,8 @@ export interface RecentSearch {
   dest: Place;
   date: string;
   seats: number;
+  /** Given where the search is an alert's. */
+  filters?: SearchFilters;
 }
 
 /** The road miles between a ride's stop and the place that the rider asked for. */

@@ -24,7 +24,7 @@ const SCREENS: Record<Screen, [Visitor, link: string, shows: string | RegExp]> =
   Find: ['rider', '', 'Find a ride'],
   Trips: ['rider', 'trips', 'Seat 2'],
   Profile: ['rider', 'profile', 'Sam Rider'],
-  Alerts: ['rider', 'alerts', 'Alerts'],
+  WantedRides: ['rider', 'alerts', 'No wanted rides'],
   RideDetails: ['rider', 'trips/OFFER', 'Seat 2, free'],
   Checkout: ['rider', 'trips/OFFER/checkout/2', 'Continue to payment'],
   YourBooking: ['rider', 'bookings/BOOKING', 'Pickup code'],

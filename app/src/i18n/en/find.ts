@@ -161,17 +161,4 @@ export const find = {
   searching: 'Rides',
   refused: "We can't search for that",
   moreFailed: "We couldn't load more rides.",
-  alerts: {
-    title: 'Alerts',
-    add: 'Alert me',
-    pitch: 'Hear about new rides on this route and day.',
-    on: 'Alert is on',
-    onHelp: 'You will get a notice for each new ride on this route and day.',
-    manage: 'Manage alerts',
-    about: 'You get one notice for each new ride that matches. An alert ends with its day.',
-    remove: 'Remove alert for {{search}}',
-    removed: 'Alert removed',
-    none: 'No alerts',
-    noneHelp: 'When a search has no ride that suits you, tap “Alert me” to hear about new ones.',
-  },
 } as const;

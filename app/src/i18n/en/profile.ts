@@ -82,7 +82,7 @@ export const profile = {
     reviews: 'Your ratings and reviews',
     payouts: 'Payouts',
     payoutSettings: 'Payout settings',
-    alerts: 'Ride alerts',
+    alerts: 'Wanted rides',
     notices: 'Notices',
     blocked: 'Blocked people',
     terms: 'Terms',

@@ -3,11 +3,10 @@ import moment from 'moment-timezone';
 import {Chip, Field, FieldError, Row, Stack, Text} from '../../components';
 import {DayField} from '../../components/forms/DayField';
 import {TimePicker} from '../../device/TimePicker';
-import {today} from '../../format/time';
+import {formatClockTime, today} from '../../format/time';
 import {t} from '../../i18n';
 import type {Departure} from '../../store/tripDraft';
 import {useFontScale, useTheme} from '../../theme';
-import {formatClockTime} from './departure';
 
 interface Props {
   origin: Place;

@@ -5,6 +5,7 @@ import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {t} from '../../i18n';
 import type {TabProps} from '../../routes/params';
 import {PayoutAccountSheet} from '../payouts/PayoutAccountSheet';
+import {PostWanted} from './post/PostWanted';
 import {PriceStep} from './post/PriceStep';
 import {ProblemScroll} from './post/ProblemScroll';
 import {Progress} from './post/Progress';
@@ -85,6 +86,16 @@ export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
           draft={draft}
           start={start}
           onDone={() => navigation.setParams({fromTripId: undefined, reverse: undefined})}
+        />
+      )}
+      {params?.origin && params.dest && (
+        <PostWanted
+          origin={params.origin}
+          dest={params.dest}
+          date={params.date}
+          draft={draft}
+          start={start}
+          onDone={() => navigation.setParams({origin: undefined, dest: undefined, date: undefined})}
         />
       )}
     </Screen>

@@ -1,10 +1,9 @@
 import {clockTimeIn, dayIn, departureProblem, instantsAt} from '@carpool/core';
 import moment from 'moment-timezone';
 import {serverNow} from '../../api/serverClock';
+import {formatClockTime} from '../../format/time';
 import {t} from '../../i18n';
 import type {Departure} from '../../store/tripDraft';
-
-export const formatClockTime = (time: string) => moment.utc(time, 'HH:mm').format('h:mm A');
 
 /** The instant that a day and time mean in a zone, or why a trip can't leave then. */
 export function readDeparture({day, time, occurrence}: Departure, timeZone: string) {

@@ -7,15 +7,16 @@ import {useDraft} from './useDraft';
 
 export function FindScreen(props: TabProps<'Find'>) {
   useRedrawAtMidnight();
-  const {draft, search, handovers, change} = useDraft(props);
+  const {draft, search, handover, leave, change} = useDraft(props);
   return (
     <Screen scroll={false}>
       {search ? (
         <Results
-          key={handovers}
+          key={handover.count}
+ initialFilters={handover.filters}
           search={search}
           onChange={change}
-          onLeave={() => change({dest: undefined})}
+          onLeave={leave}
         />
       ) : (
         <Start draft={draft} onChange={change} />

@@ -1,9 +1,9 @@
 import {Banner, SkeletonCards, Stack, Text} from '../../components';
 import {t} from '../../i18n';
 import {space} from '../../theme';
-import {AlertOffer} from './AlertOffer';
+import {AlertOffer} from './alerts/AlertOffer';
 import {CloseRides} from './CloseRides';
-import type {Search} from './search';
+import type {Filters, Search} from './search';
 import type {Rides} from './useRides';
 
 export function TrafficNote() {
@@ -14,14 +14,20 @@ export function TrafficNote() {
   );
 }
 
+interface Props {
+  search: Search;
+  filters: Filters;
+  found: Rides;
+}
+
 /** What follows the last ride that has loaded. */
-export function ListEnd({search, found: {query, closeRides}}: {search: Search; found: Rides}) {
+export function ListEnd({search, filters, found: {query, closeRides}}: Props) {
   if (!query.hasNextPage) {
     return (
       <Stack style={closeRides.length > 0 && {paddingTop: space.sm}}>
         <CloseRides rides={closeRides} search={search} />
         <TrafficNote />
-        <AlertOffer search={search} />
+        <AlertOffer search={search} filters={filters} />
       </Stack>
     );
   }

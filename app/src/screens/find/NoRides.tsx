@@ -2,17 +2,17 @@ import {toApiError} from '../../api';
 import {Banner, EmptyState, QueryState, Stack} from '../../components';
 import {formatCalendarDay} from '../../format/time';
 import {t} from '../../i18n';
-import {AlertOffer} from './AlertOffer';
+import {AlertOffer} from './alerts/AlertOffer';
 import {CloseRides} from './CloseRides';
 import {TrafficNote} from './ListEnd';
 import {OtherDays, otherDaysOf} from './OtherDays';
-import type {Search} from './search';
+import {countFilters, type Filters, type Search} from './search';
 import type {Rides} from './useRides';
 
 interface Props {
   search: Search;
   found: Rides;
-  filtered: boolean;
+  filters: Filters;
   onPickDay: (date: string) => void;
   onEdit: () => void;
   onClearFilters: () => void;
@@ -20,7 +20,7 @@ interface Props {
 
 /** Stands in for the list while it loads, when it fails, and when it is empty. */
 export function NoRides(props: Props) {
-  const {search, found, onPickDay, onEdit} = props;
+  const {search, filters, found, onPickDay, onEdit} = props;
   const {query, closeRides} = found;
   const error = query.error && !query.isFetching ? toApiError(query.error) : undefined;
   if (error?.status === 422) {
@@ -43,14 +43,15 @@ export function NoRides(props: Props) {
           <CloseRides rides={closeRides} search={search} />
           {closeRides.length > 0 && <TrafficNote />}
           <OtherDays search={search} found={found} onPick={onPickDay} />
-          <AlertOffer search={search} prominent />
+          <AlertOffer search={search} filters={filters} prominent />
         </Stack>
       )}
     </QueryState>
   );
 }
 
-function WhyNone({search, found, filtered, onClearFilters}: Props) {
+function WhyNone({search, found, filters, onClearFilters}: Props) {
+  const filtered = countFilters(filters) > 0;
   const {date, seats} = search;
   const day = formatCalendarDay(date);
   const close = found.closeRides.length;

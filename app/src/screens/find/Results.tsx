@@ -13,13 +13,14 @@ import {NextRide} from './NextRide';
 import {NoRides} from './NoRides';
 import {Refinements} from './Refinements';
 import {RideCard} from './RideCard';
-import {countFilters, type Filters, type Search} from './search';
+import type {Filters, Search} from './search';
 import {SearchBar} from './SearchBar';
 import {SearchForm, type SearchFormProps} from './SearchForm';
 import {useRides} from './useRides';
 
 interface Props extends Pick<SearchFormProps, 'onChange'> {
   search: Search;
+  initialFilters?: Filters;
   onLeave: () => void;
 }
 
@@ -27,11 +28,11 @@ const idOf = ({id}: Match) => id;
 // A new order must start at its top, not follow the card that was in view.
 const FREE_POSITION = {disabled: true};
 
-export function Results({search, onChange, onLeave}: Props) {
+export function Results({search, initialFilters = {}, onChange, onLeave}: Props) {
   const styles = useStyles();
   const largeText = useLargeText();
   const [sort, setSort] = useState<Sort>('best');
-  const [filters, setFilters] = useState<Filters>({});
+  const [filters, setFilters] = useState(initialFilters);
   const [editing, setEditing] = useState(false);
   const found = useRides(search, sort, filters);
   const refreshControl = usePullToRefresh(found.refresh);
@@ -89,12 +90,12 @@ export function Results({search, onChange, onLeave}: Props) {
         }
         ListFooterComponent={
           found.rides.length > 0 ? (
-            <ListEnd search={search} found={found} />
+            <ListEnd search={search} filters={filters} found={found} />
           ) : (
             <NoRides
               search={search}
               found={found}
-              filtered={countFilters(filters) > 0}
+              filters={filters}
               onPickDay={pickDay}
               onEdit={() => setEditing(true)}
               onClearFilters={() => setFilters({})}

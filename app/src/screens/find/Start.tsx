@@ -9,6 +9,7 @@ import {useMe, usePullToRefresh, useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
 import {space} from '../../theme';
+import {WantedSection} from './alerts/WantedSection';
 import {Heading} from './Heading';
 import {NextRide} from './NextRide';
 import {RecentSearches} from './RecentSearches';
@@ -46,6 +47,7 @@ export function Start({draft, onChange}: SearchFormProps) {
         <NextRide />
         <SearchForm draft={draft} onChange={onChange} />
       </Stack>
+      <WantedSection />
       <RecentSearches onPick={onChange} />
       <QueryState query={suggestions}>
         {({trips, routes}) => (

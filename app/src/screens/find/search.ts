@@ -3,7 +3,7 @@ import {formatDay, routeLabel} from '../../format/time';
 import {t} from '../../i18n';
 import type {RecentSearch} from '../../store';
 
-export type Search = RecentSearch;
+export type Search = Omit<RecentSearch, 'filters'>;
 
 /** A search that may still lack a place. */
 export type Draft = Omit<Search, 'origin' | 'dest'> & {origin?: Place; dest?: Place};

@@ -3,7 +3,7 @@ import {today} from '../../format/time';
 import {useMe} from '../../hooks';
 import type {TabProps} from '../../routes';
 import {searchMade, useAppDispatch, useAppSelector} from '../../store';
-import type {Draft} from './search';
+import type {Draft, Filters} from './search';
 
 /** What the student is looking for. It is a search as soon as it has two different places. */
 export function useDraft({route, navigation}: TabProps<'Find'>) {
@@ -23,20 +23,25 @@ export function useDraft({route, navigation}: TabProps<'Find'>) {
     if (search) dispatch(searchMade(search));
   }, [dispatch, search]);
 
-  const [handovers, setHandovers] = useState(0);
+  const [handover, setHandover] = useState<{count: number; filters?: Filters}>({count: 0});
   const handedOver = useAppSelector(({recents}) => route.params?.openLatest && recents.searches[0]);
   useEffect(() => {
     if (!handedOver) return;
     navigation.setParams({openLatest: undefined});
-    setChosen(handedOver);
-    setHandovers(count => count + 1);
+    const {filters, ...wanted} = handedOver;
+    setChosen(wanted);
+    setHandover(({count}) => ({count: count + 1, filters}));
   }, [handedOver, navigation]);
 
   return {
     draft: {...chosen, date},
     search,
-    /** Counts the searches that other screens have made, each of which starts without filters. */
-    handovers,
+    /** Counts the searches that other screens have made, each of which brings its own filters. */
+    handover,
+    leave() {
+ setChosen(current => ({...current, dest: undefined}));
+ setHandover(({count}) => ({count}));
+},
     change: (changes: Partial<Draft>) => setChosen(current => ({...current, ...changes})),
   };
 }

@@ -14,7 +14,7 @@ import {ProfileHeader} from './ProfileHeader';
 const SETTINGS = [
   {screen: 'Payouts', text: 'payouts', icon: 'wallet-outline'},
   {screen: 'PayoutSettings', text: 'payoutSettings', icon: 'bank-outline'},
-  {screen: 'Alerts', text: 'alerts', icon: 'map-marker-alert-outline'},
+  {screen: 'WantedRides', text: 'alerts', icon: 'binoculars'},
   {screen: 'Notices', text: 'notices', icon: 'bell-outline'},
   {screen: 'Blocked', text: 'blocked', icon: 'account-cancel-outline'},
   {screen: 'Terms', text: 'terms', icon: 'file-document-outline'},
