@@ -1,5 +1,5 @@
 import {
-  describeInstant,
+  describeStopTime,
   formatPrice,
   NEAR_MILES,
   placeName,
@@ -37,8 +37,7 @@ function describeGap({origin, dest}: Journey, {pickup, dropoff}: AlertedRide) {
 
 export function alertNotice(alert: Journey & {userId: string}, ride: AlertedRide): NewNotice {
   const {trip, driver, pickup, dropoff, fareCents, isClose} = ride;
-  const estimate = pickup.at > trip.departAt ? 'about ' : '';
-  const when = estimate + describeInstant(pickup.at, pickup.place.timeZone);
+  const when = describeStopTime(pickup.at, pickup.place.timeZone, trip.departAt);
   const stops = new URLSearchParams({pickupId: pickup.place.id, dropoffId: dropoff.place.id});
   const lines = [
     isClose && describeGap(alert, ride),
