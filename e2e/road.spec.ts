@@ -18,7 +18,7 @@ test('a driver chooses her road, adds a via place and offers part-way fares', as
   await button(page, 'Go via another place').click();
   await page.getByLabel('Search places').fill('Allentown PA');
   await page.getByRole('dialog').getByRole('button', {name: 'Allentown'}).first().click();
-  await expect(button(page, 'Remove Allentown')).toBeVisible();
+  await expect(button(page, /^Remove Allentown/)).toBeVisible();
   await expectAccessible(page);
 
   await nextUntil(page, 'Which seats can riders book?');

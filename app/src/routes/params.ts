@@ -10,7 +10,9 @@ export type TabParams = {
   /** `openLatest` shows the results of the most recent search. */
   Find: {openLatest?: boolean} | undefined;
   /** Fills the draft in from an earlier trip, or from the places and day of a wanted ride. */
-  Drive: {fromTripId?: string; reverse?: boolean; origin?: string; dest?: string; date?: string} | undefined;
+  Drive:
+    | {fromTripId?: string; reverse?: boolean; origin?: string; dest?: string; date?: string}
+    | undefined;
   Trips: undefined;
   Profile: undefined;
 };

@@ -2,6 +2,7 @@ import {
   formatMoney,
   isFreeCancellation,
   lateCancellationSplit,
+  placeName,
   tripWindows,
   type Booking,
 } from '@carpool/core';
@@ -37,7 +38,7 @@ export function useCancellationTerms({trip, pickup, fareCents}: Ride) {
   const terms = {
     deadline: formatDeadline(tripWindows(departAt).freeCancellationEndsAt, trip),
     departure: formatDeadline(departAt, trip),
-    origin: trip.origin.name,
+    origin: placeName(trip.origin),
     refund: formatMoney(refundCents),
     fee: formatMoney(fareCents - refundCents),
   };

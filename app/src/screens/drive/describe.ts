@@ -1,4 +1,4 @@
-import type {CarDetails, Directions, Place} from '@carpool/core';
+import {placeName, type CarDetails, type Directions, type Place} from '@carpool/core';
 import {formatDuration, formatMiles} from '../../format/time';
 import {t} from '../../i18n';
 
@@ -15,7 +15,7 @@ const NAMED_STOPS = 4;
 export function stopNames(stops: {place: Place}[]) {
   const names = stops
     .slice(0, NAMED_STOPS)
-    .map(({place}) => place.name)
+    .map(({place}) => placeName(place))
     .join(', ');
   const more = stops.length - NAMED_STOPS;
   return more > 0 ? t('drive.route.andMore', {names, more}) : names;

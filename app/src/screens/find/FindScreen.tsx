@@ -13,7 +13,7 @@ export function FindScreen(props: TabProps<'Find'>) {
       {search ? (
         <Results
           key={handover.count}
- initialFilters={handover.filters}
+          initialFilters={handover.filters}
           search={search}
           onChange={change}
           onLeave={leave}

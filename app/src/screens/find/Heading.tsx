@@ -8,7 +8,7 @@ export function Heading() {
       <Text role="heading" aria-level={1} variant="hero">
         {t('find.title')}
       </Text>
-<NoticeBell />
+      <NoticeBell />
     </Row>
   );
 }

@@ -39,9 +39,9 @@ export function useDraft({route, navigation}: TabProps<'Find'>) {
     /** Counts the searches that other screens have made, each of which brings its own filters. */
     handover,
     leave() {
- setChosen(current => ({...current, dest: undefined}));
- setHandover(({count}) => ({count}));
-},
+      setChosen(current => ({...current, dest: undefined}));
+      setHandover(({count}) => ({count}));
+    },
     change: (changes: Partial<Draft>) => setChosen(current => ({...current, ...changes})),
   };
 }

@@ -17,5 +17,8 @@ export function shareTrip(trip: Trip, stops: ChosenStops = {}) {
   });
   const whole = pickup === trip.stops[0] && dropoff === trip.stops.at(-1);
   const [from, to] = [pickup, dropoff].map(({place}) => encodeURIComponent(place.id));
-  return shareAppLink(message, `trips/${trip.id}${whole ? '' : `?pickupId=${from}&dropoffId=${to}`}`);
+  return shareAppLink(
+    message,
+    `trips/${trip.id}${whole ? '' : `?pickupId=${from}&dropoffId=${to}`}`,
+  );
 }

@@ -5,6 +5,7 @@ import {
   formatPrice,
   milesBetween,
   MIN_PRICE_CENTS,
+  placeName,
   type RouteStop,
 } from '@carpool/core';
 import {Card, Divider, ReceiptRow, Stack, Text, ToggleRow} from '../../../components';
@@ -56,11 +57,11 @@ function Fares({cents, stops}: {cents?: number; stops: RouteStop[]}) {
     <Stack gap="sm" style={styles.fares}>
       <Text variant="metaStrong" color="muted">
         {shown.length > 0
-          ? t('drive.partWay.from', {origin: start.place.name})
+          ? t('drive.partWay.from', {origin: placeName(start.place)})
           : t('drive.partWay.noStops')}
       </Text>
       {shown.map(stop => (
-        <ReceiptRow key={stop.place.id} label={stop.place.name} value={fareTo(stop)} />
+        <ReceiptRow key={stop.place.id} label={placeName(stop.place)} value={fareTo(stop)} />
       ))}
     </Stack>
   );

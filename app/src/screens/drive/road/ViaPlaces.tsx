@@ -1,4 +1,4 @@
-import {MAX_VIAS, withVia, type Place} from '@carpool/core';
+import {MAX_VIAS, placeName, withVia, type Place} from '@carpool/core';
 import {Fragment, useState} from 'react';
 import {Card, Divider, Icon, IconButton, MenuRow, Row, Titled} from '../../../components';
 import {PlacePicker} from '../../../components/places/PlacePicker';
@@ -25,7 +25,7 @@ export function ViaPlaces({origin, dest, vias, onChange}: Props) {
             <Titled variant="name" title={placeLabel(place)} detail={t('drive.route.viaStop')} />
             <IconButton
               icon="close"
-              label={t('drive.route.removeVia', {place: place.name})}
+              label={t('drive.route.removeVia', {place: placeName(place)})}
               onPress={() => onChange(vias.filter(other => other !== place))}
             />
           </Row>

@@ -23,7 +23,11 @@ function weekAround({date, origin}: Search): string[] {
 export function AlertSheet({search, filters, onClose}: Props) {
   const haptic = useHaptics();
   const [addAlert] = useAddAlertMutation();
-  const form = useForm(newAlertSchema, {...toWantedRide(search), lastDate: search.date, ...filters});
+  const form = useForm(newAlertSchema, {
+    ...toWantedRide(search),
+    lastDate: search.date,
+    ...filters,
+  });
   const {date, lastDate} = form.values;
 
   /** A day outside the range stretches it, and one inside cuts it back towards the searched day. */
@@ -49,7 +53,10 @@ export function AlertSheet({search, filters, onClose}: Props) {
         <Text variant="subheading">{routeLabel(search.origin, search.dest)}</Text>
         <Text color="muted">{describeNeeds({seats: search.seats, filters})}</Text>
       </Stack>
-      <Field label={t('alerts.days')} hint={t('alerts.promise')} error={Object.values(form.errors)[0]}>
+      <Field
+        label={t('alerts.days')}
+        hint={t('alerts.promise')}
+        error={Object.values(form.errors)[0]}>
         <ChipRow wrap>
           {weekAround(search).map(day => (
             <Chip

@@ -1,7 +1,17 @@
 import type {Alert} from '@carpool/core';
 import {toApiError} from '../../../api';
 import {useGetAlertsQuery, useRemoveAlertMutation} from '../../../api/alerts';
-import {Button, Card, EmptyState, QueryState, Row, Screen, showToast, Stack, Text} from '../../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  QueryState,
+  Row,
+  Screen,
+  showToast,
+  Stack,
+  Text,
+} from '../../../components';
 import {formatDays} from '../../../format/days';
 import {formatCalendarDay, routeLabel, spoken} from '../../../format/time';
 import {useRedrawAtMidnight} from '../../../hooks';

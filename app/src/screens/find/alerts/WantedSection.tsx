@@ -16,7 +16,11 @@ export function WantedSection() {
     <Section title={t('alerts.title')} gap="xs">
       <View>
         {alerts.slice(0, SHOWN).map(alert => (
-          <AlertRow key={alert.id} alert={alert} trailing={<Icon name="chevron-right" color="muted" />} />
+          <AlertRow
+            key={alert.id}
+            alert={alert}
+            trailing={<Icon name="chevron-right" color="muted" />}
+          />
         ))}
       </View>
       <Button
