@@ -160,7 +160,7 @@ export const booking = {
     driver: "I'm sharing a ride through Carpool with {{name}} ({{school}}).",
     car: 'Car: {{color}} {{model}}',
     pickup: 'Pickup: {{place}}, {{when}}',
-    dropoff: 'Drop-off: {{place}}, about {{when}}',
+    dropoff: 'Drop-off: {{place}}, {{when}}',
     copied: 'Trip details copied',
     failed: "We couldn't share that. Try again.",
   },

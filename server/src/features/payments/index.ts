@@ -4,7 +4,7 @@ export {createLocalGateway} from './local-gateway';
 export {
   beginOperation,
   operationStatus,
-  pendingOperation,
+  pendingOperationId,
   recordNoAnswer,
   send,
   type Attempt,

@@ -1,9 +1,9 @@
 import {MINUTE, SECOND, shift} from '@carpool/core';
-import type {Selectable} from 'kysely';
+import {sql, type Selectable} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import type {Db} from '../../platform/db/database';
 import type {Tables} from '../../platform/db/tables';
-import {writeTogether} from '../../platform/db/write-together';
+import {writeTogether, type Write} from '../../platform/db/write-together';
 import {AT_ONCE, scheduleWrite} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
 import type {Outcome} from './gateway';
@@ -27,22 +27,20 @@ export async function beginOperation(
   {trx, now}: PaymentContext,
   bookingId: string,
   intent: Intent,
+  ...alongside: Write[]
 ): Promise<Attempt> {
   const operation = {id: randomUUID(), bookingId, platformCents: 0, unanswered: 0, ...intent};
   await writeTogether(trx, [
+    ...alongside,
     trx.insertInto('paymentOperations').values({...operation, createdAt: now}),
     scheduleWrite(trx, 'settle_booking', bookingId, AT_ONCE),
   ]);
   return {operation};
 }
 
-export const pendingOperation = (db: Db, bookingId: string) =>
-  db
-    .selectFrom('paymentOperations')
-    .select('id')
-    .where('bookingId', '=', bookingId)
-    .where('status', '=', 'pending')
-    .executeTakeFirst();
+/** SQL, for a query on bookings: the one operation that still awaits its answer, if any. */
+export const pendingOperationId = sql<string | null>`(
+  select id from payment_operations where booking_id = bookings.id and status = 'pending')`;
 
 export async function operationStatus(db: Db, id: string) {
   const {status} = await db
@@ -80,14 +78,8 @@ export async function send(services: Services, {operation, resumed}: Attempt) {
   }
 }
 
-/** When to look the operation up again. Undefined if another process has had its answer. */
+/** Gives the time to look a pending operation up again. */
 export async function recordNoAnswer({trx, now}: PaymentContext, {id, unanswered}: Operation) {
-  const stillPending = await trx
-    .updateTable('paymentOperations')
-    .set({unanswered: unanswered + 1})
-    .where('id', '=', id)
-    .where('status', '=', 'pending')
-    .returning('id')
-    .executeTakeFirst();
-  return stillPending && shift(now, Math.min(SECOND * (2 ** unanswered - 1), 10 * MINUTE));
+  await trx.updateTable('paymentOperations').set({unanswered: unanswered + 1}).where('id', '=', id).execute();
+  return shift(now, Math.min(SECOND * (2 ** unanswered - 1), 10 * MINUTE));
 }

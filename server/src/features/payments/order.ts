@@ -1,4 +1,5 @@
 import type {Trx} from '../../platform/db/database';
+import type {Write} from '../../platform/db/write-together';
 import type {Services} from '../../platform/services';
 
 /** The caller's transaction, in which nobody else can touch the same payment. */
@@ -47,3 +48,6 @@ export interface PaymentReport {
   result?: PaymentResult;
   progress?: Partial<PaymentProgress>;
 }
+
+/** What an outcome adds to the books, and its report. */
+export type Consequences = PaymentReport & {writes?: Write[]};

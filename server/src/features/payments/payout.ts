@@ -1,9 +1,8 @@
 import type {Db} from '../../platform/db/database';
-import {writeTogether} from '../../platform/db/write-together';
 import type {Outcome} from './gateway';
 import {ledgerWrite} from './ledger';
 import type {Intent, Operation} from './operations';
-import type {PaymentContext, PaymentOrder, PaymentReport} from './order';
+import type {Consequences, PaymentContext, PaymentOrder} from './order';
 
 /** For a charge that has been captured. An account that refused the payout is not tried again. */
 export async function planPayout(
@@ -30,22 +29,17 @@ export async function planPayout(
   return accountId ? {kind: 'payout', target: accountId, amountCents} : undefined;
 }
 
-export async function recordPayout(
-  context: PaymentContext,
-  operation: Operation,
-  outcome: Outcome,
-): Promise<PaymentReport> {
+export function payoutConsequences(context: PaymentContext, operation: Operation, outcome: Outcome): Consequences {
   const {bookingId, amountCents, target} = operation;
   const payout = context.trx.updateTable('payouts').where('bookingId', '=', bookingId);
   if (outcome.status === 'declined') {
-    await payout.set({status: 'failed', failedAccountId: target}).execute();
-    return {result: 'payout_refused'};
+    return {result: 'payout_refused', writes: [payout.set({status: 'failed', failedAccountId: target})]};
   }
-  await writeTogether(context.trx, [
+  const writes = [
     payout.set({status: 'paid', providerRef: outcome.ref, failedAccountId: null}),
     ledgerWrite(context, operation, {driver: -amountCents, driver_bank: amountCents}),
-  ]);
-  return {result: 'paid_out'};
+  ];
+  return {result: 'paid_out', writes};
 }
 
 export const dropUnpaidPayout = (db: Db, bookingId: string) =>

@@ -1,24 +1,24 @@
-import {describeInstant, type Booking, type Stop} from '@carpool/core';
+import {describeStopTime, type Booking, type Stop} from '@carpool/core';
 import {Button, showToast} from '../../../components';
 import {shareLink} from '../../../device/share';
 import {placeLabel} from '../../../format/places';
 import {t} from '../../../i18n';
 
 // It may be read on another day and in another zone.
-const describeStop = ({place, at}: Stop) => ({
+const describeStop = ({place, at}: Stop, departAt: string) => ({
   place: placeLabel(place),
-  when: describeInstant(at, place.timeZone),
+  when: describeStopTime(at, place.timeZone, departAt),
 });
 
 /** For a parent or a roommate. It leaves out the code, which pays for the ride. */
-function describeRide({driver, trip: {car}, pickup, dropoff}: Booking) {
+function describeRide({driver, trip: {car, departAt}, pickup, dropoff}: Booking) {
   const {color, model, plate} = car;
   return [
     t('booking.send.driver', {name: driver.name, school: driver.school}),
     t('booking.send.car', {color, model}),
     ...(plate ? [t('booking.check.plate', {plate})] : []),
-    t('booking.send.pickup', describeStop(pickup)),
-    t('booking.send.dropoff', describeStop(dropoff)),
+    t('booking.send.pickup', describeStop(pickup, departAt)),
+    t('booking.send.dropoff', describeStop(dropoff, departAt)),
   ].join('\n');
 }
 

@@ -56,7 +56,7 @@ async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: 
   refuseOverlap(facts.otherLegs, trip.departAt, pickup, dropoff);
 
   const id = randomUUID();
-  await trx
+  const insert = trx
     .insertInto('bookings')
     .values({
       id,
@@ -71,10 +71,9 @@ async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: 
       status: 'pending_payment',
       idempotencyKey,
       createdAt: now,
-    })
-    .execute();
+    });
+  await holdCard(locked, id, {kind: 'hold', target: sealedCard, amountCents: fareCents}, insert);
   await transitionSeats(locked, 'book', [seat]);
-  await holdCard(locked, id, {kind: 'hold', target: sealedCard, amountCents: fareCents});
   return {id, isRepeat: false};
 }
 

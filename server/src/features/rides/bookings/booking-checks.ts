@@ -1,4 +1,4 @@
-import {describeInstant, DRIVER_SEAT, formatPrice, type Seat, UPCOMING} from '@carpool/core';
+import {describeStopTime, DRIVER_SEAT, formatPrice, type Seat, UPCOMING} from '@carpool/core';
 import {sql} from 'kysely';
 import type {RouteStop} from '../../../geo/geography';
 import {conflict, forbidden, invalid} from '../../../platform/http/errors';
@@ -107,7 +107,7 @@ export function checkAsShown(
   const differs = (seen: string | undefined, actual: Date) =>
     seen && Date.parse(seen) !== actual.getTime();
   if (differs(shown.departAt, trip.departAt) || differs(shown.pickupAt, pickupAt)) {
-    const when = describeInstant(pickupAt, pickup.place.timeZone);
+    const when = describeStopTime(pickupAt, pickup.place.timeZone, trip.departAt);
     throw conflict(
       'trip_changed',
       `The driver moved your pickup to ${when}. You haven't been charged.`,

@@ -2,7 +2,7 @@ import {HOUR} from '@carpool/core';
 import {ApiError, conflict, invalid} from '../../../platform/http/errors';
 import {spendQuota, type Quota} from '../../../platform/http/quota';
 import type {Services} from '../../../platform/services';
-import {operationStatus, pendingOperation} from '../../payments';
+import {operationStatus} from '../../payments';
 import {holdCard} from '../states/payment';
 import {chargeOf, isChargeDeclined} from '../states/rules';
 import {withBooking} from '../states/settle';
@@ -41,7 +41,7 @@ export async function changeCard(
     requireRole(booking, riderId, 'rider'),
   );
   const {operation} = await withBooking(services, bookingId, async (locked, booking) => {
-    if (await pendingOperation(locked.trx, bookingId)) {
+    if (booking.pendingOperationId) {
       throw conflict('payment_pending', "We're still checking your last payment. Try again soon.");
     }
     const isOwed = isChargeDeclined(booking);

@@ -111,13 +111,14 @@ test("two drivers can board, then complete, each other's trips at the same momen
 });
 
 test('booking, and entering the code, each take at most 25 queries', async () => {
-  const {driver, pay, goTo} = await postedScene(world);
+  const {driver, rider, pay, goTo} = await postedScene(world);
+  const keyed = () => ({'idempotency-key': crypto.randomUUID()});
   const query = vi.spyOn(pg.Client.prototype, 'query');
-  const {body: booking} = await pay();
+  const {body: booking} = await pay({}, rider, keyed());
   const toBook = query.mock.calls.length;
   await goTo(0);
   query.mockClear();
-  const {body} = await driver.post(`/bookings/${booking.id}/code`, {code: booking.pickupCode});
+  const {body} = await driver.post(`/bookings/${booking.id}/code`, {code: booking.pickupCode}, keyed());
   expect(body.status).toBe('boarded');
   for (const count of [toBook, query.mock.calls.length]) {
     expect(count).toBeGreaterThan(0);

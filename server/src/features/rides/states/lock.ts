@@ -4,15 +4,16 @@ import type {Db, Trx} from '../../../platform/db/database';
 import type {Tables} from '../../../platform/db/tables';
 import {notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
-import type {Attempt} from '../../payments';
+import {pendingOperationId, type Attempt} from '../../payments';
 
 export type TripRow = Selectable<Tables['trips']>;
 export type BookingRow = Selectable<Tables['bookings']>;
-/** A booking with what it takes to describe it. */
+/** A booking as read under its trip's lock, with what it takes to describe it. */
 export type LockedBooking = BookingRow & {
   stops: RouteStop[];
   riderName: string;
   driverName: string;
+  pendingOperationId: string | null;
 };
 
 /** A transaction that holds a trip's lock, as every change to it, its seats or its bookings does. */
@@ -55,6 +56,7 @@ export const selectTripBookings = ({trx, trip}: {trx: Db; trip: TripRow}) =>
       ),
       sql<string>`(select name from users where id = rider_id)`.as('riderName'),
       sql<string>`(select name from users where id = driver_id)`.as('driverName'),
+      pendingOperationId.as('pendingOperationId'),
     ])
     .where('tripId', '=', trip.id)
     .orderBy('seatNo');

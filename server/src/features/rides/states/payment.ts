@@ -1,6 +1,6 @@
 import {tripWindows} from '@carpool/core';
-import {
-  beginOperation,
+import type {Write} from '../../../platform/db/write-together';
+import {beginOperation,
   type Attempt,
   type Intent,
   type PaymentOrder,
@@ -31,8 +31,8 @@ export function paymentOrder({trip}: LockedTrip, booking: BookingRow): PaymentOr
 }
 
 /** Holds a card that the rider has just given, in place of the booking's next planned step. */
-export async function holdCard(locked: LockedTrip, bookingId: string, hold: Intent) {
-  const attempt = await beginOperation(locked, bookingId, hold);
+export async function holdCard(locked: LockedTrip, bookingId: string, hold: Intent, ...alongside: Write[]) {
+  const attempt = await beginOperation(locked, bookingId, hold, ...alongside);
   locked.unsettled.delete(bookingId);
   locked.attempts.push(attempt);
   return attempt;

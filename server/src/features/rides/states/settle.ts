@@ -79,13 +79,14 @@ async function callGateway(services: Services, attempt: Attempt): Promise<void> 
   const {operation} = attempt;
   const outcome = await send(services, attempt);
   await withBooking(services, operation.bookingId, async (locked, booking) => {
+    // Another process has had the answer.
+    if (booking.pendingOperationId !== operation.id) return undefined;
     if (outcome) {
       const order = paymentOrder(locked, booking);
       const report = await recordOutcome(locked, order, operation, outcome);
       return applyReport(locked, booking, report, attempt);
     }
     const lookUpAt = await recordNoAnswer(locked, operation);
-    if (!lookUpAt) return undefined;
     locked.unsettled.delete(booking.id);
     return settleAgain(locked, booking, lookUpAt);
   });

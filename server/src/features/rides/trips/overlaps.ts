@@ -1,4 +1,4 @@
-import {describeInstant, placeName} from '@carpool/core';
+import {describeStopTime, placeName} from '@carpool/core';
 import {sql} from 'kysely';
 import type {RouteStop} from '../../../geo/geography';
 import type {Db} from '../../../platform/db/database';
@@ -48,12 +48,12 @@ export function refuseOverlap(others: Leg[], departAt: Date, from: RouteStop, to
       timeAt(leg, leg.to) > timeAtStop(departAt, from),
   );
   if (!clash) return;
-  const when = (stop: RouteStop) => describeInstant(timeAt(clash, stop), stop.place.timeZone);
+  const when = (stop: RouteStop) => describeStopTime(timeAt(clash, stop), stop.place.timeZone, clash.departAt);
   const ride = `${placeName(clash.from.place)} on ${when(clash.from)} to ${placeName(clash.to.place)}`;
   throw new ApiError(
     409,
     'overlaps',
-    `You're already ${clash.bookingId ? 'riding' : 'driving'} from ${ride}, arriving about ${when(clash.to)}.`,
+    `You're already ${clash.bookingId ? 'riding' : 'driving'} from ${ride}, arriving ${when(clash.to)}.`,
     undefined,
     clash.bookingId ? `bookings/${clash.bookingId}` : `drive/${clash.tripId}`,
   );
