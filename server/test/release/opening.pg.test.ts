@@ -2,6 +2,7 @@ import {dayIn, HOUR, shift, type Booking} from '@carpool/core';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import pg from 'pg';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {ownsSecret} from '../../src/entry/production/secret-check';
 import {accountCalls} from '../accounts';
@@ -18,9 +19,14 @@ beforeAll(async () => {
 });
 afterAll(() => postgres?.remove());
 
-async function openRestored(dump: string, facts: Facts) {
+async function openRestored(dump: string, facts: Facts, beforeUpgrade?: string) {
   const databaseUrl = await postgres.createDatabase();
   restore(dump, databaseUrl);
+  if (beforeUpgrade) {
+    const client = new pg.Client(databaseUrl);
+    await client.connect();
+    await client.query(beforeUpgrade).finally(() => client.end());
+  }
   const world = await createWorld({databaseUrl, secret: facts.secret});
   onTestFinished(world.close);
   world.clock.set(new Date(facts.now));
@@ -100,4 +106,21 @@ test.each(readReleases())('the database of release $version opens whole', async 
   const world = await openRestored(dump, facts);
   await expectNothingLost(world, facts);
   await expectToCarryOn(world, facts);
+});
+
+test("1.0.0's bookings follow a trip that had moved, and keep who ended them", async () => {
+  const {dump, facts} = readReleases().find(({version}) => version === '1.0.0')!;
+  const [id] = Object.entries(facts.statuses).find(([, status]) => status === 'cancelled_rider')!;
+  const world = await openRestored(
+    dump,
+    facts,
+    `update trips set depart_at = '2027-03-01T15:00Z' from bookings b where trips.id = trip_id and b.id = '${id}';
+     update notices set title = 'Your fare was refunded'
+     where path = 'bookings/${id}' and title = 'Your booking is cancelled'`,
+  );
+  const {body} = await accountCalls(world).signIn(facts.rider.email, facts.password);
+  expect((await world.clientFor(body.token).get(`/bookings/${id}`)).body).toMatchObject({
+    pickup: {at: '2027-03-01T15:00:00.000Z'},
+    endReason: 'refunded',
+  });
 });

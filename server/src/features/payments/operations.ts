@@ -80,6 +80,10 @@ export async function send(services: Services, {operation, resumed}: Attempt) {
 
 /** Gives the time to look a pending operation up again. */
 export async function recordNoAnswer({trx, now}: PaymentContext, {id, unanswered}: Operation) {
-  await trx.updateTable('paymentOperations').set({unanswered: unanswered + 1}).where('id', '=', id).execute();
+  await trx
+    .updateTable('paymentOperations')
+    .set({unanswered: unanswered + 1})
+    .where('id', '=', id)
+    .execute();
   return shift(now, Math.min(SECOND * (2 ** unanswered - 1), 10 * MINUTE));
 }

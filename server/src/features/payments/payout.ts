@@ -29,11 +29,18 @@ export async function planPayout(
   return accountId ? {kind: 'payout', target: accountId, amountCents} : undefined;
 }
 
-export function payoutConsequences(context: PaymentContext, operation: Operation, outcome: Outcome): Consequences {
+export function payoutConsequences(
+  context: PaymentContext,
+  operation: Operation,
+  outcome: Outcome,
+): Consequences {
   const {bookingId, amountCents, target} = operation;
   const payout = context.trx.updateTable('payouts').where('bookingId', '=', bookingId);
   if (outcome.status === 'declined') {
-    return {result: 'payout_refused', writes: [payout.set({status: 'failed', failedAccountId: target})]};
+    return {
+      result: 'payout_refused',
+      writes: [payout.set({status: 'failed', failedAccountId: target})],
+    };
   }
   const writes = [
     payout.set({status: 'paid', providerRef: outcome.ref, failedAccountId: null}),

@@ -3,7 +3,13 @@ import {writeTogether} from '../../platform/db/write-together';
 import type {HoldTerms, Outcome} from './gateway';
 import {ledgerWrite} from './ledger';
 import type {Operation} from './operations';
-import {lacksCard, type Consequences, type PaymentContext, type PaymentOrder, type PaymentReport} from './order';
+import {
+  lacksCard,
+  type Consequences,
+  type PaymentContext,
+  type PaymentOrder,
+  type PaymentReport,
+} from './order';
 import {payoutConsequences} from './payout';
 import {MAX_CHARGE_FAILURES} from './plan';
 
@@ -42,9 +48,13 @@ function consequencesOf(
   const {kind, target, amountCents, platformCents} = operation;
   if (kind === 'payout') return payoutConsequences(context, operation, outcome);
   if (outcome.status === 'declined') return reportDecline(order, operation, context.now);
-  if (kind !== 'capture' && kind !== 'void' && kind !== 'refund') return newHold(context, operation, outcome);
+  if (kind !== 'capture' && kind !== 'void' && kind !== 'refund')
+    return newHold(context, operation, outcome);
 
-  const hold = context.trx.updateTable('holds').set({state: HOLD_STATES[kind]}).where('id', '=', target);
+  const hold = context.trx
+    .updateTable('holds')
+    .set({state: HOLD_STATES[kind]})
+    .where('id', '=', target);
   if (kind === 'void') return {writes: [hold]};
   const sign = kind === 'capture' ? 1 : -1;
   const entries = ledgerWrite(context, operation, {
@@ -65,7 +75,9 @@ function newHold(
   const expiresAt = new Date(terms.expiresAt);
   const sealedCardRef = services.secrets.seal(terms.cardRef);
   const writes = [
-    trx.insertInto('holds').values({id: ref, bookingId, amountCents, state: 'held', createdAt: now, expiresAt}),
+    trx
+      .insertInto('holds')
+      .values({id: ref, bookingId, amountCents, state: 'held', createdAt: now, expiresAt}),
     trx
       .insertInto('bookingCards')
       .values({bookingId, sealedCardRef})

@@ -56,22 +56,20 @@ async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: 
   refuseOverlap(facts.otherLegs, trip.departAt, pickup, dropoff);
 
   const id = randomUUID();
-  const insert = trx
-    .insertInto('bookings')
-    .values({
-      id,
-      tripId: trip.id,
-      riderId,
-      driverId: trip.driverId,
-      departAt: trip.departAt,
-      seatNo: seat,
-      ...stops,
-      ...newPickupCode(services.secrets, id),
-      fareCents,
-      status: 'pending_payment',
-      idempotencyKey,
-      createdAt: now,
-    });
+  const insert = trx.insertInto('bookings').values({
+    id,
+    tripId: trip.id,
+    riderId,
+    driverId: trip.driverId,
+    departAt: trip.departAt,
+    seatNo: seat,
+    ...stops,
+    ...newPickupCode(services.secrets, id),
+    fareCents,
+    status: 'pending_payment',
+    idempotencyKey,
+    createdAt: now,
+  });
   await holdCard(locked, id, {kind: 'hold', target: sealedCard, amountCents: fareCents}, insert);
   await transitionSeats(locked, 'book', [seat]);
   return {id, isRepeat: false};

@@ -118,7 +118,11 @@ test('booking, and entering the code, each take at most 25 queries', async () =>
   const toBook = query.mock.calls.length;
   await goTo(0);
   query.mockClear();
-  const {body} = await driver.post(`/bookings/${booking.id}/code`, {code: booking.pickupCode}, keyed());
+  const {body} = await driver.post(
+    `/bookings/${booking.id}/code`,
+    {code: booking.pickupCode},
+    keyed(),
+  );
   expect(body.status).toBe('boarded');
   for (const count of [toBook, query.mock.calls.length]) {
     expect(count).toBeGreaterThan(0);

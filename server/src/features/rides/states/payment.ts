@@ -1,6 +1,7 @@
 import {tripWindows} from '@carpool/core';
 import type {Write} from '../../../platform/db/write-together';
-import {beginOperation,
+import {
+  beginOperation,
   type Attempt,
   type Intent,
   type PaymentOrder,
@@ -31,7 +32,12 @@ export function paymentOrder({trip}: LockedTrip, booking: BookingRow): PaymentOr
 }
 
 /** Holds a card that the rider has just given, in place of the booking's next planned step. */
-export async function holdCard(locked: LockedTrip, bookingId: string, hold: Intent, ...alongside: Write[]) {
+export async function holdCard(
+  locked: LockedTrip,
+  bookingId: string,
+  hold: Intent,
+  ...alongside: Write[]
+) {
   const attempt = await beginOperation(locked, bookingId, hold, ...alongside);
   locked.unsettled.delete(bookingId);
   locked.attempts.push(attempt);

@@ -48,7 +48,8 @@ export function refuseOverlap(others: Leg[], departAt: Date, from: RouteStop, to
       timeAt(leg, leg.to) > timeAtStop(departAt, from),
   );
   if (!clash) return;
-  const when = (stop: RouteStop) => describeStopTime(timeAt(clash, stop), stop.place.timeZone, clash.departAt);
+  const when = (stop: RouteStop) =>
+    describeStopTime(timeAt(clash, stop), stop.place.timeZone, clash.departAt);
   const ride = `${placeName(clash.from.place)} on ${when(clash.from)} to ${placeName(clash.to.place)}`;
   throw new ApiError(
     409,
