@@ -87,6 +87,27 @@ test('a car that passes through counts, at its fare for the leg', async () => {
   ]);
 });
 
+test('a part-way fare is learned for its own leg, and not for the whole trip', async () => {
+  const fares = [];
+  for (let drivers = 0; drivers < 5; drivers++) {
+    const driver = await world.driver();
+    const trip = await world.postTrip(driver, {
+      hoursAhead: 2,
+      priceCents: 6000,
+      partWayFares: true,
+    });
+    const seat = {seat: 2, cardToken: 'tok_ok', pickupId: world.place('Scranton, PA').id};
+    const booking = await world.succeeded(
+      (await world.student()).post(`/trips/${trip.id}/bookings`, seat),
+    );
+    await world.board(driver, booking);
+    fares.push(booking.fareCents);
+  }
+  expect(fares[0]).toBeLessThan(3500);
+  expect((await directions('Scranton, PA', 'New York City')).suggestedPriceCents).toBe(fares[0]);
+  expect((await directions('Ithaca, NY', 'New York City')).suggestion.reason).toBe('distance');
+});
+
 test('five drivers who carried riders near both ends make the median the suggestion, for 180 days', async () => {
   const route = {from: 'Austin, TX', to: 'Dallas'};
   const suggested = () => directions(route.from, route.to);

@@ -81,6 +81,17 @@ it('$27 is a good price from Cornell to New York, and not to Binghamton', async 
   expect(await rideTo('Binghamton, NY')).toMatchObject([{priceCents: 2700, goodPrice: false}]);
 });
 
+it('a part-way fare is the same in search and on the booking', async () => {
+  await world.succeeded(driver.patch(`/trips/${trip.id}`, {partWayFares: true}));
+  const [{priceCents, pickup, dropoff}] = (await search({}, 'Binghamton, NY', 'Newark, NJ')).trips;
+  const stops = {pickupId: pickup.place.id, dropoffId: dropoff.place.id};
+  const booking = await world.succeeded(
+    rider.post(`/trips/${trip.id}/bookings`, {seat: 2, cardToken: 'tok_ok', ...stops}),
+  );
+  expect(priceCents).toBeLessThan(4000);
+  expect(booking.fareCents).toBe(priceCents);
+});
+
 it('marks the ride on which she has a seat, for her alone and until she cancels', async () => {
   const booking = await world.book(rider, trip);
   const marks = async who =>

@@ -33,6 +33,7 @@ export function legFor(
     placeAt: stop => stops[stop]!.place,
     minutesTo: stop => stops[stop]!.minutes,
     milesTo: stop => stops[stop]!.miles,
+    nextInReach: stop => stop,
     gapFromOrigin: gapsAround(journey.origin, reach),
     gapToDest: gapsAround(journey.dest, reach),
   });

@@ -12,6 +12,7 @@ function pairOf(rule, stops, {maxTotal = 100, pickupCount = stops.length - 1}) {
     pickupCount,
     minutesTo: stop => stop,
     milesTo: stop => stop,
+    nextInReach: stop => stop,
     gapFromOrigin: stop => gap(stops[stop][0]),
     gapToDest: stop => gap(stops[stop][1]),
   };

@@ -42,7 +42,7 @@ function bestLeg<On extends Route>(route: On, reach: Reach, maxTotal: number): L
   // The best pickup among the stops so far.
   let nearest = 0;
   let nearestGap = FAR;
-  for (let stop = 0; stop < stopCount; stop++) {
+  for (let stop = route.nextInReach(0); stop < stopCount; stop = route.nextInReach(stop + 1)) {
     const toDest = route.gapToDest(stop);
     if (toDest <= maxDropoffGap && nearestGap + toDest < pickupGap + dropoffGap) {
       pickup = nearest;

@@ -10,17 +10,15 @@ import type {IndexView} from './trip-index';
 // joined from fragments. A test holds the result to the schema.
 
 export function resultsJson(settings: Settings, view: IndexView, found: FoundRides): Buffer {
-  const {trips, nearTrips, ...rest} = found;
+  const {trips, nearTrips, days, hiddenByFilters, nextDate, nextCursor} = found;
+  const rest = {days, hiddenByFilters, nextDate, nextCursor};
   const lists = `"trips":${matchesJson(settings, view, trips)},"nearTrips":${matchesJson(settings, view, nearTrips)}`;
   return Buffer.from(`{${lists},${JSON.stringify(rest).slice(1)}`, 'latin1');
 }
 
 /** A list of `Match`, as a fragment. */
-export function matchesJson(
-  {centsPerMile}: Settings,
-  {bookingIds}: IndexView,
-  rides: Ride[],
-): string {
+export function matchesJson({centsPerMile}: Settings, view: IndexView, rides: Ride[]): string {
+  view.prepare(rides.map(({trip}) => trip));
   let json = '';
   for (const ride of rides) {
     const {trip, leg} = ride;
@@ -33,7 +31,7 @@ export function matchesJson(
       `},"dest":{${route.placeJsonAt(route.stopCount - 1)}` +
       `},"priceCents":${fare},"seatPriceCents":${trip.priceCents}` +
       `,"goodPrice":${isGoodFare(fare, usual, leg)},"seatsFree":${trip.seatsFree}` +
-      `,"luggage":${quoted(trip.luggage)},"myBookingId":${quoted(bookingIds?.get(trip.id))}` +
+      `,"luggage":${quoted(trip.luggage)},"myBookingId":${quoted(view.bookingIds?.get(trip.id))}` +
       `,"driver":{${trip.driverJson}` +
       `},"pickup":{"place":{${stopJson(route.placeJsonAt(leg.pickup), ride.pickupAt, leg.pickupGap)}` +
       `},"dropoff":{"place":{${stopJson(route.placeJsonAt(leg.dropoff), dropoffAt(trip, leg), leg.dropoffGap)}}}`;

@@ -13,6 +13,8 @@ export interface Route {
   placeAt(stop: number): Place;
   minutesTo(stop: number): number;
   milesTo(stop: number): number;
+  /** The first stop from this one on that may be near either end, or else `stopCount`. */
+  nextInReach(stop: number): number;
   /** In the units of `toGap`, or `FAR`. */
   gapFromOrigin(stop: number): number;
   gapToDest(stop: number): number;

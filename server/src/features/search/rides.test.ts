@@ -82,6 +82,14 @@ describe.each([
   });
 });
 
+it('finds a ride to a via place', async () => {
+  const options = {from: 'Kerrville, TX', to: 'Lorena, TX', viaIds: [world.place('Austin, TX').id]};
+  const trip = await world.postTrip(await world.driver(), {...options, departAt});
+  expect(await matchOf(trip, 'Kerrville, TX', 'Austin, TX')).toMatchObject({
+    dropoff: {place: {name: 'Austin'}, milesAway: 0},
+  });
+});
+
 it('picks up in Binghamton about an hour after leaving Ithaca', async () => {
   const trip = await world.postTrip(driver, {departAt});
   const match = await matchOf(trip, 'Binghamton, NY', NYC);

@@ -34,8 +34,11 @@ export function placesByRoad(
     if (among(place)) offer(place, streets().milesBetween(centre, place) ?? Infinity);
   }
   let totalSoFar = 0;
-  const offerBeside = ({place}: Listing, miles: number) => {
-    if (among(place)) offer(place, totalSoFar + miles);
+  // A place joins the highways at several nodes, so each is looked at once, after the sweep.
+  const beside = new Map<Listing, number>();
+  const offerBeside = (listing: Listing, streetMiles: number) => {
+    const miles = totalSoFar + streetMiles;
+    if (miles <= limit && miles < (beside.get(listing) ?? Infinity)) beside.set(listing, miles);
   };
   sweep().run({
     weights: network().miles,
@@ -47,6 +50,7 @@ export function placesByRoad(
       return 'expand';
     },
   });
+  for (const [{place}, miles] of beside) if (among(place)) offer(place, miles);
   for (const place of also) {
     offer(place, streets().milesBetween(centre, place) ?? Infinity);
     for (const {node, miles} of directory.accessOf(place))

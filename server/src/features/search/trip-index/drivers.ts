@@ -27,6 +27,7 @@ export class Drivers {
   readonly numbers = new Numbering<string>();
   /** Above 0 for the suspended and the deleted, and during a search for whoever its viewer avoids. */
   hidden = new Uint8Array(0);
+  prefetched = 0;
   readonly scores: number[] = [];
   readonly ratings: number[] = [];
   readonly schools: School[] = [];
@@ -53,6 +54,15 @@ export class Drivers {
     const rest = writeRest(row);
     if (!this.shared.has(rest)) this.shared.set(rest, rest);
     this.otherFields[no] = this.shared.get(rest)!;
+  }
+
+  /** See `Lists.prefetch`. */
+  prefetch(nos: number[]): void {
+    const {ownFields, otherFields, schools} = this;
+    for (const no of nos) {
+      this.prefetched ^=
+        ownFields[no]!.length ^ otherFields[no]!.length ^ schools[no]!.school.length;
+    }
   }
 
   /** Renaming a school changes no student's row, so its name comes from the list of campuses. */

@@ -5,7 +5,7 @@ import {
   readOpenTrips,
   readRoutes,
   readPosition,
-  TRIPS_PER_READ,
+  readRouteGroups,
   type OpenTrip,
   type Position,
   type TripSlot,
@@ -13,13 +13,11 @@ import {
 import {Routes} from './routes';
 import {Timetables} from './timetables';
 
-const BEFORE_ANY_TRIP = {routeId: 0, id: '00000000-0000-0000-0000-000000000000'};
-
 /** Every open trip, with its route and its driver. */
 export class OpenTrips {
   readonly routes: Routes;
   readonly drivers: Drivers;
-  readonly timetables = new Timetables();
+  readonly timetables = new Timetables(routeNo => this.routes.toLastPickup(routeNo));
 
   /** `position` says which transactions the copy is known to include. */
   private constructor(
@@ -33,15 +31,12 @@ export class OpenTrips {
   /** What changes during the reading is put right by the first catch-up. */
   static async read(services: Services): Promise<OpenTrips> {
     const open = new OpenTrips(services, await readPosition(services));
-    let trips = await readOpenTrips(services, BEFORE_ANY_TRIP);
-    for (;;) {
-      const [, following] = await Promise.all([
-        open.update([], trips, []),
-        trips.length === TRIPS_PER_READ ? readOpenTrips(services, trips.at(-1)!) : undefined,
-      ]);
-      if (!following) return open;
-      trips = following;
+    let trips: OpenTrip[] = [];
+    for (const routeIds of await readRouteGroups(services)) {
+      [trips] = await Promise.all([readOpenTrips(services, routeIds), open.update([], trips, [])]);
     }
+    await open.update([], trips, []);
+    return open;
   }
 
   /** Reads what it lacks and then changes all at once, so that no search sees half an update. */

@@ -2,6 +2,7 @@ import type {Luggage, Person, Place} from '@carpool/core';
 import {sql} from 'kysely';
 import {selectPeople} from '../../members';
 import type {Services} from '../../../platform/services';
+import {REGION_DEGREES} from './route-numbers';
 
 export type DriverRow = Person & {isClosed: boolean};
 
@@ -46,7 +47,7 @@ export interface Changes extends Position {
 
 /** Past this many changes of one kind, a fresh copy is quicker than catching up. */
 export const MAX_CHANGES = 20_000;
-export const TRIPS_PER_READ = 1000;
+const TRIPS_PER_READ = 1000;
 
 const slotColumns = (id: string, table: string) =>
   `${id} as id, ${table}.route_id as "routeId",
@@ -91,10 +92,27 @@ const READ_POSITION = {
     returning pg_current_snapshot()::text as snapshot, id as epoch`,
 };
 
+// Routes that one search needs then lie together in memory, and each timetable fills from its start.
+const BY_REGION = [REGION_DEGREES, REGION_DEGREES / 4]
+  .flatMap(degrees =>
+    [0, 1].flatMap(end =>
+      ['lat', 'lng'].map(axis => `floor((end_places->${end}->'${axis}')::float8 / ${degrees})`),
+    ),
+  )
+  .join();
+
+const READ_ROUTE_SIZES = {
+  name: 'search-open-routes',
+  text: `
+    select id, trips from routes
+    join (select route_id as id, count(*) as trips from trips where status = 'open' group by 1) open using (id)
+    order by ${BY_REGION}`,
+};
+
 const READ_TRIPS = {
   name: 'search-open-trips',
-  text: `${OPEN_TRIPS} and (t.route_id, t.id) > ($1, $2)
-    order by t.route_id, t.id limit ${TRIPS_PER_READ}`,
+  text: `select trip.* from unnest($1::int[]) with ordinality route (id, turn),
+    lateral (${OPEN_TRIPS} and t.route_id = route.id offset 0) trip order by turn, "departAt"`,
 };
 
 export async function readPosition({db}: Services): Promise<Position> {
@@ -106,8 +124,23 @@ export async function readChanges({db}: Services, since: string, viewerIds: stri
   return (await db.prepared<Changes>(READ_CHANGES, [since, viewerIds]))[0]!;
 }
 
-export const readOpenTrips = ({db}: Services, after: Omit<TripSlot, 'departAt'>) =>
-  db.prepared<OpenTrip>(READ_TRIPS, [after.routeId, after.id]);
+/** The ids of the routes that have open trips, in groups small enough to read at once. */
+export async function readRouteGroups({db}: Services): Promise<number[][]> {
+  const groups: number[][] = [];
+  let size = Infinity;
+  for (const {id, trips} of await db.prepared<{id: number; trips: number}>(READ_ROUTE_SIZES, [])) {
+    if (size >= TRIPS_PER_READ) {
+      groups.push([]);
+      size = 0;
+    }
+    groups.at(-1)!.push(id);
+    size += trips;
+  }
+  return groups;
+}
+
+export const readOpenTrips = ({db}: Services, routeIds: number[]) =>
+  db.prepared<OpenTrip>(READ_TRIPS, [routeIds]);
 
 export const readRoutes = ({db}: Services, ids: number[]): Promise<RouteRow[]> =>
   db

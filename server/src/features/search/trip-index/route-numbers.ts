@@ -1,6 +1,6 @@
 import type {Place} from '@carpool/core';
 
-const REGION_DEGREES = 3;
+export const REGION_DEGREES = 3;
 /** The bits in a word. */
 export const BLOCK = 32;
 export const blockOf = (routeNo: number) => routeNo >> 5;

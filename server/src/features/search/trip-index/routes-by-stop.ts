@@ -1,6 +1,6 @@
 import {Lists, withRoom} from './lists';
 import {bitOf, BLOCK, blockOf, type RouteChoice} from './route-numbers';
-import {EVERYWHERE, placeNoOf, type MapMask, type StopPlaces} from './stop-places';
+import {EVERYWHERE, type MapMask, type StopPlaces} from './stop-places';
 
 // An entry holds one block's routes that stop at a place, and a mask of where they go on to.
 const [BLOCK_NO, ROUTES, LATITUDES, LONGITUDES, ENTRY] = [0, 1, 2, 3, 4];
@@ -46,27 +46,28 @@ export class RoutesByStop {
   }
 
   /** Adds every chosen route that stops at one of `from` and later at one of `to`, and a few others. */
-  addBetween(list: number[], from: Int32Array, to: Int32Array, choose: RouteChoice): void {
+  addBetween(list: number[], from: number[], to: number[], choose: RouteChoice): void {
     if (from.length === 0 || to.length === 0) return;
     const towards = {latitudes: 0, longitudes: 0};
-    for (let at = 0; at < to.length; at++) this.places.addToMask(towards, placeNoOf(to[at]!));
+    for (const placeNo of to) this.places.addToMask(towards, placeNo);
     this.mark(from, towards);
     this.addMarked(list, to, choose);
   }
 
   /** Adds every route that stops at one of these places and goes on from there. */
-  addLeaving(list: number[], from: Int32Array): void {
+  addLeaving(list: number[], from: number[]): void {
     this.mark(from, EVERYWHERE);
     this.addMarked(list, from, () => -1);
   }
 
-  private mark(stops: Int32Array, {latitudes, longitudes}: MapMask): void {
+  private mark(placeNos: number[], {latitudes, longitudes}: MapMask): void {
     const {entries, marks} = this;
     const {words} = entries;
     marks.fill(0);
-    for (let at = 0; at < stops.length; at++) {
-      const start = entries.start(placeNoOf(stops[at]!));
-      const end = start + entries.length(placeNoOf(stops[at]!));
+    entries.prefetch(placeNos);
+    for (const placeNo of placeNos) {
+      const start = entries.start(placeNo);
+      const end = start + entries.length(placeNo);
       for (let entry = start; entry < end; entry += ENTRY) {
         const north = words[entry + LATITUDES]! & latitudes;
         const east = words[entry + LONGITUDES]! & longitudes;
@@ -77,12 +78,13 @@ export class RoutesByStop {
     }
   }
 
-  private addMarked(list: number[], stops: Int32Array, choose: RouteChoice): void {
+  private addMarked(list: number[], placeNos: number[], choose: RouteChoice): void {
     const {entries, marks, listed} = this;
     const {words} = entries;
-    for (let at = 0; at < stops.length; at++) {
-      const start = entries.start(placeNoOf(stops[at]!));
-      const end = start + entries.length(placeNoOf(stops[at]!));
+    entries.prefetch(placeNos);
+    for (const placeNo of placeNos) {
+      const start = entries.start(placeNo);
+      const end = start + entries.length(placeNo);
       for (let entry = start; entry < end; entry += ENTRY) {
         const block = words[entry + BLOCK_NO]!;
         let found = marks[block]! & words[entry + ROUTES]!;

@@ -7,38 +7,40 @@ export interface Period {
   until: number;
 }
 
-const SLOT = 12 * HOUR;
-/** Nearly every route runs at some time in a longer one. */
-const LONGEST_USEFUL_PERIOD = 40 * DAY;
-const slotOf = (instant: number) => Math.floor(instant / SLOT);
+// A slot is one calendar day from its start in the East to its end in the West, so slots overlap.
+const [EASTERN_MIDNIGHT, PACIFIC_MIDNIGHT] = [4 * HOUR, 8 * HOUR];
+/** Nearly every route runs at some time in a longer period. */
+const MAX_SLOTS = 40;
 
-/** The half day that an instant lies in. */
-export const slotAround = (instant: number): Period => ({
-  from: slotOf(instant) * SLOT,
-  until: (slotOf(instant) + 1) * SLOT,
+export const periodOf = (slot: number): Period => ({
+  from: slot * DAY + EASTERN_MIDNIGHT,
+  until: (slot + 1) * DAY + PACIFIC_MIDNIGHT,
 });
+export const firstSlotAt = (instant: number) => Math.floor((instant - PACIFIC_MIDNIGHT) / DAY);
+export const lastSlotAt = (instant: number) => Math.floor((instant - EASTERN_MIDNIGHT) / DAY);
 
-/** Which routes have a departure in each half day, so that a search need not read the idle ones. */
+/** Which routes pick riders up on each day, so that a search need not read the idle ones. */
 export class RoutesByTime {
   /** A word for each block of routes. */
   private readonly slots = new Map<number, {words: Int32Array; routeCount: number}>();
 
-  set(routeNo: number, instant: number, isRunning: boolean): void {
+  set(routeNo: number, slotNo: number, isRunning: boolean): void {
     const [block, bit] = [blockOf(routeNo), bitOf(routeNo)];
-    const slot = this.slots.get(slotOf(instant)) ?? {words: new Int32Array(0), routeCount: 0};
+    const slot = this.slots.get(slotNo) ?? {words: new Int32Array(0), routeCount: 0};
     slot.words = withRoom(slot.words, block);
     if (((slot.words[block]! & bit) !== 0) === isRunning) return;
     slot.words[block]! ^= bit;
     slot.routeCount += isRunning ? 1 : -1;
-    if (slot.routeCount > 0) this.slots.set(slotOf(instant), slot);
-    else this.slots.delete(slotOf(instant));
+    if (slot.routeCount > 0) this.slots.set(slotNo, slot);
+    else this.slots.delete(slotNo);
   }
 
-  /** Chooses every route that has a departure in the period, and few others. */
+  /** Chooses every route that has a pickup in a period of several hours or more, and few others. */
   during({from, until}: Period): RouteChoice {
-    if (until - from > LONGEST_USEFUL_PERIOD) return () => -1;
+    const [first, last] = [lastSlotAt(from), firstSlotAt(until - 1)];
+    if (last - first > MAX_SLOTS) return () => -1;
     const slots: Int32Array[] = [];
-    for (let no = slotOf(from); no <= slotOf(until - 1); no++) {
+    for (let no = first; no <= last; no++) {
       const slot = this.slots.get(no);
       if (slot) slots.push(slot.words);
     }

@@ -1,11 +1,12 @@
-import {pickupStops, type Place} from '@carpool/core';
+import {MINUTE, pickupStops, type Place} from '@carpool/core';
 import type {Geography} from '../../../geo/geography';
+import {FAR} from '../ride';
 import {Lists} from './lists';
 import type {OpenTrips} from './open-trips';
 import type {RouteRow} from './queries';
 import {RouteNumbers} from './route-numbers';
 import {RoutesByStop} from './routes-by-stop';
-import {FROM_ORIGIN, StopPlaces, TO_DEST} from './stop-places';
+import {BOTH_FAR, FROM_ORIGIN, StopPlaces, TO_DEST} from './stop-places';
 import {TripCursor} from './timetables';
 import type {IndexedRoute} from './view';
 
@@ -35,6 +36,12 @@ export class Routes {
     this.byStop.add(no, placeNos);
   }
 
+  toLastPickup(no: number): number {
+    const {words} = this.stops;
+    const start = this.stops.start(no);
+    return words[start + countStops(this.stops, no) + 2 * words[start]! - 1]! * MINUTE;
+  }
+
   drop(id: number): void {
     const no = this.numbers.find(id)!;
     const first = this.stops.start(no) + 1;
@@ -52,7 +59,7 @@ export class StoredRoute implements IndexedRoute {
   readonly pickupCount: number;
   private readonly words: Int32Array;
   private readonly first: number;
-  private readonly gaps: Uint16Array;
+  private readonly gaps: Int32Array;
 
   constructor(
     private readonly open: OpenTrips,
@@ -101,11 +108,18 @@ export class StoredRoute implements IndexedRoute {
     return this.words[this.first + this.stopCount + 2 * stop + 1]! / 10;
   }
 
+  nextInReach(from: number): number {
+    const {words, gaps, first, stopCount} = this;
+    let stop = from;
+    while (stop < stopCount && gaps[words[first + stop]!] === BOTH_FAR) stop++;
+    return stop;
+  }
+
   gapFromOrigin(stop: number): number {
-    return this.gaps[2 * this.placeNoAt(stop) + FROM_ORIGIN]!;
+    return (this.gaps[this.placeNoAt(stop)]! >> FROM_ORIGIN) & FAR;
   }
 
   gapToDest(stop: number): number {
-    return this.gaps[2 * this.placeNoAt(stop) + TO_DEST]!;
+    return (this.gaps[this.placeNoAt(stop)]! >> TO_DEST) & FAR;
   }
 }

@@ -8,7 +8,7 @@ import {FAR, toGap} from '../ride';
 import {Numbering} from './numbering';
 
 const STRIPS_PER_DEGREE = 3;
-const CACHED_NEIGHBOURS = 3_000_000;
+const CACHED_NEIGHBOURS = 5_000_000;
 const writePlace = jsonFragmentWriter(placeSchema);
 
 /** Roughly where some places lie: a bit for each strip of the map. The strips repeat after 32. */
@@ -34,19 +34,23 @@ export interface Neighbours {
 }
 
 const GAP_BITS = 10;
-export const neighbour = (placeNo: number, gap: number) => (placeNo << GAP_BITS) | gap;
-export const placeNoOf = (stop: number) => stop >> GAP_BITS;
+const neighbour = (placeNo: number, gap: number) => (placeNo << GAP_BITS) | gap;
+const placeNoOf = (stop: number) => stop >> GAP_BITS;
 const gapOf = (stop: number) => stop & ((1 << GAP_BITS) - 1);
 
 export const NOWHERE: Neighbours = {stops: new Int32Array(0), timeZones: [], placeCount: 0};
-export const [FROM_ORIGIN, TO_DEST] = [0, 1];
 
-export function within({stops}: Neighbours, minGap: number, maxGap: number): Int32Array {
-  let start = 0;
-  while (start < stops.length && gapOf(stops[start]!) < minGap) start++;
-  let end = start;
-  while (end < stops.length && gapOf(stops[end]!) <= maxGap) end++;
-  return stops.subarray(start, end);
+// A place's two gaps share a word, so that one read passes over a stop that is near neither end.
+export const [FROM_ORIGIN, TO_DEST] = [0, 16];
+export const BOTH_FAR = (FAR << FROM_ORIGIN) | (FAR << TO_DEST);
+
+/** The numbers of the places whose gaps lie between two limits. */
+export function within({stops}: Neighbours, minGap: number, maxGap: number): number[] {
+  const placeNos: number[] = [];
+  for (let at = 0; at < stops.length && gapOf(stops[at]!) <= maxGap; at++) {
+    if (gapOf(stops[at]!) >= minGap) placeNos.push(placeNoOf(stops[at]!));
+  }
+  return placeNos;
 }
 
 /** The places where routes stop, by number, and their distances from the places searched for. */
@@ -60,8 +64,8 @@ export class StopPlaces {
   private readonly fragments: (string | undefined)[] = [];
   /** Two a place. A campus that is moved keeps its first, which its routes were filed under. */
   private readonly masks: number[] = [];
-  /** Two a place, as `setGaps` left them: `FROM_ORIGIN` and `TO_DEST`. */
-  gaps = new Uint16Array(0);
+  /** By place, as `setGaps` left them. */
+  gaps = new Int32Array(0);
   private readonly neighbours = new LRUCache<string, Neighbours>({
     maxSize: CACHED_NEIGHBOURS,
     sizeCalculation: ({stops}) => stops.length + 100,
@@ -82,7 +86,7 @@ export class StopPlaces {
       this.ids.push(id);
       if (place && this.geography.isMinor(place)) this.minorPlaces.push(place);
       this.masks.push(latitudes, longitudes);
-      if (this.gaps.length <= 2 * no) this.gaps = new Uint16Array(2 * no + 256);
+      if (this.gaps.length <= no) this.gaps = new Int32Array(no + 128);
     }
     return no;
   }
@@ -108,7 +112,7 @@ export class StopPlaces {
 
   /** Every place beyond `maxGap` is `FAR`. */
   setGaps(origin: Neighbours, dest: Neighbours, maxGap: number): void {
-    this.gaps.fill(FAR);
+    this.gaps.fill(BOTH_FAR);
     this.writeGaps(origin.stops, FROM_ORIGIN, maxGap);
     this.writeGaps(dest.stops, TO_DEST, maxGap);
   }
@@ -116,14 +120,14 @@ export class StopPlaces {
   private writeGaps(stops: Int32Array, side: number, maxGap: number): void {
     const {gaps} = this;
     for (let at = 0; at < stops.length && gapOf(stops[at]!) <= maxGap; at++) {
-      gaps[2 * placeNoOf(stops[at]!) + side] = gapOf(stops[at]!);
+      gaps[placeNoOf(stops[at]!)]! ^= (FAR ^ gapOf(stops[at]!)) << side;
     }
   }
 
   withDestination<Result>(no: number, look: () => Result): Result {
-    this.gaps[2 * no + TO_DEST] = 0;
+    this.gaps[no]! ^= FAR << TO_DEST;
     const result = look();
-    this.gaps[2 * no + TO_DEST] = FAR;
+    this.gaps[no]! ^= FAR << TO_DEST;
     return result;
   }
 

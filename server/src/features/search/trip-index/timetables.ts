@@ -3,7 +3,7 @@ import type {Trip} from '../ride';
 import {Lists} from './lists';
 import type {OpenTrips} from './open-trips';
 import type {OpenTrip} from './queries';
-import {RoutesByTime, slotAround} from './routes-by-time';
+import {firstSlotAt, lastSlotAt, periodOf, RoutesByTime} from './routes-by-time';
 
 /** A trip is this many words, and its row is the index of the first. */
 const ROW = 4;
@@ -44,7 +44,10 @@ const departureOf = (words: Int32Array, row: number) =>
 export class Timetables {
   readonly byTime = new RoutesByTime();
   readonly rows = new Lists();
-  private readonly ids = new Lists();
+  readonly ids = new Lists();
+
+  /** Takes how long after its departure each route makes its last pickup. */
+  constructor(private readonly toLastPickup: (routeNo: number) => number) {}
 
   count(routeNo: number): number {
     return this.rows.length(routeNo) / ROW;
@@ -88,7 +91,7 @@ export class Timetables {
     write(words, row, LUGGAGE_SIZE, LUGGAGE_SIZES.indexOf(trip.luggage));
     const idAt = this.ids.open(routeNo, offset, ROW);
     this.ids.bytes.write(trip.id.replaceAll('-', ''), 4 * idAt, 'hex');
-    this.byTime.set(routeNo, trip.departAt, true);
+    this.fileByTime(routeNo, trip.departAt, true);
   }
 
   /** Gives the removed trip's driver, or undefined if it wasn't listed at that time. */
@@ -102,12 +105,20 @@ export class Timetables {
       ];
       this.rows.remove(routeNo, offset, ROW);
       this.ids.remove(routeNo, offset, ROW);
-      const {from, until} = slotAround(departAt);
-      const othersRemain = this.firstFrom(routeNo, from) < this.firstFrom(routeNo, until);
-      this.byTime.set(routeNo, departAt, othersRemain);
+      this.fileByTime(routeNo, departAt, false);
       return driverNo;
     }
     return undefined;
+  }
+
+  private fileByTime(routeNo: number, departAt: number, isAdded: boolean): void {
+    const toLastPickup = this.toLastPickup(routeNo);
+    for (let slot = firstSlotAt(departAt); slot <= lastSlotAt(departAt + toLastPickup); slot++) {
+      const {from, until} = periodOf(slot);
+      const isRunning =
+        isAdded || this.firstFrom(routeNo, from - toLastPickup) < this.firstFrom(routeNo, until);
+      this.byTime.set(routeNo, slot, isRunning);
+    }
   }
 }
 
@@ -134,7 +145,7 @@ export class TripCursor implements IndexedTrip {
 
   constructor(
     private readonly open: OpenTrips,
-    private readonly routeNo: number,
+    readonly routeNo: number,
     firstRow: number,
     private readonly until: number,
   ) {
@@ -148,7 +159,7 @@ export class TripCursor implements IndexedTrip {
     const {hidden} = this.open.drivers;
     this.knownId = undefined;
     while ((this.row += ROW) < this.end && this.departAt < this.until) {
-      if (hidden[this.read(DRIVER)] === 0 && this.seatsFree > 0) return true;
+      if (hidden[this.driverNo] === 0 && this.seatsFree > 0) return true;
     }
     return false;
   }
@@ -178,20 +189,23 @@ export class TripCursor implements IndexedTrip {
   get luggage(): Luggage | null {
     return LUGGAGE_SIZES[this.read(LUGGAGE_SIZE)]!;
   }
+  get driverNo(): number {
+    return this.read(DRIVER);
+  }
   get driverId(): string {
-    return this.open.drivers.ids[this.read(DRIVER)]!;
+    return this.open.drivers.ids[this.driverNo]!;
   }
   get driverSchoolId(): string {
-    return this.open.drivers.schools[this.read(DRIVER)]!.schoolId;
+    return this.open.drivers.schools[this.driverNo]!.schoolId;
   }
   get driverRating(): number {
-    return this.open.drivers.ratings[this.read(DRIVER)]!;
+    return this.open.drivers.ratings[this.driverNo]!;
   }
   get driverScore(): number {
-    return this.open.drivers.scores[this.read(DRIVER)]!;
+    return this.open.drivers.scores[this.driverNo]!;
   }
   get driverJson(): string {
-    return this.open.drivers.cardJson(this.read(DRIVER));
+    return this.open.drivers.cardJson(this.driverNo);
   }
 
   private read(field: Field): number {

@@ -1,4 +1,4 @@
-import {MAX_PICKUP_MINUTES, MINUTE, type Place} from '@carpool/core';
+import type {Place} from '@carpool/core';
 import type {Viewer} from '../../members';
 import {localDay, type Days} from '../local-days';
 import type {Gaps, Journey, Leg, Reach, Route} from '../ride';
@@ -6,7 +6,7 @@ import type {OpenTrips} from './open-trips';
 import {StoredRoute} from './routes';
 import type {Period} from './routes-by-time';
 import {NOWHERE, within} from './stop-places';
-import type {IndexedTrip} from './timetables';
+import type {IndexedTrip, TripCursor} from './timetables';
 
 export interface IndexedRoute extends Route {
   readonly tripCount: number;
@@ -33,11 +33,11 @@ export interface RouteQuery {
 /** Applies the rule. A route knows its gaps only during this call. */
 type LegFinder = (route: IndexedRoute) => IndexedLeg | undefined;
 
-/** When a trip can leave and pick up on those days in one of the time zones. */
-function departuresFor({first, last}: Days, timeZones: string[]): Period {
+/** From when the days begin in any of the time zones until they end in all. */
+function periodOf({first, last}: Days, timeZones: string[]): Period {
   const period = {from: Infinity, until: -Infinity};
   for (const zone of timeZones) {
-    period.from = Math.min(period.from, localDay(first, zone).from - MAX_PICKUP_MINUTES * MINUTE);
+    period.from = Math.min(period.from, localDay(first, zone).from);
     period.until = Math.max(period.until, localDay(last, zone).until);
   }
   return period;
@@ -62,7 +62,7 @@ export class IndexView {
     const {places, byStop} = this.open.routes;
     const origin = places.around(journey.origin);
     const dest = places.around(journey.dest);
-    const running = this.open.timetables.byTime.during(departuresFor(days, origin.timeZones));
+    const running = this.open.timetables.byTime.during(periodOf(days, origin.timeZones));
     const found = byStop.startList(except.map(({route}) => (route as StoredRoute).no));
     let farthest = 0;
     for (const {pickup, dropoff} of reaches) {
@@ -86,6 +86,13 @@ export class IndexView {
     return this.tryRoutes(found, route =>
       places.withDestination(route.placeNoAt(route.stopCount - 1), () => findLeg(route)),
     );
+  }
+
+  /** Call it before reading the ids and cards of several trips, to fetch them from memory together. */
+  prepare(trips: IndexedTrip[]): void {
+    const cursors = trips as TripCursor[];
+    this.open.timetables.ids.prefetch(cursors.map(({routeNo}) => routeNo));
+    this.open.drivers.prefetch(cursors.map(({driverNo}) => driverNo));
   }
 
   routes(): IndexedRoute[] {
