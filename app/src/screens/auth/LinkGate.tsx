@@ -5,6 +5,7 @@ import {toApiError} from '../../api';
 import {useLinkQuery} from '../../api/accounts';
 import {QueryState, Screen, SkeletonCards} from '../../components';
 import {useFragmentToken} from '../../device/useFragmentToken';
+import {useChecking} from '../../hooks/useChecking';
 import {DeadLink} from './DeadLink';
 
 export interface LiveLink {
@@ -24,11 +25,12 @@ export function LinkGate({kind, token: param, children}: Props) {
   const inFragment = useFragmentToken();
   const token = param ?? inFragment;
   const query = useLinkQuery(token ? {kind, token} : skipToken);
-  if (token && query.currentData) {
+  // A link that was just spent here reads as dead until its lost answer has been checked.
+  const checking = useChecking({name: kind === 'verify' ? 'verify' : 'resetPassword'});
+  const refused = query.error !== undefined && toApiError(query.error).status === 422;
+  if (!token || (refused && !checking)) return <DeadLink kind={kind} />;
+  if (query.currentData) {
     return <Fragment key={token}>{children({token, email: query.currentData.email})}</Fragment>;
-  }
-  if (!token || (query.error && toApiError(query.error).status === 422)) {
-    return <DeadLink kind={kind} />;
   }
   return (
     <Screen title="">
