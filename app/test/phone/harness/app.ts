@@ -23,6 +23,9 @@ function endTimersWith(ended: AbortSignal) {
 
 /** A cold start: every module loads afresh, beginning with the app's entry file. */
 export function startApp(phone: Phone, cause: Pick<Run, 'link' | 'tapped'>) {
+  // A reset reads every global, which loads the last run's unused ones, such as WebSocket, against
+  // the preset's mocks. The second reset drops those.
+  jest.resetModules();
   jest.resetModules();
   const life = new AbortController();
   const events = new EventEmitter();
