@@ -240,6 +240,7 @@ test('the strip says what a forgotten filter hides on other days', async ({open,
 
   await dayChip(page, /^Wed, Feb 3, No rides/).click();
   await expect(dayChip(page, /^Thu, Feb 4, 1 hidden/)).toBeVisible();
+  await expect(shown(page, 'No rides yet for this route')).toBeVisible();
   await expect(shown(page, 'Filters hide 1 ride on a nearby day')).toBeVisible();
   await button(page, 'Clear filters').click();
   await expect(dayChip(page, /^Thu, Feb 4, 1 ride from \$41/)).toBeVisible();

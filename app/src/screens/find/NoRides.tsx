@@ -54,17 +54,22 @@ function WhyNone({search, found, filters, onClearFilters}: Props) {
   const filtered = countFilters(filters) > 0;
   const {date, seats} = search;
   const day = formatCalendarDay(date);
-  const close = found.closeRides.length;
+  const {hidden, days, closeRides} = found;
+  const close = closeRides.length;
+  const emptiedByFilters = days.some(each => each.date === date && each.hiddenByFilters > 0);
   const next = otherDaysOf(search, found).length > 0 ? 'tryAnother' : 'nothingNear';
-  const advice = close
-    ? t('find.empty.close', {count: close})
-    : t(`find.empty.${filtered ? 'filtered' : next}`);
+  const sentences = [
+    !emptiedByFilters && t('find.empty.nothing', {count: seats, day}),
+    hidden && `${hidden}.`,
+    close > 0 && t('find.empty.close', {count: close}),
+    !hidden && !close && t(`find.empty.${filtered ? 'filtered' : next}`),
+  ];
   const words = {
-    title: t(found.hidden ? 'find.filters.none' : 'find.empty.title'),
-    message: found.hidden ?? `${t('find.empty.nothing', {count: seats, day})} ${advice}`,
+    title: t(emptiedByFilters ? 'find.filters.none' : 'find.empty.title'),
+    message: sentences.filter(Boolean).join(' '),
     action: filtered ? {label: t('find.filters.clear'), onPress: onClearFilters} : undefined,
   };
-  const icon = found.hidden ? 'filter-off-outline' : 'car-search-outline';
+  const icon = emptiedByFilters ? 'filter-off-outline' : 'car-search-outline';
   // Close rides are what she can act on, so they must start in view.
   return close ? <Banner icon={icon} {...words} /> : <EmptyState icon={icon} {...words} />;
 }

@@ -77,7 +77,7 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
         ListHeaderComponent={
           <Stack style={styles.refinements}>
             {largeText && dayStrip}
-            {found.total !== undefined && <NextRide date={search.date} listed={isListed} />}
+            <NextRide date={found.total === undefined ? undefined : search.date} listed={isListed} />
             <Refinements
               search={search}
               found={found}
