@@ -81,6 +81,15 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
       )}
       <BookingChat booking={booking} now={now} />
       {(held || status === 'boarded') && <SendDetails booking={booking} />}
+      {GOING.includes(status) && (
+        <Button
+          compact
+          variant="outline"
+          icon="swap-horizontal"
+          label={t('trip.findWayBack')}
+          onPress={search.wayBack}
+        />
+      )}
       <RideCard
         {...{trip, pickup, dropoff, seatNo}}
         action={
@@ -88,14 +97,6 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
         }
       />
       {held && <LegGaps {...{trip, pickup, dropoff}} />}
-      {GOING.includes(status) && (
-        <Button
-          variant="outline"
-          icon="swap-horizontal"
-          label={t('trip.findWayBack')}
-          onPress={search.wayBack}
-        />
-      )}
       <PersonCard variant="full" role="driver" person={booking.driver} car={trip.car} />
       <BookingReceipt booking={booking} now={now} />
       {held &&

@@ -77,7 +77,10 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
         ListHeaderComponent={
           <Stack style={styles.refinements}>
             {largeText && dayStrip}
-            <NextRide date={found.total === undefined ? undefined : search.date} listed={isListed} />
+            <NextRide
+              date={found.total === undefined ? undefined : search.date}
+              listed={isListed}
+            />
             <Refinements
               search={search}
               found={found}
