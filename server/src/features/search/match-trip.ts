@@ -11,7 +11,16 @@ import type {Geography, RouteStop} from '../../geo/geography';
 import {filtersFor, passesAll} from './filters';
 import {dayNumber, localDay} from './local-days';
 import {closeLeg, isClose, matchingLeg, maxTotalGap} from './matching';
-import {FAR, toGap, toMiles, type Journey, type Leg, type Route, type Trip} from './ride';
+import {
+  FAR,
+  milesCovering,
+  toGap,
+  toMiles,
+  type Journey,
+  type Leg,
+  type Route,
+  type Trip,
+} from './ride';
 
 // Search's rule and filters, for one trip that is already at hand. Whether the trip is open and
 // who is blocked or suspended are the caller's to check.
@@ -23,7 +32,9 @@ export function legFor(
   journey: Journey,
 ): Leg | undefined {
   const gapsAround = (centre: Place, reach: number) => {
-    const near = geography.placesWithin(centre, reach, {also: stops.map(({place}) => place)});
+    const near = geography.placesWithin(centre, milesCovering(toGap(reach)), {
+      also: stops.map(({place}) => place),
+    });
     const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
     return (stop: number) => gaps.get(stops[stop]!.place.id) ?? FAR;
   };

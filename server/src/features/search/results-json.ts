@@ -1,4 +1,4 @@
-import {DAY, fareFor, isGoodFare, MINUTE, usualPrice} from '@carpool/core';
+import {DAY, fareFor, isGoodFare, MINUTE, usualPrice, type Match} from '@carpool/core';
 import type {Settings} from '../../platform/services';
 import type {FoundRides} from './find-rides';
 import {dateOf} from './local-days';
@@ -16,8 +16,10 @@ export function resultsJson(settings: Settings, view: IndexView, found: FoundRid
   return Buffer.from(`{${lists},${JSON.stringify(rest).slice(1)}`, 'latin1');
 }
 
-/** A list of `Match`, as a fragment. */
-export function matchesJson({centsPerMile}: Settings, view: IndexView, rides: Ride[]): string {
+export const toMatches = (settings: Settings, view: IndexView, rides: Ride[]) =>
+  JSON.parse(Buffer.from(matchesJson(settings, view, rides), 'latin1').toString()) as Match[];
+
+function matchesJson({centsPerMile}: Settings, view: IndexView, rides: Ride[]): string {
   view.prepare(rides.map(({trip}) => trip));
   let json = '';
   for (const ride of rides) {

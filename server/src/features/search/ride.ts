@@ -23,6 +23,8 @@ export interface Route {
 /** A gap is the road distance between a stop and a place asked for, in whole tenths of a mile. */
 export const toGap = (miles: number) => Math.round(miles * 10);
 export const toMiles = (gap: number) => gap / 10;
+/** How far to look for every distance that rounds to this gap or less. */
+export const milesCovering = (gap: number) => toMiles(gap + 1);
 /** The gap of a stop that is out of reach. */
 export const FAR = 0xffff;
 

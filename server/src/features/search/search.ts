@@ -37,6 +37,7 @@ export class Search {
 
   closeLegs(days: Days): IndexedLeg[] {
     const {journey, maxTotal} = this;
+    if (maxTotal < FAR_DROPOFF.dropoff.min) return [];
     return this.view.legsBetween(
       {journey, days, reaches: [FAR_DROPOFF, FAR_PICKUP], maxTotal, except: this.matched},
       route => closeLeg(route, maxTotal),

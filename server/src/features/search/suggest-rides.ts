@@ -5,7 +5,7 @@ import {countDays} from './day-counts';
 import {dayNumber} from './local-days';
 import {matchingLeg, maxTotalGap, NEAR, toLeg} from './matching';
 import {FirstRides} from './ranking';
-import {matchesJson} from './results-json';
+import {toMatches} from './results-json';
 import {pickupAt, type Journey} from './ride';
 import {Search} from './search';
 import {Shortlist} from './shortlist';
@@ -40,9 +40,7 @@ export function suggestRides(services: Services, view: IndexView): Suggestions {
     ? fromCampus
     : view.routes().map(route => toLeg(route, 0, route.stopCount - 1));
   return {
-    trips: JSON.parse(
-      Buffer.from(matchesJson(services.settings, view, soonest.items), 'latin1').toString(),
-    ),
+    trips: toMatches(services.settings, view, soonest.items),
     routes: toRoutes(services, view, busiest(legs), origin),
   };
 }

@@ -6,7 +6,7 @@ import {OpenTrips} from './open-trips';
 import {MAX_CHANGES, readChanges, type Changes} from './queries';
 import {IndexView} from './view';
 
-export type {IndexedTrip} from './timetables';
+export type {IndexedTrip} from './trip-rows';
 export type {IndexedLeg, IndexedRoute, IndexView} from './view';
 
 /** This process's copy of every open trip. Nothing outside this folder knows how it is stored. */

@@ -7,7 +7,7 @@ import type {RouteRow} from './queries';
 import {RouteNumbers} from './route-numbers';
 import {RoutesByStop} from './routes-by-stop';
 import {BOTH_FAR, FROM_ORIGIN, StopPlaces, TO_DEST} from './stop-places';
-import {TripCursor} from './timetables';
+import {TripCursor} from './trip-rows';
 import type {IndexedRoute} from './view';
 
 /** The routes that have open trips. */

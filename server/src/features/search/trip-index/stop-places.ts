@@ -1,10 +1,10 @@
-import {CLOSE_MILES, placeSchema, type Place} from '@carpool/core';
+import {placeSchema, type Place} from '@carpool/core';
 import {LRUCache} from 'lru-cache';
 import type {Geography} from '../../../geo/geography';
 import {straightMiles} from '../../../geo/roads/distance';
 import {jsonFragmentWriter} from '../../../platform/http/serializer';
 import {localDay} from '../local-days';
-import {FAR, toGap} from '../ride';
+import {FAR, milesCovering, toGap, toMiles} from '../ride';
 import {Numbering} from './numbering';
 
 const STRIPS_PER_DEGREE = 3;
@@ -24,8 +24,10 @@ const maskOf = ({lat, lng}: Place): MapMask => ({
   longitudes: 1 << Math.floor(lng * STRIPS_PER_DEGREE),
 });
 
-/** The stops within the longest reach of a place. */
+/** The stops around a place. */
 export interface Neighbours {
+  /** How far it looked. */
+  maxGap: number;
   /** Each is a `neighbour`, and the nearest come first. */
   stops: Int32Array;
   timeZones: string[];
@@ -38,7 +40,12 @@ const neighbour = (placeNo: number, gap: number) => (placeNo << GAP_BITS) | gap;
 const placeNoOf = (stop: number) => stop >> GAP_BITS;
 const gapOf = (stop: number) => stop & ((1 << GAP_BITS) - 1);
 
-export const NOWHERE: Neighbours = {stops: new Int32Array(0), timeZones: [], placeCount: 0};
+export const NOWHERE: Neighbours = {
+  maxGap: 0,
+  stops: new Int32Array(0),
+  timeZones: [],
+  placeCount: 0,
+};
 
 // A place's two gaps share a word, so that one read passes over a stop that is near neither end.
 export const [FROM_ORIGIN, TO_DEST] = [0, 16];
@@ -131,15 +138,17 @@ export class StopPlaces {
     return result;
   }
 
-  around(centre: Place): Neighbours {
+  /** Looks at least as far as `maxGap`. */
+  around(centre: Place, maxGap: number): Neighbours {
     if (this.version !== this.geography.version) this.followCampuses();
     let near = this.neighbours.get(centre.id);
-    if (!near || this.hasNewStop(centre, near)) {
+    if (!near || near.maxGap < maxGap || this.hasNewStop(centre, near)) {
       const isStop = ({id}: Place) => this.numbers.find(id) !== undefined;
       const stops = this.geography
-        .placesWithin(centre, CLOSE_MILES, {among: isStop, also: this.minorPlaces})
+        .placesWithin(centre, milesCovering(maxGap), {among: isStop, also: this.minorPlaces})
         .slice(isStop(centre) ? 0 : 1);
       near = {
+        maxGap,
         stops: new Int32Array(
           stops.map(({place, miles}) => neighbour(this.numbers.find(place.id)!, toGap(miles))),
         ),
@@ -155,7 +164,7 @@ export class StopPlaces {
   private hasNewStop(centre: Place, near: Neighbours): boolean {
     for (; near.placeCount < this.ids.length; near.placeCount++) {
       const place = this.places[near.placeCount];
-      if (place && straightMiles(centre, place) <= CLOSE_MILES + 1) return true;
+      if (place && straightMiles(centre, place) <= toMiles(near.maxGap) + 1) return true;
     }
     return false;
   }

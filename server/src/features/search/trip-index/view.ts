@@ -6,7 +6,7 @@ import type {OpenTrips} from './open-trips';
 import {StoredRoute} from './routes';
 import type {Period} from './routes-by-time';
 import {NOWHERE, within} from './stop-places';
-import type {IndexedTrip, TripCursor} from './timetables';
+import type {IndexedTrip, TripCursor} from './trip-rows';
 
 export interface IndexedRoute extends Route {
   readonly tripCount: number;
@@ -60,16 +60,16 @@ export class IndexView {
   legsBetween(query: RouteQuery, findLeg: LegFinder): IndexedLeg[] {
     const {journey, days, reaches, maxTotal, except} = query;
     const {places, byStop} = this.open.routes;
-    const origin = places.around(journey.origin);
-    const dest = places.around(journey.dest);
+    let farthest = 0;
+    for (const {pickup, dropoff} of reaches) farthest = Math.max(farthest, pickup.max, dropoff.max);
+    const origin = places.around(journey.origin, farthest);
+    const dest = places.around(journey.dest, farthest);
     const running = this.open.timetables.byTime.during(periodOf(days, origin.timeZones));
     const found = byStop.startList(except.map(({route}) => (route as StoredRoute).no));
-    let farthest = 0;
     for (const {pickup, dropoff} of reaches) {
       const from = within(origin, pickup.min, Math.min(pickup.max, maxTotal - dropoff.min));
       const to = within(dest, dropoff.min, Math.min(dropoff.max, maxTotal - pickup.min));
       byStop.addBetween(found, from, to, running);
-      farthest = Math.max(farthest, pickup.max, dropoff.max);
     }
     if (found.length === 0) return [];
     places.setGaps(origin, dest, Math.min(farthest, maxTotal));
@@ -79,7 +79,7 @@ export class IndexView {
   /** Tries every route that stops within reach of a place, as if its own end were the destination. */
   legsFrom(place: Place, {min, max}: Gaps, findLeg: LegFinder): IndexedLeg[] {
     const {places, byStop} = this.open.routes;
-    const origin = places.around(place);
+    const origin = places.around(place, max);
     const found = byStop.startList([]);
     byStop.addLeaving(found, within(origin, min, max));
     places.setGaps(origin, NOWHERE, max);

@@ -1,0 +1,139 @@
+import {LUGGAGE, MINUTE, type Luggage} from '@carpool/core';
+import type {Trip} from '../ride';
+import type {OpenTrips} from './open-trips';
+import type {OpenTrip} from './queries';
+
+/** A trip is this many words, and its row is the index of the first. */
+export const ROW = 4;
+
+const field = (word: number, shift: number, bits: number) => ({
+  word,
+  shift,
+  mask: -1 >>> (32 - bits),
+});
+type Field = ReturnType<typeof field>;
+
+const MINUTES = field(0, 0, 31);
+const MILLISECONDS = field(1, 0, 16);
+const SUGGESTED_PRICE = field(1, 16, 15);
+const DRIVER = field(2, 0, 31);
+const PRICE = field(3, 0, 15);
+const SEATS_FREE = field(3, 15, 3);
+const PART_WAY_FARES = field(3, 18, 1);
+const LUGGAGE_SIZE = field(3, 19, 2);
+const LUGGAGE_SIZES = [null, ...LUGGAGE];
+
+const read = (words: Int32Array, row: number, {word, shift, mask}: Field) =>
+  (words[row + word]! >> shift) & mask;
+
+function write(words: Int32Array, row: number, {word, shift, mask}: Field, value: number): void {
+  words[row + word]! |= (value & mask) << shift;
+}
+
+export const departureOf = (words: Int32Array, row: number) =>
+  read(words, row, MINUTES) * MINUTE + read(words, row, MILLISECONDS);
+
+export const driverOf = (words: Int32Array, row: number) => read(words, row, DRIVER);
+
+export function writeTrip(words: Int32Array, row: number, driverNo: number, trip: OpenTrip): void {
+  words.fill(0, row, row + ROW);
+  write(words, row, MINUTES, trip.departAt / MINUTE);
+  write(words, row, MILLISECONDS, trip.departAt % MINUTE);
+  write(words, row, SUGGESTED_PRICE, trip.suggestedPriceCents);
+  write(words, row, DRIVER, driverNo);
+  write(words, row, PRICE, trip.priceCents);
+  write(words, row, SEATS_FREE, trip.seatsFree);
+  write(words, row, PART_WAY_FARES, Number(trip.partWayFares));
+  write(words, row, LUGGAGE_SIZE, LUGGAGE_SIZES.indexOf(trip.luggage));
+}
+
+/** A cursor over a route's trips, which starts before the first. */
+export interface IndexedTrip extends Trip {
+  readonly id: string;
+  readonly suggestedPriceCents: number;
+  readonly driverId: string;
+  /** What "Top rated" sorts by. */
+  readonly driverScore: number;
+  /** The fields of the driver's card, as a fragment of a reply. */
+  readonly driverJson: string;
+  /** Moves to the next trip, if there is one. */
+  next(): boolean;
+  /** A cursor that stays on this trip. */
+  copy(): IndexedTrip;
+}
+
+export class TripCursor implements IndexedTrip {
+  private readonly words: Int32Array;
+  private readonly end: number;
+  private row: number;
+  private knownId: string | undefined = undefined;
+
+  constructor(
+    private readonly open: OpenTrips,
+    readonly routeNo: number,
+    firstRow: number,
+    private readonly until: number,
+  ) {
+    const {rows} = open.timetables;
+    this.words = rows.words;
+    this.end = rows.start(routeNo) + rows.length(routeNo);
+    this.row = firstRow - ROW;
+  }
+
+  next(): boolean {
+    const {hidden} = this.open.drivers;
+    this.knownId = undefined;
+    while ((this.row += ROW) < this.end && this.departAt < this.until) {
+      if (hidden[this.driverNo] === 0 && this.seatsFree > 0) return true;
+    }
+    return false;
+  }
+
+  copy(): TripCursor {
+    return new TripCursor(this.open, this.routeNo, this.row + ROW, 0);
+  }
+
+  get id(): string {
+    return (this.knownId ??= this.open.timetables.id(this.routeNo, this.row));
+  }
+  get departAt(): number {
+    return departureOf(this.words, this.row);
+  }
+  get priceCents(): number {
+    return this.read(PRICE);
+  }
+  get suggestedPriceCents(): number {
+    return this.read(SUGGESTED_PRICE);
+  }
+  get partWayFares(): boolean {
+    return this.read(PART_WAY_FARES) === 1;
+  }
+  get seatsFree(): number {
+    return this.read(SEATS_FREE);
+  }
+  get luggage(): Luggage | null {
+    return LUGGAGE_SIZES[this.read(LUGGAGE_SIZE)]!;
+  }
+  get driverNo(): number {
+    return driverOf(this.words, this.row);
+  }
+  get driverId(): string {
+    return this.open.drivers.ids[this.driverNo]!;
+  }
+  get driverSchoolId(): string {
+    return this.open.drivers.schools[this.driverNo]!.schoolId;
+  }
+  get driverRating(): number {
+    return this.open.drivers.ratings[this.driverNo]!;
+  }
+  get driverScore(): number {
+    return this.open.drivers.scores[this.driverNo]!;
+  }
+  get driverJson(): string {
+    return this.open.drivers.cardJson(this.driverNo);
+  }
+
+  private read(field: Field): number {
+    return read(this.words, this.row, field);
+  }
+}
