@@ -72,7 +72,7 @@ test('a rider sees the terms, pays with a double tap and gets one booking', asyn
   ]);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/4242.?4242/);
 
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await expect(page).toHaveURL(new RegExp(`/trips/${trip.id}$`));
 });
 

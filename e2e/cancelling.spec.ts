@@ -17,7 +17,7 @@ test('acceptance check 9: cancelling 72 hours ahead refunds $40', async ({open, 
   await expect(page.getByRole('img', {name: /^Pickup code/})).toBeHidden();
   expect(await holdsOf(world)).toMatchObject([{state: 'voided', capturedCents: 0}]);
 
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await expect(shown(page, 'Nothing booked yet')).toBeVisible();
   await page.getByRole('radio', {name: 'Past'}).click();
   await expect(button(page, /Cancelled, Seat 2/)).toBeVisible();
