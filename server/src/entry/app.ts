@@ -6,6 +6,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import {viewerFinder} from '../features/members';
+import {version} from '../../../package.json';
 import {features} from './features';
 import {identifyViewers, PUBLIC, requireSessions} from '../platform/http/authentication';
 import {identifyDevices} from '../platform/http/devices';
@@ -55,7 +56,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   addSecurityHeaders(app);
   await app.register(swagger, {
     openapi: {
-      info: {title: 'Carpool API', version: '1.0.0'},
+      info: {title: 'Carpool API', version},
       components: {securitySchemes: {session: {type: 'http', scheme: 'bearer'}}},
       security: [{session: []}],
     },

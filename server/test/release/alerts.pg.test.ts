@@ -1,0 +1,44 @@
+import pg from 'pg';
+import {expect, onTestFinished, test} from 'vitest';
+import {startPostgres} from '../postgres';
+import {sampleGeography} from '../sample-geography';
+import {createWorld} from '../world';
+import {restore} from './backup';
+import {readReleases} from './releases';
+
+const {find} = sampleGeography();
+const [origin, dest] = ['Binghamton, NY', 'New York City'].map(find);
+
+/** As release 1.0.0 would store it: a third student's alert, and a trip still to be announced. */
+const waitingAlert = (tripId: string) => `
+  with student as (
+    insert into users (id, email, email_key, password_hash, name, year, year_confirmed_at, school_id, dob, created_at)
+    select 'third', 'third@sample.cornell.edu', 'third', '', 'Sample Third', year, created_at, school_id, dob, created_at
+    from users limit 1 returning id)
+  insert into alerts (user_id, origin_id, dest_id, date, seats, ends_at)
+  select student.id, '${origin.id}', '${dest.id}', (depart_at at time zone '${origin.timeZone}')::date,
+    1, depart_at + interval '12 hours'
+  from student, trips where trips.id = '${tripId}';
+  insert into deadlines (kind, subject_id, due_at) values ('announce-trip', '${tripId}', 'epoch')
+  on conflict do nothing`;
+
+test("release 1.0.0's alerts are still answered, and counted as demand", async () => {
+  const {dump, facts} = readReleases().find(({version}) => version === '1.0.0')!;
+  const postgres = await startPostgres();
+  onTestFinished(() => postgres.remove());
+  const databaseUrl = await postgres.createDatabase();
+  restore(dump, databaseUrl);
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(waitingAlert(facts.upcoming.tripId)).finally(() => client.end());
+
+  const world = await createWorld({databaseUrl, secret: facts.secret});
+  onTestFinished(world.close);
+  await world.setClock(facts.now);
+  const notices = world.services.db.selectFrom('notices').select('title');
+  expect(await notices.where('userId', '=', 'third').execute()).toEqual([
+    {title: 'New ride: Binghamton to New York City'},
+  ]);
+  const {body} = await world.clientFor(facts.driver.token).get(`/demand?origin=${origin.id}`);
+  expect(body.wanted).toMatchObject([{dest: {id: dest.id}, students: 1}]);
+});
