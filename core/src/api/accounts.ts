@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {parseBirthDate} from '../rules/birth-date';
 import {DAY, HOUR} from '../rules/windows';
 import {daySchema} from './common';
+import {appPathSchema} from './links';
 import {yearSchema} from './people';
 import {nameSchema} from './profile';
 
@@ -34,6 +35,10 @@ const newPasswordSchema = anyPassword.min(
 
 const linkTokenSchema = z.string(BROKEN_LINK).min(1, BROKEN_LINK).max(200, BROKEN_LINK);
 
+const nextSchema = appPathSchema
+  .optional()
+  .describe('The path that any mailed link leads on to, once the student is in');
+
 export const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
@@ -44,6 +49,7 @@ export const signUpSchema = z.object({
     .guid('Choose your campus')
     .optional()
     .describe('Needed where campuses share a domain'),
+  next: nextSchema,
 });
 export type SignUp = z.infer<typeof signUpSchema>;
 
@@ -60,6 +66,9 @@ export const typedSignUpSchema = signUpSchema.extend({
 export const addressSchema = z.object({email: emailSchema});
 export type Address = z.infer<typeof addressSchema>;
 
+export const linkRequestSchema = addressSchema.extend({next: nextSchema});
+export type LinkRequest = z.infer<typeof linkRequestSchema>;
+
 export const schoolChoicesSchema = z.object({
   schools: z.array(z.object({id: z.string(), name: z.string()})),
 });
@@ -74,7 +83,7 @@ export type MailedLink = z.infer<typeof mailedLinkSchema>;
 export const verificationSchema = z.object({token: linkTokenSchema, password: passwordSchema});
 export type Verification = z.infer<typeof verificationSchema>;
 
-export const signInSchema = z.object({email: emailSchema, password: passwordSchema});
+export const signInSchema = z.object({email: emailSchema, password: passwordSchema, next: nextSchema});
 export type SignIn = z.infer<typeof signInSchema>;
 
 export const deviceTokenSchema = z.object({deviceToken: z.string()});
@@ -84,4 +93,4 @@ export const passwordResetSchema = z.object({token: linkTokenSchema, password: n
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 
 /** POST /auth/reset takes `email` to ask for a link, or `token` and `password` to use one. */
-export const resetRequestSchema = passwordResetSchema.extend(addressSchema.shape).partial();
+export const resetRequestSchema = passwordResetSchema.extend(linkRequestSchema.shape).partial();

@@ -15,3 +15,6 @@ export const startOfDay = (day: string, timeZone: string): Date =>
 /** "Tue, Jan 12, 3:00 PM EST": for mail and notices, whose reader's zone is unknown. */
 export const describeInstant = (instant: Date | string, timeZone: string): string =>
   moment.tz(instant, timeZone).format('ddd, MMM D, h:mm A z');
+
+/** "Tue, Jan 12" for a YYYY-MM-DD. */
+export const describeDay = (day: string): string => moment.utc(day, DAY_FORMAT).format('ddd, MMM D');

@@ -7,6 +7,7 @@ import {
 } from 'fastify-type-provider-zod';
 import {viewerFinder} from '../features/members';
 import {version} from '../../../package.json';
+import {pageCardOf} from '../features/previews';
 import {features} from './features';
 import {identifyViewers, PUBLIC, requireSessions} from '../platform/http/authentication';
 import {identifyDevices} from '../platform/http/devices';
@@ -76,6 +77,6 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   requireSessions(app);
   rememberRequests(app, services, track);
   for (const feature of features) await feature.routes?.(app, services);
-  if (options.webRoot) await serveWebApp(app, options.webRoot);
+  if (options.webRoot) await serveWebApp(app, options.webRoot, path => pageCardOf(services, path));
   return app;
 }

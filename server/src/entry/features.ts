@@ -7,6 +7,7 @@ import {notices} from '../features/notices';
 import {placeSearch} from '../features/places';
 import {ratings} from '../features/ratings';
 import {moderation} from '../features/moderation';
+import {previews} from '../features/previews';
 import {pricing} from '../features/pricing';
 import {search} from '../features/search';
 import {rides} from '../features/rides';
@@ -21,6 +22,7 @@ export const features: Feature[] = [
   profiles,
   blocks,
   ratings,
+  previews,
   pricing,
   search,
   alerts,

@@ -94,6 +94,7 @@ export const CALLS: Record<string, Calls> = {
   'GET /alerts': plain(),
   'DELETE /alerts/{id}': ({world}) => world.services.db.selectFrom('alerts').select('id').execute(),
   'GET /trips/{id}': eachTrip(),
+  'GET /preview': ({sharedPaths}) => sharedPaths.map(path => ({query: {path}})),
   'PATCH /trips/{id}': eachTrip({pickupNote: 'By the library'}),
   'GET /me/trips': eachPeriod,
 

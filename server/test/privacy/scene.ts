@@ -40,12 +40,13 @@ export async function setScene(world: World) {
   const fellowsBooking = await world.book(fellow, trip, {seat: 3});
   const date = dayIn(trip.departAt, trip.origin.timeZone);
   const wanted = {origin: trip.origin.id, dest: trip.dest.id, date};
+  const sharedPaths = [`trips/${trip.id}`, `trips/${past.trip.id}`, `drive?${new URLSearchParams(wanted)}`];
 
   const square = {width: 8, height: 8, channels: 3, background: 'red'} as const;
   const photo = new FormData();
   photo.append('photo', new Blob([await sharp({create: square}).png().toBuffer()]), 'me.png');
 
-  return {world, people, past, trip, booking, fellowsBooking, wanted, photo};
+  return {world, people, past, trip, booking, fellowsBooking, wanted, sharedPaths, photo};
 }
 
 export type Scene = Awaited<ReturnType<typeof setScene>>;

@@ -1,4 +1,4 @@
-import {formatPrice, type Stop, type Trip} from '@carpool/core';
+import {formatPrice, type ChosenStops, type Stop, type Trip} from '@carpool/core';
 import {useState} from 'react';
 import {
   Button,
@@ -17,7 +17,7 @@ import {formatMiles, formatRideTime, formatStopTime, placeLabel} from '../../for
 import {t} from '../../i18n';
 import type {Gaps} from '../../store';
 import {makeStyles, useLargeText} from '../../theme';
-import type {ChosenStops, Leg} from './leg';
+import type {Leg} from './leg';
 
 export interface ItineraryProps {
   trip: Trip;

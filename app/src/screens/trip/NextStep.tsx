@@ -1,10 +1,9 @@
-import type {Trip} from '@carpool/core';
+import {chooseLeg, type ChosenStops, type Trip} from '@carpool/core';
 import {Button} from '../../components';
 import {useMe} from '../../hooks';
 import {useSearchAgain} from '../../hooks/useSearchAgain';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
-import {chooseLeg, type ChosenStops} from './leg';
 
 /** The way on from a trip that this student can't book. */
 export function NextStep({trip, stops}: {trip?: Trip; stops: ChosenStops}) {

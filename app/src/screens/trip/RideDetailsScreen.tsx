@@ -1,4 +1,4 @@
-import type {Trip} from '@carpool/core';
+import {chooseLeg, type Trip} from '@carpool/core';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useDeferredValue} from 'react';
 import {ScrollView} from 'react-native';
@@ -14,7 +14,7 @@ import {useMe, usePullToRefresh, useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
 import {space} from '../../theme';
-import {chooseLeg, standingOf} from './leg';
+import {standingOf} from './leg';
 import {NextStep} from './NextStep';
 import {RouteSection} from './RouteSection';
 import {Seats} from './Seats';

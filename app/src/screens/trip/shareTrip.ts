@@ -1,8 +1,7 @@
-import {describeStopTime, formatPrice, type Trip} from '@carpool/core';
+import {chooseLeg, describeStopTime, formatPrice, type ChosenStops, type Trip} from '@carpool/core';
 import {legFare} from '../../components/ride/fare';
 import {routeLabel} from '../../format/places';
 import {t} from '../../i18n';
-import {chooseLeg, type ChosenStops} from './leg';
 import {shareAppLink} from './shareAppLink';
 
 /** Offers the link that opens a trip on the same stops and fare, after sign-in if need be. */

@@ -1,10 +1,30 @@
+import {isRidePath} from '@carpool/core';
 import fastifyStatic from '@fastify/static';
+import escapeHtml from 'escape-html';
 import type {FastifyInstance} from 'fastify';
-import {sep} from 'node:path';
+import {readFile} from 'node:fs/promises';
+import {join, sep} from 'node:path';
 import {PUBLIC} from './authentication';
 
+/** What a chat app shows for a link. */
+export interface PageCard {
+  title: string;
+  description: string;
+  image: string;
+}
+
+/** The screens that students share. Unlike the app's files, they count against the rate limit. */
+const SHARED_SCREENS = ['/app/trips/*', '/app/drive'];
+
+/** Open Graph tags. Search engines are asked to leave the page out. */
+const tagsFor = (card: PageCard) =>
+  Object.entries({type: 'website', site_name: 'Carpool', ...card})
+    .map(([name, text]) => `<meta property="og:${name}" content="${escapeHtml(text)}" />`)
+    .concat('<meta name="robots" content="noindex" />')
+    .join('\n');
+
 /** Serves the browser build at /app/. Any path that isn't a file is a screen of the app. */
-export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+export async function serveWebApp(app: FastifyInstance, root: string, cardOf: (path: string) => Promise<PageCard>): Promise<void> {
   await app.register(fastifyStatic, {
     root,
     serve: false,
@@ -21,4 +41,17 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   app.get<{Params: {'*': string}}>('/app/*', hidden, ({params: {'*': path}}, reply) =>
     reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html'),
   );
+  for (const screen of SHARED_SCREENS) {
+    app.get(screen, hidden, async ({url, log}, reply) => {
+      const path = url.slice('/app/'.length);
+      // The app opens without its card while the database is away.
+      const card = isRidePath(path) && (await cardOf(path).catch(err => log.warn({err}, 'No link preview')));
+      if (!card) return reply.sendFile('index.html');
+      const page = await readFile(join(root, 'index.html'), 'utf8');
+      return reply
+        .type('text/html; charset=utf-8')
+        .header('cache-control', 'no-cache')
+        .send(page.replace('</head>', end => `${tagsFor(card)}\n${end}`));
+    });
+  }
 }

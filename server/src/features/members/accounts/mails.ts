@@ -15,43 +15,49 @@ const mail = (subject: string, ...paragraphs: string[]): MailContent => ({
   text: paragraphs.join('\n\n'),
 });
 
-export const verifyMail = (services: Services, token: string) =>
+/** `next` rides along, so that a shared ride is still there in whichever browser opens the mail. */
+function linkTo(services: Services, screen: string, next?: string, token?: string) {
+  const query = next ? `?next=${encodeURIComponent(next)}` : '';
+  return appLink(services, `${screen}${query}${token ? `#token=${token}` : ''}`);
+}
+
+export const verifyMail = (services: Services, token: string, next?: string) =>
   mail(
     'Verify your school e-mail for Carpool',
     'To finish signing up, open this link and enter the password that you chose:',
-    appLink(services, `verify#token=${token}`),
+    linkTo(services, 'verify', next, token),
     `It works once, for ${VERIFY_LINK_LIFE / HOUR} hours. ${NOT_YOU}`,
   );
 
-export const alreadyJoinedMail = (services: Services) =>
+export const alreadyJoinedMail = (services: Services, next?: string) =>
   mail(
     'You already have a Carpool account',
     'Someone tried to sign up with this address, which already has an account. Sign in with its password, or reset it, here:',
-    appLink(services, 'signin'),
+    linkTo(services, 'signin', next),
     NOT_YOU,
   );
 
-export const resetMail = (services: Services, token: string) =>
+export const resetMail = (services: Services, token: string, next?: string) =>
   mail(
     'Reset your Carpool password',
     'Open this link to choose a new password:',
-    appLink(services, `reset#token=${token}`),
+    linkTo(services, 'reset', next, token),
     `It works once, for ${RESET_LINK_LIFE / HOUR} hour. ${NOT_YOU}`,
   );
 
-export const nothingToResetMail = (services: Services) =>
+export const nothingToResetMail = (services: Services, next?: string) =>
   mail(
     'Finish signing up for Carpool',
     'Someone asked to reset the password of this address, whose sign-up was never verified. Sign up again to choose a new password:',
-    appLink(services, 'signup'),
+    linkTo(services, 'signup', next),
     NOT_YOU,
   );
 
-export const signUpExpiredMail = (services: Services) =>
+export const signUpExpiredMail = (services: Services, next?: string) =>
   mail(
     'Sign up for Carpool again',
     'Someone asked for a verification link for this address, but it has no sign-up waiting. One that is not verified expires after a week. Sign up here:',
-    appLink(services, 'signup'),
+    linkTo(services, 'signup', next),
     NOT_YOU,
   );
 

@@ -1,4 +1,4 @@
-import {emailKey, RESET_LINK_LIFE, shift, type PasswordReset} from '@carpool/core';
+import {emailKey, RESET_LINK_LIFE, shift, type LinkRequest, type PasswordReset} from '@carpool/core';
 import {AT_ONCE, schedule} from '../../../platform/deadlines/schedule';
 import {queueMail} from '../../../platform/mail/outbox';
 import {hashToken, randomToken} from '../../../platform/secrets';
@@ -13,15 +13,16 @@ import {endAllSessions} from './sessions';
 import {selectSignUps} from './sign-up';
 
 /** The address is looked up later, so that this takes as long with an account as without. */
-export async function requestReset(services: Services, email: string, caller: Caller) {
+export async function requestReset(services: Services, {email, next}: LinkRequest, caller: Caller) {
   const key = emailKey(email);
   if (!(await admitAttempt(services, RESET_MAILS, key, caller))) return;
-  await schedule(services.db, 'send_reset_link', services.secrets.seal(key), AT_ONCE);
+  const request = services.secrets.seal(next ? `${key} ${next}` : key);
+  await schedule(services.db, 'send_reset_link', request, AT_ONCE);
 }
 
 /** Earlier links stay good, or a stranger could spoil each one by asking for the next. */
-export async function sendResetLink(services: Services, sealedKey: string) {
-  const key = services.secrets.unseal(sealedKey);
+export async function sendResetLink(services: Services, sealedRequest: string) {
+  const [key = '', next] = services.secrets.unseal(sealedRequest).split(' ');
   const now = services.clock.now();
   await services.db.transaction().execute(async trx => {
     const account = await findAccount(trx, key);
@@ -35,11 +36,11 @@ export async function sendResetLink(services: Services, sealedKey: string) {
         to: account.email,
         ownerId: account.id,
         expiresAt: shift(now, RESET_LINK_LIFE),
-        ...resetMail(services, token),
+        ...resetMail(services, token, next),
       });
     }
     const signUp = await selectSignUps(trx, key, now).select('email').limit(1).executeTakeFirst();
-    if (signUp) await queueMail(services, trx, {to: signUp.email, ...nothingToResetMail(services)});
+    if (signUp) await queueMail(services, trx, {to: signUp.email, ...nothingToResetMail(services, next)});
   });
 }
 

@@ -65,14 +65,14 @@ export function addSessionRoutes(app: Api, services: Services): void {
         response: {200: emptySchema, 202: emptySchema},
       },
     },
-    async ({body: {email, token, password}, ip, device}, reply) => {
+    async ({body: {email, next, token, password}, ip, device}, reply) => {
       if (token) {
         if (!password) throw invalid({password: 'Choose a new password'});
         await resetPassword(services, {token, password}, ip);
         return {};
       }
       if (!email) throw invalid({email: 'Enter your school e-mail'});
-      await requestReset(services, email, {ip, device});
+      await requestReset(services, {email, next}, {ip, device});
       return reply.status(202).send({});
     },
   );

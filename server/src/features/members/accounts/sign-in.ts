@@ -29,7 +29,7 @@ async function matchSignUp({db, clock}: Services, key: string, password: string)
 
 export async function signIn(
   services: Services,
-  {email, password}: SignIn,
+  {email, password, next}: SignIn,
   caller: Caller,
 ): Promise<Session> {
   const key = emailKey(email);
@@ -39,7 +39,7 @@ export async function signIn(
   if (!account || !matches) {
     const signUpHash = await matchSignUp(services, key, password);
     if (!signUpHash) throw mismatch();
-    await renewLink(services, key, signUpHash);
+    await renewLink(services, key, signUpHash, next);
     throw forbidden('email_unverified', 'Open the link in your inbox to verify your e-mail first');
   }
   if (account.suspendedAt) {

@@ -1,6 +1,7 @@
 import {
   addressSchema,
   emptySchema,
+  linkRequestSchema,
   mailedLinkSchema,
   schoolChoicesSchema,
   sessionSchema,
@@ -52,12 +53,12 @@ export function addSignUpRoutes(app: Api, services: Services): void {
       ...PUBLIC,
       schema: {
         summary: 'Send another verification link',
-        body: addressSchema,
+        body: linkRequestSchema,
         response: {202: emptySchema},
       },
     },
     async ({body, ip}, reply) => {
-      await resendLink(services, body.email, ip);
+      await resendLink(services, body, ip);
       return reply.status(202).send({});
     },
   );

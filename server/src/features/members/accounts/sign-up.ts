@@ -1,4 +1,4 @@
-import {DAY, emailKey, HOUR, shift, VERIFY_LINK_LIFE, type SignUp} from '@carpool/core';
+import {DAY, emailKey, HOUR, shift, VERIFY_LINK_LIFE, type LinkRequest, type SignUp} from '@carpool/core';
 import type {Db, Trx} from '../../../platform/db/database';
 import {queueMail} from '../../../platform/mail/outbox';
 import {wasSuspended} from './former-addresses';
@@ -29,10 +29,10 @@ export const selectSignUps = (db: Db, key: string, now: Date) =>
     .where('createdAt', '>', shift(now, -SIGN_UP_LIFE));
 
 /** Mails `ifFree`, or why the address can't have a new account. */
-async function mailApplicant(services: Services, db: Db, email: string, ifFree: MailContent) {
+async function mailApplicant(services: Services, db: Db, {email, next}: LinkRequest, ifFree: MailContent) {
   const key = emailKey(email);
   const account = await findAccount(db, key);
-  let mail = account ? alreadyJoinedMail(services) : ifFree;
+  let mail = account ? alreadyJoinedMail(services, next) : ifFree;
   if (account?.suspendedAt || (await wasSuspended(services, db, key))) mail = suspendedMail();
   await queueMail(services, db, {
     to: account?.email ?? email,
@@ -46,7 +46,7 @@ async function mailApplicant(services: Services, db: Db, email: string, ifFree: 
  * The sign-up is stored even when the address is taken, though its link is then never sent:
  * otherwise, signing in with its password would tell a stranger which case it was.
  */
-async function storeAndMail(services: Services, trx: Trx, applicant: Applicant) {
+async function storeAndMail(services: Services, trx: Trx, {next, ...applicant}: Applicant) {
   const token = randomToken();
   await trx
     .insertInto('signUps')
@@ -57,7 +57,7 @@ async function storeAndMail(services: Services, trx: Trx, applicant: Applicant) 
       createdAt: services.clock.now(),
     })
     .execute();
-  await mailApplicant(services, trx, applicant.email, verifyMail(services, token));
+  await mailApplicant(services, trx, {email: applicant.email, next}, verifyMail(services, token, next));
 }
 
 export async function signUp(services: Services, {password, ...details}: SignUp, ip: string) {
@@ -74,25 +74,25 @@ const latestSignUp = ({clock}: Services, db: Db, key: string) =>
     .limit(1);
 
 /** Sends a fresh link for the latest sign-up. Earlier links, which may arrive late, stay good. */
-export async function resendLink(services: Services, email: string, ip: string) {
+export async function resendLink(services: Services, {email, next}: LinkRequest, ip: string) {
   const key = emailKey(email);
   if (!(await admitAttempt(services, SIGN_UP_MAILS, key, {ip}))) return;
   await services.db.transaction().execute(async trx => {
     const latest = await latestSignUp(services, trx, key).executeTakeFirst();
-    if (latest) return storeAndMail(services, trx, latest);
+    if (latest) return storeAndMail(services, trx, {...latest, next});
     if (await isSchoolAddress(trx, email)) {
-      await mailApplicant(services, trx, email, signUpExpiredMail(services));
+      await mailApplicant(services, trx, {email, next}, signUpExpiredMail(services, next));
     }
   });
 }
 
 /** For a student who signs in unverified, and is then told to look for a link. */
-export const renewLink = (services: Services, key: string, passwordHash: string) =>
+export const renewLink = (services: Services, key: string, passwordHash: string, next?: string) =>
   services.db.transaction().execute(async trx => {
     const latest = await latestSignUp(services, trx, key)
       .where('passwordHash', '=', passwordHash)
       .executeTakeFirst();
     if (latest && latest.createdAt <= shift(services.clock.now(), -HOUR)) {
-      await storeAndMail(services, trx, latest);
+      await storeAndMail(services, trx, {...latest, next});
     }
   });

@@ -1,9 +1,10 @@
-import {MAX_PICKUP_MINUTES, type Stop} from '@carpool/core';
 import fc from 'fast-check';
+import {expect, test} from 'vitest';
 import {chooseLeg} from './leg';
+import {MAX_PICKUP_MINUTES} from './pickup-stops';
 
 const stops = [0, 60, 300, 600, 601, 900].map(
-  (minutes, index) => ({place: {id: `stop${index}`}, minutes}) as Stop,
+  (minutes, index) => ({place: {id: `stop${index}`}, minutes}),
 );
 
 test('keeps the stops that were asked for, and by default the whole trip', () => {
