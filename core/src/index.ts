@@ -22,6 +22,7 @@ export * from './api/search';
 export * from './api/service';
 export * from './api/trips';
 export * from './rules/age';
+export * from './rules/app-paths';
 export * from './rules/birth-date';
 export * from './rules/calendar';
 export * from './rules/departure';

@@ -1,5 +1,6 @@
 import type {
   Address,
+  LinkRequest,
   MailedLink,
   Outbox,
   PasswordReset,
@@ -35,11 +36,13 @@ export const {
       query: domain => ({url: '/auth/schools', params: {email: `student@${domain}`}}),
     }),
     signUp: build.mutation<unknown, SignUp>({query: postTo('/auth/signup')}),
-    resendLink: build.mutation<unknown, Address>({query: postTo('/auth/resend')}),
+    resendLink: build.mutation<unknown, LinkRequest>({query: postTo('/auth/resend')}),
     link: build.query<Address, MailedLink>({query: postTo('/auth/link'), keepUnusedDataFor: 0}),
     verify: build.mutation<Session, Verification>({query: postTo('/auth/verify')}),
     signIn: build.mutation<Session, SignIn>({...UNCHECKED, query: postTo('/auth/signin')}),
-    resetPassword: build.mutation<unknown, Address | PasswordReset>({query: postTo('/auth/reset')}),
+    resetPassword: build.mutation<unknown, LinkRequest | PasswordReset>({
+      query: postTo('/auth/reset'),
+    }),
     sampleAccounts: build.query<SampleAccounts, void>({query: () => '/dev/samples'}),
     sampleSignIn: build.mutation<Session, {userId: string}>({
       ...UNCHECKED,

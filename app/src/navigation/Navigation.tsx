@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useGetMeQuery} from '../api/me';
 import {showToast} from '../components';
 import {OverlayHost} from '../components/dialogs/Overlay';
@@ -10,8 +10,9 @@ import {NoticeWatcher} from '../screens/notices/NoticeWatcher';
 import {YearPrompt} from '../screens/profile/YearPrompt';
 import {useAppSelector} from '../store';
 import {useTheme} from '../theme';
-import {guestLinking, navigationRef, openWaitingPath, studentLinking} from '../routes/linking';
+import {guestLinking, navigationRef, openEarlyPath, studentLinking} from '../routes/linking';
 import {RootStack} from './RootStack';
+import {useWaitingLink} from './useWaitingLink';
 
 function WhileSignedIn() {
   useGetMeQuery();
@@ -41,16 +42,7 @@ export function Navigation() {
   const userId = useAppSelector(state => state.session.user?.id);
   const expired = useAppSelector(state => state.session.expired);
   const signedIn = userId !== undefined;
-  const shownUserId = useRef(userId);
-
-  useEffect(() => {
-    if (shownUserId.current === userId) return;
-    shownUserId.current = userId;
-    navigationRef.resetRoot({routes: [{name: userId ? 'Tabs' : 'Welcome'}]});
-    // The reset has to be drawn before a link can open on top of it.
-    const timer = setTimeout(openWaitingPath);
-    return () => clearTimeout(timer);
-  }, [userId]);
+  const noteScreen = useWaitingLink();
 
   useEffect(loadDeferredSoon, []);
 
@@ -64,7 +56,11 @@ export function Navigation() {
       theme={theme}
       linking={signedIn ? studentLinking : guestLinking}
       documentTitle={{formatter: () => t('common.appName')}}
-      onReady={openWaitingPath}>
+      onStateChange={noteScreen}
+      onReady={() => {
+        noteScreen();
+        openEarlyPath();
+      }}>
       <OverlayHost>
         {/* The key drops one student's screens at once, before they could draw without their data. */}
         <RootStack key={userId} signedIn={signedIn} />

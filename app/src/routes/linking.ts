@@ -1,5 +1,7 @@
+import {toAppPath} from '@carpool/core';
 import {
   createNavigationContainerRef,
+  findFocusedRoute,
   getActionFromState,
   getPathFromState,
   getStateFromPath,
@@ -65,50 +67,77 @@ const student: Config = {
   screens: {...studentPaths, ...openPaths},
 };
 
-/**
- * Web addresses start with /app/, while carpool:// links and notices leave it out. A mailed link's
- * token is in its fragment, and becomes a param.
- */
+const studentOnly: Config = {...student, screens: studentPaths};
+
+/** Web addresses start with /app/, while carpool:// links and notices leave it out. */
+const withinApp = (path: string) => path.replace(/^\/*(app(\/|$|(?=\?)))?/, '');
+
+/** A mailed link's token is in its fragment, and becomes a param. */
 const stateFor = (path: string, config: Config) =>
   getStateFromPath(
-    `/app/${path.replace(/^\/*(app(\/|$))?/, '').replace(/(\?.*)?#(?=token=)/, '?')}`,
+    `/app/${withinApp(path).replace(/#(?=token=)/, /^[^#]*\?/.test(path) ? '&' : '?')}`,
     config,
   );
 
-export const navigationRef = createNavigationContainerRef<StackParams>();
+/** The path, tidied, if it is that of a screen for signed-in students. */
+function studentPath(link: string) {
+  const path = toAppPath(withinApp(link));
+  return path && stateFor(path, studentOnly) ? path : undefined;
+}
 
-/** A link that is waiting for sign-in, or for the app to start. */
-let waitingPath: string | undefined;
+/** The path that a signed-out screen's address leads on to. */
+export function nextOf(route?: {params?: object}) {
+  const {next} = (route?.params ?? {}) as {next?: unknown};
+  return typeof next === 'string' ? studentPath(next) : undefined;
+}
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
 
 const shared: LinkingOptions<StackParams> = {
   prefixes: ['carpool://', settings.webAppUrl],
   // Without its slash, the home address lies outside what the browser keeps for offline use.
-  getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/app$/, '/app/'),
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/^\/app(?=\?|$)/, '/app/'),
 };
 
 export const studentLinking: LinkingOptions<StackParams> = {
   ...shared,
   config: student,
-  getStateFromPath: path => stateFor(path, student),
+  getStateFromPath(path) {
+    // A link that asks her to sign in first has nothing left to wait for.
+    const asGuest = stateFor(path, {...guest, screens: guestPaths});
+    return stateFor((asGuest && nextOf(findFocusedRoute(asGuest))) ?? path, student);
+  },
 };
 
 export const guestLinking: LinkingOptions<StackParams> = {
   ...shared,
   config: guest,
   getStateFromPath(path) {
-    const state = stateFor(path, guest);
-    if (!state && stateFor(path, student)) waitingPath = path;
-    return state;
+    // In Welcome's address, the link also survives a chat app's "Open in browser".
+    const next = studentPath(path);
+    return stateFor(next ? `?next=${encodeURIComponent(next)}` : path, guest);
   },
 };
 
 const studentIsIn = () =>
   navigationRef.isReady() && navigationRef.getRootState()?.routeNames.includes('Tabs');
 
-/** Opens a path such as `/bookings/abc/chat`, after sign-in if need be. */
+/** The path of the screen in front, unless it is signed out or a tab with nothing filled in. */
+export function shownPath() {
+  const state = studentIsIn() && navigationRef.getRootState();
+  const path = state ? studentPath(getPathFromState(state, student)) : undefined;
+  const onTab = state && state.routes.at(-1)?.name === 'Tabs';
+  return onTab && !path?.includes('?') ? undefined : path;
+}
+
+/** A notification can be tapped before the app has started. */
+let earlyPath: string | undefined;
+
+/** Opens a path such as `/bookings/abc/chat`. */
 export function openPath(path: string) {
   if (!studentIsIn()) {
-    waitingPath = path;
+    earlyPath = path;
     return;
   }
   const state = stateFor(path, student);
@@ -116,8 +145,8 @@ export function openPath(path: string) {
   if (action) navigationRef.dispatch(action);
 }
 
-export function openWaitingPath() {
-  const path = waitingPath;
-  waitingPath = undefined;
+export function openEarlyPath() {
+  const path = earlyPath;
+  earlyPath = undefined;
   if (path) openPath(path);
 }

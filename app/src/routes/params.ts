@@ -1,3 +1,4 @@
+import type {ChosenStops} from '@carpool/core';
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {
   useNavigation,
@@ -17,10 +18,11 @@ export type TabParams = {
   Profile: undefined;
 };
 
-type ChosenStops = {pickupId?: string; dropoffId?: string};
+/** Any signed-out screen can carry `next`, the path that waits for sign-in. */
+type Next = {next?: string};
 
 export type StackParams = {
-  Welcome: undefined;
+  Welcome: Next | undefined;
   SignUp: undefined;
   CheckInbox: {email: string};
   SignIn: undefined;

@@ -15,6 +15,7 @@ function rootReducer(state: State | undefined, action: UnknownAction): State {
     ...combined(undefined, action),
     api: api.reducer(state.api, api.util.resetApiState()),
     connection: {...state.connection, showingSaved: false},
+    waitingLink: state.waitingLink,
   };
 }
 

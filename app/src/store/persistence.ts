@@ -26,7 +26,16 @@ export const persistence = {
   key: 'carpool',
   version: CACHE_VERSION,
   storage: AsyncStorage,
-  whitelist: ['session', 'changes', 'rides', 'savedChat', 'recents', 'tripDraft', 'unsentChat'],
+  whitelist: [
+    'session',
+    'changes',
+    'rides',
+    'savedChat',
+    'recents',
+    'tripDraft',
+    'unsentChat',
+    'waitingLink',
+  ],
   transforms: [withoutToken, boundedRides, boundedChat],
   // A field that a slice has gained since it was saved starts at its initial value.
   stateReconciler: autoMergeLevel2,

@@ -10,7 +10,7 @@ export interface SessionState {
   expired: boolean;
 }
 
-/** Empties the whole store and the keychain. */
+/** Empties the keychain, and the store but for a waiting link. */
 export const sessionCleared = createAction<{expired: boolean}>('session/cleared');
 
 const initialState: SessionState = {restored: false, token: null, user: null, expired: false};

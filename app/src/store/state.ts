@@ -7,6 +7,7 @@ import {savedChatSlice} from './savedChat';
 import {sessionSlice} from './session';
 import {tripDraftSlice} from './tripDraft';
 import {unsentChatSlice} from './unsentChat';
+import {waitingLinkSlice} from './waitingLink';
 
 export const slices = [
   sessionSlice,
@@ -17,6 +18,7 @@ export const slices = [
   recentsSlice,
   tripDraftSlice,
   unsentChatSlice,
+  waitingLinkSlice,
 ] as const;
 
 /** The app's own state. The cache of server calls sits beside it, and is read through `api`. */

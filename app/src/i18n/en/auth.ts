@@ -12,6 +12,39 @@ export const auth = {
     legal: 'For students {{age}} and over.',
     terms: 'Terms',
   },
+  waiting: {
+    open: {
+      title: 'Your ride is waiting',
+      text: "Sign in or join with your school e-mail to see who's driving and pick a seat.",
+    },
+    full: {title: 'This ride is full', text: 'Sign in or join to find another going the same way.'},
+    departed: {title: 'This ride has left', text: 'Sign in or join to find the next one.'},
+    cancelled: {
+      title: 'This ride was cancelled',
+      text: 'Sign in or join to find another going the same way.',
+    },
+    gone: {
+      title: 'This ride is no longer here',
+      text: 'The link may be cut short. Ask for it again, or sign in to find another ride.',
+    },
+    wanted: {
+      title: 'This ride is wanted',
+      text: 'Driving that way? Sign in or join with your school e-mail, and the trip is filled in for you.',
+    },
+    passed: {
+      title: 'That day has passed',
+      text: 'Driving that way another day? Sign in or join to post your trip.',
+    },
+    unknown: {
+      title: 'Your link is saved',
+      text: "We can't show the ride just now. It opens once you sign in or join.",
+    },
+    fare: '{{fare}} a seat',
+    seatsLeft_one: '{{count}} seat left',
+    seatsLeft_other: '{{count}} seats left',
+    link: 'Sign in to open your link.',
+    dismiss: 'Not interested',
+  },
   demo: {
     samples: 'Try a sample account',
     roles: {rider: 'Sample rider', driver: 'Sample driver'},
@@ -23,7 +56,6 @@ export const auth = {
     emptyMessage: 'Sign up, reset a password or book a seat, and the e-mail arrives here.',
     to: 'To {{address}}',
     openLink: 'Open link',
-    signInFirst: 'Sign in to open this link',
     signOutFirst: 'Sign out to open this link',
   },
   signUp: {

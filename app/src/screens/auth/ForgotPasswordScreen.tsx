@@ -8,14 +8,16 @@ import type {ScreenProps} from '../../routes';
 import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
 import {InboxPrompt} from './InboxPrompt';
+import {useNext} from './useNext';
 
 export function ForgotPasswordScreen({route}: ScreenProps<'ForgotPassword'>) {
   const form = useForm(addressSchema, {email: route.params?.email ?? ''});
+  const next = useNext();
   const [askForLink, asking] = useResetPasswordMutation();
   const [sentTo, setSentTo] = useState<string>();
   const submit = () =>
     form.submit(async body => {
-      await askForLink(body).unwrap();
+      await askForLink({...body, next}).unwrap();
       setSentTo(body.email);
     });
 
@@ -25,7 +27,7 @@ export function ForgotPasswordScreen({route}: ScreenProps<'ForgotPassword'>) {
         email={sentTo}
         message={t('auth.inbox.reset')}
         signInLabel={t('auth.inbox.backToSignIn')}
-        resend={() => askForLink({email: sentTo})}
+        resend={() => askForLink({email: sentTo, next})}
         resending={asking}
         onBack={() => setSentTo(undefined)}
       />

@@ -10,6 +10,7 @@ import {signedIn} from '../../api/session';
 import {useAppDispatch} from '../../store';
 import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
+import {useNext} from './useNext';
 import {useFieldFocus} from '../../hooks/useFieldFocus';
 
 const FIELDS = ['email', 'password'] as const;
@@ -17,11 +18,12 @@ const FIELDS = ['email', 'password'] as const;
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const dispatch = useAppDispatch();
   const form = useForm(signInSchema, {email: '', password: ''});
+  const next = useNext();
   const [signIn] = useSignInMutation();
   const {submit, keyboard} = useFieldFocus(FIELDS, form.errors, () => form.submit(enter));
 
   async function enter(body: SignIn) {
-    const {data, error} = await signIn(body);
+    const {data, error} = await signIn({...body, next});
     if (data) return dispatch(signedIn(data));
     if (toApiError(error).code !== 'email_unverified') throw error;
     navigation.navigate('CheckInbox', {email: body.email});

@@ -19,6 +19,7 @@ import {AuthScreen} from './AuthScreen';
 import {EmailField} from './EmailField';
 import {TermsLine} from './TermsLine';
 import {useCampuses} from './useCampuses';
+import {useNext} from './useNext';
 import {useFieldFocus} from '../../hooks/useFieldFocus';
 
 const TYPED_FIELDS = ['email', 'password', 'name', 'dob'] as const;
@@ -40,6 +41,7 @@ const BIRTHDAY = (
 export function SignUpScreen({navigation}: ScreenProps<'SignUp'>) {
   const form = useForm(typedSignUpSchema, BLANK);
   const guard = useUnsavedGuard(form.dirty);
+  const next = useNext();
   const [signUp] = useSignUpMutation();
   const {campuses, refusal, lookUp} = useCampuses(form.values.email);
   const birthDay = parseBirthDate(form.values.dob).day;
@@ -47,7 +49,7 @@ export function SignUpScreen({navigation}: ScreenProps<'SignUp'>) {
   const {submit, keyboard} = useFieldFocus(TYPED_FIELDS, form.errors, () => {
     lookUp();
     return form.submit(async body => {
-      await signUp(body).unwrap();
+      await signUp({...body, next}).unwrap();
       guard.allowLeaving();
       // The form stays beneath, so that going back can mend a mistyped address.
       navigation.navigate('CheckInbox', {email: body.email});

@@ -1,19 +1,33 @@
-import {formatPrice, MAX_PRICE_CENTS, MIN_AGE, MIN_PRICE_CENTS} from '@carpool/core';
+import {formatPrice, isRidePath, MAX_PRICE_CENTS, MIN_AGE, MIN_PRICE_CENTS} from '@carpool/core';
 import {StyleSheet, View} from 'react-native';
-import {Appear, Button, Row, Screen, Stack, Text} from '../../components';
+import {Appear, Banner, Button, Row, Screen, Stack, Text} from '../../components';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
+import {useAppDispatch, useAppSelector} from '../../store';
+import {linkDropped, waitingLinkOf} from '../../store/waitingLink';
 import {makeStyles, MIN_TARGET} from '../../theme';
+import {Pitch} from './Pitch';
 import {RoadTripArt} from './RoadTripArt';
 import {SampleAccounts} from './SampleAccounts';
 import {TermsLine} from './TermsLine';
 import {useIsDemo} from './useIsDemo';
+import {WaitingRide} from './WaitingRide';
 
 const PRICES = {min: formatPrice(MIN_PRICE_CENTS), max: formatPrice(MAX_PRICE_CENTS)};
 
 export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   const styles = useStyles();
   const demo = useIsDemo();
+  const dispatch = useAppDispatch();
+  const waiting = useAppSelector(waitingLinkOf);
+  const ridePath = waiting && isRidePath(waiting.path) ? waiting.path : undefined;
+  const dismiss = {
+    label: t('auth.waiting.dismiss'),
+    onPress() {
+      navigation.setParams({next: undefined});
+      dispatch(linkDropped());
+    },
+  };
   return (
     <View style={styles.page}>
       <Screen>
@@ -31,19 +45,19 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
             />
           )}
         </Row>
-        <Appear style={styles.art}>
+        <Appear style={[styles.art, Boolean(ridePath) && styles.yielding]}>
           <View style={StyleSheet.absoluteFill}>
             <RoadTripArt />
           </View>
         </Appear>
-        <Stack gap="sm">
-          <Text role="heading" variant="hero" align="center">
-            {t('auth.welcome.headline')}
-          </Text>
-          <Text color="muted" align="center">
-            {t('auth.welcome.pitch', PRICES)}
-          </Text>
-        </Stack>
+        {ridePath ? (
+          <WaitingRide path={ridePath} />
+        ) : (
+          <Pitch title={t('auth.welcome.headline')} text={t('auth.welcome.pitch', PRICES)} />
+        )}
+        {waiting && !ridePath && !waiting.ownerId && (
+          <Banner message={t('auth.waiting.link')} action={dismiss} />
+        )}
         {demo && <SampleAccounts />}
         <Stack gap="sm">
           <Button
@@ -56,6 +70,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
             label={t('auth.toSignIn')}
             onPress={() => navigation.navigate('SignIn')}
           />
+          {ridePath && <Button compact variant="text" {...dismiss} />}
           <TermsLine lead={t('auth.welcome.legal', {age: MIN_AGE})} />
         </Stack>
       </Screen>
@@ -69,6 +84,7 @@ const useStyles = makeStyles(({colors, radius}) => ({
   page: {flex: 1, overflow: 'hidden'},
   top: {minHeight: MIN_TARGET, flexWrap: 'wrap', alignContent: 'center'},
   art: {flexGrow: 1, minHeight: 120},
+  yielding: {minHeight: 0},
   glow: {boxShadow: `0 6px 16px ${colors.glow}`},
   circle: {
     position: 'absolute',

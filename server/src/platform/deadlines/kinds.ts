@@ -3,6 +3,7 @@ type AnnouncementId = string;
 type BookingId = string;
 type MailId = string;
 type NoticeId = string;
+/** An address, and after a space any path that its link leads on to. */
 type SealedAddress = string;
 type TripId = string;
 type UserId = string;

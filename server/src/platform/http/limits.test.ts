@@ -4,6 +4,7 @@ import {connect} from 'node:net';
 import {afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test} from 'vitest';
 import {accountCalls, newAddress, PASSWORD} from '../../../test/accounts';
 import {bookedPair, openChat} from '../../../test/chat-client';
+import {UNBUILT_WEB_ROOT} from '../../../test/pages';
 import {useWorld} from '../../../test/use-world';
 import {RESET_MAILS} from '../../features/members/accounts/limits';
 import {buildApp} from '../../entry/app';
@@ -15,7 +16,7 @@ const world = useWorld();
 let app;
 
 beforeAll(async () => {
-  app = await buildApp(world.services, {limitRates: true});
+  app = await buildApp(world.services, {limitRates: true, webRoot: UNBUILT_WEB_ROOT});
   await app.listen({host: '127.0.0.1', port: 0});
 });
 afterAll(() => {
@@ -135,6 +136,15 @@ test("junk spends nothing of a network's count for photos or any other public ro
   expect([await remaining('/photos/hers'), await remaining('/auth/schools')]).toEqual([FULL, FULL]);
   expect(await remaining('/photos/%6aunk?another=spelling')).toBe(FULL - 1);
   expect(await remaining('/another-nothing')).toBe(FULL - 2);
+});
+
+test("previews count against a network, and the app's other pages don't", async () => {
+  const FULL = SIGNED_OUT_REQUESTS_PER_NETWORK - 1;
+  const remaining = url => remainingFor('192.0.2.15', {}, url);
+  expect(await remaining('/preview?path=trips/a')).toBe(FULL);
+  expect(await remaining('/preview?path=trips/b')).toBe(FULL - 1);
+  expect(await remaining('/app/trips/a')).toBe(FULL);
+  expect(await remaining('/app/signin')).toBeNaN();
 });
 
 describe('on a network where a stranger has used up the limits', () => {

@@ -1,4 +1,5 @@
 import {
+  chooseLeg,
   fareFor,
   formatMoney,
   holdRenewalOf,
@@ -17,16 +18,6 @@ import {useAppNavigation, type StackParams} from '../../../routes/params';
 import {useCardForm} from '../../../payments/CardFields';
 
 export type Choice = StackParams['Checkout'];
-
-/** The stops that were asked for, or the trip's own ends. What is shown is what gets booked. */
-function chosenStops({stops}: Trip, {pickupId, dropoffId}: Choice) {
-  const indexOf = (id?: string) => stops.findIndex(({place}) => place.id === id);
-  const from = Math.min(Math.max(indexOf(pickupId), 0), stops.length - 2);
-  const to = indexOf(dropoffId) > from ? indexOf(dropoffId) : stops.length - 1;
-  const [pickup, dropoff] = [stops[from], stops[to]];
-  if (!pickup || !dropoff) throw new Error('A trip has at least two stops.');
-  return {pickup, dropoff};
-}
 
 const priceDropped = (wasCents: number, nowCents: number) =>
   nowCents < wasCents
@@ -48,11 +39,11 @@ export function useCheckout(trip: Trip, choice: Choice) {
   const [bookSeat] = useBookSeatMutation();
   const checking = useChecking(bookingsApi.endpoints.bookSeat);
   const [sheet, setSheet] = useState<'card' | 'seat'>();
-  const stops = chosenStops(trip, choice);
+  const {pickup, dropoff} = chooseLeg(trip.stops, choice);
   const offered = {
-    fareCents: fareFor(trip, milesBetween(trip.stops, stops.pickup, stops.dropoff)),
+    fareCents: fareFor(trip, milesBetween(trip.stops, pickup, dropoff)),
     departAt: trip.departAt,
-    pickupAt: stops.pickup.at,
+    pickupAt: pickup.at,
   };
   // Only a time and a fare that the rider has seen and agreed to are ever sent.
   const [agreed, setAgreed] = useState(offered);
@@ -78,8 +69,8 @@ export function useCheckout(trip: Trip, choice: Choice) {
         cardToken,
         ...agreed,
         fareCents,
-        pickupId: stops.pickup.place.id,
-        dropoffId: stops.dropoff.place.id,
+        pickupId: pickup.place.id,
+        dropoffId: dropoff.place.id,
       };
       const booking = await bookSeat({tripId: trip.id, booking: order}).unwrap();
       // She may have left while the payment was being checked.
@@ -99,7 +90,8 @@ export function useCheckout(trip: Trip, choice: Choice) {
 
   return {
     trip,
-    ...stops,
+    pickup,
+    dropoff,
     card,
     busy,
     checking,

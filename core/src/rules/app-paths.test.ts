@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {isRidePath, toAppPath} from './links';
+import {isRidePath, toAppPath} from './app-paths';
 
 test.each([
   ['trips/a-1?pickupId=t%3A1&dropoffId=t2', 'trips/a-1?pickupId=t%3A1&dropoffId=t2'],

@@ -1,0 +1,83 @@
+import {accountCalls, PASSWORD} from '../../../server/test/accounts';
+import {
+  fill,
+  find,
+  followLink,
+  open,
+  phone,
+  quit,
+  restart,
+  see,
+  SERVER,
+  tap,
+  world,
+} from './harness';
+
+const EMAIL = 'maya@cornell.edu';
+
+async function signIn(email: string) {
+  await tap('Sign in');
+  await fill('School e-mail', email);
+  await fill('Password', PASSWORD);
+  await tap('Sign in');
+}
+
+/** The link to Binghamton → Scranton, on a trip from Ithaca to New York. */
+async function sharedRide() {
+  const trip = await world.postTrip(await world.driver(), {partWayFares: true});
+  const [from, to] = ['Binghamton, NY', 'Scranton, PA'].map(name => world.place(name).id);
+  return `trips/${trip.id}?pickupId=${from}&dropoffId=${to}`;
+}
+
+test('a link starts the app, and its ride waits through a restart and sign-up', async () => {
+  followLink(`${SERVER}/app/${await sharedRide()}`);
+  await see('Your ride is waiting');
+  await restart();
+  await see('$15 a seat');
+  await tap('Create account');
+  await fill('School e-mail', EMAIL);
+  await fill('Password', PASSWORD);
+  await fill('Legal name', 'Maya Chen');
+  await tap('Senior');
+  await fill('Date of birth', '4/12/2005');
+  await tap('Create account');
+  await see('Check your inbox');
+  await quit();
+
+  // The mail alone is enough, as on a phone that has never seen the ride.
+  phone.storage.clear();
+  const [mail] = await world.mailTo(EMAIL);
+  followLink(/https:\S+/.exec(mail!.text)![0]);
+  await fill('Password', PASSWORD);
+  await tap('Verify and continue');
+  await tap(/^Seat 2, free/);
+  await see('Checkout');
+  await see('Binghamton, NY');
+  await see('Scranton, PA');
+});
+
+test('an ended session keeps a ride for anyone, and her own screens only for her', async () => {
+  const {join} = accountCalls(world);
+  const [maya, ann] = [await join(EMAIL), await join()];
+  const endSessions = () => world.services.db.deleteFrom('sessions').execute();
+  const ride = await sharedRide();
+  open(maya);
+  await find('tab', 'Find');
+  await quit();
+  await endSessions();
+  followLink(`carpool://${ride}`);
+  await see('Your ride is waiting');
+  await signIn(ann.email);
+  await see('Binghamton to Scranton');
+
+  await endSessions();
+  followLink('carpool://payouts');
+  await signIn(ann.email);
+  await find('heading', 'Payouts');
+  await endSessions();
+  followLink('carpool://notices');
+  await signIn(EMAIL);
+  await find('tab', 'Find');
+  await tap('Profile');
+  await see(maya.name);
+});
