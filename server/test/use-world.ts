@@ -6,7 +6,10 @@ import {createWorld, TEST_START, type World} from './world';
  * One server for a test file, filled in before its tests run; each test starts at TEST_START.
  * Races need `postgres`, in a file named `*.pg.test.ts`: the embedded database runs one query at a time.
  */
-export function useWorld({postgres = false, webRoot}: {postgres?: boolean; webRoot?: string} = {}): World & {databaseUrl?: string} {
+export function useWorld({
+  postgres = false,
+  webRoot,
+}: {postgres?: boolean; webRoot?: string} = {}): World & {databaseUrl?: string} {
   const world = {} as World;
   let server: Awaited<ReturnType<typeof startPostgres>> | undefined;
   beforeAll(async () => {

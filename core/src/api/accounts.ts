@@ -83,7 +83,11 @@ export type MailedLink = z.infer<typeof mailedLinkSchema>;
 export const verificationSchema = z.object({token: linkTokenSchema, password: passwordSchema});
 export type Verification = z.infer<typeof verificationSchema>;
 
-export const signInSchema = z.object({email: emailSchema, password: passwordSchema, next: nextSchema});
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+  next: nextSchema,
+});
 export type SignIn = z.infer<typeof signInSchema>;
 
 export const deviceTokenSchema = z.object({deviceToken: z.string()});

@@ -17,4 +17,5 @@ export const describeInstant = (instant: Date | string, timeZone: string): strin
   moment.tz(instant, timeZone).format('ddd, MMM D, h:mm A z');
 
 /** "Tue, Jan 12" for a YYYY-MM-DD. */
-export const describeDay = (day: string): string => moment.utc(day, DAY_FORMAT).format('ddd, MMM D');
+export const describeDay = (day: string): string =>
+  moment.utc(day, DAY_FORMAT).format('ddd, MMM D');

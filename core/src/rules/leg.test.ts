@@ -3,9 +3,10 @@ import {expect, test} from 'vitest';
 import {chooseLeg} from './leg';
 import {MAX_PICKUP_MINUTES} from './pickup-stops';
 
-const stops = [0, 60, 300, 600, 601, 900].map(
-  (minutes, index) => ({place: {id: `stop${index}`}, minutes}),
-);
+const stops = [0, 60, 300, 600, 601, 900].map((minutes, index) => ({
+  place: {id: `stop${index}`},
+  minutes,
+}));
 
 test('keeps the stops that were asked for, and by default the whole trip', () => {
   const leg = chooseLeg(stops, {pickupId: 'stop3', dropoffId: 'stop4'});

@@ -40,7 +40,11 @@ export async function setScene(world: World) {
   const fellowsBooking = await world.book(fellow, trip, {seat: 3});
   const date = dayIn(trip.departAt, trip.origin.timeZone);
   const wanted = {origin: trip.origin.id, dest: trip.dest.id, date};
-  const sharedPaths = [`trips/${trip.id}`, `trips/${past.trip.id}`, `drive?${new URLSearchParams(wanted)}`];
+  const sharedPaths = [
+    `trips/${trip.id}`,
+    `trips/${past.trip.id}`,
+    `drive?${new URLSearchParams(wanted)}`,
+  ];
 
   const square = {width: 8, height: 8, channels: 3, background: 'red'} as const;
   const photo = new FormData();

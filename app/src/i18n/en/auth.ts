@@ -29,7 +29,7 @@ export const auth = {
     },
     wanted: {
       title: 'This ride is wanted',
-      text: 'Driving that way? Sign in or join with your school e-mail, and the trip is filled in for you.',
+      text: 'Driving that way? Sign in or join, and the trip is filled in for you.',
     },
     passed: {
       title: 'That day has passed',

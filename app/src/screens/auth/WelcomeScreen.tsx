@@ -1,5 +1,5 @@
 import {formatPrice, isRidePath, MAX_PRICE_CENTS, MIN_AGE, MIN_PRICE_CENTS} from '@carpool/core';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Appear, Banner, Button, Row, Screen, Stack, Text} from '../../components';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
@@ -13,6 +13,7 @@ import {TermsLine} from './TermsLine';
 import {useIsDemo} from './useIsDemo';
 import {WaitingRide} from './WaitingRide';
 
+const ROOM_FOR_ART_AND_RIDE = 740;
 const PRICES = {min: formatPrice(MIN_PRICE_CENTS), max: formatPrice(MAX_PRICE_CENTS)};
 
 export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
@@ -21,6 +22,8 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   const dispatch = useAppDispatch();
   const waiting = useAppSelector(waitingLinkOf);
   const ridePath = waiting && isRidePath(waiting.path) ? waiting.path : undefined;
+  const {height} = useWindowDimensions();
+  const cramped = ridePath !== undefined && (demo || height < ROOM_FOR_ART_AND_RIDE);
   const dismiss = {
     label: t('auth.waiting.dismiss'),
     onPress() {
@@ -45,10 +48,12 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
             />
           )}
         </Row>
-        <Appear style={[styles.art, Boolean(ridePath) && styles.yielding]}>
-          <View style={StyleSheet.absoluteFill}>
-            <RoadTripArt />
-          </View>
+        <Appear style={cramped ? styles.spacer : styles.art}>
+          {!cramped && (
+            <View style={StyleSheet.absoluteFill}>
+              <RoadTripArt />
+            </View>
+          )}
         </Appear>
         {ridePath ? (
           <WaitingRide path={ridePath} />
@@ -84,7 +89,7 @@ const useStyles = makeStyles(({colors, radius}) => ({
   page: {flex: 1, overflow: 'hidden'},
   top: {minHeight: MIN_TARGET, flexWrap: 'wrap', alignContent: 'center'},
   art: {flexGrow: 1, minHeight: 120},
-  yielding: {minHeight: 0},
+  spacer: {flexGrow: 1},
   glow: {boxShadow: `0 6px 16px ${colors.glow}`},
   circle: {
     position: 'absolute',

@@ -24,7 +24,11 @@ const tagsFor = (card: PageCard) =>
     .join('\n');
 
 /** Serves the browser build at /app/. Any path that isn't a file is a screen of the app. */
-export async function serveWebApp(app: FastifyInstance, root: string, cardOf: (path: string) => Promise<PageCard>): Promise<void> {
+export async function serveWebApp(
+  app: FastifyInstance,
+  root: string,
+  cardOf: (path: string) => Promise<PageCard>,
+): Promise<void> {
   await app.register(fastifyStatic, {
     root,
     serve: false,
@@ -45,7 +49,8 @@ export async function serveWebApp(app: FastifyInstance, root: string, cardOf: (p
     app.get(screen, hidden, async ({url, log}, reply) => {
       const path = url.slice('/app/'.length);
       // The app opens without its card while the database is away.
-      const card = isRidePath(path) && (await cardOf(path).catch(err => log.warn({err}, 'No link preview')));
+      const card =
+        isRidePath(path) && (await cardOf(path).catch(err => log.warn({err}, 'No link preview')));
       if (!card) return reply.sendFile('index.html');
       const page = await readFile(join(root, 'index.html'), 'utf8');
       return reply

@@ -35,12 +35,15 @@ test('every link that a visitor can ask for leads on to her ride', async () => {
   expect(await mailedLink(email)).toBe('/app/reset#token');
 });
 
-test.each(['https://elsewhere.example', '//elsewhere', '../health', 'trips\n\nCall us', 'a#token=b'])(
-  '%j is refused, and nothing is mailed',
-  async next => {
-    const email = newAddress();
-    const {status, body} = await accountCalls(world).signUp(email, {next});
-    expect([status, Object.keys(body.error.fields)]).toEqual([422, ['next']]);
-    expect(await world.mailTo(email)).toEqual([]);
-  },
-);
+test.each([
+  'https://elsewhere.example',
+  '//elsewhere',
+  '../health',
+  'trips\n\nCall us',
+  'a#token=b',
+])('%j is refused, and nothing is mailed', async next => {
+  const email = newAddress();
+  const {status, body} = await accountCalls(world).signUp(email, {next});
+  expect([status, Object.keys(body.error.fields)]).toEqual([422, ['next']]);
+  expect(await world.mailTo(email)).toEqual([]);
+});

@@ -1,4 +1,10 @@
-import {emailKey, RESET_LINK_LIFE, shift, type LinkRequest, type PasswordReset} from '@carpool/core';
+import {
+  emailKey,
+  RESET_LINK_LIFE,
+  shift,
+  type LinkRequest,
+  type PasswordReset,
+} from '@carpool/core';
 import {AT_ONCE, schedule} from '../../../platform/deadlines/schedule';
 import {queueMail} from '../../../platform/mail/outbox';
 import {hashToken, randomToken} from '../../../platform/secrets';
@@ -40,7 +46,8 @@ export async function sendResetLink(services: Services, sealedRequest: string) {
       });
     }
     const signUp = await selectSignUps(trx, key, now).select('email').limit(1).executeTakeFirst();
-    if (signUp) await queueMail(services, trx, {to: signUp.email, ...nothingToResetMail(services, next)});
+    if (signUp)
+      await queueMail(services, trx, {to: signUp.email, ...nothingToResetMail(services, next)});
   });
 }
 

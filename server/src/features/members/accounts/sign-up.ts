@@ -1,4 +1,12 @@
-import {DAY, emailKey, HOUR, shift, VERIFY_LINK_LIFE, type LinkRequest, type SignUp} from '@carpool/core';
+import {
+  DAY,
+  emailKey,
+  HOUR,
+  shift,
+  VERIFY_LINK_LIFE,
+  type LinkRequest,
+  type SignUp,
+} from '@carpool/core';
 import type {Db, Trx} from '../../../platform/db/database';
 import {queueMail} from '../../../platform/mail/outbox';
 import {wasSuspended} from './former-addresses';
@@ -29,7 +37,12 @@ export const selectSignUps = (db: Db, key: string, now: Date) =>
     .where('createdAt', '>', shift(now, -SIGN_UP_LIFE));
 
 /** Mails `ifFree`, or why the address can't have a new account. */
-async function mailApplicant(services: Services, db: Db, {email, next}: LinkRequest, ifFree: MailContent) {
+async function mailApplicant(
+  services: Services,
+  db: Db,
+  {email, next}: LinkRequest,
+  ifFree: MailContent,
+) {
   const key = emailKey(email);
   const account = await findAccount(db, key);
   let mail = account ? alreadyJoinedMail(services, next) : ifFree;
@@ -57,7 +70,12 @@ async function storeAndMail(services: Services, trx: Trx, {next, ...applicant}: 
       createdAt: services.clock.now(),
     })
     .execute();
-  await mailApplicant(services, trx, {email: applicant.email, next}, verifyMail(services, token, next));
+  await mailApplicant(
+    services,
+    trx,
+    {email: applicant.email, next},
+    verifyMail(services, token, next),
+  );
 }
 
 export async function signUp(services: Services, {password, ...details}: SignUp, ip: string) {
