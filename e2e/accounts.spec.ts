@@ -150,7 +150,7 @@ test("an unclear date and the server's 422 show beside the field, and nothing ty
   await page.getByRole('link', {name: 'Terms'}).click();
   await expect(shown(page, 'owns no cars and employs no drivers')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await dob.press('Enter');
   await expect(shown(page, 'Check your inbox')).toBeVisible();
 });

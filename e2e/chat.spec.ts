@@ -29,7 +29,7 @@ test('a rider and a driver talk, led there by unread dots', async ({open, otherP
   await say(driverPhone, 'By the library at 10');
   await expect(bubble(riderPhone, /^Dana: By the library at 10/)).toBeVisible();
   await expectAccessible(riderPhone);
-  await button(driverPhone, 'Back').click();
+  await button(driverPhone, /^Back$/).click();
   await expect(button(driverPhone, 'Message Sam')).toBeVisible();
 });
 
@@ -142,7 +142,7 @@ test("a cancelled rider's thread stays in My trip once read", async ({open, worl
   const page = await open(driver, `drive/${trip.id}`);
   await button(page, 'New message from Sam').click();
   await expect(bubble(page, /^Sam: Sorry/)).toBeVisible();
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await expect(shown(page, 'No riders yet')).toBeVisible();
   await button(page, 'Message Sam').click();
   await expect(button(page, 'Report or block')).toBeVisible();

@@ -97,7 +97,7 @@ test('an empty day offers nearby days and an alert, which can be removed', async
   await expectAccessible(page);
   await button(page, 'Remove alert for Ithaca to New York City, Wed, Feb 3').click();
   await expect(shown(page, 'No wanted rides')).toBeVisible();
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await expect(button(page, 'Alert me')).toBeVisible();
 
   await button(page, /Thu, Feb 4.*1 ride from \$40/).click();
@@ -162,7 +162,7 @@ test('paging reaches every ride, and going back keeps the place in the list', as
   await last.hover();
   const before = await last.boundingBox();
   await last.click();
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await expect(dayChip(page, TRIP_DAY)).toBeChecked();
   await expect.poll(() => last.boundingBox()).toEqual(before);
 

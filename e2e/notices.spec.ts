@@ -30,8 +30,8 @@ test('the bell leads to the list, and a notice to its screen', async ({open, wor
   await expectAccessible(page);
   await button(page, /^New, You're booked/).click();
   await expect(page).toHaveURL(new RegExp(`bookings/${id}$`));
-  await button(page, 'Back').click();
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
+  await button(page, /^Back$/).click();
   await expect(button(page, /^Notices$/)).toBeVisible();
 
   await open(await world.student(), 'notices');
@@ -78,7 +78,7 @@ test('permission waits for a reason, and refusing breaks nothing', async ({open,
   await expect(page.getByRole('group', {name: /Hello.*Sent$/})).toBeVisible();
   expect(await page.evaluate(() => tray.asked)).toBe(1);
 
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await (await openChat(world.url, id, driver)).send('Hi');
   await page.clock.fastForward('00:16');
   await expect(button(page, 'Notices, 2 unread')).toBeVisible();

@@ -56,7 +56,7 @@ test.describe('after a restart with no network', () => {
 
     await button(page, /(Message|from) Dana/).click();
     await expect(shown(page, 'By the north gate')).toBeVisible();
-    await button(page, 'Back').click();
+    await button(page, /^Back$/).click();
     await button(page, 'View trip').click();
     await expect(page.getByRole('group', {name: /seat/i}).filter({visible: true})).toBeVisible();
   });
@@ -84,7 +84,7 @@ test('a booking seen cancelled in Trips has no code when opened offline', async 
   const {rider, driver, trip, detail} = await heldBooking(world);
   const page = await open(rider, detail);
   await shownCode(page);
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await world.succeeded(driver.post(`/trips/${trip.id}/cancel`));
   await page.route('**/bookings/*', route => route.abort());
   await page.getByRole('tab', {name: 'Trips'}).click();

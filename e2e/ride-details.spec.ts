@@ -68,7 +68,7 @@ test('a seat stays under a finger that lands as the page stops scrolling', async
   await expect(button(page, 'Choose a seat')).toBeHidden();
   await page.mouse.up();
   await expect(page).toHaveURL(/checkout\/2/);
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   expect(await button(page, 'Seat 2, free').boundingBox()).toMatchObject({x, y});
 });
 
@@ -116,7 +116,7 @@ test('the seat map is fresh on return from Checkout', async ({open, world}) => {
   const page = await open(await world.student(), `trips/${trip.id}`);
   await tapSeat(page, 2);
   await world.book(await world.student({name: 'Priya Shah'}), trip);
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await expect(button(page, /^Seat 2.*Priya/)).toBeDisabled();
 });
 

@@ -20,6 +20,7 @@ test('every window is a fixed elapsed time from departure', () => {
         freeCancellationEndsAt: -48,
         codeOpensAt: -2,
         codeClosesAt: 12,
+        absenceClosesAt: 48,
         chatClosesAt: 7 * 24,
         ratingClosesAt: 14 * 24,
       });
