@@ -10,7 +10,7 @@ const LAYERS = {
   'server/src': 'entry features geo platform',
   'server/src/entry': 'cli operator demo stand-in production',
   'server/src/features':
-    'moderation alerts pricing search ratings previews chat rides payments notices places members',
+    'moderation alerts pricing search ratings previews reminders chat rides payments notices places members',
   'server/src/features/rides': 'payouts bookings trips states cars',
   'server/src/features/members': 'blocks accounts profiles schools',
   'server/src/geo': 'search places roads loading',

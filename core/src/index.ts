@@ -9,6 +9,7 @@ export * from './api/demo';
 export * from './api/directions';
 export * from './api/links';
 export * from './api/luggage';
+export * from './api/mail';
 export * from './api/me';
 export * from './api/notices';
 export * from './api/outcomes';

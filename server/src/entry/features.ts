@@ -6,6 +6,7 @@ import type {Feature} from '../platform/http/feature';
 import {notices} from '../features/notices';
 import {placeSearch} from '../features/places';
 import {ratings} from '../features/ratings';
+import {reminders} from '../features/reminders';
 import {moderation} from '../features/moderation';
 import {previews} from '../features/previews';
 import {pricing} from '../features/pricing';
@@ -28,4 +29,5 @@ export const features: Feature[] = [
   alerts,
   chat,
   notices,
+  reminders,
 ];

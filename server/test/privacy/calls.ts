@@ -1,4 +1,5 @@
 import {startSession} from '../../src/features/members/accounts/sessions';
+import {unsubscribeQuery} from '../../src/features/notices/unsubscribe';
 import {accountCalls, newAddress, PASSWORD} from '../accounts';
 import type {Scene, ViewerName} from './scene';
 import {DAY, shift} from '@carpool/core';
@@ -111,6 +112,12 @@ export const CALLS: Record<string, Calls> = {
   'POST /bookings/{id}/chat-ticket': eachBooking(),
   'GET /me/unread': plain(),
   'GET /notices': plain(),
+  'GET /me/mail': plain(),
+  'PATCH /me/mail': plain({messages: true}),
+  'POST /unsubscribe': ({world, people}, {id}) => {
+    const own = unsubscribeQuery(world.services, 'messages', id);
+    return [{query: own}, {query: {...own, user: people.rider.id}}];
+  },
   'POST /notices/read': plain({upTo: '1'}),
   'PUT /me/push-token': () => [{body: {pushToken: crypto.randomUUID()}}],
   'POST /reports': ({people, booking}) =>

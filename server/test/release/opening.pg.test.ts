@@ -80,6 +80,8 @@ async function expectToCarryOn(world: World, facts: Facts) {
   await world.succeeded(driver.post(`/bookings/${upcoming.id}/code`, {code: upcoming.pickupCode}));
   await world.setClock(shift(new Date(unboarded.departAt), -71 * HOUR));
   expect([await statusOf(upcoming), await statusOf(unboarded)]).toEqual(['completed', 'held']);
+  await world.setClock(shift(new Date(unboarded.departAt), -24 * HOUR));
+  expect((await world.mailTo(facts.rider.email))[0]?.subject).toMatch(/^Reminder: your ride/);
   await world.setClock(shift(new Date(unboarded.departAt), 13 * HOUR));
   expect(await statusOf(unboarded)).toBe('no_show');
   expect((await ledgerOf(world)).driver_bank).toBe(facts.ledger.driver_bank + 3600);

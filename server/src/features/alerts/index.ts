@@ -10,6 +10,7 @@ import {
 import type {Feature} from '../../platform/http/feature';
 import {knownPlace} from '../places';
 import {findRouteVia} from '../rides';
+import {mailHeldAlerts} from './alert-mail';
 import {demandAlong} from './demand-along';
 import {demandNear} from './demand-near';
 import {addAlert, endAlert, listAlerts, removeAlert, removeAlertsOf} from './saved-alerts';
@@ -19,7 +20,11 @@ import {subscriptions} from './subscriptions';
 export {addAlert, removeAlertsOf};
 
 export const alerts: Feature = {
-  bulkDeadlines: {'announce-trip': sendAlerts, 'end-alert': endAlert},
+  bulkDeadlines: {
+    'announce-trip': sendAlerts,
+    'end-alert': endAlert,
+    mail_held_alerts: mailHeldAlerts,
+  },
   subscriptions,
   routes(app, services) {
     app.post(

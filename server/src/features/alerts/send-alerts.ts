@@ -8,6 +8,7 @@ import {selectPeople, unavailableTo} from '../members';
 import {notify} from '../notices';
 import {timeAtStop} from '../rides';
 import {legFor, rideFor, type Journey, type Leg} from '../search';
+import {mailOrHold} from './alert-mail';
 import {alertNotice, type AlertedRide} from './alert-notice';
 import {liesAlong, straightMilesToStops, withPlaces} from './locations';
 import {termsOf} from './subscriptions';
@@ -106,7 +107,7 @@ async function tellAlong(services: Services, trip: Announced): Promise<void> {
     news.set(alert.userId, {alert, ride: {...ride, trip, driver}});
   }
   const waiting = [...news.values()];
-  while (waiting.length > 0) await tellOnce(services, trip.id, waiting.splice(0, BATCH));
+  while (waiting.length > 0) await tellOnce(services, trip, waiting.splice(0, BATCH));
 }
 
 interface News {
@@ -114,13 +115,13 @@ interface News {
   ride: AlertedRide;
 }
 
-function tellOnce(services: Services, tripId: string, news: News[]): Promise<void> {
+function tellOnce(services: Services, trip: Announced, news: News[]): Promise<void> {
   const given = news.map(({alert, ride}) => ({id: alert.id, day: ride.date, close: ride.isClose}));
   return services.db.transaction().execute(async trx => {
     // An alert may have been removed since it was read.
     const {rows} = await sql<{userId: string}>`
       insert into alerted_trips (trip_id, user_id, date, is_close, alert_id)
-      select ${tripId}, user_id, day, close, id
+      select ${trip.id}, user_id, day, close, id
       from json_to_recordset(${JSON.stringify(given)}::text::json) given (id uuid, day date, close boolean)
       join alerts using (id) for key share of alerts
       on conflict do nothing returning user_id`.execute(trx);
@@ -128,6 +129,6 @@ function tellOnce(services: Services, tripId: string, news: News[]): Promise<voi
     const notices = news
       .filter(({alert}) => untold.has(alert.userId))
       .map(({alert, ride}) => alertNotice(alert, ride));
-    await notify(services, trx, ...notices);
+    await mailOrHold(services, trx, trip, await notify(services, trx, ...notices));
   });
 }

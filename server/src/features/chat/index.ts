@@ -18,6 +18,7 @@ import {readMessages} from './messages';
 import {addSocketRoute} from './socket-route';
 import {loadReadableThread} from './thread';
 import {followTripTime, listUnreadThreads, markThreadRead} from './unread';
+import {mailUnread} from './unread-mail';
 
 export const chat: Feature = {
   async routes(app, services) {
@@ -113,5 +114,6 @@ export const chat: Feature = {
     await app.register((scope: Api) => addSocketRoute(scope, services));
   },
   deadlines: {end_thread: ({db}, bookingId) => clearUnread(db, [bookingId])},
+  bulkDeadlines: {mail_unread: mailUnread},
   subscriptions: [followTripTime, forgetMessages],
 };

@@ -1,10 +1,13 @@
-import {isUpcomingBooking, tripWindows, type TripList} from '@carpool/core';
+import {isUpcomingBooking, shift, tripWindows, type TripList} from '@carpool/core';
+import {sql} from 'kysely';
 import type {Db} from '../../platform/db/database';
-import {schedule} from '../../platform/deadlines/schedule';
+import {writeTogether} from '../../platform/db/write-together';
+import {schedule, scheduleWrite} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
 import {markNoticesRead, notify} from '../notices';
 import {tripChanged} from '../rides';
 import {chatPath, lockThread, type Thread} from './thread';
+import {MAIL_UNREAD_AFTER} from './unread-mail';
 
 const PREVIEW_LENGTH = 120;
 const MAX_UNREAD_THREADS = 200;
@@ -23,13 +26,20 @@ export async function tellRecipient(
   message: {id: number; body: string},
 ): Promise<void> {
   const path = chatPath(bookingId);
-  await trx
+  const mailAt = shift(services.clock.now(), MAIL_UNREAD_AFTER);
+  const unread = await trx
     .insertInto('unreadThreads')
-    .values({bookingId, userId, closesAt, lastMessageId: message.id})
+    .values({bookingId, userId, closesAt, mailAt, lastMessageId: message.id})
     .onConflict(row =>
-      row.columns(['bookingId', 'userId']).doUpdateSet({lastMessageId: message.id}),
+      row
+        .columns(['bookingId', 'userId'])
+        .doUpdateSet({
+          lastMessageId: message.id,
+          mailAt: sql`coalesce(unread_threads.mail_at, ${mailAt})`,
+        }),
     )
-    .execute();
+    .returning(sql<boolean>`mail_at = ${mailAt}`.as('isFirst'))
+    .executeTakeFirstOrThrow();
   await trx
     .deleteFrom('notices')
     .where('kind', '=', 'message')
@@ -43,7 +53,12 @@ export async function tellRecipient(
     body: preview(message.body),
     path,
   });
-  await schedule(trx, 'end_thread', bookingId, closesAt);
+  await writeTogether(trx, [
+    scheduleWrite(trx, 'end_thread', bookingId, closesAt),
+    ...(unread.isFirst
+      ? [scheduleWrite(trx, 'mail_unread', `${bookingId} ${userId}`, mailAt)]
+      : []),
+  ]);
 }
 
 /** A cancelled rider's thread is still open, and closes by the trip's new time. */

@@ -1,7 +1,8 @@
-import {MINUTE} from '@carpool/core';
+import {HOUR, MINUTE} from '@carpool/core';
 import {expect, test, vi} from 'vitest';
 import {useWorld} from '../../../test/use-world';
 import {notify} from './notify';
+import {NOTICE_LIFE, PRUNED_AT_ONCE} from './prune';
 
 const world = useWorld();
 
@@ -61,4 +62,16 @@ test("a committed notice is pushed to the phone's present user, again if that fa
   const call = ['one-phone', {title: 'For the present user'}];
   expect(send.mock.calls).toMatchObject([call, call]);
   expect((await present.put('/me/push-token', {pushToken: ' '})).status).toBe(422);
+});
+
+test('notices go after 90 days, however many there are', async () => {
+  const student = await world.student();
+  const old = {userId: student.id, kind: 'alert', title: 'Old', body: 'News', path: 'alerts'};
+  await notify(world.services, world.services.db, ...Array(PRUNED_AT_ONCE + 1).fill(old));
+  await world.advance(NOTICE_LIFE - HOUR);
+  await tell(student, 'Recent');
+  const titles = () => world.services.db.selectFrom('notices').select('title').execute();
+  expect((await titles()).length).toBeGreaterThan(PRUNED_AT_ONCE + 1);
+  await world.advance(HOUR);
+  expect(await titles()).toEqual([{title: 'Recent'}]);
 });

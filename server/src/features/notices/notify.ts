@@ -17,10 +17,16 @@ export interface NewNotice {
   mailOnly?: string;
 }
 
+export type StoredNotice = Pick<NewNotice, 'userId' | 'title' | 'body' | 'path'> & {id: number};
+
 /** Call it in the transaction of what it tells of. Any number of notices take two queries. */
-export async function notify(services: Services, db: Db, ...notices: NewNotice[]): Promise<void> {
-  if (notices.length === 0) return;
-  const {rows} = await sql<{userId: string; email: string}>`
+export async function notify(
+  services: Services,
+  db: Db,
+  ...notices: NewNotice[]
+): Promise<StoredNotice[]> {
+  if (notices.length === 0) return [];
+  const {rows} = await sql<StoredNotice & {email: string}>`
     with added as (
       insert into notices (user_id, kind, title, body, path, created_at)
       select given.*, ${services.clock.now()} from json_to_recordset(${JSON.stringify(notices)}::text::json)
@@ -32,7 +38,7 @@ export async function notify(services: Services, db: Db, ...notices: NewNotice[]
       insert into deadlines (kind, subject_id, due_at)
       select 'push_notice', id, created_at from told where push_token is not null
     )
-    select user_id, email from told`.execute(db);
+    select id, user_id, title, body, path, email from told`.execute(db);
   const footer = services.gateway.isTest && 'Test mode: no real money moves.';
   const addresses = new Map(rows.map(({userId, email}) => [userId, email]));
   const mails = notices.flatMap(({userId, kind, title, body, mailOnly, path}) => {
@@ -42,4 +48,5 @@ export async function notify(services: Services, db: Db, ...notices: NewNotice[]
     return [{to, ownerId: userId, subject: title, text}];
   });
   await queueMails(services, db, mails);
+  return rows;
 }

@@ -19,7 +19,11 @@ export interface DeadlinePayloads {
   finish_suspension: UserId;
   /** Separated by commas. */
   invite_ratings: BookingId;
+  mail_held_alerts: UserId;
+  mail_unread: `${BookingId} ${UserId}`;
+  prune_notices: 'all';
   push_notice: NoticeId;
+  remind_trip: TripId;
   retry_payouts: UserId;
   send_bulk_mail: MailId;
   send_mail: MailId;

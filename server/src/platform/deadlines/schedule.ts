@@ -16,14 +16,12 @@ export const scheduleWrite = <Kind extends DeadlineKind>(
     .insertInto('deadlines')
     .values({kind, subjectId, dueAt})
     .onConflict(existing =>
-      existing
-        .columns(['kind', 'subjectId'])
-        .doUpdateSet({
-          dueAt,
-          failures: 0,
-          scheduledAt: sql`now()`,
-          revision: sql`deadlines.revision + 1`,
-        }),
+      existing.columns(['kind', 'subjectId']).doUpdateSet({
+        dueAt,
+        failures: 0,
+        scheduledAt: sql`now()`,
+        revision: sql`deadlines.revision + 1`,
+      }),
     );
 
 /**
@@ -39,14 +37,24 @@ export async function schedule<Kind extends DeadlineKind>(
   await scheduleWrite(db, kind, subjectId, dueAt).execute();
 }
 
+const deleteDeadline = (db: Db, kind: DeadlineKind, subjectId: string) =>
+  db.deleteFrom('deadlines').where('kind', '=', kind).where('subjectId', '=', subjectId);
+
 export async function unschedule<Kind extends DeadlineKind>(
   db: Db,
   kind: Kind,
   subjectId: DeadlinePayloads[Kind],
 ): Promise<void> {
-  await db
-    .deleteFrom('deadlines')
-    .where('kind', '=', kind)
-    .where('subjectId', '=', subjectId)
-    .execute();
+  await deleteDeadline(db, kind, subjectId).execute();
+}
+
+/** Lets a handler's transaction happen once. False if the deadline has been moved, or already taken. */
+export async function takeIfDue<Kind extends DeadlineKind>(
+  trx: Db,
+  kind: Kind,
+  subjectId: DeadlinePayloads[Kind],
+  now: Date,
+): Promise<boolean> {
+  const taken = deleteDeadline(trx, kind, subjectId).where('dueAt', '<=', now);
+  return (await taken.executeTakeFirstOrThrow()).numDeletedRows > 0n;
 }

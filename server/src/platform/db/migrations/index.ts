@@ -27,6 +27,7 @@ import alerts from './030-alerts';
 import statusAction from './031-status-action';
 import absences from './032-absences';
 import plates from './033-plates';
+import optionalMail from './034-optional-mail';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -59,4 +60,5 @@ export const migrations: Record<string, string> = {
   '031-status-action': statusAction,
   '032-absences': absences,
   '033-plates': plates,
+  '034-optional-mail': optionalMail,
 };

@@ -1,4 +1,4 @@
-import type {Year} from '@carpool/core';
+import type {MailKind, Year} from '@carpool/core';
 import type {Generated, GeneratedAlways} from 'kysely';
 
 export interface AccountTables {
@@ -27,6 +27,7 @@ export interface AccountTables {
     ridesAsRider: Generated<number>;
     payoutAccountId: string | null;
     pushToken: string | null;
+    mutedMail: Generated<MailKind[]>;
     isSample: Generated<boolean>;
     /** The deleted accounts that had this address, oldest first. */
     formerIds: Generated<string[]>;

@@ -29,7 +29,15 @@ export interface AlertTables {
     /** The end of its last day at the origin. */
     endsAt: Date;
   };
-  alertedTrips: {tripId: string; userId: string; date: string; isClose: boolean; alertId: string};
+  alertedTrips: {
+    tripId: string;
+    userId: string;
+    date: string;
+    isClose: boolean;
+    alertId: string;
+    /** Set while the notice waits for the mail that gathers an hour's rides. */
+    heldNoticeId: number | null;
+  };
   tripAnnouncements: {
     id: string;
     tripId: string;

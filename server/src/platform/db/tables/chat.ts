@@ -1,4 +1,4 @@
-import type {GeneratedAlways} from 'kysely';
+import type {Generated, GeneratedAlways} from 'kysely';
 
 export interface ChatTables {
   messages: {
@@ -9,6 +9,14 @@ export interface ChatTables {
     body: string;
     sentAt: Date;
   };
-  unreadThreads: {bookingId: string; userId: string; lastMessageId: number; closesAt: Date};
+  unreadThreads: {
+    bookingId: string;
+    userId: string;
+    lastMessageId: number;
+    closesAt: Date;
+    /** Ten minutes after the first of the unread messages. */
+    mailAt: Date | null;
+    isMailed: Generated<boolean>;
+  };
   chatTickets: {ticketHash: string; sessionHash: string; bookingId: string; expiresAt: Date};
 }
