@@ -84,3 +84,27 @@ test('permission waits for a reason, and refusing breaks nothing', async ({open,
   await expect(button(page, 'Notices, 2 unread')).toBeVisible();
   expect(await titlesIn(page)).toEqual([]);
 });
+
+test("a mail's link unsubscribes with no sign-in, and Profile turns it back on", async ({
+  open,
+  world,
+}) => {
+  const {trip, rider} = await bookedPair(world);
+  await world.setClock(new Date(Date.parse(trip.departAt) - 3_600_000));
+  const link = /\/app\/(unsubscribe\S+)/.exec((await world.mailTo(rider.email))[0].text)![1];
+  const isOn = async () => (await rider.get('/me/mail')).body.reminders;
+  const page = await open(undefined, link);
+  await expect(shown(page, 'Stop e-mails that remind you of a ride?')).toBeVisible();
+  await expectAccessible(page);
+  expect(await isOn()).toBe(true);
+  await button(page, 'Unsubscribe').click();
+  await expect(shown(page, "You're unsubscribed")).toBeVisible();
+
+  await open(rider, 'profile');
+  await button(page, 'E-mail settings').click();
+  const reminders = page.getByRole('switch', {name: /^Ride reminders/});
+  await expect(reminders).not.toBeChecked();
+  await expectAccessible(page);
+  await reminders.click();
+  await expect.poll(isOn).toBe(true);
+});

@@ -41,9 +41,9 @@ test('an empty search becomes an alert, a detour and a booked seat', async ({
   await button(driver, 'Publish').click();
   await expect(heading(driver, 'My trip')).toBeVisible();
 
-  await world.workers.runDue();
-  const [notice] = (await student.get('/notices')).body.notices;
-  await rider.goto(`${world.url}/app/${notice.path}`);
+  const [mail] = await world.mailTo(student.email);
+  expect(mail.subject).toBe('New ride: Kerrville to Austin');
+  await rider.goto(/^http\S+/m.exec(mail.text)![0]);
   await tapSeat(rider, 2);
   await fillTestCard(rider);
   await button(rider, /^Pay \$2\d/).click();

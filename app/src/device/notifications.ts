@@ -1,7 +1,9 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
   type NotificationSettings,
@@ -9,30 +11,75 @@ import notifee, {
 import {Platform} from 'react-native';
 import {displayName} from '../../app.json';
 import {listenForTaps, reportTap} from './notificationTaps';
-import type {LocalNotification} from './types';
+import type {LocalNotification, Reminder} from './types';
 
 const isAllowed = ({authorizationStatus}: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
 export async function requestNotificationPermission(): Promise<boolean> {
-  return isAllowed(await notifee.requestPermission());
+  const allowed = isAllowed(await notifee.requestPermission());
+  // The booking that prompts the question is saved before it is answered.
+  if (allowed) void setReminders(reminders);
+  return allowed;
 }
 
-/** Does nothing unless notifications are allowed. */
-export async function showNotification({id, title, body, path}: LocalNotification): Promise<void> {
-  if (!isAllowed(await notifee.getNotificationSettings())) return;
-  const channelId = await notifee.createChannel({
+/** Gives nothing unless notifications are allowed. */
+async function openChannel(): Promise<string | undefined> {
+  if (!isAllowed(await notifee.getNotificationSettings())) return undefined;
+  return notifee.createChannel({
     id: 'rides',
     name: displayName,
     importance: AndroidImportance.HIGH,
   });
-  await notifee.displayNotification({
-    id,
-    title: asPlainText(title),
-    body: asPlainText(body),
-    data: {path},
-    android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
-  });
+}
+
+const toNotification = ({id, title, body, path}: LocalNotification, channelId: string) => ({
+  id,
+  title: asPlainText(title),
+  body: asPlainText(body),
+  data: {path},
+  android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
+});
+
+export async function showNotification(notification: LocalNotification): Promise<void> {
+  const channelId = await openChannel();
+  if (channelId === undefined) return;
+  await notifee.displayNotification(toNotification(notification, channelId));
+}
+
+const REMINDER = 'reminder ';
+/** Within what both systems keep waiting for one app. */
+const MAX_REMINDERS = 50;
+// An exact alarm needs a permission that Android 14 denies by default. This one needs none, and still wakes a dozing phone.
+const ALARM = {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE};
+
+let reminders: Reminder[] = [];
+let lastSync = Promise.resolve();
+
+async function syncReminders(): Promise<void> {
+  const wanted = reminders
+    .map(reminder => ({...reminder, id: REMINDER + reminder.id}))
+    .sort((one, other) => one.showAt - other.showAt)
+    .slice(0, MAX_REMINDERS);
+  const showing = (await notifee.getDisplayedNotifications()).map(shown => shown.notification.id);
+  for (const id of [...(await notifee.getTriggerNotificationIds()), ...showing]) {
+    if (id?.startsWith(REMINDER) && !wanted.some(reminder => reminder.id === id))
+      await notifee.cancelNotification(id);
+  }
+  const channelId = await openChannel();
+  if (channelId === undefined) return;
+  for (const {showAt: timestamp, ...reminder} of wanted) {
+    if (timestamp <= Date.now()) continue;
+    const trigger = {type: TriggerType.TIMESTAMP, timestamp, alarmManager: ALARM} as const;
+    await notifee.createTriggerNotification(toNotification(reminder, channelId), trigger);
+  }
+}
+
+/** Schedules these and withdraws every other, waiting or showing. The next call mends a failure. */
+export function setReminders(wanted: Reminder[]): Promise<void> {
+  reminders = wanted;
+  lastSync = lastSync.then(syncReminders).catch(() => undefined);
+  return lastSync;
 }
 
 export const dismissNotification = (id: string) => notifee.cancelDisplayedNotification(id);

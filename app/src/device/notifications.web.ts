@@ -1,5 +1,5 @@
 import {listenForTaps, reportTap} from './notificationTaps';
-import type {LocalNotification} from './types';
+import type {LocalNotification, Reminder} from './types';
 
 // Safari on iPhones has no Notification outside an installed web app.
 const isSupported = 'Notification' in window;
@@ -25,6 +25,9 @@ export async function showNotification({id, title, body, path}: LocalNotificatio
     if (!(error instanceof TypeError)) throw error;
   }
 }
+
+/** A page can't schedule a notification, so in a browser the mail is the only reminder. */
+export async function setReminders(_wanted: Reminder[]): Promise<void> {}
 
 export async function dismissNotification(id: string): Promise<void> {
   shown.get(id)?.close();

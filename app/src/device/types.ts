@@ -50,6 +50,11 @@ export interface LocalNotification {
   path: string;
 }
 
+export interface Reminder extends LocalNotification {
+  /** On the phone's clock. One whose time has passed isn't shown, but stays if it is showing. */
+  showAt: number;
+}
+
 export interface GradientProps {
   /** Runs from the top left corner to the bottom right. */
   colors: readonly string[];

@@ -15,7 +15,9 @@ import {YourBookingScreen} from '../screens/booking/YourBookingScreen';
 import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
 import {MyTripScreen} from '../screens/drive/MyTripScreen';
 import {WantedRidesScreen} from '../screens/find/alerts/WantedRidesScreen';
+import {MailSettingsScreen} from '../screens/notices/MailSettingsScreen';
 import {NoticesScreen} from '../screens/notices/NoticesScreen';
+import {UnsubscribeScreen} from '../screens/notices/UnsubscribeScreen';
 import {PayoutSettingsScreen} from '../screens/payouts/PayoutSettingsScreen';
 import {PayoutsScreen} from '../screens/payouts/PayoutsScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
@@ -62,6 +64,7 @@ export function RootStack({signedIn}: {signedIn: boolean}) {
           <Stack.Screen name="Rate" component={RateScreen} />
           <Stack.Screen name="Chat" component={ChatScreen} />
           <Stack.Screen name="Notices" component={NoticesScreen} />
+          <Stack.Screen name="MailSettings" component={MailSettingsScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Blocked" component={BlockedScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
@@ -77,6 +80,7 @@ export function RootStack({signedIn}: {signedIn: boolean}) {
       )}
       <Stack.Screen name="Verify" component={VerifyScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Unsubscribe" component={UnsubscribeScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />
       <Stack.Screen name="DemoMail" component={DemoMailScreen} />
     </Stack.Navigator>

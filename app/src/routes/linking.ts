@@ -16,6 +16,7 @@ type Paths = PathConfigMap<StackParams>;
 const openPaths: Paths = {
   Verify: 'verify',
   ResetPassword: 'reset',
+  Unsubscribe: 'unsubscribe',
   Terms: 'terms',
   DemoMail: 'mail',
 };
@@ -49,6 +50,7 @@ const studentPaths: Paths = {
   Person: 'people/:userId',
   Report: 'people/:userId/report',
   EditProfile: 'profile/edit',
+  MailSettings: 'profile/mail',
   Blocked: 'profile/blocked',
   DeleteAccount: 'profile/delete',
   Notices: 'notices',

@@ -1,4 +1,4 @@
-import type {ChosenStops} from '@carpool/core';
+import type {ChosenStops, Unsubscribe} from '@carpool/core';
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {
   useNavigation,
@@ -30,6 +30,7 @@ export type StackParams = {
 
   Verify: {token?: string} | undefined;
   ResetPassword: {token?: string} | undefined;
+  Unsubscribe: Partial<Record<keyof Unsubscribe, string>> | undefined;
   Terms: undefined;
   DemoMail: undefined;
 
@@ -46,6 +47,7 @@ export type StackParams = {
   Rate: {bookingId: string};
   Chat: {bookingId: string};
   Notices: undefined;
+  MailSettings: undefined;
   Report: {userId: string; bookingId?: string};
   Blocked: undefined;
   DeleteAccount: undefined;

@@ -1,6 +1,6 @@
 import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {dismissAllNotifications} from '../device/notifications';
+import {dismissAllNotifications, setReminders} from '../device/notifications';
 import {secureStore} from '../device/secureStore';
 import {CODES_KEY, inKeychain, readJson, SIGN_OUTS_KEY, writeJson} from './keychain';
 import {rideRefused, ridesReceived, savedCodes} from './rides';
@@ -28,6 +28,6 @@ effects.startListening({
   actionCreator: sessionCleared,
   async effect() {
     // Notifications quote messages, which the phone's next user must not find.
-    await Promise.all([inKeychain(wipeKeychain), dismissAllNotifications()]);
+    await Promise.all([inKeychain(wipeKeychain), dismissAllNotifications(), setReminders([])]);
   },
 });

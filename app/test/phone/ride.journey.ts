@@ -47,6 +47,7 @@ test('a rider finds a ride, sees who drives, picks a seat and pays', async () =>
   expect(body.bookings).toMatchObject([{seatNo: 3, status: 'held'}]);
   await see(spokenCode(body.bookings[0]!.pickupCode));
   expect(phone.prompted).toContain('notifications');
+  await until(() => expect(phone.reminders.size).toBe(1));
 });
 
 test('the pickup code comes from the keychain after a restart with no network', async () => {

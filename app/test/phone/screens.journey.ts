@@ -18,6 +18,7 @@ const SCREENS: Record<Screen, [Visitor, link: string, shows: string | RegExp]> =
   ForgotPassword: ['guest', 'forgot', 'Reset your password'],
   Verify: ['guest', 'verify#token=VERIFY', 'Verify your e-mail'],
   ResetPassword: ['guest', 'reset#token=RESET', 'Choose a new password'],
+  Unsubscribe: ['guest', 'unsubscribe?kind=alerts&user=a&key=b', 'Unsubscribe'],
   Terms: ['guest', 'terms', 'Who can join'],
   DemoMail: ['guest', 'mail', /mail/i],
 
@@ -33,6 +34,7 @@ const SCREENS: Record<Screen, [Visitor, link: string, shows: string | RegExp]> =
   Person: ['rider', 'people/DRIVER', 'Dana Driver'],
   Report: ['rider', 'people/DRIVER/report', 'Dana'],
   EditProfile: ['rider', 'profile/edit', 'Add photo'],
+  MailSettings: ['rider', 'profile/mail', 'Unread messages'],
   Blocked: ['rider', 'profile/blocked', 'Blocked people'],
   DeleteAccount: ['rider', 'profile/delete', 'Your details are erased'],
   Notices: ['rider', 'notices', "You're booked"],

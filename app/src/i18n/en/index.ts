@@ -8,6 +8,7 @@ import {common} from './common';
 import {demand} from './demand';
 import {drive} from './drive';
 import {find} from './find';
+import {mail} from './mail';
 import {notices} from './notices';
 import {payouts} from './payouts';
 import {profile} from './profile';
@@ -30,6 +31,7 @@ export const en = {
   payouts,
   profile,
   chat,
+  mail,
   notices,
   safety,
 };

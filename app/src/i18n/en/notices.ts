@@ -5,4 +5,11 @@ export const notices = {
   new: 'New',
   emptyTitle: 'No notices yet',
   emptyMessage: 'News of your bookings, messages and payouts will show here.',
+  reminder: {
+    rideTitle: 'Pickup at {{time}}',
+    rideBody:
+      '{{driver}} picks you up in {{from}} for your ride to {{to}}. Tap for your pickup code.',
+    driveTitle: 'You leave at {{time}}',
+    driveBody: '{{route}}. Tap to see who is riding.',
+  },
 } as const;

@@ -84,6 +84,7 @@ export const profile = {
     payoutSettings: 'Payout settings',
     alerts: 'Wanted rides',
     notices: 'Notices',
+    mail: 'E-mail settings',
     blocked: 'Blocked people',
     terms: 'Terms',
     support: 'Contact support',

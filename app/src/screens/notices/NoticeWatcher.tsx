@@ -10,6 +10,7 @@ import {openPath} from '../../routes/linking';
 import {askToNotify} from '../../push/permission';
 import {pushService} from '../../push/pushService';
 import {useNewNotices} from '../../push/useNewNotices';
+import {useRideReminders} from '../../push/useRideReminders';
 import {effects} from '../../store/effects';
 
 const bringsNews = isAnyOf(
@@ -23,6 +24,7 @@ export function NoticeWatcher() {
   const online = useOnline();
   const [setPushToken, {isSuccess: registered}] = useSetPushTokenMutation();
   useNewNotices();
+  useRideReminders();
 
   useEffect(() => {
     // Without a token, notices still come by polling.

@@ -16,6 +16,7 @@ const SETTINGS = [
   {screen: 'PayoutSettings', text: 'payoutSettings', icon: 'bank-outline'},
   {screen: 'WantedRides', text: 'alerts', icon: 'binoculars'},
   {screen: 'Notices', text: 'notices', icon: 'bell-outline'},
+  {screen: 'MailSettings', text: 'mail', icon: 'email-outline'},
   {screen: 'Blocked', text: 'blocked', icon: 'account-cancel-outline'},
   {screen: 'Terms', text: 'terms', icon: 'file-document-outline'},
 ] as const;

@@ -21,6 +21,8 @@ export const createPhone = (serverUrl: string) => ({
   /** The JPEG that the student picks. Without one, they cancel. */
   photo: undefined as Uint8Array | undefined,
   notifications: new Map<string, Notification>(),
+  /** Notifications that wait for their time. */
+  reminders: new Map<string, {notification: Notification; timestamp: number}>(),
   /** What the app handed to the system: addresses, shared text, and `settings`. */
   opened: [] as string[],
   shared: [] as string[],

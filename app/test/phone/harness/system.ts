@@ -45,6 +45,12 @@ export async function tapNotification(text: RegExp) {
   await bringBack();
 }
 
+/** Shows every waiting notification, as if its time had come. */
+export function ringReminders() {
+  for (const [id, waiting] of phone.reminders) phone.notifications.set(id, waiting.notification);
+  phone.reminders.clear();
+}
+
 export const notification = (text: RegExp) =>
   until(() => {
     const shown = [...phone.notifications.values()];

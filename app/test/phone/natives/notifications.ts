@@ -1,4 +1,4 @@
-import type {Event, Notification} from '@notifee/react-native';
+import type {Event, Notification, TimestampTrigger} from '@notifee/react-native';
 import {platform, type Run} from '../harness/phone';
 import {isGranted, prompt} from './permissions';
 
@@ -7,7 +7,10 @@ type Observer = (event: Event) => unknown;
 export function notifee({phone, tapped, listen}: Run) {
   // The library's own mock has its constants.
   const constants = jest.requireActual('@notifee/react-native/jest-mock');
-  const {AuthorizationStatus, EventType} = constants;
+  const {AlarmType, AuthorizationStatus, EventType} = constants;
+  const {default: validateTrigger} = jest.requireActual(
+    '@notifee/react-native/dist/validators/validateTrigger',
+  );
   const channels = new Set<string | undefined>();
   const press = (notification: Notification) => ({type: EventType.PRESS, detail: {notification}});
   const observe = (appState: string) => (observer: Observer) =>
@@ -22,6 +25,9 @@ export function notifee({phone, tapped, listen}: Run) {
     return {authorizationStatus: AuthorizationStatus[undecided ? 'NOT_DETERMINED' : 'DENIED']};
   }
 
+  const canShow = ({android}: Notification) =>
+    isGranted(phone, 'notifications') && (platform === 'ios' || channels.has(android?.channelId));
+
   const library = {
     getNotificationSettings: async () => getSettings(),
     async requestPermission() {
@@ -33,10 +39,23 @@ export function notifee({phone, tapped, listen}: Run) {
       return platform === 'android' ? id : '';
     },
     async displayNotification(notification: Notification) {
-      const lacksChannel = platform === 'android' && !channels.has(notification.android?.channelId);
-      if (isGranted(phone, 'notifications') && !lacksChannel)
-        phone.notifications.set(notification.id!, notification);
+      if (canShow(notification)) phone.notifications.set(notification.id!, notification);
       return notification.id;
+    },
+    async createTriggerNotification(notification: Notification, trigger: TimestampTrigger) {
+      const {timestamp, alarmManager} = validateTrigger(trigger);
+      // The app has no permission for exact alarms, and the library drops those without a word.
+      const isDropped = platform === 'android' && alarmManager?.type >= AlarmType.SET_EXACT;
+      if (canShow(notification) && !isDropped)
+        phone.reminders.set(notification.id!, {notification, timestamp});
+      return notification.id;
+    },
+    getTriggerNotificationIds: async () => [...phone.reminders.keys()],
+    getDisplayedNotifications: async () =>
+      [...phone.notifications.values()].map(notification => ({notification})),
+    async cancelNotification(id: string) {
+      phone.reminders.delete(id);
+      phone.notifications.delete(id);
     },
     cancelDisplayedNotification: async (id: string) => void phone.notifications.delete(id),
     cancelDisplayedNotifications: async () => phone.notifications.clear(),
