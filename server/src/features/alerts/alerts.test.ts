@@ -44,7 +44,7 @@ it("sends one notice for each new matching trip, opening it at the rider's stops
       kind: 'alert',
       title: 'New ride: Binghamton to New York City',
       body: expect.stringMatching(
-        /^Pickup in Binghamton, about .* EST\. \$40 a seat\. Dana Driver, junior at Cornell University, new driver\.$/,
+        /^Pickup in Binghamton, Thu, Feb 4, about .* EST\. \$40 a seat\. Dana Driver, junior at Cornell University, new driver\.$/,
       ),
       path: `trips/${trip.id}?${stops}`,
     },
