@@ -49,13 +49,12 @@ test('a rider is reminded two hours before her own pickup, until the ride is off
   // One that is showing is withdrawn too.
   await expectReminders(['Pickup at about 3:55 PM', minutes]);
   ringReminders();
+  const showing = () => [...phone.notifications.values()].map(({title}) => title);
+  expect(showing()).toContain('Pickup at about 3:55 PM');
   await world.succeeded(driver.post(`/trips/${trip.id}/cancel`));
   await lookForNews();
-  await until(() =>
-    expect([...phone.notifications.values()].map(({title}) => title)).toEqual([
-      'Your ride to New York City was cancelled',
-    ]),
-  );
+  await see('Your driver cancelled');
+  await until(() => expect(showing()).not.toContain('Pickup at about 3:55 PM'));
   await expectReminders();
 });
 

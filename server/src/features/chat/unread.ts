@@ -31,12 +31,10 @@ export async function tellRecipient(
     .insertInto('unreadThreads')
     .values({bookingId, userId, closesAt, mailAt, lastMessageId: message.id})
     .onConflict(row =>
-      row
-        .columns(['bookingId', 'userId'])
-        .doUpdateSet({
-          lastMessageId: message.id,
-          mailAt: sql`coalesce(unread_threads.mail_at, ${mailAt})`,
-        }),
+      row.columns(['bookingId', 'userId']).doUpdateSet({
+        lastMessageId: message.id,
+        mailAt: sql`coalesce(unread_threads.mail_at, ${mailAt})`,
+      }),
     )
     .returning(sql<boolean>`mail_at = ${mailAt}`.as('isFirst'))
     .executeTakeFirstOrThrow();

@@ -29,9 +29,7 @@ test('both sides are reminded once, the day before, each of their own stops', as
 
   const [[forSam, ...again], [forDana]] = [await remindersOf(sam), await remindersOf(driver)];
   expect(forSam.subject).toBe('Reminder: your ride to Scranton');
-  expect(forSam.text).toMatch(
-    /^Dana picks you up in Binghamton on Thu, Feb 4, about 10:55 AM EST/,
-  );
+  expect(forSam.text).toMatch(/^Dana picks you up in Binghamton on Thu, Feb 4, about 10:55 AM EST/);
   expect(forSam.text).toContain(`/app/bookings/${booking.id}\n`);
   expect(forDana.text).toMatch(
     /Pick up Kim in Ithaca on Thu, Feb 4, 10:00 AM EST.\nPick up Sam in Binghamton/,
