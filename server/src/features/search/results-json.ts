@@ -19,7 +19,8 @@ export function resultsJson(settings: Settings, view: IndexView, found: FoundRid
 export const toMatches = (settings: Settings, view: IndexView, rides: Ride[]) =>
   JSON.parse(Buffer.from(matchesJson(settings, view, rides), 'latin1').toString()) as Match[];
 
-function matchesJson({centsPerMile}: Settings, view: IndexView, rides: Ride[]): string {
+/** A list of `Match`, as a fragment. */
+export function matchesJson({centsPerMile}: Settings, view: IndexView, rides: Ride[]): string {
   view.prepare(rides.map(({trip}) => trip));
   let json = '';
   for (const ride of rides) {

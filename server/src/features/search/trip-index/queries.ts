@@ -65,8 +65,9 @@ const UNSEEN = `(
   changed_in >= pg_snapshot_xmax($1) and changed_in < pg_snapshot_xmax(pg_current_snapshot())
   or changed_in = any(array(select pg_snapshot_xip($1))))`;
 
-// The subquery hides the array's length, so that one plan serves every call.
-const VIEWERS = 'any((select $2::text[])::text[])';
+// The inner subquery hides the array's length, so that one plan serves every call. On a small
+// table, `= any` would compare every row with every viewer.
+const VIEWERS = '(select unnest((select $2::text[])))';
 
 const READ_CHANGES = {
   name: 'search-changes',
@@ -80,10 +81,10 @@ const READ_CHANGES = {
         from trip_changes c where ${UNSEEN} limit ${MAX_CHANGES}) change) as trips,
       (select json_agg(user_id) from (
         select user_id from user_changes where ${UNSEEN} limit ${MAX_CHANGES}) change) as "userIds",
-      (select json_agg(array[one_id, other_id]) from blocked_pairs where one_id = ${VIEWERS}) as blocks,
+      (select json_agg(array[one_id, other_id]) from blocked_pairs where one_id in ${VIEWERS}) as blocks,
       (select json_agg(booking) from (
         select id, trip_id as "tripId", rider_id as "riderId" from bookings
-        where rider_id = ${VIEWERS} and status in ('pending_payment', 'held', 'boarded')) booking) as bookings`,
+        where rider_id in ${VIEWERS} and status in ('pending_payment', 'held', 'boarded')) booking) as bookings`,
 };
 
 const READ_POSITION = {

@@ -12,7 +12,7 @@ const idText = Buffer.alloc(36, '-');
 export class Timetables {
   readonly byTime = new RoutesByTime();
   readonly rows = new Lists();
-  readonly ids = new Lists();
+  private readonly ids = new Lists();
 
   /** Takes how long after its departure each route makes its last pickup. */
   constructor(private readonly toLastPickup: (routeNo: number) => number) {}
@@ -35,8 +35,14 @@ export class Timetables {
     return start + low * ROW;
   }
 
+  /** See `Lists.prefetch`. */
+  prefetchIds(trips: {routeNo: number; row: number}[]): void {
+    const {ids} = this;
+    for (const {routeNo, row} of trips) ids.prefetched ^= ids.words[this.idAt(routeNo, row)]!;
+  }
+
   id(routeNo: number, row: number): string {
-    const at = 4 * (this.ids.start(routeNo) + row - this.rows.start(routeNo));
+    const at = 4 * this.idAt(routeNo, row);
     const {bytes} = this.ids;
     for (let byte = 0; byte < ID_COLUMNS.length; byte++) {
       idText[ID_COLUMNS[byte]!] = HEX_DIGITS[bytes[at + byte]! >> 4]!;
@@ -66,6 +72,10 @@ export class Timetables {
       return driverNo;
     }
     return undefined;
+  }
+
+  private idAt(routeNo: number, row: number): number {
+    return this.ids.start(routeNo) + row - this.rows.start(routeNo);
   }
 
   private fileByTime(routeNo: number, departAt: number, isAdded: boolean): void {

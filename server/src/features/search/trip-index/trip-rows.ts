@@ -65,7 +65,7 @@ export interface IndexedTrip extends Trip {
 export class TripCursor implements IndexedTrip {
   private readonly words: Int32Array;
   private readonly end: number;
-  private row: number;
+  row: number;
   private knownId: string | undefined = undefined;
 
   constructor(

@@ -91,7 +91,7 @@ export class IndexView {
   /** Call it before reading the ids and cards of several trips, to fetch them from memory together. */
   prepare(trips: IndexedTrip[]): void {
     const cursors = trips as TripCursor[];
-    this.open.timetables.ids.prefetch(cursors.map(({routeNo}) => routeNo));
+    this.open.timetables.prefetchIds(cursors);
     this.open.drivers.prefetch(cursors.map(({driverNo}) => driverNo));
   }
 
