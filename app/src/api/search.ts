@@ -1,4 +1,6 @@
 import type {Calendar, CalendarQuery, SearchQuery, SearchResults, Suggestions} from '@carpool/core';
+import {effects} from '../store/effects';
+import {suggestionsLoaded} from '../store/recents';
 import {api} from './api';
 
 export const searchApi = api.injectEndpoints({
@@ -17,6 +19,11 @@ export const searchApi = api.injectEndpoints({
       providesTags: ['Search'],
     }),
   }),
+});
+
+effects.startListening({
+  predicate: searchApi.endpoints.getSuggestions.matchFulfilled,
+  effect: ({payload}, {dispatch}) => void dispatch(suggestionsLoaded(payload)),
 });
 
 export const {useSearchRidesInfiniteQuery, useGetCalendarQuery, useGetSuggestionsQuery} = searchApi;

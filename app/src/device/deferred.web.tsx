@@ -1,4 +1,4 @@
-import {lazy, Suspense, useState, type ComponentType} from 'react';
+import {createElement, Suspense, use, type ComponentType, type FunctionComponent} from 'react';
 
 /** Long enough for the first screen's own data to arrive and be drawn. */
 const AFTER_FIRST_SCREEN_MS = 500;
@@ -9,13 +9,28 @@ export function loadDeferredSoon(): void {
   setTimeout(() => loaders.splice(0).forEach(load => load()), AFTER_FIRST_SCREEN_MS);
 }
 
-/** A component whose code loads just after the first screen, or sooner if it is drawn. */
+/**
+ * Gives a module's components by name. Its code loads just after the first screen, or sooner if one
+ * of them is drawn, which then suspends. React's `lazy` would suspend even once the code has come.
+ */
+export function deferredModule<Module extends object>(importModule: () => Promise<Module>) {
+  let loading: Promise<Module> | undefined;
+  let loaded: Module | undefined;
+  const load = () => (loading ??= importModule().then(module => (loaded = module)));
+  // After a failure here, the first drawing tries again.
+  loaders.push(() => void load().catch(() => (loading = undefined)));
+
+  const components: Partial<Record<keyof Module, FunctionComponent>> = {};
+  return <Name extends keyof Module>(name: Name) =>
+    (components[name] ??= function Deferred(props) {
+      return createElement((loaded ?? use(load()))[name] as ComponentType, props);
+    }) as Module[Name];
+}
+
+/** A deferred component that draws nothing until its code has come. */
 export function deferred<Props extends object>(load: () => Promise<ComponentType<Props>>) {
-  let best: ComponentType<Props> = lazy(async () => ({default: await load()}));
-  // A lazy component draws late the first time, even when its code has already come.
-  loaders.push(() => void load().then(loaded => (best = loaded), console.warn));
+  const Component = deferredModule(async () => ({component: await load()}))('component');
   return function Deferred(props: Props) {
-    const [Component] = useState(() => best);
     return (
       <Suspense>
         <Component {...props} />

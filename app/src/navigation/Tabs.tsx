@@ -1,10 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {Platform} from 'react-native';
-import {DriveScreen} from '../screens/drive/DriveScreen';
 import {FindScreen} from '../screens/find/FindScreen';
-import {ProfileScreen} from '../screens/profile/ProfileScreen';
-import {TripsScreen} from '../screens/trips/TripsScreen';
 import type {TabParams} from '../routes/params';
+import {later} from './later';
 import {screenLayout} from './screenLayout';
 import {TabBar} from './TabBar';
 
@@ -19,9 +17,9 @@ export function Tabs() {
       screenLayout={screenLayout}
       tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Find" component={FindScreen} />
-      <Tab.Screen name="Drive" component={DriveScreen} />
-      <Tab.Screen name="Trips" component={TripsScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Drive" getComponent={later('DriveScreen')} />
+      <Tab.Screen name="Trips" getComponent={later('TripsScreen')} />
+      <Tab.Screen name="Profile" getComponent={later('ProfileScreen')} />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import type {Place, SearchFilters} from '@carpool/core';
+import type {Place, SearchFilters, Suggestions} from '@carpool/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export interface RecentSearch {
@@ -29,7 +29,15 @@ const MAX_RIDES = 30;
 const MAX_PLACES = 8;
 const MAX_SEARCHES = 5;
 
-const initialState: {places: Place[]; searches: RecentSearch[]; rides: OpenedRide[]} = {
+interface Recents {
+  places: Place[];
+  searches: RecentSearch[];
+  rides: OpenedRide[];
+  /** The server's last answer, which the next start draws while it asks again. */
+  suggestions?: Suggestions;
+}
+
+const initialState: Recents = {
   places: [],
   searches: [],
   rides: [],
@@ -53,8 +61,11 @@ export const recentsSlice = createSlice({
       const others = state.rides.filter(({tripId}) => tripId !== payload.tripId);
       state.rides = [payload, ...others].slice(0, MAX_RIDES);
     },
+    suggestionsLoaded(state, {payload}: PayloadAction<Suggestions>) {
+      state.suggestions = payload;
+    },
     recentsCleared: () => initialState,
   },
 });
 
-export const {placeUsed, searchMade, rideOpened, recentsCleared} = recentsSlice.actions;
+export const {placeUsed, searchMade, rideOpened, suggestionsLoaded, recentsCleared} = recentsSlice.actions;

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type TextStyle} from 'react-native';
 import {radius, space} from './metrics';
 import {palettes} from './palettes';
 import {type} from './typography';
@@ -29,5 +29,21 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     const styles = built.get(theme) ?? StyleSheet.create<Styles>(build(theme));
     built.set(theme, styles);
     return styles;
+  };
+}
+
+/**
+ * For parts that a screen draws by the hundred: builds one style for each set of choices, once.
+ * In a browser that is a class, where a style written in place is converted at every render.
+ */
+export function styleBy<Choices extends (string | number | boolean | undefined)[]>(
+  build: (...choices: Choices) => TextStyle,
+) {
+  const built = new Map<string, TextStyle>();
+  return (...choices: Choices): TextStyle => {
+    const key = choices.join();
+    const style = built.get(key) ?? StyleSheet.create({style: build(...choices)}).style;
+    built.set(key, style);
+    return style;
   };
 }

@@ -3,10 +3,6 @@ import {instantSchema, serialIdSchema, typedText} from './common';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
-/** A browser can't set a header on a socket, so it offers this subprotocol and its ticket as another. */
-export const CHAT_PROTOCOL = 'carpool-chat';
-export const TICKET_PREFIX = 'ticket.';
-
 export const messageBodySchema = typedText(MAX_MESSAGE_LENGTH).min(1, 'Write a message');
 export const clientIdSchema = z.string().regex(/^[!-~]{1,100}$/, 'That clientId is not valid');
 

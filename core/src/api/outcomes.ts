@@ -1,9 +1,5 @@
 import * as z from 'zod';
-import {DAY} from '../rules/windows';
 import {errorSchema, idempotencyKeySchema} from './common';
-
-/** How long the server remembers a request that carried an Idempotency-Key. */
-export const IDEMPOTENCY_KEY_LIFE = 7 * DAY;
 
 export const outcomeQuerySchema = z.object({key: idempotencyKeySchema});
 

@@ -15,6 +15,8 @@ export const CODE_ENTRY_LEAD = 2 * HOUR;
 export const ABSENCE_WAIT = 30 * MINUTE;
 export const DISPUTE_WINDOW = 48 * HOUR;
 export const CODE_LOCK = 15 * MINUTE;
+/** How long the server remembers a request that carried an Idempotency-Key. */
+export const IDEMPOTENCY_KEY_LIFE = 7 * DAY;
 
 export const shift = (instant: Date, milliseconds: number) =>
   new Date(instant.getTime() + milliseconds);

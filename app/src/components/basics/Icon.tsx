@@ -2,9 +2,11 @@ import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/mater
 import {memo} from 'react';
 import {View} from 'react-native';
 import {Glyph} from '../../device/Glyph';
-import {tones, useTheme, type ColorName, type Tone} from '../../theme';
+import {styleBy, tones, useTheme, type ColorName, type Tone} from '../../theme';
 
 export type IconName = MaterialDesignIconsIconName;
+
+const look = styleBy((size: number, color: string) => ({width: size, height: size, lineHeight: size, fontSize: size, color}));
 
 /** Decorative: whatever holds an icon carries the label. */
 export const Icon = memo(function Icon({
@@ -21,7 +23,7 @@ export const Icon = memo(function Icon({
     <Glyph
       aria-hidden
       name={name}
-      style={{width: size, height: size, lineHeight: size, fontSize: size, color: colors[color]}}
+      style={look(size, colors[color])}
     />
   );
 });

@@ -2,7 +2,9 @@ import {memo} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {
   fonts,
+  styleBy,
   tabularDigits,
+  type,
   useTheme,
   type ColorName,
   type FontWeight,
@@ -20,6 +22,18 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+const look = styleBy(
+  (variant: TextVariant, color: string, align: TextProps['align'], weight?: FontWeight, tabular?: boolean, grow?: boolean) => ({
+    ...type[variant],
+    color,
+    textAlign: align,
+    flexShrink: 1,
+    ...(weight && {fontFamily: fonts[weight]}),
+    ...(tabular && tabularDigits),
+    ...(grow && {flex: 1}),
+  }),
+);
+
 export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
@@ -30,21 +44,14 @@ export const Text = memo(function Text({
   style,
   ...rest
 }: TextProps) {
-  const {type, colors} = useTheme();
+  const {colors} = useTheme();
   const Base = rest['aria-live'] || speaksAtOnce(rest.role) ? LiveText : NativeText;
   return (
     <Base
       maxFontSizeMultiplier={2}
       aria-level={rest.role === 'heading' ? 2 : undefined}
       {...rest}
-      style={[
-        type[variant],
-        {color: colors[color], textAlign: align, flexShrink: 1},
-        weight && {fontFamily: fonts[weight]},
-        tabular && tabularDigits,
-        grow && {flex: 1},
-        style,
-      ]}
+      style={[look(variant, colors[color], align, weight, tabular, grow), style]}
     />
   );
 });

@@ -1,5 +1,5 @@
 import {View, type ViewProps, type ViewStyle} from 'react-native';
-import {space, useTheme, type Space} from '../../theme';
+import {space, styleBy, useTheme, type Space} from '../../theme';
 
 export interface StackProps extends ViewProps {
   gap?: Space;
@@ -8,17 +8,19 @@ export interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const spacing = styleBy(
+  (gap: Space, align: StackProps['align'], justify: StackProps['justify'], grow?: boolean) => ({
+    gap: space[gap],
+    alignItems: align,
+    justifyContent: justify,
+    ...(grow && {flex: 1}),
+  }),
+);
+
+const across = styleBy((wrap?: boolean) => ({flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap'}));
+
 export function Stack({gap = 'md', align, justify, grow, style, ...rest}: StackProps) {
-  return (
-    <View
-      {...rest}
-      style={[
-        {gap: space[gap], alignItems: align, justifyContent: justify},
-        grow && {flex: 1},
-        style,
-      ]}
-    />
-  );
+  return <View {...rest} style={[spacing(gap, align, justify, grow), style]} />;
 }
 
 export function Row({
@@ -28,14 +30,7 @@ export function Row({
   style,
   ...rest
 }: StackProps & {wrap?: boolean}) {
-  return (
-    <Stack
-      {...rest}
-      gap={gap}
-      align={align}
-      style={[{flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap'}, style]}
-    />
-  );
+  return <Stack {...rest} gap={gap} align={align} style={[across(wrap), style]} />;
 }
 
 export function Divider({dashed}: {dashed?: boolean}) {

@@ -1,7 +1,7 @@
 import {Screen} from '../../components';
 import {useRedrawAtMidnight} from '../../hooks';
 import type {TabProps} from '../../routes';
-import {Results} from './Results';
+import {Results} from './loadResults';
 import {Start} from './Start';
 import {useDraft} from './useDraft';
 

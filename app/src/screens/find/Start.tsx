@@ -2,7 +2,6 @@ import {placeName, type Match, type Place} from '@carpool/core';
 import {useScrollToTop} from '@react-navigation/native';
 import {useDeferredValue, useRef} from 'react';
 import {ScrollView} from 'react-native';
-import {useGetSuggestionsQuery} from '../../api/search';
 import {EmptyState, QueryState, Stack} from '../../components';
 import {Section} from '../../components/basics/Section';
 import {useMe, usePullToRefresh, useRefetchOnFocus} from '../../hooks';
@@ -16,6 +15,7 @@ import {RecentSearches} from './RecentSearches';
 import {RideCard} from './RideCard';
 import {RouteTiles} from './RouteTiles';
 import {SearchForm, type SearchFormProps} from './SearchForm';
+import {useSuggestions} from './useSuggestions';
 
 /** As many as the tallest phone shows under the form. */
 const RIDES_IN_VIEW = 3;
@@ -30,7 +30,7 @@ function Rides({rides, origin}: {rides: Match[]; origin: Place}) {
 export function Start({draft, onChange}: SearchFormProps) {
   const {campus} = useMe();
   const navigation = useAppNavigation();
-  const suggestions = useGetSuggestionsQuery();
+  const suggestions = useSuggestions();
   const refreshControl = usePullToRefresh(suggestions.refetch);
   const scroller = useRef<ScrollView>(null);
   useRefetchOnFocus(suggestions);

@@ -1,12 +1,24 @@
-import type {Sort} from '@carpool/core';
+import type {SearchQuery, Sort} from '@carpool/core';
 import {useEffect, useMemo, useState} from 'react';
-import {useSearchRidesInfiniteQuery} from '../../api/search';
+import {searchApi, useSearchRidesInfiniteQuery} from '../../api/search';
 import {useRefetchOnFocus} from '../../hooks';
+import {useAppDispatch} from '../../store';
 import {describeHidden} from './days';
 import {toWantedRide, type Filters, type Search} from './search';
 
 /** Coming back reloads every page in turn, which is only worth it while there are few. */
 const MAX_PAGES_RELOADED = 5;
+
+/** The next day with rides is the likeliest tap. Its rides then show at once, and are asked for again. */
+function useFetchAhead(asked?: SearchQuery) {
+  const dispatch = useAppDispatch();
+  const key = asked && JSON.stringify(asked);
+  useEffect(() => {
+    if (!key) return;
+    const ahead = JSON.parse(key) as SearchQuery;
+    void dispatch(searchApi.endpoints.searchRides.initiate(ahead, {subscribe: false}));
+  }, [dispatch, key]);
+}
 
 /** Each search has its own cache entry, so a late answer can't replace a newer one. */
 export function useRides(search: Search, sort: Sort, filters: Filters) {
@@ -37,6 +49,9 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
   const [known, setKnown] = useState({route, days: first?.days});
   if (first && first.days !== known.days) setKnown({route, days: first.days});
   const days = (known.route === route && known.days) || [];
+
+  const nextDay = first?.days.find(({date, count}) => date > search.date && count > 0);
+  useFetchAhead(nextDay && {...asked, date: nextDay.date});
 
   const counted = days.find(({date}) => date === search.date)?.count ?? 0;
   return {

@@ -1,0 +1,19 @@
+import type {Suggestions} from '@carpool/core';
+import {useGetSuggestionsQuery} from '../../api/search';
+import {serverNow} from '../../api/serverClock';
+import {today} from '../../format/time';
+import {useAppSelector} from '../../store';
+
+/** Undefined once all its rides have left, since it can't say that there are no others. */
+function stillAhead(saved?: Suggestions): Suggestions | undefined {
+  const trips = saved?.trips.filter(({pickup}) => new Date(pickup.at) > serverNow());
+  if (!saved || !trips?.length) return undefined;
+  return {trips, routes: saved.routes.filter(({origin, date}) => date >= today(origin.timeZone))};
+}
+
+/** The saved suggestions show until the server answers. If it doesn't, Find says so instead. */
+export function useSuggestions() {
+  const query = useGetSuggestionsQuery();
+  const saved = useAppSelector(({recents}) => recents.suggestions);
+  return {...query, currentData: query.currentData ?? (query.error ? undefined : stillAhead(saved))};
+}
