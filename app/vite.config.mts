@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
+import {chunks} from './web/build/chunks.mts';
 import {compression} from './web/build/compression.mts';
 import {fonts} from './web/build/fonts.mts';
 import {worklets} from './web/build/worklets.mts';
@@ -68,12 +69,12 @@ export default defineConfig(({mode}) => {
       emptyOutDir: true,
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: 2500,
+      // Vite would list the files of each import() above the compile hint, which must come first.
+      modulePreload: {resolveDependencies: (_, files, {hostType}) => (hostType === 'html' ? files : [])},
       rolldownOptions: {
         moduleTypes,
         checks: {moduleLevelDirective: false, bundlerTimings: false},
-        // Asking for fonts, and the errors that react-native-web catches as it loads, make V8 parse
-        // their whole file again. So that file is kept small.
-        output: {codeSplitting: {groups: [{name: 'prepare', test: /web[\\/]prepare/}]}},
+        output: chunks,
       },
     },
     server: {

@@ -1,6 +1,8 @@
+import {HOUR} from '@carpool/core';
 import {bytesSent, FIRST_LOAD_LIMIT} from '../server/test/traffic';
 import {button, expect, test} from './fixtures';
-import {rideCards} from './finding';
+import {dayChip, rideCards, TRIP_DAY} from './finding';
+import {choosePlace} from './posting';
 
 test('a first load stays within its limit, and its files are not asked for again', async ({
   open,
@@ -21,6 +23,39 @@ test('a first load stays within its limit, and its files are not asked for again
   expect(first).toBeGreaterThan(100_000);
   expect(first).toBeLessThan(FIRST_LOAD_LIMIT);
   expect(await bytesSent(world.app.server, 'gzip', loadFind)).toBeLessThan(first / 20);
+});
+
+test('the start has no schemas and no later screens', async ({world}) => {
+  const get = async (url: string) => (await world.app.inject({url})).body;
+  const scripts = (await get('/app/')).match(/\/app\/assets\/[\w-]+\.js/g)!;
+  const code = (await Promise.all(scripts.map(get))).join();
+  expect(['ride-card', 'ride-list', 'ZodObject'].filter(word => code.includes(word))).toEqual(['ride-card']);
+});
+
+test('saved suggestions show until the server answers, without rides that have left', async ({open, page, world}) => {
+  await world.postTrip(await world.driver(), {hoursAhead: 2});
+  await world.postTrip(await world.driver());
+  await open(await world.student());
+  await expect(rideCards(page)).toHaveCount(2);
+  await page.waitForFunction(`localStorage['persist:carpool'].includes('fromCents')`);
+
+  await world.advance(3 * HOUR);
+  await page.route('**/trips/suggested', () => undefined);
+  await page.clock.setFixedTime(world.clock.now());
+  await page.reload();
+  await expect(rideCards(page)).toHaveCount(1);
+  await expect(rideCards(page)).toContainText('Thu, Feb 4');
+});
+
+test('the next day with rides is fetched before it is tapped', async ({open, page, world}) => {
+  await world.postTrip(await world.driver());
+  await open(await world.student());
+  const fetchedAhead = page.waitForResponse(/\/trips\?.*date=2027-02-04/);
+  await choosePlace(page, 'To', 'New York City');
+  await (await fetchedAhead).finished();
+  await page.route(/\/trips\?/, () => undefined);
+  await dayChip(page, TRIP_DAY).click();
+  await expect(rideCards(page)).toHaveCount(1);
 });
 
 test('named files are compressed and kept, while the page and its worker are checked each time', async ({

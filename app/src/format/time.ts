@@ -1,4 +1,4 @@
-import {addDays, dayIn, MINUTE, roundEstimate, roundMinutes, type Place} from '@carpool/core';
+import {addDays, dayIn, inZone, MINUTE, roundEstimate, roundMinutes, type Place} from '@carpool/core';
 import moment from 'moment-timezone';
 import {serverNow} from '../api/serverClock';
 import {t} from '../i18n';
@@ -19,7 +19,7 @@ export const today = (timeZone?: string): string =>
 /** "Thu, Feb 4" for a YYYY-MM-DD, with the year when it isn't this one. */
 export const formatCalendarDay = (day: string): string =>
   moment
-    .utc(day)
+    .utc(new Date(day))
     .format(day.slice(0, 4) === today().slice(0, 4) ? 'ddd, MMM D' : 'ddd, MMM D, YYYY');
 
 /** "Today", "Tomorrow" or "Thu, Feb 4" for a YYYY-MM-DD at a place. */
@@ -39,8 +39,8 @@ export const formatDate = (instant: Instant, timeZone: string): string =>
 
 /** "3:00 PM" at a place, or "3:00 PM CST" when the phone's clock would show another time. */
 export function formatTime(instant: Instant, timeZone: string, {estimate}: TimeOptions = {}) {
-  const there = moment.tz(instant, timeZone);
-  const sameClock = there.utcOffset() === moment(instant).utcOffset();
+  const there = inZone(instant, timeZone);
+  const sameClock = there.utcOffset() === moment(there.toDate()).utcOffset();
   const time = there.format(sameClock ? 'h:mm A' : 'h:mm A z');
   return estimate ? t('find.time.estimate', {time}) : time;
 }

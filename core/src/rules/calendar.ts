@@ -2,9 +2,13 @@ import moment from 'moment-timezone';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 
+/** An instant on a zone's clock. `Date` reads ISO text many times as fast as moment does. */
+export const inZone = (instant: Date | string, timeZone: string) =>
+  moment.utc(new Date(instant)).tz(timeZone);
+
 /** The calendar day that an instant falls on in a time zone. */
 export const dayIn = (instant: Date | string, timeZone: string): string =>
-  moment.tz(instant, timeZone).format(DAY_FORMAT);
+  inZone(instant, timeZone).format(DAY_FORMAT);
 
 export const addDays = (day: string, count: number): string =>
   moment.utc(day, DAY_FORMAT).add(count, 'days').format(DAY_FORMAT);

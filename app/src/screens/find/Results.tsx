@@ -1,7 +1,7 @@
 import type {Match, Sort} from '@carpool/core';
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useDeferredValue, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Button, Sheet, Stack} from '../../components';
 import {usePullToRefresh} from '../../hooks';
@@ -24,6 +24,8 @@ interface Props extends Pick<SearchFormProps, 'onChange'> {
   onLeave: () => void;
 }
 
+const DRAW_DISTANCE = 500;
+
 const idOf = ({id}: Match) => id;
 // A new order must start at its top, not follow the card that was in view.
 const FREE_POSITION = {disabled: true};
@@ -40,6 +42,10 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
   const list = useRef<FlashListRef<Match>>(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [found.key]);
+
+  // A new list draws what is in view first, and then the cards that a scroll would reach.
+  const firstId = found.rides[0]?.id;
+  const isNewList = useDeferredValue(firstId) !== firstId;
 
   const {origin, dest} = search;
   const renderRide = useCallback(
@@ -66,6 +72,7 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
         ref={list}
         testID="ride-list"
         data={found.rides}
+        drawDistance={isNewList ? 0 : DRAW_DISTANCE}
         keyExtractor={idOf}
         renderItem={renderRide}
         maintainVisibleContentPosition={FREE_POSITION}
