@@ -214,6 +214,8 @@ test('location only prefills the origin, and a refusal is explained', async ({op
 });
 
 test('a search made offline says so, and a refused one says why', async ({open, world}) => {
+  // Wednesday is then the day that is fetched ahead.
+  await world.postTrip(await world.driver(), {hoursAhead: 48});
   await world.postTrip(await world.driver());
   const page = await open(await world.student());
   await searchFor(page, 'Ithaca, NY', 'New York City', /^Tomorrow/);
