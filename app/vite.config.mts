@@ -70,7 +70,9 @@ export default defineConfig(({mode}) => {
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: 2500,
       // Vite would list the files of each import() above the compile hint, which must come first.
-      modulePreload: {resolveDependencies: (_, files, {hostType}) => (hostType === 'html' ? files : [])},
+      modulePreload: {
+        resolveDependencies: (_, files, {hostType}) => (hostType === 'html' ? files : []),
+      },
       rolldownOptions: {
         moduleTypes,
         checks: {moduleLevelDirective: false, bundlerTimings: false},

@@ -29,10 +29,16 @@ test('the start has no schemas and no later screens', async ({world}) => {
   const get = async (url: string) => (await world.app.inject({url})).body;
   const scripts = (await get('/app/')).match(/\/app\/assets\/[\w-]+\.js/g)!;
   const code = (await Promise.all(scripts.map(get))).join();
-  expect(['ride-card', 'ride-list', 'ZodObject'].filter(word => code.includes(word))).toEqual(['ride-card']);
+  expect(['ride-card', 'ride-list', 'ZodObject'].filter(word => code.includes(word))).toEqual([
+    'ride-card',
+  ]);
 });
 
-test('saved suggestions show until the server answers, without rides that have left', async ({open, page, world}) => {
+test('saved suggestions show until the server answers, without rides that have left', async ({
+  open,
+  page,
+  world,
+}) => {
   await world.postTrip(await world.driver(), {hoursAhead: 2});
   await world.postTrip(await world.driver());
   await open(await world.student());

@@ -1,4 +1,12 @@
-import {addDays, dayIn, inZone, MINUTE, roundEstimate, roundMinutes, type Place} from '@carpool/core';
+import {
+  addDays,
+  dayIn,
+  inZone,
+  MINUTE,
+  roundEstimate,
+  roundMinutes,
+  type Place,
+} from '@carpool/core';
 import moment from 'moment-timezone';
 import {serverNow} from '../api/serverClock';
 import {t} from '../i18n';

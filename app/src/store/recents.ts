@@ -68,4 +68,5 @@ export const recentsSlice = createSlice({
   },
 });
 
-export const {placeUsed, searchMade, rideOpened, suggestionsLoaded, recentsCleared} = recentsSlice.actions;
+export const {placeUsed, searchMade, rideOpened, suggestionsLoaded, recentsCleared} =
+  recentsSlice.actions;

@@ -6,7 +6,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import {viewerFinder} from '../features/members';
-import {version} from '../../../package.json';
+import manifest from '../../../package.json' with {type: 'json'};
 import {pageCardOf} from '../features/previews';
 import {features} from './features';
 import {identifyViewers, PUBLIC, requireSessions} from '../platform/http/authentication';
@@ -57,7 +57,7 @@ export async function buildApp(services: Services, options: AppOptions = {}): Pr
   addSecurityHeaders(app);
   await app.register(swagger, {
     openapi: {
-      info: {title: 'Carpool API', version},
+      info: {title: 'Carpool API', version: manifest.version},
       components: {securitySchemes: {session: {type: 'http', scheme: 'bearer'}}},
       security: [{session: []}],
     },

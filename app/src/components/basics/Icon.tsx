@@ -6,7 +6,13 @@ import {styleBy, tones, useTheme, type ColorName, type Tone} from '../../theme';
 
 export type IconName = MaterialDesignIconsIconName;
 
-const look = styleBy((size: number, color: string) => ({width: size, height: size, lineHeight: size, fontSize: size, color}));
+const look = styleBy((size: number, color: string) => ({
+  width: size,
+  height: size,
+  lineHeight: size,
+  fontSize: size,
+  color,
+}));
 
 /** Decorative: whatever holds an icon carries the label. */
 export const Icon = memo(function Icon({
@@ -19,13 +25,7 @@ export const Icon = memo(function Icon({
   color?: ColorName;
 }) {
   const {colors} = useTheme();
-  return (
-    <Glyph
-      aria-hidden
-      name={name}
-      style={look(size, colors[color])}
-    />
-  );
+  return <Glyph aria-hidden name={name} style={look(size, colors[color])} />;
 });
 
 export function IconDisc({

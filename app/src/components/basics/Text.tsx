@@ -23,7 +23,14 @@ export interface TextProps extends NativeTextProps {
 }
 
 const look = styleBy(
-  (variant: TextVariant, color: string, align: TextProps['align'], weight?: FontWeight, tabular?: boolean, grow?: boolean) => ({
+  (
+    variant: TextVariant,
+    color: string,
+    align: TextProps['align'],
+    weight?: FontWeight,
+    tabular?: boolean,
+    grow?: boolean,
+  ) => ({
     ...type[variant],
     color,
     textAlign: align,

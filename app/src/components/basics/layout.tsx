@@ -17,7 +17,10 @@ const spacing = styleBy(
   }),
 );
 
-const across = styleBy((wrap?: boolean) => ({flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap'}));
+const across = styleBy((wrap?: boolean) => ({
+  flexDirection: 'row',
+  flexWrap: wrap ? 'wrap' : 'nowrap',
+}));
 
 export function Stack({gap = 'md', align, justify, grow, style, ...rest}: StackProps) {
   return <View {...rest} style={[spacing(gap, align, justify, grow), style]} />;

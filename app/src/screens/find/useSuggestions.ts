@@ -15,5 +15,8 @@ function stillAhead(saved?: Suggestions): Suggestions | undefined {
 export function useSuggestions() {
   const query = useGetSuggestionsQuery();
   const saved = useAppSelector(({recents}) => recents.suggestions);
-  return {...query, currentData: query.currentData ?? (query.error ? undefined : stillAhead(saved))};
+  return {
+    ...query,
+    currentData: query.currentData ?? (query.error ? undefined : stillAhead(saved)),
+  };
 }
