@@ -72,7 +72,7 @@ export async function tryRoutes(world: World, {seed, calls}: {seed: number; call
         faults.push(`${route} gave ${fault} for ${inspect(draft, {maxStringLength: 200})}`);
       (statuses[route] ??= []).push(reply?.statusCode ?? 0);
       // Or the limits would keep the calls that follow from the logic.
-      if (reply?.statusCode === 429) await db.deleteFrom('allowances').execute();
+      if (reply?.statusCode === 429) await db.deleteFrom('quotaCounts').execute();
     }
   }
 

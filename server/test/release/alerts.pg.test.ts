@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import pg from 'pg';
 import {expect, onTestFinished, test} from 'vitest';
 import {startPostgres} from '../postgres';
@@ -22,7 +23,7 @@ const waitingAlert = (tripId: string) => `
   insert into deadlines (kind, subject_id, due_at) values ('announce-trip', '${tripId}', 'epoch')
   on conflict do nothing`;
 
-test("release 1.0.0's alerts are still answered, and counted as demand", async () => {
+test("release 1.0.0's alerts are still answered, and counted as demand only where they start", async () => {
   const {dump, facts} = readReleases().find(({version}) => version === '1.0.0')!;
   const postgres = await startPostgres();
   onTestFinished(() => postgres.remove());
@@ -41,4 +42,10 @@ test("release 1.0.0's alerts are still answered, and counted as demand", async (
   ]);
   const {body} = await world.clientFor(facts.driver.token).get(`/demand?origin=${origin.id}`);
   expect(body.wanted).toMatchObject([{dest: {id: dest.id}, students: 1}]);
+  const nearBoston = await world.services.db
+    .selectFrom('alerts')
+    .select('id')
+    .where(sql`origin_box && '(-72,42),(-70,43)'::box`)
+    .execute();
+  expect(nearBoston).toEqual([]);
 });

@@ -13,6 +13,7 @@ import {findRouteVia} from '../rides';
 import {mailHeldAlerts} from './alert-mail';
 import {demandAlong} from './demand-along';
 import {demandNear} from './demand-near';
+import {locateAlerts} from './locate-alerts';
 import {addAlert, endAlert, listAlerts, removeAlert, removeAlertsOf} from './saved-alerts';
 import {sendAlerts} from './send-alerts';
 import {subscriptions} from './subscriptions';
@@ -23,6 +24,7 @@ export const alerts: Feature = {
   bulkDeadlines: {
     'announce-trip': sendAlerts,
     'end-alert': endAlert,
+    locate_alerts: locateAlerts,
     mail_held_alerts: mailHeldAlerts,
   },
   subscriptions,

@@ -19,7 +19,7 @@ export function liesAlong(stops: RouteStop[], miles: number) {
   return sql<boolean>`origin_box && ${box}::text::box and dest_box && ${box}::text::box`;
 }
 
-/** No road is shorter, so this rules a place out before the roads are searched. */
+/** A lower bound on the road miles, so it rules a place out before the roads are searched. */
 export const straightMilesToStops = (point: Point, stops: RouteStop[]) =>
   Math.min(...stops.map(({place}) => straightMiles(point, place))) - 1;
 

@@ -11,6 +11,7 @@ import type {Db} from '../../platform/db/database';
 import {schedule} from '../../platform/deadlines/schedule';
 import {conflict, invalid, notFound} from '../../platform/http/errors';
 import type {Services} from '../../platform/services';
+import {lockUser} from '../members';
 import {findRoute} from '../rides';
 import {checkWantedRide} from '../search';
 import {boxOf, withPlaces} from './locations';
@@ -46,7 +47,7 @@ export async function addAlert(services: Services, userId: string, wanted: NewAl
 
   return services.db.transaction().execute(async (trx): Promise<Alert> => {
     // A student's requests take turns, so that two at once can't both pass the limit.
-    await trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+    await lockUser(trx, userId);
     const {id} = await trx
       .insertInto('alerts')
       .values({...asked, originBox: boxOf([origin]), destBox: boxOf([dest]), endsAt})

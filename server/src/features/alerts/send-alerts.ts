@@ -97,26 +97,26 @@ async function tellAlong(services: Services, trip: Announced): Promise<void> {
     trip.before && rideFinder(services, trip.stopsBefore, {...card, ...trip.before});
 
   // One ride for each student: the match, where one alert finds it a match and another only close.
-  const news = new Map<string, News>();
+  const matches = new Map<string, AlertMatch>();
   for (const [at, alert] of alerts.entries()) {
     if (at % BATCH === 0) await setImmediate();
     const ride = listedNow(alert);
-    if (!ride || news.get(alert.userId)?.ride.isClose === false) continue;
+    if (!ride || matches.get(alert.userId)?.ride.isClose === false) continue;
     const seen = listedBefore?.(alert);
     if (seen?.date === ride.date && (ride.isClose || !seen.isClose)) continue;
-    news.set(alert.userId, {alert, ride: {...ride, trip, driver}});
+    matches.set(alert.userId, {alert, ride: {...ride, trip, driver}});
   }
-  const waiting = [...news.values()];
+  const waiting = [...matches.values()];
   while (waiting.length > 0) await tellOnce(services, trip, waiting.splice(0, BATCH));
 }
 
-interface News {
+interface AlertMatch {
   alert: Alert;
   ride: AlertedRide;
 }
 
-function tellOnce(services: Services, trip: Announced, news: News[]): Promise<void> {
-  const given = news.map(({alert, ride}) => ({id: alert.id, day: ride.date, close: ride.isClose}));
+function tellOnce(services: Services, trip: Announced, matches: AlertMatch[]): Promise<void> {
+  const given = matches.map(({alert, ride}) => ({id: alert.id, day: ride.date, close: ride.isClose}));
   return services.db.transaction().execute(async trx => {
     // An alert may have been removed since it was read.
     const {rows} = await sql<{userId: string}>`
@@ -126,7 +126,7 @@ function tellOnce(services: Services, trip: Announced, news: News[]): Promise<vo
       join alerts using (id) for key share of alerts
       on conflict do nothing returning user_id`.execute(trx);
     const untold = new Set(rows.map(({userId}) => userId));
-    const notices = news
+    const notices = matches
       .filter(({alert}) => untold.has(alert.userId))
       .map(({alert, ride}) => alertNotice(alert, ride));
     await mailOrHold(services, trx, trip, await notify(services, trx, ...notices));

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {forbidden, notFound} from '../../platform/http/errors';
 import {spendQuota} from '../../platform/http/quota';
 import type {Services} from '../../platform/services';
+import {requireDriverOf} from '../rides';
 import {MESSAGES_SENT} from './limits';
 import {insertMessage} from './messages';
 import {loadThread, type ChatUser} from './thread';
@@ -14,13 +14,7 @@ export async function messageRiders(
   body: string,
 ): Promise<number> {
   const {db} = services;
-  const trip = await db
-    .selectFrom('trips')
-    .select('driverId')
-    .where('id', '=', tripId)
-    .executeTakeFirstOrThrow(() => notFound('trip'));
-  if (trip.driverId !== driver.viewerId)
-    throw forbidden('not_the_driver', 'Only the driver can do this');
+  await requireDriverOf(db, tripId, driver.viewerId);
   await spendQuota(services, MESSAGES_SENT, driver.viewerId);
 
   const bookings = await db

@@ -2,6 +2,7 @@ export {accounts} from './accounts';
 export {accountDeleted, closeAccount, confirmPassword, eraseAccount} from './accounts/deletion';
 export {findAccount} from './accounts/find-account';
 export {currentAccountId, studentRejoined} from './accounts/former-addresses';
+export {lockUser} from './accounts/lock-user';
 export {findOtherUser} from './accounts/other-user';
 export {startSession, viewerFinder} from './accounts/sessions';
 export {reinstateUser, suspendAccount} from './accounts/suspension';

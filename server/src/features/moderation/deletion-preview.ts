@@ -1,6 +1,6 @@
 import type {DeletionPreview} from '@carpool/core';
 import type {Services} from '../../platform/services';
-import {cancellationOf} from '../rides';
+import {cancellationOf, chargeOf} from '../rides';
 import {moneyRefusal} from './money-owed';
 
 const total = (amounts: number[]) => amounts.reduce((sum, cents) => sum + cents, 0);
@@ -35,7 +35,7 @@ export async function previewDeletion(
     forfeitedCents: total(trips.map(({earnedCents}) => earnedCents ?? 0)),
     bookingCount: splits.length,
     refundCents: total(splits.map(({refundCents}) => refundCents)),
-    feeCents: total(splits.map(split => split.driverShareCents + split.platformShareCents)),
+    feeCents: total(splits.map(chargeOf)),
     refusal: refusal?.toBody().error ?? null,
   };
 }

@@ -65,6 +65,18 @@ test('blocks, reports, stars and cancellations follow someone through two deleti
   );
 });
 
+test('a removed rider stays removed after rejoining', async () => {
+  const [dana, sam] = [await world.driver(), await world.student()];
+  const trip = await world.postTrip(dana);
+  const booking = await world.book(sam, trip);
+  await world.succeeded(dana.post(`/bookings/${booking.id}/remove`));
+
+  const back = await rejoin(sam);
+  expect((await back.get(`/trips/${trip.id}`)).body.wasRemoved).toBe(true);
+  const again = await back.post(`/trips/${trip.id}/bookings`, {seat: 2, cardToken: 'tok_ok'});
+  expect(again).toMatchObject({status: 403, body: {error: {code: 'not_bookable'}}});
+});
+
 test('what is aimed at the old account after rejoining lands on the new one', async () => {
   const [dana, sam] = [await world.driver(), await world.student()];
   const [bookingId] = (await shareRide(world, dana, [sam])).bookingIds;

@@ -21,11 +21,12 @@ export {addCar} from './cars/garage';
 export {setPayoutAccount} from './payouts/account';
 export {bookingChanged, ridesCompleted, seatsFreed, tripChanged, tripPosted} from './states/events';
 export type {BookingRow, LockedBooking, TripRow} from './states/lock';
-export {cancellationOf} from './states/rules';
+export {cancellationOf, chargeOf} from './states/rules';
 export {loadBooking} from './bookings/load';
 export {completeTrip} from './trips/end-trip';
 export {findRoute, findRouteVia} from './trips/find-route';
 export {postTrip} from './trips/post-trip';
+export {requireDriverOf} from './trips/require-driver';
 export {endsOf, timeAtStop} from './trips/summary';
 
 export const rides: Feature = {

@@ -21,7 +21,7 @@ export function findTwin({place, labels = []}: PlaceRecord): number | undefined 
   const words = wordsOf(place.name);
   const scores = new Map<number, number>();
   for (const key of new Set([...keysOf(words), coreName(plainWords(words)), ...labels])) {
-    names().eachMatch({key, slips: 0, wholeOnly: true}, (at, role) => {
+    names().eachMatch({key, typos: 0, wholeOnly: true}, (at, role) => {
       const evidence = EVIDENCE[role];
       if (!evidence || table.kindAt(at) !== 'campus') return;
       const miles = straightMiles(place, table.pointAt(at));

@@ -7,7 +7,7 @@ const word = fc.stringMatching(/^[bcd]{1,6}$/);
 const swapsOf = text =>
   [...text.slice(1)].map((next, at) => text.slice(0, at) + next + text[at] + text.slice(at + 2));
 
-it('finds the names that a plain scan finds: begun, whole, and one slip away', () => {
+it('finds the names that a plain scan finds: begun, whole, and one typo away', () => {
   fc.assert(
     fc.property(fc.array(word, {maxLength: 40}), word, (names, key) => {
       const index = new NameIndex(packNames(names.map(name => ({place: {name, kind: 'town'}}))));
@@ -17,9 +17,9 @@ it('finds the names that a plain scan finds: begun, whole, and one slip away', (
         return places;
       };
       const scan = test => new Set(names.filter(test));
-      expect(found({slips: 0, wholeOnly: false})).toEqual(scan(name => name.startsWith(key)));
-      expect(found({slips: 0, wholeOnly: true})).toEqual(scan(name => name === key));
-      expect(found({slips: 1, wholeOnly: true})).toEqual(
+      expect(found({typos: 0, wholeOnly: false})).toEqual(scan(name => name.startsWith(key)));
+      expect(found({typos: 0, wholeOnly: true})).toEqual(scan(name => name === key));
+      expect(found({typos: 1, wholeOnly: true})).toEqual(
         scan(name => distance(name, key) <= 1 || swapsOf(key).includes(name)),
       );
     }),

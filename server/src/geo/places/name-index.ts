@@ -15,7 +15,7 @@ export type OnMatch = (place: number, role: Role, keyLength: number, untyped: nu
 export interface Lookup {
   key: string;
   /** How many letters may be added, dropped, changed or swapped with the next. */
-  slips: number;
+  typos: number;
   /** Leaves out the keys that the text only begins. */
   wholeOnly: boolean;
 }
@@ -47,8 +47,8 @@ export class NameIndex {
     this.roles = new Uint8Array(file.roles);
   }
 
-  /** With slips, a key may be visited more than once. */
-  eachMatch({key, slips, wholeOnly}: Lookup, onMatch: OnMatch): void {
+  /** With typos, a key may be visited more than once. */
+  eachMatch({key, typos, wholeOnly}: Lookup, onMatch: OnMatch): void {
     const {keys, places, roles} = this;
     const firstFrom = (low: number, high: number, depth: number, code: number) =>
       bisect(low, high, at => keys.codeAt(at, depth) < code);
@@ -58,8 +58,8 @@ export class NameIndex {
       if (rest === '' && (spare === 0 || !wholeOnly)) return report(low, high, depth);
       if (rest === '') report(low, high, depth);
       else follow(low, high, depth, rest, spare);
-      // Two slips would make too many names of any text, were its first letter not trusted.
-      if (spare === 0 || (slips > 1 && depth === 0)) return;
+      // With two typos the first letter must be right, or too many names would match.
+      if (spare === 0 || (typos > 1 && depth === 0)) return;
       if (rest.length > 0) walk(low, high, depth, rest.slice(1), spare - 1);
       if (rest.length > 1) follow(low, high, depth, rest[1]! + rest[0] + rest.slice(2), spare - 1);
       for (let from = firstFrom(low, high, depth, END_CODE + 1); from < high;) {
@@ -82,6 +82,6 @@ export class NameIndex {
         onMatch(places[at]!, ROLES[roles[at]!]!, length, length - depth);
       }
     };
-    if (key !== '') walk(0, keys.count, 0, key, slips);
+    if (key !== '') walk(0, keys.count, 0, key, typos);
   }
 }

@@ -1,7 +1,7 @@
 import type {Point} from './distance';
 import type {RoadNetwork} from './network';
 import type {Streets} from './streets';
-import {Sweep} from './sweep';
+import {GraphSearch} from './graph-search';
 
 /** Round the rim of the country, so that one lies roughly behind or beyond any trip. */
 const RIM: Point[] = [
@@ -21,9 +21,9 @@ const UNITS_PER_COST = 10;
 /** Every node's cost from each landmark, rounded down: `RIM.length` numbers a node. */
 export function measureLandmarks(network: RoadNetwork, streets: Streets): Uint16Array {
   const costs = new Uint16Array(network.nodeCount * RIM.length);
-  const sweep = new Sweep(network);
+  const search = new GraphSearch(network);
   RIM.forEach((point, landmark) =>
-    sweep.run({
+    search.run({
       weights: network.costs,
       starts: [{node: streets.nearestAccess(point).node, total: 0}],
       visit(node, total) {

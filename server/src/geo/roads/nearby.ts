@@ -2,7 +2,7 @@ import type {Place} from '@carpool/core';
 import type {Directory} from '../places/directory';
 import type {Listing} from '../places/listing';
 import {roundMiles} from './distance';
-import {network, streets, sweep} from './road-map';
+import {network, streets, sharedSearch} from './road-map';
 import {NEIGHBOURHOOD_MILES} from './streets';
 
 export interface NearbyPlace {
@@ -34,13 +34,13 @@ export function placesByRoad(
     if (among(place)) offer(place, streets().milesBetween(centre, place) ?? Infinity);
   }
   let totalSoFar = 0;
-  // A place joins the highways at several nodes, so each is looked at once, after the sweep.
+  // A place joins the highways at several nodes, so each is looked at once, after the search.
   const beside = new Map<Listing, number>();
   const offerBeside = (listing: Listing, streetMiles: number) => {
     const miles = totalSoFar + streetMiles;
     if (miles <= limit && miles < (beside.get(listing) ?? Infinity)) beside.set(listing, miles);
   };
-  sweep().run({
+  sharedSearch().run({
     weights: network().miles,
     starts: directory.accessOf(centre).map(({node, miles}) => ({node, total: miles})),
     visit(node, total) {
@@ -54,7 +54,7 @@ export function placesByRoad(
   for (const place of also) {
     offer(place, streets().milesBetween(centre, place) ?? Infinity);
     for (const {node, miles} of directory.accessOf(place))
-      offer(place, sweep().totalAt(node) + miles);
+      offer(place, sharedSearch().totalAt(node) + miles);
   }
 
   const found = [...shortest]

@@ -1,6 +1,6 @@
 import {estimateTo} from './landmarks';
 import {driveCost} from './network';
-import {landmarks, network, sweep} from './road-map';
+import {landmarks, network, sharedSearch} from './road-map';
 import {streetMinutes, type Access} from './streets';
 
 export interface Progress {
@@ -15,7 +15,7 @@ export interface Path extends Progress {
   steps: (Progress & {node: number})[];
 }
 
-/** A way onto the highways as the start or goal of a sweep. */
+/** A way onto the highways as the start or goal of a search. */
 export const priced = ({node, miles}: Access) => ({
   node,
   total: driveCost(miles, streetMinutes(miles)),
@@ -27,7 +27,7 @@ export function findPath(from: Access[], to: Access[]): Path | undefined {
   const goalNodes = goals.map(({node}) => node);
   const estimate = estimateTo(landmarks(), goals);
   let best: {cost: number; entry: Access; exit: Access} | undefined;
-  sweep().run({
+  sharedSearch().run({
     weights: network().costs,
     starts: from.map(priced),
     estimate,
@@ -40,7 +40,7 @@ export function findPath(from: Access[], to: Access[]): Path | undefined {
       return 'expand';
     },
   });
-  return best && measure(best.entry, sweep().arcsTo(best.exit.node), best.exit);
+  return best && measure(best.entry, sharedSearch().arcsTo(best.exit.node), best.exit);
 }
 
 function measure(entry: Access, arcs: number[], exit: Access): Path {

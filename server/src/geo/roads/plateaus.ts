@@ -3,7 +3,7 @@ import {estimateTo} from './landmarks';
 import {priced} from './path';
 import {landmarks, network} from './road-map';
 import type {Access} from './streets';
-import {NO_ARC, Sweep} from './sweep';
+import {NO_ARC, GraphSearch} from './graph-search';
 
 /**
  * A stretch of road that is both the best way from the origin and the best way to the destination.
@@ -18,8 +18,8 @@ export interface Plateau {
 }
 
 const scratch = once(() => ({
-  forwards: new Sweep(network()),
-  backwards: new Sweep(network()),
+  forwards: new GraphSearch(network()),
+  backwards: new GraphSearch(network()),
   firstNodes: new Int32Array(network().nodeCount),
   minutesAlong: new Float32Array(network().nodeCount),
 }));

@@ -5,12 +5,12 @@ import type {Point} from './distance';
 import {measureLandmarks} from './landmarks';
 import {RoadNetwork, type RoadsFile} from './network';
 import {Streets, type Access} from './streets';
-import {Sweep} from './sweep';
+import {GraphSearch} from './graph-search';
 import {Waters, type WatersFile} from './waters';
 
 // Each part is built on first use and then serves the whole process.
 export const network = once(() => new RoadNetwork(readGeoFile<RoadsFile>('roads')));
-export const sweep = once(() => new Sweep(network()));
+export const sharedSearch = once(() => new GraphSearch(network()));
 export const landmarks = once(() => measureLandmarks(network(), streets()));
 export const streets = once(() => {
   const waters = new Waters(readGeoFile<WatersFile>('waters'));

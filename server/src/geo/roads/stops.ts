@@ -3,15 +3,15 @@ import {once} from '../loading/cache';
 import type {Path} from './path';
 import {network} from './road-map';
 import {MAX_MINUTES_OFF_ROUTE, StopFinder, type Stop} from './stop-finder';
-import {NO_ARC, Sweep} from './sweep';
+import {NO_ARC, GraphSearch} from './graph-search';
 import {thinStops} from './thin-stops';
 
 const MAX_DETOUR_MINUTES = 10;
 
 const scratch = once(() => ({
-  aside: new Sweep(network()),
-  forwards: new Sweep(network()),
-  backwards: new Sweep(network()),
+  aside: new GraphSearch(network()),
+  forwards: new GraphSearch(network()),
+  backwards: new GraphSearch(network()),
   milesTo: new Float32Array(network().nodeCount),
 }));
 

@@ -49,7 +49,7 @@ export const BONUS = {
   minorBegun: -0.7,
   /** "Plymouth Township" or "Mentor City" for a place that is listed without that word. */
   droppedWord: -1.5,
-  /** Of the guesses, one that needs no slip comes first. */
+  /** Of the guesses, one that needs no typo comes first. */
   roundabout: 6,
   stateByName: 1.5,
   stateByShortForm: -0.7,

@@ -6,10 +6,10 @@ import type {Name} from './query';
 import {MAX_RESULTS} from './shortlist';
 import {offerTownsOf} from './state-towns';
 
-// In shorter text, slips would make any name of any other. No name that gets misspelt is longer.
-const ONE_SLIP_LENGTH = 4;
-const TWO_SLIP_LENGTH = 8;
-const MAX_SLIP_LENGTH = 40;
+// Text lengths that allow typos. Shorter text is a typo away from too many names, and no name is longer.
+const ONE_TYPO_LENGTH = 4;
+const TWO_TYPO_LENGTH = 8;
+const MAX_TYPO_LENGTH = 40;
 /** A city this large is offered beside a smaller place that is spelt exactly as typed. */
 const WELL_KNOWN_SIZE = 50_000;
 /** A shorter name found among other words is likely to be chance. */
@@ -35,12 +35,12 @@ export function addGuesses(guesses: Matches, found: Matches, {parts, states}: Na
   const words = parts.flat();
   const {length} = words.join('');
   // Short text that begins a name is no typo: "bing" is not King.
-  const maySlip = length >= ONE_SLIP_LENGTH + Math.sign(found.length) && length <= MAX_SLIP_LENGTH;
+  const mayHaveTypo = length >= ONE_TYPO_LENGTH + Math.sign(found.length) && length <= MAX_TYPO_LENGTH;
   if (found.named || found.length === MAX_RESULTS) {
-    if (!maySlip || states) return;
+    if (!mayHaveTypo || states) return;
     const least = Math.max(WELL_KNOWN_SIZE, 2 * found.leadingSize);
     guesses.add(words, {
-      slips: 1,
+      typos: 1,
       wholeOnly: true,
       keep: ({table}, at, role) => role === 'name' && table.sizes[at]! >= least,
     });
@@ -49,12 +49,12 @@ export function addGuesses(guesses: Matches, found: Matches, {parts, states}: Na
 
   if (states)
     guesses.add(words, {states, keep: isRoundabout, wholeOnly: true, bonus: BONUS.roundabout});
-  if (maySlip) guesses.add(words, {states, keep: isOwnName, slips: 1});
+  if (mayHaveTypo) guesses.add(words, {states, keep: isOwnName, typos: 1});
   const misspeltState = states ? undefined : stateNearly(words.join(''));
   if (misspeltState) offerTownsOf(misspeltState, guesses, 1);
   if (found.length + guesses.length > 0) return;
-  if (maySlip && length >= TWO_SLIP_LENGTH)
-    guesses.add(words, {states, keep: isOwnName, slips: 2, wholeOnly: true});
+  if (mayHaveTypo && length >= TWO_TYPO_LENGTH)
+    guesses.add(words, {states, keep: isOwnName, typos: 2, wholeOnly: true});
   if (guesses.length > 0) return;
   // Without a state, a later part is more often a region abroad than the end of an address.
   const isAddress = states || /^\d/.test(words[0] ?? '') || parts.length === 1;

@@ -18,7 +18,7 @@ interface MatchRules {
   states?: string[];
   /** Added to every fit. */
   bonus?: number;
-  slips?: number;
+  typos?: number;
   wholeOnly?: boolean;
   keep?: Keep;
 }
@@ -38,13 +38,13 @@ export class Matches extends Shortlist {
   }
 
   add(words: string[], rules: MatchRules = {}): this {
-    const {states, bonus = 0, slips = 0, wholeOnly = false, keep} = rules;
-    // Each slip multiplies the work, so fewer readings of the words are tried.
-    const keys = slips === 0 ? keysOfTyped(words) : keysOf(words).slice(0, slips === 1 ? 2 : 1);
+    const {states, bonus = 0, typos = 0, wholeOnly = false, keep} = rules;
+    // Each typo multiplies the work, so fewer readings of the words are tried.
+    const keys = typos === 0 ? keysOfTyped(words) : keysOf(words).slice(0, typos === 1 ? 2 : 1);
     for (const key of keys) {
       const mainOnly = !states && key.length < MIN_MINOR_LETTERS;
       for (const list of this.directory.lists) {
-        list.names().eachMatch({key, slips, wholeOnly}, (at, role, keyLength, untyped) => {
+        list.names().eachMatch({key, typos, wholeOnly}, (at, role, keyLength, untyped) => {
           if (mainOnly && untyped > 0 && at >= list.listings.length) return;
           if (states && !states.includes(list.table.stateAt(at))) return;
           if (keep && !keep(list, at, role, untyped)) return;

@@ -15,8 +15,8 @@ import {offerTownsOf} from './state-towns';
 const ABROAD: Places = {places: [], abroad: true};
 const KINDS_OF_TOWN = ['township', 'town', 'boro', 'village', 'city'];
 const MAX_ADDRESS_PARTS = 4;
-/** "pitsbu" begins a village's name, but is likelier a slip for a city this many times larger. */
-const LIKELIER_SLIP = 200;
+/** "pitsbu" begins a village's name, but is likelier a typo for a city this many times larger. */
+const LIKELIER_TYPO = 200;
 
 export function searchDirectory(directory: Directory, typed: string, near?: Near): Places {
   return new Search(() => new Matches(directory, near)).run(parseQuery(typed));
@@ -98,7 +98,7 @@ class Search {
     }
     addGuesses(guesses, found, name);
     const isDoubtful =
-      !found.named && !name.states && guesses.leadingSize > found.leadingSize * LIKELIER_SLIP;
+      !found.named && !name.states && guesses.leadingSize > found.leadingSize * LIKELIER_TYPO;
     if (!isDoubtful) return together(found.places(), guesses.places());
     const [likeliest, ...others] = guesses.places();
     return together([], [likeliest!, ...found.places(), ...others]);

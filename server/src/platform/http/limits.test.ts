@@ -117,7 +117,7 @@ test('a network may mail a whole campus and no more, and is told how long to wai
     app.inject({method: 'POST', url: '/auth/reset', remoteAddress, body: {email: newAddress()}});
   await askForReset('192.0.2.3');
   await world.services.db
-    .updateTable('allowances')
+    .updateTable('quotaCounts')
     .set({used: RESET_MAILS.limitPerNetwork - 1})
     .execute();
   await world.advance(HOUR - MINUTE);
@@ -156,9 +156,9 @@ describe('on a network where a stranger has used up the limits', () => {
       remoteAddress: '192.0.2.6',
       headers: {'device-token': deviceToken},
     });
-  const useUpCounts = () => world.services.db.updateTable('allowances').set({used: 6000}).execute();
+  const useUpCounts = () => world.services.db.updateTable('quotaCounts').set({used: 6000}).execute();
   const tokenOf = async student => (await student.get('/me/device-token')).body.deviceToken;
-  beforeEach(() => world.services.db.deleteFrom('allowances').execute());
+  beforeEach(() => world.services.db.deleteFrom('quotaCounts').execute());
 
   test('only a device that has signed in to the account still signs in and resets', async () => {
     const student = await accountCalls(world).join();
@@ -205,7 +205,7 @@ test.each(['/auth/reset', '/auth/resend', '/auth/signin'])(
         })
       ).statusCode;
     const usual = await attempt(newAddress());
-    await world.services.db.updateTable('allowances').set({used: 5999}).execute();
+    await world.services.db.updateTable('quotaCounts').set({used: 5999}).execute();
     expect(await attempt(newAddress('example.com'))).toBe(usual);
     expect([await attempt(newAddress()), await attempt(newAddress())]).toEqual([usual, 429]);
   },

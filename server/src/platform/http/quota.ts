@@ -17,9 +17,9 @@ const keyOf = ({secrets}: Services, {name}: Quota, subject: string) =>
 /** Counts one use, across all server processes. Call it outside a transaction. */
 export async function spendQuota(services: Services, quota: Quota, subject: string) {
   const now = services.clock.now();
-  const lapsed = sql`allowances.resets_at <= ${now}`;
+  const lapsed = sql`quota_counts.resets_at <= ${now}`;
   const {used, resetsAt} = await services.db
-    .insertInto('allowances')
+    .insertInto('quotaCounts')
     .values({
       key: keyOf(services, quota, subject),
       used: 1,
@@ -27,8 +27,8 @@ export async function spendQuota(services: Services, quota: Quota, subject: stri
     })
     .onConflict(existing =>
       existing.column('key').doUpdateSet({
-        used: sql`case when ${lapsed} then 1 else allowances.used + 1 end`,
-        resetsAt: sql`case when ${lapsed} then excluded.resets_at else allowances.resets_at end`,
+        used: sql`case when ${lapsed} then 1 else quota_counts.used + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else quota_counts.resets_at end`,
       }),
     )
     .returning(['used', 'resetsAt'])
@@ -38,5 +38,5 @@ export async function spendQuota(services: Services, quota: Quota, subject: stri
 
 export async function resetQuota(services: Services, quota: Quota, ...subjects: string[]) {
   const keys = subjects.map(subject => keyOf(services, quota, subject));
-  await services.db.deleteFrom('allowances').where('key', 'in', keys).execute();
+  await services.db.deleteFrom('quotaCounts').where('key', 'in', keys).execute();
 }

@@ -11,7 +11,7 @@ export async function purgeExpired({db, clock}: Services, subjectId: 'all') {
   await db.deleteFrom('signUps').where('createdAt', '<=', ago(SIGN_UP_LIFE)).execute();
   await db.deleteFrom('passwordResets').where('createdAt', '<=', ago(RESET_LINK_LIFE)).execute();
   await db.deleteFrom('sessions').where('lastUsedAt', '<=', ago(SESSION_LIFE)).execute();
-  await db.deleteFrom('allowances').where('resetsAt', '<=', now).execute();
+  await db.deleteFrom('quotaCounts').where('resetsAt', '<=', now).execute();
   await db
     .deleteFrom('idempotentRequests')
     .where('startedAt', '<=', ago(IDEMPOTENCY_KEY_LIFE))

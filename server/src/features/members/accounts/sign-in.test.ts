@@ -154,12 +154,12 @@ describe('resetting a password', () => {
   });
 });
 
-test('expired sign-ups, links, sessions and allowances are cleared away', async () => {
+test('expired sign-ups, links, sessions and quota counts are cleared away', async () => {
   await reset({email: (await join()).email});
   await signUp(newAddress());
   await world.advance(0);
   await world.advance(1000 * DAY);
-  for (const table of ['signUps', 'passwordResets', 'sessions', 'allowances'] as const) {
+  for (const table of ['signUps', 'passwordResets', 'sessions', 'quotaCounts'] as const) {
     expect(await world.services.db.selectFrom(table).selectAll().execute()).toEqual([]);
   }
 });

@@ -40,6 +40,20 @@ test('a changed pickup note tells those who meet at the start, and no more than 
   expect(await change(scene, {pickupNote: 'Again'})).toMatchObject(refusal(429, 'rate_limited'));
 });
 
+test('booked riders are told when they can bring less, and not when they can bring more', async () => {
+  const scene = await bookedScene(world);
+  const timesTold = async luggage => {
+    await world.succeeded(change(scene, {luggage}));
+    const subjects = await subjectsFor(world, scene.rider);
+    return subjects.filter(subject => subject === 'Dana changed what you can bring').length;
+  };
+  expect(await timesTold('carry_on')).toBe(1);
+  expect(await timesTold('suitcase')).toBe(1);
+  expect(await timesTold('backpack')).toBe(2);
+  expect(await timesTold('backpack')).toBe(2);
+  expect(await timesTold(null)).toBe(3);
+});
+
 test('a late fee fixes the time, and the trip says so', async () => {
   const {cancel, readTrip} = await bookedScene(world, {hoursAhead: 24});
   await cancel();

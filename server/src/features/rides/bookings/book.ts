@@ -2,6 +2,7 @@ import {fareFor, milesBetween, type Booking, type NewBooking} from '@carpool/cor
 import {randomUUID} from 'node:crypto';
 import {conflict, forbidden} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
+import {lockUser} from '../../members';
 import {transitionSeats} from '../states/apply';
 import type {LockedTrip} from '../states/lock';
 import {holdCard} from '../states/payment';
@@ -36,7 +37,8 @@ export async function bookSeat(services: Services, request: BookingRequest): Pro
 async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: string) {
   const {services, trx, trip, now} = locked;
   const {riderId, idempotencyKey, seat} = request;
-  await lockRider(locked, riderId);
+  const rider = await lockUser(trx, riderId);
+  if (rider.isClosed) throw forbidden('account_closed', "This account can't book rides");
   const facts = await loadBookingFacts(locked, request);
   if (facts.repeatId && facts.repeatTripId !== trip.id) {
     throw conflict('key_reused', 'That Idempotency-Key was already used for another trip');
@@ -73,17 +75,6 @@ async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: 
   await holdCard(locked, id, {kind: 'hold', target: sealedCard, amountCents: fareCents}, insert);
   await transitionSeats(locked, 'book', [seat]);
   return {id, isRepeat: false};
-}
-
-/** Keeps one rider's attempts from overlapping each other, or the closing of their account. */
-async function lockRider({trx}: LockedTrip, riderId: string): Promise<void> {
-  const {isClosed} = await trx
-    .selectFrom('users')
-    .select('isClosed')
-    .where('id', '=', riderId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  if (isClosed) throw forbidden('account_closed', "This account can't book rides");
 }
 
 async function refuseIfNeverHeld({db}: Services, id: string): Promise<void> {

@@ -7,6 +7,7 @@ import {stopsOf, type LockedTrip} from '../states/lock';
 import {SEATED} from '../states/rules';
 import {legsDuring} from '../trips/overlaps';
 import {timeAtStop} from '../trips/summary';
+import {wasRemoved} from '../trips/was-removed';
 import type {BookingRequest} from './book';
 
 const MAX_UPCOMING_BOOKINGS = 30;
@@ -30,9 +31,7 @@ export function loadBookingFacts({trx, trip}: LockedTrip, request: BookingReques
       exists(own.select('id').where('tripId', '=', trip.id).where('status', 'in', SEATED)).as(
         'hasSeat',
       ),
-      exists(
-        own.select('id').where('tripId', '=', trip.id).where('statusAction', '=', 'remove'),
-      ).as('wasRemoved'),
+      wasRemoved(trip.id, riderId).as('wasRemoved'),
       exists(
         trx
           .selectFrom('bookings')

@@ -11,10 +11,10 @@ import {
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
-import {forbidden, notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {selectBookings, toBookings} from './load';
 import {isSeated, SEATED} from '../states/rules';
+import {requireDriverOf} from '../trips/require-driver';
 
 const RATING_PERIOD = tripWindows(new Date(0)).ratingClosesAt.getTime();
 
@@ -25,7 +25,7 @@ const timePosition = z.tuple([
 ]);
 const seatPosition = z.tuple([z.boolean(), z.int32(), idSchema]);
 
-/** An attempt that was declined on the spot was never a booking. One that she waited on was. */
+/** A card declined at once leaves nothing in Past. A payment that failed after a wait is listed. */
 const wasListed = sql<boolean>`(held_at is not null or status_action <> 'decline')`;
 
 /** The rider's own: upcoming soonest first, past latest first. */
@@ -61,13 +61,7 @@ export async function listTripBookings(
   cursor?: string,
 ): Promise<Bookings> {
   const {db} = services;
-  const trip = await db
-    .selectFrom('trips')
-    .select('driverId')
-    .where('id', '=', tripId)
-    .executeTakeFirst();
-  if (!trip) throw notFound('trip');
-  if (trip.driverId !== driverId) throw forbidden('not_the_driver', 'Only the driver can see this');
+  await requireDriverOf(db, tripId, driverId);
 
   const position = sql`(status not in (${sql.join(SEATED)}), seat_no, id)`;
   let query = selectBookings(db, driverId)

@@ -4,6 +4,7 @@ import {
   isFreeCancellation,
   LATE_REFUND_PERCENT,
   tripWindows,
+  type Luggage,
 } from '@carpool/core';
 import type {PaymentResult} from '../../payments';
 import type {BookingEvent} from '../states/events';
@@ -170,5 +171,20 @@ export const pickupNoteChanged: NoticeTexts = ({driver, ride, trip}) => ({
     trip.pickupNote
       ? `Open your booking to see where to meet for ${ride}.`
       : `The note for ${ride} was removed. Agree the spot in chat.`,
+  ),
+});
+
+const LUGGAGE_WORDS: Record<Luggage, string> = {
+  backpack: 'a backpack',
+  carry_on: 'a carry-on',
+  suitcase: 'a suitcase',
+};
+
+export const luggageLimited: NoticeTexts = ({driver, ride, trip: {luggage}}) => ({
+  rider: text(
+    `${driver} changed what you can bring`,
+    luggage
+      ? `Each rider can now bring ${LUGGAGE_WORDS[luggage]} at most, for ${ride}.`
+      : `The trip no longer promises room for luggage, for ${ride}. Agree yours in chat.`,
   ),
 });

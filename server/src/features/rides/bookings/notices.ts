@@ -1,11 +1,11 @@
-import {firstName} from '@carpool/core';
+import {firstName, limitsLuggage} from '@carpool/core';
 import type {Db} from '../../../platform/db/database';
 import type {Services} from '../../../platform/services';
 import {notify, type NewNotice} from '../../notices';
 import {bookingChanged, paymentReported, tripChanged, type BookingEvent} from '../states/events';
 import {selectTripBookings} from '../states/lock';
 import {awaitsBoarding, chargeOf} from '../states/rules';
-import {ACTION_TEXTS, PAYMENT_TEXTS, pickupNoteChanged, type NoticeTexts} from './notice-texts';
+import {ACTION_TEXTS, luggageLimited, PAYMENT_TEXTS, pickupNoteChanged, type NoticeTexts} from './notice-texts';
 import {describeRide} from './stops';
 
 /** Tells the rider and the driver, as far as it concerns each. */
@@ -41,11 +41,16 @@ export const bookingNotices = [
     tell(services, trx, event, PAYMENT_TEXTS[event.result]),
   ),
   tripChanged.subscribe(async (services, trx, {trip, before, now}) => {
-    if (trip.pickupNote === before.pickupNote) return;
-    for (const booking of await selectTripBookings({trx, trip}).execute()) {
+    const hasNewNote = trip.pickupNote !== before.pickupNote;
+    const hasLessRoom = limitsLuggage(before.luggage, trip.luggage);
+    if (!hasNewNote && !hasLessRoom) return;
+    const bookings = await selectTripBookings({trx, trip}).execute();
+    for (const booking of bookings.filter(awaitsBoarding)) {
+      const event = {trip, booking, now};
       // The note is about the start, so riders who join later never see it.
-      if (!awaitsBoarding(booking) || booking.pickupId !== booking.stops[0]?.place.id) continue;
-      await tell(services, trx, {trip, booking, now}, pickupNoteChanged);
+      const meetsAtStart = booking.pickupId === booking.stops[0]?.place.id;
+      if (hasNewNote && meetsAtStart) await tell(services, trx, event, pickupNoteChanged);
+      if (hasLessRoom) await tell(services, trx, event, luggageLimited);
     }
   }),
 ];

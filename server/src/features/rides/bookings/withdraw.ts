@@ -11,8 +11,9 @@ import {describeRide, pickupTime} from './stops';
 type Reason = 'deleted' | 'suspended';
 
 /**
- * Takes someone out of every ride that hasn't picked them, or its rider, up. Call it outside a transaction, once they can
- * no longer book or post, and before their payout account is erased. Repeating it is harmless.
+ * Cancels a person's trips and bookings, except for riders who have been picked up. Call it outside
+ * a transaction, once they can no longer book or post, and before their payout account is erased.
+ * Repeating it is harmless.
  */
 export async function withdrawFromRides(services: Services, userId: string, reason: Reason) {
   await withdrawAsRider(services, userId, reason);
@@ -44,7 +45,7 @@ async function withdrawAsRider(services: Services, riderId: string, reason: Reas
 const isYetToBePickedUp = ({now}: LockedTrip, booking: LockedBooking) =>
   awaitsBoarding(booking) && now < pickupTime(booking);
 
-/** The rider may be in the car, so their code stays good. Once their name is erased, this was sent. */
+/** The rider may be in the car, so their code stays good. An erased name means that this has run before. */
 async function tellDriverRiderLeft({services, trx}: LockedTrip, booking: LockedBooking) {
   if (booking.riderName === FORMER_STUDENT) return;
   await notify(services, trx, {

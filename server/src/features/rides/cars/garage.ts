@@ -2,6 +2,7 @@ import type {Car, NewCar} from '@carpool/core';
 import type {Db} from '../../../platform/db/database';
 import {conflict, notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
+import {lockUser} from '../../members';
 
 const MAX_CARS = 20;
 const CAR_COLUMNS = ['id', 'model', 'color', 'layout', 'plate'] as const;
@@ -23,7 +24,7 @@ export async function listCars(db: Db, ownerId: string): Promise<Car[]> {
 /** Adding the same car again gives the first one back, so a retry makes no twin. */
 export const addCar = ({db, clock}: Services, ownerId: string, car: NewCar): Promise<Car> =>
   db.transaction().execute(async trx => {
-    await trx.selectFrom('users').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
+    await lockUser(trx, ownerId);
     const owned = await listCars(trx, ownerId);
     const same = owned.find(
       ({model, color, layout, plate = ''}) =>

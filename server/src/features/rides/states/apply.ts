@@ -91,8 +91,8 @@ export const updateBooking: (
   details: BookingDetails,
 ) => Promise<LockedBooking> = saveBooking;
 
-/** A fare with a new destination starts afresh. */
-const NO_TROUBLE = {
+/** Cleared whenever the fare is split anew, since they concern the earlier hold or charge. */
+const CLEARED_RETRIES = {
   needsCardBy: null,
   codeLockedUntil: null,
   paymentFailures: 0,
@@ -109,7 +109,7 @@ export async function transitionBooking(
   const {moves, fare}: BookingTransition = BOOKING_TRANSITIONS[action];
   const status = moves[before.status];
   if (!status) throw new Error(`A ${before.status} booking has no transition ${action}`);
-  const split = fare && {...fare(before.fareCents), ...NO_TROUBLE};
+  const split = fare && {...fare(before.fareCents), ...CLEARED_RETRIES};
   const change = status === before.status ? {} : {statusAction: action, statusAt: locked.now};
   const booking = await saveBooking(locked, before, {...details, ...split, ...change, status});
   if (isSeated(before) && !isSeated(booking)) {

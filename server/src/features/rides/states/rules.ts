@@ -12,7 +12,7 @@ export const awaitsBoarding = ({status}: BookingRow) =>
   status === 'pending_payment' || status === 'held';
 
 /** What the rider pays in the end, as the booking now stands. */
-export const chargeOf = (booking: BookingRow) =>
+export const chargeOf = (booking: Pick<BookingRow, 'driverShareCents' | 'platformShareCents'>) =>
   booking.driverShareCents + booking.platformShareCents;
 
 /** The ride or the late fee is still owed, since the card was declined. */

@@ -3,6 +3,7 @@ import {
   DAY,
   departureProblem,
   DRIVER_SEAT,
+  limitsLuggage,
   type TripChanges,
 } from '@carpool/core';
 import {conflict, forbidden, notFound} from '../../../platform/http/errors';
@@ -26,6 +27,12 @@ const NOTE_CHANGES: Quota = {
   message: "You've changed this note a lot today. Tell your riders in chat.",
 };
 
+const LUGGAGE_LIMITS: Quota = {
+  ...NOTE_CHANGES,
+  name: 'limit-luggage',
+  message: "You've changed the luggage a lot today. Tell your riders in chat.",
+};
+
 /** Bookings keep the fare that they were made at, whatever happens to the price here. */
 export async function changeTrip(
   services: Services,
@@ -36,7 +43,7 @@ export async function changeTrip(
   const route = await services.db
     .selectFrom('trips')
     .innerJoin('routes', 'routes.id', 'trips.routeId')
-    .select(['driverId', 'pickupNote', 'miles', 'minutes', 'via', 'polyline', 'stops'])
+    .select(['driverId', 'pickupNote', 'luggage', 'miles', 'minutes', 'via', 'polyline', 'stops'])
     .where('trips.id', '=', tripId)
     .executeTakeFirst();
   if (!route) throw notFound('trip');
@@ -44,6 +51,8 @@ export async function changeTrip(
     throw forbidden('not_driver', 'Only the driver can change a trip');
   if ((pickupNote ?? route.pickupNote) !== route.pickupNote)
     await spendQuota(services, NOTE_CHANGES, tripId);
+  if (luggage !== undefined && limitsLuggage(route.luggage, luggage))
+    await spendQuota(services, LUGGAGE_LIMITS, tripId);
   const newRoute = changedRoute(services, route, changes);
   const suggestedPriceCents =
     (priceCents ?? newRoute) && (await services.suggestPrice(newRoute ?? route));

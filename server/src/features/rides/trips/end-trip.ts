@@ -1,11 +1,12 @@
 import {tripWindows} from '@carpool/core';
-import {conflict, forbidden} from '../../../platform/http/errors';
+import {conflict} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {transitionBooking, transitionTrip} from '../states/apply';
 import {ridesCompleted} from '../states/events';
 import {selectTripBookings, type LockedBooking, type LockedTrip} from '../states/lock';
 import {chargeOf, isSeated} from '../states/rules';
 import {withTrip} from '../states/settle';
+import {requireDriver} from './require-driver';
 
 /** Returns everything: holds, captured fares and earlier late fees. */
 export async function cancelLockedTrip(locked: LockedTrip): Promise<void> {
@@ -40,13 +41,9 @@ export async function completeRides(locked: LockedTrip, boarded: LockedBooking[]
   if (bookings.length > 0) await ridesCompleted.emit(services, trx, {trip, now, bookings});
 }
 
-function requireDriver({trip}: LockedTrip, viewerId: string): void {
-  if (trip.driverId !== viewerId) throw forbidden('not_the_driver', 'Only the driver can do this');
-}
-
 export const cancelTrip = (services: Services, tripId: string, driverId: string) =>
   withTrip(services, tripId, locked => {
-    requireDriver(locked, driverId);
+    requireDriver(locked.trip, driverId);
     const {status, departAt} = locked.trip;
     const isOverdue = locked.now >= tripWindows(departAt).codeClosesAt;
     if (status === 'completed' || (isOverdue && status !== 'cancelled')) {
@@ -57,7 +54,7 @@ export const cancelTrip = (services: Services, tripId: string, driverId: string)
 
 export const completeTrip = (services: Services, tripId: string, driverId: string) =>
   withTrip(services, tripId, locked => {
-    requireDriver(locked, driverId);
+    requireDriver(locked.trip, driverId);
     const {status, departAt} = locked.trip;
     if (status === 'cancelled') throw conflict('trip_cancelled', 'This trip was cancelled');
     if (locked.now < departAt) {

@@ -5,6 +5,7 @@ import {notFound} from '../../../platform/http/errors';
 import {blockedBetween, loadDriverCard} from '../../members';
 import type {Services} from '../../../platform/services';
 import {SUMMARY_COLUMNS, timedStop, toTripSummary} from './summary';
+import {wasRemoved} from './was-removed';
 
 /** Of bookings whose rider has a seat and has paid for it. */
 export const isPaidFor = sql<boolean>`bookings.status in ('held', 'boarded', 'completed')`;
@@ -23,12 +24,12 @@ const seatedBookingOf = (viewerId: string) => sql<string | null>`(
   select id from bookings
   where trip_id = trips.id and rider_id = ${viewerId} and (status = 'pending_payment' or ${isPaidFor}))`;
 
-/** Moving a trip would also keep a late fee that cancelling gives back, or let a driver clear the car first. */
+/**
+ * A seated rider fixes the time. So does a late fee, which moving would keep and cancelling refunds,
+ * and a removal, so that a driver can't empty the car in order to move it.
+ */
 export const isTimeFixed = sql<boolean>`exists (select from bookings where trip_id = trips.id and (
   bookings.status = 'pending_payment' or ${isPaidFor} or driver_share_cents > 0 or status_action = 'remove'))`;
-
-const removed = (viewerId: string) => sql<boolean>`exists (
-  select from bookings where trip_id = trips.id and rider_id = ${viewerId} and status_action = 'remove')`;
 
 const holdsSeat = (viewerId: string) => sql<boolean>`exists (
   select from bookings where trip_id = trips.id and rider_id = ${viewerId} and ${isPaidFor})`;
@@ -54,7 +55,7 @@ export async function loadTrip(
       .select([...SUMMARY_COLUMNS, 'driverId', 'carId', 'suggestedPriceCents', 'partWayFares'])
       .select(['miles', 'minutes', 'via', 'polyline', 'stops'])
       .select([seatRows.as('seats'), seatedBookingOf(viewerId).as('myBookingId')])
-      .select([isTimeFixed.as('timeFixed'), removed(viewerId).as('wasRemoved')])
+      .select([isTimeFixed.as('timeFixed'), wasRemoved(tripId, viewerId).as('wasRemoved')])
       .select(holdsSeat(viewerId).as('holdsSeat'))
       .where('trips.id', '=', tripId)
       .where(isShownTo(viewerId)),

@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import type {RouteStop} from '../../../geo/geography';
 import type {Db} from '../../../platform/db/database';
 import {ApiError} from '../../../platform/http/errors';
+import {lockUser} from '../../members';
 import {stopsOf, type TripRow} from '../states/lock';
 import {endsOf, timeAtStop} from './summary';
 
@@ -62,12 +63,7 @@ export function refuseOverlap(others: Leg[], departAt: Date, from: RouteStop, to
 
 /** For a trip that has just been stored, moved or rerouted. The driver's row stays locked. */
 export async function refuseDriverOverlap(trx: Db, trip: TripRow) {
-  await trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', trip.driverId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockUser(trx, trip.driverId);
   const {others, stops} = await trx
     .selectNoFrom([legsDuring(trip.driverId, trip).as('others'), stopsOf(trip)])
     .executeTakeFirstOrThrow();

@@ -12,6 +12,7 @@ import {listCars} from '../cars/garage';
 import type {Db, Trx} from '../../../platform/db/database';
 import {spendQuota, type Quota} from '../../../platform/http/quota';
 import {forbidden, invalid, unauthenticated} from '../../../platform/http/errors';
+import {lockUser} from '../../members';
 import {knownPlace} from '../../places';
 import {saveRoute} from './save-route';
 import type {Services} from '../../../platform/services';
@@ -119,12 +120,7 @@ async function createTrip(
 
 /** Runs a double tap's requests one at a time, and keeps a trip from slipping past a suspension or deletion. */
 async function lockDriver(trx: Trx, driverId: string): Promise<void> {
-  const driver = await trx
-    .selectFrom('users')
-    .select(['payoutAccountId', 'isClosed'])
-    .where('id', '=', driverId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const driver = await lockUser(trx, driverId);
   if (driver.isClosed) throw unauthenticated();
   if (driver.payoutAccountId === null) {
     throw forbidden('payout_account_required', 'Connect a payout account before you publish');

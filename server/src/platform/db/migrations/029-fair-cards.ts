@@ -20,7 +20,7 @@ insert into report_messages
   join messages m on m.booking_id = b.id
   where r.closed_at is null;
 
-update trips set car_model = '', car_color = ''
+update trips set car_model = '', car_color = '', pickup_note = ''
   where driver_id in (select id from users where deleted_at is not null);
 
 -- A ride used to count from boarding, and now counts once it is over.

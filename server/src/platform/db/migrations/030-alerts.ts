@@ -2,7 +2,7 @@ export default `
 alter table alerts
   add column last_date date,
   add column filters jsonb not null default '{}',
-  -- Where its two places are, as (longitude, latitude). One saved without them could be anywhere.
+  -- Where its two places are, as (longitude, latitude). Older alerts get them from 'locate_alerts'.
   add column origin_box box not null default '(-180,-90),(180,90)',
   add column dest_box box not null default '(-180,-90),(180,90)',
   drop constraint alerts_user_id_date_origin_id_dest_id_key;
@@ -13,8 +13,10 @@ create unique index one_of_each_alert
 drop index alerts_wanted;
 create index alerts_days on alerts (date);
 create index alerts_origin on alerts using gist (origin_box);
+insert into deadlines (kind, subject_id, due_at)
+select 'locate_alerts', 'all', 'epoch' where exists (select from alerts);
 
--- A ride that moves to another of a student's days is news again, as is a close one that comes to match.
+-- A student is told again when a ride moves to another of her days, or a close one becomes a match.
 alter table alerted_trips add column date date, add column is_close boolean not null default false;
 update alerted_trips set date = alerts.date from alerts where alerts.id = alert_id;
 alter table alerted_trips

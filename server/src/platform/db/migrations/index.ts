@@ -28,6 +28,7 @@ import statusAction from './031-status-action';
 import absences from './032-absences';
 import plates from './033-plates';
 import optionalMail from './034-optional-mail';
+import quotaCounts from './035-quota-counts';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -61,4 +62,5 @@ export const migrations: Record<string, string> = {
   '032-absences': absences,
   '033-plates': plates,
   '034-optional-mail': optionalMail,
+  '035-quota-counts': quotaCounts,
 };

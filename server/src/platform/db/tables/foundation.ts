@@ -18,7 +18,7 @@ export interface FoundationTables {
     ownerId: string | null;
     expiresAt: Date | null;
   };
-  allowances: {key: string; used: number; resetsAt: Date};
+  quotaCounts: {key: string; used: number; resetsAt: Date};
   idempotentRequests: {
     id: string;
     fingerprint: string | null;

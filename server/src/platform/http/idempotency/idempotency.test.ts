@@ -18,7 +18,7 @@ async function storedData() {
   const {db} = world.services;
   const {rows} = await sql<{name: string}>`
     select tablename as name from pg_tables
-    where schemaname = 'public' and tablename not in ('idempotent_requests', 'allowances', 'deadlines')`.execute(
+    where schemaname = 'public' and tablename not in ('idempotent_requests', 'quota_counts', 'deadlines')`.execute(
     db,
   );
   const digests = rows.map(

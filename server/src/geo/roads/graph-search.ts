@@ -1,26 +1,26 @@
 import FlatQueue from 'flatqueue';
 import type {RoadNetwork} from './network';
 
-/** The arc by which a sweep arrives at one of its starts. */
+/** The arc by which a search arrives at one of its starts. */
 export const NO_ARC = -1;
 
-export interface SweepRules {
+export interface SearchRules {
   /** Each edge's price: its miles, minutes or cost. */
   weights: Float32Array;
   starts: {node: number; total: number}[];
-  /** Never more than what is still to pay from a node. It steers the sweep towards a goal. */
+  /** Never more than what is still to pay from a node. It steers the search towards a goal. */
   estimate?: (node: number) => number;
-  /** Keeps to the nodes that this other sweep last visited. */
-  within?: Sweep;
+  /** Keeps to the nodes that this other search last visited. */
+  within?: GraphSearch;
   /** Called once for each node, cheapest first. A skipped node's neighbours are not explored. */
   visit: (node: number, total: number, start: number, arc: number) => 'expand' | 'skip' | 'stop';
 }
 
 /**
- * Dijkstra's algorithm, or A* when given an estimate. The arrays are reused, so that a sweep costs
+ * Dijkstra's algorithm, or A* when given an estimate. The arrays are reused, so that a search costs
  * only what it explores and its results last until the next one.
  */
-export class Sweep {
+export class GraphSearch {
   private readonly totals: Float64Array;
   private readonly arrivedBy: Int32Array;
   private readonly startOf: Int32Array;
@@ -36,7 +36,7 @@ export class Sweep {
     this.marks = new Float64Array(network.nodeCount);
   }
 
-  run({weights, starts, estimate, within, visit}: SweepRules): void {
+  run({weights, starts, estimate, within, visit}: SearchRules): void {
     const {totals, arrivedBy, startOf, marks, queue} = this;
     const {heads, arcsFrom} = this.network;
     const reached = (this.round += 2);
@@ -70,17 +70,17 @@ export class Sweep {
     }
   }
 
-  /** The total at a node that the last sweep visited, or Infinity. */
+  /** The total at a node that the last search visited, or Infinity. */
   totalAt(node: number): number {
     return this.marks[node] === this.round + 1 ? this.totals[node]! : Infinity;
   }
 
-  /** The arc by which the last sweep reached a node that it visited. */
+  /** The arc by which the last search reached a node that it visited. */
   arcTo(node: number): number {
     return this.arrivedBy[node]!;
   }
 
-  /** The arcs from a start to a node that the last sweep visited. */
+  /** The arcs from a start to a node that the last search visited. */
   arcsTo(node: number): number[] {
     const arcs: number[] = [];
     let arc = this.arrivedBy[node]!;
