@@ -11,6 +11,10 @@ export interface Split {
   platformShareCents: number;
 }
 
+/** What the rider pays in the end. */
+export const chargeOf = ({driverShareCents, platformShareCents}: Split): number =>
+  driverShareCents + platformShareCents;
+
 /** The driver takes the remainder, so rounding never favours the platform. */
 function split(fareCents: number, refundPercent: number, platformPercent: number): Split {
   const refundCents = Math.ceil((fareCents * refundPercent) / 100);

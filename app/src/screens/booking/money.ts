@@ -1,7 +1,4 @@
-import {tripWindows, type Booking} from '@carpool/core';
-
-/** What the rider pays in the end, as the booking now stands. */
-export const chargeOf = (booking: Booking) => booking.driverShareCents + booking.platformShareCents;
+import {chargeOf, tripWindows, type Booking} from '@carpool/core';
 
 export const needsCard = ({status, needsCardBy, chargeState}: Booking) =>
   (status === 'held' && needsCardBy !== null) || chargeState === 'declined';

@@ -1,11 +1,11 @@
-import {formatPrice, type Booking} from '@carpool/core';
+import {chargeOf, formatPrice, type Booking} from '@carpool/core';
 import {describePerson, PersonCard} from '../../components/person/PersonCard';
 import {formatStopDateTime} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes/params';
-import {chargeOf, needsCard} from '../booking/money';
+import {needsCard} from '../booking/money';
 import {STATUS_LOOKS, statusName} from '../booking/status';
 import {TripCard, unreadTag, type TagProps} from './TripCard';
 

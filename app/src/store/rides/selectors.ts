@@ -19,7 +19,7 @@ import {
 } from './entries';
 
 const withTrip = weakMapMemoize((booking: SavedBooking, trip: SavedTrip): Booking => {
-  // News of a cancelled trip can come without news of its bookings, which all end with it.
+  // The trip's cancellation may arrive before its bookings do, and they all end with it.
   if (trip.status !== 'cancelled' || !isUpcomingBooking(booking)) return {...booking, trip};
   const refund = fullRefundSplit(booking.fareCents);
   return {...booking, trip, ...refund, status: 'cancelled_driver', pickupCode: undefined};

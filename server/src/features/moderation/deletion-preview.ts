@@ -1,6 +1,6 @@
-import type {DeletionPreview} from '@carpool/core';
+import {chargeOf, type DeletionPreview} from '@carpool/core';
 import type {Services} from '../../platform/services';
-import {cancellationOf, chargeOf} from '../rides';
+import {cancellationOf} from '../rides';
 import {moneyRefusal} from './money-owed';
 
 const total = (amounts: number[]) => amounts.reduce((sum, cents) => sum + cents, 0);

@@ -21,7 +21,7 @@ export {addCar} from './cars/garage';
 export {setPayoutAccount} from './payouts/account';
 export {bookingChanged, ridesCompleted, seatsFreed, tripChanged, tripPosted} from './states/events';
 export type {BookingRow, LockedBooking, TripRow} from './states/lock';
-export {cancellationOf, chargeOf} from './states/rules';
+export {cancellationOf} from './states/rules';
 export {loadBooking} from './bookings/load';
 export {completeTrip} from './trips/end-trip';
 export {findRoute, findRouteVia} from './trips/find-route';

@@ -1,7 +1,7 @@
-import {formatMoney, type Booking} from '@carpool/core';
+import {chargeOf, formatMoney, type Booking} from '@carpool/core';
 import {Card, Receipt, Text} from '../../../components';
 import {t} from '../../../i18n';
-import {chargeOf, moneyState, type MoneyState} from '../money';
+import {moneyState, type MoneyState} from '../money';
 
 const TOTALS = {
   pending_payment: 'totalPending',

@@ -1,11 +1,11 @@
-import {formatMoney, type Booking} from '@carpool/core';
+import {chargeOf, formatMoney, type Booking} from '@carpool/core';
 import {useState} from 'react';
 import {useChangeCardMutation} from '../../../api/bookings';
 import {Banner, Button, Sheet, showToast} from '../../../components';
 import {t} from '../../../i18n';
 import {CardFields, useCardForm} from '../../../payments/CardFields';
 import {formatDeadline} from '../deadline';
-import {chargeOf, needsCard} from '../money';
+import {needsCard} from '../money';
 
 /** Asks for another card: to keep a seat whose hold wasn't renewed, or to pay a declined charge. */
 export function ReplaceCard({booking}: {booking: Booking}) {

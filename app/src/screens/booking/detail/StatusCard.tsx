@@ -1,9 +1,9 @@
-import {firstName, formatMoney, tripWindows, type Booking} from '@carpool/core';
+import {chargeOf, firstName, formatMoney, tripWindows, type Booking} from '@carpool/core';
 import {Card, IconDisc, Row, Stack, Text} from '../../../components';
 import {t} from '../../../i18n';
 import {useLargeText} from '../../../theme';
 import {formatDeadline} from '../deadline';
-import {chargeOf, moneyState} from '../money';
+import {moneyState} from '../money';
 import {StarsGiven} from '../RatingPrompt';
 import {STATUS_LOOKS, statusName} from '../status';
 import {CarCheck} from './CarCheck';

@@ -5,8 +5,9 @@ import type {Db} from '../../../platform/db/database';
 import {notFound} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {loadPersonCards} from '../../members';
-import {cancellationOf, isSeated} from '../states/rules';
+import {cancellationOf} from '../states/rules';
 import type {BookingAction} from '../states/transitions';
+import {holdsSeat} from '../trips/load-trip';
 import {timedStop, toTripSummary, TRIP_DETAILS} from '../trips/summary';
 import {ABSENCE_COLUMN, absenceOpensAt, toAbsence} from './absence-status';
 import {PAYMENT_COLUMNS, paymentStatus} from './payment-status';
@@ -32,6 +33,7 @@ export const selectBookings = (db: Db, viewerId: string) =>
       db
         .selectFrom('trips')
         .select(['trips.id as tripKey', 'status as tripStatus', 'routeId', ...TRIP_DETAILS])
+        .select(holdsSeat(viewerId).as('holdsSeat'))
         .as('trip'),
       'tripKey',
       'tripId',
@@ -65,7 +67,8 @@ export async function toBookings(
   return rows.map(row => {
     const role = roleIn(row, viewerId);
     const isRider = role === 'rider';
-    const withPlate = !isRider || (isSeated(row) && row.heldAt !== null);
+    // By the trip and not the booking: a phone keeps one copy of it for all her bookings there.
+    const withPlate = !isRider || row.holdsSeat;
     const lockedUntil =
       row.codeLockedUntil && row.codeLockedUntil > now ? row.codeLockedUntil : null;
     const pickup = timedStop(row.departAt, stopAt(row.stops, row.pickupId));

@@ -1,14 +1,6 @@
-import {
-  formatMoney,
-  holdRenewalOf,
-  isFreeCancellation,
-  LATE_REFUND_PERCENT,
-  tripWindows,
-  type Luggage,
-} from '@carpool/core';
+import {chargeOf, formatMoney, holdRenewalOf, isFreeCancellation, LATE_REFUND_PERCENT, tripWindows, type Luggage} from '@carpool/core';
 import type {PaymentResult} from '../../payments';
 import type {BookingEvent} from '../states/events';
-import {chargeOf} from '../states/rules';
 import type {BookingAction} from '../states/transitions';
 import type {describeRide} from './stops';
 

@@ -1,10 +1,10 @@
-import {firstName, limitsLuggage} from '@carpool/core';
+import {chargeOf, firstName, limitsLuggage} from '@carpool/core';
 import type {Db} from '../../../platform/db/database';
 import type {Services} from '../../../platform/services';
 import {notify, type NewNotice} from '../../notices';
 import {bookingChanged, paymentReported, tripChanged, type BookingEvent} from '../states/events';
 import {selectTripBookings} from '../states/lock';
-import {awaitsBoarding, chargeOf} from '../states/rules';
+import {awaitsBoarding} from '../states/rules';
 import {ACTION_TEXTS, luggageLimited, PAYMENT_TEXTS, pickupNoteChanged, type NoticeTexts} from './notice-texts';
 import {describeRide} from './stops';
 

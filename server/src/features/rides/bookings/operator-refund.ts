@@ -1,8 +1,9 @@
+import {chargeOf} from '@carpool/core';
 import {conflict} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {balancesOf} from '../../payments';
 import {transitionBooking} from '../states/apply';
-import {awaitsBoarding, chargeOf} from '../states/rules';
+import {awaitsBoarding} from '../states/rules';
 import {withBooking} from '../states/settle';
 
 export interface Refund {

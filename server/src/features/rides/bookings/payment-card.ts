@@ -1,10 +1,10 @@
-import {HOUR} from '@carpool/core';
+import {chargeOf, HOUR} from '@carpool/core';
 import {ApiError, conflict, invalid} from '../../../platform/http/errors';
 import {spendQuota, type Quota} from '../../../platform/http/quota';
 import type {Services} from '../../../platform/services';
 import {operationStatus} from '../../payments';
 import {holdCard} from '../states/payment';
-import {chargeOf, isChargeDeclined} from '../states/rules';
+import {isChargeDeclined} from '../states/rules';
 import {withBooking} from '../states/settle';
 import {requireRole} from './roles';
 

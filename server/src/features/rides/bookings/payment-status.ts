@@ -1,8 +1,8 @@
-import {tripWindows, type Booking} from '@carpool/core';
+import {chargeOf, tripWindows, type Booking} from '@carpool/core';
 import {sql, type Selectable} from 'kysely';
 import type {Tables} from '../../../platform/db/tables';
 import type {BookingRow} from '../states/lock';
-import {chargeOf, isChargeDeclined} from '../states/rules';
+import {isChargeDeclined} from '../states/rules';
 
 type HoldState = Selectable<Tables['holds']>['state'];
 

@@ -1,9 +1,9 @@
-import {firstName, FORMER_STUDENT} from '@carpool/core';
+import {chargeOf, firstName, FORMER_STUDENT} from '@carpool/core';
 import type {Services} from '../../../platform/services';
 import {notify} from '../../notices';
 import {transitionBooking} from '../states/apply';
 import {selectTripBookings, type LockedBooking, type LockedTrip} from '../states/lock';
-import {awaitsBoarding, cancellationOf, chargeOf} from '../states/rules';
+import {awaitsBoarding, cancellationOf} from '../states/rules';
 import {withBooking, withTrip} from '../states/settle';
 import {cancelLockedTrip, completeLockedTrip} from '../trips/end-trip';
 import {describeRide, pickupTime} from './stops';

@@ -27,6 +27,18 @@ test('a plate reaches its owner, and a rider for as long as she holds a seat', a
   }
 });
 
+test("a rider who books again has the plate on each of her bookings' copies of the trip", async () => {
+  const [driver, rider] = [await world.driver({plate: 'ABC 1234'}), await world.student()];
+  const trip = await world.postTrip(driver);
+  const first = await world.book(rider, trip);
+  await rider.post(`/bookings/${first.id}/cancel`);
+  const second = await world.book(rider, trip);
+
+  const {bookings} = (await rider.get('/me/bookings?when=past')).body;
+  expect(second.trip.car.plate).toBe('ABC 1234');
+  expect(bookings).toMatchObject([{id: first.id, trip: second.trip}]);
+});
+
 test('a blank plate is no plate', async () => {
   const driver = await world.driver();
   const {body} = await driver.post('/cars', {

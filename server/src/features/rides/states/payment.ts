@@ -1,4 +1,4 @@
-import {tripWindows} from '@carpool/core';
+import {chargeOf, tripWindows} from '@carpool/core';
 import type {Write} from '../../../platform/db/write-together';
 import {
   beginOperation,
@@ -10,7 +10,6 @@ import {
 import {transitionBooking, updateBooking} from './apply';
 import {paymentReported} from './events';
 import type {BookingRow, LockedBooking, LockedTrip} from './lock';
-import {chargeOf} from './rules';
 
 /** What a booking's state asks of payments. */
 export function paymentOrder({trip}: LockedTrip, booking: BookingRow): PaymentOrder {

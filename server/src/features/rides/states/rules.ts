@@ -1,4 +1,4 @@
-import {isFreeCancellation, PAYMENT_WINDOW, shift, tripWindows} from '@carpool/core';
+import {chargeOf, isFreeCancellation, PAYMENT_WINDOW, shift, tripWindows} from '@carpool/core';
 import {lacksCard} from '../../payments';
 import type {BookingRow} from './lock';
 import {BOOKING_TRANSITIONS, type BookingAction} from './transitions';
@@ -10,10 +10,6 @@ export const isSeated = ({status}: Pick<BookingRow, 'status'>) =>
   SEATED.some(seated => seated === status);
 export const awaitsBoarding = ({status}: BookingRow) =>
   status === 'pending_payment' || status === 'held';
-
-/** What the rider pays in the end, as the booking now stands. */
-export const chargeOf = (booking: Pick<BookingRow, 'driverShareCents' | 'platformShareCents'>) =>
-  booking.driverShareCents + booking.platformShareCents;
 
 /** The ride or the late fee is still owed, since the card was declined. */
 export const isChargeDeclined = (booking: BookingRow) =>

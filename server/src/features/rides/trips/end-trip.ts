@@ -1,10 +1,10 @@
-import {tripWindows} from '@carpool/core';
+import {chargeOf, tripWindows} from '@carpool/core';
 import {conflict} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {transitionBooking, transitionTrip} from '../states/apply';
 import {ridesCompleted} from '../states/events';
 import {selectTripBookings, type LockedBooking, type LockedTrip} from '../states/lock';
-import {chargeOf, isSeated} from '../states/rules';
+import {isSeated} from '../states/rules';
 import {withTrip} from '../states/settle';
 import {requireDriver} from './require-driver';
 

@@ -31,7 +31,8 @@ const seatedBookingOf = (viewerId: string) => sql<string | null>`(
 export const isTimeFixed = sql<boolean>`exists (select from bookings where trip_id = trips.id and (
   bookings.status = 'pending_payment' or ${isPaidFor} or driver_share_cents > 0 or status_action = 'remove'))`;
 
-const holdsSeat = (viewerId: string) => sql<boolean>`exists (
+/** SQL on `trips`. Besides the driver, only a rider who holds a seat sees the plate. */
+export const holdsSeat = (viewerId: string) => sql<boolean>`exists (
   select from bookings where trip_id = trips.id and rider_id = ${viewerId} and ${isPaidFor})`;
 
 /** A block hides a trip, unless the viewer has had a booking on it. */
