@@ -116,7 +116,11 @@ interface AlertMatch {
 }
 
 function tellOnce(services: Services, trip: Announced, matches: AlertMatch[]): Promise<void> {
-  const given = matches.map(({alert, ride}) => ({id: alert.id, day: ride.date, close: ride.isClose}));
+  const given = matches.map(({alert, ride}) => ({
+    id: alert.id,
+    day: ride.date,
+    close: ride.isClose,
+  }));
   return services.db.transaction().execute(async trx => {
     // An alert may have been removed since it was read.
     const {rows} = await sql<{userId: string}>`

@@ -35,7 +35,8 @@ export function addGuesses(guesses: Matches, found: Matches, {parts, states}: Na
   const words = parts.flat();
   const {length} = words.join('');
   // Short text that begins a name is no typo: "bing" is not King.
-  const mayHaveTypo = length >= ONE_TYPO_LENGTH + Math.sign(found.length) && length <= MAX_TYPO_LENGTH;
+  const mayHaveTypo =
+    length >= ONE_TYPO_LENGTH + Math.sign(found.length) && length <= MAX_TYPO_LENGTH;
   if (found.named || found.length === MAX_RESULTS) {
     if (!mayHaveTypo || states) return;
     const least = Math.max(WELL_KNOWN_SIZE, 2 * found.leadingSize);

@@ -156,7 +156,8 @@ describe('on a network where a stranger has used up the limits', () => {
       remoteAddress: '192.0.2.6',
       headers: {'device-token': deviceToken},
     });
-  const useUpCounts = () => world.services.db.updateTable('quotaCounts').set({used: 6000}).execute();
+  const useUpCounts = () =>
+    world.services.db.updateTable('quotaCounts').set({used: 6000}).execute();
   const tokenOf = async student => (await student.get('/me/device-token')).body.deviceToken;
   beforeEach(() => world.services.db.deleteFrom('quotaCounts').execute());
 

@@ -1,4 +1,12 @@
-import {chargeOf, formatMoney, holdRenewalOf, isFreeCancellation, LATE_REFUND_PERCENT, tripWindows, type Luggage} from '@carpool/core';
+import {
+  chargeOf,
+  formatMoney,
+  holdRenewalOf,
+  isFreeCancellation,
+  LATE_REFUND_PERCENT,
+  tripWindows,
+  type Luggage,
+} from '@carpool/core';
 import type {PaymentResult} from '../../payments';
 import type {BookingEvent} from '../states/events';
 import type {BookingAction} from '../states/transitions';

@@ -5,7 +5,13 @@ import {notify, type NewNotice} from '../../notices';
 import {bookingChanged, paymentReported, tripChanged, type BookingEvent} from '../states/events';
 import {selectTripBookings} from '../states/lock';
 import {awaitsBoarding} from '../states/rules';
-import {ACTION_TEXTS, luggageLimited, PAYMENT_TEXTS, pickupNoteChanged, type NoticeTexts} from './notice-texts';
+import {
+  ACTION_TEXTS,
+  luggageLimited,
+  PAYMENT_TEXTS,
+  pickupNoteChanged,
+  type NoticeTexts,
+} from './notice-texts';
 import {describeRide} from './stops';
 
 /** Tells the rider and the driver, as far as it concerns each. */
