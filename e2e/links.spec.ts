@@ -129,3 +129,19 @@ test('Welcome says what became of a ride, and a wanted ride opens Drive', async 
   await open(await world.student(), address.split('/app/')[1]);
   await expect(button(page, /^To: Boston/)).toBeVisible();
 });
+
+test.describe('with the app kept for offline use', () => {
+  test.use({serviceWorkers: 'allow'});
+
+  test("each link shows its own ride, and no ride's tags are kept", async ({open, world}) => {
+    const first = await world.postTrip(await world.driver());
+    const second = await world.postTrip(await world.driver(), {priceCents: 2500});
+    const page = await open(undefined, `trips/${first.id}`);
+    await expect(shown(page, '$40 a seat')).toBeVisible();
+    await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await open(undefined, `trips/${second.id}`);
+    await expect(shown(page, '$25 a seat')).toBeVisible();
+    await expect(page.locator('meta[property="og:title"]')).toHaveCount(0);
+  });
+});

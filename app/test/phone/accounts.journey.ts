@@ -11,19 +11,13 @@ import {
   until,
   world,
 } from './harness';
+import {signUp} from './steps';
 
 const [EMAIL, PASSWORD] = ['maya@cornell.edu', 'correct horse battery'];
 
 test('a student signs up, and the mailed link starts the app and signs them in', async () => {
   open();
-  await tap('Create account');
-  await fill('School e-mail', EMAIL);
-  await fill('Password', PASSWORD);
-  await fill('Legal name', 'Maya Chen');
-  await tap('Senior');
-  await fill('Date of birth', '4/12/2005');
-  await tap('Create account');
-  await see('Check your inbox');
+  await signUp(EMAIL, PASSWORD);
   await quit();
 
   const [mail] = await world.mailTo(EMAIL);

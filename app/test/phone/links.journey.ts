@@ -12,6 +12,7 @@ import {
   tap,
   world,
 } from './harness';
+import {signUp} from './steps';
 
 const EMAIL = 'maya@cornell.edu';
 
@@ -34,14 +35,7 @@ test('a link starts the app, and its ride waits through a restart and sign-up', 
   await see('Your ride is waiting');
   await restart();
   await see('$15 a seat');
-  await tap('Create account');
-  await fill('School e-mail', EMAIL);
-  await fill('Password', PASSWORD);
-  await fill('Legal name', 'Maya Chen');
-  await tap('Senior');
-  await fill('Date of birth', '4/12/2005');
-  await tap('Create account');
-  await see('Check your inbox');
+  await signUp(EMAIL, PASSWORD);
   await quit();
 
   // The mail alone is enough, as on a phone that has never seen the ride.
