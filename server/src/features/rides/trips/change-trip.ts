@@ -43,7 +43,8 @@ export async function changeTrip(
   const route = await services.db
     .selectFrom('trips')
     .innerJoin('routes', 'routes.id', 'trips.routeId')
-    .select(['driverId', 'pickupNote', 'luggage', 'miles', 'minutes', 'via', 'polyline', 'stops'])
+    .select(['driverId', 'routeId', 'pickupNote', 'luggage'])
+    .select(['miles', 'minutes', 'via', 'polyline', 'stops'])
     .where('trips.id', '=', tripId)
     .executeTakeFirst();
   if (!route) throw notFound('trip');
@@ -68,6 +69,10 @@ export async function changeTrip(
     });
     if (moves) await refuseIfTimeFixed(locked);
 
+    // The new route was planned before the lock, from the one that the trip had then.
+    if (newRoute && before.routeId !== route.routeId) {
+      throw conflict('trip_changed', 'The route has just changed. Check it and try again.');
+    }
     const routeId = newRoute && (await moveToRoute(locked, newRoute));
     const price = {priceCents, partWayFares, suggestedPriceCents};
     await updateTrip(locked, {departAt, routeId, pickupNote, luggage, ...price});

@@ -1,6 +1,6 @@
 import {fareFor, milesBetween, pickupStops} from '@carpool/core';
 import fc from 'fast-check';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
 import {useWorld} from '../../../../test/use-world';
 
 const world = useWorld();
@@ -47,6 +47,19 @@ describe('via places', () => {
     const reply = await driver.post('/trips', body);
     expect(reply.status).toBe(422);
     expect(reply.body.error.fields.viaIds).toContain(message);
+  });
+
+  it('are not undone by a change of stops that was planned on the old road', async () => {
+    const {driver, trip, change} = await posted();
+    const {services} = world;
+    // The price is looked up after the plan and before the lock.
+    const lookUp = vi.spyOn(services, 'suggestPrice').mockImplementationOnce(async route => {
+      lookUp.mockRestore();
+      await world.succeeded(change({viaIds: [idOf('Albany, NY')]}));
+      return services.suggestPrice(route);
+    });
+    expect((await change({stopsOnTheWay: false})).body.error.code).toBe('trip_changed');
+    expect(namesOf((await driver.get(`/trips/${trip.id}`)).body)).toContain('Albany');
   });
 
   it('can change until someone books, and a cancelled booking keeps its stops', async () => {
