@@ -4,7 +4,7 @@ import {navigationRef, nextOf, openEarlyPath, openPath, shownPath} from '../rout
 import {useAppDispatch, useAppSelector} from '../store';
 import {linkDropped, linkKept, waitingLinkOf} from '../store/waitingLink';
 
-const MAILED_SCREENS = ['Verify', 'ResetPassword'];
+const MAILED_SCREENS = ['Verify', 'ResetPassword', 'Unsubscribe'];
 
 interface Shown {
   route?: {name: string; params?: object};
