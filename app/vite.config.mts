@@ -71,6 +71,7 @@ export default defineConfig(({mode}) => {
       chunkSizeWarningLimit: 2500,
       // Vite would list the files of each import() above the compile hint, which must come first.
       modulePreload: {
+        polyfill: false,
         resolveDependencies: (_, files, {hostType}) => (hostType === 'html' ? files : []),
       },
       rolldownOptions: {

@@ -17,8 +17,9 @@ export function deferredModule<Module extends object>(importModule: () => Promis
   let loading: Promise<Module> | undefined;
   let loaded: Module | undefined;
   const load = () => (loading ??= importModule().then(module => (loaded = module)));
-  // After a failure here, the first drawing tries again.
-  loaders.push(() => void load().catch(() => (loading = undefined)));
+  // A load that failed for want of a network can be tried again once there is one.
+  const allowRetry = () => addEventListener('online', () => (loading = undefined), {once: true});
+  loaders.push(() => void load().catch(allowRetry));
 
   const components: Partial<Record<keyof Module, FunctionComponent>> = {};
   return <Name extends keyof Module>(name: Name) =>

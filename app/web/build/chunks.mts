@@ -13,12 +13,15 @@ const START: Rolldown.CodeSplittingGroup[] = [
   {name: 'app', test: /(app|core)[\\/]src[\\/]/},
 ];
 
-/** These load together anyway, and one file costs fewer bytes and requests than many. */
-const LATER = {name: 'later', test: /[\\/](laterScreens\.ts|Results\.tsx|YearSheet\.tsx)$/};
+/** What follows the first screen. One file costs fewer bytes and requests than many. */
+const LATER = [
+  {name: 'screens', test: /[\\/](laterScreens\.ts|Results\.tsx|YearSheet\.tsx)$/},
+  {name: 'animated', test: /[\\/](OpenSheet|PriceSlider)\.tsx$/},
+];
 
 export const chunks: Rolldown.OutputOptions = {
   codeSplitting: {
-    groups: [...START.map(group => ({...group, tags: ['$initial' as const]})), LATER],
+    groups: [...START.map(group => ({...group, tags: ['$initial' as const]})), ...LATER],
   },
   // V8 then compiles a file on another thread as it arrives, not each function when first called.
   postBanner: ({name}) =>
