@@ -63,6 +63,23 @@ test('a rider books a close ride, knowing the gap, then finds the way back', asy
   await expect(rideCards(page)).toContainText('$25');
 });
 
+test('the days with only close rides are marked, and an empty day offers the next', async ({
+  open,
+  world,
+}) => {
+  await world.postTrip(await world.driver());
+  await world.postTrip(await world.driver(), {departAt: '2027-03-12T15:00:00Z'});
+  const page = await open(await world.student());
+  await searchFor(page, 'Ithaca, NY', 'Edison, NJ', /^Thu, Feb 4, 1 gets close$/);
+  await dayChip(page, /^Fri, Feb 5, No rides$/).click();
+  await button(page, /^Fri, Mar 12.*gets you close/).click();
+  await expect(rideCards(page)).toContainText('Drops you in Newark');
+
+  await button(page, /^Change search:/).click();
+  await button(page, /^Date/).click();
+  await expect(page.getByRole('dialog').getByRole('radio', {name: /1 gets close/})).toBeChecked();
+});
+
 test("a rider books a ride that passes her town by the driver's choice", async ({open, world}) => {
   const viaIds = [world.place('Austin, TX').id];
   await world.postTrip(await world.driver(), {from: 'Kerrville, TX', to: 'Lorena, TX', viaIds});

@@ -161,21 +161,23 @@ export async function plainSearch(services: Services, viewer: Viewer, query: Sea
     .map(({day}) => day)
     .sort();
   const month = moment.utc(query.date).startOf('month');
+  const dates = Array.from({length: month.daysInMonth()}, (_, at) =>
+    addDays(month.format('YYYY-MM-DD'), at),
+  );
+  const closeRides = rides.filter(({isMatch}) => !isMatch);
   return {
     results: {
       trips: listedOn(query.date).map(toMatch),
-      nearTrips: listedOn(
-        query.date,
-        rides.filter(({isMatch}) => !isMatch),
-      )
+      nearTrips: listedOn(query.date, closeRides)
         .slice(0, 10)
         .map(toMatch),
       days: [-3, -2, -1, 0, 1, 2, 3].map(offset => countOn(addDays(query.date, offset))),
       hiddenByFilters: countOn(query.date).hiddenByFilters,
       nextDate: soonest === query.date ? null : soonest,
     },
-    month: Array.from({length: month.daysInMonth()}, (_, at) =>
-      countOn(addDays(month.format('YYYY-MM-DD'), at)),
-    ),
+    month: {
+      days: dates.map(countOn),
+      closeDays: dates.map(date => ({date, count: listedOn(date, closeRides).length})).filter(({count}) => count > 0),
+    },
   };
 }

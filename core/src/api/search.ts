@@ -111,7 +111,12 @@ export const calendarQuerySchema = wantedRideSchema.omit({date: true}).extend({
 });
 export type CalendarQuery = z.infer<typeof calendarQuerySchema>;
 
-export const calendarSchema = z.object({days: z.array(dayCountSchema)});
+export const calendarSchema = z.object({
+  days: z.array(dayCountSchema),
+  closeDays: z
+    .array(dayCountSchema.pick({date: true, count: true}))
+    .describe('The days that have rides which get the rider close'),
+});
 export type Calendar = z.infer<typeof calendarSchema>;
 
 /** GET /trips/suggested: what Find shows before any search. */

@@ -63,12 +63,14 @@ export const find = {
   rides_one: '{{count}} ride',
   rides_other: '{{count}} rides',
   fromPrice: 'from {{price}}',
-  days: {label: 'Nearby days', none: 'No rides', hidden: '{{count}} hidden'},
+  days: {label: 'Nearby days', none: 'No rides', hidden: '{{count}} hidden', close_one: '{{count}} gets close', close_other: '{{count}} get close'},
   month: {
     previous: 'Previous month',
     next: 'Next month',
     counting: 'Counting rides…',
     key: 'Each day shows its lowest fare.',
+    close: 'Close',
+    closeKey: '“Close” marks rides that stop 20 to 60 miles from one of your places.',
     needsPlaces: 'Choose where you are going to see rides and fares here.',
     none: 'No rides yet this month.',
     hidden_one: 'Filters hide {{count}} ride this month.',
@@ -79,7 +81,7 @@ export const find = {
   luggage: {backpack: 'Backpack', carry_on: 'Carry-on', suitcase: 'Suitcase'},
   close: {
     title: 'Gets you close',
-    help: 'You cover the rest by train, bus or a lift.',
+    help: 'You cover the rest by train, bus or another ride.',
     pickup: {
       in: 'Picks you up in {{stop}}',
       at: 'Picks you up at {{stop}}',
@@ -156,6 +158,7 @@ export const find = {
     filtered: 'Your filters are on.',
     tryAnother: 'Try another day.',
     nextDay: 'The next day with a ride',
+    nextClose: 'The next day with a ride that gets you close',
     nothingNear: 'Set an alert, or try another day or a larger town nearby.',
   },
   searching: 'Rides',

@@ -1,16 +1,16 @@
-import {addDays, type DayCount} from '@carpool/core';
+import {addDays} from '@carpool/core';
 import {useEffect, useRef, useState} from 'react';
 import {View, type ScrollView} from 'react-native';
 import {Chip, ChipRow} from '../../components';
 import {formatDay, today} from '../../format/time';
 import {t} from '../../i18n';
 import {space} from '../../theme';
-import {colorOfDay, describeDay, priceLine} from './days';
+import {colorOfDay, describeDay, priceLine, type Day} from './days';
 import type {Search} from './search';
 
 interface Props {
   search: Search;
-  days: DayCount[];
+  days: Day[];
   onPick: (date: string) => void;
 }
 

@@ -1,13 +1,13 @@
-import {formatPrice, type DayCount} from '@carpool/core';
+import {formatPrice} from '@carpool/core';
 import {Text, Touchable} from '../../components';
 import {formatCalendarDay} from '../../format/time';
 import {t} from '../../i18n';
 import {makeStyles, useLargeText} from '../../theme';
-import {colorOfDay, describeDay} from './days';
+import {colorOfDay, describeDay, type Day} from './days';
 
 interface Props {
   date: string;
-  rides?: DayCount;
+  rides?: Day;
   selected: boolean;
   disabled: boolean;
   onPress: () => void;
@@ -16,9 +16,10 @@ interface Props {
 export const COLUMN = {width: '14.28%', minHeight: 58} as const;
 
 /** The two short lines under a day's number. */
-function linesOf({count, fromCents, hiddenByFilters}: DayCount) {
+function linesOf({count, fromCents, hiddenByFilters, close}: Day) {
   if (fromCents !== null) return [formatPrice(fromCents), t('find.rides', {count})];
-  return hiddenByFilters ? t('find.days.hidden', {count: hiddenByFilters}).split(' ') : [];
+  if (hiddenByFilters) return t('find.days.hidden', {count: hiddenByFilters}).split(' ');
+  return close ? [t('find.month.close'), t('find.rides', {count: close})] : [];
 }
 
 /** A cell of the month, or a whole row of it where the text is too large for seven columns. */

@@ -9,6 +9,7 @@ import {formatMonth} from '../../components/person/facts';
 import {today} from '../../format/time';
 import {t} from '../../i18n';
 import {makeStyles, useLargeText} from '../../theme';
+import {monthOf, withCloseRides} from './days';
 import {COLUMN, MonthDay} from './MonthDay';
 import type {Draft, Filters} from './search';
 
@@ -19,7 +20,6 @@ interface Props {
   onClose: () => void;
 }
 
-const monthOf = (day: string) => day.slice(0, 7);
 const SIX_WEEKS = 42;
 
 /** Sunday first. Every month gets six weeks, so that the arrows stay under a finger. */
@@ -41,7 +41,8 @@ export function MonthSheet({draft: {origin, dest, date, seats}, filters, onPick,
     origin && dest ? {origin: origin.id, dest: dest.id, seats, month, ...filters} : skipToken,
     {refetchOnMountOrArgChange: true},
   );
-  const counts = calendar.currentData?.days;
+  const found = calendar.currentData;
+  const counts = found && withCloseRides(found.days, found.closeDays);
   const hidden = counts?.reduce((sum, day) => sum + day.hiddenByFilters, 0) ?? 0;
   const turn = (by: number) => setMonth(moment.utc(month).add(by, 'months').format('YYYY-MM'));
 
@@ -102,9 +103,9 @@ export function MonthSheet({draft: {origin, dest, date, seats}, filters, onPick,
             ? t('find.month.counting')
             : hidden > 0
               ? t('find.month.hidden', {count: hidden})
-              : counts?.every(({count}) => count === 0)
+              : counts?.every(({count, close}) => count + close === 0)
                 ? t('find.month.none')
-                : t(origin && dest ? 'find.month.key' : 'find.month.needsPlaces')}
+                : counts?.some(({count, close}) => count === 0 && close > 0) ? t('find.month.closeKey') : t(origin && dest ? 'find.month.key' : 'find.month.needsPlaces')}
         </Text>
       </View>
       {calendar.isError && !calendar.isFetching && (

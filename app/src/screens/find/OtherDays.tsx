@@ -6,14 +6,22 @@ import {describeDay} from './days';
 import type {Search} from './search';
 import type {Rides} from './useRides';
 
-/** The nearby days that have rides, then the next such day if it lies beyond them. */
-export function otherDaysOf(search: Search, {days, nextDate}: Rides) {
-  const nearby = days
+/**
+ * The nearby days that have rides, then the next such day if it lies beyond them. A day without even
+ * a close ride also offers the next that has one, where that comes sooner.
+ */
+export function otherDaysOf(search: Search, {days, nextDate, closeDays, closeRides}: Rides) {
+  const offered = days
     .filter(({date, count}) => count > 0 && date !== search.date)
     .map(day => ({date: day.date, detail: describeDay(day)}));
-  return nextDate && !nearby.some(({date}) => date === nextDate)
-    ? [...nearby, {date: nextDate, detail: t('find.empty.nextDay')}]
-    : nearby;
+  const close = closeDays.find(({date}) => date > search.date);
+  if (close && closeRides.length === 0 && !(nextDate && nextDate <= close.date)) {
+    offered.push({date: close.date, detail: t('find.empty.nextClose')});
+  }
+  if (nextDate && !offered.some(({date}) => date === nextDate)) {
+    offered.push({date: nextDate, detail: t('find.empty.nextDay')});
+  }
+  return offered.sort((a, b) => a.date.localeCompare(b.date));
 }
 
 interface Props {

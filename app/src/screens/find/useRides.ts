@@ -3,8 +3,9 @@ import {useEffect, useMemo, useState} from 'react';
 import {searchApi, useSearchRidesInfiniteQuery} from '../../api/search';
 import {useRefetchOnFocus} from '../../hooks';
 import {useAppDispatch} from '../../store';
-import {describeHidden} from './days';
+import {describeHidden, withCloseRides} from './days';
 import {toWantedRide, type Filters, type Search} from './search';
+import {useCloseDays} from './useCloseDays';
 
 /** Coming back reloads every page in turn, which is only worth it while there are few. */
 const MAX_PAGES_RELOADED = 5;
@@ -54,11 +55,13 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
   useFetchAhead(nextDay && {...asked, date: nextDay.date});
 
   const counted = days.find(({date}) => date === search.date)?.count ?? 0;
+  const closeDays = useCloseDays(search, filters, days);
   return {
     query,
     key,
     rides,
-    days,
+    days: withCloseRides(days, closeDays),
+    closeDays,
     /** Undefined until the first page has come. */
     total: first && (hasNextPage ? Math.max(counted, rides.length) : rides.length),
     closeRides: first?.nearTrips ?? [],

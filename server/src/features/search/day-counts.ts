@@ -1,4 +1,4 @@
-import {DAY, fareFor, MAX_POSTING_LEAD, type DayCount} from '@carpool/core';
+import {DAY, fareFor, MAX_POSTING_LEAD, type Calendar, type DayCount} from '@carpool/core';
 import {localDay, type Days, type LocalDay} from './local-days';
 import type {Leg, Trip} from './ride';
 import type {Search} from './search';
@@ -28,11 +28,19 @@ export class DayCounts {
   }
 }
 
-export function countDays(search: Search, days: Days): DayCount[] {
+export function countDays(search: Search, days: Days, legs = search.matchingLegs(days)): DayCount[] {
   const counts = new DayCounts(days);
-  search.eachRide(search.matchingLegs(days), days, counts.add.bind(counts));
+  search.eachRide(legs, days, counts.add.bind(counts));
   return counts.days;
 }
+
+/** All that `GET /trips/calendar` gives. */
+export const countMonth = (search: Search, days: Days): Calendar => ({
+  days: countDays(search, days),
+  closeDays: countDays(search, days, search.closeLegs(days))
+    .filter(({count}) => count > 0)
+    .map(({date, count}) => ({date, count})),
+});
 
 /** The first date from a day on that has a match, as far ahead as trips can be posted. */
 export function firstDateWithRide(search: Search, first: number): string | null {

@@ -6,7 +6,7 @@ import {
   suggestionsSchema,
 } from '@carpool/core';
 import type {Feature} from '../../platform/http/feature';
-import {countDays} from './day-counts';
+import {countMonth} from './day-counts';
 import {findRides} from './find-rides';
 import {resultsJson} from './results-json';
 import {Search} from './search';
@@ -62,9 +62,7 @@ export const search: Feature = {
       },
       ({viewer, query}) => {
         const {journey, days} = checkWantedMonth(services, query);
-        return index.view(viewer, view => ({
-          days: countDays(new Search(view, journey, query), days),
-        }));
+        return index.view(viewer, view => countMonth(new Search(view, journey, query), days));
       },
     );
     app.get(
