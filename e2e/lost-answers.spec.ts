@@ -58,6 +58,7 @@ for (const [name, setScene] of Object.entries(CHANGING_ACTIONS)) {
         await expect(page.getByText("You're offline")).toBeHidden();
         await page.goto(`${world.url}/app/${showsAt}`);
         await expect(strip(page)).toContainText('Checking whether');
+        await expect(shown(page, /Nothing booked yet|No trips posted/)).toBeHidden();
         await restore();
         await expect(strip(page)).toContainText(done ? 'Done:' : 'Nothing changed');
         if (shows) await expect(shows(page, done)).toBeVisible();

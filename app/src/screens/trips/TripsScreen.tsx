@@ -1,10 +1,10 @@
 import type {TripList} from '@carpool/core';
 import {useState} from 'react';
-import {useMyBookingsInfiniteQuery} from '../../api/bookings';
-import {usePostedTripsInfiniteQuery} from '../../api/trips';
+import {bookingsApi, useMyBookingsInfiniteQuery} from '../../api/bookings';
+import {tripsApi, usePostedTripsInfiniteQuery} from '../../api/trips';
 import {Chip, ChipRow, EmptyState, Screen, Segments} from '../../components';
 import {PagedList} from '../../components/lists/PagedList';
-import {useRefetchOnFocus} from '../../hooks';
+import {useChecking, useRefetchOnFocus} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import type {TabProps} from '../../routes';
@@ -21,6 +21,10 @@ export function TripsScreen({navigation}: TabProps<'Trips'>) {
   const bookings = useMyBookingsInfiniteQuery(when);
   const posted = usePostedTripsInfiniteQuery(when);
   const unread = useUnread().lists;
+  const checking = {
+    bookings: useChecking(bookingsApi.endpoints.bookSeat),
+    posted: useChecking(tripsApi.endpoints.postTrip),
+  };
   useRefetchOnFocus(bookings);
   useRefetchOnFocus(posted);
 
@@ -58,7 +62,10 @@ export function TripsScreen({navigation}: TabProps<'Trips'>) {
       <RatingsOwed />
     </>
   );
-  const empty = (
+  // "Nothing booked" could be false while the answer to a booking is still unknown.
+  const empty = checking[kind] && when === 'upcoming' ? (
+    <EmptyState icon="timer-sand" title={t(`trips.empty.${kind}.checking`)} message={t('trips.empty.checking')} />
+  ) : (
     <EmptyState
       icon={kind === 'bookings' ? 'ticket-confirmation-outline' : 'steering'}
       title={t(`trips.empty.${kind}.${when}`)}
