@@ -30,11 +30,11 @@ test("a rider says that the driver didn't come, and the driver disputes it", asy
   await expect(his).toHaveURL(new RegExp(`/drive/${trip.id}`));
   await button(his, 'Dispute this').click();
   await confirm(his, 'Dispute');
-  await expect(shown(his, "You disputed it, so it isn't on your card")).toBeVisible();
+  await expect(shown(his, "You disputed it, so it isn't on your profile")).toBeVisible();
   await expectAccessible(his);
 
   await hers.reload();
-  await expect(shown(hers, "Dana disputes it, so it isn't on their card")).toBeVisible();
+  await expect(shown(hers, "Dana disputes it, so it isn't on their profile")).toBeVisible();
 });
 
 test("missed trips show on a ride, and missed rides to the rider's next driver", async ({

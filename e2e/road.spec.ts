@@ -29,6 +29,7 @@ test('a driver chooses her road, adds a via place and offers part-way fares', as
   await expect(shown(page, '$15, you get $13.50')).toBeVisible();
   await expectAccessible(page);
   await nextUntil(page, 'Ready to publish?');
+  await expect(button(page, /Via .*Allentown/)).toBeVisible();
   await button(page, 'Publish').click();
   await expect(shown(page, 'My trip')).toBeVisible();
 

@@ -29,7 +29,7 @@ test('an empty search becomes an alert, a detour and a booked seat', async ({
   await expectAccessible(driver);
   await choosePlace(driver, 'To', 'Lorena, TX');
   await chooseDeparture(driver, '2027-02-04', '15:00');
-  await expect(shown(driver, /^\d minutes more, up to \$\d\d/)).toBeVisible();
+  await expect(shown(driver, /^\d minutes more, earns up to \$\d\d/)).toBeVisible();
   await expectAccessible(driver);
   await button(driver, 'Add Austin').click();
   await expect(shown(driver, /^On your way/)).toBeVisible();

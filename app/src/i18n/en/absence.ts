@@ -3,7 +3,7 @@ export const absence = {
     button: "{{name}} didn't come",
     title: "Say that {{name}} didn't come?",
     message:
-      'We tell {{name}}, who has 48 hours to dispute it. Otherwise it shows on their card for a year. No money changes.',
+      'We tell {{name}}, who has 48 hours to dispute it. Otherwise it shows on their profile for a year. No money changes.',
     confirm: "They didn't come",
   },
   dispute: {
@@ -16,17 +16,17 @@ export const absence = {
   claimant: {
     title: "You said {{name}} didn't come",
     open: '{{name}} can dispute it until {{by}}.',
-    counts: 'It shows on their card for a year.',
+    counts: 'It shows on their profile for a year.',
     disputed:
-      "{{name}} disputes it, so it isn't on their card. The people who run Carpool have it as a report.",
-    seconded: '{{name}} disputes it, but another rider says the same, so it shows on their card.',
+      "{{name}} disputes it, so it isn't on their profile. The people who run Carpool have it as a report.",
+    seconded: '{{name}} disputes it, but another rider says the same, so it shows on their profile.',
   },
   absent: {
     title: "{{name}} says you didn't come",
-    open: 'If that is wrong, dispute it by {{by}}. Otherwise it shows on your card for a year.',
-    counts: 'It shows on your card for a year.',
+    open: 'If that is wrong, dispute it by {{by}}. Otherwise it shows on your profile for a year.',
+    counts: 'It shows on your profile for a year.',
     disputed:
-      "You disputed it, so it isn't on your card. The people who run Carpool have it as a report.",
-    seconded: 'You disputed it, but two riders say so, so it shows on your card for a year.',
+      "You disputed it, so it isn't on your profile. The people who run Carpool have it as a report.",
+    seconded: 'You disputed it, but two riders say so, so it shows on your profile for a year.',
   },
 } as const;

@@ -6,7 +6,7 @@ export const booking = {
     agreeSpot: 'Agree the spot in chat',
   },
   policy: {
-    free: 'Cancel free until {{deadline}}, then get {{refund}} back',
+    free: 'Cancel free until {{deadline}}. After that, {{refund}} back',
     freeDetail: 'Cancelling in the last 48 hours costs {{fee}}, most of which goes to your driver.',
     late: 'Cancel before {{departure}} and get {{refund}} back',
     lateDetail:

@@ -9,7 +9,7 @@ export const demand = {
   stopOff: 'Their stop is off',
   detour_one: '{{count}} minute more',
   detour_other: '{{count}} minutes more',
-  upTo: '{{cost}}, up to {{amount}}',
+  upTo: '{{cost}}, earns up to {{amount}}',
   add: 'Add',
   addPlace: 'Add {{place}}',
   added: '{{place}} is on your trip',

@@ -44,10 +44,10 @@ export function DriverBookings({trip}: {trip: Trip}) {
   return (
     <Section title={t('booking.driver.riders')}>
       {canEnd && completionIsDue && complete}
+      {travelling.length > 1 && <MessageRiders tripId={trip.id} />}
       <QueryState query={query} skeleton={<SkeletonCards count={1} />}>
         {() => (riders.length > 0 ? riders.map(cardOf) : <NoRiders over={ended || departed} />)}
       </QueryState>
-      {travelling.length > 1 && <MessageRiders tripId={trip.id} />}
       {former.map(cardOf)}
       {canEnd && !completionIsDue && complete}
       {canEnd && <CancelTrip trip={trip} bookings={riders} />}

@@ -3,8 +3,8 @@ import {useState} from 'react';
 import {toApiError} from '../../api';
 import {useAbsenceMutation} from '../../api/safety';
 import {Banner, Button, ConfirmDialog} from '../../components';
-import {formatDateTime} from '../../format/time';
 import {t} from '../../i18n';
+import {formatDeadline} from './deadline';
 import {otherName} from './RatingPrompt';
 
 type Props = {booking: Booking; now: Date};
@@ -42,7 +42,7 @@ export function MissedRide({booking, now}: Props) {
           title={t(`absence.${side}.title`, {name})}
           message={t(`absence.${side}.${standingOf(absence, now)}`, {
             name,
-            by: formatDateTime(absence.disputeBy, pickup.place.timeZone),
+            by: formatDeadline(absence.disputeBy, {origin: pickup.place}),
           })}
         />
       )}

@@ -1,4 +1,4 @@
-import {formatPrice, parsePrice} from '@carpool/core';
+import {formatPrice, parsePrice, placeName} from '@carpool/core';
 import {Card, Divider, MenuRow, Stack, Text} from '../../../components';
 import {PersonCard} from '../../../components/person/PersonCard';
 import {luggageLabel} from '../../../format/luggage';
@@ -15,11 +15,12 @@ import type {Posting} from './usePosting';
 export function ReviewStep({draft, stops, car, seats, refused, edit, setAskingForBank}: Posting) {
   useRedrawAtMidnight();
   const me = useMe();
-  const {origin, dest} = draft;
+  const {origin, dest, vias} = draft;
   const {departAt, problem} = readDeparture(draft.departure, origin.timeZone);
   const {cents} = parsePrice(draft.price);
   const schedule = [
     departAt ? formatDateTime(departAt, origin.timeZone) : problem,
+    vias.length > 0 && t('drive.route.viaTown', {town: vias.map(via => placeName(via)).join(' and ')}),
     stops && t('drive.route.stops', {count: stops.length - 2}),
   ];
 

@@ -1,4 +1,4 @@
-import type {Directions, Place} from '@carpool/core';
+import {roundMinutes, type Directions, type Place} from '@carpool/core';
 import {Chip, ChipRow} from '../../../components';
 import {formatDuration} from '../../../format/time';
 import {t} from '../../../i18n';
@@ -20,7 +20,7 @@ const delay = (minutes: number) =>
 export function RoadChips({usual, vias, onChange}: Props) {
   if (usual.alternatives.length === 0) return null;
   const roads = [
-    {...usual, vias: [], label: t('drive.route.usualRoad'), time: formatDuration(usual.minutes)},
+    {...usual, vias: [], label: t('drive.route.usualRoad'), time: formatDuration(roundMinutes(usual.minutes))},
     ...usual.alternatives.map(road => ({
       ...road,
       label: t('drive.route.viaTown', {town: road.vias.map(({name}) => name).join(', ')}),

@@ -63,7 +63,7 @@ async function claim(locked: LockedTrip, booking: LockedBooking, by: Role): Prom
     userId: absent.id,
     kind: 'booking',
     title: `${sideOf(booking, by).name} says you didn't come`,
-    body: `This is about ${ride}. If it is wrong, dispute it by ${describe(shift(now, DISPUTE_WINDOW))}. Otherwise it shows on your card for a year. No money changes.`,
+    body: `This is about ${ride}. If it is wrong, dispute it by ${describe(shift(now, DISPUTE_WINDOW))}. Otherwise it shows on your profile for a year. No money changes.`,
     path: absent.path,
   });
 }
