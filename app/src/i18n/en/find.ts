@@ -70,7 +70,7 @@ export const find = {
     counting: 'Counting rides…',
     key: 'Each day shows its lowest fare.',
     close: 'Close',
-    closeKey: '“Close” marks rides that stop 20 to 60 miles from one of your places.',
+    closeKey: '“Close” rides stop 20 to 60 miles away.',
     needsPlaces: 'Choose where you are going to see rides and fares here.',
     none: 'No rides yet this month.',
     hidden_one: 'Filters hide {{count}} ride this month.',
