@@ -37,7 +37,9 @@ test('a rider sees the terms, pays with a double tap and gets one booking', asyn
   const page = await open(rider, `trips/${trip.id}`);
   const sent = watchPayments(page);
   await tapSeat(page, 2);
-  await expect(shown(page, 'Cancel free until Tue 10:00 AM. After that, $28.00 back')).toBeVisible();
+  await expect(
+    shown(page, 'Cancel free until Tue 10:00 AM. After that, $28.00 back'),
+  ).toBeVisible();
   await expect(shown(page, 'By the clock tower')).toBeVisible();
   await expectAccessible(page);
 

@@ -168,16 +168,16 @@ export async function plainSearch(services: Services, viewer: Viewer, query: Sea
   return {
     results: {
       trips: listedOn(query.date).map(toMatch),
-      nearTrips: listedOn(query.date, closeRides)
-        .slice(0, 10)
-        .map(toMatch),
+      nearTrips: listedOn(query.date, closeRides).slice(0, 10).map(toMatch),
       days: [-3, -2, -1, 0, 1, 2, 3].map(offset => countOn(addDays(query.date, offset))),
       hiddenByFilters: countOn(query.date).hiddenByFilters,
       nextDate: soonest === query.date ? null : soonest,
     },
     month: {
       days: dates.map(countOn),
-      closeDays: dates.map(date => ({date, count: listedOn(date, closeRides).length})).filter(({count}) => count > 0),
+      closeDays: dates
+        .map(date => ({date, count: listedOn(date, closeRides).length}))
+        .filter(({count}) => count > 0),
     },
   };
 }

@@ -19,7 +19,8 @@ export const absence = {
     counts: 'It shows on their profile for a year.',
     disputed:
       "{{name}} disputes it, so it isn't on their profile. The people who run Carpool have it as a report.",
-    seconded: '{{name}} disputes it, but another rider says the same, so it shows on their profile.',
+    seconded:
+      '{{name}} disputes it, but another rider says the same, so it shows on their profile.',
   },
   absent: {
     title: "{{name}} says you didn't come",

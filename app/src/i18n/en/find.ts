@@ -63,7 +63,13 @@ export const find = {
   rides_one: '{{count}} ride',
   rides_other: '{{count}} rides',
   fromPrice: 'from {{price}}',
-  days: {label: 'Nearby days', none: 'No rides', hidden: '{{count}} hidden', close_one: '{{count}} gets close', close_other: '{{count}} get close'},
+  days: {
+    label: 'Nearby days',
+    none: 'No rides',
+    hidden: '{{count}} hidden',
+    close_one: '{{count}} gets close',
+    close_other: '{{count}} get close',
+  },
   month: {
     previous: 'Previous month',
     next: 'Next month',

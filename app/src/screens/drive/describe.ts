@@ -6,7 +6,11 @@ export const carName = ({color, model}: CarDetails) => t('drive.car.name', {colo
 
 /** "223 mi · 3 hr 50 min · via I-81" */
 export const routeFacts = ({miles, minutes, via}: Pick<Directions, 'miles' | 'minutes' | 'via'>) =>
-  [formatMiles(miles), formatDuration(roundMinutes(minutes)), via && t('drive.route.via', {road: via})]
+  [
+    formatMiles(miles),
+    formatDuration(roundMinutes(minutes)),
+    via && t('drive.route.via', {road: via}),
+  ]
     .filter(Boolean)
     .join(' · ');
 

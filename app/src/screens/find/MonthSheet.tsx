@@ -105,7 +105,9 @@ export function MonthSheet({draft: {origin, dest, date, seats}, filters, onPick,
               ? t('find.month.hidden', {count: hidden})
               : counts?.every(({count, close}) => count + close === 0)
                 ? t('find.month.none')
-                : counts?.some(({count, close}) => count === 0 && close > 0) ? t('find.month.closeKey') : t(origin && dest ? 'find.month.key' : 'find.month.needsPlaces')}
+                : counts?.some(({count, close}) => count === 0 && close > 0)
+                  ? t('find.month.closeKey')
+                  : t(origin && dest ? 'find.month.key' : 'find.month.needsPlaces')}
         </Text>
       </View>
       {calendar.isError && !calendar.isFetching && (

@@ -63,19 +63,24 @@ export function TripsScreen({navigation}: TabProps<'Trips'>) {
     </>
   );
   // "Nothing booked" could be false while the answer to a booking is still unknown.
-  const empty = checking[kind] && when === 'upcoming' ? (
-    <EmptyState icon="timer-sand" title={t(`trips.empty.${kind}.checking`)} message={t('trips.empty.checking')} />
-  ) : (
-    <EmptyState
-      icon={kind === 'bookings' ? 'ticket-confirmation-outline' : 'steering'}
-      title={t(`trips.empty.${kind}.${when}`)}
-      message={t(`trips.empty.${kind}.message`)}
-      action={{
-        label: t(`trips.empty.${kind}.action`),
-        onPress: () => navigation.navigate(kind === 'bookings' ? 'Find' : 'Drive'),
-      }}
-    />
-  );
+  const empty =
+    checking[kind] && when === 'upcoming' ? (
+      <EmptyState
+        icon="timer-sand"
+        title={t(`trips.empty.${kind}.checking`)}
+        message={t('trips.empty.checking')}
+      />
+    ) : (
+      <EmptyState
+        icon={kind === 'bookings' ? 'ticket-confirmation-outline' : 'steering'}
+        title={t(`trips.empty.${kind}.${when}`)}
+        message={t(`trips.empty.${kind}.message`)}
+        action={{
+          label: t(`trips.empty.${kind}.action`),
+          onPress: () => navigation.navigate(kind === 'bookings' ? 'Find' : 'Drive'),
+        }}
+      />
+    );
 
   return (
     <Screen title={t('trips.title')} scroll={false}>

@@ -28,7 +28,11 @@ export class DayCounts {
   }
 }
 
-export function countDays(search: Search, days: Days, legs = search.matchingLegs(days)): DayCount[] {
+export function countDays(
+  search: Search,
+  days: Days,
+  legs = search.matchingLegs(days),
+): DayCount[] {
   const counts = new DayCounts(days);
   search.eachRide(legs, days, counts.add.bind(counts));
   return counts.days;

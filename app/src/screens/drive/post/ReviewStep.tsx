@@ -20,7 +20,8 @@ export function ReviewStep({draft, stops, car, seats, refused, edit, setAskingFo
   const {cents} = parsePrice(draft.price);
   const schedule = [
     departAt ? formatDateTime(departAt, origin.timeZone) : problem,
-    vias.length > 0 && t('drive.route.viaTown', {town: vias.map(via => placeName(via)).join(' and ')}),
+    vias.length > 0 &&
+      t('drive.route.viaTown', {town: vias.map(via => placeName(via)).join(' and ')}),
     stops && t('drive.route.stops', {count: stops.length - 2}),
   ];
 

@@ -20,7 +20,12 @@ const delay = (minutes: number) =>
 export function RoadChips({usual, vias, onChange}: Props) {
   if (usual.alternatives.length === 0) return null;
   const roads = [
-    {...usual, vias: [], label: t('drive.route.usualRoad'), time: formatDuration(roundMinutes(usual.minutes))},
+    {
+      ...usual,
+      vias: [],
+      label: t('drive.route.usualRoad'),
+      time: formatDuration(roundMinutes(usual.minutes)),
+    },
     ...usual.alternatives.map(road => ({
       ...road,
       label: t('drive.route.viaTown', {town: road.vias.map(({name}) => name).join(', ')}),
