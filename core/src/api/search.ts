@@ -10,7 +10,6 @@ export type Sort = (typeof SORTS)[number];
 
 /** Local hours at the pickup stop, the end excluded. */
 export const TIMES_OF_DAY = {morning: [0, 12], afternoon: [12, 17], evening: [17, 24]} as const;
-export type TimeOfDay = keyof typeof TIMES_OF_DAY;
 
 const SEATS_MESSAGE = `Ask for 1 to ${MAX_PASSENGERS} seats`;
 const seatsNeededSchema = z.coerce
