@@ -14,7 +14,7 @@ import type {Geography, RoadRoute} from '../../geo/geography';
 import {straightMiles} from '../../geo/roads/distance';
 import type {Services} from '../../platform/services';
 import {endsOf} from '../rides';
-import {isClose, legFor} from '../search';
+import {matchFor} from '../search';
 import {
   countTogether,
   groupBy,
@@ -27,7 +27,7 @@ import {liesAlong, straightMilesToStops, withPlaces} from './locations';
 
 /** Searching the roads is what takes the time, so only the most wanted routes are tried. */
 const MAX_ON_ROUTE_TRIES = 30;
-const MAX_VIA_TRIES = 5;
+const MAX_VIA_TRIES = 4;
 
 /** The day's wanted rides that a route serves, then those that one more via place would. */
 export async function demandAlong(
@@ -43,10 +43,16 @@ export async function demandAlong(
     .where('lastDate', '>=', day)
     .where(liesAlong(route.stops, CLOSE_MILES))
     .execute();
+  // Thousands of alerts name the same few places.
+  const beside = new Map<Place, boolean>();
+  const isBeside = (place: Place) => {
+    if (!beside.has(place)) beside.set(place, straightMilesToStops(place, route.stops) <= NEAR_MILES);
+    return beside.get(place)!;
+  };
   // A campus and its town are one starting point to a driver.
   const start = route.stops[0]!.place;
   const all = groupBy(
-    withPlaces(geography, rows),
+    withPlaces(geography, rows).filter(({origin, dest}) => isBeside(origin) || isBeside(dest)),
     ({origin, dest}) =>
       `${straightMiles(origin, start) <= NEARBY_MILES ? start.id : origin.id} ${dest.id}`,
   )
@@ -54,7 +60,6 @@ export async function demandAlong(
     .filter(wanted => headsTheSameWay(wanted, route))
     .sort(mostWantedFirst);
 
-  const isBeside = (place: Place) => straightMilesToStops(place, route.stops) <= NEAR_MILES;
   const served = new Map(
     all
       .filter(({origin, dest}) => isBeside(origin) && isBeside(dest))
@@ -62,7 +67,7 @@ export async function demandAlong(
       .map(wanted => [wanted, legOn(geography, route, wanted)]),
   );
   const detours = all
-    .filter(wanted => !served.get(wanted) && (isBeside(wanted.origin) || isBeside(wanted.dest)))
+    .filter(wanted => !served.get(wanted))
     .map(wanted => ({wanted, via: fartherEnd(wanted, route)}))
     .filter(({via}) => mayBeShortDetour(via, route))
     .slice(0, viasOf(route.stops).length < MAX_VIAS ? MAX_VIA_TRIES : 0)
@@ -71,8 +76,8 @@ export async function demandAlong(
 }
 
 function legOn(geography: Geography, {stops}: RoadRoute, wanted: Wanted): Wanted['leg'] {
-  const leg = legFor(geography, stops, wanted);
-  if (!leg || isClose(leg)) return undefined;
+  const leg = matchFor(geography, stops, wanted);
+  if (!leg) return undefined;
   const {pickup, dropoff, legMiles, tripMiles} = leg;
   return {
     pickupId: stops[pickup]!.place.id,

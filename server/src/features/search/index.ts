@@ -15,7 +15,7 @@ import {openTripIndex, type TripIndex} from './trip-index';
 import {checkWantedMonth, checkWantedRide} from './wanted-ride';
 
 export {dayNumber} from './local-days';
-export {legFor, rideFor, type SavedSearch} from './match-trip';
+export {legFor, matchFor, rideFor, type SavedSearch} from './match-trip';
 export {isClose} from './matching';
 export type {Journey, Leg, Trip as SearchedTrip} from './ride';
 export type {IndexView} from './trip-index';

@@ -25,32 +25,35 @@ import {
 // Search's rule and filters, for one trip that is already at hand. Whether the trip is open and
 // who is blocked or suspended are the caller's to check.
 
-/** Where a rider would join and leave these stops. It is the same for all who ask for the journey. */
-export function legFor(
-  geography: Geography,
-  stops: RouteStop[],
-  journey: Journey,
-): Leg | undefined {
-  const gapsAround = (centre: Place, reach: number) => {
+/** The stops as a route, with the gaps of those within `reach` miles of the journey's ends. */
+function routeFor(geography: Geography, stops: RouteStop[], journey: Journey, reach: number): Route {
+  const gapsAround = (centre: Place) => {
     const near = geography.placesWithin(centre, milesCovering(toGap(reach)), {
       also: stops.map(({place}) => place),
     });
     const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
     return (stop: number) => gaps.get(stops[stop]!.place.id) ?? FAR;
   };
-  const route = (reach: number): Route => ({
+  return {
     stopCount: stops.length,
     pickupCount: pickupStops(stops).length,
     placeAt: stop => stops[stop]!.place,
     minutesTo: stop => stops[stop]!.minutes,
     milesTo: stop => stops[stop]!.miles,
     nextInReach: stop => stop,
-    gapFromOrigin: gapsAround(journey.origin, reach),
-    gapToDest: gapsAround(journey.dest, reach),
-  });
-  const maxTotal = maxTotalGap(journey);
-  return matchingLeg(route(NEAR_MILES), maxTotal) ?? closeLeg(route(CLOSE_MILES), maxTotal);
+    gapFromOrigin: gapsAround(journey.origin),
+    gapToDest: gapsAround(journey.dest),
+  };
 }
+
+/** Where a rider would join and leave these stops, if they match her journey. */
+export const matchFor = (geography: Geography, stops: RouteStop[], journey: Journey): Leg | undefined =>
+  matchingLeg(routeFor(geography, stops, journey, NEAR_MILES), maxTotalGap(journey));
+
+/** The same, or else where they get her close. It is the same for all who ask for the journey. */
+export const legFor = (geography: Geography, stops: RouteStop[], journey: Journey): Leg | undefined =>
+  matchFor(geography, stops, journey) ??
+  closeLeg(routeFor(geography, stops, journey, CLOSE_MILES), maxTotalGap(journey));
 
 export interface SavedSearch extends SearchFilters {
   date: string;
