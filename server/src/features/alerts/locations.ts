@@ -30,5 +30,5 @@ export const withPlaces = <Row extends {originId: string; destId: string}>(
 ): (Row & Journey)[] =>
   rows.flatMap(row => {
     const [origin, dest] = [geography.place(row.originId), geography.place(row.destId)];
-    return origin && dest ? [{...row, origin, dest}] : [];
+    return origin && dest ? [Object.assign(row, {origin, dest})] : [];
   });

@@ -16,7 +16,6 @@ import {checkWantedMonth, checkWantedRide} from './wanted-ride';
 
 export {dayNumber} from './local-days';
 export {legFor, matchFor, rideFor, type SavedSearch} from './match-trip';
-export {isClose} from './matching';
 export type {Journey, Leg, Trip as SearchedTrip} from './ride';
 export type {IndexView} from './trip-index';
 export {checkWantedRide, Search};
