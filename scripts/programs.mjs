@@ -5,10 +5,10 @@ const PATH = (process.env.PATH ?? '').split(delimiter);
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
-/** Chromium or Chrome, where one is installed. */
+/** Chromium or Chrome, where one is installed. The headless shell comes first, as the lightest. */
 export const chromiumPath =
   process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .flatMap(name => PATH.map(folder => join(folder, name)))
     .concat(MAC_CHROME)
     .find(existsSync);
