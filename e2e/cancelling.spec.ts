@@ -13,7 +13,7 @@ test('acceptance check 9: cancelling 72 hours ahead refunds $40', async ({open, 
   await button(page, 'Cancel booking').click();
   await expect(page.getByRole('dialog')).toContainText('Your refund$40.00');
   await button(page, 'Yes, cancel').click();
-  await expect(shown(page, 'The full $40.00 went back to your card')).toBeInViewport();
+  await expect(shown(page, 'The full $40.00 is yours again')).toBeInViewport();
   await expect(page.getByRole('img', {name: /^Pickup code/})).toBeHidden();
   expect(await holdsOf(world)).toMatchObject([{state: 'voided', capturedCents: 0}]);
 

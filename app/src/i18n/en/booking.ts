@@ -134,7 +134,7 @@ export const booking = {
       boarded: '{{name}} entered your code, and you paid {{paid}}.',
       completed: 'You rode with {{name}} and paid {{paid}}.',
       cancelled_rider: '{{refund}} of {{fare}} went back to your card.',
-      refunded: 'The full {{fare}} went back to your card.',
+      refunded: 'You pay nothing. The full {{fare}} is yours again.',
       needsCard: 'Your seat is saved for now, and your code stays the same.',
       no_show: "The hold was released, and you weren't charged.",
       expired: "The fare couldn't be held, so the seat was released. You weren't charged.",

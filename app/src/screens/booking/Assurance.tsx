@@ -42,16 +42,21 @@ export function useCancellationTerms({trip, pickup, fareCents}: Ride) {
     refund: formatMoney(refundCents),
     fee: formatMoney(fareCents - refundCents),
   };
+  const title = t(`booking.policy.${stage}`, terms);
+  const partWay = pickup.place.id === trip.origin.id ? [] : [t('booking.policy.partWay', terms)];
   return {
-    title: t(`booking.policy.${stage}`, terms),
+    title,
+    /** The title with the time at which Cancel ends, where that is not her own pickup time. */
+    summary: [title, ...partWay].join('. '),
     detail: [
       t(`booking.policy.${stage}Detail`, terms),
-      ...(pickup.place.id === trip.origin.id ? [] : [t('booking.policy.partWay', terms)]),
+      ...partWay,
       t('booking.policy.driverCancels'),
     ].join(' '),
   };
 }
 
 export function CancellationPolicy(ride: Ride) {
-  return <Assurance icon="calendar-remove-outline" {...useCancellationTerms(ride)} />;
+  const {title, detail} = useCancellationTerms(ride);
+  return <Assurance icon="calendar-remove-outline" title={title} detail={detail} />;
 }

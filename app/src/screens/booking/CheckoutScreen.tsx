@@ -101,7 +101,7 @@ function NextStep({checkout}: {checkout: Checkout}) {
             value={formatMoney(fareCents)}
           />
           <Text variant="meta" color="muted">
-            {policy.title}
+            {policy.summary}
           </Text>
         </Stack>
       )}

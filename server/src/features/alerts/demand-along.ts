@@ -46,7 +46,8 @@ export async function demandAlong(
   // Thousands of alerts name the same few places.
   const beside = new Map<Place, boolean>();
   const isBeside = (place: Place) => {
-    if (!beside.has(place)) beside.set(place, straightMilesToStops(place, route.stops) <= NEAR_MILES);
+    if (!beside.has(place))
+      beside.set(place, straightMilesToStops(place, route.stops) <= NEAR_MILES);
     return beside.get(place)!;
   };
   // A campus and its town are one starting point to a driver.

@@ -26,7 +26,12 @@ import {
 // who is blocked or suspended are the caller's to check.
 
 /** The stops as a route, with the gaps of those within `reach` miles of the journey's ends. */
-function routeFor(geography: Geography, stops: RouteStop[], journey: Journey, reach: number): Route {
+function routeFor(
+  geography: Geography,
+  stops: RouteStop[],
+  journey: Journey,
+  reach: number,
+): Route {
   const gapsAround = (centre: Place) => {
     const near = geography.placesWithin(centre, milesCovering(toGap(reach)), {
       also: stops.map(({place}) => place),
@@ -47,11 +52,19 @@ function routeFor(geography: Geography, stops: RouteStop[], journey: Journey, re
 }
 
 /** Where a rider would join and leave these stops, if they match her journey. */
-export const matchFor = (geography: Geography, stops: RouteStop[], journey: Journey): Leg | undefined =>
+export const matchFor = (
+  geography: Geography,
+  stops: RouteStop[],
+  journey: Journey,
+): Leg | undefined =>
   matchingLeg(routeFor(geography, stops, journey, NEAR_MILES), maxTotalGap(journey));
 
 /** The same, or else where they get her close. It is the same for all who ask for the journey. */
-export const legFor = (geography: Geography, stops: RouteStop[], journey: Journey): Leg | undefined =>
+export const legFor = (
+  geography: Geography,
+  stops: RouteStop[],
+  journey: Journey,
+): Leg | undefined =>
   matchFor(geography, stops, journey) ??
   closeLeg(routeFor(geography, stops, journey, CLOSE_MILES), maxTotalGap(journey));
 
