@@ -1,8 +1,9 @@
-import type {Page, Route} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import type {TripOptions, World} from '../server/test/world';
 import {expectAccessible} from './accessibility';
 import {changeSearch, dayChip, rideCards, searchFor, TRIP_DAY} from './finding';
 import {button, expect, scrollToTop, shown, test} from './fixtures';
+import {holdBack} from './network';
 import {heldBooking} from './paying';
 import {choosePlace} from './posting';
 
@@ -16,21 +17,6 @@ const pricesInOrder = (page: Page) =>
 
 const expectPrices = (page: Page, prices: string[]) =>
   expect.poll(() => pricesInOrder(page)).toEqual(prices);
-
-/** Holds back matching requests until the returned function lets them through and they have landed. */
-async function holdBack(page: Page, matches: (url: URL) => boolean) {
-  const held: Route[] = [];
-  await page.route(matches, route => void held.push(route));
-  return {
-    asked: () => expect.poll(() => held.length).toBeGreaterThan(0),
-    async release() {
-      const answer = page.waitForResponse(response => matches(new URL(response.url())));
-      await Promise.all(held.map(route => route.continue()));
-      await (await answer).finished();
-      await page.evaluate(() => new Promise(drawn => requestIdleCallback(drawn)));
-    },
-  };
-}
 
 /** Thursday's rides to New York: $40 at 10 AM, $22 at 2 PM with one seat, $30 at 7 PM from MIT. */
 async function threeRides(world: World) {

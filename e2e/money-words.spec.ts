@@ -3,7 +3,15 @@ import type {World} from '../server/test/world';
 import {refundBooking} from '../server/src/features/rides';
 import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
-import {cardField, fillTestCard, heading, heldBooking, holdsOf, tripOnOffer} from './paying';
+import {
+  cardField,
+  fillTestCard,
+  heading,
+  heldBooking,
+  holdsOf,
+  tripOnOffer,
+  silenceGateway,
+} from './paying';
 
 /** The gateway declines its next capture. */
 function declineCapture({services: {gateway}}: World) {
@@ -47,8 +55,10 @@ test('a declined charge is pending for both until she gives another card', async
   await button(page, 'Give another card').click();
   await button(page, 'Other test cards').click();
   await button(page, 'Slow card').click();
+  const answerAgain = silenceGateway(world);
   await button(page, 'Pay $40.00').click();
   await expect(shown(page, 'Checking your new card')).toBeVisible();
+  answerAgain();
   await world.advance(MINUTE);
   await expect(page.getByTestId('receipt')).toContainText('You paid$40.00');
 

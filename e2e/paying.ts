@@ -47,3 +47,10 @@ export const holdsOf = async (world: World) =>
 
 export const injectFault = (world: World, route: string, respond: 409 | 422 | 'timeout') =>
   world.succeeded(world.guest.post('/dev/faults', {route, respond, times: 1}));
+
+/** The server looks a lost answer up at once, and could have it before the screen is drawn. */
+export function silenceGateway({services: {gateway}}: World) {
+  const {lookUp} = gateway;
+  gateway.lookUp = () => Promise.reject(new Error('The gateway timed out'));
+  return () => void (gateway.lookUp = lookUp);
+}
