@@ -24,14 +24,12 @@ const notice = (id: string) =>
 
 test('a notice that comes by push and by polling is shown once, and an old one never', async () => {
   const stored = [notice('1')];
-  jest
-    .mocked(ask)
-    .mockImplementation(async ({url}) => ({
-      data:
-        url === '/notices'
-          ? {notices: [...stored], nextCursor: null}
-          : {bookingIds: [], tripIds: [], notices: stored.length, latestNoticeId: stored[0]?.id},
-    }));
+  jest.mocked(ask).mockImplementation(async ({url}) => ({
+    data:
+      url === '/notices'
+        ? {notices: [...stored], nextCursor: null}
+        : {bookingIds: [], tripIds: [], notices: stored.length, latestNoticeId: stored[0]?.id},
+  }));
   const log = jest.spyOn(console, 'info').mockImplementation();
   const store = createStore();
   const wrapper = ({children}: PropsWithChildren) => <Provider store={store}>{children}</Provider>;

@@ -11,19 +11,17 @@ export const ledgerWrite = (
   {id: operationId, bookingId}: Operation,
   amounts: Partial<Balances>,
 ) =>
-  trx
-    .insertInto('ledgerEntries')
-    .values(
-      (Object.entries(amounts) as [LedgerAccount, number][])
-        .filter(([, amountCents]) => amountCents !== 0)
-        .map(([account, amountCents]) => ({
-          bookingId,
-          operationId,
-          account,
-          amountCents,
-          createdAt: now,
-        })),
-    );
+  trx.insertInto('ledgerEntries').values(
+    (Object.entries(amounts) as [LedgerAccount, number][])
+      .filter(([, amountCents]) => amountCents !== 0)
+      .map(([account, amountCents]) => ({
+        bookingId,
+        operationId,
+        account,
+        amountCents,
+        createdAt: now,
+      })),
+  );
 
 export async function balancesOf(db: Db, bookingId: string): Promise<Balances> {
   const entries = await db
