@@ -23,7 +23,11 @@ test('acceptance check 10: cancelling 24 hours ahead gives $28, $10 and $2', asy
   expect((await cancel({refundCents: 2800})).body).toMatchObject(LATE);
   expect((await cancel()).body).toMatchObject(LATE);
   expect(await holds()).toMatchObject([{state: 'captured', capturedCents: 1200}]);
-  expect(await subjectsFor(world, driver)).toEqual(['Sam cancelled', 'Sam booked seat 2']);
+  expect(await subjectsFor(world, driver)).toEqual([
+    'Sam cancelled',
+    'Reminder: your drive to New York City',
+    'Sam booked seat 2',
+  ]);
   expect(await payouts()).toMatchObject({payouts: [], owedCents: 1000});
   await goTo(12);
   expect((await payouts()).payouts).toMatchObject([
