@@ -50,17 +50,18 @@ export function DaySheet({
     onClose();
     onChange(day);
   };
+  function done() {
+    if (typed === 'valid') return choose(picked);
+    setTyped('refused');
+    // So that a quick second try isn't taken for a double tap.
+    return false;
+  }
   return (
     <Sheet
       visible
       title={title}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common.done')}
-          onPress={() => (typed === 'valid' ? choose(picked) : setTyped('refused'))}
-        />
-      }>
+      footer={<Button label={t('common.done')} onPress={done} />}>
       <ChipRow wrap>
         {quickDays(min).map(day => (
           <Chip
