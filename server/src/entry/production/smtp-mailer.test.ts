@@ -2,6 +2,7 @@ import {DAY, HOUR, MINUTE, RESET_LINK_LIFE, shift} from '@carpool/core';
 import {afterAll, beforeAll, beforeEach, expect, test} from 'vitest';
 import {PASSWORD} from '../../../test/accounts';
 import {startMailbox} from '../../../test/mailbox';
+import {addPhoto} from '../../../test/photos';
 import {freePort} from '../../../test/postgres';
 import {useWorld} from '../../../test/use-world';
 import {hashPassword} from '../../features/members/accounts/passwords';
@@ -127,4 +128,41 @@ test('deleting an account discards its waiting mail, and sends only the confirma
   await world.advance(MINUTE);
   const hers = mailbox.received.filter(({to}) => to[0] === email);
   expect(hers).toEqual([{to: [email], text: expect.stringContaining('account was deleted')}]);
+});
+
+/** The rider's confirmation as it arrives, held back until `meanwhile` is done. */
+async function confirmationFrom(driver, meanwhile = async () => undefined) {
+  const rider = await world.student();
+  refusal = [450, 'Try later'];
+  await world.book(rider, await world.postTrip(driver));
+  await meanwhile();
+  refusal = undefined;
+  await world.advance(MINUTE);
+  const {text} = mailbox.received.find(({to}) => to[0] === rider.email);
+  return text.replaceAll('=3D', '=');
+}
+
+test("a confirmation leads with the driver's photo, name, car and plate, all as text", async () => {
+  const driver = await world.driver({plate: 'ABC 1234'});
+  const car = {model: '<b>Civic</b>', color: '"Red" &', layout: 5, plate: 'ABC 1234'};
+  const {id: carId} = await world.succeeded(driver.post('/cars', car));
+  const {photoUrl} = await addPhoto(world, driver);
+  const mail = await confirmationFrom({...driver, carId});
+
+  const [, text, html, image] = mail.split(/Content-Type: (?:text|image)\/.*/);
+  expect(text).toContain('Dana Driver\r\n"Red" & <b>Civic</b>\r\nPlate ABC 1234');
+  expect(html).toMatch(
+    /src="cid:photo@carpool".*>Dana Driver<.*>&quot;Red&quot; &amp; &lt;b&gt;Civic.*>Plate ABC 1234<.*Seat 2/s,
+  );
+  expect(image).toMatch(/Content-ID: <photo@carpool>.*Content-Disposition: inline/s);
+  const {rawPayload} = await world.app.inject({url: photoUrl});
+  expect(image.replaceAll('\r\n', '')).toContain(rawPayload.toString('base64'));
+});
+
+test('a photo that is removed while the confirmation waits is left out', async () => {
+  const driver = await world.driver();
+  await addPhoto(world, driver);
+  const mail = await confirmationFrom(driver, () => driver.delete('/me/photo'));
+  expect(mail).toMatch(/text\/html.*>Dana Driver<.*>Blue Honda Civic</s);
+  expect(mail).not.toMatch(/<img|image\/jpeg|Plate/);
 });

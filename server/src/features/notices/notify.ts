@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import type {Db} from '../../platform/db/database';
 import {appLink} from '../../platform/mail/links';
 import {queueMails} from '../../platform/mail/outbox';
+import {pageText, type Portrait} from '../../platform/mail/page';
 import type {Services} from '../../platform/services';
 
 export interface NewNotice {
@@ -13,8 +14,8 @@ export interface NewNotice {
   body: string;
   /** The screen that a tap opens, such as `bookings/<id>`, `drive/<tripId>` or `payouts`. */
   path: string;
-  /** A paragraph for the mail alone, since it must not be stored. */
-  mailOnly?: string;
+  /** Leads the mail, and is not stored. */
+  portrait?: Portrait;
 }
 
 export type StoredNotice = Pick<NewNotice, 'userId' | 'title' | 'body' | 'path'> & {id: number};
@@ -39,13 +40,15 @@ export async function notify(
       select 'push_notice', id, created_at from told where push_token is not null
     )
     select id, user_id, title, body, path, email from told`.execute(db);
-  const footer = services.gateway.isTest && 'Test mode: no real money moves.';
+  const footer = services.gateway.isTest ? ['Test mode: no real money moves.'] : [];
   const addresses = new Map(rows.map(({userId, email}) => [userId, email]));
-  const mails = notices.flatMap(({userId, kind, title, body, mailOnly, path}) => {
+  const mails = notices.flatMap(({userId, kind, title, body, portrait, path}) => {
     const to = addresses.get(userId);
     if (!to || (kind !== 'booking' && kind !== 'money')) return [];
-    const text = [body, mailOnly, footer, appLink(services, path)].filter(Boolean).join('\n\n');
-    return [{to, ownerId: userId, subject: title, text}];
+    const [paragraphs, url] = [[body, ...footer], appLink(services, path)];
+    const page = portrait && {portrait, paragraphs, link: {label: 'Open in Carpool', url}};
+    const text = page ? pageText(page) : [...paragraphs, url].join('\n\n');
+    return [{to, ownerId: userId, subject: title, text, page}];
   });
   await queueMails(services, db, mails);
   return rows;

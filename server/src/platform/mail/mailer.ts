@@ -1,8 +1,11 @@
-/** Plain text only, so that nothing a student typed can become markup. */
 export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** Made only by `renderPage`, so that nothing a student typed can become markup. */
+  html?: string;
+  /** Images that the HTML shows as `cid:<cid>`. */
+  attachments?: {cid: string; filename: string; content: Buffer}[];
   headers?: Record<string, string>;
 }
 

@@ -4,11 +4,17 @@ import type {Db} from '../db/database';
 import {AT_ONCE} from '../deadlines/schedule';
 import type {Services} from '../services';
 import {MailRejected, type Mail} from './mailer';
+import {renderPage, type Page} from './page';
 
 /** From the first try, as RFC 5321 advises. */
 export const MAIL_LIFE = 5 * DAY;
 
-export interface OutgoingMail extends Mail {
+interface WaitingMail extends Omit<Mail, 'html' | 'attachments'> {
+  /** Becomes its HTML part. */
+  page?: Page;
+}
+
+export interface OutgoingMail extends WaitingMail {
   /** The student whose deletion discards it. */
   ownerId?: string;
   /** When it is no longer worth sending, such as when its link ends. */
@@ -58,7 +64,8 @@ export async function sendMail({db, clock, mailer, secrets, log}: Services, id: 
   if (waiting.isStale) {
     log.warn({mailId: id}, 'Dropped a mail that could not be sent in time');
   } else {
-    await mailer.send(JSON.parse(secrets.unseal(waiting.sealedMail)) as Mail, id).catch(err => {
+    const {page, ...mail} = JSON.parse(secrets.unseal(waiting.sealedMail)) as WaitingMail;
+    await mailer.send({...mail, ...(page && (await renderPage(db, page)))}, id).catch(err => {
       if (!(err instanceof MailRejected)) throw err;
       log.warn({mailId: id, reason: err.message}, 'Dropped a mail that was refused for good');
     });

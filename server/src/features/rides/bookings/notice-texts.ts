@@ -7,6 +7,7 @@ import {
   tripWindows,
   type Luggage,
 } from '@carpool/core';
+import type {Portrait} from '../../../platform/mail/page';
 import type {PaymentResult} from '../../payments';
 import type {BookingEvent} from '../states/events';
 import type {BookingAction} from '../states/transitions';
@@ -15,7 +16,7 @@ import type {describeRide} from './stops';
 type Facts = BookingEvent &
   ReturnType<typeof describeRide> & {rider: string; driver: string; amountCents: number};
 
-const text = (title: string, body: string, mailOnly?: string) => ({title, body, mailOnly});
+const text = (title: string, body: string, portrait?: Portrait) => ({title, body, portrait});
 type Text = ReturnType<typeof text>;
 
 /** `payee` is the driver too, in a notice that opens Payouts. */
@@ -44,7 +45,7 @@ export const ACTION_TEXTS: Partial<Record<BookingAction, NoticeTexts>> = {
     const policy = isFreeCancellation(booking.departAt, now)
       ? `You can cancel for free until ${describe(tripWindows(booking.departAt).freeCancellationEndsAt)}.`
       : `Cancelling now refunds ${LATE_REFUND_PERCENT}%.`;
-    const plate = trip.carPlate ? `, plate ${trip.carPlate}` : '';
+    const plate = trip.carPlate ? [`Plate ${trip.carPlate}`] : [];
     const renewsAt = holdRenewalOf(booking.departAt, now);
     const renewal = renewsAt
       ? ` A hold lasts about a week, so we hold it again on ${describe(renewsAt)}.`
@@ -53,7 +54,12 @@ export const ACTION_TEXTS: Partial<Record<BookingAction, NoticeTexts>> = {
       rider: text(
         `You're booked to ${to}`,
         `Seat ${booking.seatNo} with ${driver}, ${ride}. ${formatMoney(booking.fareCents)} is held on your card, and is charged when ${driver} enters your pickup code.${renewal} ${policy}`,
-        `Before you get in, check that it is ${booking.driverName} in a ${trip.carColor} ${trip.carModel}${plate}. Your booking shows the driver's photo, if they have one.`,
+        {
+          userId: booking.driverId,
+          heading: 'Check your driver and car before you get in',
+          name: booking.driverName,
+          details: [`${trip.carColor} ${trip.carModel}`, ...plate],
+        },
       ),
       driver: text(`${rider} booked seat ${booking.seatNo}`, `${rider} is riding ${ride}.`),
     };

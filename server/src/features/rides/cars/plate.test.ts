@@ -14,7 +14,7 @@ test('a plate reaches its owner, and a rider for as long as she holds a seat', a
   await world.advance(1000);
   expect(await plateFor(rider)).toBe('ABC 1234');
   const [{text}] = await world.mailTo(rider.email);
-  expect(text).toContain('Dana Driver in a Blue Honda Civic, plate ABC 1234');
+  expect(text).toMatch(/^Check your driver.*\nDana Driver\nBlue Honda Civic\nPlate ABC 1234\n/);
 
   await rider.post(`/bookings/${booking.id}/cancel`);
   for (const path of [
