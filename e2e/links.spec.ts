@@ -118,7 +118,9 @@ test('Welcome says what became of a ride, and a wanted ride opens Drive', async 
   await expect(heading(page, 'This ride is no longer here')).toBeVisible();
 
   const [origin, dest] = ['Cornell', 'Boston'].map(name => world.place(name).id);
-  await open(undefined, `drive?origin=${origin}&dest=${dest}&date=2027-02-05`);
+  const wanted = {origin, dest, date: '2027-02-05'};
+  const alert = await world.succeeded((await world.student()).post('/alerts', wanted));
+  await open(undefined, `drive?${new URLSearchParams({...wanted, alert: alert.id})}`);
   await expect(heading(page, 'This ride is wanted')).toBeVisible();
   await expect(shown(page, 'Fri, Feb 5')).toBeVisible();
   const address = page.url();

@@ -12,8 +12,8 @@ export const previewQuerySchema = z.object({path: appPathSchema});
 /** All that a signed-out visitor learns of a link. Nothing in it is about a person or a car. */
 export const previewSchema = z.object({
   status: z
-    .enum(['open', 'full', 'departed', 'cancelled', 'wanted', 'passed'])
-    .describe('The last two are those of a wanted ride'),
+    .enum(['open', 'full', 'departed', 'cancelled', 'wanted', 'ended', 'passed'])
+    .describe('The last three are those of a wanted ride'),
   origin: placeSchema,
   dest: placeSchema,
   date: daySchema.nullable().describe('At the origin. A wanted ride may have none'),

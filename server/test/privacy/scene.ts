@@ -40,10 +40,11 @@ export async function setScene(world: World) {
   const fellowsBooking = await world.book(fellow, trip, {seat: 3});
   const date = dayIn(trip.departAt, trip.origin.timeZone);
   const wanted = {origin: trip.origin.id, dest: trip.dest.id, date};
+  const alert = await world.succeeded(fellow.post<{id: string}>('/alerts', wanted));
   const sharedPaths = [
     `trips/${trip.id}`,
     `trips/${past.trip.id}`,
-    `drive?${new URLSearchParams(wanted)}`,
+    `drive?${new URLSearchParams({...wanted, alert: alert.id})}`,
   ];
 
   const square = {width: 8, height: 8, channels: 3, background: 'red'} as const;

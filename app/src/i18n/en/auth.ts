@@ -31,6 +31,10 @@ export const auth = {
       title: 'This ride is wanted',
       text: 'Driving that way? Sign in or join, and the trip is filled in for you.',
     },
+    ended: {
+      title: 'This request has ended',
+      text: 'Driving that way anyway? Sign in or join, and the trip is filled in for you.',
+    },
     passed: {
       title: 'That day has passed',
       text: 'Driving that way another day? Sign in or join to post your trip.',

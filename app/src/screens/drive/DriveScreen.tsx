@@ -95,7 +95,7 @@ export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
           date={params.date}
           draft={draft}
           start={start}
-          onDone={() => navigation.setParams({origin: undefined, dest: undefined, date: undefined})}
+          onDone={() => navigation.setParams({origin: undefined, dest: undefined, date: undefined, alert: undefined})}
         />
       )}
     </Screen>

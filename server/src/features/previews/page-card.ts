@@ -10,6 +10,7 @@ const SENTENCES: Record<Preview['status'], string> = {
   departed: 'This ride has left.',
   cancelled: 'This ride was cancelled.',
   wanted: 'Driving that way? Post your trip.',
+  ended: 'This request has ended. Driving that way anyway? Post your trip.',
   passed: 'That day has passed.',
 };
 
@@ -28,7 +29,7 @@ function describe({status, origin, dest, date, ride}: Preview) {
     status === 'open' &&
     `${formatPrice(ride.fareCents)} a seat · ${ride.seatsFree} ${ride.seatsFree === 1 ? 'seat' : 'seats'} left.`;
   return {
-    title: [ride ? route : `Ride wanted: ${route}`, when].filter(Boolean).join(' · '),
+    title: [status === 'wanted' ? `Ride wanted: ${route}` : route, when].filter(Boolean).join(' · '),
     description: [offer, SENTENCES[status]].filter(Boolean).join(' '),
   };
 }

@@ -45,16 +45,27 @@ async function previewRide(
   };
 }
 
-/** Puts the link itself into words. It reads no alert, so it tells nobody who wants what. */
-function previewWanted(
-  {geography, clock}: Services,
+/** Reads only the alert that the link names, so nobody can ask whether a route is wanted. */
+async function previewWanted(
+  {db, geography, clock}: Services,
   params: Record<string, string>,
-): Preview | undefined {
+): Promise<Preview | undefined> {
   const [origin, dest] = [params.origin, params.dest].map(id => geography.place(id ?? ''));
   if (!origin || !dest) return undefined;
+  const today = dayIn(clock.now(), origin.timeZone);
+  const alertId = idSchema.safeParse(params.alert).data;
+  const alert =
+    alertId &&
+    (await db
+      .selectFrom('alerts')
+      .select('date')
+      .where(({and}) => and({id: alertId, originId: origin.id, destId: dest.id}))
+      .where('lastDate', '>=', today)
+      .executeTakeFirst());
+  const ends = {origin, dest, ride: null};
+  if (alert) return {status: 'wanted', date: alert.date < today ? today : alert.date, ...ends};
   const date = daySchema.safeParse(params.date).data ?? null;
-  const passed = date !== null && date < dayIn(clock.now(), origin.timeZone);
-  return {status: passed ? 'passed' : 'wanted', origin, dest, date, ride: null};
+  return {status: date !== null && date < today ? 'passed' : 'ended', date, ...ends};
 }
 
 /** What anyone may know of the ride at a path of the app, if there is one. */

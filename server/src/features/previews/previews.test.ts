@@ -53,16 +53,30 @@ test('a ride that is full, has left, was cancelled or never was says so', async 
   }
 });
 
-test('a wanted ride shows its route and day, as text', async () => {
+test('a wanted ride shows its route and day, as text, for as long as it is wanted', async () => {
+  const student = await world.student();
   const [origin, dest] = ["Coeur d'Alene", 'Spokane, WA'].map(name => world.place(name).id);
-  const path = `drive?${new URLSearchParams({origin, dest, date: '2027-02-02'})}`;
+  const wanted = {origin, dest, date: '2027-02-02'};
+  const {id} = await world.succeeded(student.post('/alerts', {...wanted, lastDate: '2027-02-04'}));
+  const bare = `drive?${new URLSearchParams(wanted)}`;
+  const path = `${bare}&alert=${id}`;
   expect((await preview(path)).body).toMatchObject({status: 'wanted', ride: null});
   expect((await cardAt(world, path)).title).toBe(
     'Ride wanted: Coeur d&#39;Alene → Spokane · Tue, Feb 2',
   );
-  expect((await cardAt(world, path.replace('2027-02-02', '"><script>'))).title).toMatch(/Spokane$/);
+  expect((await cardAt(world, bare.replace('2027-02-02', '"><script>'))).title).toMatch(/Spokane$/);
+  // Without its alert, a link can't be used to ask who wants what.
+  for (const other of [bare, `${bare}&alert=cut`, `drive?origin=${dest}&dest=${origin}&alert=${id}`])
+    expect((await preview(other)).body.status).toBe('ended');
+
   await world.advance(2 * DAY);
+  expect((await preview(path)).body).toMatchObject({status: 'wanted', date: '2027-02-03'});
+  await world.succeeded(student.delete(`/alerts/${id}`));
   expect((await preview(path)).body.status).toBe('passed');
+  expect(await cardAt(world, path.replace('2027-02-02', '2027-02-04'))).toMatchObject({
+    title: 'Coeur d&#39;Alene → Spokane · Thu, Feb 4',
+    description: expect.stringMatching(/^This request has ended/),
+  });
   expect((await preview(`drive?origin=${origin}&dest=nowhere`)).status).toBe(404);
   expect(await cardAt(world, 'drive')).toEqual({});
 });

@@ -52,13 +52,13 @@ export function WantedRidesScreen({navigation}: ScreenProps<'WantedRides'>) {
   );
 }
 
-/** The link opens Drive, filled in. */
-function share({origin, dest, ...days}: Alert) {
+/** The link opens Drive, filled in. It names the alert, so that its preview knows when that has ended. */
+function share({id: alertId, origin, dest, ...days}: Alert) {
   const route = routeLabel(origin, dest);
   // It may be read on another day.
   const message = t('alerts.shareMessage', {route, days: formatDays(days, formatCalendarDay)});
   const [from, to] = [origin, dest].map(({id}) => encodeURIComponent(id));
-  return shareAppLink(message, `drive?origin=${from}&dest=${to}&date=${days.date}`);
+  return shareAppLink(message, `drive?origin=${from}&dest=${to}&date=${days.date}&alert=${alertId}`);
 }
 
 function AlertCard({alert}: {alert: Alert}) {
