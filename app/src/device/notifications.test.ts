@@ -1,9 +1,10 @@
-import notifee, {AuthorizationStatus, EventType} from '@notifee/react-native';
+import notifee, {AlarmType, AndroidNotificationSetting, AuthorizationStatus, EventType} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {
   catchNotificationTaps,
   onNotificationTap,
   requestNotificationPermission,
+  setReminders,
   showNotification,
 } from './notifications';
 
@@ -56,4 +57,14 @@ test('a launch that Android reports in two ways opens one screen, and a swipe no
   await starting;
   stop();
   expect(listener.mock.calls).toEqual([['/trips/twice']]);
+});
+
+test.each([
+  [AndroidNotificationSetting.ENABLED, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE],
+  [AndroidNotificationSetting.DISABLED, AlarmType.SET_AND_ALLOW_WHILE_IDLE],
+])('a reminder is exact only where the phone allows it: %i', async (alarm, type) => {
+  const authorizationStatus = AuthorizationStatus.AUTHORIZED;
+  system.getNotificationSettings.mockResolvedValue({authorizationStatus, android: {alarm}});
+  await setReminders([{...notice, showAt: Date.now() + 60_000}]);
+  expect(system.createTriggerNotification.mock.lastCall[1].alarmManager).toEqual({type});
 });

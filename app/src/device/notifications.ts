@@ -1,6 +1,7 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -50,8 +51,16 @@ export async function showNotification(notification: LocalNotification): Promise
 const REMINDER = 'reminder ';
 /** Within what both systems keep waiting for one app. */
 const MAX_REMINDERS = 50;
-// An exact alarm needs a permission that Android 14 denies by default. This one needs none, and still wakes a dozing phone.
-const ALARM = {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE};
+
+export const canRemind: boolean = true;
+
+/** Android 14 denies exact alarms by default, and notifee then drops them. Both kinds wake a dozing phone. */
+async function alarmType(): Promise<AlarmType> {
+  const {android} = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.ENABLED
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+}
 
 let reminders: Reminder[] = [];
 let lastSync = Promise.resolve();
@@ -68,9 +77,10 @@ async function syncReminders(): Promise<void> {
   }
   const channelId = await openChannel();
   if (channelId === undefined) return;
+  const alarmManager = {type: await alarmType()};
   for (const {showAt: timestamp, ...reminder} of wanted) {
     if (timestamp <= Date.now()) continue;
-    const trigger = {type: TriggerType.TIMESTAMP, timestamp, alarmManager: ALARM} as const;
+    const trigger = {type: TriggerType.TIMESTAMP, timestamp, alarmManager} as const;
     await notifee.createTriggerNotification(toNotification(reminder, channelId), trigger);
   }
 }

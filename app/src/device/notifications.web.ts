@@ -27,6 +27,8 @@ export async function showNotification({id, title, body, path}: LocalNotificatio
 }
 
 /** A page can't schedule a notification, so in a browser the mail is the only reminder. */
+export const canRemind: boolean = false;
+
 export async function setReminders(_wanted: Reminder[]): Promise<void> {}
 
 export async function dismissNotification(id: string): Promise<void> {

@@ -2,7 +2,7 @@ import {requestNotificationPermission} from '../device/notifications';
 
 let asked = false;
 
-/** For moments when the student has just done something that brings news. A refusal changes nothing. */
+/** For moments when the student has news to expect, such as after a booking. A refusal changes nothing. */
 export function askToNotify(): void {
   if (asked) return;
   asked = true;

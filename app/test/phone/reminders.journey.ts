@@ -32,14 +32,13 @@ async function lookForNews() {
   await bringBack();
 }
 
-test('a rider is reminded two hours before her own pickup, until the ride is off', async () => {
-  phone.prompted.add('notifications');
+test('a rider with a new phone is reminded two hours before her own pickup, until the ride is off', async () => {
   const [driver, rider] = [await world.driver(), await world.student()];
   const trip = await world.postTrip(driver, {hoursAhead: 5});
   const {pickup} = await world.book(rider, trip, {pickupId: world.place('Binghamton, NY').id});
   const minutes = (Date.parse(pickup.at) - 2 * HOUR - world.clock.now().getTime()) / MINUTE;
   open(rider);
-  await expectReminders(['Pickup at about 3:55 PM', minutes]);
+  await expectReminders(['Pickup at about 3:55 PM, Mon, Feb 1', minutes]);
 
   await quit();
   ringReminders();
@@ -47,14 +46,14 @@ test('a rider is reminded two hours before her own pickup, until the ride is off
   await see('Pickup code');
 
   // One that is showing is withdrawn too.
-  await expectReminders(['Pickup at about 3:55 PM', minutes]);
+  await expectReminders(['Pickup at about 3:55 PM, Mon, Feb 1', minutes]);
   ringReminders();
   const showing = () => [...phone.notifications.values()].map(({title}) => title);
-  expect(showing()).toContain('Pickup at about 3:55 PM');
+  expect(showing()).toContain('Pickup at about 3:55 PM, Mon, Feb 1');
   await world.succeeded(driver.post(`/trips/${trip.id}/cancel`));
   await lookForNews();
   await see('Your driver cancelled');
-  await until(() => expect(showing()).not.toContain('Pickup at about 3:55 PM'));
+  await until(() => expect(showing()).not.toContain('Pickup at about 3:55 PM, Mon, Feb 1'));
   await expectReminders();
 });
 
@@ -63,10 +62,10 @@ test("a driver's reminder follows her trip's time, and goes at sign-out", async 
   const driver = await world.driver();
   const trip = await world.postTrip(driver, {hoursAhead: 5});
   open(driver, 'profile');
-  await expectReminders(['You leave at 3:00 PM', 180]);
+  await expectReminders(['You leave at 3:00 PM, Mon, Feb 1', 180]);
   await world.succeeded(driver.patch(`/trips/${trip.id}`, {departAt: '2027-02-01T22:00:00Z'}));
   await lookForNews();
-  await expectReminders(['You leave at 5:00 PM', 300]);
+  await expectReminders(['You leave at 5:00 PM, Mon, Feb 1', 300]);
 
   await tap('Sign out');
   await see('Sign out?');

@@ -7,7 +7,7 @@ type Observer = (event: Event) => unknown;
 export function notifee({phone, tapped, listen}: Run) {
   // The library's own mock has its constants.
   const constants = jest.requireActual('@notifee/react-native/jest-mock');
-  const {AlarmType, AuthorizationStatus, EventType} = constants;
+  const {AlarmType, AndroidNotificationSetting, AuthorizationStatus, EventType} = constants;
   const {default: validateTrigger} = jest.requireActual(
     '@notifee/react-native/dist/validators/validateTrigger',
   );
@@ -19,10 +19,12 @@ export function notifee({phone, tapped, listen}: Run) {
     });
 
   function getSettings() {
+    // As on Android 14, until the student allows alarms in the phone's settings.
+    const android = {alarm: AndroidNotificationSetting.DISABLED};
     if (isGranted(phone, 'notifications'))
-      return {authorizationStatus: AuthorizationStatus.AUTHORIZED};
+      return {authorizationStatus: AuthorizationStatus.AUTHORIZED, android};
     const undecided = platform === 'ios' && !phone.prompted.has('notifications');
-    return {authorizationStatus: AuthorizationStatus[undecided ? 'NOT_DETERMINED' : 'DENIED']};
+    return {authorizationStatus: AuthorizationStatus[undecided ? 'NOT_DETERMINED' : 'DENIED'], android};
   }
 
   const canShow = ({android}: Notification) =>
@@ -44,7 +46,7 @@ export function notifee({phone, tapped, listen}: Run) {
     },
     async createTriggerNotification(notification: Notification, trigger: TimestampTrigger) {
       const {timestamp, alarmManager} = validateTrigger(trigger);
-      // The app has no permission for exact alarms, and the library drops those without a word.
+      // The library drops an exact alarm that isn't allowed, without a word.
       const isDropped = platform === 'android' && alarmManager?.type >= AlarmType.SET_EXACT;
       if (canShow(notification) && !isDropped)
         phone.reminders.set(notification.id!, {notification, timestamp});
