@@ -32,6 +32,7 @@ export * from './rules/email';
 export * from './rules/estimates';
 export * from './rules/fair-price';
 export * from './rules/fares';
+export * from './rules/group-by';
 export * from './rules/leg';
 export * from './rules/luggage';
 export * from './rules/names';

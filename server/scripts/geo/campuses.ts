@@ -1,6 +1,6 @@
+import {groupBy} from '@carpool/core';
 import {campusRecord} from '../../src/geo/places/campus-record';
 import type {PlaceRecord} from '../../src/geo/places/listing';
-import {groupBy} from '../../src/geo/places/namesakes';
 import {placeOf} from './main-places';
 import {colleges} from './sources';
 

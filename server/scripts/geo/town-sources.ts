@@ -1,5 +1,5 @@
+import {groupBy} from '@carpool/core';
 import type {PlaceRecord} from '../../src/geo/places/listing';
-import {groupBy} from '../../src/geo/places/namesakes';
 import {STATE_CODES} from '../../src/geo/places/states';
 import {straightMiles} from '../../src/geo/roads/distance';
 import {PointIndex} from '../../src/geo/roads/point-index';

@@ -1,5 +1,5 @@
+import {groupBy} from '@carpool/core';
 import type {PlaceRecord} from '../../src/geo/places/listing';
-import {groupBy} from '../../src/geo/places/namesakes';
 import {straightMiles} from '../../src/geo/roads/distance';
 import {fitOf} from '../../src/geo/search/fit';
 import {countyFinder} from './counties';

@@ -1,5 +1,5 @@
+import {groupBy} from '@carpool/core';
 import type {PlaceRecord} from '../../src/geo/places/listing';
-import {groupBy} from '../../src/geo/places/namesakes';
 import {STATE_CODES} from '../../src/geo/places/states';
 import type {ZipsFile} from '../../src/geo/places/zips';
 import {straightMiles} from '../../src/geo/roads/distance';

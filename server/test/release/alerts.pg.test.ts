@@ -1,12 +1,10 @@
 import {sql} from 'kysely';
-import pg from 'pg';
-import {expect, onTestFinished, test} from 'vitest';
-import {startPostgres} from '../postgres';
+import {expect, test} from 'vitest';
 import {sampleGeography} from '../sample-geography';
-import {createWorld} from '../world';
-import {restore} from './backup';
+import {useRestoring} from './open-restored';
 import {readReleases} from './releases';
 
+const {openRestored} = useRestoring();
 const {find} = sampleGeography();
 const [origin, dest] = ['Binghamton, NY', 'New York City'].map(find);
 
@@ -25,16 +23,7 @@ const waitingAlert = (tripId: string) => `
 
 test("release 1.0.0's alerts are still answered, and counted as demand only where they start", async () => {
   const {dump, facts} = readReleases().find(({version}) => version === '1.0.0')!;
-  const postgres = await startPostgres();
-  onTestFinished(() => postgres.remove());
-  const databaseUrl = await postgres.createDatabase();
-  restore(dump, databaseUrl);
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await client.query(waitingAlert(facts.upcoming.tripId)).finally(() => client.end());
-
-  const world = await createWorld({databaseUrl, secret: facts.secret});
-  onTestFinished(world.close);
+  const world = await openRestored(dump, facts, waitingAlert(facts.upcoming.tripId));
   await world.setClock(facts.now);
   const notices = world.services.db.selectFrom('notices').select('title');
   expect(await notices.where('userId', '=', 'third').execute()).toEqual([

@@ -1,9 +1,9 @@
-import pg from 'pg';
-import {expect, onTestFinished, test} from 'vitest';
-import {startPostgres} from '../postgres';
-import {createWorld} from '../world';
-import {restore} from './backup';
+import {expect, test} from 'vitest';
+import {isSigned} from '../../src/features/members/profiles/photos';
+import {useRestoring} from './open-restored';
 import {readReleases} from './releases';
+
+const {openRestored} = useRestoring();
 
 /** As release 1.0.0 would store it: the rider boards again, rates at once, and reports the driver. */
 const secondRide = (bookingId: string) => `
@@ -17,18 +17,9 @@ const secondRide = (bookingId: string) => `
   insert into reports (reporter_id, reported_id, reason, created_at)
     select rider_id, driver_id, 'other', depart_at from bookings where id = '${bookingId}'`;
 
-test("release 1.0.0's ratings, ride counts and reports follow today's rules", async () => {
+test("release 1.0.0's ratings, ride counts, reports and photos follow today's rules", async () => {
   const {dump, facts} = readReleases().find(({version}) => version === '1.0.0')!;
-  const postgres = await startPostgres();
-  onTestFinished(() => postgres.remove());
-  const databaseUrl = await postgres.createDatabase();
-  restore(dump, databaseUrl);
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await client.query(secondRide(facts.upcoming.id)).finally(() => client.end());
-
-  const world = await createWorld({databaseUrl, secret: facts.secret});
-  onTestFinished(world.close);
+  const world = await openRestored(dump, facts, secondRide(facts.upcoming.id));
   world.clock.set(new Date(facts.upcoming.departAt));
   const [rider, driver] = [facts.rider, facts.driver].map(({token}) => world.clientFor(token));
   const cards = async () => (await rider.get(`/bookings/${facts.upcoming.id}`)).body;
@@ -52,4 +43,10 @@ test("release 1.0.0's ratings, ride counts and reports follow today's rules", as
 
   await world.succeeded(driver.post(`/trips/${facts.upcoming.tripId}/complete`));
   expect(await cards()).toMatchObject({driver: {ridesAsDriver: 2}, rider: {ridesAsRider: 2}});
+
+  await world.workers.runDue();
+  const {photoUrl} = (await driver.get('/me')).body;
+  expect(isSigned(world.services.secrets, photoUrl.split('/').at(-1))).toBe(true);
+  for (const url of [photoUrl, facts.photo.url])
+    expect((await world.app.inject({url})).statusCode).toBe(200);
 });

@@ -2,36 +2,17 @@ import {dayIn, HOUR, shift, type Booking} from '@carpool/core';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import pg from 'pg';
-import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {ownsSecret} from '../../src/entry/production/secret-check';
 import {accountCalls} from '../accounts';
 import {checkMoney} from '../money-invariants';
-import {startPostgres} from '../postgres';
 import {createWorld, type World} from '../world';
-import {backUp, restore} from './backup';
+import {backUp} from './backup';
+import {useRestoring} from './open-restored';
 import {readReleases} from './releases';
 import {digestOf, ledgerOf, playScene, SAMPLE_SECRET, type Facts} from './scene';
 
-let postgres: Awaited<ReturnType<typeof startPostgres>>;
-beforeAll(async () => {
-  postgres = await startPostgres();
-});
-afterAll(() => postgres?.remove());
-
-async function openRestored(dump: string, facts: Facts, beforeUpgrade?: string) {
-  const databaseUrl = await postgres.createDatabase();
-  restore(dump, databaseUrl);
-  if (beforeUpgrade) {
-    const client = new pg.Client(databaseUrl);
-    await client.connect();
-    await client.query(beforeUpgrade).finally(() => client.end());
-  }
-  const world = await createWorld({databaseUrl, secret: facts.secret});
-  onTestFinished(world.close);
-  world.clock.set(new Date(facts.now));
-  return world;
-}
+const {createDatabase, openRestored} = useRestoring();
 
 async function expectNothingLost(world: World, facts: Facts) {
   const {upcoming, photo} = facts;
@@ -92,7 +73,7 @@ test('a backup of a running server restores whole into a new database', async ()
   const folder = mkdtempSync(join(tmpdir(), 'carpool-backup-'));
   onTestFinished(() => rmSync(folder, {recursive: true}));
   const dump = join(folder, 'carpool.dump');
-  const databaseUrl = await postgres.createDatabase();
+  const databaseUrl = await createDatabase();
   const original = await createWorld({databaseUrl, secret: SAMPLE_SECRET});
   onTestFinished(original.close);
   await original.listen();

@@ -1,9 +1,9 @@
-import {HOUR, type Booking, type Me} from '@carpool/core';
+import {HOUR, type Booking} from '@carpool/core';
 import {hash} from 'node:crypto';
-import sharp from 'sharp';
 import {ownsSecret} from '../../src/entry/production/secret-check';
 import {accountCalls, PASSWORD} from '../accounts';
 import {openChat} from '../chat-client';
+import {addPhoto} from '../photos';
 import type {World} from '../world';
 
 export const SAMPLE_SECRET = 'a sample secret that protects only sample data';
@@ -21,13 +21,8 @@ export async function ledgerOf({services: {db}}: World) {
   return Object.fromEntries(rows.map(({account, cents}) => [account, cents]));
 }
 
-async function addPhoto(world: World, token: string) {
-  const image = sharp({create: {width: 64, height: 64, channels: 3, background: 'teal'}});
-  const payload = new FormData();
-  payload.append('photo', new Blob([await image.jpeg().toBuffer()]), 'sample.jpg');
-  const headers = {authorization: `Bearer ${token}`};
-  const saved = await world.app.inject({method: 'PUT', url: '/me/photo', headers, payload});
-  const url = saved.json<Me>().photoUrl ?? '';
+async function samplePhoto(world: World, student: {token: string}) {
+  const url = (await addPhoto(world, student)).photoUrl ?? '';
   return {url, digest: digestOf((await world.app.inject({url})).rawPayload)};
 }
 
@@ -60,7 +55,7 @@ export async function playScene(world: World) {
     await chat.send(MESSAGES[turn] ?? '');
     chat.socket.close();
   }
-  const photo = await addPhoto(world, driver.token);
+  const photo = await samplePhoto(world, driver);
 
   await world.workers.stop();
   const newcomer = 'newcomer@sample.cornell.edu';

@@ -6,6 +6,8 @@ import {
   shownRating,
   type Person,
 } from '@carpool/core';
+import {sql} from 'kysely';
+import type {Db} from '../../platform/db/database';
 import type {NewNotice} from '../notices';
 import type {TripRow} from '../rides';
 import type {Journey, rideFor} from '../search';
@@ -51,4 +53,11 @@ export function alertNotice(alert: Journey & {userId: string}, ride: AlertedRide
     body: lines.filter(Boolean).join(' '),
     path: `trips/${trip.id}?${stops}`,
   };
+}
+
+/** They quote the driver's card, so they go with her account. */
+export async function eraseNoticesOfDriver(db: Db, driverId: string): Promise<void> {
+  await sql`
+    delete from notices where kind = 'alert' and split_part(path, '?', 1) = any(array(
+      select 'trips/' || id from trips where driver_id = ${driverId}))`.execute(db);
 }

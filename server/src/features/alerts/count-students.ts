@@ -1,4 +1,4 @@
-import {type Place, type Wanted} from '@carpool/core';
+import {groupBy, type Place, type Wanted} from '@carpool/core';
 import {sql} from 'kysely';
 import type {Services} from '../../platform/services';
 import {blockedBetween} from '../members';
@@ -27,16 +27,6 @@ export const selectGroups = (alerts: ReturnType<typeof countableAlerts>) =>
 /** The alerts for one route and range of days, each with its owner and her highest price. */
 export type AlertGroup = Journey &
   Awaited<ReturnType<ReturnType<typeof selectGroups>['execute']>>[number];
-
-export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Item[][] {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return [...groups.values()];
-}
 
 function commonestOrigin(groups: AlertGroup[]): Place {
   const size = (same: AlertGroup[]) => same.reduce((sum, {askers}) => sum + askers.length, 0);

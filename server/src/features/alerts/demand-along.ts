@@ -1,6 +1,7 @@
 import {
   addDays,
   CLOSE_MILES,
+  groupBy,
   MAX_ALERT_DAYS,
   MAX_EXTRA_MINUTES,
   MAX_VIAS,
@@ -17,7 +18,6 @@ import {endsOf} from '../rides';
 import {matchFor} from '../search';
 import {
   countTogether,
-  groupBy,
   countableAlerts,
   mostWantedFirst,
   selectGroups,

@@ -1,10 +1,9 @@
-import {dayIn, type Place, type Wanted} from '@carpool/core';
+import {dayIn, groupBy, type Place, type Wanted} from '@carpool/core';
 import {sql} from 'kysely';
 import {straightMiles} from '../../geo/roads/distance';
 import type {Services} from '../../platform/services';
 import {
   countByDays,
-  groupBy,
   countableAlerts,
   mostWantedFirst,
   selectGroups,

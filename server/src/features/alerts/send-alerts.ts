@@ -122,12 +122,13 @@ function tellOnce(services: Services, trip: Announced, matches: AlertMatch[]): P
     close: ride.isClose,
   }));
   return services.db.transaction().execute(async trx => {
-    // An alert may have been removed since it was read.
+    // Since they were read, an alert may have been removed, or the trip cancelled with its driver's account.
     const {rows} = await sql<{userId: string}>`
       insert into alerted_trips (trip_id, user_id, date, is_close, alert_id)
       select ${trip.id}, user_id, day, close, id
       from json_to_recordset(${JSON.stringify(given)}::text::json) given (id uuid, day date, close boolean)
-      join alerts using (id) for key share of alerts
+      join alerts using (id) where (select status <> 'cancelled' from trips where id = ${trip.id})
+      for key share of alerts
       on conflict do nothing returning user_id`.execute(trx);
     const untold = new Set(rows.map(({userId}) => userId));
     const notices = matches

@@ -18,6 +18,7 @@ import {
   type TripRow,
 } from '../rides';
 import {legFor} from '../search';
+import {eraseNoticesOfDriver} from './alert-notice';
 import {withPlaces} from './locations';
 import {removeAlertsOf} from './saved-alerts';
 
@@ -90,5 +91,8 @@ export const subscriptions = [
   bookingChanged.subscribe(async (services, trx, {action, booking}) => {
     if (action === 'confirm') await endAnswered(services, trx, booking);
   }),
-  accountDeleted.subscribe((_, trx, {userId}) => removeAlertsOf(trx, userId)),
+  accountDeleted.subscribe(async (_, trx, {userId}) => {
+    await removeAlertsOf(trx, userId);
+    await eraseNoticesOfDriver(trx, userId);
+  }),
 ];

@@ -1,9 +1,9 @@
 import {dayIn} from '@carpool/core';
 import {sql} from 'kysely';
-import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {openChat} from '../../../test/chat-client';
 import {deletionCalls} from '../../../test/deletion';
+import {addPhoto} from '../../../test/photos';
 import {shareRide} from '../../../test/shared-ride';
 import {useWorld} from '../../../test/use-world';
 
@@ -50,11 +50,7 @@ async function busyStudent() {
     .id;
   await succeeded(ann.patch('/me', {bio: 'Zebra keeper'}));
   await succeeded(ann.put('/me/push-token', {pushToken: 'Zebra phone'}));
-  const payload = new FormData();
-  const image = sharp({create: {width: 8, height: 8, channels: 3, background: 'red'}});
-  payload.append('photo', new Blob([await image.png().toBuffer()]), 'me.png');
-  const headers = {authorization: `Bearer ${ann.token}`};
-  await world.app.inject({method: 'PUT', url: '/me/photo', headers, payload});
+  await addPhoto(world, ann);
 
   const {trip, bookingIds} = await shareRide(world, {...ann, carId}, [dana]);
   const [bookingId] = bookingIds;
@@ -66,10 +62,16 @@ async function busyStudent() {
     await chat.send(person === ann ? 'Zebra crossing' : 'Hello');
     chat.socket.close();
   }
-  await world.postTrip({...ann, carId}, {pickupNote: 'Zebra Lane', hoursAhead: 200});
+  const {departAt} = await world.postTrip({...ann, carId}, {pickupNote: 'Zebra Lane', hoursAhead: 200});
+  // A stranger's alert tells her of that trip, with Ann's card.
+  const route = {origin: trip.origin.id, dest: trip.dest.id};
+  const stranger = await world.student();
+  await succeeded(stranger.post('/alerts', {...route, date: dayIn(departAt, trip.origin.timeZone)}));
+  await world.advance(0);
+  expect((await stranger.get('/notices')).body.notices[0].body).toContain('Ann Zebra');
 
   const date = dayIn(world.tripBody(dana.carId).departAt, trip.origin.timeZone);
-  await succeeded(ann.post('/alerts', {origin: trip.origin.id, dest: trip.dest.id, date}));
+  await succeeded(ann.post('/alerts', {...route, date}));
   await world.postTrip(dana);
   await succeeded(world.guest.post('/auth/reset', {email: ann.email}));
   await world.advance(0);

@@ -1,17 +1,9 @@
+import {groupBy} from '@carpool/core';
 import type {PlaceRecord} from './listing';
 import {plainWords, wordsOf} from './spelling';
 
 /** A place could be mistaken for a namesake that has at least this share of its size. */
 const MISTAKEN_SHARE = 0.2;
-
-export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Item[][] {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return [...groups.values()];
-}
 
 const shownName = ({place}: PlaceRecord) =>
   `${place.kind} ${plainWords(wordsOf(place.shortName ?? place.name)).join('')}`;

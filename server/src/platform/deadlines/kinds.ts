@@ -30,6 +30,7 @@ export interface DeadlinePayloads {
   send_mail: MailId;
   send_reset_link: SealedAddress;
   settle_booking: BookingId;
+  sign_photos: 'all';
   tidy_accounts: 'all';
 }
 

@@ -5,6 +5,7 @@ import {afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test}
 import {accountCalls, newAddress, PASSWORD} from '../../../test/accounts';
 import {bookedPair, openChat} from '../../../test/chat-client';
 import {UNBUILT_WEB_ROOT} from '../../../test/pages';
+import {addPhoto} from '../../../test/photos';
 import {useWorld} from '../../../test/use-world';
 import {RESET_MAILS} from '../../features/members/accounts/limits';
 import {buildApp} from '../../entry/app';
@@ -132,9 +133,12 @@ test('a network may mail a whole campus and no more, and is told how long to wai
 test("junk spends nothing of a network's count for photos or any other public route", async () => {
   const FULL = SIGNED_OUT_REQUESTS_PER_NETWORK - 1;
   const remaining = url => remainingFor('192.0.2.5', {}, url);
+  const {photoUrl} = await addPhoto(world, await world.student());
   for (const url of ['/cars', '/nothing', '/health', '/photos/junk']) await remaining(url);
-  expect([await remaining('/photos/hers'), await remaining('/auth/schools')]).toEqual([FULL, FULL]);
-  expect(await remaining('/photos/%6aunk?another=spelling')).toBe(FULL - 1);
+  expect([await remaining(photoUrl), await remaining('/auth/schools')]).toEqual([FULL, FULL]);
+  expect(await remaining(`${photoUrl}?another=spelling`)).toBe(FULL - 1);
+  expect(await remaining('/photos/other-junk')).toBe(FULL - 1);
+  expect(await remaining(`${photoUrl}x`)).toBe(FULL - 2);
   expect(await remaining('/another-nothing')).toBe(FULL - 2);
 });
 

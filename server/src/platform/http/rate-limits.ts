@@ -4,6 +4,13 @@ import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {hashToken} from '../secrets';
 import {tooFast} from './errors';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** On a public route: whether its path can name something real. It must not ask the database. */
+    isGenuine?(params: Record<string, string>): boolean;
+  }
+}
+
 export const REQUESTS_PER_STUDENT = 1200;
 export const SIGNED_OUT_REQUESTS_PER_NETWORK = 12_000;
 const CALLERS_REMEMBERED = 100_000;
@@ -13,9 +20,15 @@ export const networkOf = (ip = ''): string => normalizeIP(ip);
 
 const studentOf = ({viewer, device}: FastifyRequest) => viewer?.id ?? device;
 
-/** Each public resource is counted apart, so that a flood of one stops no other on that network. */
-const resourceOf = ({routeOptions: {config, url}, params}: FastifyRequest) =>
-  config.public ? hashToken(`${url} ${JSON.stringify(params)}`) : 'refused';
+/**
+ * Each public resource is counted apart, so that a flood of one stops no other on that network.
+ * A route's made-up paths are counted as one.
+ */
+function resourceOf({routeOptions: {config, url}, params}: FastifyRequest) {
+  if (!config.public) return 'refused';
+  const isMadeUp = config.isGenuine?.(params as Record<string, string>) === false;
+  return isMadeUp ? url : hashToken(`${url} ${JSON.stringify(params)}`);
+}
 
 /**
  * Counts requests by the minute, in this process. A student who is signed in, or has been on this

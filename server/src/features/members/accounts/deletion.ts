@@ -58,7 +58,7 @@ export const eraseAccount = (services: Services, userId: string) =>
       .set({name: FORMER_STUDENT, dob: '1900-01-01', bio: '', payoutAccountId: null})
       .where('id', '=', userId)
       .execute();
-    await replacePhoto(trx, userId, null);
+    await replacePhoto(services, trx, userId, null);
     await discardMailOf(trx, userId);
     await endAllSessions(trx, userId);
     await trx.deleteFrom('passwordResets').where('userId', '=', userId).execute();

@@ -10,9 +10,11 @@ import type {Api, Feature} from '../../../platform/http/feature';
 import {editProfile} from './edit-profile';
 import {loadMe} from './person';
 import {addPhotoRoutes} from './photo-routes';
+import {signPhotos} from './photos';
 import {loadProfile, loadReviews} from './profile';
 
 export const profiles: Feature = {
+  bulkDeadlines: {sign_photos: signPhotos},
   async routes(app, services) {
     app.get(
       '/users/:id',

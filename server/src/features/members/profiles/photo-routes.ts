@@ -16,7 +16,7 @@ import type {Api} from '../../../platform/http/feature';
 import {MAX_BODY_BYTES} from '../../../platform/http/request-limits';
 import type {Services} from '../../../platform/services';
 import {loadMe} from './person';
-import {loadPhoto, replacePhoto} from './photos';
+import {isSigned, loadPhoto, replacePhoto} from './photos';
 import {preparePhoto} from './prepare-photo';
 
 const NO_PHOTO = 'Send the photo as the multipart file field "photo"';
@@ -52,7 +52,7 @@ export async function addPhotoRoutes(app: Api, services: Services): Promise<void
   });
 
   async function setPhoto(userId: string, jpeg: Buffer | null) {
-    await services.db.transaction().execute(trx => replacePhoto(trx, userId, jpeg));
+    await services.db.transaction().execute(trx => replacePhoto(services, trx, userId, jpeg));
     return loadMe(services, userId);
   }
 
@@ -81,7 +81,7 @@ export async function addPhotoRoutes(app: Api, services: Services): Promise<void
   app.get(
     '/photos/:token',
     {
-      ...PUBLIC,
+      config: {...PUBLIC.config, isGenuine: ({token = ''}) => isSigned(services.secrets, token)},
       schema: {
         summary: "Load a photo from the unguessable path in a person's photoUrl",
         params: z.object({token: z.string().regex(/^[\w-]+$/)}),

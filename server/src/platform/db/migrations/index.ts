@@ -29,6 +29,7 @@ import absences from './032-absences';
 import plates from './033-plates';
 import optionalMail from './034-optional-mail';
 import quotaCounts from './035-quota-counts';
+import photosAndNotices from './036-photos-and-notices';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -63,4 +64,5 @@ export const migrations: Record<string, string> = {
   '033-plates': plates,
   '034-optional-mail': optionalMail,
   '035-quota-counts': quotaCounts,
+  '036-photos-and-notices': photosAndNotices,
 };
