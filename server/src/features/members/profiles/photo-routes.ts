@@ -90,7 +90,7 @@ export async function addPhotoRoutes(app: Api, services: Services): Promise<void
       },
     },
     async ({params}, reply) => {
-      const jpeg = await loadPhoto(services.db, params.token);
+      const jpeg = await loadPhoto(services, params.token);
       return reply
         .type('image/jpeg')
         .header('cache-control', 'private, max-age=31536000, immutable')

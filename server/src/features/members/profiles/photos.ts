@@ -3,14 +3,15 @@ import {notFound} from '../../../platform/http/errors';
 import {randomToken, type Secrets} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
 
-const TOKEN_LENGTH = randomToken().length;
+const TOKEN_LENGTH = 32;
+const SIGNATURE_LENGTH = 11;
 
 /** The signature grants nothing. It tells a real address from a made-up one without a query. */
 const signed = (secrets: Secrets, token: string) =>
-  token + secrets.keyedHash('photo', token).slice(0, 12);
+  token + secrets.keyedHash('photo', token).slice(0, SIGNATURE_LENGTH);
 
 export const isSigned = (secrets: Secrets, address: string): boolean =>
-  address === signed(secrets, address.slice(0, TOKEN_LENGTH));
+  address === signed(secrets, address.slice(0, -SIGNATURE_LENGTH));
 
 /** Each photo gets a new address, so caches may keep it for good and the old address stops working. */
 export async function replacePhoto(
@@ -19,7 +20,7 @@ export async function replacePhoto(
   userId: string,
   jpeg: Buffer | null,
 ): Promise<void> {
-  const token = randomToken();
+  const token = randomToken().slice(0, TOKEN_LENGTH);
   // Updating the student first makes simultaneous changes take turns.
   const student = await trx
     .updateTable('users')
@@ -32,11 +33,11 @@ export async function replacePhoto(
   if (jpeg) await trx.insertInto('photos').values({userId, token, jpeg}).execute();
 }
 
-export async function loadPhoto(db: Db, address: string): Promise<Buffer> {
+export async function loadPhoto({db, secrets}: Services, address: string): Promise<Buffer> {
   const {jpeg} = await db
     .selectFrom('photos')
     .select('jpeg')
-    .where('token', '=', address.slice(0, TOKEN_LENGTH))
+    .where('token', '=', isSigned(secrets, address) ? address.slice(0, -SIGNATURE_LENGTH) : address)
     .executeTakeFirstOrThrow(() => notFound('photo'));
   return Buffer.from(jpeg);
 }
