@@ -1,4 +1,9 @@
-import notifee, {AlarmType, AndroidNotificationSetting, AuthorizationStatus, EventType} from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {
   catchNotificationTaps,

@@ -1,4 +1,12 @@
-import {dayIn, firstName, HOUR, placeName, type Booking, type Place, type TripSummary} from '@carpool/core';
+import {
+  dayIn,
+  firstName,
+  HOUR,
+  placeName,
+  type Booking,
+  type Place,
+  type TripSummary,
+} from '@carpool/core';
 import {useEffect} from 'react';
 import {useMyBookingsInfiniteQuery} from '../api/bookings';
 import {serverNow} from '../api/serverClock';
@@ -27,7 +35,10 @@ const forRider = ({id, trip, driver, pickup, dropoff}: Booking) =>
   reminder(
     `bookings/${id}`,
     pickup.at,
-    t('notices.reminder.rideTitle', {time: formatStopTime(pickup, trip.departAt), day: dayAt(pickup.at, pickup.place)}),
+    t('notices.reminder.rideTitle', {
+      time: formatStopTime(pickup, trip.departAt),
+      day: dayAt(pickup.at, pickup.place),
+    }),
     t('notices.reminder.rideBody', {
       driver: firstName(driver.name),
       from: placeName(pickup.place),
@@ -39,7 +50,10 @@ const forDriver = ({id, origin, dest, departAt}: TripSummary) =>
   reminder(
     `drive/${id}`,
     departAt,
-    t('notices.reminder.driveTitle', {time: formatTime(departAt, origin.timeZone), day: dayAt(departAt, origin)}),
+    t('notices.reminder.driveTitle', {
+      time: formatTime(departAt, origin.timeZone),
+      day: dayAt(departAt, origin),
+    }),
     t('notices.reminder.driveBody', {route: routeLabel(origin, dest)}),
   );
 

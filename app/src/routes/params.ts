@@ -12,7 +12,14 @@ export type TabParams = {
   Find: {openLatest?: boolean} | undefined;
   /** Fills the draft in from an earlier trip, or from the places and day of a wanted ride. */
   Drive:
-    | {fromTripId?: string; reverse?: boolean; origin?: string; dest?: string; date?: string; alert?: string}
+    | {
+        fromTripId?: string;
+        reverse?: boolean;
+        origin?: string;
+        dest?: string;
+        date?: string;
+        alert?: string;
+      }
     | undefined;
   Trips: undefined;
   Profile: undefined;

@@ -95,7 +95,14 @@ export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
           date={params.date}
           draft={draft}
           start={start}
-          onDone={() => navigation.setParams({origin: undefined, dest: undefined, date: undefined, alert: undefined})}
+          onDone={() =>
+            navigation.setParams({
+              origin: undefined,
+              dest: undefined,
+              date: undefined,
+              alert: undefined,
+            })
+          }
         />
       )}
     </Screen>

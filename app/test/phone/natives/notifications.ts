@@ -24,7 +24,10 @@ export function notifee({phone, tapped, listen}: Run) {
     if (isGranted(phone, 'notifications'))
       return {authorizationStatus: AuthorizationStatus.AUTHORIZED, android};
     const undecided = platform === 'ios' && !phone.prompted.has('notifications');
-    return {authorizationStatus: AuthorizationStatus[undecided ? 'NOT_DETERMINED' : 'DENIED'], android};
+    return {
+      authorizationStatus: AuthorizationStatus[undecided ? 'NOT_DETERMINED' : 'DENIED'],
+      android,
+    };
   }
 
   const canShow = ({android}: Notification) =>

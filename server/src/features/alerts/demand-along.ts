@@ -16,12 +16,7 @@ import {straightMiles} from '../../geo/roads/distance';
 import type {Services} from '../../platform/services';
 import {endsOf} from '../rides';
 import {matchFor} from '../search';
-import {
-  countTogether,
-  countableAlerts,
-  mostWantedFirst,
-  selectGroups,
-} from './count-students';
+import {countTogether, countableAlerts, mostWantedFirst, selectGroups} from './count-students';
 import {NEARBY_MILES} from './demand-near';
 import {liesAlong, straightMilesToStops, withPlaces} from './locations';
 

@@ -2,12 +2,7 @@ import {dayIn, groupBy, type Place, type Wanted} from '@carpool/core';
 import {sql} from 'kysely';
 import {straightMiles} from '../../geo/roads/distance';
 import type {Services} from '../../platform/services';
-import {
-  countByDays,
-  countableAlerts,
-  mostWantedFirst,
-  selectGroups,
-} from './count-students';
+import {countByDays, countableAlerts, mostWantedFirst, selectGroups} from './count-students';
 import {boxOf, withPlaces} from './locations';
 
 /** In a straight line: about the road miles within which a ride matches. */

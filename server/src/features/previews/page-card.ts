@@ -29,7 +29,9 @@ function describe({status, origin, dest, date, ride}: Preview) {
     status === 'open' &&
     `${formatPrice(ride.fareCents)} a seat · ${ride.seatsFree} ${ride.seatsFree === 1 ? 'seat' : 'seats'} left.`;
   return {
-    title: [status === 'wanted' ? `Ride wanted: ${route}` : route, when].filter(Boolean).join(' · '),
+    title: [status === 'wanted' ? `Ride wanted: ${route}` : route, when]
+      .filter(Boolean)
+      .join(' · '),
     description: [offer, SENTENCES[status]].filter(Boolean).join(' '),
   };
 }

@@ -66,7 +66,11 @@ test('a wanted ride shows its route and day, as text, for as long as it is wante
   );
   expect((await cardAt(world, bare.replace('2027-02-02', '"><script>'))).title).toMatch(/Spokane$/);
   // Without its alert, a link can't be used to ask who wants what.
-  for (const other of [bare, `${bare}&alert=cut`, `drive?origin=${dest}&dest=${origin}&alert=${id}`])
+  for (const other of [
+    bare,
+    `${bare}&alert=cut`,
+    `drive?origin=${dest}&dest=${origin}&alert=${id}`,
+  ])
     expect((await preview(other)).body.status).toBe('ended');
 
   await world.advance(2 * DAY);

@@ -58,7 +58,10 @@ function share({id: alertId, origin, dest, ...days}: Alert) {
   // It may be read on another day.
   const message = t('alerts.shareMessage', {route, days: formatDays(days, formatCalendarDay)});
   const [from, to] = [origin, dest].map(({id}) => encodeURIComponent(id));
-  return shareAppLink(message, `drive?origin=${from}&dest=${to}&date=${days.date}&alert=${alertId}`);
+  return shareAppLink(
+    message,
+    `drive?origin=${from}&dest=${to}&date=${days.date}&alert=${alertId}`,
+  );
 }
 
 function AlertCard({alert}: {alert: Alert}) {

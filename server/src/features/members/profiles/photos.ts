@@ -44,7 +44,10 @@ export async function loadPhoto({db, secrets}: Services, address: string): Promi
 
 /** Runs once, after an upgrade from 1.0.0. Its unsigned addresses still load. */
 export async function signPhotos({db, secrets}: Services): Promise<void> {
-  for (const {userId, token} of await db.selectFrom('photos').select(['userId', 'token']).execute()) {
+  for (const {userId, token} of await db
+    .selectFrom('photos')
+    .select(['userId', 'token'])
+    .execute()) {
     await db
       .updateTable('users')
       .set({photoUrl: `/photos/${signed(secrets, token)}`})
