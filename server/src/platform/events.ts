@@ -2,7 +2,7 @@ import type {Db} from './db/database';
 import type {Services} from './services';
 
 /** Runs in the transaction that caused the event, so a throw undoes it. Slow work sets a deadline. */
-export type EventHandler<Payload> = (services: Services, trx: Db, event: Payload) => Promise<void>;
+type EventHandler<Payload> = (services: Services, trx: Db, event: Payload) => Promise<void>;
 
 /** What a feature lists in its `subscriptions`. */
 export interface EventSubscription {

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
-import type {Trx} from '../../platform/db/database';
+import {storeSchools} from '../../features/members/schools/store-schools';
 import type {Services} from '../../platform/services';
 import {checkSchools, nameKey, siteKey, type CheckedSchool} from './check-schools';
 import type {TypedSchool} from './school-entry';
@@ -47,31 +47,6 @@ function planChange(given: CheckedSchool, before?: ListedSchool): SchoolChange {
   return {outcome: same ? 'unchanged' : 'updated', school, needsReview};
 }
 
-async function store(trx: Trx, schools: ListedSchool[]) {
-  const ids = schools.map(({id}) => id);
-  await trx
-    .insertInto('schools')
-    .values(schools.map(({domains, ...row}) => row))
-    .onConflict(known =>
-      known.column('id').doUpdateSet(({ref}) => ({
-        name: ref('excluded.name'),
-        active: ref('excluded.active'),
-        lat: ref('excluded.lat'),
-        lng: ref('excluded.lng'),
-        timeZone: ref('excluded.timeZone'),
-        aliases: ref('excluded.aliases'),
-      })),
-    )
-    .execute();
-  await trx.deleteFrom('schoolDomains').where('schoolId', 'in', ids).execute();
-  await trx
-    .insertInto('schoolDomains')
-    .values(
-      schools.flatMap(({id, domains}) => domains.map(emailDomain => ({emailDomain, schoolId: id}))),
-    )
-    .execute();
-}
-
 /** Saves all of the schools or none. Schools that aren't mentioned stay as they are. */
 export async function saveSchools(
   {db, geography}: Pick<Services, 'db' | 'geography'>,
@@ -89,7 +64,7 @@ export async function saveSchools(
       .filter(({outcome}) => outcome !== 'unchanged')
       .map(({school}) => school);
     for (let at = 0; at < changed.length; at += SCHOOLS_PER_STATEMENT) {
-      await store(trx, changed.slice(at, at + SCHOOLS_PER_STATEMENT));
+      await storeSchools(trx, changed.slice(at, at + SCHOOLS_PER_STATEMENT));
     }
     return changes;
   });

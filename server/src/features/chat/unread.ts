@@ -1,4 +1,4 @@
-import {isUpcomingBooking, shift, tripWindows, type TripList} from '@carpool/core';
+import {isUpcomingBooking, isUpcomingTrip, shift, tripWindows, type TripList} from '@carpool/core';
 import {sql} from 'kysely';
 import type {Db} from '../../platform/db/database';
 import {writeTogether} from '../../platform/db/write-together';
@@ -115,10 +115,8 @@ export async function listUnreadThreads({db, clock}: Services, userId: string) {
     tripIds: [...new Set(threads.map(({tripId}) => tripId))],
     lists: threads.map(({riderId, status, tripStatus}): TripList => {
       const riding = riderId === userId;
-      const over = riding
-        ? !isUpcomingBooking({status})
-        : tripStatus === 'completed' || tripStatus === 'cancelled';
-      return {kind: riding ? 'bookings' : 'posted', when: over ? 'past' : 'upcoming'};
+      const ahead = riding ? isUpcomingBooking({status}) : isUpcomingTrip({status: tripStatus});
+      return {kind: riding ? 'bookings' : 'posted', when: ahead ? 'upcoming' : 'past'};
     }),
   };
 }

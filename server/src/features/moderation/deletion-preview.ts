@@ -1,4 +1,4 @@
-import {chargeOf, type DeletionPreview} from '@carpool/core';
+import {AWAITING_BOARDING, chargeOf, type DeletionPreview} from '@carpool/core';
 import type {Services} from '../../platform/services';
 import {cancellationOf} from '../rides';
 import {moneyRefusal} from './money-owed';
@@ -25,7 +25,7 @@ export async function previewDeletion(
       .selectFrom('bookings')
       .selectAll()
       .where('riderId', '=', userId)
-      .where('status', 'in', ['pending_payment', 'held'])
+      .where('status', 'in', AWAITING_BOARDING)
       .execute(),
     moneyRefusal(db, userId, now),
   ]);

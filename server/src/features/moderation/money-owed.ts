@@ -1,4 +1,4 @@
-import {formatMoney} from '@carpool/core';
+import {formatMoney, UPCOMING_TRIP} from '@carpool/core';
 import type {Db} from '../../platform/db/database';
 import {conflict} from '../../platform/http/errors';
 
@@ -23,7 +23,7 @@ export async function moneyRefusal(db: Db, driverId: string, now: Date) {
     .innerJoin('bookings', 'bookings.tripId', 'trips.id')
     .select(({fn}) => ['destName', fn.sum<number>('driverShareCents').as('cents')])
     .where('trips.driverId', '=', driverId)
-    .where('trips.status', 'in', ['open', 'full', 'departed'])
+    .where('trips.status', 'in', UPCOMING_TRIP)
     .where('trips.departAt', '<=', now)
     .where('driverShareCents', '>', 0)
     .groupBy('trips.id')

@@ -18,11 +18,10 @@ const REPORTS: Quota = {
 const checkSharedBooking = (db: Db, bookingId: string, pair: string[]) =>
   db
     .selectFrom('bookings')
-    .innerJoin('trips', 'trips.id', 'bookings.tripId')
-    .select('bookings.id')
-    .where('bookings.id', '=', bookingId)
-    .where('bookings.riderId', 'in', pair)
-    .where('trips.driverId', 'in', pair)
+    .select('id')
+    .where('id', '=', bookingId)
+    .where('riderId', 'in', pair)
+    .where('driverId', 'in', pair)
     .executeTakeFirstOrThrow(() => notFound('booking'));
 
 /** It names nobody, since a support inbox may have many readers. */

@@ -1,7 +1,7 @@
-import type {EventHandler} from '../../platform/events';
+import {accountDeleted} from '../members';
 
 /** Trips and bookings stay, for the ledger. A pickup note or a car could tell who drove. */
-export const forgetDriver: EventHandler<{userId: string}> = async (_, trx, {userId}) => {
+export const forgetDriver = accountDeleted.subscribe(async (_, trx, {userId}) => {
   await trx
     .updateTable('trips')
     .set({pickupNote: '', carModel: '', carColor: '', carPlate: null})
@@ -9,4 +9,4 @@ export const forgetDriver: EventHandler<{userId: string}> = async (_, trx, {user
     .where('carModel', '<>', '')
     .execute();
   await trx.deleteFrom('cars').where('ownerId', '=', userId).execute();
-};
+});

@@ -1,5 +1,4 @@
 import type {Feature} from '../../platform/http/feature';
-import {accountDeleted} from '../members';
 import {withdrawClaim} from './bookings/absence';
 import {bookingNotices} from './bookings/notices';
 import {addBookingRoutes} from './bookings/routes';
@@ -37,5 +36,5 @@ export const rides: Feature = {
     addPayoutRoutes(app, services);
   },
   deadlines: {...tripDeadlines, settle_booking: settleBooking, retry_payouts: retryPayouts},
-  subscriptions: [...bookingNotices, withdrawClaim, accountDeleted.subscribe(forgetDriver)],
+  subscriptions: [...bookingNotices, withdrawClaim, forgetDriver],
 };

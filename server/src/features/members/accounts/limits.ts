@@ -43,7 +43,7 @@ export interface Caller {
   device?: string;
 }
 
-const spendCallers = (services: Services, whole: AccountLimit, subject: string) =>
+const spendCallerQuota = (services: Services, whole: AccountLimit, subject: string) =>
   spendQuota(services, {...whole, limit: whole.limitPerCaller}, subject);
 
 export async function spendAttempt(
@@ -53,7 +53,7 @@ export async function spendAttempt(
   ip: string,
 ) {
   const network = networkOf(ip);
-  await spendCallers(services, whole, `${key} ${network}`);
+  await spendCallerQuota(services, whole, `${key} ${network}`);
   await spendQuota(
     services,
     {...whole, limit: whole.limitPerNetwork, message: BUSY_NETWORK},
@@ -82,7 +82,7 @@ export async function admitAttempt(
 ) {
   if (device === deviceOf(services.secrets, key)) {
     try {
-      await spendCallers(services, whole, `${key} known`);
+      await spendCallerQuota(services, whole, `${key} known`);
       return true;
     } catch (error) {
       // A shared computer is a known device too, so past that count she is still any caller.
@@ -91,7 +91,7 @@ export async function admitAttempt(
   }
   const isPossible = await couldHaveAccount(services, key);
   if (isPossible) await spendAttempt(services, whole, key, ip);
-  else await spendCallers(services, whole, `${key} ${networkOf(ip)}`);
+  else await spendCallerQuota(services, whole, `${key} ${networkOf(ip)}`);
   return isPossible;
 }
 

@@ -3,17 +3,13 @@ import {notFound} from '../../../platform/http/errors';
 import {queueMail} from '../../../platform/mail/outbox';
 import type {Services} from '../../../platform/services';
 import {currentAccountId} from './former-addresses';
+import {lockUser} from './lock-user';
 import {suspendedMail} from './mails';
 import {endAllSessions} from './sessions';
 
 /** Locks a student out. On a deleted account, it stops the address from signing up again. */
 export async function suspendAccount(services: Services, trx: Db, userId: string): Promise<void> {
-  const user = await trx
-    .selectFrom('users')
-    .select(['email', 'suspendedAt', 'deletedAt'])
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => notFound('person'));
+  const user = await lockUser(trx, userId);
   if (user.suspendedAt) return;
   const suspendedAt = services.clock.now();
   await trx.updateTable('users').set({suspendedAt}).where('id', '=', userId).execute();

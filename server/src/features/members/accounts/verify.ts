@@ -1,4 +1,5 @@
 import type {Session, Verification} from '@carpool/core';
+import {ApiError} from '../../../platform/http/errors';
 import {loadMe} from '../profiles/person';
 import {hashToken} from '../../../platform/secrets';
 import type {Services} from '../../../platform/services';
@@ -7,8 +8,10 @@ import {linkFormerAccounts} from './former-addresses';
 import {resetPasswordAttempts, PASSWORD_GUESSES, spendAttempt} from './limits';
 import {findSignUp} from './links';
 import {passwordMatches} from './passwords';
-import {deadLink, wrongPassword} from './errors';
+import {deadLink} from './errors';
 import {startSession} from './sessions';
+
+const WRONG_PASSWORD = "That isn't the password of this sign-up. Try again, or sign up afresh.";
 
 /** The link proves the mailbox, and the password proves that its owner made this sign-up. */
 export async function verifySignUp(
@@ -21,7 +24,7 @@ export async function verifySignUp(
   const applicant = await findSignUp(services, token);
   await spendAttempt(services, PASSWORD_GUESSES, hashToken(token), ip);
   if (!(await passwordMatches(applicant.passwordHash, password))) {
-    throw wrongPassword("That isn't the password of this sign-up. Try again, or sign up afresh.");
+    throw new ApiError(401, 'wrong_password', WRONG_PASSWORD, {password: WRONG_PASSWORD});
   }
   // The school may have left since the link was sent.
   await checkEligibility(db, applicant, now);

@@ -1,4 +1,4 @@
-import {NAME_LOCKED, type ProfileChanges} from '@carpool/core';
+import {AWAITING_BOARDING, NAME_LOCKED, UPCOMING_TRIP, type ProfileChanges} from '@carpool/core';
 import type {Db} from '../../../platform/db/database';
 import {ApiError} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
@@ -9,12 +9,12 @@ export async function hasUpcomingRide(db: Db, userId: string): Promise<boolean> 
     .selectFrom('trips')
     .select('id')
     .where('driverId', '=', userId)
-    .where('status', 'in', ['open', 'full', 'departed']);
+    .where('status', 'in', UPCOMING_TRIP);
   const riding = db
     .selectFrom('bookings')
     .select('id')
     .where('riderId', '=', userId)
-    .where('status', 'in', ['pending_payment', 'held']);
+    .where('status', 'in', AWAITING_BOARDING);
   return (await driving.unionAll(riding).limit(1).executeTakeFirst()) !== undefined;
 }
 

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import type {Services} from '../../../platform/services';
 import {loadCampuses} from './campuses';
 import {starterSchools} from './starter-schools';
+import {storeSchools} from './store-schools';
 
 /** Fills an empty list of schools, and leaves any other alone. */
 export async function addStarterSchools(services: Services): Promise<void> {
@@ -10,24 +11,14 @@ export async function addStarterSchools(services: Services): Promise<void> {
   const schools = starterSchools.map(school => ({
     ...school,
     id: randomUUID(),
+    active: true,
     timeZone: geography.nearestTown(school).timeZone,
   }));
   await db.transaction().execute(async trx => {
     // Processes that start at once take turns, and only the first finds the list empty.
     await sql`lock table schools in share row exclusive mode`.execute(trx);
     if (await trx.selectFrom('schools').select('id').limit(1).executeTakeFirst()) return;
-    await trx
-      .insertInto('schools')
-      .values(schools.map(({domains, ...row}) => row))
-      .execute();
-    await trx
-      .insertInto('schoolDomains')
-      .values(
-        schools.flatMap(({id, domains}) =>
-          domains.map(emailDomain => ({schoolId: id, emailDomain})),
-        ),
-      )
-      .execute();
+    await storeSchools(trx, schools);
   });
   await loadCampuses(services);
 }

@@ -1,4 +1,5 @@
 import type {Place} from '@carpool/core';
+import {Mutex} from 'async-mutex';
 import {sql} from 'kysely';
 import type {Services} from '../../../platform/services';
 
@@ -28,16 +29,15 @@ export async function loadCampuses({db, geography}: Services): Promise<void> {
 
 /** Keeps this process's places in step with the operator's changes. */
 export async function followCampuses(services: Services): Promise<void> {
-  let latest = Promise.resolve();
-  const reload = () => {
-    latest = latest
-      .then(() => loadCampuses(services))
+  const reloads = new Mutex();
+  const reload = () =>
+    reloads
+      .runExclusive(() => loadCampuses(services))
       .catch(err => services.log.error({err}, 'Could not reload campuses'));
-  };
   await services.db.listen('schools_changed', {
     onMessage: reload,
     onReconnect: reload,
-    onClose: () => latest,
+    onClose: () => reloads.waitForUnlock(),
   });
   await loadCampuses(services);
 }

@@ -1,18 +1,9 @@
-export interface StarterSchool {
-  name: string;
-  /** Subdomains, such as g.ucla.edu, match too. */
-  domains: string[];
-  aliases: string[];
-  state: string;
-  lat: number;
-  lng: number;
-}
-
 type Row = [
   name: string,
   state: string,
   lat: number,
   lng: number,
+  /** Separated by spaces. Subdomains, such as g.ucla.edu, match too. */
   domains: string,
   ...aliases: string[],
 ];
@@ -185,13 +176,11 @@ const ROWS: Row[] = [
 ];
 
 /** Large campuses to start with. The operator imports the rest. */
-export const starterSchools: StarterSchool[] = ROWS.map(
-  ([name, state, lat, lng, domains, ...aliases]) => ({
-    name,
-    domains: domains.split(' '),
-    aliases,
-    state,
-    lat,
-    lng,
-  }),
-);
+export const starterSchools = ROWS.map(([name, state, lat, lng, domains, ...aliases]) => ({
+  name,
+  domains: domains.split(' '),
+  aliases,
+  state,
+  lat,
+  lng,
+}));

@@ -13,7 +13,7 @@ import {checkAsShown, checkLimits, checkSeat, checkTrip, loadBookingFacts} from 
 import {loadBooking} from './load';
 import {acceptCard, cardDeclined} from './payment-card';
 import {newPickupCode} from './pickup-code';
-import {chooseStops, stopAt} from './stops';
+import {chooseStops} from './stops';
 
 export interface BookingRequest extends NewBooking {
   tripId: string;
@@ -46,12 +46,8 @@ async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: 
   if (facts.repeatId) return {id: facts.repeatId, isRepeat: true};
 
   checkTrip(locked, riderId, facts);
-  const stops = chooseStops(facts.stops, request);
+  const {pickup, dropoff} = chooseStops(facts.stops, request);
   checkSeat(seat, facts);
-  const [pickup, dropoff] = [
-    stopAt(facts.stops, stops.pickupId),
-    stopAt(facts.stops, stops.dropoffId),
-  ];
   const fareCents = fareFor(trip, milesBetween(facts.stops, pickup, dropoff));
   checkAsShown(locked, request, pickup, fareCents);
   checkLimits(facts);
@@ -65,7 +61,8 @@ async function reserve(locked: LockedTrip, request: BookingRequest, sealedCard: 
     driverId: trip.driverId,
     departAt: trip.departAt,
     seatNo: seat,
-    ...stops,
+    pickupId: pickup.place.id,
+    dropoffId: dropoff.place.id,
     ...newPickupCode(services.secrets, id),
     fareCents,
     status: 'pending_payment',

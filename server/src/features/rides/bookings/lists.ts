@@ -1,9 +1,8 @@
 import {
   idSchema,
-  instantSchema,
   isDroppedOff,
+  RATING_WINDOW,
   shift,
-  tripWindows,
   type Bookings,
   type PeriodQuery,
   UPCOMING,
@@ -12,44 +11,27 @@ import {sql} from 'kysely';
 import * as z from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 import type {Services} from '../../../platform/services';
+import {pageByDeparture} from '../trips/page-by-departure';
 import {selectBookings, toBookings} from './load';
 import {isSeated, SEATED} from '../states/rules';
 import {requireDriverOf} from '../trips/require-driver';
 
-const RATING_PERIOD = tripWindows(new Date(0)).ratingClosesAt.getTime();
-
-const storedTime = z.date().min(new Date(0)).max(new Date('9999-01-01'));
-const timePosition = z.tuple([
-  instantSchema.transform(text => new Date(text)).pipe(storedTime),
-  idSchema,
-]);
 const seatPosition = z.tuple([z.boolean(), z.int32(), idSchema]);
 
 /** A card declined at once leaves nothing in Past. A payment that failed after a wait is listed. */
 const wasListed = sql<boolean>`(held_at is not null or status_action <> 'decline')`;
 
-/** The rider's own: upcoming soonest first, past latest first. */
 export async function listRiderBookings(
   services: Services,
   riderId: string,
-  {when, cursor}: PeriodQuery,
+  period: PeriodQuery,
 ): Promise<Bookings> {
-  const isUpcoming = when === 'upcoming';
-  const order = isUpcoming ? 'asc' : 'desc';
-  let query = selectBookings(services.db, riderId)
+  const isUpcoming = period.when === 'upcoming';
+  const query = selectBookings(services.db, riderId)
     .where('riderId', '=', riderId)
     .where('status', isUpcoming ? 'in' : 'not in', UPCOMING)
-    .$if(!isUpcoming, past => past.where(wasListed))
-    .orderBy('departAt', order)
-    .orderBy('id', order)
-    .limit(PAGE_SIZE + 1);
-  if (cursor) {
-    const [departAt, id] = decodeCursor(cursor, timePosition);
-    query = query.where(({eb, refTuple, tuple}) =>
-      eb(refTuple('departAt', 'id'), isUpcoming ? '>' : '<', tuple(departAt, id)),
-    );
-  }
-  const {page, nextCursor} = toPage(await query.execute(), row => [row.departAt, row.id]);
+    .$if(!isUpcoming, past => past.where(wasListed));
+  const {page, nextCursor} = await pageByDeparture(query, 'bookings.id', period);
   return {bookings: await toBookings(services, page, riderId), nextCursor};
 }
 
@@ -96,7 +78,7 @@ export async function listRatingsOwed(services: Services, viewerId: string): Pro
   const rows = await selectBookings(services.db, viewerId)
     .where(({or}) => or({riderId: viewerId, driverId: viewerId}))
     .where('boardedAt', 'is not', null)
-    .where('departAt', '>=', shift(services.clock.now(), -RATING_PERIOD))
+    .where('departAt', '>=', shift(services.clock.now(), -RATING_WINDOW))
     .where(({not, exists, selectFrom}) =>
       not(
         exists(

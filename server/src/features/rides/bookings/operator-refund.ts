@@ -6,7 +6,7 @@ import {transitionBooking} from '../states/apply';
 import {awaitsBoarding} from '../states/rules';
 import {withBooking} from '../states/settle';
 
-export interface Refund {
+interface Refund {
   /** What this gives back: the charge, or the whole fare if it was only held. */
   refundedCents: number;
   /** What the driver had already been paid. They keep it, at the platform's cost. */

@@ -21,6 +21,19 @@ import {changeCard} from './payment-card';
 import {listHeldSeats, listRatingsOwed, listRiderBookings, listTripBookings} from './lists';
 import {loadBooking} from './load';
 
+const ACTIONS = [
+  {
+    path: '/bookings/:id/remove',
+    act: removeRider,
+    summary: "Remove and refund a rider who hasn't boarded, as the driver",
+  },
+  {
+    path: '/bookings/:id/absence',
+    act: claimOrDispute,
+    summary: "Say that the other side didn't come, or dispute their saying so",
+  },
+];
+
 export function addBookingRoutes(app: Api, services: Services): void {
   const response = {200: bookingSchema};
   addListRoutes(app, services);
@@ -63,35 +76,12 @@ export function addBookingRoutes(app: Api, services: Services): void {
     },
   );
 
-  app.post(
-    '/bookings/:id/remove',
-    {
-      schema: {
-        summary: "Remove and refund a rider who hasn't boarded, as the driver",
-        params,
-        response,
-      },
-    },
-    async ({viewer, params: {id}}) => {
-      await removeRider(services, id, viewer.id);
+  for (const {path, act, summary} of ACTIONS) {
+    app.post(path, {schema: {summary, params, response}}, async ({viewer, params: {id}}) => {
+      await act(services, id, viewer.id);
       return loadBooking(services, id, viewer.id);
-    },
-  );
-
-  app.post(
-    '/bookings/:id/absence',
-    {
-      schema: {
-        summary: "Say that the other side didn't come, or dispute their saying so",
-        params,
-        response,
-      },
-    },
-    async ({viewer, params: {id}}) => {
-      await claimOrDispute(services, id, viewer.id);
-      return loadBooking(services, id, viewer.id);
-    },
-  );
+    });
+  }
 
   app.put(
     '/bookings/:id/card',

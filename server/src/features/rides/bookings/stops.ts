@@ -31,18 +31,15 @@ export function chooseStops(stops: RouteStop[], wanted: NewBooking) {
   if (placeIds.indexOf(dropoffId) <= placeIds.indexOf(pickupId)) {
     throw invalid({dropoffId: 'Choose a drop-off that comes after your pickup'});
   }
-  return {pickupId, dropoffId};
+  return {pickup: stopAt(stops, pickupId), dropoff: stopAt(stops, dropoffId)};
 }
 
 /** A booking's own stretch in words, with times in the zone of its pickup. */
-export function describeRide({stops, ...booking}: LockedBooking) {
+export function describeRide(booking: LockedBooking) {
+  const {stops} = booking;
   const pickup = stopAt(stops, booking.pickupId);
   const describe = (instant: Date) => describeInstant(instant, pickup.place.timeZone);
   const [from, to] = [pickup.place, stopAt(stops, booking.dropoffId).place].map(placeName);
-  const when = describeStopTime(
-    timeAtStop(booking.departAt, pickup),
-    pickup.place.timeZone,
-    booking.departAt,
-  );
+  const when = describeStopTime(pickupTime(booking), pickup.place.timeZone, booking.departAt);
   return {to, ride: `${from} to ${to} on ${when}`, describe};
 }

@@ -1,4 +1,4 @@
-import {chargeOf, firstName, FORMER_STUDENT} from '@carpool/core';
+import {AWAITING_BOARDING, chargeOf, firstName, FORMER_STUDENT, UPCOMING_TRIP} from '@carpool/core';
 import type {Services} from '../../../platform/services';
 import {notify} from '../../notices';
 import {transitionBooking} from '../states/apply';
@@ -27,7 +27,7 @@ async function withdrawAsRider(services: Services, riderId: string, reason: Reas
     .selectFrom('bookings')
     .select('id')
     .where('riderId', '=', riderId)
-    .where('status', 'in', ['pending_payment', 'held'])
+    .where('status', 'in', AWAITING_BOARDING)
     .execute();
   for (const {id} of bookings) {
     await withBooking(services, id, async (locked, booking) => {
@@ -67,7 +67,7 @@ async function withdrawAsDriver(services: Services, driverId: string, reason: Re
     .selectFrom('trips')
     .select('id')
     .where('driverId', '=', driverId)
-    .where('status', 'in', ['open', 'full', 'departed'])
+    .where('status', 'in', UPCOMING_TRIP)
     .union(
       db
         .selectFrom('bookings')

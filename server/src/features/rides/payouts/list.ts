@@ -1,4 +1,4 @@
-import {firstName, type Earning, type Payouts} from '@carpool/core';
+import {firstName, UPCOMING_TRIP, type Earning, type Payouts} from '@carpool/core';
 import * as z from 'zod';
 import type {Db} from '../../../platform/db/database';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
@@ -22,7 +22,7 @@ const listUpcoming = (db: Db, driverId: string) =>
     .innerJoin('holds', 'holds.id', 'paymentIntentId')
     .select('driverShareCents as amountCents')
     .where('trips.driverId', '=', driverId)
-    .where('trips.status', 'in', ['open', 'full', 'departed'])
+    .where('trips.status', 'in', UPCOMING_TRIP)
     .where('driverShareCents', '>', 0)
     .where('holds.state', '=', 'captured')
     .orderBy('trips.departAt')

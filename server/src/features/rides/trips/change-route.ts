@@ -3,7 +3,7 @@ import type {RoadRoute, RouteStop} from '../../../geo/geography';
 import {conflict} from '../../../platform/http/errors';
 import type {Services} from '../../../platform/services';
 import {selectTripBookings, type LockedTrip} from '../states/lock';
-import {isSeated} from '../states/rules';
+import {isSeated, SEATED} from '../states/rules';
 import {findRouteVia} from './find-route';
 import {saveRoute} from './save-route';
 import {endsOf} from './summary';
@@ -49,17 +49,12 @@ export async function moveToRoute(locked: LockedTrip, route: RoadRoute): Promise
   }
 
   // A booking that has ended keeps the stops and times that it was made for.
-  const ended = bookings.filter(booking => !isSeated(booking) && booking.formerRouteId === null);
-  if (ended.length > 0) {
-    await trx
-      .updateTable('bookings')
-      .set({formerRouteId: trip.routeId})
-      .where(
-        'id',
-        'in',
-        ended.map(({id}) => id),
-      )
-      .execute();
-  }
+  await trx
+    .updateTable('bookings')
+    .set({formerRouteId: trip.routeId})
+    .where('tripId', '=', trip.id)
+    .where('status', 'not in', SEATED)
+    .where('formerRouteId', 'is', null)
+    .execute();
   return saveRoute(trx, route);
 }
