@@ -1,8 +1,6 @@
 import HapticFeedback from 'react-native-haptic-feedback';
 import type {HapticKind} from './types';
 
-export type {HapticKind};
-
 const EFFECTS = {
   selection: 'selection',
   success: 'notificationSuccess',

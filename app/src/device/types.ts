@@ -85,8 +85,6 @@ export interface WallClockPickerProps extends DatePickerProps {
 
 export interface KeyboardScrollProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
-  /** Room kept between the focused field and the keyboard. */
-  bottomOffset?: number;
 }
 
 export interface GoogleRouteMapProps {

@@ -1,11 +1,19 @@
+import type {Space} from '../../theme';
 import {Stack} from './layout';
-import {Text} from './Text';
+import {Text, type TextProps} from './Text';
+
+interface Props {
+  title: string;
+  message?: string;
+  variant?: TextProps['variant'];
+  gap?: Space;
+}
 
 /** A centred heading with its explanation, as under the icon of a dialog or an empty state. */
-export function Headline({title, message}: {title: string; message?: string}) {
+export function Headline({title, message, variant = 'heading', gap = 'xs'}: Props) {
   return (
-    <Stack gap="xs" style={{alignSelf: 'stretch'}}>
-      <Text role="heading" variant="heading" align="center">
+    <Stack gap={gap} style={{alignSelf: 'stretch'}}>
+      <Text role="heading" variant={variant} align="center">
         {title}
       </Text>
       {Boolean(message) && (

@@ -80,12 +80,11 @@ export function Chip({
 interface ChipRowProps {
   /** Breaks onto more lines instead of scrolling. */
   wrap?: boolean;
-  /** Scrolls out to the edges of a parent that has gutters. */
-  bleed?: boolean;
+
   ref?: Ref<ScrollView>;
 }
 
-export function ChipRow({wrap, bleed = true, ref, children}: PropsWithChildren<ChipRowProps>) {
+export function ChipRow({wrap, ref, children}: PropsWithChildren<ChipRowProps>) {
   const styles = useStyles();
   if (wrap) return <Row wrap>{children}</Row>;
   return (
@@ -94,7 +93,7 @@ export function ChipRow({wrap, bleed = true, ref, children}: PropsWithChildren<C
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.row, bleed && styles.bleed]}
+      style={styles.row}
       contentContainerStyle={styles.rowContent}>
       {children}
     </ScrollView>
@@ -126,7 +125,7 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
     backgroundColor: colors.brandTint,
   },
   selectedBubble: {backgroundColor: colors.onBrand},
-  row: {flexGrow: 0, flexShrink: 0},
-  bleed: {marginHorizontal: -space.lg},
+  // It scrolls out to the edges of a parent that has gutters.
+  row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg},
   rowContent: {gap: space.sm, paddingHorizontal: space.lg},
 }));

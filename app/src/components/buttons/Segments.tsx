@@ -11,7 +11,7 @@ import {Touchable} from '../basics/Touchable';
 const INSET = 3;
 
 interface Props<Value> {
-  options: readonly {value: Value; label: string; count?: number; dot?: boolean}[];
+  options: readonly {value: Value; label: string; dot?: boolean}[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -51,7 +51,7 @@ export function Segments<Value extends string | number>({options, value, onChang
             }}
             style={[styles.segment, stacked ? active && styles.thumb : styles.equal]}>
             <Text weight={active ? 700 : 600} color={active ? 'brand' : 'muted'} align="center">
-              {option.count === undefined ? option.label : `${option.label} (${option.count})`}
+              {option.label}
             </Text>
             {option.dot && <UnreadDot />}
           </Touchable>

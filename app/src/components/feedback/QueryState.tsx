@@ -9,7 +9,8 @@ interface Props<Data> {
   /** The result of a query hook. */
   query: {currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown};
   skeleton?: ReactNode;
-  children: (data: Data) => ReactNode;
+  /** Left out where the caller draws the data itself. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data when it has any, and otherwise its loading, offline or error state. */
@@ -25,7 +26,7 @@ export function QueryState<Data>({query, skeleton = <SkeletonCards />, children}
         {error && !offline && (
           <Banner tone="warning" message={t('common.refreshFailed')} action={retry} />
         )}
-        {children(query.currentData)}
+        {children?.(query.currentData)}
       </>
     );
   }

@@ -9,7 +9,7 @@ interface Props<Value> extends FieldProps {
 }
 
 /** One choice among a few, all in view. */
-export function ChoiceField<Value extends string>({
+export function ChoiceField<Value extends string | number>({
   options,
   value,
   onChange,

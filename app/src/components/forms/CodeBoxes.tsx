@@ -1,3 +1,4 @@
+import {PICKUP_CODE_LENGTH} from '@carpool/core';
 import {useEffect, useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from '../../device/reducedMotion';
@@ -8,16 +9,12 @@ import {nativeDriver, useAnimatedNumber} from '../basics/motion';
 import {Text} from '../basics/Text';
 import {BareInput} from './TextField';
 
-export interface CodeBoxesProps {
+interface Props {
   label: string;
   value: string;
-  /** Without this the code is only shown. */
-  onChange?: (digits: string) => void;
-  onComplete?: (code: string) => void;
+  onChange: (digits: string) => void;
+  onComplete: (code: string) => void;
   error?: string;
-  length?: number;
-  disabled?: boolean;
-  autoFocus?: boolean;
 }
 
 function useShake(error: string | undefined) {
@@ -33,38 +30,26 @@ function useShake(error: string | undefined) {
   return offset;
 }
 
-export function CodeBoxes({
-  label,
-  value,
-  onChange,
-  onComplete,
-  error,
-  length = 6,
-  disabled,
-  autoFocus,
-}: CodeBoxesProps) {
+export function CodeBoxes({label, value, onChange, onComplete, error}: Props) {
   const styles = useStyles();
   const frame = useFieldStyles();
   const translateX = useShake(error);
   const [focused, setFocused] = useState(false);
-  const cursor = focused ? Math.min(value.length, length - 1) : -1;
+  const cursor = focused ? Math.min(value.length, PICKUP_CODE_LENGTH - 1) : -1;
 
   function type(text: string) {
     // A pasted code may come with spaces or dashes.
-    const digits = text.replace(/\D/g, '').slice(0, length);
+    const digits = text.replace(/\D/g, '').slice(0, PICKUP_CODE_LENGTH);
     if (digits === value) return;
-    onChange?.(digits);
-    if (digits.length === length) onComplete?.(digits);
+    onChange(digits);
+    if (digits.length === PICKUP_CODE_LENGTH) onComplete(digits);
   }
 
-  const spoken = onChange
-    ? {}
-    : ({accessible: true, role: 'img', 'aria-label': `${label}: ${[...value].join(' ')}`} as const);
   return (
     <Stack gap="sm">
-      <Animated.View {...spoken} style={{transform: [{translateX}]}}>
+      <Animated.View style={{transform: [{translateX}]}}>
         <Row aria-hidden align="stretch">
-          {Array.from({length}, (_, index) => (
+          {Array.from({length: PICKUP_CODE_LENGTH}, (_, index) => (
             <View
               key={index}
               style={[
@@ -72,7 +57,6 @@ export function CodeBoxes({
                 styles.box,
                 index === cursor && frame.focused,
                 Boolean(error) && [frame.invalid, index === cursor && frame.invalidFocused],
-                disabled && styles.disabled,
               ]}>
               <Text variant="amount" color={error ? 'dangerText' : 'text'}>
                 {value[index]}
@@ -80,21 +64,18 @@ export function CodeBoxes({
             </View>
           ))}
         </Row>
-        {onChange && (
-          <BareInput
-            aria-label={label}
-            value={value}
-            onChangeText={type}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
-            readOnly={disabled}
-            autoFocus={autoFocus}
-            inputMode="numeric"
-            autoComplete="off"
-            caretHidden
-            style={[StyleSheet.absoluteFill, styles.unseen]}
-          />
-        )}
+        <BareInput
+          aria-label={label}
+          value={value}
+          onChangeText={type}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          autoFocus
+          inputMode="numeric"
+          autoComplete="off"
+          caretHidden
+          style={[StyleSheet.absoluteFill, styles.unseen]}
+        />
       </Animated.View>
       <FieldError>{error}</FieldError>
     </Stack>
@@ -103,7 +84,7 @@ export function CodeBoxes({
 
 const useStyles = makeStyles(({colors}) => ({
   box: {flex: 1, justifyContent: 'center', minHeight: 58, paddingHorizontal: 0},
-  disabled: {backgroundColor: colors.fill},
+
   // iOS sends no taps to a view that is fully transparent.
   unseen: {opacity: 0.02, color: colors.clear, fontSize: 16},
 }));

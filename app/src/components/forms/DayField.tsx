@@ -33,7 +33,7 @@ function quickDays(first: string) {
 }
 
 /** Mount it to open it. */
-export function DaySheet({
+function DaySheet({
   title,
   value,
   onChange,

@@ -1,8 +1,8 @@
 import type {ApiError} from '../../api';
 import {ErrorBanner} from '../feedback/ErrorBanner';
-import {Button, type Action} from '../buttons/Button';
+import {Button, type ButtonProps} from '../buttons/Button';
 
-interface Props extends Action {
+interface Props extends Omit<ButtonProps, 'loading'> {
   form: {submitting: boolean; formError?: ApiError};
   onLeave?: () => void;
 }

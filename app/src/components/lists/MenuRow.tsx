@@ -1,9 +1,7 @@
-import type {ReactNode} from 'react';
 import {Animated, View} from 'react-native';
 import {useHaptics} from '../../hooks/useHaptics';
 import {makeStyles} from '../../theme';
 import {Icon, type IconName} from '../basics/Icon';
-import {UnreadDot} from '../basics/layout';
 import {useSpring} from '../basics/motion';
 import {Titled} from '../basics/Titled';
 import {Touchable} from '../basics/Touchable';
@@ -15,15 +13,9 @@ interface RowProps {
   disabled?: boolean;
   /** Its own gutters, for a row in a `<Card padded={false}>`. */
   inset?: boolean;
-  testID?: string;
 }
 
-function Words({
-  label,
-  detail,
-  icon,
-  danger,
-}: Pick<RowProps, 'label' | 'detail' | 'icon'> & {danger?: boolean}) {
+function Words({label, detail, icon, danger}: RowProps & {danger?: boolean}) {
   return (
     <>
       {icon && <Icon name={icon} size={22} color={danger ? 'dangerText' : 'brand'} />}
@@ -41,30 +33,18 @@ function Words({
 export interface MenuRowProps extends RowProps {
   onPress: () => void;
   danger?: boolean;
-  dot?: boolean;
-  /** Replaces the chevron. */
-  trailing?: ReactNode;
 }
 
-export function MenuRow({
-  onPress,
-  dot,
-  trailing,
-  disabled,
-  inset = true,
-  testID,
-  ...words
-}: MenuRowProps) {
+export function MenuRow({onPress, disabled, inset = true, ...words}: MenuRowProps) {
   const styles = useStyles();
   return (
     <Touchable
       onPress={() => onPress()}
       disabled={disabled}
-      testID={testID}
+
       style={[styles.row, inset && styles.inset]}>
       <Words {...words} />
-      {dot && <UnreadDot />}
-      {trailing ?? <Icon name="chevron-right" color="muted" />}
+      <Icon name="chevron-right" color="muted" />
     </Touchable>
   );
 }
@@ -75,7 +55,7 @@ export interface ToggleRowProps extends RowProps {
 }
 
 /** The whole row is the switch, which makes it one large target with one label. */
-export function ToggleRow({value, onChange, disabled, inset, testID, ...words}: ToggleRowProps) {
+export function ToggleRow({value, onChange, disabled, inset, ...words}: ToggleRowProps) {
   const styles = useStyles();
   const haptic = useHaptics();
   const translateX = useSpring(value ? 20 : 0);
@@ -84,7 +64,7 @@ export function ToggleRow({value, onChange, disabled, inset, testID, ...words}: 
       role="switch"
       aria-checked={value}
       disabled={disabled}
-      testID={testID}
+
       onPress={() => {
         haptic('selection');
         onChange(!value);

@@ -83,7 +83,7 @@ export function Screen({
           ref={scrollRef}
           style={styles.fill}
           contentContainerStyle={[styles.content, body]}
-          keyboardShouldPersistTaps="handled"
+
           refreshControl={refreshControl}>
           {children}
         </KeyboardScroll>

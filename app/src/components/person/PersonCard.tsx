@@ -28,8 +28,6 @@ interface FullProps {
   person: FullPerson;
   role: Role;
   car?: CarLook;
-  /** Replaces opening the person's profile. */
-  onPress?: () => void;
 }
 
 /** Who someone is, wherever a seat can be chosen. The full variant draws its own card. */
@@ -53,13 +51,13 @@ function CompactCard({person, role, onPress}: CompactProps) {
   );
 }
 
-function FullCard({person, role, car, onPress}: FullProps) {
+function FullCard({person, role, car}: FullProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const shared = sharedTags(person, useMe());
   const record = trackRecord(person, role, car);
   const review = person.latestReview;
-  const open = () => (onPress ? onPress() : navigation.navigate('Person', {userId: person.id}));
+  const open = () => navigation.navigate('Person', {userId: person.id});
   if (person.isDeleted) {
     return (
       <Card>
@@ -77,7 +75,7 @@ function FullCard({person, role, car, onPress}: FullProps) {
     <Card padded={false} testID="person-card">
       <Touchable
         label={sentence}
-        accessibilityHint={onPress ? undefined : t('profile.card.opensProfile')}
+        accessibilityHint={t('profile.card.opensProfile')}
         onPress={open}
         style={styles.body}>
         <PersonRow person={person} role={role} large chevron />

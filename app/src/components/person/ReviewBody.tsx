@@ -8,14 +8,14 @@ import {FoldedText} from './FoldedText';
 
 export const countStars = (count: number) => t('profile.person.stars', {count});
 
-function StarRow({stars, size = 16}: {stars: number; size?: number}) {
+function StarRow({stars}: {stars: number}) {
   return (
     <Row gap="none" accessible role="img" aria-label={countStars(stars)}>
       {STARS.map(star => (
         <Icon
           key={star}
           name={star <= stars ? 'star' : 'star-outline'}
-          size={size}
+          size={16}
           color={star <= stars ? 'star' : 'borderStrong'}
         />
       ))}

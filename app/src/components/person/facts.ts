@@ -1,5 +1,6 @@
 import {
   formatRating,
+  YEARS,
   type Average,
   type Person,
   type PersonCard,
@@ -23,6 +24,8 @@ export type CarLook = Pick<TripSummary['car'], 'color' | 'model'>;
 export const formatMonth = (month: string) => moment.utc(month, 'YYYY-MM').format('MMMM YYYY');
 
 export const yearLabel = ({year}: Pick<Person, 'year'>) => t(`profile.years.${year}`);
+
+export const yearOptions = () => YEARS.map(year => ({value: year, label: yearLabel({year})}));
 
 export const studyLine = (person: Person) => `${yearLabel(person)} · ${person.school}`;
 

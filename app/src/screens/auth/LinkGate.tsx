@@ -34,9 +34,7 @@ export function LinkGate({kind, token: param, children}: Props) {
   }
   return (
     <Screen title="">
-      <QueryState query={query} skeleton={<SkeletonCards count={1} />}>
-        {() => null}
-      </QueryState>
+      <QueryState query={query} skeleton={<SkeletonCards count={1} />} />
     </Screen>
   );
 }

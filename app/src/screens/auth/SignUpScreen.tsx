@@ -4,7 +4,6 @@ import {
   MIN_PASSWORD_LENGTH,
   parseBirthDate,
   typedSignUpSchema,
-  YEARS,
   type Year,
 } from '@carpool/core';
 import {Platform, type TextInputProps} from 'react-native';
@@ -12,6 +11,7 @@ import {useSignUpMutation} from '../../api/accounts';
 import {TextField, useUnsavedGuard} from '../../components';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {SubmitButton} from '../../components/forms/SubmitButton';
+import {yearOptions} from '../../components/person/facts';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
@@ -99,7 +99,7 @@ export function SignUpScreen({navigation}: ScreenProps<'SignUp'>) {
       />
       <ChoiceField
         label={t('auth.signUp.year')}
-        options={YEARS.map(value => ({value, label: t(`profile.years.${value}`)}))}
+        options={yearOptions()}
         value={form.values.year}
         onChange={year => form.set('year', year)}
         error={form.errors.year}

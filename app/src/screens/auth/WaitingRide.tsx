@@ -2,10 +2,10 @@ import {formatPrice, type Preview} from '@carpool/core';
 import {toApiError} from '../../api';
 import {usePreviewQuery} from '../../api/previews';
 import {Card, Row, RouteTimeline, SkeletonCards, Stack, Tag, Text} from '../../components';
+import {Headline} from '../../components/basics/Headline';
 import {placeLabel} from '../../format/places';
 import {formatDay, formatStopDateTime} from '../../format/time';
 import {t} from '../../i18n';
-import {Pitch} from './Pitch';
 
 function RideFacts({status, origin, dest, date, ride}: Preview) {
   const when = ride
@@ -39,7 +39,12 @@ export function WaitingRide({path}: {path: string}) {
   const state = gone ? 'gone' : (currentData?.status ?? 'unknown');
   return (
     <Stack gap="lg">
-      <Pitch title={t(`auth.waiting.${state}.title`)} text={t(`auth.waiting.${state}.text`)} />
+      <Headline
+        variant="hero"
+        gap="sm"
+        title={t(`auth.waiting.${state}.title`)}
+        message={t(`auth.waiting.${state}.text`)}
+      />
       {currentData && !gone && <RideFacts {...currentData} />}
     </Stack>
   );

@@ -1,12 +1,12 @@
 import {formatPrice, isRidePath, MAX_PRICE_CENTS, MIN_AGE, MIN_PRICE_CENTS} from '@carpool/core';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Appear, Banner, Button, Row, Screen, Stack, Text} from '../../components';
+import {Headline} from '../../components/basics/Headline';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {linkDropped, waitingLinkOf} from '../../store/waitingLink';
 import {makeStyles, MIN_TARGET} from '../../theme';
-import {Pitch} from './Pitch';
 import {RoadTripArt} from './RoadTripArt';
 import {SampleAccounts} from './SampleAccounts';
 import {TermsLine} from './TermsLine';
@@ -58,7 +58,12 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
         {ridePath ? (
           <WaitingRide path={ridePath} />
         ) : (
-          <Pitch title={t('auth.welcome.headline')} text={t('auth.welcome.pitch', PRICES)} />
+          <Headline
+            variant="hero"
+            gap="sm"
+            title={t('auth.welcome.headline')}
+            message={t('auth.welcome.pitch', PRICES)}
+          />
         )}
         {waiting && !ridePath && !waiting.ownerId && (
           <Banner message={t('auth.waiting.link')} action={dismiss} />

@@ -1,6 +1,16 @@
 import {formatMoney, type Trip} from '@carpool/core';
 import {useTripQuery} from '../../api/trips';
-import {Banner, Button, Card, QueryState, ReceiptRow, Screen, Stack, Text} from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  Point,
+  QueryState,
+  ReceiptRow,
+  Screen,
+  Stack,
+  Text,
+} from '../../components';
 import {PersonCard} from '../../components/person/PersonCard';
 import {LegGaps} from '../../components/ride/GapNotice';
 import {useMe} from '../../hooks';
@@ -8,7 +18,7 @@ import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
 import {TestModeNotice} from '../../payments/TestModeNotice';
 import {useLargeText} from '../../theme';
-import {Assurance, CancellationPolicy, useCancellationTerms} from './Assurance';
+import {CancellationPolicy, useCancellationTerms} from './CancellationPolicy';
 import {CheckoutSheet, SeatProblem} from './checkout/CheckoutSheet';
 import {FareReceipt} from './checkout/FareReceipt';
 import {TermsChange} from './checkout/TermsChange';
@@ -23,7 +33,7 @@ export function CheckoutScreen({route: {params}}: ScreenProps<'Checkout'>) {
   if (trip) return <Order key={trip.id} trip={trip} choice={params} refresh={query.refetch} />;
   return (
     <Screen title={t('booking.checkout.title')}>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} />
     </Screen>
   );
 }
@@ -63,7 +73,7 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
       />
       <FareReceipt checkout={checkout} />
       <Card gap="lg">
-        <Assurance
+        <Point
           icon="shield-lock-outline"
           title={t('booking.checkout.heldTitle')}
           detail={[

@@ -1,8 +1,6 @@
 import {tripWindows, type Absence, type Booking} from '@carpool/core';
-import {useState} from 'react';
-import {toApiError} from '../../api';
 import {useAbsenceMutation} from '../../api/safety';
-import {Banner, Button, ConfirmDialog} from '../../components';
+import {Banner, ConfirmButton} from '../../components';
 import {t} from '../../i18n';
 import {formatDeadline} from './deadline';
 import {otherName} from './RatingPrompt';
@@ -26,8 +24,7 @@ function stepOpenTo({absence, absenceOpensAt, role, trip}: Booking, now: Date) {
 
 /** For either side of a booking: saying that the other didn't come, disputing it, and where it stands. */
 export function MissedRide({booking, now}: Props) {
-  const [send, {isLoading, error, reset}] = useAbsenceMutation();
-  const [asked, setAsked] = useState<'claim' | 'dispute'>();
+  const [send] = useAbsenceMutation();
   const {absence, role, pickup} = booking;
   const name = otherName(booking);
   const step = stepOpenTo(booking, now);
@@ -47,29 +44,20 @@ export function MissedRide({booking, now}: Props) {
         />
       )}
       {step && (
-        <Button
-          compact
-          variant="outline"
-          icon={step === 'claim' ? 'account-clock-outline' : undefined}
-          label={t(`absence.${step}.button`, {name})}
-          onPress={() => {
-            reset();
-            setAsked(step);
+        <ConfirmButton
+          key={step}
+          button={{
+            compact: true,
+            variant: 'outline',
+            icon: step === 'claim' ? 'account-clock-outline' : undefined,
+            label: t(`absence.${step}.button`, {name}),
           }}
-        />
-      )}
-      {step && step === asked && (
-        <ConfirmDialog
-          visible
           tone="warning"
           icon="account-clock-outline"
           title={t(`absence.${step}.title`, {name})}
           message={t(`absence.${step}.message`, {name})}
           confirmLabel={t(`absence.${step}.confirm`)}
-          loading={isLoading}
-          error={error && toApiError(error).message}
-          onConfirm={() => send(booking.id).then(({data}) => data && setAsked(undefined))}
-          onCancel={() => setAsked(undefined)}
+          onConfirm={() => send(booking.id).unwrap()}
         />
       )}
     </>

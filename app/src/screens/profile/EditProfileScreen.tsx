@@ -5,21 +5,14 @@ import {
   type ProfileChanges,
 } from '@carpool/core';
 import {useEditProfileMutation, useGetProfileQuery} from '../../api/people';
-import {
-  Banner,
-  Button,
-  Field,
-  Screen,
-  showToast,
-  Text,
-  TextField,
-  useUnsavedGuard,
-} from '../../components';
+import {Field, Screen, showToast, Text, TextField, useUnsavedGuard} from '../../components';
+import {ChoiceField} from '../../components/forms/ChoiceField';
+import {SubmitButton} from '../../components/forms/SubmitButton';
+import {yearOptions} from '../../components/person/facts';
 import {useForm, useMe} from '../../hooks';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes/params';
 import {PhotoEditor} from './PhotoEditor';
-import {YearChips} from './YearChips';
 
 const UNCHANGED: ProfileChanges = {name: undefined, year: undefined, bio: undefined};
 
@@ -46,12 +39,7 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
   return (
     <Screen
       title={t('profile.menu.edit')}
-      footer={
-        <>
-          <Banner tone="danger" message={form.formError?.message} />
-          <Button label={t('common.save')} loading={form.submitting} onPress={save} />
-        </>
-      }>
+      footer={<SubmitButton form={form} label={t('common.save')} onPress={save} />}>
       <PhotoEditor />
       <TextField
         label={t('profile.edit.name')}
@@ -64,9 +52,12 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
         {...form.field('name')}
         value={name}
       />
-      <Field label={t('profile.edit.year')}>
-        <YearChips value={year} onChange={chosen => form.set('year', chosen)} />
-      </Field>
+      <ChoiceField
+        label={t('profile.edit.year')}
+        options={yearOptions()}
+        value={year}
+        onChange={chosen => form.set('year', chosen)}
+      />
       <TextField
         multiline
         label={t('profile.edit.bio')}

@@ -7,18 +7,9 @@ import {
   placeName,
 } from '@carpool/core';
 import {useRateBookingMutation} from '../../api/people';
-import {
-  Avatar,
-  Banner,
-  Button,
-  Card,
-  Screen,
-  showToast,
-  Stack,
-  Text,
-  TextField,
-  useUnsavedGuard,
-} from '../../components';
+import {Avatar, Card, Screen, showToast, Stack, TextField, useUnsavedGuard} from '../../components';
+import {Headline} from '../../components/basics/Headline';
+import {SubmitButton} from '../../components/forms/SubmitButton';
 import {useForm, useHaptics} from '../../hooks';
 import {t} from '../../i18n';
 import {StarPicker} from './StarPicker';
@@ -37,6 +28,7 @@ export function RateForm({booking, role, onDone}: Props) {
   const guard = useUnsavedGuard(form.values.comment.trim() !== '');
   const person = booking[role];
   const name = firstName(person.name);
+  const [from, to] = [booking.pickup.place, booking.dropoff.place].map(placeName);
 
   const submit = () =>
     form.submit(async rating => {
@@ -50,27 +42,17 @@ export function RateForm({booking, role, onDone}: Props) {
   return (
     <Screen
       title={t('profile.rate.title')}
-      footer={
-        <>
-          <Banner tone="danger" message={form.formError?.message} />
-          <Button label={t('profile.rate.submit')} loading={form.submitting} onPress={submit} />
-        </>
-      }>
+      footer={<SubmitButton form={form} label={t('profile.rate.submit')} onPress={submit} />}>
       <Card>
         <Stack align="center">
           <Avatar name={person.name} photoUrl={person.photoUrl} size={72} />
         </Stack>
-        <Stack gap="xxs">
-          <Text role="heading" variant="title" align="center">
-            {t('profile.rate.question', {name})}
-          </Text>
-          <Text color="muted" align="center">
-            {t('profile.rate.route', {
-              from: placeName(booking.pickup.place),
-              to: placeName(booking.dropoff.place),
-            })}
-          </Text>
-        </Stack>
+        <Headline
+          variant="title"
+          gap="xxs"
+          title={t('profile.rate.question', {name})}
+          message={t('profile.rate.route', {from, to})}
+        />
         <StarPicker
           value={form.values.stars}
           error={form.errors.stars}

@@ -1,10 +1,11 @@
 import {profileChangesSchema, type Me} from '@carpool/core';
 import {useEditProfileMutation} from '../../api/people';
-import {Banner, Button, Sheet, showToast, Stack, Text} from '../../components';
-import {yearLabel} from '../../components/person/facts';
+import {Button, Sheet, showToast, Stack, Text} from '../../components';
+import {ChoiceField} from '../../components/forms/ChoiceField';
+import {SubmitButton} from '../../components/forms/SubmitButton';
+import {yearLabel, yearOptions} from '../../components/person/facts';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
-import {YearChips} from './YearChips';
 
 export function YearSheet({me, onClose}: {me: Me; onClose: () => void}) {
   const [editProfile] = useEditProfileMutation();
@@ -18,14 +19,15 @@ export function YearSheet({me, onClose}: {me: Me; onClose: () => void}) {
   return (
     <Sheet visible title={t('profile.yearPrompt.title')} onClose={onClose}>
       <Text color="muted">{t('profile.yearPrompt.message', {year: yearLabel(me)})}</Text>
-      <YearChips value={form.values.year} onChange={year => form.set('year', year)} />
-      <Banner tone="danger" message={form.formError?.message} />
+      <ChoiceField
+        label={t('profile.edit.year')}
+        options={yearOptions()}
+        value={form.values.year}
+        onChange={year => form.set('year', year)}
+      />
+
       <Stack gap="xs">
-        <Button
-          label={t('profile.yearPrompt.confirm')}
-          loading={form.submitting}
-          onPress={confirm}
-        />
+        <SubmitButton form={form} label={t('profile.yearPrompt.confirm')} onPress={confirm} />
         <Button compact variant="text" label={t('profile.yearPrompt.later')} onPress={onClose} />
       </Stack>
     </Sheet>

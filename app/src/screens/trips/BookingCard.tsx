@@ -1,4 +1,5 @@
 import {chargeOf, formatPrice, type Booking} from '@carpool/core';
+import type {Fact} from '../../components/person/facts';
 import {describePerson, PersonCard} from '../../components/person/PersonCard';
 import {formatStopDateTime} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
@@ -7,7 +8,7 @@ import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes/params';
 import {needsCard} from '../booking/money';
 import {STATUS_LOOKS, statusName} from '../booking/status';
-import {TripCard, unreadTag, type TagProps} from './TripCard';
+import {TripCard, unreadTag} from './TripCard';
 
 /** What the booking cost, where that isn't simply its fare. */
 function unusualCost(booking: Booking) {
@@ -26,7 +27,7 @@ export function BookingCard({booking}: {booking: Booking}) {
   const unread = useUnread();
   const {id, status, trip, pickup, dropoff, driver, seatNo} = booking;
   const cost = unusualCost(booking);
-  const tags: TagProps[] = [
+  const tags: Fact[] = [
     needsCard(booking) && !booking.checkingCard
       ? {label: t('trips.needsCard'), tone: 'warning', icon: 'alert-outline'}
       : {label: t(`booking.status.${statusName(booking)}`), ...STATUS_LOOKS[status]},

@@ -1,11 +1,12 @@
 import {formatPrice, type PostedTrips, type TripStatus} from '@carpool/core';
+import type {Fact} from '../../components/person/facts';
 import {formatDateTime} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes/params';
 import type {Tone} from '../../theme';
-import {TripCard, unreadTag, type TagProps} from './TripCard';
+import {TripCard, unreadTag} from './TripCard';
 
 const TONES: Record<TripStatus, Tone> = {
   open: 'success',
@@ -20,7 +21,7 @@ export function PostedTripCard({trip}: {trip: PostedTrips['trips'][number]}) {
   const navigation = useAppNavigation();
   const unread = useUnread();
   const {status, seatsBooked, seatsFree} = trip;
-  const tags: TagProps[] = [
+  const tags: Fact[] = [
     {
       label: status === 'open' ? t('trips.free', {count: seatsFree}) : t(`trips.status.${status}`),
       tone: TONES[status],

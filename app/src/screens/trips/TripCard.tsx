@@ -1,12 +1,12 @@
 import type {Place} from '@carpool/core';
-import type {ComponentProps, ReactNode} from 'react';
-import {Card, Divider, Icon, RouteTimeline, Row, Tag, Text} from '../../components';
+import type {ReactNode} from 'react';
+import {Card, Divider, Icon, RouteTimeline, Row, Text} from '../../components';
+import {TagList} from '../../components/person/FactList';
+import type {Fact} from '../../components/person/facts';
 import {placeLabel, routeLabel, spoken} from '../../format/time';
 import {t} from '../../i18n';
 
-export type TagProps = ComponentProps<typeof Tag>;
-
-export const unreadTag = (): TagProps => ({
+export const unreadTag = (): Fact => ({
   label: t('chat.unreadTag'),
   tone: 'danger',
   icon: 'message-text-outline',
@@ -19,7 +19,7 @@ interface Props {
   price: string;
   /** For anything but a fare that is held or paid. */
   mutedPrice?: boolean;
-  tags: TagProps[];
+  tags: Fact[];
   /** Who it is with, to look at and to hear. */
   person?: {view: ReactNode; sentence: string};
   onPress: () => void;
@@ -44,11 +44,7 @@ export function TripCard({when, from, to, price, mutedPrice, tags, person, onPre
         </Text>
       </Row>
       <RouteTimeline compact stops={[{title: placeLabel(from)}, {title: placeLabel(to)}]} />
-      <Row wrap>
-        {tags.map(tag => (
-          <Tag key={tag.label} {...tag} />
-        ))}
-      </Row>
+      <TagList tags={tags} />
       {person && <Divider />}
       {person?.view}
     </Card>

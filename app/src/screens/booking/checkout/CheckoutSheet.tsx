@@ -9,7 +9,7 @@ import {t} from '../../../i18n';
 import {expiresBefore} from '../../../payments/card';
 import {CardFields} from '../../../payments/CardFields';
 import {makeStyles, useTheme} from '../../../theme';
-import {useCancellationTerms} from '../Assurance';
+import {useCancellationTerms} from '../CancellationPolicy';
 import {formatDeadline} from '../deadline';
 import {TermsChange} from './TermsChange';
 import type {Checkout} from './useCheckout';

@@ -6,7 +6,7 @@ import {Banner, Button, Card, ConfirmDialog, Receipt, showToast} from '../../../
 import {useOnline} from '../../../hooks';
 import {useServerNow} from '../../../hooks/useServerNow';
 import {t} from '../../../i18n';
-import {CancellationPolicy} from '../Assurance';
+import {CancellationPolicy} from '../CancellationPolicy';
 
 interface Props {
   booking: Booking;

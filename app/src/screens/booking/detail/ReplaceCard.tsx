@@ -1,7 +1,8 @@
 import {chargeOf, formatMoney, type Booking} from '@carpool/core';
 import {useState} from 'react';
 import {useChangeCardMutation} from '../../../api/bookings';
-import {Banner, Button, Sheet, showToast} from '../../../components';
+import {Banner, Sheet, showToast} from '../../../components';
+import {SubmitButton} from '../../../components/forms/SubmitButton';
 import {t} from '../../../i18n';
 import {CardFields, useCardForm} from '../../../payments/CardFields';
 import {formatDeadline} from '../deadline';
@@ -47,11 +48,11 @@ export function ReplaceCard({booking}: {booking: Booking}) {
         onClose={() => setOpen(false)}
         title={t('booking.newCard.action')}>
         <CardFields form={card} />
-        <Banner tone="danger" message={card.formError?.message} />
-        <Button
+        <SubmitButton
+          form={card}
           icon="lock-outline"
           label={t(`booking.newCard.${purpose}.confirm`, terms)}
-          loading={card.submitting}
+
           onPress={card.submit}
         />
       </Sheet>

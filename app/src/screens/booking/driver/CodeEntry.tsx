@@ -85,7 +85,6 @@ function CodeForm({booking}: {booking: Booking}) {
         title={t('booking.driver.codeTitle', {name})}>
         <Text color="muted">{t('booking.driver.codeHelp', {name, share})}</Text>
         <CodeBoxes
-          autoFocus
           label={t('booking.driver.codeLabel')}
           value={code}
           error={problem.inCode}

@@ -1,6 +1,8 @@
 import {LAYOUTS, newCarSchema, type Car, type NewCar} from '@carpool/core';
 import {useAddCarMutation} from '../../../api/cars';
-import {Banner, Button, Chip, Field, Row, Sheet, TextField} from '../../../components';
+import {Sheet, TextField} from '../../../components';
+import {ChoiceField} from '../../../components/forms/ChoiceField';
+import {SubmitButton} from '../../../components/forms/SubmitButton';
 import {useForm} from '../../../hooks';
 import {t} from '../../../i18n';
 
@@ -28,7 +30,7 @@ export function AddCarSheet({visible, onClose, onAdded}: Props) {
       visible={visible}
       onClose={onClose}
       title={t('drive.car.add')}
-      footer={<Button label={t('drive.car.save')} loading={form.submitting} onPress={save} />}>
+      footer={<SubmitButton form={form} label={t('drive.car.save')} onPress={save} />}>
       <TextField
         label={t('drive.car.model')}
         placeholder={t('drive.car.modelExample')}
@@ -49,19 +51,13 @@ export function AddCarSheet({visible, onClose, onAdded}: Props) {
         autoCorrect={false}
         {...form.field('plate')}
       />
-      <Field label={t('drive.car.layout')} error={form.errors.layout}>
-        <Row wrap role="radiogroup" aria-label={t('drive.car.layout')}>
-          {LAYOUTS.map(layout => (
-            <Chip
-              key={layout}
-              label={t('common.seats', {count: layout})}
-              selected={form.values.layout === layout}
-              onPress={() => form.set('layout', layout)}
-            />
-          ))}
-        </Row>
-      </Field>
-      <Banner tone="danger" message={form.formError?.message} />
+      <ChoiceField
+        label={t('drive.car.layout')}
+        options={LAYOUTS.map(count => ({value: count, label: t('common.seats', {count})}))}
+        value={form.values.layout}
+        onChange={layout => form.set('layout', layout)}
+        error={form.errors.layout}
+      />
     </Sheet>
   );
 }

@@ -22,9 +22,7 @@ export function RoadChange(props: ChangeProps) {
   if (plan.currentData) return <RoadForm {...props} planned={plan.currentData.stops} />;
   return (
     <Sheet visible title={t('drive.trip.editRoute')} onClose={props.onClose}>
-      <QueryState query={plan} skeleton={<Skeleton height={320} />}>
-        {() => null}
-      </QueryState>
+      <QueryState query={plan} skeleton={<Skeleton height={320} />} />
     </Sheet>
   );
 }

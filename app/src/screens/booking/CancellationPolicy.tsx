@@ -6,27 +6,10 @@ import {
   tripWindows,
   type Booking,
 } from '@carpool/core';
-import {IconDisc, Row, Titled, type IconName} from '../../components';
+import {Point} from '../../components';
 import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
-import {useLargeText} from '../../theme';
 import {formatDeadline} from './deadline';
-
-interface Props {
-  icon: IconName;
-  title: string;
-  detail: string;
-}
-
-/** One promise about the rider's money. */
-export function Assurance({icon, title, detail}: Props) {
-  return (
-    <Row gap="md" align="flex-start">
-      {!useLargeText() && <IconDisc name={icon} size={36} />}
-      <Titled gap="xxs" title={title} detail={detail} />
-    </Row>
-  );
-}
 
 type Ride = Pick<Booking, 'trip' | 'pickup' | 'fareCents'>;
 
@@ -58,5 +41,5 @@ export function useCancellationTerms({trip, pickup, fareCents}: Ride) {
 
 export function CancellationPolicy(ride: Ride) {
   const {title, detail} = useCancellationTerms(ride);
-  return <Assurance icon="calendar-remove-outline" title={title} detail={detail} />;
+  return <Point icon="calendar-remove-outline" title={title} detail={detail} />;
 }
