@@ -6,8 +6,10 @@ import {hideRating} from '../../features/ratings';
 import {suspendUser} from '../../features/moderation';
 import type {Services} from '../../platform/services';
 
+type Parts = Pick<Services, 'db' | 'clock'>;
+
 /** A deleted account has no address left, so its id serves too. */
-async function userIdOf({db}: Pick<Services, 'db'>, emailOrId: string): Promise<string> {
+async function userIdOf({db}: Parts, emailOrId: string): Promise<string> {
   if (idSchema.safeParse(emailOrId).success) return emailOrId;
   const account = await findAccount(db, emailKey(emailOrId));
   if (!account) throw new Error(`No account has the address ${emailOrId}`);
@@ -28,18 +30,12 @@ export async function suspend(services: Services, emailOrId: string): Promise<st
   return `${emailOrId} is suspended and signed out, and their upcoming rides are cancelled.`;
 }
 
-export async function reinstate(
-  services: Pick<Services, 'db'>,
-  emailOrId: string,
-): Promise<string> {
+export async function reinstate(services: Parts, emailOrId: string): Promise<string> {
   await reinstateUser(services, await userIdOf(services, emailOrId));
   return `${emailOrId} is no longer suspended. Cancelled rides stay cancelled.`;
 }
 
-export async function hide(
-  services: Pick<Services, 'db' | 'clock'>,
-  ratingId: string,
-): Promise<string> {
+export async function hide(services: Parts, ratingId: string): Promise<string> {
   await hideRating(services, ratingId);
   return 'The rating is hidden.';
 }

@@ -6,15 +6,12 @@ import {chatPath} from './thread';
 /** Erases what a student wrote, with the unread marks and the notices that quote it. */
 export const forgetMessages = accountDeleted.subscribe(async (_, trx, {userId}) => {
   const written = await trx
-    .selectFrom('messages')
-    .select('bookingId')
-    .distinct()
+    .deleteFrom('messages')
     .where('senderId', '=', userId)
+    .returning('bookingId')
     .execute();
-  const bookingIds = written.map(({bookingId}) => bookingId);
-  await trx.deleteFrom('messages').where('senderId', '=', userId).execute();
   await trx.deleteFrom('unreadThreads').where('userId', '=', userId).execute();
-  await clearUnread(trx, bookingIds);
+  await clearUnread(trx, [...new Set(written.map(({bookingId}) => bookingId))]);
 });
 
 /** Erases the unread marks and notices of threads. A notice quotes its message, so it can't outlast it. */

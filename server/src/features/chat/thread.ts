@@ -23,6 +23,10 @@ export interface ChatUser {
 
 export const chatPath = (bookingId: string) => `bookings/${bookingId}/chat`;
 
+/** SQL on `notices`: the one that tells this person of a thread's latest message. */
+export const isThreadNotice = (bookingId: string, userId: string) =>
+  sql<boolean>`kind = 'message' and path = ${chatPath(bookingId)} and user_id = ${userId}`;
+
 const CLOSED_MESSAGES: Record<ClosedReason, string> = {
   not_booked: 'Chat opens once the seat is booked',
   ended: 'This chat closed 7 days after departure',

@@ -4,7 +4,7 @@ import {appLink} from '../../platform/mail/links';
 import type {Services} from '../../platform/services';
 import {isUnavailableTo} from '../members';
 import {mailUnlessMuted} from '../notices';
-import {chatPath, lockThread} from './thread';
+import {chatPath, isThreadNotice, lockThread} from './thread';
 
 export const MAIL_UNREAD_AFTER = 10 * MINUTE;
 
@@ -12,7 +12,7 @@ export const MAIL_UNREAD_AFTER = 10 * MINUTE;
 export const mailUnread = (services: Services, reader: string): Promise<void> =>
   services.db.transaction().execute(async trx => {
     const [bookingId = '', userId = ''] = reader.split(' ');
-    const path = chatPath(bookingId);
+
     await lockThread(trx, bookingId);
     const unread = await trx
       .updateTable('unreadThreads')
@@ -30,15 +30,13 @@ export const mailUnread = (services: Services, reader: string): Promise<void> =>
     const notices = await trx
       .selectFrom('notices')
       .select(['title', 'body'])
-      .where('kind', '=', 'message')
-      .where('path', '=', path)
-      .where('userId', '=', userId)
+      .where(isThreadNotice(bookingId, userId))
       .execute();
     const answer = "Answer in Carpool. A reply to this e-mail won't reach them.";
     const mails = notices.map(({title, body}) => ({
       userId,
       subject: title,
-      paragraphs: [`"${body}"`, answer, appLink(services, path)],
+      paragraphs: [`"${body}"`, answer, appLink(services, chatPath(bookingId))],
       expiresAt: unread.closesAt,
     }));
     await mailUnlessMuted(services, trx, 'messages', mails);

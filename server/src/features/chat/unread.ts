@@ -6,7 +6,7 @@ import {schedule, scheduleWrite} from '../../platform/deadlines/schedule';
 import type {Services} from '../../platform/services';
 import {markNoticesRead, notify} from '../notices';
 import {tripChanged} from '../rides';
-import {chatPath, lockThread, type Thread} from './thread';
+import {chatPath, isThreadNotice, lockThread, type Thread} from './thread';
 import {MAIL_UNREAD_AFTER} from './unread-mail';
 
 const PREVIEW_LENGTH = 120;
@@ -25,7 +25,6 @@ export async function tellRecipient(
   {bookingId, otherId: userId, viewerName, closesAt}: Thread,
   message: {id: number; body: string},
 ): Promise<void> {
-  const path = chatPath(bookingId);
   const mailAt = shift(services.clock.now(), MAIL_UNREAD_AFTER);
   const unread = await trx
     .insertInto('unreadThreads')
@@ -38,18 +37,13 @@ export async function tellRecipient(
     )
     .returning(sql<boolean>`mail_at = ${mailAt}`.as('isFirst'))
     .executeTakeFirstOrThrow();
-  await trx
-    .deleteFrom('notices')
-    .where('kind', '=', 'message')
-    .where('path', '=', path)
-    .where('userId', '=', userId)
-    .execute();
+  await trx.deleteFrom('notices').where(isThreadNotice(bookingId, userId)).execute();
   await notify(services, trx, {
     userId,
     kind: 'message',
     title: `Message from ${viewerName}`,
     body: preview(message.body),
-    path,
+    path: chatPath(bookingId),
   });
   await writeTogether(trx, [
     scheduleWrite(trx, 'end_thread', bookingId, closesAt),
@@ -94,8 +88,7 @@ export const markThreadRead = (
       .executeTakeFirstOrThrow();
     if (numDeletedRows === 0n) return;
     await markNoticesRead(trx, viewerId, clock.now())
-      .where('kind', '=', 'message')
-      .where('path', '=', chatPath(bookingId))
+      .where(isThreadNotice(bookingId, viewerId))
       .execute();
   });
 

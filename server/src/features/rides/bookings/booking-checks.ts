@@ -20,6 +20,11 @@ const count = sql<number>`count(*)`.as('count');
 export function loadBookingFacts({trx, trip}: LockedTrip, request: BookingRequest) {
   const {riderId, seat, idempotencyKey = null} = request;
   const own = trx.selectFrom('bookings').where('riderId', '=', riderId);
+  const seated = trx
+    .selectFrom('bookings')
+    .select('id')
+    .where('tripId', '=', trip.id)
+    .where('status', 'in', SEATED);
   const repeated = own.where('idempotencyKey', '=', idempotencyKey);
   return trx
     .selectNoFrom(({exists}) => [
@@ -28,18 +33,9 @@ export function loadBookingFacts({trx, trip}: LockedTrip, request: BookingReques
       repeated.select('tripId').as('repeatTripId'),
       sql<Seat['state'] | null>`(
         select state from seats where trip_id = ${trip.id} and seat_no = ${seat})`.as('seatState'),
-      exists(own.select('id').where('tripId', '=', trip.id).where('status', 'in', SEATED)).as(
-        'hasSeat',
-      ),
+      exists(seated.where('riderId', '=', riderId)).as('hasSeat'),
       wasRemoved(trip.id, riderId).as('wasRemoved'),
-      exists(
-        trx
-          .selectFrom('bookings')
-          .select('id')
-          .where('tripId', '=', trip.id)
-          .where('status', 'in', SEATED)
-          .where(blockedBetween(sql.ref<string>('bookings.rider_id'), riderId)),
-      ).as('hasBlockedRider'),
+      exists(seated.where(blockedBetween(sql.ref('rider_id'), riderId))).as('hasBlockedRider'),
       own.select(count).where('status', 'in', UPCOMING).as('upcomingCount'),
       own
         .select(count)

@@ -79,15 +79,9 @@ export async function listRatingsOwed(services: Services, viewerId: string): Pro
     .where(({or}) => or({riderId: viewerId, driverId: viewerId}))
     .where('boardedAt', 'is not', null)
     .where('departAt', '>=', shift(services.clock.now(), -RATING_WINDOW))
-    .where(({not, exists, selectFrom}) =>
-      not(
-        exists(
-          selectFrom('ratings')
-            .select('ratings.id')
-            .whereRef('bookingId', '=', 'bookings.id')
-            .where('raterId', '=', viewerId),
-        ),
-      ),
+    .where(
+      sql<boolean>`not exists (
+      select from ratings where booking_id = bookings.id and rater_id = ${viewerId})`,
     )
     .orderBy('departAt', 'desc')
     .orderBy('seatNo')

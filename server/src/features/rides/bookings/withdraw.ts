@@ -1,4 +1,5 @@
 import {AWAITING_BOARDING, chargeOf, firstName, FORMER_STUDENT, UPCOMING_TRIP} from '@carpool/core';
+import {sql} from 'kysely';
 import type {Services} from '../../../platform/services';
 import {notify} from '../../notices';
 import {transitionBooking} from '../states/apply';
@@ -100,15 +101,9 @@ async function keepPayoutAccount({db}: Services, driverId: string) {
     .where('users.id', '=', driverId)
     .where('users.payoutAccountId', 'is not', null)
     .where('driverShareCents', '>', 0)
-    .where(({not, exists, selectFrom}) =>
-      not(
-        exists(
-          selectFrom('payouts')
-            .select('payouts.id')
-            .whereRef('payouts.bookingId', '=', 'bookings.id')
-            .where('payouts.status', '=', 'paid'),
-        ),
-      ),
+    .where(
+      sql<boolean>`not exists (
+      select from payouts where booking_id = bookings.id and status = 'paid')`,
     )
     .execute();
 }

@@ -1,4 +1,5 @@
 import {firstName, UPCOMING_TRIP, type Earning, type Payouts} from '@carpool/core';
+import {sql} from 'kysely';
 import * as z from 'zod';
 import type {Db} from '../../../platform/db/database';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
@@ -30,21 +31,14 @@ const listUpcoming = (db: Db, driverId: string) =>
     .limit(PAGE_SIZE)
     .execute();
 
+const hasFailedPayout = sql<boolean>`exists (
+  select from payouts where driver_id = users.id and status = 'failed')`;
+
 export async function loadBank({db, gateway}: Services, driverId: string) {
   const {payoutAccountId, isFailing, paidCents, owedCents} = await db
     .selectFrom('users')
     .leftJoin('driverBalances', 'driverBalances.driverId', 'users.id')
-    .select(({exists, selectFrom}) => [
-      'payoutAccountId',
-      'paidCents',
-      'owedCents',
-      exists(
-        selectFrom('payouts')
-          .select('payouts.id')
-          .where('payouts.driverId', '=', driverId)
-          .where('status', '=', 'failed'),
-      ).as('isFailing'),
-    ])
+    .select(['payoutAccountId', 'paidCents', 'owedCents', hasFailedPayout.as('isFailing')])
     .where('users.id', '=', driverId)
     .executeTakeFirstOrThrow();
   return {

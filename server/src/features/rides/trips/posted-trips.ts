@@ -6,6 +6,9 @@ import {isPaidFor} from './load-trip';
 import {pageByDeparture} from './page-by-departure';
 import {SUMMARY_COLUMNS, toTripSummary} from './summary';
 
+const seatsBooked = sql<number>`(
+  select count(*) from bookings where trip_id = trips.id and ${isPaidFor})`;
+
 /** A trip stays upcoming while codes can be entered, unless it is completed or cancelled first. */
 export async function listPostedTrips(
   {db, clock}: Services,
@@ -19,21 +22,14 @@ export async function listPostedTrips(
     .selectFrom('trips')
     .innerJoin('routes', 'routes.id', 'trips.routeId')
     .select(SUMMARY_COLUMNS)
-    .select(({selectFrom}) => [
-      sql<Place[]>`end_places`.as('ends'),
-      selectFrom('bookings')
-        .select(({fn}) => fn.countAll<number>().as('count'))
-        .whereRef('bookings.tripId', '=', 'trips.id')
-        .where(isPaidFor)
-        .as('seatsBooked'),
-    ])
+    .select([sql<Place[]>`end_places`.as('ends'), seatsBooked.as('seatsBooked')])
     .where('driverId', '=', driverId)
     .where(({not}) => (period.when === 'upcoming' ? isLive : not(isLive)));
   const {page, nextCursor} = await pageByDeparture(query, 'trips.id', period);
   return {
     trips: page.map(trip => ({
       ...toTripSummary({...trip, stops: trip.ends.map(place => ({place}))}, {withPlate: true}),
-      seatsBooked: trip.seatsBooked ?? 0,
+      seatsBooked: trip.seatsBooked,
     })),
     nextCursor,
   };
