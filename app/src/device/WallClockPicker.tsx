@@ -1,15 +1,17 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {StyleSheet} from 'react-native';
+import {useTheme} from '../theme';
 import type {WallClockPickerProps} from './types';
 import {pickerOptions} from './wallClock';
 
 /** iOS draws its calendar in place. Its time wheels are wider than a column, so they pop up. */
 export function WallClockPicker(props: WallClockPickerProps) {
+  const {dark} = useTheme();
   return (
     <DateTimePicker
       {...pickerOptions(props)}
       display={props.mode === 'date' ? 'inline' : 'compact'}
-      themeVariant={props.dark ? 'dark' : 'light'}
+      themeVariant={dark ? 'dark' : 'light'}
       accessibilityLabel={props.label}
       style={styles[props.mode]}
     />

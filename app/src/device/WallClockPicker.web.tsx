@@ -5,11 +5,11 @@ import {pickerField, pickerText} from './pickerField';
 import type {WallClockPickerProps} from './types';
 
 export function WallClockPicker(props: WallClockPickerProps) {
-  const {mode, value, min, max, onChange, onInvalid, label, dark} = props;
+  const {mode, value, min, max, onChange, onInvalid, label} = props;
   // Typing passes through empty and out-of-range values, which the caller must never be given.
   const [draft, setDraft] = useState<string | null>(null);
   const [focused, setFocused] = useState(false);
-  const {colors} = useTheme();
+  const {colors, dark} = useTheme();
   return (
     <input
       type={mode}

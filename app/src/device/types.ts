@@ -62,25 +62,17 @@ export interface GradientProps {
   children?: ReactNode;
 }
 
-export interface TimePickerProps {
-  /** HH:mm */
+export interface WallClockPickerProps {
+  mode: 'date' | 'time';
+  /** YYYY-MM-DD, as are `min` and `max`, or HH:mm. */
   value: string;
-  onChange: (value: string) => void;
-  /** For screen readers; the caller draws the visible label. */
-  label: string;
-  dark: boolean;
-}
-
-/** `value`, `min` and `max` are YYYY-MM-DD. */
-export interface DatePickerProps extends TimePickerProps {
   min?: string;
   max?: string;
+  onChange: (value: string) => void;
   /** A browser lets her type a day that is unfinished or out of range. With this, it stays typed. */
   onInvalid?: () => void;
-}
-
-export interface WallClockPickerProps extends DatePickerProps {
-  mode: 'date' | 'time';
+  /** For screen readers; the caller draws the visible label. */
+  label: string;
 }
 
 export interface KeyboardScrollProps extends ScrollViewProps {

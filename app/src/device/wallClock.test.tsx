@@ -2,12 +2,11 @@ import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/dat
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import fc from 'fast-check';
 import moment from 'moment-timezone';
-import {DatePicker} from './DatePicker';
-import {TimePicker} from './TimePicker';
 import {fromPickerDate, pickerOptions, toPickerDate} from './wallClock';
+import {WallClockPicker} from './WallClockPicker';
 import {WallClockPicker as AndroidPicker} from './WallClockPicker.android';
 
-const common = {label: 'Departure', dark: false, onChange: jest.fn()};
+const common = {label: 'Departure', onChange: jest.fn()};
 
 afterEach(() => moment.tz.setDefault());
 
@@ -47,14 +46,14 @@ test('an empty field opens on the first allowed day, inside the limits', () => {
 });
 
 test('the iOS calendar reports the day on the phone, even late at night', () => {
-  render(<DatePicker {...common} value="2027-03-01" />);
+  render(<WallClockPicker mode="date" {...common} value="2027-03-01" />);
   const picker = screen.UNSAFE_getByType(DateTimePicker);
   fireEvent(picker, 'valueChange', {}, new Date(2027, 2, 14, 23, 59));
   expect(common.onChange).toHaveBeenCalledWith('2027-03-14');
 });
 
 test('the iOS time is a compact button, since the wheels would overflow their column', () => {
-  render(<TimePicker {...common} value="16:30" />);
+  render(<WallClockPicker mode="time" {...common} value="16:30" />);
   const picker = screen.UNSAFE_getByType(DateTimePicker);
   expect(picker.props.display).toBe('compact');
   fireEvent(picker, 'valueChange', {}, new Date(2020, 0, 15, 7, 5));

@@ -15,11 +15,6 @@ export * from './places';
 
 type Instant = Date | string;
 
-interface TimeOptions {
-  /** Says "about". Every time after a trip's start is an estimate. */
-  estimate?: boolean;
-}
-
 /** Today's YYYY-MM-DD in a place's zone, or on the phone when none is given. */
 export const today = (timeZone?: string): string =>
   timeZone ? dayIn(serverNow(), timeZone) : moment(serverNow()).format('YYYY-MM-DD');
@@ -46,42 +41,42 @@ export const formatDate = (instant: Instant, timeZone: string): string =>
   formatDay(dayIn(instant, timeZone), timeZone);
 
 /** "3:00 PM" at a place, or "3:00 PM CST" when the phone's clock would show another time. */
-export function formatTime(instant: Instant, timeZone: string, {estimate}: TimeOptions = {}) {
+export function formatTime(instant: Instant, timeZone: string) {
   const there = inZone(instant, timeZone);
   const sameClock = there.utcOffset() === moment(there.toDate()).utcOffset();
-  const time = there.format(sameClock ? 'h:mm A' : 'h:mm A z');
-  return estimate ? t('find.time.estimate', {time}) : time;
+  return there.format(sameClock ? 'h:mm A' : 'h:mm A z');
 }
 
 /** "Thu, Feb 4 • 3:00 PM" */
-export const formatDateTime = (instant: Instant, timeZone: string, options?: TimeOptions): string =>
-  `${formatDate(instant, timeZone)} • ${formatTime(instant, timeZone, options)}`;
+export const formatDateTime = (instant: Instant, timeZone: string): string =>
+  `${formatDate(instant, timeZone)} • ${formatTime(instant, timeZone)}`;
 
-interface Call {
+interface TimedStop {
   place: Pick<Place, 'timeZone'>;
   at: string;
 }
 
-const dayOf = ({at, place}: Call) => dayIn(at, place.timeZone);
+const dayOf = ({at, place}: TimedStop) => dayIn(at, place.timeZone);
 
-const isEstimate = (stop: Call, departAt: string) => Date.parse(stop.at) !== Date.parse(departAt);
+const isEstimate = (stop: TimedStop, departAt: string) =>
+  Date.parse(stop.at) !== Date.parse(departAt);
 
-const shownInstant = (stop: Call, departAt: string) =>
+const shownInstant = (stop: TimedStop, departAt: string) =>
   isEstimate(stop, departAt) ? roundEstimate(stop.at, stop.place.timeZone) : new Date(stop.at);
 
 /**
  * When a trip that leaves at `departAt` reaches a stop. Given the stop that the reader counts
  * `from`, it names the weekday once midnight has passed: "about 1:10 AM Fri".
  */
-export function formatStopTime(stop: Call, departAt: string, from?: Call): string {
-  const estimate = isEstimate(stop, departAt);
-  const time = formatTime(shownInstant(stop, departAt), stop.place.timeZone, {estimate});
+export function formatStopTime(stop: TimedStop, departAt: string, from?: TimedStop): string {
+  const clock = formatTime(shownInstant(stop, departAt), stop.place.timeZone);
+  const time = isEstimate(stop, departAt) ? t('find.time.estimate', {time: clock}) : clock;
   const day = dayOf(stop);
   return from && dayOf(from) !== day ? `${time} ${moment.utc(day).format('ddd')}` : time;
 }
 
 /** "Thu, Feb 4 • about 4:05 PM" for a stop of a trip that leaves at `departAt`. */
-export const formatStopDateTime = (stop: Call, departAt: string): string =>
+export const formatStopDateTime = (stop: TimedStop, departAt: string): string =>
   `${formatDate(stop.at, stop.place.timeZone)} • ${formatStopTime(stop, departAt)}`;
 
 /** "3:00 PM" for an HH:MM */
@@ -98,7 +93,7 @@ export function formatDuration(totalMinutes: number): string {
 }
 
 /** The time between two stops, which agrees with the times shown for them. */
-export function formatRideTime(from: Call, to: Call, departAt: string): string {
+export function formatRideTime(from: TimedStop, to: TimedStop, departAt: string): string {
   const elapsed = shownInstant(to, departAt).getTime() - shownInstant(from, departAt).getTime();
   return formatDuration(roundMinutes(elapsed / MINUTE));
 }

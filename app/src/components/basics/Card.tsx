@@ -1,28 +1,38 @@
-import type {PropsWithChildren} from 'react';
+import {Children, type PropsWithChildren, type ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {makeStyles, tones, useTheme, type Space, type Tone} from '../../theme';
+import {Divider} from './layout';
 import {Touchable} from './Touchable';
 
-export interface CardProps {
+interface CardProps {
   onPress?: () => void;
   /** What a screen reader says for a card that can be tapped. */
   label?: string;
   tone?: Tone;
   dashed?: boolean;
+  /** Sets a line between each child and the next. */
+  divided?: boolean;
   padded?: boolean;
   gap?: Space;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
+const withDividers = (children: ReactNode) =>
+  Children.toArray(children).flatMap((child, at) =>
+    at > 0 ? [<Divider key={at} />, child] : child,
+  );
+
 export function Card({
   onPress,
   label,
   tone,
   dashed,
+  divided,
   padded = true,
   gap = padded ? 'md' : 'none',
   style,
+  children,
   ...rest
 }: PropsWithChildren<CardProps>) {
   const styles = useStyles();
@@ -35,11 +45,8 @@ export function Card({
     dashed && styles.dashed,
     style,
   ];
-  return onPress ? (
-    <Touchable {...rest} label={label} onPress={onPress} style={look} />
-  ) : (
-    <View {...rest} style={look} />
-  );
+  const view = {...rest, style: look, children: divided ? withDividers(children) : children};
+  return onPress ? <Touchable {...view} label={label} onPress={onPress} /> : <View {...view} />;
 }
 
 const useStyles = makeStyles(({colors, radius, space}) => ({

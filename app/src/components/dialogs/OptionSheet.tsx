@@ -1,78 +1,23 @@
-import {Fragment} from 'react';
-import {View} from 'react-native';
-import {useHaptics} from '../../hooks/useHaptics';
-import {makeStyles} from '../../theme';
-import {Icon, type IconName} from '../basics/Icon';
-import {Divider} from '../basics/layout';
+import {OptionList, type OptionListProps} from '../buttons/OptionList';
 import {Sheet, type SheetProps} from './Sheet';
-import {Titled} from '../basics/Titled';
-import {Touchable} from '../basics/Touchable';
 
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  detail?: string;
-  icon?: IconName;
-}
-
-interface Props<Value> extends Pick<SheetProps, 'visible' | 'onClose' | 'title' | 'footer'> {
-  options: readonly Option<Value>[];
-  value?: Value | null;
-  onSelect: (value: Value) => void;
-}
+type Props<Value> = Pick<SheetProps, 'visible' | 'onClose' | 'title' | 'footer'> &
+  Omit<OptionListProps<Value>, 'label'>;
 
 /** One choice from a short list. Choosing closes it. */
-export function OptionSheet<Value extends string | number>({
+export function OptionSheet<Value extends string>({
   options,
   value,
   onSelect,
   ...sheet
 }: Props<Value>) {
-  const styles = useStyles();
-  const haptic = useHaptics();
+  function choose(chosen: Value) {
+    sheet.onClose();
+    onSelect(chosen);
+  }
   return (
     <Sheet {...sheet}>
-      <View role="radiogroup" aria-label={sheet.title}>
-        {options.map((option, index) => {
-          const chosen = option.value === value;
-          return (
-            <Fragment key={option.value}>
-              {index > 0 && <Divider />}
-              <Touchable
-                role="radio"
-                aria-checked={chosen}
-                onPress={() => {
-                  haptic('selection');
-                  sheet.onClose();
-                  onSelect(option.value);
-                }}
-                style={styles.option}>
-                {option.icon && (
-                  <Icon name={option.icon} size={22} color={chosen ? 'brand' : 'muted'} />
-                )}
-                <Titled
-                  variant="bodyLarge"
-                  weight={chosen ? 800 : 500}
-                  color={chosen ? 'brand' : 'text'}
-                  title={option.label}
-                  detail={option.detail}
-                />
-                {chosen && <Icon name="check-circle" size={22} color="brand" />}
-              </Touchable>
-            </Fragment>
-          );
-        })}
-      </View>
+      <OptionList label={sheet.title} options={options} value={value} onSelect={choose} />
     </Sheet>
   );
 }
-
-const useStyles = makeStyles(({space}) => ({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 56,
-    paddingVertical: space.sm,
-  },
-}));

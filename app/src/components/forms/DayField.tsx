@@ -1,11 +1,10 @@
 import {addDays} from '@carpool/core';
 import moment from 'moment-timezone';
 import {useState} from 'react';
-import {DatePicker} from '../../device/DatePicker';
+import {WallClockPicker} from '../../device/WallClockPicker';
 import {formatCalendarDay, formatDay, today} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks/useRedrawAtMidnight';
 import {t} from '../../i18n';
-import {useTheme} from '../../theme';
 import {Button} from '../buttons/Button';
 import {Chip, ChipRow} from '../buttons/Chip';
 import {Field, type FieldProps} from './Field';
@@ -40,7 +39,6 @@ function DaySheet({
   min = today(),
   onClose,
 }: DayChoice & {title: string; onClose: () => void}) {
-  const {dark} = useTheme();
   const [picked, setPicked] = useState(value && value > min ? value : min);
   const [typed, setTyped] = useState<'valid' | 'invalid' | 'refused'>('valid');
   const max = lastDayAfter(min);
@@ -76,12 +74,13 @@ function DaySheet({
         label={t('find.day.other')}
         hint={range}
         error={typed === 'refused' ? range : undefined}>
-        <DatePicker
+        <WallClockPicker
+          mode="date"
           label={t('find.day.other')}
           value={picked}
           min={min}
           max={max}
-          dark={dark}
+
           onChange={day => {
             setPicked(day);
             setTyped('valid');

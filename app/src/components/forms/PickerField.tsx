@@ -4,24 +4,14 @@ import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 
-export interface PickerFieldProps extends FieldProps {
+interface Props extends FieldProps {
   value?: string;
   placeholder?: string;
   icon?: IconName;
   onPress: () => void;
-  disabled?: boolean;
-  testID?: string;
 }
 
-export function PickerField({
-  label,
-  error,
-  hint,
-  value,
-  placeholder,
-  icon,
-  ...press
-}: PickerFieldProps) {
+export function PickerField({label, error, hint, value, placeholder, icon, ...press}: Props) {
   const frame = useFieldStyles();
   const shown = value || placeholder;
   return (

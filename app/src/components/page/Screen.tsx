@@ -16,10 +16,9 @@ interface Props {
   action?: IconButtonProps;
   /** Replaces going back. */
   onBack?: () => void;
-  /** False for a body that scrolls by itself, such as a list. */
+  /** False for a body that scrolls by itself, such as a list, and sets its own gutters. */
   scroll?: boolean;
-  /** Gutters, and gaps between children. On by default when the body scrolls. */
-  padded?: boolean;
+
   footer?: ReactNode;
   /** Lays the footer over the body, so that one which comes and goes moves nothing under a finger. */
   floatingFooter?: boolean;
@@ -33,7 +32,7 @@ export function Screen({
   action,
   onBack,
   scroll = true,
-  padded = scroll,
+
   footer,
   floatingFooter,
   onRefresh,
@@ -48,10 +47,7 @@ export function Screen({
   const goBack = onBack ?? (!inTab && navigation.canGoBack() ? navigation.goBack : undefined);
   // The tab bar already keeps clear of the home bar.
   const homeBar = inTab ? 0 : insets.bottom;
-  const body = [
-    padded && styles.padded,
-    {paddingBottom: (footer && !floatingFooter ? 0 : homeBar) + (padded ? space.xl : 0)},
-  ];
+  const clearance = footer && !floatingFooter ? 0 : homeBar;
 
   return (
     <View
@@ -82,13 +78,13 @@ export function Screen({
         <KeyboardScroll
           ref={scrollRef}
           style={styles.fill}
-          contentContainerStyle={[styles.content, body]}
+          contentContainerStyle={[styles.content, {paddingBottom: clearance + space.xl}]}
 
           refreshControl={refreshControl}>
           {children}
         </KeyboardScroll>
       ) : (
-        <View style={[styles.fill, body]}>{children}</View>
+        <View style={[styles.fill, {paddingBottom: clearance}]}>{children}</View>
       )}
       {Boolean(footer) && (
         <Footer homeBar={homeBar} style={floatingFooter && styles.floating}>
@@ -110,7 +106,6 @@ const useStyles = makeStyles(({colors}) => ({
     paddingVertical: space.xs,
   },
   slot: {width: MIN_TARGET},
-  content: {flexGrow: 1},
-  padded: {paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.lg},
+  content: {flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.lg},
   floating: {position: 'absolute', right: 0, bottom: 0, left: 0},
 }));

@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {t} from '../../i18n';
 import {makeStyles} from '../../theme';
+import {useSheet} from '../dialogs/useSheet';
 import {Banner} from '../feedback/Banner';
 import {Button} from '../buttons/Button';
 import {Icon} from '../basics/Icon';
@@ -12,14 +12,13 @@ import {Touchable} from '../basics/Touchable';
 /** A tap says what the badge does and doesn't vouch for. */
 export function VerifiedBadge({school, style}: {school: string; style?: StyleProp<ViewStyle>}) {
   const styles = useStyles();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  const sheet = useSheet();
   return (
     <>
       <Touchable
         label={t('profile.verified.badge')}
         accessibilityHint={t('profile.verified.opensHelp')}
-        onPress={() => setOpen(true)}
+        onPress={sheet.open}
         style={[styles.badge, style]}>
         <Icon name="check-decagram" size={18} color="money" />
         <Text variant="metaStrong" color="money" style={styles.words}>
@@ -28,10 +27,9 @@ export function VerifiedBadge({school, style}: {school: string; style?: StylePro
         <Icon name="information-outline" size={18} color="muted" />
       </Touchable>
       <Sheet
-        visible={open}
-        onClose={close}
+        {...sheet}
         title={t('profile.verified.badge')}
-        footer={<Button label={t('profile.verified.understood')} onPress={close} />}>
+        footer={<Button label={t('profile.verified.understood')} onPress={sheet.onClose} />}>
         <Banner
           tone="success"
           title={t('profile.verified.means')}

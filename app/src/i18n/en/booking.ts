@@ -162,7 +162,6 @@ export const booking = {
     pickup: 'Pickup: {{place}}, {{when}}',
     dropoff: 'Drop-off: {{place}}, {{when}}',
     copied: 'Trip details copied',
-    failed: "We couldn't share that. Try again.",
   },
   newCard: {
     title: 'Your card needs replacing',

@@ -5,7 +5,7 @@ export const trip = {
     action: 'Share this ride',
     message: 'Ride {{route}}, {{when}}, {{price}} a seat on Carpool',
     copied: 'Link copied',
-    failed: "We couldn't share the link. Try again.",
+    failed: "We couldn't share that. Try again.",
   },
   title: 'Ride details',
   perSeat: 'per seat',

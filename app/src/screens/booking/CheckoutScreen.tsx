@@ -1,4 +1,5 @@
 import {formatMoney, type Trip} from '@carpool/core';
+import {serverNow} from '../../api/serverClock';
 import {useTripQuery} from '../../api/trips';
 import {
   Banner,
@@ -18,11 +19,12 @@ import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
 import {TestModeNotice} from '../../payments/TestModeNotice';
 import {useLargeText} from '../../theme';
+import {standingOf} from '../trip/leg';
 import {CancellationPolicy, useCancellationTerms} from './CancellationPolicy';
 import {CheckoutSheet, SeatProblem} from './checkout/CheckoutSheet';
 import {FareReceipt} from './checkout/FareReceipt';
 import {TermsChange} from './checkout/TermsChange';
-import {Unbookable, whyUnbookable} from './checkout/Unbookable';
+import {Unbookable} from './checkout/Unbookable';
 import {useCheckout, type Checkout, type Choice} from './checkout/useCheckout';
 import {formatDeadline} from './deadline';
 import {RideCard} from './RideCard';
@@ -41,12 +43,12 @@ export function CheckoutScreen({route: {params}}: ScreenProps<'Checkout'>) {
 function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: () => unknown}) {
   const checkout = useCheckout(trip, choice);
   const {pickup, dropoff, seatNo, holdRenewsAt} = checkout;
-  const unbookable = whyUnbookable(trip, useMe().id);
+  const standing = standingOf(trip, useMe().id, serverNow());
 
-  if (unbookable && !checkout.busy) {
+  if (standing !== 'open' && !checkout.busy) {
     return (
       <Screen title={t('booking.checkout.title')} onRefresh={refresh}>
-        <Unbookable {...{trip, pickup, dropoff}} reason={unbookable} />
+        <Unbookable {...{trip, pickup, dropoff}} reason={standing} />
       </Screen>
     );
   }

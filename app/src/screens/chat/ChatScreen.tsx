@@ -1,7 +1,6 @@
 import {firstName} from '@carpool/core';
-import {useState} from 'react';
 import {useBookingQuery} from '../../api/bookings';
-import {Button, QueryState, Screen, Sheet, Skeleton, Stack} from '../../components';
+import {Button, QueryState, Screen, Sheet, Skeleton, Stack, useSheet} from '../../components';
 import {t} from '../../i18n';
 import {useAppNavigation, type ScreenProps} from '../../routes/params';
 import {space} from '../../theme';
@@ -17,7 +16,7 @@ export const ChatScreen = ({route: {params}}: ScreenProps<'Chat'>) => (
 
 function Chat({bookingId}: {bookingId: string}) {
   const navigation = useAppNavigation();
-  const [showingOptions, setShowingOptions] = useState(false);
+  const sheet = useSheet();
   const {thread, state} = useThread(bookingId);
   const booking = useBookingQuery(bookingId);
   const other = booking.currentData?.[booking.currentData.role === 'rider' ? 'driver' : 'rider'];
@@ -42,7 +41,7 @@ function Chat({bookingId}: {bookingId: string}) {
         other && {
           icon: 'dots-vertical',
           label: t('chat.options'),
-          onPress: () => setShowingOptions(true),
+          onPress: sheet.open,
         }
       }>
       {booking.currentData && <RideLine booking={booking.currentData} />}
@@ -50,17 +49,14 @@ function Chat({bookingId}: {bookingId: string}) {
         {() => <Conversation bookingId={bookingId} name={name} thread={thread} state={state} />}
       </QueryState>
       {other && (
-        <Sheet
-          visible={showingOptions}
-          onClose={() => setShowingOptions(false)}
-          title={t('chat.options')}>
+        <Sheet {...sheet} title={t('chat.options')}>
           <Button
             compact
             variant="quiet"
             icon="flag-outline"
             label={t('chat.report', {name})}
             onPress={() => {
-              setShowingOptions(false);
+              sheet.onClose();
               navigation.navigate('Report', {userId: other.id, bookingId});
             }}
           />

@@ -2,11 +2,11 @@ import {instantsAt, type Place} from '@carpool/core';
 import moment from 'moment-timezone';
 import {Chip, Field, FieldError, Row, Stack, Text} from '../../components';
 import {DayField} from '../../components/forms/DayField';
-import {TimePicker} from '../../device/TimePicker';
+import {WallClockPicker} from '../../device/WallClockPicker';
 import {formatClockTime, today} from '../../format/time';
 import {t} from '../../i18n';
 import type {Departure} from '../../store/tripDraft';
-import {useFontScale, useTheme} from '../../theme';
+import {useFontScale} from '../../theme';
 
 interface Props {
   origin: Place;
@@ -18,7 +18,6 @@ interface Props {
 }
 
 export function DepartureFields({origin, value, onChange, error, earliestDay}: Props) {
-  const {dark} = useTheme();
   const fontScale = useFontScale();
   const atLeast = (width: number) => ({flexGrow: 1, flexShrink: 1, flexBasis: width * fontScale});
   const {timeZone} = origin;
@@ -39,10 +38,11 @@ export function DepartureFields({origin, value, onChange, error, earliestDay}: P
         </Stack>
         <Stack style={atLeast(146)}>
           <Field label={t('drive.when.time')}>
-            <TimePicker
+            <WallClockPicker
+              mode="time"
               label={t('drive.when.time')}
               value={value.time}
-              dark={dark}
+
               onChange={chosen => onChange({...value, time: chosen, occurrence: null})}
             />
           </Field>

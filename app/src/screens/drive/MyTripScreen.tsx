@@ -2,7 +2,7 @@ import {tripWindows, type Trip} from '@carpool/core';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTripQuery} from '../../api/trips';
-import {Button, Card, Divider, MenuRow, QueryState, Screen} from '../../components';
+import {Button, Card, MenuRow, QueryState, Screen} from '../../components';
 import {SeatMap} from '../../components/seats/SeatMap';
 import {Section} from '../../components/basics/Section';
 import {routeLabel} from '../../format/places';
@@ -81,14 +81,14 @@ function Details({trip}: {trip: Trip}) {
           <EditMenu trip={trip} />
         </Section>
       )}
-      <Card padded={false}>
+      <Card divided padded={false}>
         <MenuRow
           icon="repeat"
           label={t('drive.trip.again')}
           detail={t('drive.trip.againDetail')}
           onPress={() => repost(false)}
         />
-        <Divider />
+
         <MenuRow
           icon="keyboard-return"
           label={t('drive.trip.return')}

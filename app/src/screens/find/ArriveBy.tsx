@@ -1,9 +1,9 @@
 import {placeName, type Place} from '@carpool/core';
 import {View} from 'react-native';
 import {Field, ToggleRow} from '../../components';
-import {TimePicker} from '../../device/TimePicker';
+import {WallClockPicker} from '../../device/WallClockPicker';
 import {t} from '../../i18n';
-import {space, useTheme} from '../../theme';
+import {space} from '../../theme';
 
 interface Props {
   dest: Place;
@@ -15,7 +15,6 @@ interface Props {
 const FIRST_OFFERED = '17:00';
 
 export function ArriveBy({dest, value, onChange}: Props) {
-  const {dark} = useTheme();
   const label = t('find.filters.arriveByTime');
   return (
     <View>
@@ -28,7 +27,7 @@ export function ArriveBy({dest, value, onChange}: Props) {
       {value !== undefined && (
         <View style={{paddingBottom: space.md}}>
           <Field label={label} hint={t('find.filters.arriveByHint', {place: placeName(dest)})}>
-            <TimePicker label={label} value={value} dark={dark} onChange={onChange} />
+            <WallClockPicker mode="time" label={label} value={value} onChange={onChange} />
           </Field>
         </View>
       )}

@@ -1,5 +1,4 @@
-import {Fragment} from 'react';
-import {Card, Divider, MenuRow} from '../../components';
+import {Card, MenuRow} from '../../components';
 import {formatDay} from '../../format/time';
 import {t} from '../../i18n';
 import {describeDay} from './days';
@@ -34,17 +33,15 @@ export function OtherDays({search, found, onPick}: Props) {
   const days = otherDaysOf(search, found);
   if (days.length === 0) return null;
   return (
-    <Card padded={false}>
-      {days.map(({date, detail}, index) => (
-        <Fragment key={date}>
-          {index > 0 && <Divider />}
-          <MenuRow
-            icon="calendar-blank-outline"
-            label={formatDay(date, search.origin.timeZone)}
-            detail={detail}
-            onPress={() => onPick(date)}
-          />
-        </Fragment>
+    <Card divided padded={false}>
+      {days.map(({date, detail}) => (
+        <MenuRow
+          key={date}
+          icon="calendar-blank-outline"
+          label={formatDay(date, search.origin.timeZone)}
+          detail={detail}
+          onPress={() => onPick(date)}
+        />
       ))}
     </Card>
   );

@@ -1,6 +1,5 @@
 import type {Payouts} from '@carpool/core';
-import {useState} from 'react';
-import {Button, Card, IconDisc, Row, Titled} from '../../components';
+import {Button, Card, IconDisc, Row, Titled, useSheet} from '../../components';
 import {t} from '../../i18n';
 import {PayoutAccountSheet} from './PayoutAccountSheet';
 
@@ -11,7 +10,7 @@ const LOOKS = {
 } as const;
 
 export function BankCard({bank, bankName}: Pick<Payouts, 'bank' | 'bankName'>) {
-  const [choosing, setChoosing] = useState(false);
+  const sheet = useSheet();
   return (
     <Card dashed={bank === 'missing'}>
       <Row gap="md">
@@ -27,9 +26,9 @@ export function BankCard({bank, bankName}: Pick<Payouts, 'bank' | 'bankName'>) {
         compact
         variant={bank === 'connected' ? 'quiet' : 'primary'}
         label={t(`payouts.bank.${bank}.action`)}
-        onPress={() => setChoosing(true)}
+        onPress={sheet.open}
       />
-      <PayoutAccountSheet visible={choosing} onClose={() => setChoosing(false)} />
+      <PayoutAccountSheet {...sheet} />
     </Card>
   );
 }

@@ -1,30 +1,25 @@
 import {payoutAccountSchema} from '@carpool/core';
 import {useState} from 'react';
 import {useConnectBankMutation} from '../../api/payouts';
-import {
-  Banner,
-  Button,
-  Icon,
-  IconDisc,
-  Sheet,
-  showToast,
-  Stack,
-  Text,
-  Titled,
-  Touchable,
-} from '../../components';
+import {Banner, Button, OptionList, Sheet, showToast, Text} from '../../components';
 import {useForm} from '../../hooks';
 import {t} from '../../i18n';
 import {TEST_BANKS, type BankToken} from '../../payments/bank';
 import {TestModeNotice} from '../../payments/TestModeNotice';
 import {useAppDispatch} from '../../store';
 import {userLoaded} from '../../store/session';
-import {makeStyles} from '../../theme';
 
 interface Props {
   visible: boolean;
   onClose: () => void;
 }
+
+const BANKS = TEST_BANKS.map(value => ({
+  value,
+  icon: 'bank-outline' as const,
+  label: t(`payouts.sheet.${value}.name`),
+  detail: t(`payouts.sheet.${value}.detail`),
+}));
 
 export function PayoutAccountSheet({visible, onClose}: Props) {
   const dispatch = useAppDispatch();
@@ -50,57 +45,15 @@ export function PayoutAccountSheet({visible, onClose}: Props) {
       dismissible={!form.submitting}
       title={t('payouts.sheet.title')}>
       <Text color="muted">{t('payouts.sheet.intro')}</Text>
-      <Stack role="radiogroup" aria-label={t('payouts.sheet.banks')} gap="sm">
-        {TEST_BANKS.map(bank => (
-          <BankOption
-            key={bank}
-            bank={bank}
-            chosen={bank === form.values.bankToken}
-            onPress={() => form.set('bankToken', bank)}
-          />
-        ))}
-      </Stack>
+      <OptionList
+        label={t('payouts.sheet.banks')}
+        options={BANKS}
+        value={form.values.bankToken}
+        onSelect={bank => form.set('bankToken', bank)}
+      />
       <TestModeNotice />
       <Banner tone="danger" message={form.errors.bankToken ?? form.formError?.message ?? refusal} />
       <Button label={t('payouts.sheet.connect')} loading={form.submitting} onPress={connect} />
     </Sheet>
   );
 }
-
-interface OptionProps {
-  bank: BankToken;
-  chosen: boolean;
-  onPress: () => void;
-}
-
-function BankOption({bank, chosen, onPress}: OptionProps) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={chosen}
-      onPress={onPress}
-      style={[styles.option, chosen && styles.chosen]}>
-      <IconDisc name="bank-outline" tone={chosen ? 'brand' : 'neutral'} />
-      <Titled
-        variant="name"
-        title={t(`payouts.sheet.${bank}.name`)}
-        detail={t(`payouts.sheet.${bank}.detail`)}
-      />
-      <Icon name={chosen ? 'check-circle' : 'circle-outline'} color={chosen ? 'brand' : 'muted'} />
-    </Touchable>
-  );
-}
-
-const useStyles = makeStyles(({colors, radius, space}) => ({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderWidth: 1.5,
-    borderRadius: radius.card,
-    borderColor: colors.border,
-  },
-  chosen: {borderColor: colors.brand},
-}));

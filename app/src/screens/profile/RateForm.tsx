@@ -28,7 +28,7 @@ export function RateForm({booking, role, onDone}: Props) {
   const guard = useUnsavedGuard(form.values.comment.trim() !== '');
   const person = booking[role];
   const name = firstName(person.name);
-  const [from, to] = [booking.pickup.place, booking.dropoff.place].map(placeName);
+  const [from, to] = [placeName(booking.pickup.place), placeName(booking.dropoff.place)];
 
   const submit = () =>
     form.submit(async rating => {

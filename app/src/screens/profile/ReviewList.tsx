@@ -1,9 +1,9 @@
 import type {Profile} from '@carpool/core';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {Fragment, useState} from 'react';
+import {useState} from 'react';
 import {toApiError} from '../../api';
 import {useGetOlderReviewsInfiniteQuery} from '../../api/people';
-import {Banner, Button, Card, Divider} from '../../components';
+import {Banner, Button, Card} from '../../components';
 import {ReviewBody} from '../../components/person/ReviewBody';
 import {t} from '../../i18n';
 
@@ -12,6 +12,7 @@ export function ReviewList({profile}: {profile: Profile}) {
   const {id: userId, nextCursor: after} = profile;
   const older = useGetOlderReviewsInfiniteQuery(wantsOlder && after ? {userId, after} : skipToken);
   const pages = [profile, ...(older.currentData?.pages ?? [])];
+  const reviews = pages.flatMap(page => page.reviews);
 
   function showMore() {
     if (!wantsOlder) setWantsOlder(true);
@@ -20,15 +21,10 @@ export function ReviewList({profile}: {profile: Profile}) {
 
   return (
     <>
-      <Card>
-        {pages
-          .flatMap(page => page.reviews)
-          .map((review, index) => (
-            <Fragment key={review.id}>
-              {index > 0 && <Divider />}
-              <ReviewBody review={review} />
-            </Fragment>
-          ))}
+      <Card divided>
+        {reviews.map(review => (
+          <ReviewBody key={review.id} review={review} />
+        ))}
       </Card>
       {older.isError && <Banner tone="danger" message={toApiError(older.error).message} />}
       {Boolean(pages.at(-1)?.nextCursor) && (

@@ -2,7 +2,7 @@ import type {chooseLeg, Stop, Trip} from '@carpool/core';
 
 export type Leg = ReturnType<typeof chooseLeg<Stop>>;
 
-export type Standing = 'open' | 'own' | 'booked' | 'removed' | 'full' | 'departed' | 'cancelled';
+type Standing = 'open' | 'own' | 'booked' | 'removed' | 'full' | 'departed' | 'cancelled';
 
 /** What a trip is to this viewer. The time counts too, since a saved copy may be old. */
 export function standingOf(trip: Trip, viewerId: string, now: Date): Standing {

@@ -1,14 +1,14 @@
 import {firstName, formatMoney, SECOND} from '@carpool/core';
-import {useEffect, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {Banner, Button, Sheet, Stack, Text} from '../../../components';
 import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
 import {SeatMap} from '../../../components/seats/SeatMap';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useDebounced} from '../../../hooks/useDebounced';
 import {t} from '../../../i18n';
 import {expiresBefore} from '../../../payments/card';
 import {CardFields} from '../../../payments/CardFields';
-import {makeStyles, useTheme} from '../../../theme';
+import {useTheme} from '../../../theme';
 import {useCancellationTerms} from '../CancellationPolicy';
 import {formatDeadline} from '../deadline';
 import {TermsChange} from './TermsChange';
@@ -61,7 +61,8 @@ function CardStep({checkout}: Props) {
   const {trip, card, seatNo, busy, checking, changed, holdRenewsAt} = checkout;
   const amount = formatMoney(checkout.fareCents);
   const policy = useCancellationTerms(checkout);
-  const justAccepted = useJustAccepted(changed !== undefined);
+  // Pay appears where Accept was, so it waits out the second half of a double tap.
+  const justAccepted = useDebounced(changed !== undefined, changed ? 0 : SECOND / 2);
   return (
     <>
       <Text color="muted">
@@ -98,24 +99,12 @@ function CardStep({checkout}: Props) {
   );
 }
 
-/** Pay appears where Accept was, so it waits out the second half of a double tap. */
-function useJustAccepted(changed: boolean) {
-  const [recently, setRecently] = useState(false);
-  useEffect(() => {
-    if (changed) return setRecently(true);
-    const timer = setTimeout(() => setRecently(false), SECOND / 2);
-    return () => clearTimeout(timer);
-  }, [changed]);
-  return recently;
-}
-
 /** Takes the place of Pay, so that the outcome appears where the rider is looking. */
 function Checking() {
-  const styles = useStyles();
-  const {colors} = useTheme();
+  const {colors, space} = useTheme();
   useAnnouncement(t('booking.checkout.checking'));
   return (
-    <Stack role="status" align="center" style={styles.checking}>
+    <Stack role="status" align="center" style={{padding: space.md}}>
       <ActivityIndicator aria-hidden size="large" color={colors.brand} />
       <Text variant="heading" align="center">
         {t('booking.checkout.checking')}
@@ -126,5 +115,3 @@ function Checking() {
     </Stack>
   );
 }
-
-const useStyles = makeStyles(({space}) => ({checking: {padding: space.md}}));

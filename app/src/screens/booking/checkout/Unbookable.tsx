@@ -13,21 +13,11 @@ const ICONS = {
   full: 'car-seat',
 } as const;
 
-type Reason = keyof typeof ICONS;
-
-export function whyUnbookable(trip: Trip, viewerId: string): Reason | undefined {
-  if (trip.myBookingId) return 'booked';
-  if (trip.wasRemoved) return 'removed';
-  if (trip.driver.id === viewerId) return 'own';
-  if (trip.status === 'open') return undefined;
-  return trip.status === 'completed' ? 'departed' : trip.status;
-}
-
 interface Props {
   trip: Trip;
   pickup: Stop;
   dropoff: Stop;
-  reason: Reason;
+  reason: keyof typeof ICONS;
 }
 
 export function Unbookable({trip, reason, ...stops}: Props) {

@@ -1,7 +1,6 @@
 import {chargeOf, formatMoney, type Booking} from '@carpool/core';
-import {useState} from 'react';
 import {useChangeCardMutation} from '../../../api/bookings';
-import {Banner, Sheet, showToast} from '../../../components';
+import {Banner, Sheet, showToast, useSheet} from '../../../components';
 import {SubmitButton} from '../../../components/forms/SubmitButton';
 import {t} from '../../../i18n';
 import {CardFields, useCardForm} from '../../../payments/CardFields';
@@ -11,7 +10,7 @@ import {needsCard} from '../money';
 /** Asks for another card: to keep a seat whose hold wasn't renewed, or to pay a declined charge. */
 export function ReplaceCard({booking}: {booking: Booking}) {
   const [changeCard] = useChangeCardMutation();
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   const {needsCardBy, checkingCard, trip} = booking;
   const purpose = needsCardBy ? 'hold' : 'charge';
   const terms = {
@@ -20,7 +19,7 @@ export function ReplaceCard({booking}: {booking: Booking}) {
   };
   const card = useCardForm(async cardToken => {
     const changed = await changeCard({id: booking.id, cardToken}).unwrap();
-    setOpen(false);
+    sheet.onClose();
     if (!needsCard(changed)) showToast(t(`booking.newCard.${purpose}.done`));
   });
 
@@ -39,14 +38,10 @@ export function ReplaceCard({booking}: {booking: Booking}) {
           icon="credit-card-refresh-outline"
           title={t('booking.newCard.title')}
           message={t(`booking.newCard.${purpose}.message`, terms)}
-          action={{label: t('booking.newCard.action'), onPress: () => setOpen(true)}}
+          action={{label: t('booking.newCard.action'), onPress: sheet.open}}
         />
       )}
-      <Sheet
-        visible={open}
-        dismissible={!card.submitting}
-        onClose={() => setOpen(false)}
-        title={t('booking.newCard.action')}>
+      <Sheet {...sheet} dismissible={!card.submitting} title={t('booking.newCard.action')}>
         <CardFields form={card} />
         <SubmitButton
           form={card}

@@ -1,8 +1,8 @@
 import {describeStopTime, type Booking, type Stop} from '@carpool/core';
-import {Button, showToast} from '../../../components';
-import {shareLink} from '../../../device/share';
+import {Button} from '../../../components';
 import {placeLabel} from '../../../format/places';
 import {t} from '../../../i18n';
+import {shareOrCopy} from '../../trip/shareAppLink';
 
 // It may be read on another day and in another zone.
 const describeStop = ({place, at}: Stop, departAt: string) => ({
@@ -23,21 +23,13 @@ function describeRide({driver, trip: {car, departAt}, pickup, dropoff}: Booking)
 }
 
 export function SendDetails({booking}: {booking: Booking}) {
-  async function send() {
-    try {
-      const result = await shareLink({message: describeRide(booking)});
-      if (result === 'copied') showToast(t('booking.send.copied'));
-    } catch {
-      showToast(t('booking.send.failed'), 'error');
-    }
-  }
   return (
     <Button
       compact
       variant="outline"
       icon="share-variant-outline"
       label={t('booking.send.action')}
-      onPress={send}
+      onPress={() => shareOrCopy({message: describeRide(booking)}, t('booking.send.copied'))}
     />
   );
 }

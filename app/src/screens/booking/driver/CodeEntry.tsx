@@ -11,7 +11,7 @@ import {
 import {useState} from 'react';
 import {toApiError} from '../../../api';
 import {useEnterCodeMutation} from '../../../api/bookings';
-import {Banner, Button, CodeBoxes, Sheet, showToast, Text} from '../../../components';
+import {Banner, Button, CodeBoxes, Sheet, showToast, Text, useSheet} from '../../../components';
 import {formatTime} from '../../../format/time';
 import {useHaptics} from '../../../hooks';
 import {t} from '../../../i18n';
@@ -45,7 +45,7 @@ export function CodeEntry({booking, now}: {booking: Booking; now: Date}) {
 function CodeForm({booking}: {booking: Booking}) {
   const haptic = useHaptics();
   const [enterCode, {isLoading}] = useEnterCodeMutation();
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<{inCode?: string; other?: string}>({});
   const name = otherName(booking);
@@ -59,7 +59,7 @@ function CodeForm({booking}: {booking: Booking}) {
     const {error} = await enterCode({id: booking.id, ...parsed.data});
     haptic(error ? 'error' : 'success');
     if (!error) {
-      setOpen(false);
+      sheet.onClose();
       showToast(t('booking.driver.boarded', {name}));
       return;
     }
@@ -73,16 +73,8 @@ function CodeForm({booking}: {booking: Booking}) {
 
   return (
     <>
-      <Button
-        compact
-        icon="dialpad"
-        label={t('booking.driver.enterCode')}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet
-        visible={open}
-        onClose={() => setOpen(false)}
-        title={t('booking.driver.codeTitle', {name})}>
+      <Button compact icon="dialpad" label={t('booking.driver.enterCode')} onPress={sheet.open} />
+      <Sheet {...sheet} title={t('booking.driver.codeTitle', {name})}>
         <Text color="muted">{t('booking.driver.codeHelp', {name, share})}</Text>
         <CodeBoxes
           label={t('booking.driver.codeLabel')}

@@ -1,7 +1,6 @@
 import {MAX_MESSAGE_LENGTH, tripMessageSchema} from '@carpool/core';
-import {useState} from 'react';
 import {useMessageRidersMutation} from '../../../api/bookings';
-import {Button, Chip, ChipRow, Sheet, showToast, TextField} from '../../../components';
+import {Button, Chip, ChipRow, Sheet, showToast, TextField, useSheet} from '../../../components';
 import {SubmitButton} from '../../../components/forms/SubmitButton';
 import {useForm} from '../../../hooks';
 import {t} from '../../../i18n';
@@ -11,13 +10,13 @@ const USUAL = ['late', 'leaving'] as const;
 /** One message for every rider's thread. What was typed outlives closing the sheet. */
 export function MessageRiders({tripId}: {tripId: string}) {
   const [messageRiders] = useMessageRidersMutation();
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   const form = useForm(tripMessageSchema, {body: ''});
   const send = () =>
     form.submit(async ({body}) => {
       const {riders} = await messageRiders({tripId, body}).unwrap();
       form.reset({body: ''});
-      setOpen(false);
+      sheet.onClose();
       showToast(t('booking.driver.all.sent', {count: riders}), riders > 0 ? 'success' : 'error');
     });
 
@@ -28,11 +27,10 @@ export function MessageRiders({tripId}: {tripId: string}) {
         variant="outline"
         icon="bullhorn-outline"
         label={t('booking.driver.all.action')}
-        onPress={() => setOpen(true)}
+        onPress={sheet.open}
       />
       <Sheet
-        visible={open}
-        onClose={() => setOpen(false)}
+        {...sheet}
         title={t('booking.driver.all.action')}
         footer={<SubmitButton form={form} label={t('booking.driver.all.send')} onPress={send} />}>
         <ChipRow wrap>

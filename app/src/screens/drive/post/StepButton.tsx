@@ -1,6 +1,6 @@
-import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button, type ButtonProps} from '../../../components';
+import {useDebounced} from '../../../hooks/useDebounced';
 import {t} from '../../../i18n';
 import {LAST_STEP} from './steps';
 
@@ -11,11 +11,7 @@ export function StepButton({
   step,
   ...button
 }: Pick<ButtonProps, 'loading' | 'onPress'> & {step: number}) {
-  const [settledStep, setSettledStep] = useState(step);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledStep(step), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [step]);
+  const settledStep = useDebounced(step, SETTLE_MS);
   return (
     <View style={settledStep !== step && styles.settling}>
       <Button {...button} label={t(step === LAST_STEP ? 'drive.publish' : 'drive.next')} />

@@ -1,13 +1,12 @@
 import type {Trip} from '@carpool/core';
-import {useState} from 'react';
-import {Card, MenuRow, RouteTimeline, Sheet, Text} from '../../../components';
+import {Card, MenuRow, RouteTimeline, Sheet, Text, useSheet} from '../../../components';
 import {RouteMap} from '../../../components/map/RouteMap';
 import {formatStopTime, placeLabel} from '../../../format/time';
 import {t} from '../../../i18n';
 import {routeFacts, stopNames} from '../describe';
 
 export function RouteDetails({trip: {route, stops, departAt}}: {trip: Trip}) {
-  const [listing, setListing] = useState(false);
+  const sheet = useSheet();
   const onTheWay = stops.slice(1, -1);
   return (
     <>
@@ -20,13 +19,10 @@ export function RouteDetails({trip: {route, stops, departAt}}: {trip: Trip}) {
           icon="map-marker-path"
           label={t('drive.route.stops', {count: onTheWay.length})}
           detail={stopNames(onTheWay)}
-          onPress={() => setListing(true)}
+          onPress={sheet.open}
         />
       </Card>
-      <Sheet
-        visible={listing}
-        title={t('drive.route.stopsTitle')}
-        onClose={() => setListing(false)}>
+      <Sheet {...sheet} title={t('drive.route.stopsTitle')}>
         <RouteTimeline
           compact
           stops={stops.map(stop => ({

@@ -8,7 +8,7 @@ import {
   placeName,
   type RouteStop,
 } from '@carpool/core';
-import {Card, Divider, ReceiptRow, Stack, Text, ToggleRow} from '../../../components';
+import {Card, ReceiptRow, Stack, Text, ToggleRow} from '../../../components';
 import {t} from '../../../i18n';
 import {makeStyles} from '../../../theme';
 import {mainStops} from './mainStops';
@@ -23,7 +23,7 @@ interface Props {
 
 export function PartWayFares({cents, stops, value, onChange}: Props) {
   return (
-    <Card padded={false} gap="none">
+    <Card divided padded={false}>
       <ToggleRow
         inset
         label={t('drive.partWay.label')}
@@ -35,7 +35,7 @@ export function PartWayFares({cents, stops, value, onChange}: Props) {
         value={value}
         onChange={onChange}
       />
-      {value && stops && <Divider />}
+
       {value && stops && <Fares cents={cents} stops={stops} />}
     </Card>
   );

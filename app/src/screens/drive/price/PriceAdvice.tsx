@@ -1,5 +1,5 @@
 import {formatPrice, type Directions} from '@carpool/core';
-import {Button, Card, Divider, Icon, Row, Stack, Titled, type IconName} from '../../../components';
+import {Button, Card, Icon, Row, Stack, Titled, type IconName} from '../../../components';
 import {t} from '../../../i18n';
 import {useLargeText} from '../../../theme';
 import {amongOthers, suggestionReason} from './advice';
@@ -15,7 +15,7 @@ export function PriceAdvice({directions, cents, onUse}: Props) {
   const price = formatPrice(suggestedPriceCents);
   const Pair = useLargeText() ? Stack : Row;
   return (
-    <Card>
+    <Card divided>
       <Pair>
         <Point
           icon="lightbulb-on-outline"
@@ -31,7 +31,7 @@ export function PriceAdvice({directions, cents, onUse}: Props) {
           />
         )}
       </Pair>
-      {otherPrices && <Divider />}
+
       {otherPrices && <Point icon="car-multiple" {...amongOthers(cents, otherPrices)} />}
     </Card>
   );

@@ -3,7 +3,7 @@ import {sql, type SelectQueryBuilder} from 'kysely';
 import {z} from 'zod';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 
-const storedTime = z.coerce.date().min(new Date(0)).max(new Date('9999-01-01'));
+const storedTime = z.coerce.date<string | number>().min(new Date(0)).max(new Date('9999-01-01'));
 const positionSchema = z.tuple([z.union([instantSchema, z.int()]).pipe(storedTime), idSchema]);
 
 /** A page of a query on trips or bookings: upcoming soonest first, past latest first. */
