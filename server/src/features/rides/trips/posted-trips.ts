@@ -1,6 +1,5 @@
 import {shift, tripWindows, type PeriodQuery, type Place, type PostedTrips} from '@carpool/core';
 import {sql} from 'kysely';
-import * as z from 'zod';
 import type {Services} from '../../../platform/services';
 import {isPaidFor} from './load-trip';
 import {pageByDeparture} from './page-by-departure';
