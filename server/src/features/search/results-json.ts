@@ -1,9 +1,9 @@
-import {DAY, fareFor, isGoodFare, MINUTE, usualPrice, type Match} from '@carpool/core';
+import {CLOSE_MILES, DAY, fareFor, isGoodFare, MINUTE, usualPrice, type Match} from '@carpool/core';
 import type {Settings} from '../../platform/services';
 import type {FoundRides} from './find-rides';
 import {dateOf} from './local-days';
 import type {Ride} from './ranking';
-import {dropoffAt, toMiles} from './ride';
+import {dropoffAt, toGap, toMiles} from './ride';
 import type {IndexView} from './trip-index';
 
 // Serializing each place and driver afresh would cost more than finding the rides, so replies are
@@ -45,8 +45,11 @@ export function matchesJson({centsPerMile}: Settings, view: IndexView, rides: Ri
 /** For ids and fixed words, which need no escaping. */
 const quoted = (word?: string | null) => (word ? `"${word}"` : 'null');
 
+/** Writing out a fraction is slow, and there are few gaps. */
+const MILES_AWAY = Array.from({length: toGap(CLOSE_MILES) + 1}, (_, gap) => String(toMiles(gap)));
+
 const stopJson = (place: string, at: number, gap: number) =>
-  `${place}},"at":"${instantText(at)}","milesAway":${toMiles(gap)}`;
+  `${place}},"at":"${instantText(at)}","milesAway":${MILES_AWAY[gap]}`;
 
 const dates = new Map<number, string>();
 const CLOCK_TIMES = Array.from({length: DAY / MINUTE}, (_, minute) =>

@@ -9,7 +9,7 @@ import {toMatches} from './results-json';
 import {pickupAt, type Journey} from './ride';
 import {Search} from './search';
 import {Shortlist} from './shortlist';
-import type {IndexedLeg, IndexView} from './trip-index';
+import type {IndexedLeg, IndexedRoute, IndexView} from './trip-index';
 
 const SUGGESTED_TRIPS = 10;
 const SUGGESTED_ROUTES = 6;
@@ -21,42 +21,48 @@ interface NextPickup {
   at: number;
 }
 
+/** The next pickup on each of the routes that have the most trips. */
+class BusiestRoutes extends Shortlist<NextPickup> {
+  constructor() {
+    super(
+      BUSIEST_ROUTES,
+      (one, other) =>
+        (other.leg.route.tripCount - one.leg.route.tripCount || one.at - other.at) < 0,
+    );
+  }
+
+  mayTake({tripCount}: IndexedRoute): boolean {
+    return tripCount >= (this.cutoff?.leg.route.tripCount ?? 0);
+  }
+
+  add(leg: IndexedLeg): void {
+    const trip = leg.route.trips(0, Infinity);
+    if (trip.next()) this.offer({leg, at: pickupAt(trip, leg)});
+  }
+}
+
 /** The next rides from the student's campus and where they go, or else the busiest routes. */
 export function suggestRides(services: Services, view: IndexView): Suggestions {
   const campus = campusOf(services, view.viewer.schoolId);
-  const fromCampus = view.legsFrom(campus, NEAR, route => {
+  const [soonest, busiest] = [new FirstRides(SUGGESTED_TRIPS), new BusiestRoutes()];
+  view.eachRouteFrom(campus, NEAR, route => {
+    const until = (soonest.cutoff?.pickupAt ?? Infinity) + 1;
+    // A large campus has thousands of routes, and few are worth trying the rule on.
+    if (!busiest.mayTake(route) && !route.trips(0, until).next()) return;
     const dest = route.placeAt(route.stopCount - 1);
-    return dest.id === campus.id
-      ? undefined
-      : matchingLeg(route, maxTotalGap({origin: campus, dest}));
+    const leg = dest.id !== campus.id && matchingLeg(route, maxTotalGap({origin: campus, dest}));
+    if (!leg) return;
+    for (const trip = route.trips(0, until); trip.next();) soonest.add(trip, leg, 0);
+    busiest.add(leg);
   });
-  const soonest = new FirstRides(SUGGESTED_TRIPS);
-  for (const leg of fromCampus) {
-    const until = (soonest.cutoff?.pickupAt ?? Infinity) - leg.toPickup + 1;
-    for (const trip = leg.route.trips(0, until); trip.next();) soonest.add(trip, leg, 0);
-  }
   const origin = soonest.items.length > 0 ? campus : undefined;
-  const legs = origin
-    ? fromCampus
-    : view.routes().map(route => toLeg(route, 0, route.stopCount - 1));
+  for (const route of origin ? [] : view.routes()) {
+    if (busiest.mayTake(route)) busiest.add(toLeg(route, 0, route.stopCount - 1));
+  }
   return {
     trips: toMatches(services.settings, view, soonest.items),
-    routes: toRoutes(services, view, busiest(legs), origin),
+    routes: toRoutes(services, view, busiest.items, origin),
   };
-}
-
-/** The next pickup on each of the routes that have the most trips. */
-function busiest(legs: IndexedLeg[]): NextPickup[] {
-  const pickups = new Shortlist<NextPickup>(
-    BUSIEST_ROUTES,
-    (one, other) => (other.leg.route.tripCount - one.leg.route.tripCount || one.at - other.at) < 0,
-  );
-  for (const leg of legs) {
-    if (pickups.cutoff && leg.route.tripCount < pickups.cutoff.leg.route.tripCount) continue;
-    const trip = leg.route.trips(0, Infinity);
-    if (trip.next()) pickups.offer({leg, at: pickupAt(trip, leg)});
-  }
-  return pickups.items;
 }
 
 /** Each journey once, on its next day, priced by the search that a tap will make. */

@@ -1,10 +1,11 @@
 import {addDays} from '@carpool/core';
 import {sql} from 'kysely';
+import pg from 'pg';
 import {beforeEach, expect, it, vi} from 'vitest';
 import {copyTrip, searchAs, searchUrl} from '../../../../test/searching';
 import {useWorld} from '../../../../test/use-world';
 import {createWorld} from '../../../../test/world';
-import {MAX_CHANGES} from './queries';
+import {MAX_CHANGES, readChanges, readPosition} from './queries';
 
 const world = useWorld({postgres: true});
 let date = '2027-02-01';
@@ -98,4 +99,22 @@ it('reads everything afresh after more changes than one catch-up takes', async (
       json_populate_record(trips, json_build_object('id', md5(n::text))) copy
     where trips.id = ${trip.id}`.execute(db);
   expect((await search()).days[3].count).toBe(MAX_CHANGES + 11);
+});
+
+it('plans its query once, also when many trips have changed', async () => {
+  await sql`insert into trip_changes select gen_random_uuid(), 0, now() from generate_series(1, 20000)`.execute(
+    db,
+  );
+  await sql`analyze`.execute(db);
+  const client = new pg.Client(world.databaseUrl);
+  await client.connect();
+  const prepared = async (statement, values) => (await client.query({...statement, values})).rows;
+  const {snapshot} = await readPosition({db: {prepared}});
+  for (let call = 0; call < 20; call++) await readChanges({db: {prepared}}, snapshot, [rider.id]);
+  const {rows} = await client.query(
+    "select generic_plans::int from pg_prepared_statements where name = 'search-changes'",
+  );
+  await client.end();
+  // PostgreSQL plans a statement's first five calls one by one.
+  expect(rows).toEqual([{generic_plans: 15}]);
 });

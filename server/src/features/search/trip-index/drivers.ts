@@ -25,13 +25,13 @@ interface School {
 /** The people who have open trips, by number. */
 export class Drivers {
   readonly numbers = new Numbering<string>();
-  /** Above 0 for the suspended and the deleted, and during a search for whoever its viewer avoids. */
-  hidden = new Uint8Array(0);
   prefetched = 0;
   readonly scores: number[] = [];
   readonly ratings: number[] = [];
   readonly schools: School[] = [];
   readonly ids: string[] = [];
+  /** A bit each, so that all stay in the processor's cache. */
+  private hidden: Int32Array = new Int32Array(0);
   private readonly ownFields: string[] = [];
   private readonly otherFields: string[] = [];
   private readonly shared = new LRUCache<string, string>({max: 10_000});
@@ -43,11 +43,12 @@ export class Drivers {
   put(row: DriverRow): void {
     const {id, schoolId, school} = row;
     const no = this.numbers.assign(id);
-    if (no >= this.hidden.length) this.makeRoom(no);
+    this.tripCounts = withRoom(this.tripCounts, no);
+    this.hidden = withRoom(this.hidden, no >> 5);
     if (!this.schoolsById.has(schoolId)) this.schoolsById.set(schoolId, {schoolId, school});
     this.ids[no] = id;
     this.schools[no] = this.schoolsById.get(schoolId)!;
-    this.hidden[no] = Number(row.isClosed);
+    if (this.isHidden(no) !== row.isClosed) this.toggleHidden(no);
     this.scores[no] = topRatedScore(row.driverRatingAvg, row.driverRaters);
     this.ratings[no] = shownRating(row.driverRatingAvg);
     this.ownFields[no] = writeOwn(row);
@@ -76,14 +77,24 @@ export class Drivers {
     return `${this.ownFields[no]},${school.json},${this.otherFields[no]}`;
   }
 
+  /** True of the suspended and the deleted, and during a search of whoever its viewer avoids. */
+  isHidden(no: number): boolean {
+    return (this.hidden[no >> 5]! & (1 << no)) !== 0;
+  }
+
   /** Runs `look` with these people hidden too. */
   hiding<Result>(userIds: string[], look: () => Result): Result {
-    const nos = userIds.map(id => this.numbers.find(id)).filter(no => no !== undefined);
-    for (const no of nos) this.hidden[no]!++;
+    const toggled: number[] = [];
+    for (const id of userIds) {
+      const no = this.numbers.find(id);
+      if (no === undefined || this.isHidden(no)) continue;
+      this.toggleHidden(no);
+      toggled.push(no);
+    }
     try {
       return look();
     } finally {
-      for (const no of nos) this.hidden[no]!--;
+      for (const no of toggled) this.toggleHidden(no);
     }
   }
 
@@ -97,10 +108,7 @@ export class Drivers {
     this.ids[no] = this.ownFields[no] = '';
   }
 
-  private makeRoom(no: number): void {
-    this.tripCounts = withRoom(this.tripCounts, no);
-    const hidden = new Uint8Array(this.tripCounts.length);
-    hidden.set(this.hidden);
-    this.hidden = hidden;
+  private toggleHidden(no: number): void {
+    this.hidden[no >> 5]! ^= 1 << no;
   }
 }

@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import {batched} from '../../../platform/db/batched';
 import type {Services} from '../../../platform/services';
 import type {Viewer} from '../../members';
@@ -55,8 +54,6 @@ export async function openTripIndex(services: Services): Promise<TripIndex> {
   return {
     async view(viewer, look) {
       const {blocks, bookings} = await joinNextCatchUp(viewer.id);
-      // In a turn of its own, so that its reply leaves before the batch's other searches run.
-      await setImmediate();
       const avoided = (blocks ?? []).filter(([id]) => id === viewer.id).map(([, other]) => other);
       const booked = bookings?.filter(({riderId}) => riderId === viewer.id);
       const bookingIds = booked?.length

@@ -3,7 +3,7 @@ import {expect, it} from 'vitest';
 import {Lists} from './lists';
 
 const step = fc.record({
-  action: fc.constantFrom('open', 'open', 'open', 'remove', 'clear'),
+  action: fc.constantFrom('open', 'open', 'open', 'remove', 'clear', 'arrange'),
   list: fc.oneof(fc.nat(3), fc.nat(60)),
   at: fc.nat(),
   count: fc.integer({min: 1, max: 90}),
@@ -24,6 +24,8 @@ it('holds what plain arrays hold, through growing, moving and packing', () => {
           array.splice(offset, 0, ...values);
         } else if (action === 'remove') {
           lists.remove(list, offset, array.splice(offset, count).length);
+        } else if (action === 'arrange') {
+          lists.arrange([...arrays.keys()].reverse());
         } else {
           lists.clear(list);
           array.length = 0;

@@ -68,6 +68,11 @@ export class Lists {
     if (this.length(list) > 0) this.spans[list * SPAN + LENGTH] = 0;
   }
 
+  /** Takes every list's number, and lays them out in that order. */
+  arrange(order: number[]): void {
+    this.compact(0, order);
+  }
+
   /** The last list grows where it lies. Any other moves to the end, with room to spare. */
   private enlarge(list: number, needed: number): void {
     const [span, length] = [list * SPAN, this.length(list)];
@@ -84,7 +89,7 @@ export class Lists {
   }
 
   /** Packs the lists into a new array, leaving behind the gaps of those that moved or shrank. */
-  private compact(spare: number): void {
+  private compact(spare: number, order?: number[]): void {
     const {spans, words} = this;
     let size = spare;
     for (let span = 0; span + SPAN <= spans.length; span += SPAN) size += spans[span + LENGTH]!;
@@ -92,8 +97,8 @@ export class Lists {
     this.words = new Int32Array(3 * size);
     this.bytes = Buffer.from(this.words.buffer);
     this.used = 0;
-    for (let span = 0; span + SPAN <= spans.length; span += SPAN) {
-      const [start, length] = [spans[span + START]!, spans[span + LENGTH]!];
+    for (const list of order ?? Array(Math.floor(spans.length / SPAN)).keys()) {
+      const [span, start, length] = [list * SPAN, this.start(list), this.length(list)];
       if (length > 0) this.words.set(words.subarray(start, start + length), this.used);
       spans[span + START] = this.used;
       spans[span + CAPACITY] = length;

@@ -36,6 +36,7 @@ export class OpenTrips {
       [trips] = await Promise.all([readOpenTrips(services, routeIds), open.update([], trips, [])]);
     }
     await open.update([], trips, []);
+    open.routes.byStop.arrange();
     return open;
   }
 

@@ -38,6 +38,11 @@ export class RoutesByStop {
     }
   }
 
+  /** Puts neighbouring places' entries side by side, since a search reads them together. */
+  arrange(): void {
+    this.entries.arrange(this.places.inMapOrder());
+  }
+
   /** An empty list of routes to add to, one list at a time. No route joins it twice. */
   startList(leftOut: number[]): number[] {
     this.listed.fill(0);
@@ -64,7 +69,6 @@ export class RoutesByStop {
     const {entries, marks} = this;
     const {words} = entries;
     marks.fill(0);
-    entries.prefetch(placeNos);
     for (const placeNo of placeNos) {
       const start = entries.start(placeNo);
       const end = start + entries.length(placeNo);
@@ -81,7 +85,6 @@ export class RoutesByStop {
   private addMarked(list: number[], placeNos: number[], choose: RouteChoice): void {
     const {entries, marks, listed} = this;
     const {words} = entries;
-    entries.prefetch(placeNos);
     for (const placeNo of placeNos) {
       const start = entries.start(placeNo);
       const end = start + entries.length(placeNo);

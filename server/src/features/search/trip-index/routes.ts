@@ -1,12 +1,11 @@
 import {MINUTE, pickupStops, type Place} from '@carpool/core';
 import type {Geography} from '../../../geo/geography';
-import {FAR} from '../ride';
 import {Lists} from './lists';
 import type {OpenTrips} from './open-trips';
 import type {RouteRow} from './queries';
 import {RouteNumbers} from './route-numbers';
 import {RoutesByStop} from './routes-by-stop';
-import {BOTH_FAR, FROM_ORIGIN, StopPlaces, TO_DEST} from './stop-places';
+import {gapFromOrigin, gapToDest, StopPlaces} from './stop-places';
 import {TripCursor} from './trip-rows';
 import type {IndexedRoute} from './view';
 
@@ -56,7 +55,6 @@ const countStops = (stops: Lists, routeNo: number) => (stops.length(routeNo) / 3
 /** Reads one route where it lies. */
 export class StoredRoute implements IndexedRoute {
   readonly stopCount: number;
-  readonly pickupCount: number;
   private readonly words: Int32Array;
   private readonly first: number;
   private readonly gaps: Int32Array;
@@ -64,14 +62,17 @@ export class StoredRoute implements IndexedRoute {
   constructor(
     private readonly open: OpenTrips,
     readonly no: number,
-    private readonly now: number,
+    private readonly view: {now: number},
   ) {
     const {stops, places} = open.routes;
     this.words = stops.words;
     this.first = stops.start(no) + 1;
     this.gaps = places.gaps;
     this.stopCount = countStops(stops, no);
-    this.pickupCount = stops.words[this.first - 1]!;
+  }
+
+  get pickupCount(): number {
+    return this.words[this.first - 1]!;
   }
 
   get tripCount(): number {
@@ -80,7 +81,7 @@ export class StoredRoute implements IndexedRoute {
 
   trips(from: number, until: number): TripCursor {
     const {timetables} = this.open;
-    const row = timetables.firstFrom(this.no, Math.max(from, this.now + 1));
+    const row = timetables.firstFrom(this.no, Math.max(from, this.view.now + 1));
     return new TripCursor(this.open, this.no, row, until);
   }
 
@@ -111,15 +112,15 @@ export class StoredRoute implements IndexedRoute {
   nextInReach(from: number): number {
     const {words, gaps, first, stopCount} = this;
     let stop = from;
-    while (stop < stopCount && gaps[words[first + stop]!] === BOTH_FAR) stop++;
+    while (stop < stopCount && gaps[words[first + stop]!] === 0) stop++;
     return stop;
   }
 
   gapFromOrigin(stop: number): number {
-    return (this.gaps[this.placeNoAt(stop)]! >> FROM_ORIGIN) & FAR;
+    return gapFromOrigin(this.gaps[this.placeNoAt(stop)]!);
   }
 
   gapToDest(stop: number): number {
-    return (this.gaps[this.placeNoAt(stop)]! >> TO_DEST) & FAR;
+    return gapToDest(this.gaps[this.placeNoAt(stop)]!);
   }
 }

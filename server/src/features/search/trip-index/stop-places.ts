@@ -48,8 +48,10 @@ export const NOWHERE: Neighbours = {
 };
 
 // A place's two gaps share a word, so that one read passes over a stop that is near neither end.
-export const [FROM_ORIGIN, TO_DEST] = [0, 16];
-export const BOTH_FAR = (FAR << FROM_ORIGIN) | (FAR << TO_DEST);
+// Their bits are flipped, which makes that word 0.
+const [FROM_ORIGIN, TO_DEST] = [0, 16];
+export const gapFromOrigin = (word: number) => (~word >> FROM_ORIGIN) & FAR;
+export const gapToDest = (word: number) => (~word >> TO_DEST) & FAR;
 
 /** The numbers of the places whose gaps lie between two limits. */
 export function within({stops}: Neighbours, minGap: number, maxGap: number): number[] {
@@ -112,6 +114,12 @@ export class StopPlaces {
     return (this.fragments[no] ??= writePlace(this.place(no)));
   }
 
+  /** Every place's number, from west to east along each degree of latitude. */
+  inMapOrder(): number[] {
+    const keys = this.places.map(place => (place ? 360 * Math.floor(place.lat) + place.lng : 0));
+    return [...keys.keys()].sort((one, other) => keys[one]! - keys[other]!);
+  }
+
   addToMask(mask: MapMask, no: number): void {
     mask.latitudes |= this.masks[2 * no]!;
     mask.longitudes |= this.masks[2 * no + 1]!;
@@ -119,7 +127,7 @@ export class StopPlaces {
 
   /** Every place beyond `maxGap` is `FAR`. */
   setGaps(origin: Neighbours, dest: Neighbours, maxGap: number): void {
-    this.gaps.fill(BOTH_FAR);
+    this.gaps.fill(0);
     this.writeGaps(origin.stops, FROM_ORIGIN, maxGap);
     this.writeGaps(dest.stops, TO_DEST, maxGap);
   }
@@ -131,11 +139,10 @@ export class StopPlaces {
     }
   }
 
-  withDestination<Result>(no: number, look: () => Result): Result {
+  withDestination(no: number, look: () => void): void {
     this.gaps[no]! ^= FAR << TO_DEST;
-    const result = look();
+    look();
     this.gaps[no]! ^= FAR << TO_DEST;
-    return result;
   }
 
   /** Looks at least as far as `maxGap`. */

@@ -63,9 +63,13 @@ export interface IndexedTrip extends Trip {
 }
 
 export class TripCursor implements IndexedTrip {
-  private readonly words: Int32Array;
-  private readonly end: number;
+  // What every search reads of a trip is unpacked once.
+  departAt = NaN;
+  priceCents = 0;
+  partWayFares = false;
+  seatsFree = 0;
   row: number;
+  private readonly endRow: number;
   private knownId: string | undefined = undefined;
 
   constructor(
@@ -75,47 +79,44 @@ export class TripCursor implements IndexedTrip {
     private readonly until: number,
   ) {
     const {rows} = open.timetables;
-    this.words = rows.words;
-    this.end = rows.start(routeNo) + rows.length(routeNo);
+    this.endRow = rows.start(routeNo) + rows.length(routeNo);
     this.row = firstRow - ROW;
   }
 
   next(): boolean {
-    const {hidden} = this.open.drivers;
-    this.knownId = undefined;
-    while ((this.row += ROW) < this.end && this.departAt < this.until) {
-      if (hidden[this.driverNo] === 0 && this.seatsFree > 0) return true;
+    const {words} = this.open.timetables.rows;
+    const {drivers} = this.open;
+    for (let row = this.row + ROW; row < this.endRow; row += ROW) {
+      this.departAt = departureOf(words, row);
+      if (this.departAt >= this.until) break;
+      this.seatsFree = read(words, row, SEATS_FREE);
+      if (this.seatsFree === 0 || drivers.isHidden(driverOf(words, row))) continue;
+      this.row = row;
+      this.priceCents = read(words, row, PRICE);
+      this.partWayFares = read(words, row, PART_WAY_FARES) === 1;
+      this.knownId = undefined;
+      return true;
     }
     return false;
   }
 
   copy(): TripCursor {
-    return new TripCursor(this.open, this.routeNo, this.row + ROW, 0);
+    const copy = new TripCursor(this.open, this.routeNo, this.row, this.until);
+    copy.next();
+    return copy;
   }
 
   get id(): string {
     return (this.knownId ??= this.open.timetables.id(this.routeNo, this.row));
   }
-  get departAt(): number {
-    return departureOf(this.words, this.row);
-  }
-  get priceCents(): number {
-    return this.read(PRICE);
-  }
   get suggestedPriceCents(): number {
     return this.read(SUGGESTED_PRICE);
-  }
-  get partWayFares(): boolean {
-    return this.read(PART_WAY_FARES) === 1;
-  }
-  get seatsFree(): number {
-    return this.read(SEATS_FREE);
   }
   get luggage(): Luggage | null {
     return LUGGAGE_SIZES[this.read(LUGGAGE_SIZE)]!;
   }
   get driverNo(): number {
-    return driverOf(this.words, this.row);
+    return this.read(DRIVER);
   }
   get driverId(): string {
     return this.open.drivers.ids[this.driverNo]!;
@@ -134,6 +135,6 @@ export class TripCursor implements IndexedTrip {
   }
 
   private read(field: Field): number {
-    return read(this.words, this.row, field);
+    return read(this.open.timetables.rows.words, this.row, field);
   }
 }

@@ -76,16 +76,17 @@ export class IndexView {
     return this.tryRoutes(found, findLeg);
   }
 
-  /** Tries every route that stops within reach of a place, as if its own end were the destination. */
-  legsFrom(place: Place, {min, max}: Gaps, findLeg: LegFinder): IndexedLeg[] {
+  /** Visits every route that stops within reach of a place, as if its own end were the destination. */
+  eachRouteFrom(place: Place, {min, max}: Gaps, visit: (route: IndexedRoute) => void): void {
     const {places, byStop} = this.open.routes;
     const origin = places.around(place, max);
     const found = byStop.startList([]);
     byStop.addLeaving(found, within(origin, min, max));
     places.setGaps(origin, NOWHERE, max);
-    return this.tryRoutes(found, route =>
-      places.withDestination(route.placeNoAt(route.stopCount - 1), () => findLeg(route)),
-    );
+    for (const no of found) {
+      const route = new StoredRoute(this.open, no, this);
+      places.withDestination(route.placeNoAt(route.stopCount - 1), () => visit(route));
+    }
   }
 
   /** Call it before reading the ids and cards of several trips, to fetch them from memory together. */
@@ -96,19 +97,16 @@ export class IndexView {
   }
 
   routes(): IndexedRoute[] {
-    return Array.from(
-      this.open.routes.numbers.all(),
-      no => new StoredRoute(this.open, no, this.now),
-    );
+    return Array.from(this.open.routes.numbers.all(), no => new StoredRoute(this.open, no, this));
   }
 
-  private tryRoutes(routeNos: number[], findLeg: (route: StoredRoute) => IndexedLeg | undefined) {
-    const {open, now} = this;
+  private tryRoutes(routeNos: number[], findLeg: LegFinder) {
+    const {open} = this;
     const legs: IndexedLeg[] = [];
     const matchedNos: number[] = [];
     open.routes.stops.prefetch(routeNos);
     for (const no of routeNos) {
-      const leg = findLeg(new StoredRoute(open, no, now));
+      const leg = findLeg(new StoredRoute(open, no, this));
       if (!leg) continue;
       legs.push(leg);
       matchedNos.push(no);
