@@ -4,6 +4,12 @@ import {baseQuery} from './baseQuery';
 /** For a mutation that she doesn't wait for, or can simply repeat. A lost answer is its error. */
 export const UNCHECKED = {extraOptions: {unchecked: true}};
 
+/** For a list whose pages each give the cursor of the next. */
+export const BY_CURSOR = {
+  initialPageParam: undefined,
+  getNextPageParam: ({nextCursor}: {nextCursor: string | null}) => nextCursor,
+};
+
 export const TAGS = [
   'Me',
   'Trip',

@@ -1,7 +1,7 @@
 import type {Booking, Bookings, NewBooking, Trip, TripMessageSent} from '@carpool/core';
 import {skipToken, type SkipToken} from '@reduxjs/toolkit/query';
 import {savedBooking, savedMyBookings, savedTripBookings, type Period} from '../store/rides';
-import {api} from './api';
+import {api, BY_CURSOR} from './api';
 import {useSaved, type Polling} from './useSaved';
 
 // The outcome can be looked up, so the rider need not wait long to hear that the answer is late.
@@ -14,10 +14,7 @@ export const bookingsApi = api.injectEndpoints({
   endpoints: build => ({
     getBooking: build.query<Booking, string>({query: bookingPath, providesTags: ['Booking']}),
     getMyBookings: build.infiniteQuery<Bookings, Period, string | undefined>({
-      infiniteQueryOptions: {
-        initialPageParam: undefined,
-        getNextPageParam: ({nextCursor}) => nextCursor,
-      },
+      infiniteQueryOptions: BY_CURSOR,
       query: ({queryArg, pageParam}) => ({
         url: '/me/bookings',
         params: {when: queryArg, cursor: pageParam},

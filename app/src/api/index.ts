@@ -1,3 +1,3 @@
 export {api} from './api';
 export {toApiError, type ApiError} from './errors';
-export {serverUrl, type ApiRequest} from './http';
+export {serverUrl} from './http';

@@ -1,5 +1,5 @@
 import type {Notices, Unread} from '@carpool/core';
-import {api, UNCHECKED} from './api';
+import {api, BY_CURSOR, UNCHECKED} from './api';
 
 export const noticesApi = api.injectEndpoints({
   endpoints: build => ({
@@ -8,10 +8,7 @@ export const noticesApi = api.injectEndpoints({
       providesTags: ['Notices', 'Messages'],
     }),
     getNotices: build.infiniteQuery<Notices, void, string | undefined>({
-      infiniteQueryOptions: {
-        initialPageParam: undefined,
-        getNextPageParam: ({nextCursor}) => nextCursor,
-      },
+      infiniteQueryOptions: BY_CURSOR,
       query: ({pageParam}) => ({url: '/notices', params: {cursor: pageParam}}),
       providesTags: ['Notices'],
     }),

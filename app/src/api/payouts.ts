@@ -1,13 +1,10 @@
 import type {ConnectedBank, Payouts} from '@carpool/core';
-import {api} from './api';
+import {api, BY_CURSOR} from './api';
 
 const payoutsApi = api.injectEndpoints({
   endpoints: build => ({
     getPayouts: build.infiniteQuery<Payouts, void, string | undefined>({
-      infiniteQueryOptions: {
-        initialPageParam: undefined,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: BY_CURSOR,
       query: ({pageParam}) => ({url: '/payouts', params: {cursor: pageParam}}),
       providesTags: ['Payouts'],
     }),

@@ -1,6 +1,6 @@
 import type {Me, NewRating, Profile, ProfileChanges, Rating, Reviews} from '@carpool/core';
 import {photoFormData, type PickedPhoto} from '../device/photoPicker';
-import {api} from './api';
+import {api, BY_CURSOR} from './api';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
@@ -14,11 +14,12 @@ const peopleApi = api.injectEndpoints({
       providesTags: ['Person'],
     }),
     /** The pages after the one that comes with a profile. */
-    getOlderReviews: build.infiniteQuery<Reviews, {userId: string; after: string}, string | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: ({nextCursor}) => nextCursor ?? undefined,
-      },
+    getOlderReviews: build.infiniteQuery<
+      Reviews,
+      {userId: string; after: string},
+      string | undefined
+    >({
+      infiniteQueryOptions: BY_CURSOR,
       query: ({queryArg: {userId, after}, pageParam}) => ({
         url: `/users/${userId}/reviews`,
         params: {cursor: pageParam ?? after},

@@ -1,12 +1,16 @@
 import type {Calendar, CalendarQuery, SearchQuery, SearchResults, Suggestions} from '@carpool/core';
 import {effects} from '../store/effects';
 import {suggestionsLoaded} from '../store/recents';
-import {api} from './api';
+import {api, BY_CURSOR} from './api';
 
 export const searchApi = api.injectEndpoints({
   endpoints: build => ({
-    searchRides: build.infiniteQuery<SearchResults, Omit<SearchQuery, 'cursor'>, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+    searchRides: build.infiniteQuery<
+      SearchResults,
+      Omit<SearchQuery, 'cursor'>,
+      string | undefined
+    >({
+      infiniteQueryOptions: BY_CURSOR,
       query: ({queryArg, pageParam: cursor}) => ({url: '/trips', params: {...queryArg, cursor}}),
       providesTags: ['Search'],
     }),

@@ -7,17 +7,14 @@ import type {
   TripChanges,
 } from '@carpool/core';
 import {savedPostedTrips, savedTrip, type Period} from '../store/rides';
-import {api} from './api';
+import {api, BY_CURSOR} from './api';
 import {useSaved, type Polling} from './useSaved';
 
 export const tripsApi = api.injectEndpoints({
   endpoints: build => ({
     getTrip: build.query<Trip, string>({query: id => `/trips/${id}`, providesTags: ['Trip']}),
     getMyTrips: build.infiniteQuery<PostedTrips, Period, string | undefined>({
-      infiniteQueryOptions: {
-        initialPageParam: undefined,
-        getNextPageParam: ({nextCursor}) => nextCursor,
-      },
+      infiniteQueryOptions: BY_CURSOR,
       query: ({queryArg: when, pageParam: cursor}) => ({url: '/me/trips', params: {when, cursor}}),
       providesTags: ['Trip'],
     }),

@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {View} from 'react-native';
 import {Icon, Text, Touchable, UnreadDot, type IconName} from '../components';
-import {useTripsBadge} from '../hooks/useTripsBadge';
+import {useUnread} from '../hooks/useUnread';
 import {t} from '../i18n';
 import {makeStyles} from '../theme';
 import type {TabParams} from '../routes/params';
@@ -15,7 +15,7 @@ const ICONS: Record<keyof TabParams, {idle: IconName; active: IconName}> = {
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
-  const tripsUnread = useTripsBadge();
+  const tripsUnread = useUnread().bookingIds.length > 0;
   return (
     <View role="navigation">
       <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>

@@ -23,7 +23,7 @@ export function useCardForm(onToken: (cardToken: string) => Promise<void>) {
   const form = useForm(cardTokenSchema, EMPTY_CARD);
   return {...form, ...useFieldFocus(FIELDS, form.errors, () => form.submit(onToken))};
 }
-export type CardForm = ReturnType<typeof useCardForm>;
+type CardForm = ReturnType<typeof useCardForm>;
 
 const DIGITS = {inputMode: 'numeric', autoCorrect: false} as const;
 
@@ -93,12 +93,7 @@ function TestCards({form}: {form: CardForm}) {
           />
         ))
       ) : (
-        <Button
-          compact
-          variant="text"
-          label={t('booking.card.others')}
-          onPress={() => setAllShown(true)}
-        />
+        <Button variant="text" label={t('booking.card.others')} onPress={() => setAllShown(true)} />
       )}
     </ChipRow>
   );

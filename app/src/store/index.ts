@@ -1,11 +1,3 @@
 export {useAppDispatch, useAppSelector, type AppDispatch} from './hooks';
-export {
-  placeUsed,
-  recentsCleared,
-  rideOpened,
-  searchMade,
-  type Gap,
-  type Gaps,
-  type RecentSearch,
-} from './recents';
+export {placeUsed, rideOpened, searchMade, type Gap, type Gaps, type RecentSearch} from './recents';
 export type {AppThunk, RootState} from './state';

@@ -64,9 +64,7 @@ export const recentsSlice = createSlice({
     suggestionsLoaded(state, {payload}: PayloadAction<Suggestions>) {
       state.suggestions = payload;
     },
-    recentsCleared: () => initialState,
   },
 });
 
-export const {placeUsed, searchMade, rideOpened, suggestionsLoaded, recentsCleared} =
-  recentsSlice.actions;
+export const {placeUsed, searchMade, rideOpened, suggestionsLoaded} = recentsSlice.actions;

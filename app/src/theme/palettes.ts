@@ -38,7 +38,7 @@ const light = {
   clear: 'transparent',
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 export type ColorName = keyof Palette;
 
 const dark: Palette = {

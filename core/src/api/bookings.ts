@@ -32,7 +32,7 @@ export const codeEntrySchema = z.object({
     .regex(new RegExp(`^\\d{${PICKUP_CODE_LENGTH}}$`), CODE_MESSAGE),
 });
 
-export const bookingStatusSchema = z.enum([
+const bookingStatusSchema = z.enum([
   'pending_payment',
   'held',
   'boarded',

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {LAYOUTS} from '../rules/seats';
 import {typedLine, typedText} from './common';
 
-export const layoutSchema = z.literal(LAYOUTS, 'Choose 4, 5 or 7 seats');
+const layoutSchema = z.literal(LAYOUTS, 'Choose 4, 5 or 7 seats');
 
 /** As it reads on the car, in capitals. Blank stands for none. */
 const plateSchema = z
@@ -18,7 +18,7 @@ export const newCarSchema = z.object({
 });
 export type NewCar = z.infer<typeof newCarSchema>;
 
-export const carDetailsSchema = z.object({
+const carDetailsSchema = z.object({
   model: z.string(),
   color: z.string(),
   layout: layoutSchema,

@@ -6,7 +6,7 @@ export const MAX_MESSAGE_LENGTH = 2000;
 export const messageBodySchema = typedText(MAX_MESSAGE_LENGTH).min(1, 'Write a message');
 export const clientIdSchema = z.string().regex(/^[!-~]{1,100}$/, 'That clientId is not valid');
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.string().describe('A whole number that rises within a thread'),
   senderId: z.string(),
   body: z.string(),
@@ -15,7 +15,7 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const closedReasonSchema = z
+const closedReasonSchema = z
   .enum(['not_booked', 'ended', 'blocked', 'unavailable'])
   .describe('Only whoever made a block sees `blocked`');
 export type ClosedReason = z.infer<typeof closedReasonSchema>;

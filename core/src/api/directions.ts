@@ -20,7 +20,7 @@ export const directionsQuerySchema = z.object({
 });
 export type DirectionsQuery = z.input<typeof directionsQuerySchema>;
 
-export const suggestionSchema = z.object({
+const suggestionSchema = z.object({
   reason: z
     .enum(['distance', 'recent_fares'])
     .describe('The road miles at a rate, or the median fare that riders paid here lately'),

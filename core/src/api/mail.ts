@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {typedLine} from './common';
 
 /** The kinds of mail that a student can turn off. Mail about bookings and money always goes. */
-export const mailKindSchema = z.enum(['alerts', 'messages', 'reminders'], 'Name a kind of mail');
+const mailKindSchema = z.enum(['alerts', 'messages', 'reminders'], 'Name a kind of mail');
 export type MailKind = z.infer<typeof mailKindSchema>;
 export const MAIL_KINDS = mailKindSchema.options;
 

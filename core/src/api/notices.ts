@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import {instantSchema, serialIdSchema, typedLine} from './common';
 
-export const noticeKindSchema = z.enum(['booking', 'money', 'alert', 'message', 'rating']);
+const noticeKindSchema = z.enum(['booking', 'money', 'alert', 'message', 'rating']);
 export type NoticeKind = z.infer<typeof noticeKindSchema>;
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: z.string(),
   kind: noticeKindSchema,
   title: z.string(),
@@ -26,7 +26,7 @@ export const readMarkSchema = z.object({upTo: serialIdSchema});
 
 export const pushTokenSchema = z.object({pushToken: typedLine(1000, 'Give a push token')});
 
-export const tripListSchema = z.object({
+const tripListSchema = z.object({
   kind: z.enum(['bookings', 'posted']),
   when: z.enum(['upcoming', 'past']),
 });

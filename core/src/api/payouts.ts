@@ -20,7 +20,7 @@ const earningSchema = z.object({
 });
 export type Earning = z.infer<typeof earningSchema>;
 
-export const payoutSchema = earningSchema.extend({
+const payoutSchema = earningSchema.extend({
   id: z.string(),
   status: z.enum(['scheduled', 'paid', 'failed']),
   createdAt: instantSchema,

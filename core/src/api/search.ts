@@ -66,7 +66,7 @@ export const MAX_CLOSE_RIDES = 10;
 
 const matchStopSchema = z.object({place: placeSchema, at: instantSchema, milesAway: z.number()});
 
-export const matchSchema = z.object({
+const matchSchema = z.object({
   id: z.string(),
   departAt: instantSchema,
   origin: placeSchema,

@@ -8,7 +8,7 @@ import {luggageSchema} from './luggage';
 import {personCardSchema, yearSchema} from './people';
 import {placeIdSchema, placeSchema, routeSchema, stopSchema} from './places';
 
-export const priceCentsSchema = z
+const priceCentsSchema = z
   .int(`${PRICE_RANGE_MESSAGE}, given in whole cents`)
   .min(MIN_PRICE_CENTS, PRICE_RANGE_MESSAGE)
   .max(MAX_PRICE_CENTS, PRICE_RANGE_MESSAGE);
@@ -51,11 +51,11 @@ export const newTripSchema = tripChangesSchema.extend({
 });
 export type NewTrip = z.input<typeof newTripSchema>;
 
-export const tripStatusSchema = z.enum(['open', 'full', 'departed', 'completed', 'cancelled']);
+const tripStatusSchema = z.enum(['open', 'full', 'departed', 'completed', 'cancelled']);
 export type TripStatus = z.infer<typeof tripStatusSchema>;
 
 /** The driver's seat is listed as blocked. A seat awaiting payment is booked, with no rider. */
-export const seatSchema = z.object({
+const seatSchema = z.object({
   seatNo: z.int(),
   state: z.enum(['available', 'blocked', 'booked']),
   rider: z.object({firstName: z.string(), year: yearSchema, school: z.string()}).optional(),

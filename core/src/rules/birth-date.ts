@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-export type TypedBirthDate =
+type TypedBirthDate =
   {day: string; problem?: undefined} | {day?: undefined; problem: string};
 
 const UNREADABLE = {problem: 'Type your date of birth as MM/DD/YYYY'};

@@ -1,7 +1,7 @@
 import {MAX_PRICE_CENTS, MIN_PRICE_CENTS, nearestLegalPrice} from './price';
 import {boardingSplit} from './splits';
 
-export const BAND_PERCENT = 15;
+const BAND_PERCENT = 15;
 export const FARE_HISTORY_DAYS = 180;
 export const FARE_HISTORY_MILES = 20;
 /** Fewer drivers could set the suggestion between them, or be recognised in it. */

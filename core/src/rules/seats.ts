@@ -21,7 +21,7 @@ export const SEAT_ROWS: Record<Layout, number[][]> = {
   ],
 };
 
-export const passengerSeats = (layout: Layout): number[] =>
+const passengerSeats = (layout: Layout): number[] =>
   SEAT_ROWS[layout].flat().filter(seatNo => seatNo !== DRIVER_SEAT);
 
 export const offeredSeats = (layout: Layout, blockedSeats: number[]): number[] =>

@@ -1,6 +1,6 @@
 import {nearestLegalPrice, PRICE_RANGE_MESSAGE} from './price';
 
-export type TypedPrice =
+type TypedPrice =
   | {cents: number; problem?: undefined; nearestCents?: undefined}
   /** `nearestCents` is offered when the only fault is the range. */
   | {cents?: undefined; problem: string; nearestCents?: number};

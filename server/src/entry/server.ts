@@ -4,7 +4,7 @@ import type {Services} from '../platform/services';
 import {buildApp, type AppOptions} from './app';
 import {createWorkers, type WorkerOptions} from './workers';
 
-export interface ServerOptions extends Omit<AppOptions, 'extend'>, WorkerOptions {
+interface ServerOptions extends Omit<AppOptions, 'extend'>, WorkerOptions {
   host?: string;
   /** Milliseconds for which closing leaves connections open. */
   grace?: number;

@@ -1,6 +1,6 @@
 import type {Space} from '../../theme';
 import {Stack} from './layout';
-import {Text, type TextProps} from './Text';
+import {Heading, Text, type TextProps} from './Text';
 
 interface Props {
   title: string;
@@ -13,9 +13,9 @@ interface Props {
 export function Headline({title, message, variant = 'heading', gap = 'xs'}: Props) {
   return (
     <Stack gap={gap} style={{alignSelf: 'stretch'}}>
-      <Text role="heading" variant={variant} align="center">
+      <Heading variant={variant} align="center">
         {title}
-      </Text>
+      </Heading>
       {Boolean(message) && (
         <Text color="muted" align="center">
           {message}

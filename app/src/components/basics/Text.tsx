@@ -22,6 +22,9 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+/** Muted unless given a colour. */
+const SMALL_PRINT: TextVariant[] = ['meta', 'caption', 'label'];
+
 const look = styleBy(
   (
     variant: TextVariant,
@@ -43,7 +46,7 @@ const look = styleBy(
 
 export const Text = memo(function Text({
   variant = 'body',
-  color = 'text',
+  color = SMALL_PRINT.includes(variant) ? 'muted' : 'text',
   weight,
   align,
   tabular,
@@ -62,3 +65,10 @@ export const Text = memo(function Text({
     />
   );
 });
+
+export const Heading = (props: TextProps) => (
+  <Text role="heading" variant="subheading" {...props} />
+);
+
+/** Small print, centred under what it is about. */
+export const Footnote = (props: TextProps) => <Text variant="meta" align="center" {...props} />;

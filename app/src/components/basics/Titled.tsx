@@ -15,11 +15,7 @@ export function Titled({title, detail, gap = 'none', variant = 'bodyStrong', ...
       <Text variant={variant} {...look}>
         {title}
       </Text>
-      {Boolean(detail) && (
-        <Text variant="meta" color="muted">
-          {detail}
-        </Text>
-      )}
+      {Boolean(detail) && <Text variant="meta">{detail}</Text>}
     </Stack>
   );
 }

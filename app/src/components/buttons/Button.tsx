@@ -29,6 +29,7 @@ export interface ButtonProps extends Action {
   icon?: IconName;
   /** Where the label alone doesn't say what it acts on. */
   accessibilityLabel?: string;
+  /** On by default for the `text` variant. */
   compact?: boolean;
   loading?: boolean;
   disabled?: boolean;
@@ -43,7 +44,7 @@ export function Button({
   accessibilityLabel,
   variant = 'primary',
   icon,
-  compact,
+  compact = variant === 'text',
   loading,
   style,
   ...rest

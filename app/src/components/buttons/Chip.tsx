@@ -8,7 +8,7 @@ import {Row, UnreadDot} from '../basics/layout';
 import {Text} from '../basics/Text';
 import {Touchable, type TouchableProps} from '../basics/Touchable';
 
-export interface ChipProps extends Pick<TouchableProps, 'disabled' | 'onLayout' | 'testID'> {
+interface ChipProps extends Pick<TouchableProps, 'disabled' | 'onLayout' | 'testID'> {
   label: string;
   /** A second, smaller line. */
   detail?: string;

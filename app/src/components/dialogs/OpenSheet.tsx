@@ -13,7 +13,7 @@ import {Row} from '../basics/layout';
 import {Backdrop, Overlay} from './Overlay';
 import {Pinned, PinnedFooter} from '../page/PinnedFooter';
 import type {SheetProps} from './Sheet';
-import {Text} from '../basics/Text';
+import {Heading} from '../basics/Text';
 import {InputKind} from './InputKind';
 
 const TALL = ['100%'];
@@ -78,9 +78,9 @@ export function OpenSheet({
                 {paddingBottom: (pinned ? footerHeight : insets.bottom) + space.lg},
               ]}>
               <Row style={styles.header}>
-                <Text grow role="heading" variant="title">
+                <Heading grow variant="title">
                   {title}
-                </Text>
+                </Heading>
                 <IconButton
                   icon="close"
                   color="muted"

@@ -1,4 +1,5 @@
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {t} from '../../i18n';
 import {makeStyles, tones, useTheme} from '../../theme';
 import type {Action} from '../buttons/Button';
 import {Icon, type IconName} from '../basics/Icon';
@@ -53,6 +54,16 @@ export function Banner({tone = 'info', title, message, icon, action, announced}:
         )}
       </Stack>
     </Row>
+  );
+}
+
+export function RetryBanner({message, onRetry}: {message: string; onRetry: () => unknown}) {
+  return (
+    <Banner
+      tone="warning"
+      message={message}
+      action={{label: t('common.retry'), onPress: onRetry}}
+    />
   );
 }
 

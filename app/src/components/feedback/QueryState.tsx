@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {toApiError} from '../../api/errors';
 import {t} from '../../i18n';
-import {Banner} from './Banner';
+import {RetryBanner} from './Banner';
 import {EmptyState} from './EmptyState';
 import {SkeletonCards} from './Skeleton';
 
@@ -18,14 +18,12 @@ export function QueryState<Data>({query, skeleton = <SkeletonCards />, children}
   const error = query.error && !query.isFetching ? toApiError(query.error) : undefined;
   const offline = error?.code === 'offline';
   const gone = error?.status === 403 || error?.status === 404;
-  const retry = {label: t('common.retry'), onPress: () => void query.refetch()};
+  const retry = () => void query.refetch();
 
   if (query.currentData !== undefined && !gone) {
     return (
       <>
-        {error && !offline && (
-          <Banner tone="warning" message={t('common.refreshFailed')} action={retry} />
-        )}
+        {error && !offline && <RetryBanner message={t('common.refreshFailed')} onRetry={retry} />}
         {children?.(query.currentData)}
       </>
     );
@@ -36,7 +34,7 @@ export function QueryState<Data>({query, skeleton = <SkeletonCards />, children}
       icon={offline ? 'wifi-off' : 'alert-circle-outline'}
       title={t(offline ? 'common.offline' : 'common.loadFailed')}
       message={offline ? t('common.offlineHelp') : error.message}
-      action={gone ? undefined : retry}
+      action={gone ? undefined : {label: t('common.retry'), onPress: retry}}
     />
   );
 }

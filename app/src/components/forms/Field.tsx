@@ -35,14 +35,10 @@ export function Field({
         <Row align="flex-start">
           <Stack grow id={noteId}>
             <FieldError>{error}</FieldError>
-            {!error && Boolean(hint) && (
-              <Text variant="meta" color="muted">
-                {hint}
-              </Text>
-            )}
+            {!error && Boolean(hint) && <Text variant="meta">{hint}</Text>}
           </Stack>
           {Boolean(counter) && (
-            <Text variant="meta" color="muted" tabular>
+            <Text variant="meta" tabular>
               {counter}
             </Text>
           )}

@@ -4,7 +4,7 @@ import {IconButton} from '../buttons/Button';
 import {Row} from '../basics/layout';
 import {Text} from '../basics/Text';
 
-export interface StepperProps {
+interface StepperProps {
   label: string;
   value: number;
   min: number;

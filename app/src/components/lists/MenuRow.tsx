@@ -30,7 +30,7 @@ function Words({label, detail, icon, danger}: RowProps & {danger?: boolean}) {
   );
 }
 
-export interface MenuRowProps extends RowProps {
+interface MenuRowProps extends RowProps {
   onPress: () => void;
   danger?: boolean;
 }
@@ -49,7 +49,7 @@ export function MenuRow({onPress, disabled, inset = true, ...words}: MenuRowProp
   );
 }
 
-export interface ToggleRowProps extends RowProps {
+interface ToggleRowProps extends RowProps {
   value: boolean;
   onChange: (value: boolean) => void;
 }

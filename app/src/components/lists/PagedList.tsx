@@ -56,6 +56,7 @@ export function PagedList<Page, Item extends {id: string}>({
         query.hasNextPage ? (
           <Button
             variant="text"
+            compact={false}
             label={t('common.showMore')}
             loading={query.isFetchingNextPage}
             onPress={loadMore}

@@ -1,7 +1,7 @@
 import {Divider, Row, Stack} from '../basics/layout';
 import {Text} from '../basics/Text';
 
-export interface ReceiptLine {
+interface ReceiptLine {
   label: string;
   value: string;
 }

@@ -1,6 +1,6 @@
 import {overlaps, type Box, type Point, type Size} from './geometry';
 
-export interface Spot extends Point {
+interface Spot extends Point {
   name: string;
 }
 

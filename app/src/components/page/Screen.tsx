@@ -8,7 +8,7 @@ import {t} from '../../i18n';
 import {makeStyles, MIN_TARGET, space} from '../../theme';
 import {IconButton, type IconButtonProps} from '../buttons/Button';
 import {Footer} from './Footer';
-import {Text} from '../basics/Text';
+import {Heading} from '../basics/Text';
 
 interface Props {
   /** Without a title there is no header. */
@@ -61,16 +61,15 @@ export function Screen({
           <View style={styles.slot}>
             {goBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />}
           </View>
-          <Text
+          <Heading
             grow
-            role="heading"
             aria-level={1}
             aria-hidden={!title}
             variant="heading"
             align="center"
             numberOfLines={2}>
             {title}
-          </Text>
+          </Heading>
           <View style={styles.slot}>{action && <IconButton {...action} />}</View>
         </View>
       )}

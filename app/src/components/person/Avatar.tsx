@@ -6,7 +6,7 @@ import {Icon} from '../basics/Icon';
 import {initialsOf} from './initials';
 import {Text} from '../basics/Text';
 
-export interface AvatarProps {
+interface AvatarProps {
   name: string;
   /** A path on the server. */
   photoUrl?: string | null;

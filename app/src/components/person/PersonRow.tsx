@@ -33,7 +33,7 @@ export function PersonRow({person, role, tags = [], large, chevron}: Props) {
         align="left">
         {person.name}
       </Text>
-      <Text variant="meta" color="muted" align="left">
+      <Text variant="meta" align="left">
         {deleted ? t('profile.card.deleted') : studyLine(person)}
       </Text>
       {!deleted && (

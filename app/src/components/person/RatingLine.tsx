@@ -11,7 +11,7 @@ export function RatingLine({rating, whenNone}: {rating: ShownRating | null; when
       <Icon name={rating ? 'star' : 'star-outline'} size={16} color={rating ? 'star' : 'muted'} />
       <Text variant="metaStrong">
         {rating ? formatRating(rating.average) : whenNone}
-        {rating && <Text variant="meta" color="muted">{` (${rating.basis})`}</Text>}
+        {rating && <Text variant="meta">{` (${rating.basis})`}</Text>}
       </Text>
     </Row>
   );

@@ -30,9 +30,7 @@ export function ReviewBody({review, maxLines}: {review: Review; maxLines?: numbe
     <Stack gap="xs">
       <Row wrap justify="space-between">
         <StarRow stars={stars} />
-        <Text variant="caption" color="muted">
-          {t(`profile.person.as.${role}`)}
-        </Text>
+        <Text variant="caption">{t(`profile.person.as.${role}`)}</Text>
       </Row>
       {comment !== null &&
         (maxLines ? (
@@ -40,7 +38,7 @@ export function ReviewBody({review, maxLines}: {review: Review; maxLines?: numbe
         ) : (
           <FoldedText>{comment}</FoldedText>
         ))}
-      <Text variant="caption" color="muted" align="left">
+      <Text variant="caption" align="left">
         {/* The marks keep a right-to-left name from reordering what follows it. */}
         {`\u200E${reviewer.firstName}\u200E · ${reviewer.school} · ${formatMonth(month)}`}
       </Text>

@@ -104,8 +104,7 @@ export function trackRecord(person: PersonCard, role: Role, car?: CarLook): Fact
         ];
   facts.push(memberSince(person));
   if (car?.model) {
-    const label = t('profile.card.car', {color: car.color, model: car.model});
-    facts.push({icon: 'car-outline', label});
+    facts.push({icon: 'car-outline', label: t('drive.car.name', car)});
   }
   return facts;
 }

@@ -9,7 +9,7 @@ import {t} from '../../i18n';
 import {useAppSelector} from '../../store';
 import {Banner} from '../feedback/Banner';
 import {DiscRow} from '../lists/DiscRow';
-import {Text} from '../basics/Text';
+import {Heading} from '../basics/Text';
 import {PlaceRow} from './PlaceRow';
 
 interface Props {
@@ -28,9 +28,7 @@ export function FamiliarPlaces({canLocate, onPick}: Props & {canLocate?: boolean
       </View>
       {recent.length > 0 && (
         <View>
-          <Text role="heading" variant="label" color="muted">
-            {t('find.place.recent')}
-          </Text>
+          <Heading variant="label">{t('find.place.recent')}</Heading>
           {recent.map(place => (
             <PlaceRow key={place.id} place={place} onPick={onPick} />
           ))}

@@ -1,7 +1,7 @@
 import type {FoundPlace, Places} from '@carpool/core';
 import {View} from 'react-native';
 import {t} from '../../i18n';
-import {Text} from '../basics/Text';
+import {Heading} from '../basics/Text';
 import {EmptyState} from '../feedback/EmptyState';
 import {PlaceRow} from './PlaceRow';
 
@@ -39,9 +39,9 @@ export function FoundPlaces({places, abroad, text, onPick}: Props) {
       {matches.length > 0 && <View>{matches.map(toRow)}</View>}
       {guesses.length > 0 && (
         <View>
-          <Text role="heading" aria-live="polite" variant="label" color="muted">
+          <Heading aria-live="polite" variant="label">
             {t('find.place.guesses')}
-          </Text>
+          </Heading>
           {guesses.map(toRow)}
         </View>
       )}

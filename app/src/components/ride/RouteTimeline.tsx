@@ -48,22 +48,14 @@ export function RouteTimeline({
               {!last && <View style={[styles.line, styles.onward]} />}
             </View>
             <Stack grow gap="none" style={!last && (compact ? styles.tight : styles.roomy)}>
-              {Boolean(stop.label) && (
-                <Text variant="label" color="muted">
-                  {stop.label}
-                </Text>
-              )}
+              {Boolean(stop.label) && <Text variant="label">{stop.label}</Text>}
               <Text
                 variant="name"
                 weight={marker === 'via' ? 500 : 700}
                 color={stop.muted ? 'muted' : 'text'}>
                 {stop.title}
               </Text>
-              {Boolean(stop.detail) && (
-                <Text variant="meta" color="muted">
-                  {stop.detail}
-                </Text>
-              )}
+              {Boolean(stop.detail) && <Text variant="meta">{stop.detail}</Text>}
             </Stack>
             {Boolean(stop.trailing) && <View>{stop.trailing}</View>}
           </Row>

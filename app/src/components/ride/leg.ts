@@ -16,13 +16,13 @@ export const describeLeg = ({pickup, dropoff}: Leg) =>
 /** A rider's two stops, for a RouteTimeline. */
 export const legStops = ({trip, pickup, dropoff}: Leg): TimelineStop[] => [
   {
-    label: `${t('booking.ride.pickup')} • ${formatStopTime(pickup, trip.departAt)}`,
+    label: `${t('trip.stops.pickup')} • ${formatStopTime(pickup, trip.departAt)}`,
     title: placeLabel(pickup.place),
     // The driver's note describes the start of the trip and no other stop.
-    detail: (pickup.place.id === trip.origin.id && trip.pickupNote) || t('booking.ride.agreeSpot'),
+    detail: (pickup.place.id === trip.origin.id && trip.pickupNote) || t('trip.stops.agree'),
   },
   {
-    label: `${t('booking.ride.dropoff')} • ${formatStopTime(dropoff, trip.departAt, pickup)}`,
+    label: `${t('trip.stops.dropoff')} • ${formatStopTime(dropoff, trip.departAt, pickup)}`,
     title: placeLabel(dropoff.place),
   },
 ];

@@ -19,9 +19,7 @@ export function SeatKey({kinds}: {kinds: SeatKind[]}) {
               style={[styles.swatch, {backgroundColor: colors[fill], borderColor: colors[edge]}]}>
               {icon && <Icon name={icon} size={12} color={ink} />}
             </View>
-            <Text variant="caption" color="muted">
-              {t(`drive.seats.kind.${kind}`)}
-            </Text>
+            <Text variant="caption">{t(`drive.seats.kind.${kind}`)}</Text>
           </Row>
         );
       })}

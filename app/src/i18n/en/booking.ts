@@ -1,10 +1,6 @@
 export const booking = {
   seat: 'Seat {{seatNo}}',
-  ride: {
-    pickup: 'Pickup',
-    dropoff: 'Drop-off',
-    agreeSpot: 'Agree the spot in chat',
-  },
+
   policy: {
     free: 'Cancel free until {{deadline}}. After that, {{refund}} back',
     freeDetail: 'Cancelling in the last 48 hours costs {{fee}}, most of which goes to your driver.',
@@ -52,8 +48,7 @@ export const booking = {
     seatGoneDetail: 'Choose one of the free seats.',
     checking: 'Checking your payment',
     checkingDetail: "The answer is taking longer than usual. You won't be charged twice.",
-    findRide: 'Find another ride',
-    viewBooking: 'View booking',
+
     viewTrip: 'Open your trip',
     closed: {
       booked: {title: 'You have a seat on this trip', message: 'Each rider books one seat.'},

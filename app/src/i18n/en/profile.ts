@@ -33,7 +33,7 @@ export const profile = {
     cancelled_one: '{{count}} booked trip cancelled in the last year',
     cancelled_other: '{{count}} booked trips cancelled in the last year',
     memberSince: 'Member since {{month}}',
-    car: '{{color}} {{model}}',
+
     opensProfile: 'Opens their profile',
   },
   verified: {

@@ -11,8 +11,6 @@ export const trips = {
   riders_one: '{{count}} rider',
   riders_other: '{{count}} riders',
   noRiders: 'No riders',
-  free_one: '{{count}} seat free',
-  free_other: '{{count}} seats free',
   needsCard: 'Needs another card',
   cost: {
     none: 'No charge',

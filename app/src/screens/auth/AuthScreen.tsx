@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {Screen, Stack, Text} from '../../components';
+import {Heading, Screen, Stack, Text} from '../../components';
 
 /** A bare back button, then a large title over the form. */
 export function AuthScreen({
@@ -10,9 +10,7 @@ export function AuthScreen({
   return (
     <Screen title="">
       <Stack gap="xs">
-        <Text role="heading" variant="hero">
-          {title}
-        </Text>
+        <Heading variant="hero">{title}</Heading>
         <Text variant="bodyLarge" color="muted">
           {intro}
         </Text>

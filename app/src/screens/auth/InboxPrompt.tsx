@@ -1,5 +1,5 @@
 import {toApiError} from '../../api';
-import {Banner, Button, EmptyState, Row, Screen, showToast, Text} from '../../components';
+import {Banner, Button, EmptyState, Footnote, Row, Screen, showToast, Text} from '../../components';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
 import {useIsDemo} from './useIsDemo';
@@ -34,11 +34,7 @@ export function InboxPrompt({email, message, signInLabel, resend, resending, onB
             </Text>
           ))}
         </Row>
-        {!demo && (
-          <Text variant="meta" color="muted" align="center">
-            {t('auth.inbox.help')}
-          </Text>
-        )}
+        {!demo && <Footnote>{t('auth.inbox.help')}</Footnote>}
       </EmptyState>
       <Banner
         tone="danger"
@@ -57,12 +53,7 @@ export function InboxPrompt({email, message, signInLabel, resend, resending, onB
         loading={resending.isLoading}
         onPress={sendAgain}
       />
-      <Button
-        compact
-        variant="text"
-        label={signInLabel}
-        onPress={() => navigation.popTo('SignIn')}
-      />
+      <Button variant="text" label={signInLabel} onPress={() => navigation.popTo('SignIn')} />
     </Screen>
   );
 }

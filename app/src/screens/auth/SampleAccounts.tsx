@@ -1,7 +1,7 @@
 import {firstName} from '@carpool/core';
 import {toApiError} from '../../api';
 import {useSampleAccountsQuery, useSampleSignInMutation} from '../../api/accounts';
-import {Avatar, Banner, Card, Row, Stack, Text} from '../../components';
+import {Avatar, Banner, Card, Heading, Row, Stack, Text} from '../../components';
 import {t} from '../../i18n';
 import {signedIn} from '../../api/session';
 import {useAppDispatch} from '../../store';
@@ -23,9 +23,7 @@ export function SampleAccounts() {
 
   return (
     <Stack gap="sm">
-      <Text role="heading" variant="label" color="muted">
-        {t('auth.demo.samples')}
-      </Text>
+      <Heading variant="label">{t('auth.demo.samples')}</Heading>
       <Row wrap align="stretch">
         {samples.data?.accounts.map(({role, person}) => (
           <Card
@@ -37,9 +35,7 @@ export function SampleAccounts() {
               <Avatar name={person.name} photoUrl={person.photoUrl} size={36} />
               <Stack grow gap="none">
                 <Text variant="name">{firstName(person.name)}</Text>
-                <Text variant="caption" color="muted">
-                  {t(`auth.demo.roles.${role}`)}
-                </Text>
+                <Text variant="caption">{t(`auth.demo.roles.${role}`)}</Text>
               </Stack>
             </Row>
           </Card>

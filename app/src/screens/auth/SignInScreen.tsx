@@ -42,7 +42,6 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
       <SubmitButton form={form} label={t('auth.toSignIn')} onPress={submit} />
       <Stack gap="none">
         <Button
-          compact
           variant="text"
           label={t('auth.signIn.forgot')}
           onPress={() =>
@@ -53,7 +52,6 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
           }
         />
         <Button
-          compact
           variant="text"
           label={t('auth.signIn.newHere')}
           onPress={() => navigation.popTo('SignUp')}

@@ -1,4 +1,4 @@
-import {Row, Text, Touchable} from '../../components';
+import {Footnote, Row, Text, Touchable} from '../../components';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
 
@@ -6,9 +6,7 @@ export function TermsLine({lead}: {lead: string}) {
   const navigation = useAppNavigation();
   return (
     <Row wrap gap="xs" justify="center">
-      <Text variant="meta" color="muted" align="center">
-        {lead}
-      </Text>
+      <Footnote>{lead}</Footnote>
       <Touchable role="link" onPress={() => navigation.navigate('Terms')}>
         <Text variant="metaStrong" color="link">
           {t('auth.welcome.terms')}

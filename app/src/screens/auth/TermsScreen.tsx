@@ -7,7 +7,7 @@ import {
   MIN_PRICE_CENTS,
   PLATFORM_FEE_PERCENT,
 } from '@carpool/core';
-import {Screen, Stack, Text} from '../../components';
+import {Heading, Screen, Stack, Text} from '../../components';
 import {SupportRow} from '../../components/lists/SupportRow';
 import {t} from '../../i18n';
 
@@ -37,9 +37,7 @@ export function TermsScreen() {
     <Screen title={t('auth.terms.title')}>
       {SECTIONS.map(section => (
         <Stack key={section} gap="xs">
-          <Text role="heading" variant="subheading">
-            {t(`auth.terms.${section}.title`)}
-          </Text>
+          <Heading>{t(`auth.terms.${section}.title`)}</Heading>
           <Text color="muted">{t(`auth.terms.${section}.text`, FIGURES)}</Text>
         </Stack>
       ))}

@@ -48,7 +48,6 @@ function VerifyForm({token, email}: LiveLink) {
       <SubmitButton form={form} label={t('auth.verify.submit')} onPress={submit} />
       {guest && (
         <Button
-          compact
           variant="text"
           label={t('auth.verify.signUpAgain')}
           onPress={() => navigation.popTo('SignUp')}

@@ -40,7 +40,6 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
           </Text>
           {demo && (
             <Button
-              compact
               variant="text"
               icon="email-outline"
               label={t('auth.demo.mailbox')}
@@ -80,7 +79,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
             label={t('auth.toSignIn')}
             onPress={() => navigation.navigate('SignIn')}
           />
-          {ridePath && <Button compact variant="text" {...dismiss} />}
+          {ridePath && <Button variant="text" {...dismiss} />}
           <TermsLine lead={t('auth.welcome.legal', {age: MIN_AGE})} />
         </Stack>
       </Screen>

@@ -66,7 +66,6 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
         seatNo={checkout.seatProblem ? undefined : seatNo}
         action={
           <Button
-            compact
             variant="text"
             label={t('booking.checkout.changeSeat')}
             onPress={() => checkout.showSheet('seat')}
@@ -112,9 +111,7 @@ function NextStep({checkout}: {checkout: Checkout}) {
             }
             value={formatMoney(fareCents)}
           />
-          <Text variant="meta" color="muted">
-            {policy.summary}
-          </Text>
+          <Text variant="meta">{policy.summary}</Text>
         </Stack>
       )}
       <Button

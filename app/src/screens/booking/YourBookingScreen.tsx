@@ -77,7 +77,7 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
         <Button label={t('booking.detail.bookAgain')} onPress={openTrip} />
       )}
       {status === 'cancelled_driver' && (
-        <Button label={t('booking.checkout.findRide')} onPress={search.replacement} />
+        <Button label={t('trip.findOther')} onPress={search.replacement} />
       )}
       <BookingChat booking={booking} now={now} />
       {(held || status === 'boarded') && <SendDetails booking={booking} />}
@@ -92,9 +92,7 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
       )}
       <RideCard
         {...{trip, pickup, dropoff, seatNo}}
-        action={
-          <Button compact variant="text" label={t('booking.detail.viewTrip')} onPress={openTrip} />
-        }
+        action={<Button variant="text" label={t('booking.detail.viewTrip')} onPress={openTrip} />}
       />
       {held && <LegGaps {...{trip, pickup, dropoff}} />}
       <PersonCard variant="full" role="driver" person={booking.driver} car={trip.car} />

@@ -46,7 +46,7 @@ export function Bubble({row, otherName, onRetry, onDiscard}: Props) {
       {(status === 'failed' || status === 'unconfirmed') && (
         <Row wrap gap="none" justify="flex-end">
           <FieldError>{problem ?? t(`chat.status.${status}`)}</FieldError>
-          {onRetry && <Button compact variant="text" label={t('chat.retry')} onPress={onRetry} />}
+          {onRetry && <Button variant="text" label={t('chat.retry')} onPress={onRetry} />}
           {status === 'failed' && (
             <Button
               compact

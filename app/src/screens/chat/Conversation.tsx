@@ -83,7 +83,7 @@ export function Conversation({bookingId, name, thread, state}: Props) {
             onPress: loadEarlier,
           }}
           renderLoadEarlier={() => (
-            <Button compact variant="text" label={t('chat.earlier')} onPress={loadEarlier} />
+            <Button variant="text" label={t('chat.earlier')} onPress={loadEarlier} />
           )}
         />
       )}
@@ -93,7 +93,7 @@ export function Conversation({bookingId, name, thread, state}: Props) {
         ) : (
           <>
             {reconnecting && online && (
-              <Text role="status" variant="meta" color="muted" align="center">
+              <Text role="status" variant="meta" align="center">
                 {t('chat.reconnecting')}
               </Text>
             )}

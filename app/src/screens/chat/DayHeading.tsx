@@ -8,7 +8,7 @@ export function DayHeading({at}: {at: Date | number}) {
   useRedrawAtMidnight();
   const {space} = useTheme();
   return (
-    <Text variant="label" color="muted" align="center" style={{paddingVertical: space.md}}>
+    <Text variant="label" align="center" style={{paddingVertical: space.md}}>
       {formatDay(moment(at).format('YYYY-MM-DD'))}
     </Text>
   );

@@ -66,9 +66,7 @@ export function DepartureFields({origin, value, onChange, error, earliestDay}: P
       )}
       <FieldError>{error}</FieldError>
       {!error && instants.length === 1 && (
-        <Text variant="meta" color="muted">
-          {t('drive.when.zone', {zone: zoneAt(instants[0])})}
-        </Text>
+        <Text variant="meta">{t('drive.when.zone', {zone: zoneAt(instants[0])})}</Text>
       )}
     </Stack>
   );

@@ -27,9 +27,7 @@ export function SeatBlocker({layout, blockedSeats, bookedSeats = [], onChange, e
         <Text aria-live="polite" variant="subheading">
           {t('drive.seats.offered', {count: offeredSeats(layout, blockedSeats).length})}
         </Text>
-        <Text variant="meta" color="muted">
-          {t('drive.seats.blockHelp')}
-        </Text>
+        <Text variant="meta">{t('drive.seats.blockHelp')}</Text>
         <FieldError>{error}</FieldError>
       </Stack>
       <SeatMap mode="block" layout={layout} seats={seats} onPressSeat={toggle} />

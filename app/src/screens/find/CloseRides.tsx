@@ -11,9 +11,7 @@ export function CloseRides({rides, search: {origin, dest}}: {rides: Match[]; sea
   return (
     <Section testID="close-rides" title={t('find.close.title')} gap="xxs">
       <Stack gap="sm">
-        <Text variant="meta" color="muted">
-          {t('find.close.help')}
-        </Text>
+        <Text variant="meta">{t('find.close.help')}</Text>
         {rides.map(ride => (
           <RideCard key={ride.id} ride={ride} origin={origin} dest={dest} />
         ))}

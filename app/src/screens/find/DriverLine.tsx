@@ -19,7 +19,7 @@ export function DriverLine({driver}: {driver: Person}) {
           </Text>
           <RatingLine rating={ratingAs('driver', driver)} whenNone={t('profile.card.new.driver')} />
         </Row>
-        <Text variant="caption" weight={500} color="muted">
+        <Text variant="caption" weight={500}>
           {[studyLine(driver), ...personTags(driver).map(({label}) => label)].join(' · ')}
         </Text>
       </Stack>

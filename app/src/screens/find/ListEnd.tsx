@@ -1,4 +1,4 @@
-import {Banner, SkeletonCards, Stack, Text} from '../../components';
+import {Footnote, RetryBanner, SkeletonCards, Stack} from '../../components';
 import {t} from '../../i18n';
 import {space} from '../../theme';
 import {AlertOffer} from './alerts/AlertOffer';
@@ -7,11 +7,7 @@ import type {Filters, Search} from './search';
 import type {Rides} from './useRides';
 
 export function TrafficNote() {
-  return (
-    <Text variant="meta" color="muted" align="center">
-      {t('find.time.traffic')}
-    </Text>
-  );
+  return <Footnote>{t('find.time.traffic')}</Footnote>;
 }
 
 interface Props {
@@ -32,11 +28,5 @@ export function ListEnd({search, filters, found: {query, closeRides}}: Props) {
     );
   }
   if (!query.isError || query.isFetching) return <SkeletonCards count={1} />;
-  return (
-    <Banner
-      tone="warning"
-      message={t('find.moreFailed')}
-      action={{label: t('common.retry'), onPress: query.fetchNextPage}}
-    />
-  );
+  return <RetryBanner message={t('find.moreFailed')} onRetry={query.fetchNextPage} />;
 }

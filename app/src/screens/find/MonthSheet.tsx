@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useGetCalendarQuery} from '../../api/search';
-import {Banner, IconButton, Row, Sheet, Text} from '../../components';
+import {Footnote, IconButton, RetryBanner, Row, Sheet, Text} from '../../components';
 import {lastDayAfter} from '../../components/forms/DayField';
 import {formatMonth} from '../../components/person/facts';
 import {today} from '../../format/time';
@@ -89,7 +89,7 @@ export function MonthSheet({draft: {origin, dest, date, seats}, filters, onPick,
         {!asList && (
           <Row aria-hidden gap="none" style={styles.weekdays}>
             {moment.weekdaysShort().map(name => (
-              <Text grow key={name} variant="label" color="muted" align="center">
+              <Text grow key={name} variant="label" align="center">
                 {name}
               </Text>
             ))}
@@ -98,7 +98,7 @@ export function MonthSheet({draft: {origin, dest, date, seats}, filters, onPick,
         <Row wrap role="radiogroup" aria-label={formatMonth(month)} gap="none" align="stretch">
           {cellsOf(month).map(cell)}
         </Row>
-        <Text variant="meta" color="muted" align="center">
+        <Footnote>
           {calendar.isFetching && !counts
             ? t('find.month.counting')
             : hidden > 0
@@ -108,14 +108,10 @@ export function MonthSheet({draft: {origin, dest, date, seats}, filters, onPick,
                 : counts?.some(({count, close}) => count === 0 && close > 0)
                   ? t('find.month.closeKey')
                   : t(origin && dest ? 'find.month.key' : 'find.month.needsPlaces')}
-        </Text>
+        </Footnote>
       </View>
       {calendar.isError && !calendar.isFetching && (
-        <Banner
-          tone="warning"
-          message={t('find.month.failed')}
-          action={{label: t('common.retry'), onPress: calendar.refetch}}
-        />
+        <RetryBanner message={t('find.month.failed')} onRetry={calendar.refetch} />
       )}
     </Sheet>
   );

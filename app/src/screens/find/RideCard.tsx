@@ -76,7 +76,7 @@ export const RideCard = memo(function RideCard({ride, origin, dest}: Props) {
             {words.arrival}
           </Text>
         </StopLine>
-        <Text variant="caption" weight={500} color="muted" style={!largeText && styles.facts}>
+        <Text variant="caption" weight={500} style={!largeText && styles.facts}>
           {words.facts}
         </Text>
       </Stack>

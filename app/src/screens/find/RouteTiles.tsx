@@ -28,7 +28,7 @@ export function RouteTiles({routes, onPick}: Props) {
               onPress={() => onPick({origin, dest, date})}
               style={{width, justifyContent: 'space-between'}}>
               <Stack gap="none">
-                <Text variant="meta" color="muted" numberOfLines={1}>
+                <Text variant="meta" numberOfLines={1}>
                   {t('find.start.routeFrom', {place: placeName(origin)})}
                 </Text>
                 <Text variant="subheading" weight={800} numberOfLines={2}>

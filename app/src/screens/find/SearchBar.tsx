@@ -41,9 +41,7 @@ export function SearchBar({search, onEdit, onLeave}: Props) {
             <Text variant="name" numberOfLines={2}>
               {routeLabel(search.origin, search.dest)}
             </Text>
-            <Text variant="meta" color="muted">
-              {dayAndSeats(search)}
-            </Text>
+            <Text variant="meta">{dayAndSeats(search)}</Text>
           </Stack>
           {!largeText && <Icon name="pencil-outline" color="muted" />}
         </Row>

@@ -22,9 +22,7 @@ export function Slot({label, icon, color = 'link', value, placeholder, style, on
       <Row gap="md">
         {!largeText && <Icon name={icon} color={color} />}
         <Stack gap="none" style={{flexShrink: 1}}>
-          <Text variant="label" color="muted">
-            {label}
-          </Text>
+          <Text variant="label">{label}</Text>
           <Text variant="subheading" weight={value ? 700 : 500} color={value ? 'text' : 'muted'}>
             {shown}
           </Text>

@@ -29,7 +29,7 @@ export function StopLine({end, name, distance, children}: PropsWithChildren<Prop
           {name}
         </Text>
         {distance && (
-          <Text variant="caption" weight={500} color="muted">
+          <Text variant="caption" weight={500}>
             {distance}
           </Text>
         )}

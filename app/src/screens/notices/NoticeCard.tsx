@@ -27,9 +27,7 @@ export function NoticeCard({notice, isNew}: {notice: Notice; isNew: boolean}) {
         <Stack grow gap="xxs">
           <Text variant="name">{title}</Text>
           <Text>{body}</Text>
-          <Text variant="meta" color="muted">
-            {when}
-          </Text>
+          <Text variant="meta">{when}</Text>
         </Stack>
         {isNew && <UnreadDot />}
       </Row>

@@ -29,9 +29,7 @@ export function PayoutRow({payout}: {payout: Payout | Earning}) {
           <Text variant="bodyStrong">
             {t('payouts.route', {from: payout.originName, to: payout.destName})}
           </Text>
-          <Text variant="meta" color="muted">
-            {facts.filter(Boolean).join(' • ')}
-          </Text>
+          <Text variant="meta">{facts.filter(Boolean).join(' • ')}</Text>
         </Stack>
         <Stack gap="xs" align={stacked ? 'flex-start' : 'flex-end'}>
           <Text variant="price" color={status === 'paid' ? 'money' : 'text'}>

@@ -1,6 +1,16 @@
 import {PLATFORM_FEE_PERCENT} from '@carpool/core';
 import {usePayoutsInfiniteQuery} from '../../api/payouts';
-import {Card, IconDisc, MenuRow, QueryState, Row, Screen, Skeleton, Text} from '../../components';
+import {
+  Card,
+  Heading,
+  IconDisc,
+  MenuRow,
+  QueryState,
+  Row,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components';
 import {t} from '../../i18n';
 import type {ScreenProps} from '../../routes';
 import {TestModeNotice} from '../../payments/TestModeNotice';
@@ -21,9 +31,7 @@ export function PayoutSettingsScreen({navigation}: ScreenProps<'PayoutSettings'>
       </QueryState>
       <TestModeNotice />
       <Card>
-        <Text role="heading" variant="subheading">
-          {t('payouts.settings.how')}
-        </Text>
+        <Heading>{t('payouts.settings.how')}</Heading>
         {STEPS.map(([step, icon]) => (
           <Row key={step} gap="md">
             <IconDisc name={icon} size={36} />

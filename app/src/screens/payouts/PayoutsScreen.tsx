@@ -1,7 +1,7 @@
 import {formatMoney, type Payouts} from '@carpool/core';
 import {useIsFocused} from '@react-navigation/native';
 import {usePayoutsInfiniteQuery} from '../../api/payouts';
-import {EmptyState, Screen, Text} from '../../components';
+import {EmptyState, Heading, Screen, Text} from '../../components';
 import {PagedList} from '../../components/lists/PagedList';
 import {Gradient} from '../../device/Gradient';
 import {useRefetchOnFocus} from '../../hooks';
@@ -72,17 +72,17 @@ function Summary(summary: Payouts) {
       <TestModeNotice />
       <BankCard {...summary} />
       {upcoming.length > 0 && (
-        <Text role="heading" variant="heading" style={styles.history}>
+        <Heading variant="heading" style={styles.history}>
           {t('payouts.upcoming')}
-        </Text>
+        </Heading>
       )}
       {upcoming.map(earning => (
         <PayoutRow key={earning.bookingId} payout={earning} />
       ))}
       {payouts.length > 0 && (
-        <Text role="heading" variant="heading" style={styles.history}>
+        <Heading variant="heading" style={styles.history}>
           {t('payouts.history')}
-        </Text>
+        </Heading>
       )}
     </>
   );

@@ -6,10 +6,10 @@ import {
   Avatar,
   Banner,
   Button,
+  Footnote,
   Row,
   showToast,
   Stack,
-  Text,
   type BannerProps,
 } from '../../components';
 import {openSettings, pickPhoto} from '../../device/photoPicker';
@@ -73,9 +73,7 @@ export function PhotoEditor() {
         )}
       </Row>
       <Banner {...problem} />
-      <Text variant="meta" color="muted" align="center">
-        {t('profile.photo.hint', {megabytes: MAX_PHOTO_MEGABYTES})}
-      </Text>
+      <Footnote>{t('profile.photo.hint', {megabytes: MAX_PHOTO_MEGABYTES})}</Footnote>
     </Stack>
   );
 }

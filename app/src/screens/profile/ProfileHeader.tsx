@@ -2,7 +2,7 @@ import {formatRating, type Person} from '@carpool/core';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
-import {Avatar, Row, Stack, StatTile, Text} from '../../components';
+import {Avatar, Heading, Row, Stack, StatTile, Text} from '../../components';
 import {countRatings, studyLine} from '../../components/person/facts';
 import {t} from '../../i18n';
 import {makeStyles, useTheme} from '../../theme';
@@ -45,9 +45,9 @@ export function ProfileHeader({person, children}: PropsWithChildren<{person: Per
         <View style={styles.ring}>
           <Avatar name={person.name} photoUrl={person.photoUrl} size={AVATAR_SIZE} />
         </View>
-        <Text role="heading" variant="title" weight={700} align="center">
+        <Heading variant="title" weight={700} align="center">
           {person.name}
-        </Text>
+        </Heading>
         <Text color="muted" align="center">
           {studyLine(person)}
         </Text>

@@ -29,12 +29,7 @@ function Bar({stars, count, total}: {stars: number; count: number; total: number
       <View style={styles.track}>
         {count > 0 && <View style={[styles.share, {width: `${(100 * count) / total}%`}]} />}
       </View>
-      <Text
-        variant="meta"
-        color="muted"
-        align="right"
-        tabular
-        style={{minWidth: digit * String(total).length}}>
+      <Text variant="meta" align="right" tabular style={{minWidth: digit * String(total).length}}>
         {count}
       </Text>
     </Row>
@@ -53,9 +48,7 @@ export function RatingBreakdown({profile}: {profile: Profile}) {
       <Row wrap gap="md" align="flex-start">
         {averages.map(({role, rating}) => (
           <Stack key={role} accessible gap="xxs" style={styles.average}>
-            <Text variant="label" color="muted">
-              {t(`profile.person.as.${role}`)}
-            </Text>
+            <Text variant="label">{t(`profile.person.as.${role}`)}</Text>
             <RatingLine rating={rating} whenNone={t('profile.person.noRatings')} />
           </Stack>
         ))}

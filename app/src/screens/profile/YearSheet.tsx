@@ -28,7 +28,7 @@ export function YearSheet({me, onClose}: {me: Me; onClose: () => void}) {
 
       <Stack gap="xs">
         <SubmitButton form={form} label={t('profile.yearPrompt.confirm')} onPress={confirm} />
-        <Button compact variant="text" label={t('profile.yearPrompt.later')} onPress={onClose} />
+        <Button variant="text" label={t('profile.yearPrompt.later')} onPress={onClose} />
       </Stack>
     </Sheet>
   );

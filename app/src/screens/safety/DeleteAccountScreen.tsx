@@ -5,11 +5,11 @@ import {
   Banner,
   Button,
   ConfirmDialog,
+  Heading,
   QueryState,
   Screen,
   showToast,
   SkeletonCards,
-  Text,
   TextField,
 } from '../../components';
 import {useForm} from '../../hooks';
@@ -47,9 +47,7 @@ export function DeleteAccountScreen({navigation}: ScreenProps<'DeleteAccount'>) 
 
   return (
     <Screen title={t('safety.delete.title')}>
-      <Text role="heading" variant="title">
-        {t('safety.delete.heading')}
-      </Text>
+      <Heading variant="title">{t('safety.delete.heading')}</Heading>
       <QueryState query={preview} skeleton={<SkeletonCards count={1} />}>
         {data => <DeletionEffects preview={data} />}
       </QueryState>

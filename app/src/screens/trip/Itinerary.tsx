@@ -97,7 +97,6 @@ export function Itinerary({trip, leg, gaps, onChange}: ItineraryProps) {
       {largeText && [changeButton('pickup'), changeButton('dropoff')]}
       {stops.length > keyStops.length && (
         <Button
-          compact
           variant="text"
           icon={expanded ? 'chevron-up' : 'chevron-down'}
           label={
@@ -111,7 +110,7 @@ export function Itinerary({trip, leg, gaps, onChange}: ItineraryProps) {
         <Text variant="metaStrong" align="center">
           {facts.filter(Boolean).join('  ·  ')}
         </Text>
-        <Text variant="caption" weight={500} color="muted" align="center">
+        <Text variant="caption" weight={500} align="center">
           {t('find.time.traffic')}
         </Text>
       </Stack>

@@ -11,7 +11,7 @@ export function PartWayNote({trip, leg}: {trip: Trip; leg: Leg}) {
   return (
     <Row align="flex-start">
       <Icon name="map-marker-path" size={18} color="money" />
-      <Text grow variant="meta" color="muted">
+      <Text grow variant="meta">
         {t('trip.fare.why', {share, price: formatPrice(trip.priceCents)})}
       </Text>
     </Row>

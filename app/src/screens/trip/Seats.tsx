@@ -25,7 +25,7 @@ export function Seats({trip, onChoose, onLayout}: Props) {
       {onChoose && (
         <Row align="flex-start">
           <Icon name="shield-check-outline" size={18} color="money" />
-          <Text grow variant="meta" color="muted">
+          <Text grow variant="meta">
             {t('trip.seats.held')}
           </Text>
         </Row>

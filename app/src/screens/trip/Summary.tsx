@@ -64,7 +64,7 @@ export function Summary({trip, leg, open, fareCents}: Props) {
           <Text testID="fare" aria-live="polite" variant="amount" color="money">
             {formatPrice(fareCents ?? fare.cents)}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption">
             {t(fareCents || fare.cents < trip.priceCents ? 'trip.yourFare' : 'trip.perSeat')}
           </Text>
         </Stack>

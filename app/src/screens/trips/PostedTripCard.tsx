@@ -23,7 +23,8 @@ export function PostedTripCard({trip}: {trip: PostedTrips['trips'][number]}) {
   const {status, seatsBooked, seatsFree} = trip;
   const tags: Fact[] = [
     {
-      label: status === 'open' ? t('trips.free', {count: seatsFree}) : t(`trips.status.${status}`),
+      label:
+        status === 'open' ? t('drive.seats.free', {count: seatsFree}) : t(`trips.status.${status}`),
       tone: TONES[status],
     },
   ];

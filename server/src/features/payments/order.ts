@@ -10,7 +10,7 @@ export interface PaymentContext {
 }
 
 /** How far a payment has got. The caller stores it, and gives it back with the next order. */
-export interface PaymentProgress {
+interface PaymentProgress {
   /** The current hold. Any other is released. */
   paymentIntentId: string | null;
   paymentFailures: number;

@@ -1,6 +1,6 @@
 import {firstName, formatMoney, SECOND} from '@carpool/core';
 import {ActivityIndicator} from 'react-native';
-import {Banner, Button, Sheet, Stack, Text} from '../../../components';
+import {Banner, Button, Footnote, Sheet, Stack, Text} from '../../../components';
 import {ErrorBanner} from '../../../components/feedback/ErrorBanner';
 import {SeatMap} from '../../../components/seats/SeatMap';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
@@ -90,9 +90,7 @@ function CardStep({checkout}: Props) {
             disabled={justAccepted}
             onPress={card.submit}
           />
-          <Text variant="meta" color="muted" align="center">
-            {t('booking.checkout.cancelling', {terms: policy.title})}
-          </Text>
+          <Footnote>{t('booking.checkout.cancelling', {terms: policy.title})}</Footnote>
         </>
       )}
     </>

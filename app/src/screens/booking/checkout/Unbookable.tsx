@@ -26,7 +26,7 @@ export function Unbookable({trip, reason, ...stops}: Props) {
   const {id: tripId, myBookingId: bookingId} = trip;
   const action = bookingId
     ? {
-        label: t('booking.checkout.viewBooking'),
+        label: t('trip.viewBooking'),
         onPress: () => navigation.replace('YourBooking', {bookingId}),
       }
     : reason === 'own'
@@ -35,7 +35,7 @@ export function Unbookable({trip, reason, ...stops}: Props) {
           onPress: () => navigation.replace('MyTrip', {tripId}),
         }
       : {
-          label: t('booking.checkout.findRide'),
+          label: t('trip.findOther'),
           onPress: search.replacement,
         };
   return (

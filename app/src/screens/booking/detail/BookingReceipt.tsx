@@ -1,5 +1,5 @@
 import {chargeOf, formatMoney, type Booking} from '@carpool/core';
-import {Card, Receipt, Text} from '../../../components';
+import {Card, Heading, Receipt} from '../../../components';
 import {t} from '../../../i18n';
 import {moneyState, type MoneyState} from '../money';
 
@@ -35,9 +35,7 @@ export function BookingReceipt({booking, now}: {booking: Booking; now: Date}) {
   ];
   return (
     <Card testID="receipt">
-      <Text role="heading" variant="subheading">
-        {t('booking.detail.receipt')}
-      </Text>
+      <Heading>{t('booking.detail.receipt')}</Heading>
       <Receipt
         rows={rows}
         total={{

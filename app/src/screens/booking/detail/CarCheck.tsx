@@ -9,9 +9,7 @@ export function CarCheck({booking: {driver, trip}}: {booking: Booking}) {
   const {color, model, plate} = trip.car;
   return (
     <Stack gap="sm" testID="car-check">
-      <Text variant="label" color="muted">
-        {t('booking.check.title')}
-      </Text>
+      <Text variant="label">{t('booking.check.title')}</Text>
       <Row gap="md">
         <Avatar name={driver.name} photoUrl={driver.photoUrl} size={64} />
         <Stack grow gap="xxs" align="flex-start">

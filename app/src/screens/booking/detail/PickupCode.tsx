@@ -1,4 +1,4 @@
-import {Row, Stack, Text} from '../../../components';
+import {Footnote, Row, Stack, Text} from '../../../components';
 import {t} from '../../../i18n';
 import {makeStyles} from '../../../theme';
 
@@ -26,9 +26,7 @@ export function PickupCode({code, driverName}: {code: string; driverName: string
           ))}
         </Row>
       </Stack>
-      <Text variant="meta" color="muted" align="center">
-        {t('booking.detail.codeHelp', {name: driverName})}
-      </Text>
+      <Footnote>{t('booking.detail.codeHelp', {name: driverName})}</Footnote>
     </Stack>
   );
 }

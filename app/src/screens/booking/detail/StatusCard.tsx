@@ -1,5 +1,5 @@
 import {chargeOf, firstName, formatMoney, tripWindows, type Booking} from '@carpool/core';
-import {Card, IconDisc, Row, Stack, Text} from '../../../components';
+import {Card, Heading, IconDisc, Row, Stack, Text} from '../../../components';
 import {t} from '../../../i18n';
 import {useLargeText} from '../../../theme';
 import {formatDeadline} from '../deadline';
@@ -19,9 +19,9 @@ export function StatusCard({booking, now}: {booking: Booking; now: Date}) {
       <Row gap="md">
         {!useLargeText() && <IconDisc name={icon} tone={tone} size={48} />}
         <Stack grow gap="xxs">
-          <Text role="heading" aria-live="polite" variant="title">
+          <Heading aria-live="polite" variant="title">
             {t(`booking.detail.headline.${statusName(booking)}`)}
-          </Text>
+          </Heading>
           <Text aria-live="polite" color="muted">
             {t(`booking.detail.meaning.${moneyState(booking, now)}`, {
               name,

@@ -1,6 +1,6 @@
 import {tripWindows, type Booking, type Trip} from '@carpool/core';
 import {useEndTripMutation} from '../../../api/bookings';
-import {Banner, ConfirmButton, showToast, Text} from '../../../components';
+import {Banner, ConfirmButton, Footnote, showToast} from '../../../components';
 import {t} from '../../../i18n';
 import {formatDeadline} from '../deadline';
 import {otherName} from '../RatingPrompt';
@@ -49,11 +49,7 @@ export function CompleteTrip({trip, bookings, departed}: Props & {departed: bool
           />
         )}
       </ConfirmButton>
-      {!departed && (
-        <Text variant="meta" color="muted" align="center">
-          {t('booking.driver.complete.notYet')}
-        </Text>
-      )}
+      {!departed && <Footnote>{t('booking.driver.complete.notYet')}</Footnote>}
     </>
   );
 }

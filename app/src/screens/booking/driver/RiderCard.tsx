@@ -44,9 +44,7 @@ export function RiderCard({booking, now}: {booking: Booking; now: Date}) {
   return (
     <Card testID="rider-booking">
       <Row wrap justify="space-between">
-        <Text variant="label" color="muted">
-          {t('booking.seat', {seatNo})}
-        </Text>
+        <Text variant="label">{t('booking.seat', {seatNo})}</Text>
         <Tag label={statusLabel} {...STATUS_LOOKS[status]} />
       </Row>
       <PersonCard

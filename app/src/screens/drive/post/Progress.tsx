@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Row, Stack, Text} from '../../../components';
+import {Heading, Row, Stack} from '../../../components';
 import {t} from '../../../i18n';
 import {makeStyles} from '../../../theme';
 import {STEPS} from './steps';
@@ -17,9 +17,9 @@ export function Progress({step, name}: {step: number; name: (typeof STEPS)[numbe
           <View key={each.name} style={[styles.bar, index <= step && styles.reached]} />
         ))}
       </Row>
-      <Text role="heading" aria-live="polite" variant="title">
+      <Heading aria-live="polite" variant="title">
         {t(`drive.steps.${name}`)}
-      </Text>
+      </Heading>
     </Stack>
   );
 }

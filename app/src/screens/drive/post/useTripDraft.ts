@@ -15,7 +15,7 @@ import {t} from '../../../i18n';
 import {useAppSelector} from '../../../store';
 import {readDeparture} from '../departure';
 import {priceText} from '../price/usePriceControl';
-import {driveQuery} from '../road/driveQuery';
+import {driveQuery, toTripChanges} from '../road/driveQuery';
 import type {Problems} from './steps';
 
 /** The saved draft with its defaults filled in, and what it would publish. */
@@ -51,22 +51,10 @@ export function useTripDraft() {
       pickupNote: tripChangesSchema.safeParse({pickupNote}).error?.issues[0]?.message,
     };
     if (!dest || !departAt || !car || !priceCents) return {problems};
-    const {stopsOnTheWay, skippedStopIds, partWayFares, luggage} = draft;
-    const road = {viaIds: vias.map(({id}) => id), stopsOnTheWay, skippedStopIds};
+    const {partWayFares, luggage} = draft;
     const ids = {originId: origin.id, destId: dest.id, carId: car.id};
-    return {
-      problems,
-      trip: {
-        ...ids,
-        ...road,
-        departAt,
-        priceCents,
-        partWayFares,
-        pickupNote,
-        blockedSeats,
-        luggage,
-      },
-    };
+    const terms = {departAt, priceCents, partWayFares, pickupNote, blockedSeats, luggage};
+    return {problems, trip: {...ids, ...toTripChanges(draft), ...terms}};
   }
 
   return {

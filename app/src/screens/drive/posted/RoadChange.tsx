@@ -5,14 +5,12 @@ import {useDirectionsQuery} from '../../../api/trips';
 import {QueryState, Sheet, Skeleton} from '../../../components';
 import {useForm} from '../../../hooks';
 import {t} from '../../../i18n';
-import {driveQuery} from '../road/driveQuery';
+import {driveQuery, toTripChanges} from '../road/driveQuery';
 import {RoadEditor, type Road} from '../road/RoadEditor';
 import {ChangeSheet, type ChangeProps} from './ChangeSheet';
 import {useSeatedRiders} from './useSeatedRiders';
 
-const roadSchema = z
-  .object({road: z.custom<Road>()})
-  .transform(({road: {vias, ...choices}}) => ({...choices, viaIds: vias.map(({id}) => id)}));
+const roadSchema = z.object({road: z.custom<Road>()}).transform(({road}) => toTripChanges(road));
 
 /** Which stops are off can be told only from the plan, so the form waits for it. */
 export function RoadChange(props: ChangeProps) {

@@ -4,6 +4,7 @@ import {useChangeTripMutation} from '../../../api/trips';
 import {showToast} from '../../../components';
 import {t} from '../../../i18n';
 import {WantedOnRoute} from '../demand/WantedOnRoute';
+import {toTripChanges} from '../road/driveQuery';
 import type {Road} from '../road/RoadEditor';
 
 /** Shown until someone books, since the road is fixed from then on. */
@@ -11,9 +12,8 @@ export function WantedRides({trip}: {trip: Trip}) {
   const [changeTrip, {isLoading}] = useChangeTripMutation();
   if (trip.status !== 'open' || trip.seats.some(({state}) => state === 'booked')) return null;
 
-  async function add({vias, ...choices}: Partial<Road>, place: string) {
-    const changes = {...choices, viaIds: vias?.map(({id}) => id)};
-    const {error} = await changeTrip({id: trip.id, changes});
+  async function add(road: Partial<Road>, place: string) {
+    const {error} = await changeTrip({id: trip.id, changes: toTripChanges(road)});
     if (error) showToast(toApiError(error).message, 'error');
     else showToast(t('demand.added', {place}), 'success');
   }

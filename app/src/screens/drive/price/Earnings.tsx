@@ -59,7 +59,7 @@ export function Earnings({cents, seats, bookedFares, partWayFares, miles}: Props
             label={t('drive.earnings.fuel')}
             value={t('drive.earnings.about', {amount: formatPrice(estimateFuelCents(miles))})}
           />
-          <Text variant="caption" weight={500} color="muted">
+          <Text variant="caption" weight={500}>
             {t('drive.earnings.fuelBasis', {
               miles: formatMiles(miles),
               mpg: MILES_PER_GALLON,

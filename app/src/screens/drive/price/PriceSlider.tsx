@@ -100,7 +100,7 @@ export function PriceSlider({cents, band, onChange, onStep}: Props) {
         </View>
       </GestureDetector>
       <Row justify="space-between" align="flex-start">
-        <Text variant="caption" color="muted" style={styles.end}>
+        <Text variant="caption" style={styles.end}>
           {formatPrice(MIN_PRICE_CENTS)}
         </Text>
         {band && (
@@ -111,7 +111,7 @@ export function PriceSlider({cents, band, onChange, onStep}: Props) {
             })}
           </Text>
         )}
-        <Text variant="caption" color="muted" style={styles.end}>
+        <Text variant="caption" style={styles.end}>
           {formatPrice(MAX_PRICE_CENTS)}
         </Text>
       </Row>

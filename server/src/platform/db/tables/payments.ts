@@ -3,8 +3,8 @@ import type {Generated, GeneratedAlways} from 'kysely';
 import type {Outcome} from '../../../features/payments/gateway';
 
 /** Why a card is held: to book, ahead of a lapse, at the rider's wish, or after a failed capture. */
-export type HoldKind = 'hold' | 'renew_hold' | 'change_card' | 'recover_hold';
-export type OperationKind = HoldKind | 'capture' | 'void' | 'refund' | 'payout';
+type HoldKind = 'hold' | 'renew_hold' | 'change_card' | 'recover_hold';
+type OperationKind = HoldKind | 'capture' | 'void' | 'refund' | 'payout';
 
 /** `driver` is what the platform owes a driver, and `driver_bank` what it has paid them. */
 export type LedgerAccount = 'rider' | 'platform' | 'driver' | 'driver_bank';
