@@ -1,7 +1,6 @@
 import moment from 'moment-timezone';
 
-type TypedBirthDate =
-  {day: string; problem?: undefined} | {day?: undefined; problem: string};
+type TypedBirthDate = {day: string; problem?: undefined} | {day?: undefined; problem: string};
 
 const UNREADABLE = {problem: 'Type your date of birth as MM/DD/YYYY'};
 const SHORT_YEAR = {problem: 'Type the year in full, such as 2005'};
