@@ -13,24 +13,10 @@ interface Props extends Places {
 
 /** The places that typed text names, then the guesses under their own heading. */
 export function FoundPlaces({places, abroad, text, onPick}: Props) {
-  if (abroad) {
-    return (
-      <EmptyState
-        icon="map-search-outline"
-        title={t('find.place.abroad')}
-        message={t('find.place.abroadHelp')}
-      />
-    );
-  }
-  if (places.length === 0) {
-    return (
-      <EmptyState
-        icon="map-search-outline"
-        title={t('find.place.none', {text})}
-        message={t('find.place.noneHelp')}
-      />
-    );
-  }
+  if (abroad || places.length === 0) {
+const why = abroad ? 'abroad' : 'none';
+return <EmptyState icon="map-search-outline" title={t(`find.place.${why}`, {text})} message={t(`find.place.${why}Help`)} />;
+}
   const toRow = (place: FoundPlace) => <PlaceRow key={place.id} place={place} onPick={onPick} />;
   const matches = places.filter(({guess}) => !guess);
   const guesses = places.filter(({guess}) => guess);

@@ -75,9 +75,7 @@ export function SignUpScreen({navigation}: ScreenProps<'SignUp'>) {
         <ChoiceField
           label={t('auth.signUp.campus')}
           options={campuses.map(({id, name}) => ({value: id, label: name}))}
-          value={form.values.schoolId}
-          onChange={id => form.set('schoolId', id)}
-          error={form.errors.schoolId}
+          {...form.control('schoolId')}
         />
       )}
       <TextField
@@ -100,9 +98,7 @@ export function SignUpScreen({navigation}: ScreenProps<'SignUp'>) {
       <ChoiceField
         label={t('auth.signUp.year')}
         options={yearOptions()}
-        value={form.values.year}
-        onChange={year => form.set('year', year)}
-        error={form.errors.year}
+        {...form.control('year')}
       />
       <TextField
         label={t('auth.signUp.dob')}

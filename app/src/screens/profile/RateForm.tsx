@@ -54,9 +54,7 @@ export function RateForm({booking, role, onDone}: Props) {
           message={t('profile.rate.route', {from, to})}
         />
         <StarPicker
-          value={form.values.stars}
-          error={form.errors.stars}
-          onChange={stars => form.set('stars', stars)}
+          {...form.control('stars')}
         />
       </Card>
       <TextField

@@ -22,8 +22,7 @@ export function YearSheet({me, onClose}: {me: Me; onClose: () => void}) {
       <ChoiceField
         label={t('profile.edit.year')}
         options={yearOptions()}
-        value={form.values.year}
-        onChange={year => form.set('year', year)}
+        {...form.control('year')}
       />
 
       <Stack gap="xs">

@@ -58,9 +58,7 @@ export function ReportScreen({route, navigation}: ScreenProps<'Report'>) {
       <ChoiceField
         label={t('safety.report.reason')}
         options={REPORT_REASONS.map(value => ({value, label: t(`safety.report.reasons.${value}`)}))}
-        value={form.values.reason}
-        onChange={reason => form.set('reason', reason)}
-        error={form.errors.reason}
+        {...form.control('reason')}
       />
       <TextField
         multiline

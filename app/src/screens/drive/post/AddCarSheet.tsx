@@ -54,9 +54,7 @@ export function AddCarSheet({visible, onClose, onAdded}: Props) {
       <ChoiceField
         label={t('drive.car.layout')}
         options={LAYOUTS.map(count => ({value: count, label: t('common.seats', {count})}))}
-        value={form.values.layout}
-        onChange={layout => form.set('layout', layout)}
-        error={form.errors.layout}
+        {...form.control('layout')}
       />
     </Sheet>
   );
