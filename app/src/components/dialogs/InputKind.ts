@@ -1,5 +1,5 @@
 import {createContext} from 'react';
 import {TextInput} from 'react-native';
 
-/** A sheet provides its own kind of input. */
+/** The component that text fields draw. A sheet gives its own, which lifts it above the keyboard. */
 export const InputKind = createContext(TextInput);

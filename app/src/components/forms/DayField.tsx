@@ -31,7 +31,7 @@ function quickDays(first: string) {
   return days.filter((day, index) => index < 2 || moment.utc(day).isoWeekday() >= FRIDAY);
 }
 
-/** Mount it to open it. */
+/** Open for as long as it is mounted. */
 function DaySheet({
   title,
   value,

@@ -10,7 +10,7 @@ type Props = {booking: Booking};
 export const otherName = ({role, driver, rider}: Booking) =>
   firstName((role === 'rider' ? driver : rider).name);
 
-/** Not offered in the car. */
+/** Hidden between boarding and the drop-off time. */
 export function RateButton({booking}: Props) {
   const navigation = useAppNavigation();
   const due = isDroppedOff(booking, useServerNow());

@@ -2,7 +2,7 @@ import type {Booking, BookingStatus} from '@carpool/core';
 import type {IconName} from '../../components';
 import type {Tone} from '../../theme';
 
-/** The status, unless its words would name the wrong person. */
+/** The key of a booking's status text. A removal or the operator's refund has its own. */
 export const statusName = ({status, endReason}: Booking) => endReason ?? status;
 
 export const STATUS_LOOKS: Record<BookingStatus, {icon: IconName; tone: Tone}> = {

@@ -56,7 +56,7 @@ export async function rateBooking(
       .where('bookingId', '=', bookingId)
       .execute();
     const text = both.length > 1 ? shown(booking[booking.role].name) : WITHHELD;
-    // A notice in the car would tell who wrote it.
+    // No notice before the drop-off: the two are still in the car, so its author would be obvious.
     if (isDroppedOff(booking, now)) {
       await notify(services, trx, {
         userId: rateeId,

@@ -26,7 +26,7 @@ const priceDropped = (wasCents: number, nowCents: number) =>
 
 type SeatProblem = 'seatLost' | 'seatTaken' | 'seatBlocked' | 'seatGone';
 
-/** The map is the better witness, once it has caught up with a refusal. */
+/** Goes by the seat's state. `refused` counts only while the saved trip still shows it as free. */
 function problemWith(state: Seat['state'] | undefined, refused: boolean): SeatProblem | undefined {
   if (state === 'available') return refused ? 'seatLost' : undefined;
   return state === 'booked' ? 'seatTaken' : state === 'blocked' ? 'seatBlocked' : 'seatGone';

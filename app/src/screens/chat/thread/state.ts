@@ -56,6 +56,6 @@ export function unsentOf(outgoing: Outgoing[]): UnsentMessage[] {
     }));
 }
 
-/** Only then can it be called "Not sent", and deleted. Otherwise just its ack may have been lost. */
+/** Whether a failed message surely never arrived. Otherwise only its ack may have been lost. */
 export const isUndelivered = ({neverLeft, problem}: Outgoing, {closedReason}: ThreadState) =>
   Boolean(neverLeft) || problem !== undefined || closedReason !== null;

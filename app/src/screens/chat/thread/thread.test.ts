@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createEchoLink} from '../../../../test/echoLink';
-import {ANSWER_TIMEOUT, PING_INTERVAL, REOPENING_CHECK} from './line';
+import {ANSWER_TIMEOUT, PING_INTERVAL, REOPENING_CHECK} from './connection';
 import {isUndelivered, unsentOf} from './state';
 import {createThread} from './thread';
 

@@ -5,7 +5,7 @@ import {toApiError} from '../../../api/errors';
 import {serverNow} from '../../../api/serverClock';
 import type {SavedThread} from '../../../store/savedChat';
 import type {UnsentMessage} from '../../../store/unsentChat';
-import {ANSWER_TIMEOUT, openLine, type Access, type Line} from './line';
+import {ANSWER_TIMEOUT, openConnection, type Access, type Connection} from './connection';
 import {startingState, withMessages, type Outgoing, type ThreadState} from './state';
 
 /** One booking's conversation, apart from how it is drawn. */
@@ -16,7 +16,7 @@ export function createThread(
   saved?: SavedThread,
 ) {
   let state = startingState(unsent, saved);
-  let line: Line | undefined;
+  let connection: Connection | undefined;
   // Only HTTP moves this on: a message from the socket says nothing of those before it.
   let fetchedTo: string | undefined;
   let onItsWay: string | undefined;
@@ -51,10 +51,10 @@ export function createThread(
    */
   function sendNext() {
     const next = state.outgoing.find(({status}) => status !== 'sent');
-    if (!next || next.problem || next.clientId === onItsWay || !line?.isUp()) return;
+    if (!next || next.problem || next.clientId === onItsWay || !connection?.isOpen()) return;
     const {clientId, body} = next;
     onItsWay = clientId;
-    line.send({type: 'send', bookingId, body, clientId});
+    connection.send({type: 'send', bookingId, body, clientId});
     mark(clientId, {status: 'sending', neverLeft: false});
   }
 
@@ -102,14 +102,14 @@ export function createThread(
       mark(event.clientId, {status: 'failed', problem: event.message});
   }
 
-  function onUp() {
+  function onConnected() {
     onItsWay = undefined;
     update({reconnecting: false});
   }
 
   function disconnect() {
-    line?.stop();
-    [line, onSent] = [undefined, undefined];
+    connection?.stop();
+    [connection, onSent] = [undefined, undefined];
   }
 
   return {
@@ -121,7 +121,7 @@ export function createThread(
     /** Starts afresh, without waiting out a backoff. */
     connect() {
       disconnect();
-      line = openLine(link, {catchUp, onEvent, onUp, onDown: () => update({reconnecting: true})});
+      connection = openConnection(link, {catchUp, onEvent, onConnected, onDropped: () => update({reconnecting: true})});
     },
     /** Disconnects once nothing is on its way, and tells if one of those messages failed. */
     leave(onFailure?: () => void) {

@@ -4,7 +4,7 @@ import type {Db} from '../../../platform/db/database';
 import {decodeCursor, PAGE_SIZE, toPage} from '../../../platform/http/paging';
 import {isWithheldFrom, type Reader} from './withheld';
 
-/** A month is as exact as a profile gets about time. */
+/** SQL: an instant as YYYY-MM. Profiles show only months, which don't tell when someone travelled. */
 export const monthOf = (instant: string, timeZone: string) =>
   sql<string>`to_char(${sql.ref(instant)} at time zone ${sql.ref(timeZone)}, 'YYYY-MM')`;
 

@@ -109,7 +109,7 @@ export const claimOrDispute = (services: Services, bookingId: string, userId: st
     return dispute(locked, booking, role);
   });
 
-/** The code shows that the two met. */
+/** Entering the pickup code shows that the two met, so it withdraws any claim. */
 export const withdrawClaim = bookingChanged.subscribe(async (_, trx, {action, booking, now}) => {
   if (action !== 'board' || now < pickupTime(booking)) return;
   await trx.deleteFrom('absences').where('bookingId', '=', booking.id).execute();

@@ -91,7 +91,7 @@ export function checkLimits({upcomingCount, timesBooked}: Facts): void {
   }
 }
 
-/** She books what she saw: the same times, and no higher a fare. */
+/** Refuses if the times differ from those that Checkout showed, or the fare is higher. */
 export function checkAsShown(
   {trip}: LockedTrip,
   shown: BookingRequest,

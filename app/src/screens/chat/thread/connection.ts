@@ -12,21 +12,21 @@ const retryDelay = (failures: number) =>
 /** A closed thread may open again, as when a block is lifted. One that is over never will. */
 export type Access = 'open' | 'closed' | 'over';
 
-interface Owner {
+interface Handlers {
   /** Fetches what was missed. */
   catchUp(): Promise<Access>;
-  onUp(): void;
-  onDown(): void;
+  onConnected(): void;
+  onDropped(): void;
   onEvent(event: ServerEvent): void;
 }
 
 /** Keeps a socket open whenever the thread is, until it is stopped. */
-export function openLine(link: ChatLink, owner: Owner) {
+export function openConnection(link: ChatLink, handlers: Handlers) {
   let socket: ChatSocket | undefined;
-  let up = false;
+  let isOpen = false;
   let failures = 0;
-  // Each hang-up starts a new turn, and whatever belongs to an earlier one is ignored.
-  let turn = 0;
+  // Each disconnect starts a new attempt, and the callbacks of earlier ones are ignored.
+  let attempt = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let awaitingAnswer = false;
 
@@ -35,69 +35,69 @@ export function openLine(link: ChatLink, owner: Owner) {
     timer = setTimeout(step, delay);
   }
 
-  function hangUp() {
-    turn += 1;
+  function disconnect() {
+    attempt += 1;
     clearTimeout(timer);
     socket?.close();
-    [socket, up, awaitingAnswer] = [undefined, false, false];
+    [socket, isOpen, awaitingAnswer] = [undefined, false, false];
   }
 
   function dropped() {
-    hangUp();
-    owner.onDown();
-    next(dial, retryDelay(failures++));
+    disconnect();
+    handlers.onDropped();
+    next(connect, retryDelay(failures++));
   }
 
   function closed(access: Access) {
-    hangUp();
-    if (access === 'closed') next(dial, REOPENING_CHECK);
+    disconnect();
+    if (access === 'closed') next(connect, REOPENING_CHECK);
   }
 
   // A socket can die without closing, as when a phone changes network. Only silence shows it.
   function send(event: ClientEvent) {
-    if (!up) return;
+    if (!isOpen) return;
     if (!awaitingAnswer) next(dropped, ANSWER_TIMEOUT);
     awaitingAnswer = true;
     socket?.send(event);
   }
 
-  function hear(event: ServerEvent) {
+  function receive(event: ServerEvent) {
     if (event.type === 'pong') failures = 0;
     awaitingAnswer = false;
     next(() => send({type: 'ping'}), PING_INTERVAL);
-    owner.onEvent(event);
+    handlers.onEvent(event);
   }
 
-  function dial() {
-    const mine = turn;
-    const inTurn =
+  function connect() {
+    const mine = attempt;
+    const ifCurrent =
       <Args extends unknown[]>(step: (...args: Args) => void) =>
       (...args: Args) =>
-        void (mine === turn && step(...args));
+        void (mine === attempt && step(...args));
     const catchUpThen = (step?: () => void) =>
-      owner.catchUp().then(
-        inTurn((access: Access) => (access === 'open' ? step?.() : closed(access))),
-        inTurn(dropped),
+      handlers.catchUp().then(
+        ifCurrent((access: Access) => (access === 'open' ? step?.() : closed(access))),
+        ifCurrent(dropped),
       );
 
     void catchUpThen(() => {
       next(dropped, ANSWER_TIMEOUT);
       socket = link.connect({
-        onOpen: inTurn(() => {
-          up = true;
+        onOpen: ifCurrent(() => {
+          isOpen = true;
           send({type: 'ping'});
-          owner.onUp();
+          handlers.onConnected();
           // The socket carries only what follows its opening.
           void catchUpThen();
         }),
-        onEvent: inTurn(hear),
-        onClose: inTurn(dropped),
+        onEvent: ifCurrent(receive),
+        onClose: ifCurrent(dropped),
       });
     });
   }
 
-  dial();
-  return {send, isUp: () => up, stop: hangUp};
+  connect();
+  return {send, isOpen: () => isOpen, stop: disconnect};
 }
 
-export type Line = ReturnType<typeof openLine>;
+export type Connection = ReturnType<typeof openConnection>;
