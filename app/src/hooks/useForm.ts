@@ -77,9 +77,12 @@ export function useForm<Output, Values extends object>(schema: ZodType<Output>, 
   });
 
   /** The same for any control with `value`, `onChange` and `error`. */
-const control = <Key extends keyof Values & string>(name: Key) => ({
-value: values[name], onChange: (value: Values[Key]) => set(name, value), error: errors[name]});
+  const control = <Key extends keyof Values & string>(name: Key) => ({
+    value: values[name],
+    onChange: (value: Values[Key]) => set(name, value),
+    error: errors[name],
+  });
 
-const dirty = JSON.stringify(values) !== JSON.stringify(saved);
+  const dirty = JSON.stringify(values) !== JSON.stringify(saved);
   return {values, errors, formError, submitting, dirty, set, field, control, submit, reset};
 }

@@ -1,11 +1,10 @@
 import * as z from 'zod';
+import {PICKUP_CODE_LENGTH} from '../rules/windows';
 import {absenceSchema} from './absences';
 import {instantSchema, typedLine} from './common';
 import {personCardSchema, roleSchema} from './people';
 import {placeIdSchema, stopSchema} from './places';
 import {seatNoSchema, tripSummarySchema} from './trips';
-
-export const PICKUP_CODE_LENGTH = 6;
 
 export const cardChangeSchema = z.object({cardToken: typedLine(200, 'Enter a card')});
 

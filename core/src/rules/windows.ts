@@ -8,6 +8,7 @@ export const MAX_POSTING_LEAD = 365 * DAY;
 export const PAYMENT_WINDOW = 10 * MINUTE;
 export const HOLD_LIFE = 7 * DAY;
 export const FREE_CANCELLATION_HOURS = 48;
+export const PICKUP_CODE_LENGTH = 6;
 export const MAX_WRONG_CODES = 5;
 export const RATING_WINDOW = 14 * DAY;
 export const CODE_ENTRY_LEAD = 2 * HOUR;

@@ -14,9 +14,15 @@ interface Props extends Places {
 /** The places that typed text names, then the guesses under their own heading. */
 export function FoundPlaces({places, abroad, text, onPick}: Props) {
   if (abroad || places.length === 0) {
-const why = abroad ? 'abroad' : 'none';
-return <EmptyState icon="map-search-outline" title={t(`find.place.${why}`, {text})} message={t(`find.place.${why}Help`)} />;
-}
+    const why = abroad ? 'abroad' : 'none';
+    return (
+      <EmptyState
+        icon="map-search-outline"
+        title={t(`find.place.${why}`, {text})}
+        message={t(`find.place.${why}Help`)}
+      />
+    );
+  }
   const toRow = (place: FoundPlace) => <PlaceRow key={place.id} place={place} onPick={onPick} />;
   const matches = places.filter(({guess}) => !guess);
   const guesses = places.filter(({guess}) => guess);

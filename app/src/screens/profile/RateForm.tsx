@@ -53,9 +53,7 @@ export function RateForm({booking, role, onDone}: Props) {
           title={t('profile.rate.question', {name})}
           message={t('profile.rate.route', {from, to})}
         />
-        <StarPicker
-          {...form.control('stars')}
-        />
+        <StarPicker {...form.control('stars')} />
       </Card>
       <TextField
         multiline

@@ -121,7 +121,12 @@ export function createThread(
     /** Starts afresh, without waiting out a backoff. */
     connect() {
       disconnect();
-      connection = openConnection(link, {catchUp, onEvent, onConnected, onDropped: () => update({reconnecting: true})});
+      connection = openConnection(link, {
+        catchUp,
+        onEvent,
+        onConnected,
+        onDropped: () => update({reconnecting: true}),
+      });
     },
     /** Disconnects once nothing is on its way, and tells if one of those messages failed. */
     leave(onFailure?: () => void) {
