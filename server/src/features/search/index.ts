@@ -15,8 +15,8 @@ import {openTripIndex, type TripIndex} from './trip-index';
 import {checkWantedMonth, checkWantedRide} from './wanted-ride';
 
 export {dayNumber} from './local-days';
-export {legFor, matchFor, rideFor, type SavedSearch} from './match-trip';
-export type {Journey, Leg, Trip as SearchedTrip} from './ride';
+export {legFor, matchFor, rideFor} from './match-trip';
+export type {Journey, Leg} from './ride';
 export type {IndexView} from './trip-index';
 export {checkWantedRide, Search};
 

@@ -25,9 +25,11 @@ const sessionSettings = (limits?: DatabaseLimits) =>
   Object.entries({
     // A server that freezes would keep its trip locked for all the others.
     idle_in_transaction_session_timeout: 60_000,
+    // Compiling a plan takes longer than any query here, and a large table's estimates set it off.
+    jit: 'off',
     ...(limits && {lock_timeout: limits.lock, statement_timeout: limits.statement}),
   })
-    .map(([name, milliseconds]) => `set ${name} = ${milliseconds}`)
+    .map(([name, value]) => `set ${name} = ${value}`)
     .join(';');
 
 /** Kysely returns every connection to the pool, even one that has stalled, unless it is closed. */

@@ -1,7 +1,7 @@
 import {addDays} from '@carpool/core';
 import {sql} from 'kysely';
 import pg from 'pg';
-import {beforeEach, expect, it, vi} from 'vitest';
+import {beforeEach, expect, it, onTestFinished, vi} from 'vitest';
 import {copyTrip, searchAs, searchUrl} from '../../../../test/searching';
 import {useWorld} from '../../../../test/use-world';
 import {createWorld} from '../../../../test/world';
@@ -101,20 +101,26 @@ it('reads everything afresh after more changes than one catch-up takes', async (
   expect((await search()).days[3].count).toBe(MAX_CHANGES + 11);
 });
 
-it('plans its query once, also when many trips have changed', async () => {
-  await sql`insert into trip_changes select gen_random_uuid(), 0, now() from generate_series(1, 20000)`.execute(
-    db,
-  );
-  await sql`analyze`.execute(db);
+it.each([
+  ['one transaction', 1],
+  ['many', 500],
+])('plans its query once and scans no log, after many changes in %s', async (_, transactions) => {
   const client = new pg.Client(world.databaseUrl);
   await client.connect();
+  onTestFinished(() => client.end());
   const prepared = async (statement, values) => (await client.query({...statement, values})).rows;
+  await client.query(`truncate trip_changes;
+    insert into trip_changes select gen_random_uuid(), 0, now(), (3 + n % ${transactions})::text::xid8
+    from generate_series(1, 20000) n;
+    analyze`);
   const {snapshot} = await readPosition({db: {prepared}});
   for (let call = 0; call < 20; call++) await readChanges({db: {prepared}}, snapshot, [rider.id]);
-  const {rows} = await client.query(
-    "select generic_plans::int from pg_prepared_statements where name = 'search-changes'",
-  );
-  await client.end();
-  // PostgreSQL plans a statement's first five calls one by one.
-  expect(rows).toEqual([{generic_plans: 15}]);
+
+  const plans = await prepared({
+    text: 'select name, custom_plans::int from pg_prepared_statements',
+  });
+  // PostgreSQL always plans a statement's first five calls one by one.
+  expect(plans).toContainEqual({name: 'search-changes', custom_plans: 5});
+  const plan = await prepared({text: `explain execute "search-changes"('${snapshot}', '{}')`});
+  expect(JSON.stringify(plan)).not.toContain('Seq Scan on trip_changes');
 });

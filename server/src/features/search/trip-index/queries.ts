@@ -61,10 +61,13 @@ const OPEN_TRIPS = `
 
 // Transactions commit out of order, so "since" means those that the last snapshot couldn't see.
 // The upper bound passes over ids from another cluster, which a restored dump brings.
-// Shown a bare parameter, PostgreSQL would plan every call afresh, which triples its cost.
 const UNSEEN = `(
-  changed_in >= (select pg_snapshot_xmax($1)) and changed_in < pg_snapshot_xmax(pg_current_snapshot())
-  or changed_in = any(array(select pg_snapshot_xip($1))))`;
+  select pg_snapshot_xmax($1), pg_snapshot_xmax(pg_current_snapshot())
+  union all select id, id from pg_snapshot_xip($1) id) unseen (first, last)`;
+
+// Ranges that the planner can't look into always use the index, and need only one plan.
+const changesIn = (log: string) => `${UNSEEN}, lateral (
+  select * from ${log} where changed_in between first and last offset 0) c limit ${MAX_CHANGES}`;
 
 // The inner subquery hides the array's length, so that one plan serves every call. On a small
 // table, `= any` would compare every row with every viewer.
@@ -79,9 +82,9 @@ const READ_CHANGES = {
           select to_json(trip) from (${OPEN_TRIPS}
             and t.id = c.trip_id and t.route_id = c.route_id and t.depart_at = c.depart_at) trip
         ) as now
-        from trip_changes c where ${UNSEEN} limit ${MAX_CHANGES}) change) as trips,
+        from ${changesIn('trip_changes')}) change) as trips,
       (select json_agg(user_id) from (
-        select user_id from user_changes where ${UNSEEN} limit ${MAX_CHANGES}) change) as "userIds",
+        select user_id from ${changesIn('user_changes')}) change) as "userIds",
       (select json_agg(array[one_id, other_id]) from blocked_pairs where one_id in ${VIEWERS}) as blocks,
       (select json_agg(booking) from (
         select id, trip_id as "tripId", rider_id as "riderId" from bookings
