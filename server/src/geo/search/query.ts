@@ -76,5 +76,14 @@ function endingOf(parts: string[][]): Ending | undefined {
   return undefined;
 }
 
+/** "Northport, N.Y. Northport High": a state that other text follows, as in a pasted line. */
+export function nameBeforeState({parts: [first, second = []]}: Name): Name | undefined {
+  for (let length = Math.min(MAX_ENDING_WORDS, second.length); length > 0; length--) {
+    const states = listOf(stateCalled(second.slice(0, length).join('')));
+    if (states) return {parts: [first!], states};
+  }
+  return undefined;
+}
+
 const listOf = (...states: (string | undefined)[]) =>
   states[0] === undefined ? undefined : (states as string[]);

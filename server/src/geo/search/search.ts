@@ -8,7 +8,8 @@ import {isAbroad} from './abroad';
 import {BONUS} from './fit';
 import {addGuesses, isRoundabout} from './guesses';
 import {Matches, type Keep, type Near} from './matches';
-import {parseQuery, type Name, type Query} from './query';
+import {nameBeforeState, parseQuery, type Name, type Query} from './query';
+import {respellings} from './respellings';
 import {MAX_RESULTS} from './shortlist';
 import {offerTownsOf} from './state-towns';
 
@@ -17,6 +18,9 @@ const KINDS_OF_TOWN = ['township', 'town', 'boro', 'village', 'city'];
 const MAX_ADDRESS_PARTS = 4;
 /** "pitsbu" begins a village's name, but is likelier a typo for a city this many times larger. */
 const LIKELIER_TYPO = 200;
+
+const isTownName: Keep = ({table}, at, role) => role === 'name' && table.kindAt(at) === 'town';
+const WHOLE_TOWN_NAME = {keep: isTownName, wholeOnly: true};
 
 export function searchDirectory(directory: Directory, typed: string, near?: Near): Places {
   return new Search(() => new Matches(directory, near)).run(parseQuery(typed));
@@ -37,6 +41,8 @@ class Search {
       const inFull = isStateName(words.join(''));
       offerTownsOf(state, found, inFull ? BONUS.stateByName : BONUS.stateByShortForm);
     }
+    const stated = found.length === 0 && !ending?.certain && ending?.kind !== 'abroad' && nameBeforeState(whole);
+    if (stated) return this.answer(stated);
     if (!ending) {
       return found.length === 0 && isAbroad(words.join('')) ? ABROAD : this.answer(whole, found);
     }
@@ -73,8 +79,11 @@ class Search {
     });
     if (found.named) return found;
     if (KINDS_OF_TOWN.includes(plainWords(words).at(-1) ?? '') && words.length > 1) {
-      const keep: Keep = ({table}, at, role) => role === 'name' && table.kindAt(at) === 'town';
-      found.add(words.slice(0, -1), {states, keep, wholeOnly: true, bonus: BONUS.droppedWord});
+      found.add(words.slice(0, -1), {states, ...WHOLE_TOWN_NAME, bonus: BONUS.droppedWord});
+    }
+    // Across the country, another spelling is too often another town.
+    if (states && !found.named) {
+      for (const spelling of respellings(words)) found.add(spelling, {states, ...WHOLE_TOWN_NAME});
     }
     if (parts.length < 2 || found.length > 0) return found;
 
