@@ -13,6 +13,7 @@ import {Streets} from '../../src/geo/roads/streets';
 import {Waters} from '../../src/geo/roads/waters';
 import {cityAreas} from './areas';
 import {buildGraph} from './graph';
+import {buildHierarchy} from './hierarchy';
 import {readHighways} from './highways';
 import {cutAtJunctions} from './junctions';
 import {mapOutlines} from './outlines';
@@ -40,6 +41,7 @@ const junctions = cutAtJunctions(
 );
 const roads = buildGraph(junctions, speedModel(towns));
 const network = new RoadNetwork(roads);
+const hierarchy = buildHierarchy(network);
 const streets = new Streets(network.nodeCount, network.nodeAt, new Waters(waters));
 const accessByPlace = records.map(({place}) => {
   const found = streets.accessFrom(place);
@@ -53,7 +55,7 @@ const names = packNames(records);
 const zips = zipTable(records, towns.length);
 
 // The files refer to each other by position, so none is written until all are ready.
-const files: Record<GeoFileName, object> = {places, names, zips, roads, access, areas, waters};
+const files: Record<GeoFileName, object> = {places, names, zips, roads, hierarchy, access, areas, waters};
 for (const [name, contents] of Object.entries(files)) {
   writeFileSync(geoFilePath(name as GeoFileName), gzipSync(JSON.stringify(contents), {level: 9}));
 }

@@ -11,6 +11,8 @@ import {gazetteer, listOfStops, minorPoints, townAreas, type PlaceList} from './
 import {hasZip} from './zips';
 
 export const LARGE_AIRPORT_SIZE = 100_000;
+/** A district such as North Stamford is a less useful name than the town next to it. */
+const DISTRICT_SHARE = 0.1;
 
 function isAirportCode(text: string): boolean {
   const {table} = gazetteer();
@@ -59,9 +61,10 @@ export class Directory {
     return !gazetteer().isStop(id) && gazetteer().positionOf(id) !== undefined;
   }
 
-  /** A neighbourhood or census district, which has no ZIP code of its own. */
-  isDistrict(listing: Listing): boolean {
-    return listing.place.kind === 'town' && !hasZip(listing);
+  /** Its size, but less for a neighbourhood or census district, which has no ZIP code of its own. */
+  fameOf(listing: Listing): number {
+    const isDistrict = listing.place.kind === 'town' && !hasZip(listing);
+    return listing.size * (isDistrict ? DISTRICT_SHARE : 1);
   }
 
   /** The possible stops within straight-line `miles`, nearest first. */

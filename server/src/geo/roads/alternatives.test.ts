@@ -61,6 +61,15 @@ describe('the alternatives to a route', () => {
     expect(geography.alternatives(find(from), find(to)).map(each => each.road)).toContain(road);
   });
 
+  it('go through a town that has a post office, not a district of more people', () => {
+    const towns = geography.alternatives(find('Stony Brook NY'), find('New Haven CT'));
+    expect(towns.map(({through}) => through.name)).toEqual(['New Canaan']);
+  });
+
+  it('are found across the country too', () => {
+    expect(geography.alternatives(find('Boston'), find('San Diego'))).toHaveLength(2);
+  });
+
   it('are at most two, within 15% of the time, and are what their town gives as a via', () => {
     const ends = anyTown.chain(origin => fc.tuple(fc.constant(origin), townsNear(origin, 400)));
     fc.assert(

@@ -18,8 +18,10 @@ export function straightMiles(a: Point, b: Point): number {
 /** The length of a degree of longitude here, as a share of a degree of latitude. */
 export const eastWestScale = (point: Point) => Math.cos(point.lat * RADIANS_PER_DEGREE);
 
-/** West, south, east and north edges of a box that holds everything within `miles`. */
-export function boxAround(point: Point, miles: number): [number, number, number, number] {
+export type Box = [west: number, south: number, east: number, north: number];
+
+/** A box that holds everything within `miles`. */
+export function boxAround(point: Point, miles: number): Box {
   const lat = miles / MILES_PER_DEGREE;
   const lng = lat / eastWestScale({lat: Math.min(89.9, Math.abs(point.lat) + lat), lng: 0});
   return [point.lng - lng, point.lat - lat, point.lng + lng, point.lat + lat];

@@ -5,11 +5,9 @@ import type {RoadNetwork} from './network';
 export const NO_ARC = -1;
 
 export interface SearchRules {
-  /** Each edge's price: its miles, minutes or cost. */
+  /** Each edge's price: its miles or minutes. */
   weights: Float32Array;
   starts: {node: number; total: number}[];
-  /** Never more than what is still to pay from a node. It steers the search towards a goal. */
-  estimate?: (node: number) => number;
   /** Keeps to the nodes that this other search last visited. */
   within?: GraphSearch;
   /** Called once for each node, cheapest first. A skipped node's neighbours are not explored. */
@@ -17,8 +15,8 @@ export interface SearchRules {
 }
 
 /**
- * Dijkstra's algorithm, or A* when given an estimate. The arrays are reused, so that a search costs
- * only what it explores and its results last until the next one.
+ * Dijkstra's algorithm. The arrays are reused, so that a search costs only what it explores and its
+ * results last until the next one.
  */
 export class GraphSearch {
   private readonly totals: Float64Array;
@@ -36,7 +34,7 @@ export class GraphSearch {
     this.marks = new Float64Array(network.nodeCount);
   }
 
-  run({weights, starts, estimate, within, visit}: SearchRules): void {
+  run({weights, starts, within, visit}: SearchRules): void {
     const {totals, arrivedBy, startOf, marks, queue} = this;
     const {heads, arcsFrom} = this.network;
     const reached = (this.round += 2);
@@ -47,7 +45,7 @@ export class GraphSearch {
       totals[node] = total;
       arrivedBy[node] = arc;
       startOf[node] = start;
-      queue.push(node, estimate ? total + estimate(node) : total);
+      queue.push(node, total);
     };
 
     queue.clear();
@@ -73,21 +71,5 @@ export class GraphSearch {
   /** The total at a node that the last search visited, or Infinity. */
   totalAt(node: number): number {
     return this.marks[node] === this.round + 1 ? this.totals[node]! : Infinity;
-  }
-
-  /** The arc by which the last search reached a node that it visited. */
-  arcTo(node: number): number {
-    return this.arrivedBy[node]!;
-  }
-
-  /** The arcs from a start to a node that the last search visited. */
-  arcsTo(node: number): number[] {
-    const arcs: number[] = [];
-    let arc = this.arrivedBy[node]!;
-    while (arc !== NO_ARC) {
-      arcs.push(arc);
-      arc = this.arrivedBy[this.network.ends[arc]!]!;
-    }
-    return arcs.reverse();
   }
 }

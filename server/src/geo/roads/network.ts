@@ -1,5 +1,5 @@
 import {bucketsOf, type Buckets} from './buckets';
-import type {Point} from './distance';
+import type {Box, Point} from './distance';
 import {decodePolyline} from './polyline';
 
 export interface RoadsFile {
@@ -20,7 +20,9 @@ export interface RoadsFile {
 /** A mile counts as this many minutes, since drivers won't go far round to save a little time. */
 const MINUTES_PER_MILE = 0.3;
 
-export const driveCost = (miles: number, minutes: number) => minutes + miles * MINUTES_PER_MILE;
+/** In thousandths of a minute. Whole numbers add up exactly, whichever way they are summed. */
+export const driveCost = (miles: number, minutes: number) =>
+  Math.round((minutes + miles * MINUTES_PER_MILE) * 1000);
 
 /**
  * The highway graph. An arc is an edge driven one way: arc `a` runs along edge `a >> 1`
@@ -34,7 +36,7 @@ export class RoadNetwork {
   readonly heads: Uint32Array;
   readonly miles: Float32Array;
   readonly minutes: Float32Array;
-  readonly costs: Float32Array;
+  readonly costs: Int32Array;
   private readonly lats: Float32Array;
   private readonly lngs: Float32Array;
   private readonly roads: Uint16Array;
@@ -51,7 +53,7 @@ export class RoadNetwork {
     this.heads = this.arcsFrom.items.map(arc => this.ends[arc ^ 1]!);
     this.miles = new Float32Array(file.miles);
     this.minutes = new Float32Array(file.minutes);
-    this.costs = this.miles.map((miles, edge) => driveCost(miles, this.minutes[edge]!));
+    this.costs = new Int32Array(this.miles.length).map((_, edge) => driveCost(this.miles[edge]!, this.minutes[edge]!));
     this.roads = new Uint16Array(file.roads);
     this.roadNames = file.roadNames;
     this.bends = file.bends;
@@ -62,6 +64,12 @@ export class RoadNetwork {
   }
 
   readonly nodeAt = (node: number): Point => ({lat: this.lats[node]!, lng: this.lngs[node]!});
+
+  isInside(node: number, box: Box): boolean {
+    const lat = this.lats[node]!;
+    const lng = this.lngs[node]!;
+    return lng >= box[0] && lat >= box[1] && lng <= box[2] && lat <= box[3];
+  }
 
   /** Empty for an unnamed road. */
   roadName(arc: number): string {

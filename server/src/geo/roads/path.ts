@@ -1,6 +1,7 @@
-import {estimateTo} from './landmarks';
+import {once} from '../loading/cache';
+import {CostsFrom} from './hierarchy';
 import {driveCost} from './network';
-import {landmarks, network, sharedSearch} from './road-map';
+import {hierarchy, network} from './road-map';
 import {streetMinutes, type Access} from './streets';
 
 export interface Progress {
@@ -21,26 +22,32 @@ export const priced = ({node, miles}: Access) => ({
   total: driveCost(miles, streetMinutes(miles)),
 });
 
+const toDest = once(() => new CostsFrom(hierarchy()));
+
 export function findPath(from: Access[], to: Access[]): Path | undefined {
   if (from.length === 0 || to.length === 0) return undefined;
-  const goals = to.map(priced);
-  const goalNodes = goals.map(({node}) => node);
-  const estimate = estimateTo(landmarks(), goals);
-  let best: {cost: number; entry: Access; exit: Access} | undefined;
-  sharedSearch().run({
-    weights: network().costs,
-    starts: from.map(priced),
-    estimate,
-    visit(node, total, start) {
-      if (best && total + estimate(node) >= best.cost) return 'stop';
-      const goal = goalNodes.indexOf(node);
-      if (goal === -1) return 'expand';
-      const cost = total + goals[goal]!.total;
-      if (!best || cost < best.cost) best = {cost, entry: from[start]!, exit: to[goal]!};
-      return 'expand';
-    },
-  });
-  return best && measure(best.entry, sharedSearch().arcsTo(best.exit.node), best.exit);
+  const toGo = toDest().moveTo(to.map(priced));
+  const costBy = (way: Access) => priced(way).total + toGo.at(way.node);
+  const entry = from.reduce((best, way) => (costBy(way) < costBy(best) ? way : best));
+  const arcs = bestArcs(entry.node, toGo);
+  const last = arcs.length > 0 ? network().ends[arcs.at(-1)! ^ 1] : entry.node;
+  return measure(entry, arcs, to.find(({node}) => node === last)!);
+}
+
+/** The best way from a node towards a place, as far as its arcs are `allowed`. */
+export function bestArcs(node: number, toGo: CostsFrom, allowed?: (arc: number) => boolean) {
+  const {arcsFrom, heads, costs} = network();
+  const arcs: number[] = [];
+  let at = arcsFrom.start[node]!;
+  while (at < arcsFrom.start[node + 1]!) {
+    const arc = arcsFrom.items[at]!;
+    const head = heads[at++]!;
+    if (toGo.at(head) + costs[arc >> 1]! !== toGo.at(node) || allowed?.(arc) === false) continue;
+    arcs.push(arc);
+    node = head;
+    at = arcsFrom.start[node]!;
+  }
+  return arcs;
 }
 
 function measure(entry: Access, arcs: number[], exit: Access): Path {

@@ -1,67 +1,83 @@
 import {once} from '../loading/cache';
-import {estimateTo} from './landmarks';
-import {priced} from './path';
-import {landmarks, network} from './road-map';
+import {boxAround, type Point} from './distance';
+import {CostsFrom} from './hierarchy';
+import {driveCost} from './network';
+import {bestArcs, priced} from './path';
+import {hierarchy, network} from './road-map';
 import type {Access} from './streets';
-import {NO_ARC, GraphSearch} from './graph-search';
 
-/**
- * A stretch of road that is both the best way from the origin and the best way to the destination.
- * A long one is a road that drivers really choose, where a short one is a detour round a block.
- */
-export interface Plateau {
-  /** In driving order. */
-  arcs: number[];
-  minutes: number;
-  /** The cost of the whole drive that takes it. */
-  cost: number;
+interface End {
+  point: Point;
+  access: Access[];
 }
 
-const scratch = once(() => ({
-  forwards: new GraphSearch(network()),
-  backwards: new GraphSearch(network()),
-  firstNodes: new Int32Array(network().nodeCount),
-  minutesAlong: new Float32Array(network().nodeCount),
-}));
+/** The nodes of a plateau all give the drive one cost, so a sample of nodes shows where they are. */
+interface Sighting {
+  node: number;
+  cost: number;
+  /** The least and the most that its sampled nodes cost from the origin. */
+  nearest: number;
+  farthest: number;
+}
 
-/** The plateaus of at least `minMinutes` on drives that cost at most `maxCost`. */
-export function findPlateaus(
-  from: Access[],
-  to: Access[],
-  {maxCost, minMinutes}: {maxCost: number; minMinutes: number},
-): Plateau[] {
-  const {forwards, backwards, firstNodes, minutesAlong} = scratch();
-  const {costs: weights, minutes, ends} = network();
+/** The most important nodes that a drive could pass. Any plateau worth having holds several. */
+const SAMPLED_NODES = 2000;
+/** No road is quicker than 70 miles an hour. */
+const LEAST_COST_PER_MILE = driveCost(1, 60 / 70);
+/** How much of a plateau's length makes up for its extra cost. */
+const LENGTH_CREDIT = 0.4;
 
-  const fromOrigin = estimateTo(landmarks(), from.map(priced));
-  backwards.run({
-    weights,
-    starts: to.map(priced),
-    visit: (node, total) => (total + fromOrigin(node) > maxCost ? 'skip' : 'expand'),
-  });
+const fromOrigin = once(() => new CostsFrom(hierarchy()));
+const toDest = once(() => new CostsFrom(hierarchy()));
 
-  const lastNodes = new Map<number, number>();
-  forwards.run({
-    weights,
-    starts: from.map(priced),
-    within: backwards,
-    visit(node, total, _start, arc) {
-      if (total + backwards.totalAt(node) > maxCost) return 'skip';
-      const previous = ends[arc]!;
-      const continues = arc !== NO_ARC && backwards.arcTo(previous) === (arc ^ 1);
-      firstNodes[node] = continues ? firstNodes[previous]! : node;
-      minutesAlong[node] = continues ? minutesAlong[previous]! + minutes[arc >> 1]! : 0;
-      if (minutesAlong[node]! >= minMinutes) lastNodes.set(firstNodes[node]!, node);
-      return 'expand';
-    },
-  });
+/**
+ * A plateau is a stretch of road that is both the best way from the origin and the best way to the
+ * destination. A long one is a road that drivers really choose, where a short one is a detour round
+ * a block. This gives the arcs of each, in driving order and the most promising first.
+ */
+export function* findPlateaus(
+  origin: End,
+  dest: End,
+  {maxCost, minLength}: {maxCost: number; minLength: number},
+): Generator<number[]> {
+  fromOrigin().moveTo(origin.access.map(priced));
+  toDest().moveTo(dest.access.map(priced));
+  const lengthOf = ({nearest, farthest}: Sighting) => farthest - nearest;
+  const drawbackOf = (seen: Sighting) => seen.cost - LENGTH_CREDIT * lengthOf(seen);
+  const sightings = sightPlateaus(origin.point, dest.point, maxCost)
+    .filter(seen => lengthOf(seen) >= minLength / 2)
+    .sort((a, b) => drawbackOf(a) - drawbackOf(b));
 
-  return [...lastNodes].map(([first, last]) => {
-    const arcs = forwards.arcsTo(last);
-    return {
-      arcs: arcs.slice(arcs.findIndex(arc => ends[arc] === first)),
-      minutes: minutesAlong[last]!,
-      cost: forwards.totalAt(last) + backwards.totalAt(last),
-    };
-  });
+  for (const {node} of sightings) {
+    const behind = follow(node, toDest(), fromOrigin()).map(arc => arc ^ 1);
+    const arcs = [...behind.reverse(), ...follow(node, fromOrigin(), toDest())];
+    if (arcs.reduce((sum, arc) => sum + network().costs[arc >> 1]!, 0) >= minLength) yield arcs;
+  }
+}
+
+function sightPlateaus(origin: Point, dest: Point, maxCost: number): Sighting[] {
+  const [roads, {nodes}, before, after] = [network(), hierarchy(), fromOrigin(), toDest()];
+  const middle = {lat: (origin.lat + dest.lat) / 2, lng: (origin.lng + dest.lng) / 2};
+  const box = boxAround(middle, maxCost / LEAST_COST_PER_MILE / 2);
+  const byCost = new Map<number, Sighting>();
+  for (let rank = 0, sampled = 0; rank < nodes.length && sampled < SAMPLED_NODES; rank++) {
+    const node = nodes[rank]!;
+    if (!roads.isInside(node, box)) continue;
+    const soFar = before.at(node);
+    const cost = soFar + after.at(node);
+    if (cost > maxCost) continue;
+    sampled++;
+    const seen = byCost.get(cost);
+    if (seen) {
+      seen.nearest = Math.min(seen.nearest, soFar);
+      seen.farthest = Math.max(seen.farthest, soFar);
+    } else byCost.set(cost, {node, cost, nearest: soFar, farthest: soFar});
+  }
+  return [...byCost.values()];
+}
+
+/** The arcs from a node for as long as they are the best way both from one end and to the other. */
+function follow(node: number, from: CostsFrom, to: CostsFrom): number[] {
+  const {ends, costs} = network();
+  return bestArcs(node, to, arc => from.at(ends[arc]!) + costs[arc >> 1]! === from.at(ends[arc ^ 1]!));
 }

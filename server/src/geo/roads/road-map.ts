@@ -2,7 +2,7 @@ import {LRUCache} from 'lru-cache';
 import {readGeoFile} from '../loading/geo-files';
 import {cached, once} from '../loading/cache';
 import type {Point} from './distance';
-import {measureLandmarks} from './landmarks';
+import {Hierarchy, type HierarchyFile} from './hierarchy';
 import {RoadNetwork, type RoadsFile} from './network';
 import {Streets, type Access} from './streets';
 import {GraphSearch} from './graph-search';
@@ -11,7 +11,7 @@ import {Waters, type WatersFile} from './waters';
 // Each part is built on first use and then serves the whole process.
 export const network = once(() => new RoadNetwork(readGeoFile<RoadsFile>('roads')));
 export const sharedSearch = once(() => new GraphSearch(network()));
-export const landmarks = once(() => measureLandmarks(network(), streets()));
+export const hierarchy = once(() => new Hierarchy(readGeoFile<HierarchyFile>('hierarchy')));
 export const streets = once(() => {
   const waters = new Waters(readGeoFile<WatersFile>('waters'));
   return new Streets(network().nodeCount, network().nodeAt, waters);

@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import type {Point} from './distance';
+import type {Box, Point} from './distance';
 
 /** The straight piece of `lines[line]` that starts at its point number `step`. */
 export interface Segment {
@@ -16,7 +16,7 @@ export interface Crossing {
   alongSegment: number;
 }
 
-const boxOf = (a: Point, b: Point): [number, number, number, number] => [
+const boxOf = (a: Point, b: Point): Box => [
   Math.min(a.lng, b.lng),
   Math.min(a.lat, b.lat),
   Math.max(a.lng, b.lng),
@@ -58,7 +58,7 @@ export class SegmentIndex {
     };
   }
 
-  inBox(box: [number, number, number, number]): Segment[] {
+  inBox(box: Box): Segment[] {
     return this.boxes.search(...box).map(at => this.segmentAt(at));
   }
 

@@ -1,5 +1,4 @@
 import type {Directory} from '../places/directory';
-import type {Listing} from '../places/listing';
 import type {Progress} from './path';
 import type {Stop} from './stop-finder';
 
@@ -14,8 +13,6 @@ const VILLAGE_POPULATION = 2500;
 /** Riders look for a town by name, so one this large stays a stop beside a campus or airport. */
 const NAMED_POPULATION = 30_000;
 const CITY_POPULATION = 75_000;
-/** A district such as North Stamford is a less useful name than the town next to it. */
-const DISTRICT_SHARE = 0.1;
 
 const KIND_ORDER = {campus: 0, airport: 1, town: 2};
 
@@ -26,9 +23,6 @@ interface Candidate {
   size: number;
 }
 
-const fameOf = (listing: Listing, directory: Directory) =>
-  listing.size * (directory.isDistrict(listing) ? DISTRICT_SHARE : 1);
-
 /** The most useful of the places on the way, spread along the drive, in driving order. */
 export function thinStops(stops: Stop[], whole: Progress, directory: Directory): Stop[] {
   const ranked = stops
@@ -36,7 +30,7 @@ export function thinStops(stops: Stop[], whole: Progress, directory: Directory):
     .filter(({minutes}) => minutes + 1 < whole.minutes)
     .map(stop => {
       const {listing, miles} = stop;
-      return {stop, miles, kind: KIND_ORDER[listing.place.kind], size: fameOf(listing, directory)};
+      return {stop, miles, kind: KIND_ORDER[listing.place.kind], size: directory.fameOf(listing)};
     })
     .sort((a, b) => a.kind - b.kind || b.size - a.size || a.miles - b.miles);
   const kept: Candidate[] = [];
