@@ -11,7 +11,7 @@ test('a driver chooses her road, adds a via place and offers part-way fares', as
   const page = await open(driver, 'drive');
   await choosePlace(page, 'To', 'New York City');
   await chooseDeparture(page, '2027-02-04', '15:00');
-  await page.getByRole('radio', {name: /NY-17/}).click();
+  await page.getByRole('radio', {name: /^Via NY-17/}).click();
   await expect(shown(page, 'via NY-17')).toBeVisible();
   await page.getByRole('radio', {name: 'Usual road'}).click();
 

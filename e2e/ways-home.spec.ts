@@ -17,6 +17,7 @@ async function pay(page: Page, rider: Student, amount: string) {
 
 test('a rider books a close ride, knowing the gap, then finds the way back', async ({
   open,
+  otherPhone,
   world,
 }) => {
   const [driver, rider] = [await world.driver(), await world.student()];
@@ -29,13 +30,23 @@ test('a rider books a close ride, knowing the gap, then finds the way back', asy
   await expect(gap(page)).toBeInViewport();
   const sentence = await shown(page, /^Drops you in Newark, 2\d mi from Edison$/).innerText();
   await expectAccessible(page);
+  await button(page, 'Filters').click();
+  await page.getByRole('checkbox', {name: 'Suitcase'}).click();
+  await button(page, 'Show 1 ride').click();
 
   await rideCards(page).click();
   await expect(page.getByRole('img', {name: 'Ithaca to Newark, with Edison marked'})).toBeVisible();
   await expect(shown(page, 'A suitcase each')).toBeVisible();
   await expectAccessible(page);
   const details = page.getByTestId('gap').filter({hasText: 'You make your own way'});
-  await expect(details).toContainText(sentence);
+  await expect(details).toHaveText(`${sentence}You make your own way from there.`);
+
+  // The link keeps her stops, but where she is really going is no business of its reader.
+  const friend = await otherPhone();
+  await open(await world.student(), page.url().split('/app/')[1], friend);
+  await expect(friend.getByRole('heading', {name: 'Ithaca to Newark'})).toBeVisible();
+  await expect(friend.getByText('Edison')).toHaveCount(0);
+
   for (const [stop, said] of [
     ['New York City, NY', /Drops you in New York City, 3\d mi from Edison/],
     ['Newark, NJ', sentence],

@@ -55,7 +55,16 @@ const names = packNames(records);
 const zips = zipTable(records, towns.length);
 
 // The files refer to each other by position, so none is written until all are ready.
-const files: Record<GeoFileName, object> = {places, names, zips, roads, hierarchy, access, areas, waters};
+const files: Record<GeoFileName, object> = {
+  places,
+  names,
+  zips,
+  roads,
+  hierarchy,
+  access,
+  areas,
+  waters,
+};
 for (const [name, contents] of Object.entries(files)) {
   writeFileSync(geoFilePath(name as GeoFileName), gzipSync(JSON.stringify(contents), {level: 9}));
 }

@@ -67,9 +67,7 @@ export function buildHierarchy({nodeCount, ends, costs}: RoadNetwork): Hierarchy
   }
 
   // A node keeps the links that it had when taken out, and they all lead to higher layers.
-  const nodes = [...links.keys()].sort(
-    (a, b) => layers[b]! - layers[a]!,
-  );
+  const nodes = [...links.keys()].sort((a, b) => layers[b]! - layers[a]!);
   const ranks = new Map(nodes.map((node, rank) => [node, rank]));
   const ranked = nodes.flatMap(node => [...links[node]!]);
   return {

@@ -3,8 +3,8 @@ import {formatMiles} from '../../format/places';
 import {isFar, useGaps} from '../../hooks/useGaps';
 import {t} from '../../i18n';
 import type {Gap, Gaps} from '../../store';
-import {makeStyles, useLargeText} from '../../theme';
-import {Row, Stack} from '../basics/layout';
+import {makeStyles, type} from '../../theme';
+import {Stack} from '../basics/layout';
 import {Text} from '../basics/Text';
 import type {Leg} from './leg';
 
@@ -26,25 +26,35 @@ export const farEnds = (gaps: Gaps) =>
     return [{end, miles: formatMiles(gap.miles), sentence: `${stop}, ${distanceLeft(gap)}`}];
   });
 
-/** The miles that a close ride leaves to the rider, set as large as the price and under it. */
+/** What a close ride leaves to the rider, with the miles set as large as a card's price. */
 export function GapNotice({gaps, explained}: {gaps: Gaps; explained?: boolean}) {
   const styles = useStyles();
-  const roomForMiles = !useLargeText();
-  return farEnds(gaps).map(({end, miles, sentence}) => (
-    <Row key={end} testID="gap" style={[styles.notice, explained ? styles.roomy : styles.tight]}>
-      <Stack grow gap="xxs">
-        <Text variant={explained ? 'bodyStrong' : 'metaStrong'} color="warningText">
-          {sentence}
+  return farEnds(gaps).map(({end, miles, sentence}) => {
+    const [before, after] = sentence.split(miles);
+    return (
+      <Stack
+        key={end}
+        testID="gap"
+        gap="xxs"
+        style={[styles.notice, explained ? styles.roomy : styles.tight]}>
+        <Text
+          variant={explained ? 'bodyStrong' : 'metaStrong'}
+          color="warningText"
+          style={styles.sentence}>
+          {before}
+          <Text variant="total" color="warningText">
+            {miles}
+          </Text>
+          {after}
         </Text>
-        {explained && <Text variant="meta">{t(`find.close.${end}.help`)}</Text>}
+        {explained && (
+          <Text variant="meta" color="text">
+            {t(`find.close.${end}.help`)}
+          </Text>
+        )}
       </Stack>
-      {roomForMiles && (
-        <Text aria-hidden variant={explained ? 'amount' : 'total'} color="warningText">
-          {miles}
-        </Text>
-      )}
-    </Row>
-  ));
+    );
+  });
 }
 
 /** The same on the screens that follow a search, for whichever stops she has chosen. */
@@ -54,6 +64,7 @@ export function LegGaps({trip, pickup, dropoff}: Leg) {
 
 const useStyles = makeStyles(({colors, radius, space}) => ({
   notice: {backgroundColor: colors.warningTint},
+  sentence: {lineHeight: type.total.lineHeight},
   tight: {paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.tag},
   roomy: {padding: space.md, borderRadius: radius.control},
 }));

@@ -47,7 +47,7 @@ export const drive = {
     after: '{{time}} after you leave',
     bookedStop: 'A rider has booked this stop',
     usualRoad: 'Usual road',
-    viaTown: 'Via {{town}}',
+    viaName: 'Via {{name}}',
     slower: '+{{time}}',
     sameTime: 'Same time',
     viaStop: 'You drive through and stop here',

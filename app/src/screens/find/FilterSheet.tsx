@@ -20,7 +20,7 @@ import type {Rides} from './useRides';
 
 interface Props {
   search: Search;
-  found: Pick<Rides, 'total'>;
+  found: Pick<Rides, 'total' | 'closeRides'>;
   filters: Filters;
   onChange: (filters: Filters) => void;
   onClose: () => void;
@@ -31,8 +31,9 @@ const PRICES = [2000, 2500, 3000, 4000, 5000];
 const RATINGS = [4, 4.5, 4.8];
 
 /** Each change applies at once, so the button can say how many rides are left. */
-export function FilterSheet({search, found: {total}, filters, onChange, onClose}: Props) {
+export function FilterSheet({search, found, filters, onChange, onClose}: Props) {
   const {school} = useMe();
+  const left = found.total === 0 ? found.closeRides.length : found.total;
 
   /** A chip that sets a filter, and lifts it when tapped again. */
   const choice = <Name extends keyof Filters>(name: Name, value: Filters[Name]) => {
@@ -56,7 +57,7 @@ export function FilterSheet({search, found: {total}, filters, onChange, onClose}
         onPress={() => onChange({})}
       />
       <Button
-        label={total === undefined ? t('find.form.show') : t('find.filters.show', {count: total})}
+        label={left === undefined ? t('find.form.show') : t('find.filters.show', {count: left})}
         onPress={onClose}
         style={{flexGrow: 1, flexShrink: 1}}
       />

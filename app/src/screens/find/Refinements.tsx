@@ -33,25 +33,33 @@ const SORT_OPTIONS = SORTS.map(value => ({
 export function Refinements({search, found, sort, filters, onSort, onFilter}: Props) {
   const [sheet, setSheet] = useState<'sort' | 'filters'>();
   const close = () => setSheet(undefined);
-  const {total, hidden, query} = found;
+  const {total, closeRides, hidden, query} = found;
+  const onlyClose = total === 0 && closeRides.length > 0;
   const active = countFilters(filters);
   const sortName = t(`find.sort.${sort}.label`);
   const stale = Boolean(total) && query.isError && !query.isFetchNextPageError && !query.isFetching;
 
   return (
     <>
-      {(total !== 0 || active > 0) && (
+      {(total !== 0 || onlyClose || active > 0) && (
         <Row wrap justify="space-between">
           <Text role="heading" aria-live="polite" variant="subheading" weight={800}>
-            {total === undefined ? t('find.searching') : t('find.rides', {count: total})}
+            {total === undefined
+              ? t('find.searching')
+              : onlyClose
+                ? t('find.days.close', {count: closeRides.length})
+                : t('find.rides', {count: total})}
           </Text>
           <Row wrap style={{flexShrink: 1}}>
-            <Chip
-              icon="swap-vertical"
-              label={sortName}
-              accessibilityLabel={t('find.sort.label', {sort: sortName})}
-              onPress={() => setSheet('sort')}
-            />
+            {/* Close rides always come nearest first, so only matches can be sorted. */}
+            {total !== 0 && (
+              <Chip
+                icon="swap-vertical"
+                label={sortName}
+                accessibilityLabel={t('find.sort.label', {sort: sortName})}
+                onPress={() => setSheet('sort')}
+              />
+            )}
             <Chip
               role="button"
               icon="tune-variant"

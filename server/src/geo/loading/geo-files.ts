@@ -2,7 +2,8 @@ import {readFileSync} from 'node:fs';
 import {gunzipSync} from 'node:zlib';
 import {dataFile} from '../../data-files';
 
-export type GeoFileName = 'places' | 'names' | 'zips' | 'roads' | 'hierarchy' | 'access' | 'areas' | 'waters';
+export type GeoFileName =
+  'places' | 'names' | 'zips' | 'roads' | 'hierarchy' | 'access' | 'areas' | 'waters';
 
 export const geoFilePath = (name: GeoFileName) => dataFile(`${name}.json.gz`);
 

@@ -21,7 +21,9 @@ it('gives the costs that a plain search of the roads finds, and ways that cost t
       const last = arcs.length > 0 ? ends[arcs.at(-1) ^ 1] : node;
       const driven = arcs.reduce((sum, arc) => sum + costs[arc >> 1], 0);
       expect(starts).toContainEqual({node: last, total: plain.totalAt(node) - driven});
-      expect(hierarchy().nodes.filter(each => quick.at(each) !== plain.totalAt(each))).toHaveLength(0);
+      expect(hierarchy().nodes.filter(each => quick.at(each) !== plain.totalAt(each))).toHaveLength(
+        0,
+      );
     }),
     {seed: 8, numRuns: 8},
   );

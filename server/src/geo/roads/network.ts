@@ -53,7 +53,9 @@ export class RoadNetwork {
     this.heads = this.arcsFrom.items.map(arc => this.ends[arc ^ 1]!);
     this.miles = new Float32Array(file.miles);
     this.minutes = new Float32Array(file.minutes);
-    this.costs = new Int32Array(this.miles.length).map((_, edge) => driveCost(this.miles[edge]!, this.minutes[edge]!));
+    this.costs = new Int32Array(this.miles.length).map((_, edge) =>
+      driveCost(this.miles[edge]!, this.minutes[edge]!),
+    );
     this.roads = new Uint16Array(file.roads);
     this.roadNames = file.roadNames;
     this.bends = file.bends;

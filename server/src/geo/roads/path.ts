@@ -31,7 +31,11 @@ export function findPath(from: Access[], to: Access[]): Path | undefined {
   const entry = from.reduce((best, way) => (costBy(way) < costBy(best) ? way : best));
   const arcs = bestArcs(entry.node, toGo);
   const last = arcs.length > 0 ? network().ends[arcs.at(-1)! ^ 1] : entry.node;
-  return measure(entry, arcs, to.find(({node}) => node === last)!);
+  return measure(
+    entry,
+    arcs,
+    to.find(({node}) => node === last)!,
+  );
 }
 
 /** The best way from a node towards a place, as far as its arcs are `allowed`. */

@@ -79,5 +79,9 @@ function sightPlateaus(origin: Point, dest: Point, maxCost: number): Sighting[] 
 /** The arcs from a node for as long as they are the best way both from one end and to the other. */
 function follow(node: number, from: CostsFrom, to: CostsFrom): number[] {
   const {ends, costs} = network();
-  return bestArcs(node, to, arc => from.at(ends[arc]!) + costs[arc >> 1]! === from.at(ends[arc ^ 1]!));
+  return bestArcs(
+    node,
+    to,
+    arc => from.at(ends[arc]!) + costs[arc >> 1]! === from.at(ends[arc ^ 1]!),
+  );
 }

@@ -41,7 +41,8 @@ class Search {
       const inFull = isStateName(words.join(''));
       offerTownsOf(state, found, inFull ? BONUS.stateByName : BONUS.stateByShortForm);
     }
-    const stated = found.length === 0 && !ending?.certain && ending?.kind !== 'abroad' && nameBeforeState(whole);
+    const stated =
+      found.length === 0 && !ending?.certain && ending?.kind !== 'abroad' && nameBeforeState(whole);
     if (stated) return this.answer(stated);
     if (!ending) {
       return found.length === 0 && isAbroad(words.join('')) ? ABROAD : this.answer(whole, found);

@@ -21,7 +21,7 @@ export function ReviewStep({draft, stops, car, seats, refused, edit, setAskingFo
   const schedule = [
     departAt ? formatDateTime(departAt, origin.timeZone) : problem,
     vias.length > 0 &&
-      t('drive.route.viaTown', {town: vias.map(via => placeName(via)).join(' and ')}),
+      t('drive.route.viaName', {name: vias.map(via => placeName(via)).join(' and ')}),
     stops && t('drive.route.stops', {count: stops.length - 2}),
   ];
 

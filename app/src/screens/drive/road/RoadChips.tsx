@@ -16,21 +16,26 @@ const delay = (minutes: number) =>
     ? t('drive.route.slower', {time: formatDuration(minutes)})
     : t('drive.route.sameTime');
 
-/** The usual road and its alternatives, each named by a town and a highway. */
+/** The usual road and its alternatives. Each goes by its highway, unless another shares that. */
 export function RoadChips({usual, vias, onChange}: Props) {
-  if (usual.alternatives.length === 0) return null;
+  const {alternatives} = usual;
+  if (alternatives.length === 0) return null;
   const roads = [
     {
-      ...usual,
       vias: [],
       label: t('drive.route.usualRoad'),
-      time: formatDuration(roundMinutes(usual.minutes)),
+      details: [usual.via, formatDuration(roundMinutes(usual.minutes))],
     },
-    ...usual.alternatives.map(road => ({
-      ...road,
-      label: t('drive.route.viaTown', {town: road.vias.map(({name}) => name).join(', ')}),
-      time: delay(road.minutes - usual.minutes),
-    })),
+    ...alternatives.map(road => {
+      const town = road.vias.map(({name}) => name).join(', ');
+      const isShared = [usual, ...alternatives].some(it => it !== road && it.via === road.via);
+      const [name, other] = road.via && !isShared ? [road.via, town] : [town, road.via];
+      return {
+        vias: road.vias,
+        label: t('drive.route.viaName', {name}),
+        details: [other, delay(road.minutes - usual.minutes)],
+      };
+    }),
   ];
   return (
     <ChipRow>
@@ -38,7 +43,7 @@ export function RoadChips({usual, vias, onChange}: Props) {
         <Chip
           key={idsOf(road.vias)}
           label={road.label}
-          detail={[road.via, road.time].filter(Boolean).join(' · ')}
+          detail={road.details.filter(Boolean).join(' · ')}
           selected={idsOf(road.vias) === idsOf(vias)}
           onPress={() => onChange(road.vias)}
         />
