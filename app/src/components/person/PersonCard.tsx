@@ -16,7 +16,6 @@ import {VerifiedBadge} from './VerifiedBadge';
 export {describePerson};
 
 interface CompactProps {
-  variant: 'compact';
   person: Person;
   role: Role;
   /** Leave it out inside a card that is itself a button, and give that card `describePerson`. */
@@ -24,18 +23,13 @@ interface CompactProps {
 }
 
 interface FullProps {
-  variant: 'full';
   person: FullPerson;
   role: Role;
   car?: CarLook;
 }
 
-/** Who someone is, wherever a seat can be chosen. The full variant draws its own card. */
-export function PersonCard(props: CompactProps | FullProps) {
-  return props.variant === 'full' ? <FullCard {...props} /> : <CompactCard {...props} />;
-}
-
-function CompactCard({person, role, onPress}: CompactProps) {
+/** Name, year, university and rating, for inside another card. */
+export function CompactPersonCard({person, role, onPress}: CompactProps) {
   const sentence = describePerson(person, role);
   const row = (
     <PersonRow person={person} role={role} tags={personTags(person)} chevron={!!onPress} />
@@ -51,7 +45,8 @@ function CompactCard({person, role, onPress}: CompactProps) {
   );
 }
 
-function FullCard({person, role, car}: FullProps) {
+/** Who someone is, wherever a seat can be chosen. It opens their profile. */
+export function PersonCard({person, role, car}: FullProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const shared = sharedTags(person, useMe());
@@ -61,7 +56,7 @@ function FullCard({person, role, car}: FullProps) {
   if (person.isDeleted) {
     return (
       <Card>
-        <CompactCard variant="compact" person={person} role={role} onPress={open} />
+        <CompactPersonCard person={person} role={role} onPress={open} />
       </Card>
     );
   }

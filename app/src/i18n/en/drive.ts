@@ -184,7 +184,6 @@ export const drive = {
   },
   note: {
     cleared: 'Your pickup note was for the old start, so it was cleared',
-    label: 'Pickup note',
     optional: 'Pickup note (optional)',
     example: 'Outside the main library, by the bus stop.',
     hint: 'Where to meet you at the start.',

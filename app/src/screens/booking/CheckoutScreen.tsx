@@ -60,7 +60,7 @@ function Order({trip, choice, refresh}: {trip: Trip; choice: Choice; refresh: ()
       {!checkout.sheet && <SeatProblem checkout={checkout} />}
       <Banner tone="success" message={checkout.priceDrop} />
       <LegGaps {...{trip, pickup, dropoff}} />
-      <PersonCard variant="full" role="driver" person={trip.driver} car={trip.car} />
+      <PersonCard role="driver" person={trip.driver} car={trip.car} />
       <RideCard
         {...{trip, pickup, dropoff}}
         seatNo={checkout.seatProblem ? undefined : seatNo}

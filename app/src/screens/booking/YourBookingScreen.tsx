@@ -95,7 +95,7 @@ function Details({booking, now}: {booking: Booking; now: Date}) {
         action={<Button variant="text" label={t('booking.detail.viewTrip')} onPress={openTrip} />}
       />
       {held && <LegGaps {...{trip, pickup, dropoff}} />}
-      <PersonCard variant="full" role="driver" person={booking.driver} car={trip.car} />
+      <PersonCard role="driver" person={booking.driver} car={trip.car} />
       <BookingReceipt booking={booking} now={now} />
       {held &&
         (departed || cancelRefundCents === null ? (

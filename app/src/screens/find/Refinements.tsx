@@ -1,6 +1,6 @@
 import {SORTS, type Sort} from '@carpool/core';
 import {useState} from 'react';
-import {Banner, Button, Chip, OptionSheet, Row, Text} from '../../components';
+import {Button, Chip, Heading, OptionSheet, RetryBanner, Row, Text} from '../../components';
 import {t} from '../../i18n';
 import {FilterSheet} from './FilterSheet';
 import {countFilters, type Filters, type Search} from './search';
@@ -43,13 +43,13 @@ export function Refinements({search, found, sort, filters, onSort, onFilter}: Pr
     <>
       {(total !== 0 || onlyClose || active > 0) && (
         <Row wrap justify="space-between">
-          <Text role="heading" aria-live="polite" variant="subheading" weight={800}>
+          <Heading aria-live="polite" weight={800}>
             {total === undefined
               ? t('find.searching')
               : onlyClose
                 ? t('find.days.close', {count: closeRides.length})
                 : t('find.rides', {count: total})}
-          </Text>
+          </Heading>
           <Row wrap style={{flexShrink: 1}}>
             {/* Close rides always come nearest first, so only matches can be sorted. */}
             {total !== 0 && (
@@ -74,24 +74,13 @@ export function Refinements({search, found, sort, filters, onSort, onFilter}: Pr
       )}
       {Boolean(total && hidden) && (
         <Row gap="none" style={{marginVertical: -8}}>
-          <Text grow variant="meta" color="muted">
+          <Text grow variant="meta">
             {hidden}
           </Text>
-          <Button
-            compact
-            variant="text"
-            label={t('find.filters.clear')}
-            onPress={() => onFilter({})}
-          />
+          <Button variant="text" label={t('find.filters.clear')} onPress={() => onFilter({})} />
         </Row>
       )}
-      {stale && (
-        <Banner
-          tone="warning"
-          message={t('common.refreshFailed')}
-          action={{label: t('common.retry'), onPress: found.refresh}}
-        />
-      )}
+      {stale && <RetryBanner message={t('common.refreshFailed')} onRetry={found.refresh} />}
       <OptionSheet
         visible={sheet === 'sort'}
         title={t('find.sort.title')}

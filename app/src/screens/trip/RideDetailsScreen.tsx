@@ -67,7 +67,7 @@ export function RideDetailsScreen({navigation, route}: ScreenProps<'RideDetails'
         <Summary trip={trip} leg={leg} open={open} fareCents={booking?.fareCents} />
         <LegGaps trip={trip} {...leg} />
         <Section title={t('trip.driver')}>
-          <PersonCard variant="full" role="driver" person={trip.driver} car={trip.car} />
+          <PersonCard role="driver" person={trip.driver} car={trip.car} />
         </Section>
         {whole && (
           <RouteSection trip={trip} leg={leg} onChange={open ? navigation.setParams : undefined} />

@@ -1,6 +1,6 @@
 import {chargeOf, formatPrice, type Booking} from '@carpool/core';
 import type {Fact} from '../../components/person/facts';
-import {describePerson, PersonCard} from '../../components/person/PersonCard';
+import {CompactPersonCard, describePerson} from '../../components/person/PersonCard';
 import {formatStopDateTime} from '../../format/time';
 import {useRedrawAtMidnight} from '../../hooks';
 import {useUnread} from '../../hooks/useUnread';
@@ -43,7 +43,7 @@ export function BookingCard({booking}: {booking: Booking}) {
       mutedPrice={cost !== undefined}
       tags={tags}
       person={{
-        view: <PersonCard variant="compact" role="driver" person={driver} />,
+        view: <CompactPersonCard role="driver" person={driver} />,
         sentence: describePerson(driver, 'driver'),
       }}
       onPress={() => navigation.navigate('YourBooking', {bookingId: id})}

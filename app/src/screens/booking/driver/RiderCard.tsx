@@ -2,7 +2,7 @@ import {boardingSplit, formatMoney, type Booking} from '@carpool/core';
 import {Card, Divider, RouteTimeline, Row, Tag, Text} from '../../../components';
 import {FactList} from '../../../components/person/FactList';
 import {ridingRecord} from '../../../components/person/facts';
-import {PersonCard} from '../../../components/person/PersonCard';
+import {CompactPersonCard} from '../../../components/person/PersonCard';
 import {t} from '../../../i18n';
 import {useAppNavigation} from '../../../routes/params';
 import {BookingChat} from '../BookingChat';
@@ -47,8 +47,7 @@ export function RiderCard({booking, now}: {booking: Booking; now: Date}) {
         <Text variant="label">{t('booking.seat', {seatNo})}</Text>
         <Tag label={statusLabel} {...STATUS_LOOKS[status]} />
       </Row>
-      <PersonCard
-        variant="compact"
+      <CompactPersonCard
         role="rider"
         person={rider}
         onPress={() => navigation.navigate('Person', {userId: rider.id})}

@@ -1,6 +1,6 @@
 import {formatPrice, parsePrice, placeName} from '@carpool/core';
-import {Card, Divider, MenuRow, Stack, Text} from '../../../components';
-import {PersonCard} from '../../../components/person/PersonCard';
+import {Card, MenuRow, Stack, Text} from '../../../components';
+import {CompactPersonCard} from '../../../components/person/PersonCard';
 import {luggageLabel} from '../../../format/luggage';
 import {formatDateTime, routeLabel} from '../../../format/time';
 import {useMe, useRedrawAtMidnight} from '../../../hooks';
@@ -27,14 +27,14 @@ export function ReviewStep({draft, stops, car, seats, refused, edit, setAskingFo
 
   return (
     <>
-      <Card padded={false}>
+      <Card divided padded={false}>
         <MenuRow
           icon="map-marker-path"
           label={dest ? routeLabel(origin, dest) : t('drive.route.chooseDest')}
           detail={schedule.filter(Boolean).join('\n')}
           onPress={() => edit({step: 0})}
         />
-        <Divider />
+
         <MenuRow
           icon="car-seat"
           label={car ? t('drive.seats.offered', {count: seats}) : t('drive.car.notLoaded')}
@@ -44,7 +44,7 @@ export function ReviewStep({draft, stops, car, seats, refused, edit, setAskingFo
           }
           onPress={() => edit({step: 1})}
         />
-        <Divider />
+
         <MenuRow
           icon="cash"
           label={
@@ -79,12 +79,10 @@ export function ReviewStep({draft, stops, car, seats, refused, edit, setAskingFo
       <Stack gap="xs">
         <Text variant="metaStrong">{t('drive.review.seenAs')}</Text>
         <Card>
-          <PersonCard variant="compact" role="driver" person={me} />
+          <CompactPersonCard role="driver" person={me} />
         </Card>
       </Stack>
-      <Text variant="meta" color="muted">
-        {t('drive.review.terms')}
-      </Text>
+      <Text variant="meta">{t('drive.review.terms')}</Text>
     </>
   );
 }
