@@ -1,6 +1,8 @@
 import * as z from 'zod';
-import {daySchema} from './common';
+import {MAX_PASSENGERS} from '../rules/seats';
+import {daySchema, instantSchema} from './common';
 import {directionsQuerySchema} from './directions';
+import {luggageSchema} from './luggage';
 import {placeSchema} from './places';
 import {searchFiltersSchema, wantedRideSchema} from './search';
 
@@ -35,8 +37,20 @@ export const alertsSchema = z.object({alerts: z.array(alertSchema)});
 /** A via place is worth offering when it adds no more than this. */
 export const MAX_EXTRA_MINUTES = 30;
 
+/** What is known of a drive. Students whose filters rule it out aren't counted. */
+const knownTermsSchema = z.object({
+  departAt: instantSchema.optional(),
+  seats: z.coerce.number<number>().int().min(0).max(MAX_PASSENGERS).optional().describe('The free ones'),
+  luggage: z
+    .enum([...luggageSchema.options, 'unstated'])
+    .optional()
+    .describe('`unstated` for a trip that promises no room'),
+});
+export type KnownTerms = z.infer<typeof knownTermsSchema>;
+
 export const demandQuerySchema = directionsQuerySchema
   .partial({dest: true})
+  .extend(knownTermsSchema.shape)
   .refine(({dest, date}) => (dest === undefined) === (date === undefined), {
     path: ['date'],
     error: 'Give dest and date together',

@@ -1,24 +1,26 @@
 import {
-  addDays,
   CLOSE_MILES,
   groupBy,
-  MAX_ALERT_DAYS,
   MAX_EXTRA_MINUTES,
   MAX_VIAS,
   NEAR_MILES,
   viasOf,
   withVia,
+  type KnownTerms,
   type Place,
   type Wanted,
 } from '@carpool/core';
 import type {Geography, RoadRoute} from '../../geo/geography';
 import {straightMiles} from '../../geo/roads/distance';
 import type {Services} from '../../platform/services';
+import type {Viewer} from '../members';
 import {endsOf} from '../rides';
 import {matchFor} from '../search';
-import {countTogether, countableAlerts, mostWantedFirst, selectGroups} from './count-students';
+import {countTogether, mostWantedFirst} from './count-students';
+import {countableAlerts} from './countable-alerts';
 import {NEARBY_MILES} from './demand-near';
-import {liesAlong, straightMilesToStops, withPlaces} from './locations';
+import {coversAnyOf, liesAlong, pickupDays, straightMilesToStops, withPlaces} from './locations';
+import {countServed} from './served';
 
 /** Searching the roads is what takes the time, so only the most wanted routes are tried. */
 const MAX_ON_ROUTE_TRIES = 30;
@@ -27,60 +29,55 @@ const MAX_VIA_TRIES = 4;
 /** The day's wanted rides that a route serves, then those that one more via place would. */
 export async function demandAlong(
   services: Services,
-  viewerId: string,
+  viewer: Viewer,
   route: RoadRoute,
   day: string,
+  terms: KnownTerms,
 ): Promise<Wanted[]> {
   const {geography} = services;
-  const rows = await selectGroups(countableAlerts(services, viewerId))
-    .where('date', '>', addDays(day, -MAX_ALERT_DAYS))
-    .where('date', '<=', day)
-    .where('lastDate', '>=', day)
-    .where(liesAlong(route.stops, CLOSE_MILES))
+  const {stops} = route;
+  const {alerts} = await countableAlerts(services, viewer, terms);
+  const rows = await alerts
+    .select(['userId', 'originId', 'destId', 'date', 'lastDate', 'filters'])
+    .where(coversAnyOf(terms.departAt ? pickupDays(new Date(terms.departAt), stops) : [day, day]))
+    .where(liesAlong(stops, CLOSE_MILES))
     .execute();
   // Thousands of alerts name the same few places.
   const beside = new Map<Place, boolean>();
   const isBeside = (place: Place) => {
-    if (!beside.has(place))
-      beside.set(place, straightMilesToStops(place, route.stops) <= NEAR_MILES);
+    if (!beside.has(place)) beside.set(place, straightMilesToStops(place, stops) <= NEAR_MILES);
     return beside.get(place)!;
   };
   // A campus and its town are one starting point to a driver.
-  const start = route.stops[0]!.place;
-  const all = groupBy(
+  const start = stops[0]!.place;
+  const journeys = groupBy(
     withPlaces(geography, rows).filter(({origin, dest}) => isBeside(origin) || isBeside(dest)),
     ({origin, dest}) =>
       `${straightMiles(origin, start) <= NEARBY_MILES ? start.id : origin.id} ${dest.id}`,
   )
-    .map(countTogether)
-    .filter(wanted => headsTheSameWay(wanted, route))
+    .map(wants => ({...countTogether(wants), wants}))
+    .filter(journey => headsTheSameWay(journey, route))
     .sort(mostWantedFirst);
 
-  const served = new Map(
-    all
+  const matched = new Map(
+    journeys
       .filter(({origin, dest}) => isBeside(origin) && isBeside(dest))
       .slice(0, MAX_ON_ROUTE_TRIES)
-      .map(wanted => [wanted, legOn(geography, route, wanted)]),
+      .map(journey => [journey, matchFor(geography, stops, journey)]),
   );
-  const detours = all
-    .filter(wanted => !served.get(wanted))
-    .map(wanted => ({wanted, via: fartherEnd(wanted, route)}))
+  const served = [...matched].flatMap(([{wants}, leg]) => countServed(wants, leg, terms));
+  const detours = journeys
+    .filter(journey => !matched.get(journey))
+    .map(journey => ({journey, via: fartherEnd(journey, route)}))
     .filter(({via}) => mayBeShortDetour(via, route))
-    .slice(0, viasOf(route.stops).length < MAX_VIAS ? MAX_VIA_TRIES : 0)
-    .flatMap(({wanted, via}) => servedVia(geography, route, wanted, via) ?? []);
-  return [...[...served].flatMap(([wanted, leg]) => (leg ? [{...wanted, leg}] : [])), ...detours];
-}
-
-function legOn(geography: Geography, {stops}: RoadRoute, wanted: Wanted): Wanted['leg'] {
-  const leg = matchFor(geography, stops, wanted);
-  if (!leg) return undefined;
-  const {pickup, dropoff, legMiles, tripMiles} = leg;
-  return {
-    pickupId: stops[pickup]!.place.id,
-    dropoffId: stops[dropoff]!.place.id,
-    legMiles,
-    tripMiles,
-  };
+    .slice(0, viasOf(stops).length < MAX_VIAS ? MAX_VIA_TRIES : 0)
+    .flatMap(({journey, via}) => {
+      const found = shortDetour(geography, route, via);
+      if (!found) return [];
+      const leg = matchFor(geography, found.stops, journey);
+      return countServed(journey.wants, leg, terms).map(wanted => ({...wanted, ...found.cost}));
+    });
+  return [...served.sort(mostWantedFirst), ...detours.sort(mostWantedFirst)];
 }
 
 function headsTheSameWay({origin, dest}: Wanted, {stops}: RoadRoute): boolean {
@@ -107,12 +104,12 @@ function mayBeShortDetour(via: Place, {stops, minutes}: RoadRoute): boolean {
   );
 }
 
-function servedVia(geography: Geography, route: RoadRoute, wanted: Wanted, via: Place) {
+function shortDetour(geography: Geography, route: RoadRoute, via: Place) {
   const {first, last} = endsOf(route.stops);
   const vias = withVia(first.place, last.place, viasOf(route.stops), via);
   const minutes = geography.minutesToDrive(first.place, last.place, vias) ?? Infinity;
   const extraMinutes = Math.max(0, minutes - route.minutes);
   if (extraMinutes > MAX_EXTRA_MINUTES) return undefined;
-  const leg = legOn(geography, geography.route(first.place, last.place, vias)!, wanted);
-  return leg && {...wanted, leg, extraMinutes, vias, viaIds: vias.map(({id}) => id)};
+  const {stops} = geography.route(first.place, last.place, vias)!;
+  return {stops, cost: {extraMinutes, vias, viaIds: vias.map(({id}) => id)}};
 }

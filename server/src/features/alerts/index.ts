@@ -63,12 +63,12 @@ export const alerts: Feature = {
           response: {200: demandSchema},
         },
       },
-      async ({viewer, query: {date, via: viaIds, ...ids}}) => {
+      async ({viewer, query: {date, via: viaIds, departAt, seats, luggage, ...ids}}) => {
         const origin = knownPlace(services, ids.origin, 'origin');
-        if (!ids.dest || !date) return {wanted: await demandNear(services, viewer.id, origin)};
+        if (!ids.dest || !date) return {wanted: await demandNear(services, viewer, origin)};
         const dest = knownPlace(services, ids.dest, 'dest');
         const route = findRouteVia(services, {origin, dest, viaIds}, {dest: 'dest', via: 'via'});
-        return {wanted: await demandAlong(services, viewer.id, route, date)};
+        return {wanted: await demandAlong(services, viewer, route, date, {departAt, seats, luggage})};
       },
     );
   },

@@ -2,8 +2,8 @@ import type {Services} from '../../platform/services';
 import {boxOf, withPlaces} from './locations';
 
 /**
- * Runs once, after an upgrade from 1.0.0, whose alerts have no position. Until then they count as
- * near every campus, and crowd its own alerts out of the most wanted.
+ * Runs once, after an upgrade from 1.0.0, whose alerts have no position. Until then they are
+ * matched against every trip, and count as near no campus.
  */
 export async function locateAlerts({db, geography}: Services): Promise<void> {
   const alerts = await db.selectFrom('alerts').select(['id', 'originId', 'destId']).execute();

@@ -1,4 +1,4 @@
-import {addDays, CLOSE_MILES, dayIn, MAX_ALERT_DAYS, pickupStops, shownRating} from '@carpool/core';
+import {CLOSE_MILES, shownRating} from '@carpool/core';
 import {sql} from 'kysely';
 import {setImmediate} from 'node:timers/promises';
 import type {RouteStop} from '../../geo/geography';
@@ -6,11 +6,10 @@ import type {TripTerms} from '../../platform/db/tables/alerts';
 import type {Services} from '../../platform/services';
 import {selectPeople, unavailableTo} from '../members';
 import {notify} from '../notices';
-import {timeAtStop} from '../rides';
 import {legFor, rideFor, type Journey, type Leg} from '../search';
 import {mailOrHold} from './alert-mail';
 import {alertNotice, type AlertedRide} from './alert-notice';
-import {liesAlong, straightMilesToStops, withPlaces} from './locations';
+import {coversAnyOf, liesAlong, pickupDays, straightMilesToStops, withPlaces} from './locations';
 import {termsOf} from './subscriptions';
 
 /** Other work gets its turn after each batch. */
@@ -38,16 +37,11 @@ type Announced = NonNullable<Awaited<ReturnType<typeof loadAnnounced>>>;
 
 /** The alerts that the trip might answer, of students who could book it and never have. */
 function alertsAlong({db}: Services, trip: Announced) {
-  const days = pickupStops(trip.stops)
-    .map(stop => dayIn(timeAtStop(trip.departAt, stop), stop.place.timeZone))
-    .sort();
   return db
     .selectFrom('alerts')
     .select(['id', 'userId', 'originId', 'destId', 'date', 'lastDate', 'seats', 'filters'])
     .select(sql<string>`(select school_id from users where id = user_id)`.as('schoolId'))
-    .where('date', '>', addDays(days[0]!, -MAX_ALERT_DAYS))
-    .where('date', '<=', days.at(-1)!)
-    .where('lastDate', '>=', days[0]!)
+    .where(coversAnyOf(pickupDays(trip.departAt, trip.stops)))
     .where(liesAlong(trip.stops, CLOSE_MILES))
     .where('seats', '<=', trip.seatsFree)
     .where('userId', '<>', trip.driverId)

@@ -1,11 +1,11 @@
-import type {DirectionsQuery, RouteStop, SeatPrice} from '@carpool/core';
+import type {DemandQuery, RouteStop, SeatPrice} from '@carpool/core';
 import {useDemandQuery} from '../../../api/demand';
 import {Banner} from '../../../components';
 import {t} from '../../../i18n';
 import {isServed, suitedBy, withLegs} from './wanted';
 
 interface Props {
-  drive: DirectionsQuery;
+  drive: DemandQuery;
   stops: RouteStop[];
   price: SeatPrice;
 }

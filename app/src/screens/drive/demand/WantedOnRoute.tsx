@@ -2,9 +2,11 @@ import {
   earningsAt,
   fareFor,
   formatPrice,
+  MAX_PASSENGERS,
   optionalStops,
   placeName,
   viasOf,
+  type KnownTerms,
   type Place,
   type RouteStop,
   type SeatPrice,
@@ -26,19 +28,19 @@ interface Props {
   origin: Place;
   dest: Place;
   date: string;
+  terms: KnownTerms;
   /** Those that the driver keeps. */
   stops: RouteStop[];
   price?: SeatPrice;
-  seats: number;
   adding?: boolean;
   onAdd: (road: Partial<Road>, place: string) => void;
 }
 
 /** The day's wanted rides that a trip serves, and those that one tap would make it serve. */
-export function WantedOnRoute({origin, dest, date, stops, price, seats, adding, onAdd}: Props) {
+export function WantedOnRoute({origin, dest, date, terms, stops, price, adding, onAdd}: Props) {
   const drive = driveQuery(origin, dest, viasOf(stops));
   const planned = useDirectionsQuery(drive).currentData?.stops ?? stops;
-  const query = useDemandQuery({...drive, date});
+  const query = useDemandQuery({...drive, date, ...terms});
   useRefetchOnFocus(query);
   const [served, unserved] = [true, false].map(wanted =>
     withLegs(query.currentData).filter(each => isServed(each, stops) === wanted),
@@ -66,7 +68,7 @@ export function WantedOnRoute({origin, dest, date, stops, price, seats, adding, 
         ? t('demand.stopOff')
         : t('demand.detour', {count: Math.max(1, count)});
     if (!price) return cost;
-    const {totalCents} = earningsAt(fareFor(price, leg), Math.min(students, seats));
+    const {totalCents} = earningsAt(fareFor(price, leg), Math.min(students, terms.seats ?? MAX_PASSENGERS));
     return t('demand.upTo', {cost, amount: formatPrice(totalCents)});
   }
 

@@ -1,4 +1,4 @@
-import {fareFor, type RouteStop, type SeatPrice, type Wanted} from '@carpool/core';
+import {fareFor, type KnownTerms, type RouteStop, type SeatPrice, type Trip, type Wanted} from '@carpool/core';
 
 export type WantedLeg = Wanted & Required<Pick<Wanted, 'leg'>>;
 
@@ -12,3 +12,9 @@ export const isServed = ({leg, vias}: WantedLeg, stops: RouteStop[]) =>
 /** How many of them would pay their fare at this price. */
 export const suitedBy = (price: SeatPrice, {students, priceLimitsCents, leg}: WantedLeg) =>
   students - priceLimitsCents.filter(limit => limit < fareFor(price, leg)).length;
+
+export const termsOf = ({departAt, seatsFree, luggage}: Trip): KnownTerms => ({
+  departAt,
+  seats: seatsFree,
+  luggage: luggage ?? 'unstated',
+});

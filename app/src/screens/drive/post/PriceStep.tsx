@@ -3,12 +3,13 @@ import {PriceEditor} from '../price/PriceEditor';
 import {Anchor} from './ProblemScroll';
 import type {Posting} from './usePosting';
 
-export function PriceStep({draft, route, stops, seats, refused, edit}: Posting) {
+export function PriceStep({draft, route, stops, seats, terms, refused, edit}: Posting) {
   if (!draft.dest) return null;
   return (
     <Anchor field="priceCents">
       <PriceEditor
         ride={{...driveQuery(draft.origin, draft.dest, draft.vias), date: draft.departure.day}}
+        terms={terms}
         known={route.currentData}
         seats={seats}
         stops={stops}

@@ -1,6 +1,5 @@
 import {
   formatPrice,
-  MAX_PASSENGERS,
   MAX_PRICE_CENTS,
   MIN_PRICE_CENTS,
   parsePrice,
@@ -18,7 +17,7 @@ import {Anchor} from './ProblemScroll';
 import type {Posting} from './usePosting';
 import {UsualTrips} from './UsualTrips';
 
-export function RouteStep({draft, stops, seats, refusal, refused, edit}: Posting) {
+export function RouteStep({draft, stops, terms, refusal, refused, edit}: Posting) {
   const {origin, dest, departure, partWayFares} = draft;
   const {cents: priceCents} = parsePrice(draft.price);
 
@@ -71,8 +70,7 @@ export function RouteStep({draft, stops, seats, refusal, refused, edit}: Posting
           date={departure.day}
           stops={stops}
           price={priceCents === undefined ? undefined : {priceCents, partWayFares}}
-          // Until she has added her car, any number might fit.
-          seats={seats || MAX_PASSENGERS}
+          terms={terms}
           onAdd={edit}
         />
       )}

@@ -4,6 +4,7 @@ import {
   offeredSeats,
   parsePrice,
   tripChangesSchema,
+  type KnownTerms,
   type NewTrip,
 } from '@carpool/core';
 import {skipToken} from '@reduxjs/toolkit/query';
@@ -36,6 +37,14 @@ export function useTripDraft() {
   const blockedSeats = draft.blockedSeats.filter(seatNo => !car || seatNo <= car.layout);
   const price = draft.price ?? (directions ? priceText(directions.suggestedPriceCents) : '');
 
+  const seats = car && offeredSeats(car.layout, blockedSeats).length;
+  const terms: KnownTerms = {
+    departAt: readDeparture(draft.departure, origin.timeZone).departAt,
+    seats,
+    // The first step comes before the question.
+    luggage: draft.luggage ?? (draft.step > 0 ? 'unstated' : undefined),
+  };
+
   /** Called at the moment of a tap, since a time that was far enough ahead may no longer be. */
   function check(): {problems: Problems; trip?: NewTrip} {
     const {departAt, problem: timeProblem} = readDeparture(draft.departure, origin.timeZone);
@@ -64,7 +73,8 @@ export function useTripDraft() {
     refusal,
     garage,
     car,
-    seats: car ? offeredSeats(car.layout, blockedSeats).length : 0,
+    seats: seats ?? 0,
+    terms,
     check,
   };
 }

@@ -3,6 +3,7 @@ import {toApiError} from '../../../api';
 import {useChangeTripMutation} from '../../../api/trips';
 import {showToast} from '../../../components';
 import {t} from '../../../i18n';
+import {termsOf} from '../demand/wanted';
 import {WantedOnRoute} from '../demand/WantedOnRoute';
 import {toTripChanges} from '../road/driveQuery';
 import type {Road} from '../road/RoadEditor';
@@ -25,7 +26,7 @@ export function WantedRides({trip}: {trip: Trip}) {
       date={dayIn(trip.departAt, trip.origin.timeZone)}
       stops={trip.stops}
       price={trip}
-      seats={trip.seatsFree}
+      terms={termsOf(trip)}
       adding={isLoading}
       onAdd={add}
     />

@@ -9,6 +9,7 @@ import {DepartureFields} from '../DepartureFields';
 import {LuggageField} from '../LuggageField';
 import {PickupNoteField} from '../PickupNoteField';
 import {blockedSeatsOf} from '../blockedSeats';
+import {termsOf} from '../demand/wanted';
 import {PriceEditor} from '../price/PriceEditor';
 import {priceText} from '../price/usePriceControl';
 import {driveQuery} from '../road/driveQuery';
@@ -46,6 +47,7 @@ export function PriceChange(props: ChangeProps) {
       )}
       <PriceEditor
         ride={{...driveQuery(origin, dest, viasOf(stops)), date: dayIn(departAt, origin.timeZone)}}
+        terms={termsOf(props.trip)}
         seats={seatsFree}
         bookedFares={riders.map(({fareCents}) => fareCents)}
         stops={stops}

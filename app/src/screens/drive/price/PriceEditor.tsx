@@ -1,4 +1,4 @@
-import {parsePrice, type Directions, type DirectionsQuery, type RouteStop} from '@carpool/core';
+import {parsePrice, type Directions, type DirectionsQuery, type KnownTerms, type RouteStop} from '@carpool/core';
 import {useDirectionsQuery} from '../../../api/trips';
 import {Banner, Skeleton, Stack} from '../../../components';
 import {t} from '../../../i18n';
@@ -11,6 +11,7 @@ import {priceText} from './usePriceControl';
 
 interface Props {
   ride: DirectionsQuery;
+  terms: KnownTerms;
   /** Shown until the day's own answer comes. */
   known?: Directions;
   /** The free ones. */
@@ -27,6 +28,7 @@ interface Props {
 /** The price control with what it earns and what others ask: the same for posting and repricing. */
 export function PriceEditor({
   ride,
+  terms,
   known,
   seats,
   bookedFares = [],
@@ -46,7 +48,7 @@ export function PriceEditor({
         band={directions?.suggestion}
       />
       {stops && cents !== undefined && (
-        <PriceSuits drive={ride} stops={stops} price={{priceCents: cents, partWayFares}} />
+        <PriceSuits drive={{...ride, ...terms}} stops={stops} price={{priceCents: cents, partWayFares}} />
       )}
       <Earnings {...{cents, seats, bookedFares, partWayFares}} miles={directions?.miles} />
       <PartWayFares cents={cents} stops={stops} value={partWayFares} onChange={onPartWayFares} />

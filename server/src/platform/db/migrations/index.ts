@@ -30,6 +30,7 @@ import plates from './033-plates';
 import optionalMail from './034-optional-mail';
 import quotaCounts from './035-quota-counts';
 import photosAndNotices from './036-photos-and-notices';
+import alertsByPlaceAndDay from './037-alerts-by-place-and-day';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -65,4 +66,5 @@ export const migrations: Record<string, string> = {
   '034-optional-mail': optionalMail,
   '035-quota-counts': quotaCounts,
   '036-photos-and-notices': photosAndNotices,
+  '037-alerts-by-place-and-day': alertsByPlaceAndDay,
 };

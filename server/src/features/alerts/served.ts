@@ -1,0 +1,34 @@
+import {groupBy, type KnownTerms, type Wanted} from '@carpool/core';
+import {rideFor, type Leg} from '../search';
+import {countTogether, type Want} from './count-students';
+
+/** The filters given to `rideFor` here look only at the leg and its times. */
+const ANY_TRIP = {
+  priceCents: 0,
+  partWayFares: false,
+  seatsFree: 1,
+  luggage: null,
+  driverSchoolId: '',
+  driverRating: 0,
+};
+
+function suits({date, lastDate, filters}: Want, leg: Leg, {departAt}: KnownTerms): boolean {
+  const {timeOfDay, arriveBy, startsAtOrigin} = filters;
+  if (!departAt) return !startsAtOrigin || leg.pickup === 0;
+  const search = {date, lastDate, seats: 1, timeOfDay, arriveBy, startsAtOrigin};
+  const trip = {...ANY_TRIP, departAt: Date.parse(departAt)};
+  return rideFor(trip, leg, search, {schoolId: ''}) !== undefined;
+}
+
+const needsOf = ({date, lastDate, filters}: Want) =>
+  `${date} ${lastDate} ${filters.timeOfDay} ${filters.arriveBy} ${filters.startsAtOrigin}`;
+
+/** The count of those whom this leg suits, if there are any. Price is left to the price step. */
+export function countServed(wants: Want[], leg: Leg | undefined, terms: KnownTerms): Wanted[] {
+  if (!leg) return [];
+  const served = groupBy(wants, needsOf).filter(([want]) => suits(want!, leg, terms));
+  if (served.length === 0) return [];
+  const {route, pickup, dropoff, legMiles, tripMiles} = leg;
+  const ends = {pickupId: route.placeAt(pickup).id, dropoffId: route.placeAt(dropoff).id};
+  return [{...countTogether(served.flat()), leg: {...ends, legMiles, tripMiles}}];
+}
