@@ -14,7 +14,7 @@ import {suggestRides} from './suggest-rides';
 import {openTripIndex, type TripIndex} from './trip-index';
 import {checkWantedMonth, checkWantedRide} from './wanted-ride';
 
-export {dayNumber} from './local-days';
+export {dateOf, dayNumber} from './local-days';
 export {legFor, matchFor, rideFor} from './match-trip';
 export type {Journey, Leg} from './ride';
 export type {IndexView} from './trip-index';
