@@ -1,29 +1,27 @@
-import {groupBy, type Alert, type Place, type Wanted} from '@carpool/core';
-import type {Journey} from '../search';
+import {groupBy, type Place, type Wanted} from '@carpool/core';
+import {dateOf} from '../search';
+import type {OpenAlert, OpenAlerts} from './open-alerts';
 
-/** An open alert that a driver may count. */
-export interface Want extends Journey, Pick<Alert, 'date' | 'lastDate' | 'filters'> {
-  userId: string;
-}
+/** Finds alerts among those that one driver may count. */
+export type FindAlerts = OpenAlerts['find'];
 
-const commonestOrigin = (wants: Want[]): Place =>
-  groupBy(wants, ({origin}) => origin).sort((a, b) => b.length - a.length)[0]![0]!.origin;
+export const commonestOrigin = (alerts: OpenAlert[]): Place =>
+  groupBy(alerts, ({originId}) => originId).sort((a, b) => b.length - a.length)[0]![0]!.origin;
 
 /** Counts alerts for one destination whose days all overlap. Each student counts once. */
-export function countTogether(wants: Want[]): Wanted {
+export function countTogether(alerts: OpenAlert[], notBefore = 0): Wanted {
   const limits = new Map<string, number>();
-  let {date, lastDate} = wants[0]!;
-  for (const want of wants) {
-    const limit = want.filters.maxPriceCents ?? Infinity;
-    limits.set(want.userId, Math.max(limits.get(want.userId) ?? 0, limit));
-    if (want.date > date) date = want.date;
-    if (want.lastDate < lastDate) lastDate = want.lastDate;
+  let [first, last] = [notBefore, Infinity];
+  for (const {userId, firstDay, lastDay, filters} of alerts) {
+    limits.set(userId, Math.max(limits.get(userId) ?? 0, filters.maxPriceCents ?? Infinity));
+    first = Math.max(first, firstDay);
+    last = Math.min(last, lastDay);
   }
   return {
-    origin: commonestOrigin(wants),
-    dest: wants[0]!.dest,
-    date,
-    lastDate,
+    origin: commonestOrigin(alerts),
+    dest: alerts[0]!.dest,
+    date: dateOf(first),
+    lastDate: dateOf(last),
     students: limits.size,
     priceLimitsCents: [...limits.values()].filter(Number.isFinite).sort((a, b) => a - b),
   };

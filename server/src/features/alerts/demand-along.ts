@@ -12,14 +12,11 @@ import {
 } from '@carpool/core';
 import type {Geography, RoadRoute} from '../../geo/geography';
 import {straightMiles} from '../../geo/roads/distance';
-import type {Services} from '../../platform/services';
-import type {Viewer} from '../members';
 import {endsOf} from '../rides';
-import {matchFor} from '../search';
-import {countTogether, mostWantedFirst} from './count-students';
-import {countableAlerts} from './countable-alerts';
+import {dayNumber, matchFor, type Journey} from '../search';
+import {commonestOrigin, mostWantedFirst, type FindAlerts} from './count-students';
 import {NEARBY_MILES} from './demand-near';
-import {coversAnyOf, liesAlong, pickupDays, straightMilesToStops, withPlaces} from './locations';
+import {inBoxOf, pickupDays, straightMilesToStops} from './locations';
 import {countServed} from './served';
 
 /** Searching the roads is what takes the time, so only the most wanted routes are tried. */
@@ -27,21 +24,21 @@ const MAX_ON_ROUTE_TRIES = 30;
 const MAX_VIA_TRIES = 4;
 
 /** The day's wanted rides that a route serves, then those that one more via place would. */
-export async function demandAlong(
-  services: Services,
-  viewer: Viewer,
+export function demandAlong(
+  geography: Geography,
+  find: FindAlerts,
   route: RoadRoute,
   day: string,
   terms: KnownTerms,
-): Promise<Wanted[]> {
-  const {geography} = services;
+): Wanted[] {
   const {stops} = route;
-  const {alerts} = await countableAlerts(services, viewer, terms);
-  const rows = await alerts
-    .select(['userId', 'originId', 'destId', 'date', 'lastDate', 'filters'])
-    .where(coversAnyOf(terms.departAt ? pickupDays(new Date(terms.departAt), stops) : [day, day]))
-    .where(liesAlong(stops, CLOSE_MILES))
-    .execute();
+  const days = terms.departAt ? pickupDays(new Date(terms.departAt), stops) : [day, day];
+  const [first, last] = days.map(dayNumber) as [number, number];
+  const isInBox = inBoxOf(stops.map(({place}) => place), CLOSE_MILES);
+  const thatDay = find(
+    isInBox,
+    ({firstDay, lastDay, dest}) => firstDay <= last && lastDay >= first && isInBox(dest),
+  );
   // Thousands of alerts name the same few places.
   const beside = new Map<Place, boolean>();
   const isBeside = (place: Place) => {
@@ -51,13 +48,13 @@ export async function demandAlong(
   // A campus and its town are one starting point to a driver.
   const start = stops[0]!.place;
   const journeys = groupBy(
-    withPlaces(geography, rows).filter(({origin, dest}) => isBeside(origin) || isBeside(dest)),
+    thatDay.filter(({origin, dest}) => isBeside(origin) || isBeside(dest)),
     ({origin, dest}) =>
       `${straightMiles(origin, start) <= NEARBY_MILES ? start.id : origin.id} ${dest.id}`,
   )
-    .map(wants => ({...countTogether(wants), wants}))
+    .map(alerts => ({origin: commonestOrigin(alerts), dest: alerts[0]!.dest, alerts}))
     .filter(journey => headsTheSameWay(journey, route))
-    .sort(mostWantedFirst);
+    .sort((a, b) => b.alerts.length - a.alerts.length || (a.dest.id < b.dest.id ? -1 : 1));
 
   const matched = new Map(
     journeys
@@ -65,7 +62,7 @@ export async function demandAlong(
       .slice(0, MAX_ON_ROUTE_TRIES)
       .map(journey => [journey, matchFor(geography, stops, journey)]),
   );
-  const served = [...matched].flatMap(([{wants}, leg]) => countServed(wants, leg, terms));
+  const served = [...matched].flatMap(([{alerts}, leg]) => countServed(alerts, leg, terms));
   const detours = journeys
     .filter(journey => !matched.get(journey))
     .map(journey => ({journey, via: fartherEnd(journey, route)}))
@@ -75,12 +72,12 @@ export async function demandAlong(
       const found = shortDetour(geography, route, via);
       if (!found) return [];
       const leg = matchFor(geography, found.stops, journey);
-      return countServed(journey.wants, leg, terms).map(wanted => ({...wanted, ...found.cost}));
+      return countServed(journey.alerts, leg, terms).map(wanted => ({...wanted, ...found.cost}));
     });
   return [...served.sort(mostWantedFirst), ...detours.sort(mostWantedFirst)];
 }
 
-function headsTheSameWay({origin, dest}: Wanted, {stops}: RoadRoute): boolean {
+function headsTheSameWay({origin, dest}: Journey, {stops}: RoadRoute): boolean {
   const nearest = (place: Place) => {
     const miles = stops.map(stop => straightMiles(stop.place, place));
     return miles.indexOf(Math.min(...miles));
@@ -88,7 +85,7 @@ function headsTheSameWay({origin, dest}: Wanted, {stops}: RoadRoute): boolean {
   return nearest(origin) <= nearest(dest);
 }
 
-const fartherEnd = ({origin, dest}: Wanted, {stops}: RoadRoute) =>
+const fartherEnd = ({origin, dest}: Journey, {stops}: RoadRoute) =>
   straightMilesToStops(origin, stops) > straightMilesToStops(dest, stops) ? origin : dest;
 
 /** A generous guess from straight lines, since another road may pass the place at little cost. */

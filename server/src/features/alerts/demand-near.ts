@@ -1,83 +1,46 @@
-import {dayIn, type Place, type Wanted} from '@carpool/core';
-import {sql} from 'kysely';
-import type {Geography} from '../../geo/geography';
-import type {Services} from '../../platform/services';
-import type {Viewer} from '../members';
-import {dateOf} from '../search';
-import {countTogether, mostWantedFirst} from './count-students';
-import {countableAlerts} from './countable-alerts';
-import {startsNear, withPlaces} from './locations';
+import {dayIn, groupBy, type Place, type Wanted} from '@carpool/core';
+import {straightMiles} from '../../geo/roads/distance';
+import {dayNumber} from '../search';
+import {countTogether, mostWantedFirst, type FindAlerts} from './count-students';
+import {inBoxOf} from './locations';
+import type {OpenAlert} from './open-alerts';
 
 /** In a straight line: about the road miles within which a ride matches. */
 export const NEARBY_MILES = 15;
 const MAX_LISTED = 10;
 /** Peaks are ranked by their alerts, and a student may have several for one day. */
-const CONTENDERS = 2 * MAX_LISTED;
-
-/** One destination's alerts, in columns: a city has thousands, of which few need unpacking. */
-interface Packed {
-  destId: string;
-  /** Days since 1970. */
-  firsts: number[];
-  lasts: number[];
-  /** A line for each: its owner, its origin and any highest price. */
-  askers: string;
-}
-
-/** The first of a run of days that suits more alerts than the days beside it. */
-interface Peak {
-  of: Packed;
-  day: number;
-  alerts: number;
-}
+const CONTENDERS = 3 * MAX_LISTED;
 
 const ascending = (a: number, b: number) => a - b;
 
-function peaksOf(packed: Packed): Peak[] {
-  const [starts, ends] = [packed.firsts.toSorted(ascending), packed.lasts.toSorted(ascending)];
-  const peaks: Peak[] = [];
-  let ended = 0;
-  starts.forEach((day, at) => {
+/** For one destination's alerts, the first of each run of days that suits more than the days beside it. */
+function peaksOf(alerts: OpenAlert[], today: number) {
+  const starts = alerts.map(({firstDay}) => Math.max(firstDay, today)).sort(ascending);
+  const ends = alerts.map(({lastDay}) => lastDay).sort(ascending);
+  const peaks = [];
+  for (let started = 1, ended = 0; started <= starts.length; started++) {
+    const day = starts[started - 1]!;
     while (ends[ended]! < day) ended++;
-    const isPeak = ends[ended]! < (starts[at + 1] ?? Infinity);
-    if (isPeak) peaks.push({of: packed, day, alerts: at + 1 - ended});
-  });
+    const isPeak = ends[ended]! < (starts[started] ?? Infinity);
+    if (isPeak) peaks.push({alerts, day, size: started - ended});
+  }
   return peaks;
 }
 
-function countPeak(geography: Geography, {of: {destId, firsts, lasts, askers}, day}: Peak) {
-  const rows = askers.split('\n').flatMap((asker, at) => {
-    if (day < firsts[at]! || day > lasts[at]!) return [];
-    const [userId = '', originId = '', limit] = asker.split(' ');
-    const filters = {maxPriceCents: limit ? Number(limit) : undefined};
-    return {userId, originId, destId, date: dateOf(firsts[at]!), lastDate: dateOf(lasts[at]!), filters};
-  });
-  const wants = withPlaces(geography, rows);
-  return wants.length > 0 ? countTogether(wants) : [];
-}
-
 /** Where students near a place want to go, most wanted first. */
-export async function demandNear(services: Services, viewer: Viewer, place: Place): Promise<Wanted[]> {
-  const today = dayIn(services.clock.now(), place.timeZone);
-  const {alerts} = await countableAlerts(services, viewer);
-  const destinations: Packed[] = await alerts
-    .select([
-      'destId',
-      sql<number[]>`to_json(array_agg(greatest(date, ${today}) - date 'epoch'))`.as('firsts'),
-      sql<number[]>`to_json(array_agg(last_date - date 'epoch'))`.as('lasts'),
-      sql<string>`string_agg(
-        user_id || ' ' || origin_id || ' ' || coalesce(filters ->> 'maxPriceCents', ''), E'\\n')`.as('askers'),
-    ])
-    .where(startsNear(place, NEARBY_MILES))
-    .where('destId', '<>', place.id)
-    .where('lastDate', '>=', today)
-    .groupBy('destId')
-    .execute();
-  return destinations
-    .flatMap(peaksOf)
-    .sort((a, b) => b.alerts - a.alerts || a.day - b.day || (a.of.destId < b.of.destId ? -1 : 1))
+export function demandNear(find: FindAlerts, place: Place, now: Date): Wanted[] {
+  const today = dayNumber(dayIn(now, place.timeZone));
+  const isInBox = inBoxOf([place], NEARBY_MILES);
+  const nearby = find(
+    origin => isInBox(origin) && straightMiles(origin, place) <= NEARBY_MILES,
+    ({destId, lastDay}) => lastDay >= today && destId !== place.id,
+  );
+  return groupBy(nearby, ({dest}) => dest.id)
+    .flatMap(alerts => peaksOf(alerts, today))
+    .sort((a, b) => b.size - a.size || a.day - b.day)
     .slice(0, CONTENDERS)
-    .flatMap(peak => countPeak(services.geography, peak))
+    .map(({alerts, day}) => alerts.filter(({firstDay, lastDay}) => firstDay <= day && day <= lastDay))
+    .map(alerts => countTogether(alerts, today))
     .sort(mostWantedFirst)
     .slice(0, MAX_LISTED);
 }

@@ -1,5 +1,6 @@
-import {addDays} from '@carpool/core';
+import {addDays, DAY} from '@carpool/core';
 import fc from 'fast-check';
+import {sql} from 'kysely';
 import {expect, it} from 'vitest';
 import {useWorld} from '../../../test/use-world';
 import {mostWantedFirst} from './count-students';
@@ -144,4 +145,28 @@ it('lists, for any ranges, the ten busiest runs of days with their true counts',
       runs.sort(mostWantedFirst).slice(0, 10),
     );
   }
+});
+
+it('follows each alert and block at once, and reads afresh once the database has lost its past', async () => {
+  const [driver, {db}] = [await world.driver(), world.services];
+  const counts = async () => (await demand(driver, {origin: idOf('Omaha')})).map(w => w.students);
+  const wantOne = () => want('Omaha', 'Des Moines', '2027-02-02');
+  expect(await counts()).toEqual([]);
+  const [leaver, blocked] = [await wantOne(), await wantOne(), await wantOne()];
+  expect(await counts()).toEqual([3]);
+  await leaver.delete(`/alerts/${(await leaver.get('/alerts')).body.alerts[0].id}`);
+  expect(await counts()).toEqual([2]);
+  await world.succeeded(driver.put(`/blocks/${blocked.id}`));
+  expect(await counts()).toEqual([1]);
+
+  await wantOne();
+  await sql`truncate alert_changes, search_epoch`.execute(db);
+  expect(await counts()).toEqual([2]);
+
+  await wantOne();
+  await sql`update alert_changes set logged_at = now() - interval '25 hours'`.execute(db);
+  await world.advance(2 * DAY);
+  expect(await counts()).toEqual([]);
+  const old = await sql`select from alert_changes where logged_at < now() - interval '1 hour'`.execute(db);
+  expect(old.rows).toEqual([]);
 });

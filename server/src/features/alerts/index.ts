@@ -11,9 +11,11 @@ import type {Feature} from '../../platform/http/feature';
 import {knownPlace} from '../places';
 import {findRouteVia} from '../rides';
 import {mailHeldAlerts} from './alert-mail';
+import type {FindAlerts} from './count-students';
+import {countableBy} from './countable';
 import {demandAlong} from './demand-along';
 import {demandNear} from './demand-near';
-import {locateAlerts} from './locate-alerts';
+import {followAlerts} from './open-alerts';
 import {addAlert, endAlert, listAlerts, removeAlert, removeAlertsOf} from './saved-alerts';
 import {sendAlerts} from './send-alerts';
 import {subscriptions} from './subscriptions';
@@ -24,11 +26,11 @@ export const alerts: Feature = {
   bulkDeadlines: {
     'announce-trip': sendAlerts,
     'end-alert': endAlert,
-    locate_alerts: locateAlerts,
     mail_held_alerts: mailHeldAlerts,
   },
   subscriptions,
   routes(app, services) {
+    const openAlerts = followAlerts(services);
     app.post(
       '/alerts',
       {
@@ -63,12 +65,14 @@ export const alerts: Feature = {
           response: {200: demandSchema},
         },
       },
-      async ({viewer, query: {date, via: viaIds, departAt, seats, luggage, ...ids}}) => {
-        const origin = knownPlace(services, ids.origin, 'origin');
-        if (!ids.dest || !date) return {wanted: await demandNear(services, viewer, origin)};
-        const dest = knownPlace(services, ids.dest, 'dest');
+      async ({viewer, query: {origin: originId, dest: destId, date, via: viaIds, ...terms}}) => {
+        const origin = knownPlace(services, originId, 'origin');
+        const [open, counts] = await Promise.all([openAlerts(), countableBy(services, viewer, terms)]);
+        const find: FindAlerts = (isStart, keep) => open.find(isStart, alert => keep(alert) && counts(alert));
+        if (!destId || !date) return {wanted: demandNear(find, origin, services.clock.now())};
+        const dest = knownPlace(services, destId, 'dest');
         const route = findRouteVia(services, {origin, dest, viaIds}, {dest: 'dest', via: 'via'});
-        return {wanted: await demandAlong(services, viewer, route, date, {departAt, seats, luggage})};
+        return {wanted: demandAlong(services.geography, find, route, date, terms)};
       },
     );
   },

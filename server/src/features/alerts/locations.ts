@@ -1,36 +1,35 @@
 import {dayIn, pickupStops} from '@carpool/core';
 import {sql} from 'kysely';
 import type {Geography, RouteStop} from '../../geo/geography';
-import {boxAround, eastWestScale, MILES_PER_DEGREE, straightMiles, type Point} from '../../geo/roads/distance';
+import {boxAround, straightMiles, type Point} from '../../geo/roads/distance';
 import {timeAtStop} from '../rides';
 import type {Journey} from '../search';
 
-type Days = [first: string, last: string];
-
-/** A PostgreSQL box that holds everything within `miles` of these points. */
-export function boxOf(points: Point[], miles = 0): string {
+/** A box that holds everything within `miles` of these points. */
+function edgesOf(points: Point[], miles: number) {
   const boxes = points.map(point => boxAround(point, miles));
   const edge = (side: number, pick: typeof Math.min) => pick(...boxes.map(box => box[side]!));
-  return `(${edge(0, Math.min)},${edge(1, Math.min)}),(${edge(2, Math.max)},${edge(3, Math.max)})`;
+  return {west: edge(0, Math.min), south: edge(1, Math.min), east: edge(2, Math.max), north: edge(3, Math.max)};
 }
 
-/** SQL: the alert starts within `miles` of the point, on a map that is flat around it. */
-export const startsNear = (point: Point, miles: number) => sql<boolean>`
-  origin_box && ${boxOf([point], miles)}::text::box
-  and point((origin_box[0])[0] * ${eastWestScale(point)}, (origin_box[0])[1])
-    <-> point(${point.lng * eastWestScale(point)}, ${point.lat}) <= ${miles / MILES_PER_DEGREE}`;
+/** That box as PostgreSQL writes it. */
+export function boxOf(points: Point[], miles = 0): string {
+  const {west, south, east, north} = edgesOf(points, miles);
+  return `(${west},${south}),(${east},${north})`;
+}
+
+export function inBoxOf(points: Point[], miles: number) {
+  const {west, south, east, north} = edgesOf(points, miles);
+  return ({lat, lng}: Point) => south <= lat && lat <= north && west <= lng && lng <= east;
+}
 
 /** The first and last day on which a trip picks riders up. */
-export function pickupDays(departAt: Date, stops: RouteStop[]): Days {
+export function pickupDays(departAt: Date, stops: RouteStop[]): [string, string] {
   const days = pickupStops(stops)
     .map(stop => dayIn(timeAtStop(departAt, stop), stop.place.timeZone))
     .sort();
   return [days[0]!, days.at(-1)!];
 }
-
-/** SQL: the alert covers one of these days. */
-export const coversAnyOf = ([first, last]: Days) =>
-  sql<boolean>`daterange(date, last_date, '[]') && daterange(${first}, ${last}, '[]')`;
 
 /** SQL: the alert's two places may both be within `miles` of these stops. */
 export function liesAlong(stops: RouteStop[], miles: number) {

@@ -14,6 +14,7 @@ import type {Services} from '../../platform/services';
 import {lockUser} from '../members';
 import {findRoute} from '../rides';
 import {checkWantedRide} from '../search';
+import {pruneAlertChanges} from './alert-changes';
 import {boxOf, withPlaces} from './locations';
 
 const runningAlerts = (db: Db, userId: string, now: Date) =>
@@ -84,4 +85,5 @@ export async function removeAlertsOf(db: Db, userId: string): Promise<void> {
 
 export async function endAlert({db}: Services, id: string): Promise<void> {
   await db.deleteFrom('alerts').where('id', '=', id).execute();
+  await pruneAlertChanges(db);
 }

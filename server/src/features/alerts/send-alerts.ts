@@ -1,4 +1,4 @@
-import {CLOSE_MILES, shownRating} from '@carpool/core';
+import {addDays, CLOSE_MILES, MAX_ALERT_DAYS, shownRating} from '@carpool/core';
 import {sql} from 'kysely';
 import {setImmediate} from 'node:timers/promises';
 import type {RouteStop} from '../../geo/geography';
@@ -9,7 +9,7 @@ import {notify} from '../notices';
 import {legFor, rideFor, type Journey, type Leg} from '../search';
 import {mailOrHold} from './alert-mail';
 import {alertNotice, type AlertedRide} from './alert-notice';
-import {coversAnyOf, liesAlong, pickupDays, straightMilesToStops, withPlaces} from './locations';
+import {liesAlong, pickupDays, straightMilesToStops, withPlaces} from './locations';
 import {termsOf} from './subscriptions';
 
 /** Other work gets its turn after each batch. */
@@ -37,11 +37,14 @@ type Announced = NonNullable<Awaited<ReturnType<typeof loadAnnounced>>>;
 
 /** The alerts that the trip might answer, of students who could book it and never have. */
 function alertsAlong({db}: Services, trip: Announced) {
+  const [first, last] = pickupDays(trip.departAt, trip.stops);
   return db
     .selectFrom('alerts')
     .select(['id', 'userId', 'originId', 'destId', 'date', 'lastDate', 'seats', 'filters'])
     .select(sql<string>`(select school_id from users where id = user_id)`.as('schoolId'))
-    .where(coversAnyOf(pickupDays(trip.departAt, trip.stops)))
+    .where('date', '>', addDays(first, -MAX_ALERT_DAYS))
+    .where('date', '<=', last)
+    .where('lastDate', '>=', first)
     .where(liesAlong(trip.stops, CLOSE_MILES))
     .where('seats', '<=', trip.seatsFree)
     .where('userId', '<>', trip.driverId)

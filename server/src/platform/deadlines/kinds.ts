@@ -19,7 +19,6 @@ export interface DeadlinePayloads {
   finish_suspension: UserId;
   /** Separated by commas. */
   invite_ratings: BookingId;
-  locate_alerts: 'all';
   mail_held_alerts: UserId;
   mail_unread: `${BookingId} ${UserId}`;
   prune_notices: 'all';

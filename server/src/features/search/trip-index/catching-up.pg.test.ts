@@ -5,7 +5,8 @@ import {beforeEach, expect, it, onTestFinished, vi} from 'vitest';
 import {copyTrip, searchAs, searchUrl} from '../../../../test/searching';
 import {useWorld} from '../../../../test/use-world';
 import {createWorld} from '../../../../test/world';
-import {MAX_CHANGES, readChanges, readPosition} from './queries';
+import {readPosition} from '../../../platform/db/history';
+import {MAX_CHANGES, readChanges} from './queries';
 
 const world = useWorld({postgres: true});
 let date = '2027-02-01';
@@ -113,7 +114,7 @@ it.each([
     insert into trip_changes select gen_random_uuid(), 0, now(), (3 + n % ${transactions})::text::xid8
     from generate_series(1, 20000) n;
     analyze`);
-  const {snapshot} = await readPosition({db: {prepared}});
+  const {snapshot} = await readPosition({prepared});
   for (let call = 0; call < 20; call++) await readChanges({db: {prepared}}, snapshot, [rider.id]);
 
   const plans = await prepared({

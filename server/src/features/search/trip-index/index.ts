@@ -1,4 +1,5 @@
 import {batched} from '../../../platform/db/batched';
+import {followsFrom} from '../../../platform/db/history';
 import type {Services} from '../../../platform/services';
 import type {Viewer} from '../../members';
 import {OpenTrips} from './open-trips';
@@ -17,12 +18,8 @@ export interface TripIndex {
   view<Result>(viewer: Viewer, look: (view: IndexView) => Result): Promise<Result>;
 }
 
-const nextTransaction = (snapshot: string) => BigInt(snapshot.split(':')[1]!);
-
-/** After a crash, a failover or a restore, PostgreSQL may give out transaction ids a second time. */
 function mustReload({position}: OpenTrips, changes: Changes): boolean {
-  if (changes.epoch !== position.epoch) return true;
-  if (nextTransaction(changes.snapshot) < nextTransaction(position.snapshot)) return true;
+  if (!followsFrom(position, changes)) return true;
   return changes.trips?.length === MAX_CHANGES || changes.userIds?.length === MAX_CHANGES;
 }
 

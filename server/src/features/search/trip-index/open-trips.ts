@@ -1,13 +1,12 @@
+import {readPosition, type Position} from '../../../platform/db/history';
 import type {Services} from '../../../platform/services';
 import {Drivers} from './drivers';
 import {
   readDrivers,
   readOpenTrips,
   readRoutes,
-  readPosition,
   readRouteGroups,
   type OpenTrip,
-  type Position,
   type TripSlot,
 } from './queries';
 import {Routes} from './routes';
@@ -30,7 +29,7 @@ export class OpenTrips {
 
   /** What changes during the reading is put right by the first catch-up. */
   static async read(services: Services): Promise<OpenTrips> {
-    const open = new OpenTrips(services, await readPosition(services));
+    const open = new OpenTrips(services, await readPosition(services.db));
     let trips: OpenTrip[] = [];
     for (const routeIds of await readRouteGroups(services)) {
       [trips] = await Promise.all([readOpenTrips(services, routeIds), open.update([], trips, [])]);

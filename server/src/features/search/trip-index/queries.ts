@@ -1,6 +1,7 @@
 import type {Luggage, Person, Place} from '@carpool/core';
 import {sql} from 'kysely';
 import {selectPeople} from '../../members';
+import {POSITION, unseenIn, type Position} from '../../../platform/db/history';
 import type {Services} from '../../../platform/services';
 import {REGION_DEGREES} from './route-numbers';
 
@@ -29,14 +30,6 @@ export interface OpenTrip extends TripSlot {
   luggage: Luggage | null;
 }
 
-/** A point in the database's history. */
-export interface Position {
-  /** Which transactions have committed. */
-  snapshot: string;
-  /** Changes when PostgreSQL crashes or fails over. */
-  epoch: string | null;
-}
-
 export interface Changes extends Position {
   /** Where each changed trip was or is listed, with the trip itself if it is there now. */
   trips: (TripSlot & {now: OpenTrip | null})[] | null;
@@ -59,15 +52,7 @@ const OPEN_TRIPS = `
     t.seats_free as "seatsFree", t.luggage
   from trips t where t.status = 'open'`;
 
-// Transactions commit out of order, so "since" means those that the last snapshot couldn't see.
-// The upper bound passes over ids from another cluster, which a restored dump brings.
-const UNSEEN = `(
-  select pg_snapshot_xmax($1), pg_snapshot_xmax(pg_current_snapshot())
-  union all select id, id from pg_snapshot_xip($1) id) unseen (first, last)`;
-
-// Ranges that the planner can't look into always use the index, and need only one plan.
-const changesIn = (log: string) => `${UNSEEN}, lateral (
-  select * from ${log} where changed_in between first and last offset 0) c limit ${MAX_CHANGES}`;
+const changesIn = (log: string) => `${unseenIn(log)} limit ${MAX_CHANGES}`;
 
 // The inner subquery hides the array's length, so that one plan serves every call. On a small
 // table, `= any` would compare every row with every viewer.
@@ -76,7 +61,7 @@ const VIEWERS = '(select unnest((select $2::text[])))';
 const READ_CHANGES = {
   name: 'search-changes',
   text: `
-    select pg_current_snapshot()::text as snapshot, (select id from search_epoch) as epoch,
+    select ${POSITION},
       (select json_agg(change) from (
         select ${slotColumns('c.trip_id', 'c')}, (
           select to_json(trip) from (${OPEN_TRIPS}
@@ -89,12 +74,6 @@ const READ_CHANGES = {
       (select json_agg(booking) from (
         select id, trip_id as "tripId", rider_id as "riderId" from bookings
         where rider_id in ${VIEWERS} and status in ('pending_payment', 'held', 'boarded')) booking) as bookings`,
-};
-
-const READ_POSITION = {
-  name: 'search-position',
-  text: `insert into search_epoch default values on conflict (is_only_row) do update set id = search_epoch.id
-    returning pg_current_snapshot()::text as snapshot, id as epoch`,
 };
 
 // Routes that one search needs then lie together in memory, and each timetable fills from its start.
@@ -119,10 +98,6 @@ const READ_TRIPS = {
   text: `select trip.* from unnest($1::int[]) with ordinality route (id, turn),
     lateral (${OPEN_TRIPS} and t.route_id = route.id offset 0) trip order by turn, "departAt"`,
 };
-
-export async function readPosition({db}: Services): Promise<Position> {
-  return (await db.prepared<Position>(READ_POSITION, []))[0]!;
-}
 
 /** What changed since a snapshot, and the blocks and seats of those now searching, in one round trip. */
 export async function readChanges({db}: Services, since: string, viewerIds: string[]) {

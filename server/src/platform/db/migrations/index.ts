@@ -30,7 +30,7 @@ import plates from './033-plates';
 import optionalMail from './034-optional-mail';
 import quotaCounts from './035-quota-counts';
 import photosAndNotices from './036-photos-and-notices';
-import alertsByPlaceAndDay from './037-alerts-by-place-and-day';
+import alertChanges from './037-alert-changes';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -66,5 +66,5 @@ export const migrations: Record<string, string> = {
   '034-optional-mail': optionalMail,
   '035-quota-counts': quotaCounts,
   '036-photos-and-notices': photosAndNotices,
-  '037-alerts-by-place-and-day': alertsByPlaceAndDay,
+  '037-alert-changes': alertChanges,
 };

@@ -1,0 +1,29 @@
+import {hasRoomFor, shownRating, type KnownTerms} from '@carpool/core';
+import type {Services} from '../../platform/services';
+import type {Viewer} from '../members';
+import type {OpenAlert} from './open-alerts';
+
+const READ_DRIVER = {
+  name: 'demand-driver',
+  text: `select driver_rating_avg as rating,
+    to_json(array(select other_id from blocked_pairs where one_id = $1)) as blocked
+    from users where id = $1`,
+};
+
+/**
+ * Which alerts a driver may count: not her own, those of anyone blocked either way, or those whose
+ * filters rule out her or her car.
+ */
+export async function countableBy({db, clock}: Services, driver: Viewer, terms: KnownTerms) {
+  const [facts] = await db.prepared<{rating: number | null; blocked: string[]}>(READ_DRIVER, [driver.id]);
+  const hidden = new Set([driver.id, ...facts!.blocked]);
+  const [rating, now] = [shownRating(facts!.rating), clock.now().getTime()];
+  const {seats: seatsFree = Infinity, luggage: room = 'suitcase'} = terms;
+  return ({userId, endsAt, seats, onlySchoolId, filters: {minRating = 0, luggage}}: OpenAlert) =>
+    endsAt > now &&
+    seats <= seatsFree &&
+    minRating <= rating &&
+    (onlySchoolId === null || onlySchoolId === driver.schoolId) &&
+    (!luggage || (room !== 'unstated' && hasRoomFor(room, luggage))) &&
+    !hidden.has(userId);
+}
