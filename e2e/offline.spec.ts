@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {openChat} from '../server/test/chat-client';
+import {addPhoto} from '../server/test/photos';
 import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
 import {
@@ -40,14 +41,17 @@ test.describe('after a restart with no network', () => {
   }) => {
     const {rider, driver, booking} = await heldBooking(world);
     await (await openChat(world.url, booking.id, driver)).send('By the north gate');
-    const online = await open(rider);
+    const {photoUrl} = await addPhoto(world, driver);
+    const online = await open(rider, 'profile');
     await online.evaluate(() => navigator.serviceWorker.ready);
     await waitUntilStored(online, booking.pickupCode!, 'polyline', 'By the north gate');
+    await online.waitForFunction(url => performance.getEntriesByName(url).length, world.url + photoUrl);
     const page = await restartOffline(online, `${world.url}/app/`);
 
     await page.getByRole('tab', {name: 'Trips'}).click();
     await button(page, /Booked, Seat 2/).click();
     expect(await shownCode(page)).toBe(booking.pickupCode);
+    await expect(page.getByTestId('car-check').locator('img')).toHaveJSProperty('naturalWidth', 512);
     await button(page, 'Cancel booking').click();
     await button(page, 'Yes, cancel').click();
     await expect(offlineMessage(page)).toBeVisible();

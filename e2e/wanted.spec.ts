@@ -54,6 +54,17 @@ test('an empty search becomes an alert, a detour and a booked seat', async ({
   expect((await student.get('/alerts')).body.alerts).toEqual([]);
 });
 
+test("a tap on a wanted ride fills in the first of its days that the driver's time allows", async ({world, open}) => {
+  const [origin, dest] = ['Cornell', 'Boston'].map(name => world.place(name).id);
+  const days = {date: '2027-02-01', lastDate: '2027-02-03'};
+  await world.succeeded((await world.student()).post('/alerts', {origin, dest, ...days}));
+  const page = await open(await world.driver(), 'drive');
+  await expect(button(page, /^1 wants Boston/)).toBeInViewport({ratio: 1});
+  await button(page, /^1 wants Boston/).click();
+  await expect(button(page, 'Day: Tomorrow')).toBeVisible();
+  await expect(shown(page, '1 student wants Boston')).toBeVisible();
+});
+
 test('a wanted ride runs its search, and its link opens Drive filled in', async ({world, open}) => {
   const student = await world.student();
   const [origin, dest] = ['Cornell', 'Boston'].map(name => world.place(name).id);

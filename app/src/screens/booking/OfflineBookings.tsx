@@ -1,6 +1,8 @@
 import {useEffect, useRef} from 'react';
+import {Image} from 'react-native';
 import {bookingsApi, useMyBookingsInfiniteQuery} from '../../api/bookings';
 import {saveThread} from '../../api/chat';
+import {serverUrl} from '../../api/http';
 import {tripsApi} from '../../api/trips';
 import {useUnread} from '../../hooks/useUnread';
 import {useAppDispatch} from '../../store';
@@ -14,7 +16,7 @@ export function OfflineBookings() {
   const dispatch = useAppDispatch();
   const {currentData, fulfilledTimeStamp} = useMyBookingsInfiniteQuery('upcoming');
   const bookings = currentData?.pages[0]?.bookings;
-  /** By booking id: whether its trip and thread have been saved since the app opened. */
+  /** By booking id: whether its trip, thread and driver's photo have been saved since the app opened. */
   const saved = useRef(new Map<string, boolean>());
 
   useEffect(() => {
@@ -25,12 +27,13 @@ export function OfflineBookings() {
       known.delete(id);
       void dispatch(fetchBooking(id));
     }
-    for (const {id, tripId} of bookings ?? []) {
+    for (const {id, tripId, driver} of bookings ?? []) {
       if (known.get(id)) continue;
       known.set(id, true);
       Promise.all([
         dispatch(tripsApi.endpoints.getTrip.initiate(tripId, ONCE)).unwrap(),
         dispatch(saveThread(id)),
+        driver.photoUrl && Image.prefetch(serverUrl(driver.photoUrl)),
       ]).catch(() => known.has(id) && known.set(id, false));
     }
   }, [bookings, fulfilledTimeStamp, dispatch]);

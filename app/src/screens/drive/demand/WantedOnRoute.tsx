@@ -42,8 +42,11 @@ export function WantedOnRoute({origin, dest, date, terms, stops, price, adding, 
   const planned = useDirectionsQuery(drive).currentData?.stops ?? stops;
   const query = useDemandQuery({...drive, date, ...terms});
   useRefetchOnFocus(query);
+  // The last list stays while a change of time, seats or road is being counted.
+  const isStale = !query.currentData && query.isFetching;
+  const all = withLegs(isStale ? query.data : query.currentData);
   const [served, unserved] = [true, false].map(wanted =>
-    withLegs(query.currentData).filter(each => isServed(each, stops) === wanted),
+    all.filter(each => isServed(each, stops) === wanted),
   );
   const shown = [...unserved!.slice(0, SHOWN - 2), ...served!].slice(0, SHOWN);
   if (shown.length === 0) return null;
@@ -94,7 +97,7 @@ export function WantedOnRoute({origin, dest, date, terms, stops, price, adding, 
                   variant="outline"
                   label={t('demand.add')}
                   accessibilityLabel={t('demand.addPlace', {place})}
-                  disabled={adding}
+                  loading={adding || isStale}
                   onPress={() => onAdd(roadFor(wanted), place)}
                 />
               )}

@@ -1,16 +1,19 @@
 import {
+  addDays,
   formatPrice,
   MAX_PRICE_CENTS,
   MIN_PRICE_CENTS,
   parsePrice,
   PLATFORM_FEE_PERCENT,
   type Place,
+  type Wanted,
 } from '@carpool/core';
 import {Banner, showToast} from '../../../components';
 import {PlaceField} from '../../../components/places/PlaceField';
 import {t} from '../../../i18n';
 import {WantedNearby} from '../demand/WantedNearby';
 import {WantedOnRoute} from '../demand/WantedOnRoute';
+import {readDeparture} from '../departure';
 import {DepartureFields} from '../DepartureFields';
 import {RoadEditor} from '../road/RoadEditor';
 import {Anchor} from './ProblemScroll';
@@ -28,14 +31,15 @@ export function RouteStep({draft, stops, terms, refusal, refused, edit}: Posting
     edit({origin: moved, vias: [], pickupNote: '', earliestDay: null});
   }
 
+  // Her time of day may have passed on the first day that they want.
+  function fillIn({dest: wanted, date, lastDate}: Wanted) {
+    const isTooSoon = !readDeparture({...departure, day: date}, origin.timeZone).departAt;
+    const day = isTooSoon && date < lastDate ? addDays(date, 1) : date;
+    edit({dest: wanted, departure: {...departure, day}});
+  }
+
   return (
     <>
-      {!dest && (
-        <WantedNearby
-          place={origin}
-          onPick={wanted => edit({dest: wanted.dest, departure: {...departure, day: wanted.date}})}
-        />
-      )}
       <Anchor field="originId">
         <PlaceField
           canLocate
@@ -62,9 +66,12 @@ export function RouteStep({draft, stops, terms, refusal, refused, edit}: Posting
           onChange={changed => edit({departure: changed})}
         />
       </Anchor>
+      {/* Below the fields, so that a late answer moves none from under her thumb. */}
+      {!dest && <WantedNearby place={origin} onPick={fillIn} />}
       {!dest && <UsualTrips whenNone={<Pitch />} />}
       {dest && stops && departure.day !== '' && (
         <WantedOnRoute
+          key={`${origin.id} ${dest.id} ${departure.day}`}
           origin={origin}
           dest={dest}
           date={departure.day}
