@@ -40,8 +40,9 @@ const READ_CHANGES = {
     from changed`,
 };
 
+/** Those of one place then lie together in memory, where they are counted faster. */
 export const readAlerts = (db: Database) =>
-  db.prepared<AlertRow>({name: 'all-alerts', text: ALERTS}, []);
+  db.prepared<AlertRow>({name: 'all-alerts', text: `${ALERTS} order by origin_id, dest_id`}, []);
 
 export const readAlertChanges = async (db: Database, {snapshot}: Position) =>
   (await db.prepared<AlertChanges>(READ_CHANGES, [snapshot]))[0]!;

@@ -2,8 +2,11 @@ import {groupBy, type Place, type Wanted} from '@carpool/core';
 import {dateOf} from '../search';
 import type {OpenAlert, OpenAlerts} from './open-alerts';
 
-/** Finds alerts among those that one driver may count. */
-export type FindAlerts = OpenAlerts['find'];
+/** The alerts, and which of them one driver may count. */
+export interface Countable {
+  open: OpenAlerts;
+  counts: (alert: OpenAlert) => boolean;
+}
 
 export const commonestOrigin = (alerts: OpenAlert[]): Place =>
   groupBy(alerts, ({originId}) => originId).sort((a, b) => b.length - a.length)[0]![0]!.origin;

@@ -14,7 +14,7 @@ import type {Geography, RoadRoute} from '../../geo/geography';
 import {straightMiles} from '../../geo/roads/distance';
 import {endsOf} from '../rides';
 import {dayNumber, matchFor, type Journey} from '../search';
-import {commonestOrigin, mostWantedFirst, type FindAlerts} from './count-students';
+import {commonestOrigin, mostWantedFirst, type Countable} from './count-students';
 import {NEARBY_MILES} from './demand-near';
 import {inBoxOf, pickupDays, straightMilesToStops} from './locations';
 import {countServed} from './served';
@@ -26,7 +26,7 @@ const MAX_VIA_TRIES = 4;
 /** The day's wanted rides that a route serves, then those that one more via place would. */
 export function demandAlong(
   geography: Geography,
-  find: FindAlerts,
+  {open, counts}: Countable,
   route: RoadRoute,
   day: string,
   terms: KnownTerms,
@@ -35,10 +35,9 @@ export function demandAlong(
   const days = terms.departAt ? pickupDays(new Date(terms.departAt), stops) : [day, day];
   const [first, last] = days.map(dayNumber) as [number, number];
   const isInBox = inBoxOf(stops.map(({place}) => place), CLOSE_MILES);
-  const thatDay = find(
-    isInBox,
-    ({firstDay, lastDay, dest}) => firstDay <= last && lastDay >= first && isInBox(dest),
-  );
+  const thatDay = open
+    .covering(first, last)
+    .filter(alert => isInBox(alert.origin) && isInBox(alert.dest) && counts(alert));
   // Thousands of alerts name the same few places.
   const beside = new Map<Place, boolean>();
   const isBeside = (place: Place) => {

@@ -1,8 +1,6 @@
 import {dayIn, groupBy, type Place, type Wanted} from '@carpool/core';
-import {straightMiles} from '../../geo/roads/distance';
 import {dayNumber} from '../search';
-import {countTogether, mostWantedFirst, type FindAlerts} from './count-students';
-import {inBoxOf} from './locations';
+import {countTogether, mostWantedFirst, type Countable} from './count-students';
 import type {OpenAlert} from './open-alerts';
 
 /** In a straight line: about the road miles within which a ride matches. */
@@ -28,13 +26,11 @@ function peaksOf(alerts: OpenAlert[], today: number) {
 }
 
 /** Where students near a place want to go, most wanted first. */
-export function demandNear(find: FindAlerts, place: Place, now: Date): Wanted[] {
+export function demandNear({open, counts}: Countable, place: Place, now: Date): Wanted[] {
   const today = dayNumber(dayIn(now, place.timeZone));
-  const isInBox = inBoxOf([place], NEARBY_MILES);
-  const nearby = find(
-    origin => isInBox(origin) && straightMiles(origin, place) <= NEARBY_MILES,
-    ({destId, lastDay}) => lastDay >= today && destId !== place.id,
-  );
+  const nearby = open
+    .startingNear(place, NEARBY_MILES)
+    .filter(alert => alert.lastDay >= today && alert.dest.id !== place.id && counts(alert));
   return groupBy(nearby, ({dest}) => dest.id)
     .flatMap(alerts => peaksOf(alerts, today))
     .sort((a, b) => b.size - a.size || a.day - b.day)

@@ -11,7 +11,6 @@ import type {Feature} from '../../platform/http/feature';
 import {knownPlace} from '../places';
 import {findRouteVia} from '../rides';
 import {mailHeldAlerts} from './alert-mail';
-import type {FindAlerts} from './count-students';
 import {countableBy} from './countable';
 import {demandAlong} from './demand-along';
 import {demandNear} from './demand-near';
@@ -68,11 +67,10 @@ export const alerts: Feature = {
       async ({viewer, query: {origin: originId, dest: destId, date, via: viaIds, ...terms}}) => {
         const origin = knownPlace(services, originId, 'origin');
         const [open, counts] = await Promise.all([openAlerts(), countableBy(services, viewer, terms)]);
-        const find: FindAlerts = (isStart, keep) => open.find(isStart, alert => keep(alert) && counts(alert));
-        if (!destId || !date) return {wanted: demandNear(find, origin, services.clock.now())};
+        if (!destId || !date) return {wanted: demandNear({open, counts}, origin, services.clock.now())};
         const dest = knownPlace(services, destId, 'dest');
         const route = findRouteVia(services, {origin, dest, viaIds}, {dest: 'dest', via: 'via'});
-        return {wanted: demandAlong(services.geography, find, route, date, terms)};
+        return {wanted: demandAlong(services.geography, {open, counts}, route, date, terms)};
       },
     );
   },

@@ -1,5 +1,5 @@
-import type {Place} from '@carpool/core';
 import type {Geography} from '../../geo/geography';
+import {boxAround, straightMiles, type Point} from '../../geo/roads/distance';
 import {batched} from '../../platform/db/batched';
 import {followsFrom, readPosition, type Position} from '../../platform/db/history';
 import type {Services} from '../../platform/services';
@@ -9,36 +9,59 @@ import {withPlaces} from './locations';
 
 export type OpenAlert = AlertRow & Journey;
 
+const SQUARES_PER_DEGREE = 8;
+
+const span = (first: number, last: number) =>
+  Array.from({length: last - first + 1}, (_, at) => first + at);
+
+/** The squares of the map that a circle touches. */
+function squaresAround(centre: Point, miles: number): string[] {
+  const [west, south, east, north] = boxAround(centre, miles).map(edge => Math.floor(edge * SQUARES_PER_DEGREE));
+  return span(west!, east!).flatMap(x => span(south!, north!).map(y => `${x} ${y}`));
+}
+
+const shelvesOf = ({origin, firstDay, lastDay}: OpenAlert) => [
+  ...squaresAround(origin, 0),
+  ...span(firstDay, lastDay),
+];
+
 /** This process's copy of every alert. A city has thousands, too many to read for each driver. */
 export class OpenAlerts {
   private readonly byId = new Map<string, OpenAlert>();
-  private readonly byOrigin = new Map<string, {origin: Place; alerts: Set<OpenAlert>}>();
+  /** By the square in which they start, and by each of their days. */
+  private readonly shelves = new Map<string | number, Set<OpenAlert>>();
 
   constructor(private readonly geography: Geography) {}
 
   add(rows: AlertRow[]): void {
     for (const alert of withPlaces(this.geography, rows)) {
-      const {id, origin, originId} = alert;
-      this.byId.set(id, alert);
-      if (!this.byOrigin.get(originId)?.alerts.add(alert))
-        this.byOrigin.set(originId, {origin, alerts: new Set([alert])});
+      this.byId.set(alert.id, alert);
+      for (const shelf of shelvesOf(alert))
+        if (!this.shelves.get(shelf)?.add(alert)) this.shelves.set(shelf, new Set([alert]));
     }
   }
 
   remove(ids: string[]): void {
-    for (const id of ids) {
-      const alert = this.byId.get(id);
-      if (alert) this.byOrigin.get(alert.originId)?.alerts.delete(alert);
-      this.byId.delete(id);
+    for (const alert of ids.flatMap(id => this.byId.get(id) ?? [])) {
+      this.byId.delete(alert.id);
+      for (const shelf of shelvesOf(alert)) this.shelves.get(shelf)?.delete(alert);
     }
   }
 
-  find(isStart: (origin: Place) => boolean, keep: (alert: OpenAlert) => boolean): OpenAlert[] {
+  startingNear(centre: Point, miles: number): OpenAlert[] {
     const found = [];
-    for (const {origin, alerts} of this.byOrigin.values()) {
-      if (!isStart(origin)) continue;
-      for (const alert of alerts) if (keep(alert)) found.push(alert);
-    }
+    for (const square of squaresAround(centre, miles))
+      for (const alert of this.shelves.get(square) ?? [])
+        if (straightMiles(alert.origin, centre) <= miles) found.push(alert);
+    return found;
+  }
+
+  /** Each once, however many of these days it covers. */
+  covering(first: number, last: number): OpenAlert[] {
+    const found = [];
+    for (const day of span(first, last))
+      for (const alert of this.shelves.get(day) ?? [])
+        if (day === first || day === alert.firstDay) found.push(alert);
     return found;
   }
 }

@@ -62,16 +62,12 @@ async function busyStudent() {
     await chat.send(person === ann ? 'Zebra crossing' : 'Hello');
     chat.socket.close();
   }
-  const {departAt} = await world.postTrip(
-    {...ann, carId},
-    {pickupNote: 'Zebra Lane', hoursAhead: 200},
-  );
-  // A stranger's alert tells her of that trip, with Ann's card.
+  // A stranger's alert tells her of Ann's next trip, with Ann's card.
+  const {departAt} = world.tripBody(carId, {hoursAhead: 200});
   const route = {origin: trip.origin.id, dest: trip.dest.id};
   const stranger = await world.student();
-  await succeeded(
-    stranger.post('/alerts', {...route, date: dayIn(departAt, trip.origin.timeZone)}),
-  );
+  await succeeded(stranger.post('/alerts', {...route, date: dayIn(departAt, trip.origin.timeZone)}));
+  await world.postTrip({...ann, carId}, {pickupNote: 'Zebra Lane', departAt});
   await world.advance(0);
   expect((await stranger.get('/notices')).body.notices[0].body).toContain('Ann Zebra');
 
