@@ -13,10 +13,10 @@ import {
 import type {Geography, RoadRoute} from '../../geo/geography';
 import {straightMiles} from '../../geo/roads/distance';
 import {endsOf} from '../rides';
-import {dayNumber, matchFor, type Journey} from '../search';
+import {dayNumber, matchFor} from '../search';
 import {commonestOrigin, mostWantedFirst, type Countable} from './count-students';
 import {NEARBY_MILES} from './demand-near';
-import {inBoxOf, pickupDays, straightMilesToStops} from './locations';
+import {inBoxOf, nearestOf, pickupDays} from './locations';
 import {countServed} from './served';
 
 /** Searching the roads is what takes the time, so only the most wanted routes are tried. */
@@ -38,12 +38,8 @@ export function demandAlong(
   const thatDay = open
     .covering(first, last)
     .filter(alert => isInBox(alert.origin) && isInBox(alert.dest) && counts(alert));
-  // Thousands of alerts name the same few places.
-  const beside = new Map<Place, boolean>();
-  const isBeside = (place: Place) => {
-    if (!beside.has(place)) beside.set(place, straightMilesToStops(place, stops) <= NEAR_MILES);
-    return beside.get(place)!;
-  };
+  const nearest = nearestOf(stops);
+  const isBeside = (place: Place) => nearest(place).miles <= NEAR_MILES;
   // A campus and its town are one starting point to a driver.
   const start = stops[0]!.place;
   const journeys = groupBy(
@@ -52,7 +48,7 @@ export function demandAlong(
       `${straightMiles(origin, start) <= NEARBY_MILES ? start.id : origin.id} ${dest.id}`,
   )
     .map(alerts => ({origin: commonestOrigin(alerts), dest: alerts[0]!.dest, alerts}))
-    .filter(journey => headsTheSameWay(journey, route))
+    .filter(({origin, dest}) => nearest(origin).at <= nearest(dest).at)
     .sort((a, b) => b.alerts.length - a.alerts.length || (a.dest.id < b.dest.id ? -1 : 1));
 
   const matched = new Map(
@@ -64,8 +60,12 @@ export function demandAlong(
   const served = [...matched].flatMap(([{alerts}, leg]) => countServed(alerts, leg, terms));
   const detours = journeys
     .filter(journey => !matched.get(journey))
-    .map(journey => ({journey, via: fartherEnd(journey, route)}))
-    .filter(({via}) => mayBeShortDetour(via, route))
+    .map(journey => {
+      const {origin, dest} = journey;
+      return {journey, via: nearest(origin).miles > nearest(dest).miles ? origin : dest};
+    })
+    .filter(({via}) => !stops.some(({place}) => place.id === via.id))
+    .filter(({via}) => isBeside(via) || mayBeShortDetour(via, route))
     .slice(0, viasOf(stops).length < MAX_VIAS ? MAX_VIA_TRIES : 0)
     .flatMap(({journey, via}) => {
       const found = shortDetour(geography, route, via);
@@ -76,28 +76,13 @@ export function demandAlong(
   return [...served.sort(mostWantedFirst), ...detours.sort(mostWantedFirst)];
 }
 
-function headsTheSameWay({origin, dest}: Journey, {stops}: RoadRoute): boolean {
-  const nearest = (place: Place) => {
-    const miles = stops.map(stop => straightMiles(stop.place, place));
-    return miles.indexOf(Math.min(...miles));
-  };
-  return nearest(origin) <= nearest(dest);
-}
-
-const fartherEnd = ({origin, dest}: Journey, {stops}: RoadRoute) =>
-  straightMilesToStops(origin, stops) > straightMilesToStops(dest, stops) ? origin : dest;
-
 /** A generous guess from straight lines, since another road may pass the place at little cost. */
 function mayBeShortDetour(via: Place, {stops, minutes}: RoadRoute): boolean {
   const {first, last} = endsOf(stops);
-  if (stops.some(({place}) => place.id === via.id)) return false;
   const stretch =
     (straightMiles(first.place, via) + straightMiles(via, last.place)) /
     straightMiles(first.place, last.place);
-  return (
-    (stretch - 1) * minutes <= 1.5 * MAX_EXTRA_MINUTES ||
-    straightMilesToStops(via, stops) <= NEAR_MILES
-  );
+  return (stretch - 1) * minutes <= 1.5 * MAX_EXTRA_MINUTES;
 }
 
 function shortDetour(geography: Geography, route: RoadRoute, via: Place) {

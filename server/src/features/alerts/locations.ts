@@ -1,4 +1,4 @@
-import {dayIn, pickupStops} from '@carpool/core';
+import {dayIn, pickupStops, type Place} from '@carpool/core';
 import {sql} from 'kysely';
 import type {Geography, RouteStop} from '../../geo/geography';
 import {boxAround, straightMiles, type Point} from '../../geo/roads/distance';
@@ -40,9 +40,22 @@ export function liesAlong(stops: RouteStop[], miles: number) {
   return sql<boolean>`origin_box && ${box}::text::box and dest_box && ${box}::text::box`;
 }
 
-/** A lower bound on the road miles, so it rules a place out before the roads are searched. */
-export const straightMilesToStops = (point: Point, stops: RouteStop[]) =>
-  Math.min(...stops.map(({place}) => straightMiles(point, place))) - 1;
+/**
+ * Gives a place's nearest stop in a straight line. `miles` is a lower bound on the road miles, so
+ * it rules a place out before the roads are searched. Thousands of alerts name the same few places.
+ */
+export function nearestOf(stops: RouteStop[]) {
+  const known = new Map<string, {at: number; miles: number}>();
+  return (place: Place) => {
+    let nearest = known.get(place.id);
+    if (!nearest) {
+      const distances = stops.map(stop => straightMiles(place, stop.place));
+      const least = Math.min(...distances);
+      known.set(place.id, (nearest = {at: distances.indexOf(least), miles: least - 1}));
+    }
+    return nearest;
+  };
+}
 
 /** Leaves out rows whose place is no longer listed, such as a school that was removed. */
 export const withPlaces = <Row extends {originId: string; destId: string}>(

@@ -9,7 +9,7 @@ import {notify} from '../notices';
 import {legFor, rideFor, type Journey, type Leg} from '../search';
 import {mailOrHold} from './alert-mail';
 import {alertNotice, type AlertedRide} from './alert-notice';
-import {liesAlong, pickupDays, straightMilesToStops, withPlaces} from './locations';
+import {liesAlong, nearestOf, pickupDays, withPlaces} from './locations';
 import {termsOf} from './subscriptions';
 
 /** Other work gets its turn after each batch. */
@@ -63,8 +63,9 @@ function rideFinder(
   trip: TripTerms & {driverSchoolId: string; driverRating: number},
 ) {
   const legs = new Map<string, Leg | undefined>();
+  const nearest = nearestOf(stops);
   const isInReach = ({origin, dest}: Journey) =>
-    [origin, dest].every(place => straightMilesToStops(place, stops) <= CLOSE_MILES);
+    [origin, dest].every(place => nearest(place).miles <= CLOSE_MILES);
   return (alert: Alert) => {
     const key = `${alert.originId} ${alert.destId}`;
     if (!legs.has(key))
