@@ -45,13 +45,19 @@ test.describe('after a restart with no network', () => {
     const online = await open(rider, 'profile');
     await online.evaluate(() => navigator.serviceWorker.ready);
     await waitUntilStored(online, booking.pickupCode!, 'polyline', 'By the north gate');
-    await online.waitForFunction(url => performance.getEntriesByName(url).length, world.url + photoUrl);
+    await online.waitForFunction(
+      url => performance.getEntriesByName(url).length,
+      world.url + photoUrl,
+    );
     const page = await restartOffline(online, `${world.url}/app/`);
 
     await page.getByRole('tab', {name: 'Trips'}).click();
     await button(page, /Booked, Seat 2/).click();
     expect(await shownCode(page)).toBe(booking.pickupCode);
-    await expect(page.getByTestId('car-check').locator('img')).toHaveJSProperty('naturalWidth', 512);
+    await expect(page.getByTestId('car-check').locator('img')).toHaveJSProperty(
+      'naturalWidth',
+      512,
+    );
     await button(page, 'Cancel booking').click();
     await button(page, 'Yes, cancel').click();
     await expect(offlineMessage(page)).toBeVisible();

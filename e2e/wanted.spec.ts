@@ -54,7 +54,10 @@ test('an empty search becomes an alert, a detour and a booked seat', async ({
   expect((await student.get('/alerts')).body.alerts).toEqual([]);
 });
 
-test("a tap on a wanted ride fills in the first of its days that the driver's time allows", async ({world, open}) => {
+test("a tap on a wanted ride fills in the first of its days that the driver's time allows", async ({
+  world,
+  open,
+}) => {
   const [origin, dest] = ['Cornell', 'Boston'].map(name => world.place(name).id);
   const days = {date: '2027-02-01', lastDate: '2027-02-03'};
   await world.succeeded((await world.student()).post('/alerts', {origin, dest, ...days}));

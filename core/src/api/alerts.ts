@@ -40,7 +40,13 @@ export const MAX_EXTRA_MINUTES = 30;
 /** What is known of a drive. Students whose filters rule it out aren't counted. */
 const knownTermsSchema = z.object({
   departAt: instantSchema.optional(),
-  seats: z.coerce.number<number>().int().min(0).max(MAX_PASSENGERS).optional().describe('The free ones'),
+  seats: z.coerce
+    .number<number>()
+    .int()
+    .min(0)
+    .max(MAX_PASSENGERS)
+    .optional()
+    .describe('The free ones'),
   luggage: z
     .enum([...luggageSchema.options, 'unstated'])
     .optional()

@@ -15,7 +15,9 @@ const READ_DRIVER = {
  * filters rule out her or her car.
  */
 export async function countableBy({db, clock}: Services, driver: Viewer, terms: KnownTerms) {
-  const [facts] = await db.prepared<{rating: number | null; blocked: string[]}>(READ_DRIVER, [driver.id]);
+  const [facts] = await db.prepared<{rating: number | null; blocked: string[]}>(READ_DRIVER, [
+    driver.id,
+  ]);
   const hidden = new Set([driver.id, ...facts!.blocked]);
   const [rating, now] = [shownRating(facts!.rating), clock.now().getTime()];
   const {seats: seatsFree = Infinity, luggage: room = 'suitcase'} = terms;

@@ -34,7 +34,10 @@ export function demandAlong(
   const {stops} = route;
   const days = terms.departAt ? pickupDays(new Date(terms.departAt), stops) : [day, day];
   const [first, last] = days.map(dayNumber) as [number, number];
-  const isInBox = inBoxOf(stops.map(({place}) => place), CLOSE_MILES);
+  const isInBox = inBoxOf(
+    stops.map(({place}) => place),
+    CLOSE_MILES,
+  );
   const thatDay = open
     .covering(first, last)
     .filter(alert => isInBox(alert.origin) && isInBox(alert.dest) && counts(alert));

@@ -35,7 +35,9 @@ export function demandNear({open, counts}: Countable, place: Place, now: Date): 
     .flatMap(alerts => peaksOf(alerts, today))
     .sort((a, b) => b.size - a.size || a.day - b.day)
     .slice(0, CONTENDERS)
-    .map(({alerts, day}) => alerts.filter(({firstDay, lastDay}) => firstDay <= day && day <= lastDay))
+    .map(({alerts, day}) =>
+      alerts.filter(({firstDay, lastDay}) => firstDay <= day && day <= lastDay),
+    )
     .map(alerts => countTogether(alerts, today))
     .sort(mostWantedFirst)
     .slice(0, MAX_LISTED);

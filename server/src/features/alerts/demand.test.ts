@@ -122,7 +122,10 @@ it('lists, for any ranges, the ten busiest runs of days with their true counts',
   const day = number => addDays('2027-03-01', number);
   const range = fc.tuple(fc.constantFrom(...dests), fc.nat(20), fc.nat(6));
 
-  for (const ranges of fc.sample(fc.array(range, {maxLength: 40, size: 'max'}), {seed: 40, numRuns: 4})) {
+  for (const ranges of fc.sample(fc.array(range, {maxLength: 40, size: 'max'}), {
+    seed: 40,
+    numRuns: 4,
+  })) {
     await world.services.db.deleteFrom('alerts').execute();
     for (const [at, [dest, first, more]] of ranges.entries()) {
       const days = {date: day(first), lastDate: day(first + more)};
@@ -167,6 +170,7 @@ it('follows each alert and block at once, and reads afresh once the database has
   await sql`update alert_changes set logged_at = now() - interval '25 hours'`.execute(db);
   await world.advance(2 * DAY);
   expect(await counts()).toEqual([]);
-  const old = await sql`select from alert_changes where logged_at < now() - interval '1 hour'`.execute(db);
+  const old =
+    await sql`select from alert_changes where logged_at < now() - interval '1 hour'`.execute(db);
   expect(old.rows).toEqual([]);
 });

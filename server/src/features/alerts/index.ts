@@ -66,8 +66,12 @@ export const alerts: Feature = {
       },
       async ({viewer, query: {origin: originId, dest: destId, date, via: viaIds, ...terms}}) => {
         const origin = knownPlace(services, originId, 'origin');
-        const [open, counts] = await Promise.all([openAlerts(), countableBy(services, viewer, terms)]);
-        if (!destId || !date) return {wanted: demandNear({open, counts}, origin, services.clock.now())};
+        const [open, counts] = await Promise.all([
+          openAlerts(),
+          countableBy(services, viewer, terms),
+        ]);
+        if (!destId || !date)
+          return {wanted: demandNear({open, counts}, origin, services.clock.now())};
         const dest = knownPlace(services, destId, 'dest');
         const route = findRouteVia(services, {origin, dest, viaIds}, {dest: 'dest', via: 'via'});
         return {wanted: demandAlong(services.geography, {open, counts}, route, date, terms)};

@@ -9,7 +9,12 @@ import type {Journey} from '../search';
 function edgesOf(points: Point[], miles: number) {
   const boxes = points.map(point => boxAround(point, miles));
   const edge = (side: number, pick: typeof Math.min) => pick(...boxes.map(box => box[side]!));
-  return {west: edge(0, Math.min), south: edge(1, Math.min), east: edge(2, Math.max), north: edge(3, Math.max)};
+  return {
+    west: edge(0, Math.min),
+    south: edge(1, Math.min),
+    east: edge(2, Math.max),
+    north: edge(3, Math.max),
+  };
 }
 
 /** That box as PostgreSQL writes it. */

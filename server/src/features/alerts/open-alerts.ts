@@ -16,7 +16,9 @@ const span = (first: number, last: number) =>
 
 /** The squares of the map that a circle touches. */
 function squaresAround(centre: Point, miles: number): string[] {
-  const [west, south, east, north] = boxAround(centre, miles).map(edge => Math.floor(edge * SQUARES_PER_DEGREE));
+  const [west, south, east, north] = boxAround(centre, miles).map(edge =>
+    Math.floor(edge * SQUARES_PER_DEGREE),
+  );
   return span(west!, east!).flatMap(x => span(south!, north!).map(y => `${x} ${y}`));
 }
 

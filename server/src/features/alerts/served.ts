@@ -27,7 +27,11 @@ function suitedInTime(alerts: OpenAlert[], leg: Leg, departAt: number): OpenAler
 }
 
 /** The count of those whom this leg suits, if there are any. Price is left to the price step. */
-export function countServed(alerts: OpenAlert[], leg: Leg | undefined, {departAt}: KnownTerms): Wanted[] {
+export function countServed(
+  alerts: OpenAlert[],
+  leg: Leg | undefined,
+  {departAt}: KnownTerms,
+): Wanted[] {
   if (!leg) return [];
   const {route, pickup, dropoff, legMiles, tripMiles} = leg;
   const boarding = alerts.filter(({filters}) => pickup === 0 || !filters.startsAtOrigin);

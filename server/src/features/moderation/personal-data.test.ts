@@ -66,7 +66,9 @@ async function busyStudent() {
   const {departAt} = world.tripBody(carId, {hoursAhead: 200});
   const route = {origin: trip.origin.id, dest: trip.dest.id};
   const stranger = await world.student();
-  await succeeded(stranger.post('/alerts', {...route, date: dayIn(departAt, trip.origin.timeZone)}));
+  await succeeded(
+    stranger.post('/alerts', {...route, date: dayIn(departAt, trip.origin.timeZone)}),
+  );
   await world.postTrip({...ann, carId}, {pickupNote: 'Zebra Lane', departAt});
   await world.advance(0);
   expect((await stranger.get('/notices')).body.notices[0].body).toContain('Ann Zebra');

@@ -71,7 +71,10 @@ export function WantedOnRoute({origin, dest, date, terms, stops, price, adding, 
         ? t('demand.stopOff')
         : t('demand.detour', {count: Math.max(1, count)});
     if (!price) return cost;
-    const {totalCents} = earningsAt(fareFor(price, leg), Math.min(students, terms.seats ?? MAX_PASSENGERS));
+    const {totalCents} = earningsAt(
+      fareFor(price, leg),
+      Math.min(students, terms.seats ?? MAX_PASSENGERS),
+    );
     return t('demand.upTo', {cost, amount: formatPrice(totalCents)});
   }
 

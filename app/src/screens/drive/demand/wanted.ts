@@ -1,4 +1,11 @@
-import {fareFor, type KnownTerms, type RouteStop, type SeatPrice, type Trip, type Wanted} from '@carpool/core';
+import {
+  fareFor,
+  type KnownTerms,
+  type RouteStop,
+  type SeatPrice,
+  type Trip,
+  type Wanted,
+} from '@carpool/core';
 
 export type WantedLeg = Wanted & Required<Pick<Wanted, 'leg'>>;
 

@@ -1,4 +1,10 @@
-import {parsePrice, type Directions, type DirectionsQuery, type KnownTerms, type RouteStop} from '@carpool/core';
+import {
+  parsePrice,
+  type Directions,
+  type DirectionsQuery,
+  type KnownTerms,
+  type RouteStop,
+} from '@carpool/core';
 import {useDirectionsQuery} from '../../../api/trips';
 import {Banner, Skeleton, Stack} from '../../../components';
 import {t} from '../../../i18n';
@@ -48,7 +54,11 @@ export function PriceEditor({
         band={directions?.suggestion}
       />
       {stops && cents !== undefined && (
-        <PriceSuits drive={{...ride, ...terms}} stops={stops} price={{priceCents: cents, partWayFares}} />
+        <PriceSuits
+          drive={{...ride, ...terms}}
+          stops={stops}
+          price={{priceCents: cents, partWayFares}}
+        />
       )}
       <Earnings {...{cents, seats, bookedFares, partWayFares}} miles={directions?.miles} />
       <PartWayFares cents={cents} stops={stops} value={partWayFares} onChange={onPartWayFares} />
