@@ -10,7 +10,7 @@ import {Navigation} from './navigation/Navigation';
 import {useAppSelector} from './store';
 import {beingChecked} from './store/changes';
 import {startStore} from './startup/startStore';
-import {useTheme} from './theme';
+import {AppearanceProvider, useTheme} from './theme';
 
 function Frame() {
   const {dark, colors} = useTheme();
@@ -37,7 +37,9 @@ export default function App() {
   const [store] = useState(startStore);
   return (
     <Provider store={store}>
-      <Frame />
+      <AppearanceProvider>
+<Frame />
+</AppearanceProvider>
     </Provider>
   );
 }

@@ -32,6 +32,8 @@ async function send(request: ApiRequest, token: string | null, signal?: AbortSig
     data: request.body,
     timeout: request.timeoutMs ?? TIMEOUT_MS,
     signal,
+    // There are no cookies, and looking for one would hold each request until a screen is drawn.
+    withXSRFToken: false,
     headers: {
       Authorization: token ? `Bearer ${token}` : undefined,
       'Device-Token': token ? undefined : await readDeviceToken(),

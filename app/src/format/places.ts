@@ -13,9 +13,9 @@ export const routeLabel = (origin: Named, dest: Named): string =>
     ' → ',
   );
 
-/** "225 mi", and never "0 mi" for a distance that there is. */
-export function formatMiles(miles: number): string {
-  const whole = Math.max(Math.sign(miles), Math.round(miles));
-  // A first use of the locale's number format is slow, and result cards never need its comma.
-  return t('find.miles', {miles: whole < 1000 ? whole : whole.toLocaleString('en-US')});
-}
+/** "1,204", and never "0" for a distance that there is. `toLocaleString` is slow at its first use. */
+export const wholeMiles = (miles: number): string =>
+  String(Math.max(Math.sign(miles), Math.round(miles))).replace(/\B(?=\d{3}$)/, ',');
+
+/** "225 mi" */
+export const formatMiles = (miles: number): string => t('find.miles', {miles: wholeMiles(miles)});

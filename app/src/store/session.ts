@@ -1,5 +1,6 @@
 import type {Me} from '@carpool/core';
-import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createAction, createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 
 export interface SessionState {
   /** False until the keychain has been read. */
@@ -25,8 +26,9 @@ export const sessionSlice = createSlice({
       restored: true,
       expired: false,
     }),
+    /** The parts that haven't changed are kept, so that nothing is drawn again for them. */
     userLoaded(state, {payload}: PayloadAction<Me>) {
-      if (state.token) state.user = payload;
+      if (state.token) state.user = copyWithStructuralSharing(original(state)?.user, payload);
     },
   },
   extraReducers: builder =>

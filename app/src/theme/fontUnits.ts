@@ -5,5 +5,4 @@ export const textSize = (points: number) => points;
 
 export const fontStack = (family: string) => family;
 
-/** How much the reader has enlarged text: 1 by default, 2 at 200%. */
-export const useFontScale = () => useWindowDimensions().fontScale;
+export const useSystemFontScale = () => useWindowDimensions().fontScale;

@@ -22,4 +22,4 @@ function watch(onChange: () => void) {
   return () => observer.disconnect();
 }
 
-export const useFontScale = () => useSyncExternalStore(watch, () => fontScale);
+export const useSystemFontScale = () => useSyncExternalStore(watch, () => fontScale);

@@ -2,7 +2,7 @@ import {StyleSheet, type TextStyle} from 'react-native';
 import {radius, space} from './metrics';
 import {palettes} from './palettes';
 import {type} from './typography';
-import {useIsDark} from './useIsDark';
+import {useIsDark} from './appearance';
 
 const themeFor = (scheme: keyof typeof palettes) => ({
   dark: scheme === 'dark',

@@ -11,7 +11,7 @@ export const dayIn = (instant: Date | string, timeZone: string): string =>
   inZone(instant, timeZone).format(DAY_FORMAT);
 
 export const addDays = (day: string, count: number): string =>
-  moment.utc(day, DAY_FORMAT).add(count, 'days').format(DAY_FORMAT);
+  moment.utc(new Date(day)).add(count, 'days').format(DAY_FORMAT);
 
 export const startOfDay = (day: string, timeZone: string): Date =>
   moment.tz(day, DAY_FORMAT, timeZone).toDate();

@@ -1,5 +1,5 @@
 import {fareFor, isGoodFare, milesBetween, type Stop, type Trip} from '@carpool/core';
-import {formatMiles} from '../../format/places';
+import {formatMiles, wholeMiles} from '../../format/places';
 import {t} from '../../i18n';
 
 /** What a seat costs between two stops of a trip. */
@@ -11,7 +11,7 @@ export function legFare(trip: Trip, {pickup, dropoff}: {pickup: Stop; dropoff: S
     isGood: isGoodFare(cents, trip.usualPriceCents, miles),
     /** "49 of 225 mi" */
     share: t('trip.fare.share', {
-      leg: Math.max(1, Math.round(miles.legMiles)).toLocaleString('en-US'),
+      leg: wholeMiles(Math.max(1, miles.legMiles)),
       whole: formatMiles(miles.tripMiles),
     }),
   };
