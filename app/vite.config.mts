@@ -12,6 +12,11 @@ const plainExtensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 const extensions = [...plainExtensions.map(ending => `.web${ending}`), ...plainExtensions, '.json'];
 // React Native libraries publish JSX in .js files.
 const moduleTypes = {'.js': 'jsx'} as const;
+// Loading these does nothing by itself. Unless told so, the bundler keeps their unused parts.
+const PURE = [
+  /node_modules[\\/](@gorhom|@shopify|@react-navigation|react-native-(svg|screens))[\\/]/,
+  /app[\\/]src[\\/](components|hooks)[\\/]/,
+];
 
 export default defineConfig(({mode}) => {
   const define = {global: 'globalThis', __DEV__: String(mode === 'development')};
@@ -77,6 +82,7 @@ export default defineConfig(({mode}) => {
       rolldownOptions: {
         moduleTypes,
         checks: {moduleLevelDirective: false, bundlerTimings: false},
+        treeshake: {moduleSideEffects: PURE.map(test => ({test, sideEffects: false}))},
         output: chunks,
       },
     },

@@ -25,6 +25,10 @@ export const searchApi = api.injectEndpoints({
   }),
 });
 
+/** For her likeliest next tap. Its rides then show at once, and are asked for again. */
+export const fetchRidesAhead = (asked: SearchQuery) =>
+  searchApi.endpoints.searchRides.initiate(asked, {subscribe: false});
+
 effects.startListening({
   predicate: searchApi.endpoints.getSuggestions.matchFulfilled,
   effect: ({payload}, {dispatch}) => void dispatch(suggestionsLoaded(payload)),

@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect, useMemo} from 'react';
+import {useDeferredValue, useEffect, useMemo} from 'react';
 import {useGetMeQuery} from '../api/me';
 import {showToast} from '../components';
 import {OverlayHost} from '../components/dialogs/Overlay';
@@ -14,6 +14,7 @@ import {guestLinking, navigationRef, openEarlyPath, studentLinking} from '../rou
 import {RootStack} from './RootStack';
 import {useWaitingLink} from './useWaitingLink';
 
+/** Its requests wait for the first screen to be drawn. */
 function WhileSignedIn() {
   useGetMeQuery();
   return (
@@ -42,6 +43,7 @@ export function Navigation() {
   const userId = useAppSelector(state => state.session.user?.id);
   const expired = useAppSelector(state => state.session.expired);
   const signedIn = userId !== undefined;
+  const drawn = useDeferredValue(true, false);
   const noteScreen = useWaitingLink();
 
   useEffect(loadDeferredSoon, []);
@@ -64,7 +66,7 @@ export function Navigation() {
       <OverlayHost>
         {/* The key drops one student's screens at once, before they could draw without their data. */}
         <RootStack key={userId} signedIn={signedIn} />
-        {signedIn && <WhileSignedIn />}
+        {signedIn && drawn && <WhileSignedIn />}
       </OverlayHost>
     </NavigationContainer>
   );

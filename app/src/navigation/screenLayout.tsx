@@ -45,4 +45,4 @@ export const screenLayout = ({children}: {children: ReactElement}) => (
   <ScreenFrame>{children}</ScreenFrame>
 );
 
-const styles = StyleSheet.create({frame: {flex: 1}, covered: {visibility: 'hidden'} as object});
+const styles = StyleSheet.create({frame: {flex: 1}, covered: {contentVisibility: 'hidden'} as object});

@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import {YEARS} from '../rules/year-confirmation';
 
-export const YEARS = ['freshman', 'sophomore', 'junior', 'senior', 'grad'] as const;
 export const yearSchema = z.enum(YEARS, 'Choose your year');
 export type Year = z.infer<typeof yearSchema>;
 

@@ -1,3 +1,5 @@
+export const YEARS = ['freshman', 'sophomore', 'junior', 'senior', 'grad'] as const;
+
 const AUGUST = 7;
 
 /** Years move up over the summer, so a year confirmed before the latest 1 August is stale. */

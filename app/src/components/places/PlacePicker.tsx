@@ -1,5 +1,5 @@
 import type {FoundPlace, Place} from '@carpool/core';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {t} from '../../i18n';
 import {placeUsed, useAppDispatch} from '../../store';
@@ -15,13 +15,15 @@ interface Props {
   title: string;
   canLocate?: boolean;
   onPick: (place: Place) => void;
+  /** Told of the best match for what she has typed, which is her likeliest pick. */
+  onBestMatch?: (place: Place) => void;
   onClose: () => void;
 }
 
 const MAX_TYPED_LENGTH = 100;
 
 /** Mount it to open it. */
-export function PlacePicker({title, canLocate, onPick, onClose}: Props) {
+export function PlacePicker({title, canLocate, onPick, onBestMatch, onClose}: Props) {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
   const [submitted, setSubmitted] = useState(false);
@@ -38,10 +40,14 @@ export function PlacePicker({title, canLocate, onPick, onClose}: Props) {
     setTyped(next);
   }
 
+  const first = settled ? query.currentData?.places[0] : undefined;
+  const best = first?.guess ? undefined : first;
+  const tellBest = useEffectEvent(() => best && onBestMatch?.(best));
+  useEffect(() => void tellBest(), [best?.id]);
+
   // Return takes the best match for the whole text, which may still be on its way. A guess needs a tap.
-  const best = submitted && settled ? query.currentData?.places[0] : undefined;
   useEffect(() => {
-    if (best && !best.guess) pick(best);
+    if (submitted && best) pick(best);
   });
 
   return (

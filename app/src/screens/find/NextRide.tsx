@@ -1,12 +1,12 @@
 import {dayIn, HOUR, type Booking, type Place} from '@carpool/core';
-import {useMyBookingsInfiniteQuery} from '../../api/bookings';
-import {usePostedTripsInfiniteQuery} from '../../api/trips';
 import {Card, Icon} from '../../components';
 import {DiscRow} from '../../components/lists/DiscRow';
 import {formatDateTime, formatStopDateTime, routeLabel, spoken} from '../../format/time';
 import {useServerNow} from '../../hooks/useServerNow';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
+import {useAppSelector} from '../../store';
+import {savedMyBookings, savedPostedTrips} from '../../store/rides';
 import {space} from '../../theme';
 
 /** So that a ride just after midnight is pinned on the evening before. */
@@ -31,8 +31,10 @@ interface Props {
 export function NextRide({date, listed}: Props) {
   const navigation = useAppNavigation();
   const now = useServerNow();
-  const bookings = useMyBookingsInfiniteQuery('upcoming').currentData?.pages[0]?.bookings ?? [];
-  const trips = usePostedTripsInfiniteQuery('upcoming').currentData?.pages[0]?.trips ?? [];
+  // Her saved rides are kept fresh for as long as she is signed in.
+  const rides = useAppSelector(state => state.rides);
+  const bookings = savedMyBookings(rides, 'upcoming')?.pages[0]?.bookings ?? [];
+  const trips = savedPostedTrips(rides, 'upcoming')?.pages[0]?.trips ?? [];
 
   const seats = bookings
     .filter(booking => isAhead(booking, now))

@@ -1,7 +1,7 @@
-import type {Match, Sort} from '@carpool/core';
+import type {Match} from '@carpool/core';
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useCallback, useDeferredValue, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Button, Sheet, Stack} from '../../components';
 import {usePullToRefresh} from '../../hooks';
@@ -13,7 +13,7 @@ import {NextRide} from './NextRide';
 import {NoRides} from './NoRides';
 import {Refinements} from './Refinements';
 import {RideCard} from './RideCard';
-import type {Filters, Search} from './search';
+import {FIRST_SORT, type Filters, type Search} from './search';
 import {SearchBar} from './SearchBar';
 import {SearchForm, type SearchFormProps} from './SearchForm';
 import {useRides} from './useRides';
@@ -33,7 +33,7 @@ const FREE_POSITION = {disabled: true};
 export function Results({search, initialFilters = {}, onChange, onLeave}: Props) {
   const styles = useStyles();
   const largeText = useLargeText();
-  const [sort, setSort] = useState<Sort>('best');
+  const [sort, setSort] = useState(FIRST_SORT);
   const [filters, setFilters] = useState(initialFilters);
   const [editing, setEditing] = useState(false);
   const found = useRides(search, sort, filters);
@@ -42,10 +42,6 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
   const list = useRef<FlashListRef<Match>>(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [found.key]);
-
-  // A new list draws what is in view first, and then the cards that a scroll would reach.
-  const firstId = found.rides[0]?.id;
-  const isNewList = useDeferredValue(firstId) !== firstId;
 
   const {origin, dest} = search;
   const renderRide = useCallback(
@@ -72,7 +68,7 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
         ref={list}
         testID="ride-list"
         data={found.rides}
-        drawDistance={isNewList ? 0 : DRAW_DISTANCE}
+        drawDistance={found.isNew ? 0 : DRAW_DISTANCE}
         keyExtractor={idOf}
         renderItem={renderRide}
         maintainVisibleContentPosition={FREE_POSITION}
@@ -100,7 +96,7 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
         }
         ListFooterComponent={
           found.rides.length > 0 ? (
-            <ListEnd search={search} filters={filters} found={found} />
+            <>{!found.isNew && <ListEnd search={search} filters={filters} found={found} />}</>
           ) : (
             <NoRides
               search={search}

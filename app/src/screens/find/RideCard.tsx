@@ -1,5 +1,6 @@
 import {formatPrice, type Match, type Place} from '@carpool/core';
 import {memo} from 'react';
+import {tripsApi} from '../../api/trips';
 import {Card, Divider, Icon, Row, Stack, Tag, Text} from '../../components';
 import {describePerson} from '../../components/person/PersonCard';
 import {GapNotice} from '../../components/ride/GapNotice';
@@ -39,11 +40,10 @@ export const RideCard = memo(function RideCard({ride, origin, dest}: Props) {
 
   function open() {
     if (!hers) dispatch(rideOpened({tripId, ...gaps}));
-    navigation.navigate('RideDetails', {
-      tripId,
-      pickupId: pickup.place.id,
-      dropoffId: dropoff.place.id,
-    });
+    const stops = {pickupId: pickup.place.id, dropoffId: dropoff.place.id};
+    // The request leaves first, and travels while the screen is being built.
+    dispatch(tripsApi.util.prefetch('getTrip', tripId, {force: true}));
+    setTimeout(() => navigation.navigate('RideDetails', {tripId, ...stops}));
   }
 
   return (

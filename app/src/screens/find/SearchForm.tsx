@@ -26,9 +26,11 @@ export interface SearchFormProps {
   /** The month counts only the rides that pass them. */
   filters?: Filters;
   onChange: (changes: Partial<Draft>) => void;
+  /** Told of a change that she is likely to make next. */
+  onLikely?: (changes: Partial<Draft>) => void;
 }
 
-export function SearchForm({draft, filters, onChange}: SearchFormProps) {
+export function SearchForm({draft, filters, onChange, onLikely}: SearchFormProps) {
   const styles = useStyles();
   const stacked = useLargeText();
   const [editing, setEditing] = useState<keyof Draft>();
@@ -102,6 +104,7 @@ export function SearchForm({draft, filters, onChange}: SearchFormProps) {
           title={t(`find.form.${editing}`)}
           canLocate={editing === 'origin'}
           onPick={place => changePlaces({[editing]: place})}
+          onBestMatch={place => onLikely?.({[editing]: place})}
           onClose={close}
         />
       )}

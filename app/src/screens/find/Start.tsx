@@ -2,11 +2,13 @@ import {placeName, type Match, type Place} from '@carpool/core';
 import {useScrollToTop} from '@react-navigation/native';
 import {useDeferredValue, useRef} from 'react';
 import {ScrollView} from 'react-native';
+import {fetchRidesAhead} from '../../api/search';
 import {EmptyState, QueryState, Stack} from '../../components';
 import {Section} from '../../components/basics/Section';
 import {useMe, usePullToRefresh, useRefetchOnFocus} from '../../hooks';
 import {t} from '../../i18n';
 import {useAppNavigation} from '../../routes';
+import {useAppDispatch} from '../../store';
 import {space} from '../../theme';
 import {WantedSection} from './alerts/WantedSection';
 import {Heading} from './Heading';
@@ -14,6 +16,7 @@ import {NextRide} from './NextRide';
 import {RecentSearches} from './RecentSearches';
 import {RideCard} from './RideCard';
 import {RouteTiles} from './RouteTiles';
+import {FIRST_SORT, toSearch, toWantedRide, type Draft} from './search';
 import {SearchForm, type SearchFormProps} from './SearchForm';
 import {useSuggestions} from './useSuggestions';
 
@@ -29,12 +32,18 @@ function Rides({rides, origin}: {rides: Match[]; origin: Place}) {
 /** Find before any search. */
 export function Start({draft, onChange}: SearchFormProps) {
   const {campus} = useMe();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const suggestions = useSuggestions();
   const refreshControl = usePullToRefresh(suggestions.refetch);
   const scroller = useRef<ScrollView>(null);
   useRefetchOnFocus(suggestions);
   useScrollToTop(scroller);
+
+  function fetchAhead(changes: Partial<Draft>) {
+    const search = toSearch({...draft, ...changes});
+    if (search) void dispatch(fetchRidesAhead({...toWantedRide(search), sort: FIRST_SORT}));
+  }
 
   return (
     <ScrollView
@@ -45,7 +54,7 @@ export function Start({draft, onChange}: SearchFormProps) {
       <Stack>
         <Heading />
         <NextRide />
-        <SearchForm draft={draft} onChange={onChange} />
+        <SearchForm draft={draft} onChange={onChange} onLikely={fetchAhead} />
       </Stack>
       <WantedSection />
       <RecentSearches onPick={onChange} />

@@ -1,4 +1,4 @@
-import type {Place, SearchFilters, WantedRide} from '@carpool/core';
+import type {Place, SearchFilters, Sort, WantedRide} from '@carpool/core';
 import {formatDay, routeLabel} from '../../format/time';
 import {t} from '../../i18n';
 import type {RecentSearch} from '../../store';
@@ -7,6 +7,12 @@ export type Search = Omit<RecentSearch, 'filters'>;
 
 /** A search that may still lack a place. */
 export type Draft = Omit<Search, 'origin' | 'dest'> & {origin?: Place; dest?: Place};
+
+/** A draft is a search as soon as it has two different places. */
+export const toSearch = ({origin, dest, date, seats}: Draft): Search | undefined =>
+  origin && dest && origin.id !== dest.id ? {origin, dest, date, seats} : undefined;
+
+export const FIRST_SORT: Sort = 'best';
 
 export type Filters = SearchFilters;
 

@@ -3,9 +3,9 @@ import {today} from '../../format/time';
 import {useMe} from '../../hooks';
 import type {TabProps} from '../../routes';
 import {searchMade, useAppDispatch, useAppSelector} from '../../store';
-import type {Draft, Filters} from './search';
+import {toSearch, type Draft, type Filters} from './search';
 
-/** What the student is looking for. It is a search as soon as it has two different places. */
+/** What the student is looking for. */
 export function useDraft({route, navigation}: TabProps<'Find'>) {
   const {campus} = useMe();
   const dispatch = useAppDispatch();
@@ -16,7 +16,7 @@ export function useDraft({route, navigation}: TabProps<'Find'>) {
   const date = chosen.date > firstDay ? chosen.date : firstDay;
 
   const search = useMemo(
-    () => (origin && dest && origin.id !== dest.id ? {origin, dest, date, seats} : undefined),
+    () => toSearch({origin, dest, date, seats}),
     [origin, dest, date, seats],
   );
   useEffect(() => {

@@ -1,6 +1,6 @@
-import type {SearchQuery, Sort} from '@carpool/core';
-import {useEffect, useMemo, useState} from 'react';
-import {searchApi, useSearchRidesInfiniteQuery} from '../../api/search';
+import type {DayCount, SearchQuery, Sort} from '@carpool/core';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {fetchRidesAhead, useSearchRidesInfiniteQuery} from '../../api/search';
 import {useRefetchOnFocus} from '../../hooks';
 import {useAppDispatch} from '../../store';
 import {describeHidden, withCloseRides} from './days';
@@ -9,15 +9,13 @@ import {useCloseDays} from './useCloseDays';
 
 /** Coming back reloads every page in turn, which is only worth it while there are few. */
 const MAX_PAGES_RELOADED = 5;
+const NO_DAYS: DayCount[] = [];
 
-/** The next day with rides is the likeliest tap. Its rides then show at once, and are asked for again. */
 function useFetchAhead(asked?: SearchQuery) {
   const dispatch = useAppDispatch();
   const key = asked && JSON.stringify(asked);
   useEffect(() => {
-    if (!key) return;
-    const ahead = JSON.parse(key) as SearchQuery;
-    void dispatch(searchApi.endpoints.searchRides.initiate(ahead, {subscribe: false}));
+    if (key) void dispatch(fetchRidesAhead(JSON.parse(key) as SearchQuery));
   }, [dispatch, key]);
 }
 
@@ -49,17 +47,23 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
   const first = pages?.[0];
   const [known, setKnown] = useState({route, days: first?.days});
   if (first && first.days !== known.days) setKnown({route, days: first.days});
-  const days = (known.route === route && known.days) || [];
+  const days = (known.route === route && known.days) || NO_DAYS;
 
+  // What isn't in view waits until a new list's first cards are.
+  const listed = first ? key : null;
+  const isNew = useDeferredValue(listed, null) !== listed;
+
+  // The next day with rides is her likeliest tap.
   const nextDay = first?.days.find(({date, count}) => date > search.date && count > 0);
-  useFetchAhead(nextDay && {...asked, date: nextDay.date});
+  useFetchAhead(nextDay && !isNew ? {...asked, date: nextDay.date} : undefined);
 
   const counted = days.find(({date}) => date === search.date)?.count ?? 0;
-  const closeDays = useCloseDays(search, filters, days);
+  const closeDays = useCloseDays(search, filters, useDeferredValue(days, NO_DAYS));
   return {
     query,
     key,
     rides,
+    isNew,
     days: withCloseRides(days, closeDays),
     closeDays,
     /** Undefined until the first page has come. */
