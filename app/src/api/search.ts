@@ -3,6 +3,8 @@ import {effects} from '../store/effects';
 import {suggestionsLoaded} from '../store/recents';
 import {api, BY_CURSOR} from './api';
 
+export const SUGGESTIONS_PATH = '/trips/suggested';
+
 export const searchApi = api.injectEndpoints({
   endpoints: build => ({
     searchRides: build.infiniteQuery<
@@ -19,7 +21,7 @@ export const searchApi = api.injectEndpoints({
       providesTags: ['Search'],
     }),
     getSuggestions: build.query<Suggestions, void>({
-      query: () => '/trips/suggested',
+      query: () => SUGGESTIONS_PATH,
       providesTags: ['Search'],
     }),
   }),

@@ -1,4 +1,4 @@
-import type {DeviceToken, Me} from '@carpool/core';
+import type {DeviceToken, Me, Suggestions} from '@carpool/core';
 import {isAnyOf} from '@reduxjs/toolkit';
 import {secureStore} from '../device/secureStore';
 import type {AppThunk} from '../store';
@@ -12,12 +12,14 @@ import {
   TOKEN_KEY,
   writeJson,
 } from '../store/keychain';
+import {suggestionsLoaded} from '../store/recents';
 import {codesRestored} from '../store/rides';
 import {sessionCleared, sessionStarted, userLoaded} from '../store/session';
 import {api} from './api';
 import {saveDeviceToken} from './deviceToken';
 import {ask} from './http';
 import {meApi} from './me';
+import {SUGGESTIONS_PATH} from './search';
 
 const readSignOuts = () => readJson<string[]>(SIGN_OUTS_KEY, []);
 
@@ -49,12 +51,19 @@ export const signedIn =
     dispatch(sessionStarted({token, user}));
   };
 
+/** The keychain outlives the cache, which a reinstall drops. Fetches what the first screen needs. */
+const refill =
+  (token: string): AppThunk<Promise<Me | null>> =>
+  async dispatch => {
+    const read = async <Data>(url: string) => (await ask({url}, token)).data as Data | undefined;
+    const [user, rides] = await Promise.all([read<Me>('/me'), read<Suggestions>(SUGGESTIONS_PATH)]);
+    if (user && rides) dispatch(suggestionsLoaded(rides));
+    return user ?? null;
+  };
+
 export const restoreSession = (): AppThunk => async (dispatch, getState) => {
   const token = await secureStore.get(TOKEN_KEY).catch(() => null);
-  // The keychain outlives the cache, which a reinstall drops.
-  const user = token
-    ? (getState().session.user ?? (((await ask({url: '/me'}, token)).data ?? null) as Me | null))
-    : null;
+  const user = token ? (getState().session.user ?? (await dispatch(refill(token)))) : null;
   dispatch(codesRestored(await readJson(CODES_KEY, {})));
   dispatch(sessionStarted({token: user && token, user}));
 };

@@ -13,6 +13,10 @@ const i18n = createInstance();
 void i18n.init({
   lng: 'en',
   resources: {en: {translation: en}},
+  // Each of these spares a step in every look-up.
+  fallbackLng: false,
+  load: 'currentOnly',
+  nsSeparator: false,
   initAsync: false,
   // Text is only ever drawn as text, never as markup.
   interpolation: {escapeValue: false},

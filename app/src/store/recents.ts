@@ -1,5 +1,6 @@
 import type {Place, SearchFilters, Suggestions} from '@carpool/core';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 
 export interface RecentSearch {
   origin: Place;
@@ -62,7 +63,8 @@ export const recentsSlice = createSlice({
       state.rides = [payload, ...others].slice(0, MAX_RIDES);
     },
     suggestionsLoaded(state, {payload}: PayloadAction<Suggestions>) {
-      state.suggestions = payload;
+      // Rides that haven't changed are then not drawn again.
+      state.suggestions = copyWithStructuralSharing(original(state)?.suggestions, payload);
     },
   },
 });

@@ -20,8 +20,8 @@ import {FIRST_SORT, toSearch, toWantedRide, type Draft} from './search';
 import {SearchForm, type SearchFormProps} from './SearchForm';
 import {useSuggestions} from './useSuggestions';
 
-/** As many as the tallest phone shows under the form. */
-const RIDES_IN_VIEW = 3;
+/** As many as a tall phone shows under the form and the routes. */
+const RIDES_IN_VIEW = 2;
 
 /** Those in view are drawn first, and the rest without holding up a tap. */
 function Rides({rides, origin}: {rides: Match[]; origin: Place}) {

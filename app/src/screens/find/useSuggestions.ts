@@ -11,12 +11,12 @@ function stillAhead(saved?: Suggestions): Suggestions | undefined {
   return {trips, routes: saved.routes.filter(({origin, date}) => date >= today(origin.timeZone))};
 }
 
-/** The saved suggestions show until the server answers. If it doesn't, Find says so instead. */
+/** Each answer is saved, and shows until the next one. If none comes, Find says so instead. */
 export function useSuggestions() {
   const query = useGetSuggestionsQuery();
   const saved = useAppSelector(({recents}) => recents.suggestions);
   return {
     ...query,
-    currentData: query.currentData ?? (query.error ? undefined : stillAhead(saved)),
+    currentData: query.currentData ? saved : query.error ? undefined : stillAhead(saved),
   };
 }
