@@ -38,8 +38,8 @@ export default function App() {
   return (
     <Provider store={store}>
       <AppearanceProvider>
-<Frame />
-</AppearanceProvider>
+        <Frame />
+      </AppearanceProvider>
     </Provider>
   );
 }

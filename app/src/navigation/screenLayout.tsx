@@ -45,4 +45,7 @@ export const screenLayout = ({children}: {children: ReactElement}) => (
   <ScreenFrame>{children}</ScreenFrame>
 );
 
-const styles = StyleSheet.create({frame: {flex: 1}, covered: {contentVisibility: 'hidden'} as object});
+const styles = StyleSheet.create({
+  frame: {flex: 1},
+  covered: {contentVisibility: 'hidden'} as object,
+});

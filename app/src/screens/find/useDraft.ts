@@ -15,10 +15,7 @@ export function useDraft({route, navigation}: TabProps<'Find'>) {
   const firstDay = today(origin?.timeZone);
   const date = chosen.date > firstDay ? chosen.date : firstDay;
 
-  const search = useMemo(
-    () => toSearch({origin, dest, date, seats}),
-    [origin, dest, date, seats],
-  );
+  const search = useMemo(() => toSearch({origin, dest, date, seats}), [origin, dest, date, seats]);
   useEffect(() => {
     if (search) dispatch(searchMade(search));
   }, [dispatch, search]);
