@@ -1,6 +1,6 @@
 import {isRidePath} from '@carpool/core';
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {navigationRef, nextOf, openEarlyPath, openPath, shownPath} from '../routes/linking';
+import {navigationRef, nextOf, openEarlyPath, openPath, shownPath, takeStartPath} from '../routes/linking';
 import {useAppDispatch, useAppSelector} from '../store';
 import {linkDropped, linkKept, waitingLinkOf} from '../store/waitingLink';
 
@@ -21,11 +21,15 @@ export function useWaitingLink(): () => void {
   const expired = useAppSelector(state => state.session.expired);
   const waiting = useAppSelector(waitingLinkOf);
   const shownUserId = useRef(userId);
+  const firstUserId = useRef(userId);
   const shown = useRef<Shown>({});
+
+  const keep = (path: string, ownerId?: string) =>
+    dispatch(linkKept(isRidePath(path) ? {path} : {path, ownerId}));
 
   const leave = useEffectEvent((ownerId?: string) => {
     const {route, path} = expired ? shown.current : {};
-    if (path) dispatch(linkKept(isRidePath(path) ? {path} : {path, ownerId}));
+    if (path) keep(path, ownerId);
     // A mailed link needs no session, so one that turns out to have ended doesn't close it.
     const mailed = route && MAILED_SCREENS.includes(route.name);
     const kept = mailed ? [{name: route.name, params: route.params}] : [];
@@ -54,6 +58,9 @@ export function useWaitingLink(): () => void {
     const route = navigationRef.getCurrentRoute();
     const next = nextOf(route);
     if (next) dispatch(linkKept({path: next}));
+    // Her session can end after the starting link is read, and before its screen is drawn.
+    const startPath = takeStartPath();
+    if (startPath && !userId) keep(startPath, firstUserId.current);
     shown.current = {route, path: shownPath()};
   };
 }

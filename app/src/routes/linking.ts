@@ -102,13 +102,24 @@ const shared: LinkingOptions<StackParams> = {
     getPathFromState(state, config).replace(/^\/app(?=\?|$)/, '/app/'),
 };
 
+let startPath: string | undefined;
+
+/** The student's screen that the link which started the app asked for. It is given once. */
+export function takeStartPath() {
+  const path = startPath;
+  startPath = undefined;
+  return path;
+}
+
 export const studentLinking: LinkingOptions<StackParams> = {
   ...shared,
   config: student,
   getStateFromPath(path) {
     // A link that asks her to sign in first has nothing left to wait for.
     const asGuest = stateFor(path, {...guest, screens: guestPaths});
-    return stateFor((asGuest && nextOf(findFocusedRoute(asGuest))) ?? path, student);
+    const wanted = (asGuest && nextOf(findFocusedRoute(asGuest))) ?? path;
+    if (!navigationRef.isReady()) startPath = studentPath(wanted);
+    return stateFor(wanted, student);
   },
 };
 

@@ -3,6 +3,7 @@ import {
   fill,
   find,
   followLink,
+  front,
   open,
   phone,
   quit,
@@ -74,4 +75,18 @@ test('an ended session keeps a ride for anyone, and her own screens only for her
   await find('tab', 'Find');
   await tap('Profile');
   await see(maya.name);
+});
+
+test('a ride is kept when the session ends after its link is read and before it is drawn', async () => {
+  const ride = await sharedRide();
+  open(await world.student(), ride);
+  // The running app's own, since each launch loads them afresh.
+  const {store} = front().UNSAFE_getByType(require('react-redux').Provider).props;
+  const {studentLinking} = require('../../src/routes/linking');
+  const {getStateFromPath} = studentLinking;
+  jest.spyOn(studentLinking, 'getStateFromPath').mockImplementationOnce(path => {
+    store.dispatch(require('../../src/store/session').sessionCleared({expired: true}));
+    return getStateFromPath(path);
+  });
+  await see('Your ride is waiting');
 });
