@@ -6,7 +6,7 @@ export default defineConfig({
     // Loading the server and the map for each file would take longer than most files' tests.
     // So a test must restore whatever it changes in a module or a global.
     isolate: false,
-    testTimeout: 60_000,
+    testTimeout: 120_000,
     hookTimeout: 120_000,
   },
 });

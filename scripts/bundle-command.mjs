@@ -1,16 +1,18 @@
 // Bundles the `carpool` command, so that an install gets exactly the library versions that were tested.
 import {build} from 'esbuild';
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
-import {join} from 'node:path';
+import {dirname, join} from 'node:path';
 import {root} from './run.mjs';
 
 const manifestOf = folder => JSON.parse(readFileSync(join(root, folder, 'package.json'), 'utf8'));
 const {bin, dependencies} = manifestOf('.');
+// Tests name a file of their own, two folders deep like the package's.
+const [outfile = bin.carpool] = process.argv.slice(2);
 
 const {metafile} = await build({
   absWorkingDir: root,
   entryPoints: ['server/src/entry/cli/main.ts'],
-  outfile: bin.carpool,
+  outfile,
   bundle: true,
   platform: 'node',
   format: 'esm',
@@ -39,6 +41,6 @@ const bundledFolders = Object.keys(metafile.inputs).flatMap(
   path => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(path)?.[0] ?? [],
 );
 writeFileSync(
-  join(root, 'server/dist/LICENSES.txt'),
+  join(root, dirname(outfile), 'LICENSES.txt'),
   [...new Set(bundledFolders)].sort().map(creditOf).join('\n\n'),
 );

@@ -1,6 +1,10 @@
-import {spawn} from 'node:child_process';
+import {execFileSync, spawn} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {fileURLToPath} from 'node:url';
+import {renameSync} from 'node:fs';
+import {join} from 'node:path';
+import {root} from '../../scripts/run.mjs';
+import {once as onlyOnce} from '../src/geo/loading/cache';
 
 type Environment = Record<string, string | number>;
 
@@ -43,14 +47,15 @@ export function commandAt([program, ...first]: [string, ...string[]], cwd?: stri
   };
 }
 
-/** The arguments with which Node runs the command from its source. */
-export const FROM_SOURCE = [
-  '--import',
-  'tsx',
-  fileURLToPath(new URL('../src/entry/cli/main.ts', import.meta.url)),
-];
-
-export const carpoolFromSource = commandAt([process.execPath, ...FROM_SOURCE]);
+/** Node's arguments for the command, bundled as in the package: its source is slow to load. */
+export const bundledCommand = onlyOnce(() => {
+  const file = join(root, 'node_modules/.cache/carpool.mjs');
+  // Other test processes may be running or writing the same file.
+  const draft = `node_modules/.cache/carpool-${randomUUID()}.mjs`;
+  execFileSync(process.execPath, ['scripts/bundle-command.mjs', draft], {cwd: root});
+  renameSync(join(root, draft), file);
+  return [file];
+});
 
 /** All that `serve` requires. */
 export const productionSettings = (databaseUrl: string, smtpPort: number) => ({

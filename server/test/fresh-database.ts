@@ -7,6 +7,7 @@ import {columnParsers, type Database} from '../src/platform/db/database';
 import {databaseOn} from '../src/platform/db/embedded';
 import {migrate} from '../src/platform/db/migrate';
 import {migrations} from '../src/platform/db/migrations';
+import {rememberRows} from './remember-rows';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 const FOLDER = here('../../node_modules/.cache/test-database');
@@ -17,6 +18,8 @@ const SLIMMING = [
   'drop database template0',
   'drop database template1',
   "alter system set shared_buffers = '16MB'",
+  // Its timer would keep the process alive.
+  'alter system set log_startup_progress_interval = 0',
   'checkpoint',
 ];
 
@@ -33,12 +36,42 @@ async function saveTemplate(file: string) {
   await rename(draft, file);
 }
 
-/** A private, migrated, in-memory database. Copying a template is ten times quicker than making one. */
-export async function openFreshDatabase(): Promise<Database> {
+async function startFromTemplate() {
   const pinnedVersions = await readFile(here('../../package.json'));
   const recipe = JSON.stringify([migrations, SLIMMING]);
   const file = `${FOLDER}/${createHash('sha1').update(pinnedVersions).update(recipe).digest('hex')}.tar`;
   if (!existsSync(file)) await saveTemplate(file);
   const loadDataDir = new Blob([await readFile(file)]);
-  return databaseOn(await PGlite.create({loadDataDir, parsers: columnParsers}));
+  const pglite = await PGlite.create({loadDataDir, parsers: columnParsers});
+  return {pglite, restore: await rememberRows(pglite)};
 }
+
+const idle: Awaited<ReturnType<typeof startFromTemplate>>[] = [];
+
+/**
+ * A private, migrated, in-memory database. Starting PGlite takes longer than most tests, so a closed
+ * one is emptied and used again, unless its schema has changed or it has grown large.
+ */
+export async function openFreshDatabase(): Promise<Database> {
+  const instance = idle.pop() ?? (await startFromTemplate());
+  let isOpen = true;
+  // Work that outlives its test must not reach the next one's rows.
+  function pglite() {
+    if (!isOpen) throw new Error('The database is closed');
+    return instance.pglite;
+  }
+  return databaseOn({
+    query: (...args) => pglite().query(...args),
+    exec: (...args) => pglite().exec(...args),
+    listen: (...args) => pglite().listen(...args),
+    async close() {
+      const used = pglite();
+      isOpen = false;
+      if (await instance.restore()) idle.push(instance);
+      else await used.close();
+    },
+  });
+}
+
+/** Without this, their timers keep the process alive for up to ten seconds. */
+export const closeIdleDatabases = () => Promise.all(idle.splice(0).map(({pglite}) => pglite.close()));

@@ -16,6 +16,8 @@ import {startSession} from '../src/features/members/accounts/sessions';
 import {createStandIn, type StandInOptions} from '../src/entry/stand-in/stand-in';
 import {openFreshDatabase} from './fresh-database';
 
+export {closeIdleDatabases} from './fresh-database';
+
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 type Headers = Record<string, string>;
 

@@ -1,7 +1,7 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {FROM_SOURCE} from '../command';
+import {bundledCommand} from '../command';
 import {freePort} from '../postgres';
 
 const PATIENCE_MS = 60_000;
@@ -25,7 +25,7 @@ export class ServerProcess {
 
   async start(): Promise<void> {
     const port = await freePort();
-    const child = (this.child = spawn(process.execPath, [...FROM_SOURCE, 'serve'], {
+    const child = (this.child = spawn(process.execPath, [...bundledCommand(), 'serve'], {
       env: {PATH: process.env.PATH, ...this.settings, HOST: '127.0.0.1', PORT: String(port)},
       stdio: ['ignore', 'ignore', 'inherit'],
     }));

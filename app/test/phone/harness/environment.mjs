@@ -15,4 +15,9 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
     await super.setup();
     Object.assign(this.global, {createWorld, buildBundle});
   }
+
+  async teardown() {
+    await server?.closeIdleDatabases();
+    await super.teardown();
+  }
 }

@@ -4,12 +4,12 @@ import {join, relative} from 'node:path';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {version} from '../../../../package.json';
 import {bookedPair, openChat} from '../../../test/chat-client';
-import {carpoolFromSource, commandAt, productionSettings} from '../../../test/command';
+import {bundledCommand, commandAt, productionSettings} from '../../../test/command';
 import {checkMoney} from '../../../test/money-invariants';
 import {freePort, startPostgres} from '../../../test/postgres';
 import {createWorld, type World} from '../../../test/world';
 
-const {run, start} = carpoolFromSource;
+const {run, start} = commandAt([process.execPath, ...bundledCommand()]);
 const folder = mkdtempSync(join(tmpdir(), 'carpool-command-'));
 let postgres: Awaited<ReturnType<typeof startPostgres>>;
 let settings: ReturnType<typeof productionSettings>;
