@@ -19,6 +19,10 @@ export default defineConfig({
     // Precaching the app slows every test, so only the offline ones allow it.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: chromiumPath},
+    launchOptions: {
+      executablePath: chromiumPath,
+      // A page lives for seconds, too short for V8's compilers and small heap to pay their way.
+      args: ['--js-flags=--no-sparkplug --no-maglev --no-turbofan --single-threaded-gc --min-semi-space-size=64'],
+    },
   },
 });

@@ -2,15 +2,13 @@
 process.env.TZ = 'America/New_York';
 
 module.exports = {
-  // Settings with one id share what Babel has compiled.
-  id: 'carpool-app',
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: '<rootDir>/jest.resolver.js',
   setupFiles: ['<rootDir>/jest.setup.js'],
   transform: {
-    '^.+\\.(js|ts|tsx)$': '<rootDir>/test/babel.js',
+    '^.+\\.(js|ts|tsx)$': '<rootDir>/test/transform.js',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   // These are published as ES modules, Flow or JSX.

@@ -2,8 +2,8 @@ const {testTimeout, ...units} = require('./jest.config');
 
 const on = platform => ({
   ...units,
-  // Workers keep one resolver for each id, so only iOS can share the unit tests' id and cache.
-  id: platform === 'ios' ? units.id : `${units.id}-${platform}`,
+  // Workers keep one resolver for each id.
+  id: `carpool-${platform}`,
   displayName: platform,
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   globals: {PLATFORM: platform},
@@ -13,4 +13,4 @@ const on = platform => ({
   setupFiles: [...units.setupFiles, '@shopify/flash-list/jestSetup'],
 });
 
-module.exports = {projects: [on('ios'), on('android')], testTimeout, maxWorkers: '100%'};
+module.exports = {projects: [on('ios'), on('android')], testSequencer: './test/phone/harness/sequencer.js', testTimeout, maxWorkers: '100%'};

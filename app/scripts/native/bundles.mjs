@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readFile, stat} from 'node:fs/promises';
 import {join} from 'node:path';
-import {packageFolder, run, runReactNative} from './tools.mjs';
+import {appFolder, packageFolder, run, runReactNative} from './tools.mjs';
 
 export const BYTECODE_LIMIT = 7_000_000;
 const HERMES_COMPILERS = {
@@ -22,6 +22,7 @@ export async function buildBundle(platform, scratch) {
     '--dev=false',
     '--minify=false',
     '--entry-file=index.js',
+    `--config=${join(appFolder, 'scripts/native/metro.config.js')}`,
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${map}`,
     `--assets-dest=${join(scratch, `${platform}-assets`)}`,

@@ -1,0 +1,15 @@
+const metro = require('metro-transform-worker');
+const cacheEntry = require('./cacheEntry');
+
+let settingsKey;
+
+/** The platform decides only an asset's files and what `Platform` is replaced by. */
+async function transform(config, projectRoot, path, content, options) {
+  const compile = () => metro.transform(config, projectRoot, path, content, options);
+  if (options.type === 'asset' || content.includes('Platform')) return compile();
+  settingsKey ??= metro.getCacheKey(config, {projectRoot});
+  const entry = cacheEntry(settingsKey, path, content, JSON.stringify({...options, platform: ''}));
+  return entry.read() ?? entry.write(await compile());
+}
+
+module.exports = {transform, getCacheKey: metro.getCacheKey};
