@@ -22,7 +22,9 @@ export default defineConfig({
     launchOptions: {
       executablePath: chromiumPath,
       // A page lives for seconds, too short for V8's compilers and small heap to pay their way.
-      args: ['--js-flags=--no-sparkplug --no-maglev --no-turbofan --single-threaded-gc --min-semi-space-size=64'],
+      args: [
+        '--js-flags=--no-sparkplug --no-maglev --no-turbofan --single-threaded-gc --min-semi-space-size=64',
+      ],
     },
   },
 });

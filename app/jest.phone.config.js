@@ -13,4 +13,9 @@ const on = platform => ({
   setupFiles: [...units.setupFiles, '@shopify/flash-list/jestSetup'],
 });
 
-module.exports = {projects: [on('ios'), on('android')], testSequencer: './test/phone/harness/sequencer.js', testTimeout, maxWorkers: '100%'};
+module.exports = {
+  projects: [on('ios'), on('android')],
+  testSequencer: './test/phone/harness/sequencer.js',
+  testTimeout,
+  maxWorkers: '100%',
+};

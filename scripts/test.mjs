@@ -1,6 +1,6 @@
 // Runs every suite that this machine can, and says which it can't. With `--no-skip`, that is a failure.
 import {chromiumPath, pgbouncerPath, postgresPrograms} from './programs.mjs';
-import {run} from './run.mjs';
+import {runLabelled} from './run.mjs';
 
 const skipped = [
   !postgresPrograms && 'the PostgreSQL tests: initdb, pg_ctl and postgres were not found',
@@ -17,17 +17,26 @@ const excluded = [!postgresPrograms && '*.pg.test.ts', !pgbouncerPath && 'pgboun
   .filter(Boolean)
   .map(files => ` --exclude "**/${files}"`);
 
-const suites = {
-  'rules and server': `vitest run${excluded.join('')}`,
-  'app unit': 'npm test -w app',
-  phone: 'npm run test:phone',
-  ...(chromiumPath && {browser: 'playwright test'}),
-};
-// One after another, since each keeps every core busy.
-const results = Object.entries(suites).map(([name, commandLine]) => {
-  const start = Date.now();
-  return {name, ok: run(commandLine), seconds: Math.round((Date.now() - start) / 1000)};
-});
+// Two lanes run side by side, so that no core idles while a suite starts, waits or ends. Jest has
+// few workers, since with a cold cache each would compile the same files.
+const lanes = [
+  {
+    'rules and server': `vitest run${excluded.join('')}`,
+    ...(chromiumPath && {browser: 'playwright test'}),
+  },
+  {'app unit': 'npm test -w app -- --runInBand', phone: 'npm run test:phone -- --maxWorkers=50%'},
+];
+
+const results = [];
+await Promise.all(
+  lanes.map(async suites => {
+    for (const [name, commandLine] of Object.entries(suites)) {
+      const start = Date.now();
+      const ok = await runLabelled(name, commandLine);
+      results.push({name, ok, seconds: Math.round((Date.now() - start) / 1000)});
+    }
+  }),
+);
 
 console.log();
 for (const {name, ok, seconds} of results)

@@ -74,4 +74,5 @@ export async function openFreshDatabase(): Promise<Database> {
 }
 
 /** Without this, their timers keep the process alive for up to ten seconds. */
-export const closeIdleDatabases = () => Promise.all(idle.splice(0).map(({pglite}) => pglite.close()));
+export const closeIdleDatabases = () =>
+  Promise.all(idle.splice(0).map(({pglite}) => pglite.close()));

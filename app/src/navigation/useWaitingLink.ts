@@ -1,6 +1,13 @@
 import {isRidePath} from '@carpool/core';
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {navigationRef, nextOf, openEarlyPath, openPath, shownPath, takeStartPath} from '../routes/linking';
+import {
+  navigationRef,
+  nextOf,
+  openEarlyPath,
+  openPath,
+  shownPath,
+  takeStartPath,
+} from '../routes/linking';
 import {useAppDispatch, useAppSelector} from '../store';
 import {linkDropped, linkKept, waitingLinkOf} from '../store/waitingLink';
 
