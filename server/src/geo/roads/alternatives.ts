@@ -32,7 +32,7 @@ export function findAlternatives(origin: Place, dest: Place, directory: Director
   if (!usual) return [];
   const taken = new Set(arcsOf(usual));
   const isNew = (arc: number) => !taken.has(arc);
-  const endAt = (point: Place) => ({point, access: directory.accessOf(point)});
+  const endAt = (place: Place) => ({...place, access: directory.accessOf(place)});
   const cost = driveCost(usual.miles, usual.minutes);
   const plateaus = findPlateaus(endAt(origin), endAt(dest), {
     maxCost: cost * MAX_SLOWDOWN,

@@ -1,4 +1,5 @@
-import {once} from '../loading/cache';
+import {LRUCache} from 'lru-cache';
+import {cached} from '../loading/cache';
 import {CostsFrom} from './hierarchy';
 import {driveCost} from './network';
 import {hierarchy, network} from './road-map';
@@ -17,16 +18,26 @@ export interface Path extends Progress {
 }
 
 /** A way onto the highways as the start or goal of a search. */
-export const priced = ({node, miles}: Access) => ({
+const priced = ({node, miles}: Access) => ({
   node,
   total: driveCost(miles, streetMinutes(miles)),
 });
 
-const toDest = once(() => new CostsFrom(hierarchy()));
+/** A drive's two ends, and one place between them. */
+const recent = new LRUCache<string, CostsFrom>({max: 3});
+
+/** The costs from a place with these ways onto the highways, good until three others are asked for. */
+export function costsFrom(access: Access[]): CostsFrom {
+  const key = access.map(({node, miles}) => `${node} ${miles}`).join();
+  return cached(recent, key, () => {
+    const spare = recent.size === recent.max ? recent.pop()! : new CostsFrom(hierarchy());
+    return spare.moveTo(access.map(priced));
+  });
+}
 
 export function findPath(from: Access[], to: Access[]): Path | undefined {
   if (from.length === 0 || to.length === 0) return undefined;
-  const toGo = toDest().moveTo(to.map(priced));
+  const toGo = costsFrom(to);
   const costBy = (way: Access) => priced(way).total + toGo.at(way.node);
   const entry = from.reduce((best, way) => (costBy(way) < costBy(best) ? way : best));
   const arcs = bestArcs(entry.node, toGo);

@@ -1,13 +1,11 @@
-import {once} from '../loading/cache';
 import {boxAround, type Point} from './distance';
-import {CostsFrom} from './hierarchy';
+import type {CostsFrom} from './hierarchy';
 import {driveCost} from './network';
-import {bestArcs, priced} from './path';
+import {bestArcs, costsFrom} from './path';
 import {hierarchy, network} from './road-map';
 import type {Access} from './streets';
 
-interface End {
-  point: Point;
+interface End extends Point {
   access: Access[];
 }
 
@@ -21,14 +19,11 @@ interface Sighting {
 }
 
 /** The most important nodes that a drive could pass. Any plateau worth having holds several. */
-const SAMPLED_NODES = 2000;
+const SAMPLED_NODES = 1000;
 /** No road is quicker than 70 miles an hour. */
 const LEAST_COST_PER_MILE = driveCost(1, 60 / 70);
 /** How much of a plateau's length makes up for its extra cost. */
 const LENGTH_CREDIT = 0.4;
-
-const fromOrigin = once(() => new CostsFrom(hierarchy()));
-const toDest = once(() => new CostsFrom(hierarchy()));
 
 /**
  * A plateau is a stretch of road that is both the best way from the origin and the best way to the
@@ -40,31 +35,31 @@ export function* findPlateaus(
   dest: End,
   {maxCost, minLength}: {maxCost: number; minLength: number},
 ): Generator<number[]> {
-  fromOrigin().moveTo(origin.access.map(priced));
-  toDest().moveTo(dest.access.map(priced));
   const lengthOf = ({nearest, farthest}: Sighting) => farthest - nearest;
   const drawbackOf = (seen: Sighting) => seen.cost - LENGTH_CREDIT * lengthOf(seen);
-  const sightings = sightPlateaus(origin.point, dest.point, maxCost)
+  const sightings = sightPlateaus(origin, dest, maxCost)
     .filter(seen => lengthOf(seen) >= minLength / 2)
     .sort((a, b) => drawbackOf(a) - drawbackOf(b));
 
   for (const {node} of sightings) {
-    const behind = follow(node, toDest(), fromOrigin()).map(arc => arc ^ 1);
-    const arcs = [...behind.reverse(), ...follow(node, fromOrigin(), toDest())];
+    const [fromOrigin, toDest] = [costsFrom(origin.access), costsFrom(dest.access)];
+    const behind = follow(node, toDest, fromOrigin).map(arc => arc ^ 1);
+    const arcs = [...behind.reverse(), ...follow(node, fromOrigin, toDest)];
     if (arcs.reduce((sum, arc) => sum + network().costs[arc >> 1]!, 0) >= minLength) yield arcs;
   }
 }
 
-function sightPlateaus(origin: Point, dest: Point, maxCost: number): Sighting[] {
-  const [roads, {nodes}, before, after] = [network(), hierarchy(), fromOrigin(), toDest()];
+function sightPlateaus(origin: End, dest: End, maxCost: number): Sighting[] {
+  const [roads, {nodes}] = [network(), hierarchy()];
+  const [fromOrigin, toDest] = [costsFrom(origin.access), costsFrom(dest.access)];
   const middle = {lat: (origin.lat + dest.lat) / 2, lng: (origin.lng + dest.lng) / 2};
   const box = boxAround(middle, maxCost / LEAST_COST_PER_MILE / 2);
   const byCost = new Map<number, Sighting>();
   for (let rank = 0, sampled = 0; rank < nodes.length && sampled < SAMPLED_NODES; rank++) {
     const node = nodes[rank]!;
     if (!roads.isInside(node, box)) continue;
-    const soFar = before.at(node);
-    const cost = soFar + after.at(node);
+    const soFar = fromOrigin.at(node);
+    const cost = soFar + toDest.at(node);
     if (cost > maxCost) continue;
     sampled++;
     const seen = byCost.get(cost);

@@ -12,16 +12,17 @@ import {earningsLine} from '../price/Earnings';
 import {Anchor} from './ProblemScroll';
 import type {Posting} from './usePosting';
 
-export function ReviewStep({draft, stops, car, seats, refused, edit, setAskingForBank}: Posting) {
+export function ReviewStep({draft, route, stops, car, seats, refused, edit, setAskingForBank}: Posting) {
   useRedrawAtMidnight();
   const me = useMe();
   const {origin, dest, vias} = draft;
   const {departAt, problem} = readDeparture(draft.departure, origin.timeZone);
   const {cents} = parsePrice(draft.price);
+  const towns = vias.map(via => placeName(via)).join(' and ');
   const schedule = [
     departAt ? formatDateTime(departAt, origin.timeZone) : problem,
     vias.length > 0 &&
-      t('drive.route.viaName', {name: vias.map(via => placeName(via)).join(' and ')}),
+      t('drive.route.viaName', {name: [route.currentData?.via, towns].filter(Boolean).join(' · ')}),
     stops && t('drive.route.stops', {count: stops.length - 2}),
   ];
 
