@@ -107,7 +107,7 @@ export function MonthSheet({draft: {origin, dest, date, seats}, filters, onPick,
                 ? t('find.month.none')
                 : counts?.some(({count, close}) => count === 0 && close > 0)
                   ? t('find.month.closeKey')
-                  : t(origin && dest ? 'find.month.key' : 'find.month.needsPlaces')}
+                  : counts ? t('find.month.key') : !calendar.isError && t('find.month.needsPlaces')}
         </Footnote>
       </View>
       {calendar.isError && !calendar.isFetching && (

@@ -58,17 +58,19 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
   useFetchAhead(nextDay && !isNew ? {...asked, date: nextDay.date} : undefined);
 
   const counted = days.find(({date}) => date === search.date)?.count ?? 0;
+  const closeRides = first?.nearTrips ?? [];
   const closeDays = useCloseDays(search, filters, useDeferredValue(days, NO_DAYS));
   return {
     query,
     key,
     rides,
     isNew,
-    days: withCloseRides(days, closeDays),
+    // Until the month's counts come, the searched day has its own.
+    days: withCloseRides(days, [...closeDays, {date: search.date, count: closeRides.length}]),
     closeDays,
     /** Undefined until the first page has come. */
     total: first && (hasNextPage ? Math.max(counted, rides.length) : rides.length),
-    closeRides: first?.nearTrips ?? [],
+    closeRides,
     nextDate: first?.nextDate,
     /** What the filters leave out, in words. */
     hidden: first && describeHidden(first.days, search.date),

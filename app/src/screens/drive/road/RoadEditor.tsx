@@ -31,6 +31,9 @@ interface Props {
   posted?: {stops: RouteStop[]; bookedStopIds: string[]; isFixed: boolean};
 }
 
+/** About what loads in their place, so that the page stays still when she tries another road. */
+const LOADING_HEIGHT = {map: 262, stops: 156};
+
 /** The road and its stops: the same for posting a trip and for changing one. */
 export function RoadEditor({origin, dest, value, onChange, posted}: Props) {
   const {vias, stopsOnTheWay, skippedStopIds} = value;
@@ -57,7 +60,7 @@ export function RoadEditor({origin, dest, value, onChange, posted}: Props) {
       {refusal ? (
         <Banner tone="danger" message={refusal} />
       ) : (
-        <QueryState query={query} skeleton={<Skeleton height={210} />}>
+        <QueryState query={query} skeleton={<Skeleton height={LOADING_HEIGHT.map} />}>
           {directions => (
             <>
               <RouteMap polyline={directions.polyline} stops={stops} />
@@ -73,6 +76,7 @@ export function RoadEditor({origin, dest, value, onChange, posted}: Props) {
       ) : (
         <ViaPlaces origin={origin} dest={dest} vias={vias} onChange={setVias} />
       )}
+      {!offered && query.isFetching && <Skeleton height={LOADING_HEIGHT.stops} />}
       {offered && (
         <StopToggles
           offered={offered}
