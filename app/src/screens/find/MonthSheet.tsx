@@ -107,7 +107,9 @@ export function MonthSheet({draft: {origin, dest, date, seats}, filters, onPick,
                 ? t('find.month.none')
                 : counts?.some(({count, close}) => count === 0 && close > 0)
                   ? t('find.month.closeKey')
-                  : counts ? t('find.month.key') : !calendar.isError && t('find.month.needsPlaces')}
+                  : counts
+                    ? t('find.month.key')
+                    : !calendar.isError && t('find.month.needsPlaces')}
         </Footnote>
       </View>
       {calendar.isError && !calendar.isFetching && (

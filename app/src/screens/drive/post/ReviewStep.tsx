@@ -12,7 +12,16 @@ import {earningsLine} from '../price/Earnings';
 import {Anchor} from './ProblemScroll';
 import type {Posting} from './usePosting';
 
-export function ReviewStep({draft, route, stops, car, seats, refused, edit, setAskingForBank}: Posting) {
+export function ReviewStep({
+  draft,
+  route,
+  stops,
+  car,
+  seats,
+  refused,
+  edit,
+  setAskingForBank,
+}: Posting) {
   useRedrawAtMidnight();
   const me = useMe();
   const {origin, dest, vias} = draft;
