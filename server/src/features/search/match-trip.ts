@@ -8,6 +8,7 @@ import {
   type SearchFilters,
 } from '@carpool/core';
 import type {Geography, RouteStop} from '../../geo/geography';
+import {straightMiles} from '../../geo/roads/distance';
 import {filtersFor, passesAll} from './filters';
 import {dayNumber, localDay} from './local-days';
 import {closeLeg, isClose, matchingLeg, maxTotalGap} from './matching';
@@ -25,48 +26,60 @@ import {
 // Search's rule and filters, for one trip that is already at hand. Whether the trip is open and
 // who is blocked or suspended are the caller's to check.
 
-/** The stops as a route, with the gaps of those within `reach` miles of the journey's ends. */
-function routeFor(
-  geography: Geography,
-  stops: RouteStop[],
-  journey: Journey,
-  reach: number,
-): Route {
-  const gapsAround = (centre: Place) => {
-    const near = geography.placesWithin(centre, milesCovering(toGap(reach)), {
-      also: stops.map(({place}) => place),
-    });
-    const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
-    return (stop: number) => gaps.get(stops[stop]!.place.id) ?? FAR;
-  };
-  return {
-    stopCount: stops.length,
-    pickupCount: pickupStops(stops).length,
-    placeAt: stop => stops[stop]!.place,
-    minutesTo: stop => stops[stop]!.minutes,
-    milesTo: stop => stops[stop]!.miles,
-    nextInReach: stop => stop,
-    gapFromOrigin: gapsAround(journey.origin),
-    gapToDest: gapsAround(journey.dest),
-  };
+type Gaps = (stop: number) => number;
+
+/** The gaps of the stops within `reach` road miles of a place. */
+function roadGaps(geography: Geography, stops: RouteStop[], centre: Place, reach: number): Gaps {
+  const near = geography.placesWithin(centre, milesCovering(toGap(reach)), {
+    also: stops.map(({place}) => place),
+  });
+  const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
+  return stop => gaps.get(stops[stop]!.place.id) ?? FAR;
 }
 
-/** Where a rider would join and leave these stops, if they match her journey. */
-export const matchFor = (
-  geography: Geography,
-  stops: RouteStop[],
-  journey: Journey,
-): Leg | undefined =>
-  matchingLeg(routeFor(geography, stops, journey, NEAR_MILES), maxTotalGap(journey));
+/** No gap by road is shorter than these. */
+function leastGaps(stops: RouteStop[], centre: Place): Gaps {
+  const gaps = stops.map(({place}) => toGap(Math.max(0, straightMiles(centre, place) - 1)));
+  return stop => gaps[stop]!;
+}
+
+const routeOf = (stops: RouteStop[], gapFromOrigin: Gaps, gapToDest: Gaps): Route => ({
+  stopCount: stops.length,
+  pickupCount: pickupStops(stops).length,
+  placeAt: stop => stops[stop]!.place,
+  minutesTo: stop => stops[stop]!.minutes,
+  milesTo: stop => stops[stop]!.miles,
+  nextInReach: stop => stop,
+  gapFromOrigin,
+  gapToDest,
+});
+
+/**
+ * Where a rider would join and leave these stops, if they match her journey. The roads around an
+ * end are searched only if a stop other than that very place could be the best.
+ */
+export function matchFor(geography: Geography, stops: RouteStop[], journey: Journey): Leg | undefined {
+  const endAt = (place: Place) => ({place, gaps: leastGaps(stops, place), isByRoad: false});
+  const [from, to] = [endAt(journey.origin), endAt(journey.dest)];
+  const isSure = (end: typeof from, stop: number) =>
+    end.isByRoad || stops[stop]!.place.id === end.place.id;
+  for (;;) {
+    const leg = matchingLeg(routeOf(stops, from.gaps, to.gaps), maxTotalGap(journey));
+    if (!leg || (isSure(from, leg.pickup) && isSure(to, leg.dropoff))) return leg;
+    const unsure = isSure(from, leg.pickup) ? to : from;
+    unsure.gaps = roadGaps(geography, stops, unsure.place, NEAR_MILES);
+    unsure.isByRoad = true;
+  }
+}
 
 /** The same, or else where they get her close. It is the same for all who ask for the journey. */
-export const legFor = (
-  geography: Geography,
-  stops: RouteStop[],
-  journey: Journey,
-): Leg | undefined =>
-  matchFor(geography, stops, journey) ??
-  closeLeg(routeFor(geography, stops, journey, CLOSE_MILES), maxTotalGap(journey));
+export function legFor(geography: Geography, stops: RouteStop[], journey: Journey): Leg | undefined {
+  const gapsOf = (place: Place) => roadGaps(geography, stops, place, CLOSE_MILES);
+  return (
+    matchFor(geography, stops, journey) ??
+    closeLeg(routeOf(stops, gapsOf(journey.origin), gapsOf(journey.dest)), maxTotalGap(journey))
+  );
+}
 
 export interface SavedSearch extends SearchFilters {
   date: string;
