@@ -13,7 +13,7 @@ import {
 import type {Geography, RoadRoute} from '../../geo/geography';
 import {straightMiles} from '../../geo/roads/distance';
 import {endsOf} from '../rides';
-import {dayNumber, matchFor} from '../search';
+import {dayNumber, matchFor, type Journey} from '../search';
 import {commonestOrigin, mostWantedFirst, type Countable} from './count-students';
 import {NEARBY_MILES} from './demand-near';
 import {inBoxOf, nearestOf, pickupDays} from './locations';
@@ -54,15 +54,17 @@ export function demandAlong(
     .filter(({origin, dest}) => nearest(origin).at <= nearest(dest).at)
     .sort((a, b) => b.alerts.length - a.alerts.length || (a.dest.id < b.dest.id ? -1 : 1));
 
+  const isOnRoad = ({origin, dest}: Journey) => isBeside(origin) && isBeside(dest);
   const matched = new Map(
     journeys
-      .filter(({origin, dest}) => isBeside(origin) && isBeside(dest))
+      .filter(isOnRoad)
       .slice(0, MAX_ON_ROUTE_TRIES)
       .map(journey => [journey, matchFor(geography, stops, journey)]),
   );
   const served = [...matched].flatMap(([{alerts}, leg]) => countServed(alerts, leg, terms));
   const detours = journeys
-    .filter(journey => !matched.get(journey))
+    // One on the road that wasn't tried may well be served already.
+    .filter(journey => (matched.has(journey) ? !matched.get(journey) : !isOnRoad(journey)))
     .map(journey => {
       const {origin, dest} = journey;
       return {journey, via: nearest(origin).miles > nearest(dest).miles ? origin : dest};

@@ -58,7 +58,11 @@ const routeOf = (stops: RouteStop[], gapFromOrigin: Gaps, gapToDest: Gaps): Rout
  * Where a rider would join and leave these stops, if they match her journey. The roads around an
  * end are searched only if a stop other than that very place could be the best.
  */
-export function matchFor(geography: Geography, stops: RouteStop[], journey: Journey): Leg | undefined {
+export function matchFor(
+  geography: Geography,
+  stops: RouteStop[],
+  journey: Journey,
+): Leg | undefined {
   const endAt = (place: Place) => ({place, gaps: leastGaps(stops, place), isByRoad: false});
   const [from, to] = [endAt(journey.origin), endAt(journey.dest)];
   const isSure = (end: typeof from, stop: number) =>
@@ -73,7 +77,11 @@ export function matchFor(geography: Geography, stops: RouteStop[], journey: Jour
 }
 
 /** The same, or else where they get her close. It is the same for all who ask for the journey. */
-export function legFor(geography: Geography, stops: RouteStop[], journey: Journey): Leg | undefined {
+export function legFor(
+  geography: Geography,
+  stops: RouteStop[],
+  journey: Journey,
+): Leg | undefined {
   const gapsOf = (place: Place) => roadGaps(geography, stops, place, CLOSE_MILES);
   return (
     matchFor(geography, stops, journey) ??
