@@ -2,6 +2,7 @@ import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 import {chunks} from './web/build/chunks.mts';
+import {classic} from './web/build/classic.mts';
 import {compression} from './web/build/compression.mts';
 import {fonts} from './web/build/fonts.mts';
 import {worklets} from './web/build/worklets.mts';
@@ -45,6 +46,7 @@ export default defineConfig(({mode}) => {
     plugins: [
       worklets(),
       fonts(here('src')),
+      classic(),
       VitePWA({
         injectRegister: false,
         manifest: {
@@ -74,7 +76,7 @@ export default defineConfig(({mode}) => {
       emptyOutDir: true,
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: 2500,
-      // Vite would list the files of each import() above the compile hint, which must come first.
+      // Vite would preload the files of each import() as modules.
       modulePreload: {
         polyfill: false,
         resolveDependencies: (_, files, {hostType}) => (hostType === 'html' ? files : []),

@@ -64,6 +64,22 @@ test('the next day with rides is fetched before it is tapped', async ({open, pag
   await expect(rideCards(page)).toHaveCount(1);
 });
 
+test('the rides to the best match for a typed place are fetched before it is tapped', async ({
+  open,
+  page,
+  world,
+}) => {
+  await world.postTrip(await world.driver(), {hoursAhead: 2});
+  await open(await world.student());
+  const fetchedAhead = page.waitForResponse(/\/trips\?/);
+  await button(page, /^To:/).click();
+  await page.getByLabel('Search places').fill('New York City');
+  await (await fetchedAhead).finished();
+  await page.route(/\/trips\?/, () => undefined);
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('ride-list').getByTestId('ride-card')).toHaveCount(1);
+});
+
 test('named files are compressed and kept, while the page and its worker are checked each time', async ({
   world,
 }) => {
