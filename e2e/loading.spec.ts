@@ -71,7 +71,7 @@ test('the rides to the best match for a typed place are fetched before it is tap
 }) => {
   await world.postTrip(await world.driver(), {hoursAhead: 2});
   await open(await world.student());
-  const fetchedAhead = page.waitForResponse(/\/trips\?/);
+  const fetchedAhead = page.waitForResponse(/\/trips\?.*dest=/);
   await button(page, /^To:/).click();
   await page.getByLabel('Search places').fill('New York City');
   await (await fetchedAhead).finished();

@@ -9,9 +9,6 @@ const START: Rolldown.CodeSplittingGroup[] = [
   {name: 'react', test: /node_modules[\\/](react|react-dom|scheduler)[\\/]/},
   {name: 'react-native-web', test: /node_modules[\\/]react-native-web[\\/]/},
   {name: 'prepare', test: /web[\\/]prepare/},
-  {name: 'navigation', test: /node_modules[\\/]@react-navigation[\\/]/},
-  {name: 'store', test: /node_modules[\\/](@reduxjs|react-redux|redux-persist)[\\/]/},
-  {name: 'time', test: /node_modules[\\/]moment/},
   {name: 'libraries', test: /node_modules/},
   {name: 'app', test: /(app|core)[\\/]src[\\/]/},
 ];

@@ -51,14 +51,12 @@ export function classic(): Plugin {
     transformIndexHtml: {
       order: 'post',
       handler: html =>
-        html
-          .replaceAll('rel="modulepreload" crossorigin', PRELOAD)
-          .replace(
-            ENTRY,
-            `<script defer src="${base}${loader}"></script>
+        html.replaceAll('rel="modulepreload" crossorigin', PRELOAD).replace(
+          ENTRY,
+          `<script defer src="${base}${loader}"></script>
     <script type="systemjs-module" src="$1"></script>
     <link ${PRELOAD} href="$1">`,
-          ),
+        ),
     },
   };
 }

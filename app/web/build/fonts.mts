@@ -15,16 +15,26 @@ const FEATURES = ['ccmp', 'locl', 'mark', 'mkmk', 'kern', 'liga', 'calt', 'tnum'
 
 type Range = [first: number, last: number];
 
-/** A browser fetches the rarer accents only when a name on screen has one. */
+/** A browser fetches the rarer accents and signs only when one is on screen. */
 const TEXT_PARTS: {ranges: Range[]; rare?: boolean}[] = [
-  // Western Latin; then punctuation, currencies, arrows and mathematical signs.
+  // Western Latin; dashes, quotes and dots; arrows; the minus sign.
   {
     ranges: [
       [0, 0xff],
-      [0x2000, 0x22ff],
+      [0x2000, 0x202f],
+      [0x2190, 0x2193],
+      [0x2212, 0x2212],
     ],
   },
-  {ranges: [[0x100, 0x1fff]], rare: true},
+  {
+    ranges: [
+      [0x100, 0x1fff],
+      [0x2030, 0x218f],
+      [0x2194, 0x2211],
+      [0x2213, 0x22ff],
+    ],
+    rare: true,
+  },
 ];
 
 const codesIn = ([first, last]: Range) =>
