@@ -49,12 +49,13 @@ export class SegmentIndex {
   }
 
   private segmentAt(at: number): Segment {
-    const field = (offset: number) => this.numbers[at * NUMBERS_PER_SEGMENT + offset]!;
+    const {numbers} = this;
+    const first = at * NUMBERS_PER_SEGMENT;
     return {
-      line: field(0),
-      step: field(1),
-      from: {lat: field(2), lng: field(3)},
-      to: {lat: field(4), lng: field(5)},
+      line: numbers[first]!,
+      step: numbers[first + 1]!,
+      from: {lat: numbers[first + 2]!, lng: numbers[first + 3]!},
+      to: {lat: numbers[first + 4]!, lng: numbers[first + 5]!},
     };
   }
 
