@@ -65,7 +65,9 @@ async function previewWanted(
   const ends = {origin, dest, ride: null};
   if (alert) return {status: 'wanted', date: alert.date < today ? today : alert.date, ...ends};
   const date = daySchema.safeParse(params.date).data ?? null;
-  return {status: date !== null && date < today ? 'passed' : 'ended', date, ...ends};
+  if (date !== null && date < today) return {status: 'passed', date, ...ends};
+  // A link that names no alert is only put into words.
+  return {status: params.alert === undefined ? 'wanted' : 'ended', date, ...ends};
 }
 
 /** What anyone may know of the ride at a path of the app, if there is one. */

@@ -65,12 +65,10 @@ test('a wanted ride shows its route and day, as text, for as long as it is wante
     'Ride wanted: Coeur d&#39;Alene → Spokane · Tue, Feb 2',
   );
   expect((await cardAt(world, bare.replace('2027-02-02', '"><script>'))).title).toMatch(/Spokane$/);
-  // Without its alert, a link can't be used to ask who wants what.
-  for (const other of [
-    bare,
-    `${bare}&alert=cut`,
-    `drive?origin=${dest}&dest=${origin}&alert=${id}`,
-  ])
+  // A link that names no alert reads the same whether or not anyone wants the ride.
+  for (const other of [bare, `drive?origin=${dest}&dest=${origin}`])
+    expect((await preview(other)).body.status).toBe('wanted');
+  for (const other of [`${bare}&alert=cut`, `drive?origin=${dest}&dest=${origin}&alert=${id}`])
     expect((await preview(other)).body.status).toBe('ended');
 
   await world.advance(2 * DAY);
