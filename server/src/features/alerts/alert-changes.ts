@@ -40,9 +40,16 @@ const READ_CHANGES = {
     from changed`,
 };
 
-/** Those of one place then lie together in memory, where they are counted faster. */
-export const readAlerts = (db: Database) =>
-  db.prepared<AlertRow>({name: 'all-alerts', text: `${ALERTS} order by origin_id, dest_id`}, []);
+const READ_PAGE = {name: 'alerts-page', text: `${ALERTS} where id > $1 order by id limit 1000`};
+
+/** A page at a time, so that the process neither stalls nor holds all the rows at once. */
+export async function* readAlerts(db: Database): AsyncGenerator<AlertRow[]> {
+  let page = await db.prepared<AlertRow>(READ_PAGE, ['00000000-0000-0000-0000-000000000000']);
+  while (page.length > 0) {
+    yield page;
+    page = await db.prepared<AlertRow>(READ_PAGE, [page.at(-1)!.id]);
+  }
+}
 
 export const readAlertChanges = async (db: Database, {snapshot}: Position) =>
   (await db.prepared<AlertChanges>(READ_CHANGES, [snapshot]))[0]!;

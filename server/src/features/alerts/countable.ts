@@ -1,7 +1,7 @@
 import {hasRoomFor, shownRating, type KnownTerms} from '@carpool/core';
 import type {Services} from '../../platform/services';
 import type {Viewer} from '../members';
-import type {OpenAlert} from './open-alerts';
+import {studentNumber, type OpenAlert} from './alert-table';
 
 const READ_DRIVER = {
   name: 'demand-driver',
@@ -18,14 +18,14 @@ export async function countableBy({db, clock}: Services, driver: Viewer, terms: 
   const [facts] = await db.prepared<{rating: number | null; blocked: string[]}>(READ_DRIVER, [
     driver.id,
   ]);
-  const hidden = new Set([driver.id, ...facts!.blocked]);
+  const hidden = new Set([driver.id, ...facts!.blocked].map(studentNumber));
   const [rating, now] = [shownRating(facts!.rating), clock.now().getTime()];
   const {seats: seatsFree = Infinity, luggage: room = 'suitcase'} = terms;
-  return ({userId, endsAt, seats, onlySchoolId, filters: {minRating = 0, luggage}}: OpenAlert) =>
+  return ({student, endsAt, needs: {seats, onlySchoolId, filters}}: OpenAlert) =>
     endsAt > now &&
     seats <= seatsFree &&
-    minRating <= rating &&
+    (filters.minRating ?? 0) <= rating &&
     (onlySchoolId === null || onlySchoolId === driver.schoolId) &&
-    (!luggage || (room !== 'unstated' && hasRoomFor(room, luggage))) &&
-    !hidden.has(userId);
+    (!filters.luggage || (room !== 'unstated' && hasRoomFor(room, filters.luggage))) &&
+    !hidden.has(student);
 }

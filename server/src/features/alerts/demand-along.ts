@@ -11,17 +11,21 @@ import {
   type Wanted,
 } from '@carpool/core';
 import type {Geography, RoadRoute} from '../../geo/geography';
-import {straightMiles} from '../../geo/roads/distance';
+import {isInside, straightMiles} from '../../geo/roads/distance';
 import {endsOf} from '../rides';
 import {dayNumber, matchFor, type Journey} from '../search';
 import {commonestOrigin, mostWantedFirst, type Countable} from './count-students';
 import {NEARBY_MILES} from './demand-near';
-import {inBoxOf, nearestOf, pickupDays} from './locations';
+import {edgesOf, nearestOf, pickupDays} from './locations';
 import {countServed} from './served';
 
 /** Searching the roads is what takes the time, so only the most wanted routes are tried. */
 const MAX_ON_ROUTE_TRIES = 30;
 const MAX_VIA_TRIES = 4;
+
+/** Settles ties the same way in every process. */
+const comesFirst = (a: Journey, b: Journey) =>
+  a.dest.id === b.dest.id ? a.origin.id < b.origin.id : a.dest.id < b.dest.id;
 
 /** The day's wanted rides that a route serves, then those that one more via place would. */
 export function demandAlong(
@@ -34,25 +38,25 @@ export function demandAlong(
   const {stops} = route;
   const days = terms.departAt ? pickupDays(new Date(terms.departAt), stops) : [day, day];
   const [first, last] = days.map(dayNumber) as [number, number];
-  const isInBox = inBoxOf(
+  const box = edgesOf(
     stops.map(({place}) => place),
     CLOSE_MILES,
   );
-  const thatDay = open
-    .covering(first, last)
-    .filter(alert => isInBox(alert.origin) && isInBox(alert.dest) && counts(alert));
   const nearest = nearestOf(stops);
   const isBeside = (place: Place) => nearest(place).miles <= NEAR_MILES;
+  const isInReach = (origin: Place, dest: Place) =>
+    isInside(box, dest.lat, dest.lng) && (isBeside(origin) || isBeside(dest));
+  const thatDay = open.find(first, last, box, isInReach).filter(counts);
   // A campus and its town are one starting point to a driver.
   const start = stops[0]!.place;
   const journeys = groupBy(
-    thatDay.filter(({origin, dest}) => isBeside(origin) || isBeside(dest)),
+    thatDay,
     ({origin, dest}) =>
       `${straightMiles(origin, start) <= NEARBY_MILES ? start.id : origin.id} ${dest.id}`,
   )
     .map(alerts => ({origin: commonestOrigin(alerts), dest: alerts[0]!.dest, alerts}))
     .filter(({origin, dest}) => nearest(origin).at <= nearest(dest).at)
-    .sort((a, b) => b.alerts.length - a.alerts.length || (a.dest.id < b.dest.id ? -1 : 1));
+    .sort((a, b) => b.alerts.length - a.alerts.length || (comesFirst(a, b) ? -1 : 1));
 
   const isOnRoad = ({origin, dest}: Journey) => isBeside(origin) && isBeside(dest);
   const matched = new Map(

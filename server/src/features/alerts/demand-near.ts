@@ -1,7 +1,8 @@
 import {dayIn, groupBy, type Place, type Wanted} from '@carpool/core';
+import {boxAround, straightMiles} from '../../geo/roads/distance';
 import {dayNumber} from '../search';
+import type {OpenAlert} from './alert-table';
 import {countTogether, mostWantedFirst, type Countable} from './count-students';
-import type {OpenAlert} from './open-alerts';
 
 /** In a straight line: about the road miles within which a ride matches. */
 export const NEARBY_MILES = 15;
@@ -28,12 +29,18 @@ function peaksOf(alerts: OpenAlert[], today: number) {
 /** Where students near a place want to go, most wanted first. */
 export function demandNear({open, counts}: Countable, place: Place, now: Date): Wanted[] {
   const today = dayNumber(dayIn(now, place.timeZone));
-  const nearby = open
-    .startingNear(place, NEARBY_MILES)
-    .filter(alert => alert.lastDay >= today && alert.dest.id !== place.id && counts(alert));
+  const box = boxAround(place, NEARBY_MILES);
+  const leavesHere = (origin: Place, dest: Place) =>
+    straightMiles(origin, place) <= NEARBY_MILES && dest.id !== place.id;
+  const nearby = open.find(today, Infinity, box, leavesHere).filter(counts);
   return groupBy(nearby, ({dest}) => dest.id)
     .flatMap(alerts => peaksOf(alerts, today))
-    .sort((a, b) => b.size - a.size || a.day - b.day)
+    .sort(
+      (a, b) =>
+        b.size - a.size ||
+        a.day - b.day ||
+        a.alerts[0]!.dest.id.localeCompare(b.alerts[0]!.dest.id),
+    )
     .slice(0, CONTENDERS)
     .map(({alerts, day}) =>
       alerts.filter(({firstDay, lastDay}) => firstDay <= day && day <= lastDay),

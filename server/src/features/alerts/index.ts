@@ -14,7 +14,7 @@ import {mailHeldAlerts} from './alert-mail';
 import {countableBy} from './countable';
 import {demandAlong} from './demand-along';
 import {demandNear} from './demand-near';
-import {followAlerts} from './open-alerts';
+import {followAlerts, keepReady} from './open-alerts';
 import {addAlert, endAlert, listAlerts, removeAlert, removeAlertsOf} from './saved-alerts';
 import {sendAlerts} from './send-alerts';
 import {subscriptions} from './subscriptions';
@@ -30,6 +30,7 @@ export const alerts: Feature = {
   subscriptions,
   routes(app, services) {
     const openAlerts = followAlerts(services);
+    keepReady(app, services, openAlerts);
     app.post(
       '/alerts',
       {

@@ -1,31 +1,21 @@
 import {dayIn, pickupStops, type Place} from '@carpool/core';
 import {sql} from 'kysely';
 import type {Geography, RouteStop} from '../../geo/geography';
-import {boxAround, straightMiles, type Point} from '../../geo/roads/distance';
+import {boxAround, straightMiles, type Box, type Point} from '../../geo/roads/distance';
 import {timeAtStop} from '../rides';
 import type {Journey} from '../search';
 
 /** A box that holds everything within `miles` of these points. */
-function edgesOf(points: Point[], miles: number) {
+export function edgesOf(points: Point[], miles: number): Box {
   const boxes = points.map(point => boxAround(point, miles));
   const edge = (side: number, pick: typeof Math.min) => pick(...boxes.map(box => box[side]!));
-  return {
-    west: edge(0, Math.min),
-    south: edge(1, Math.min),
-    east: edge(2, Math.max),
-    north: edge(3, Math.max),
-  };
+  return [edge(0, Math.min), edge(1, Math.min), edge(2, Math.max), edge(3, Math.max)];
 }
 
 /** That box as PostgreSQL writes it. */
 export function boxOf(points: Point[], miles = 0): string {
-  const {west, south, east, north} = edgesOf(points, miles);
+  const [west, south, east, north] = edgesOf(points, miles);
   return `(${west},${south}),(${east},${north})`;
-}
-
-export function inBoxOf(points: Point[], miles: number) {
-  const {west, south, east, north} = edgesOf(points, miles);
-  return ({lat, lng}: Point) => south <= lat && lat <= north && west <= lng && lng <= east;
 }
 
 /** The first and last day on which a trip picks riders up. */

@@ -20,6 +20,9 @@ export const eastWestScale = (point: Point) => Math.cos(point.lat * RADIANS_PER_
 
 export type Box = [west: number, south: number, east: number, north: number];
 
+export const isInside = (box: Box, lat: number, lng: number): boolean =>
+  lng >= box[0] && lat >= box[1] && lng <= box[2] && lat <= box[3];
+
 /** A box that holds everything within `miles`. */
 export function boxAround(point: Point, miles: number): Box {
   const lat = miles / MILES_PER_DEGREE;

@@ -1,5 +1,5 @@
 import {bucketsOf, type Buckets} from './buckets';
-import type {Box, Point} from './distance';
+import {isInside, type Box, type Point} from './distance';
 import {decodePolyline} from './polyline';
 
 export interface RoadsFile {
@@ -68,9 +68,7 @@ export class RoadNetwork {
   readonly nodeAt = (node: number): Point => ({lat: this.lats[node]!, lng: this.lngs[node]!});
 
   isInside(node: number, box: Box): boolean {
-    const lat = this.lats[node]!;
-    const lng = this.lngs[node]!;
-    return lng >= box[0] && lat >= box[1] && lng <= box[2] && lat <= box[3];
+    return isInside(box, this.lats[node]!, this.lngs[node]!);
   }
 
   /** Empty for an unnamed road. */
