@@ -80,7 +80,6 @@ export function Chip({
 interface ChipRowProps {
   /** Breaks onto more lines instead of scrolling. */
   wrap?: boolean;
-
   ref?: Ref<ScrollView>;
 }
 

@@ -42,7 +42,6 @@ export function OptionList<Value extends string>({
               aria-checked={chosen}
               onPress={() => {
                 haptic('selection');
-
                 onSelect(option.value);
               }}
               style={styles.option}>

@@ -84,7 +84,6 @@ export function CodeBoxes({label, value, onChange, onComplete, error}: Props) {
 
 const useStyles = makeStyles(({colors}) => ({
   box: {flex: 1, justifyContent: 'center', minHeight: 58, paddingHorizontal: 0},
-
   // iOS sends no taps to a view that is fully transparent.
   unseen: {opacity: 0.02, color: colors.clear, fontSize: 16},
 }));

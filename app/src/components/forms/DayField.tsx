@@ -80,7 +80,6 @@ function DaySheet({
           value={picked}
           min={min}
           max={max}
-
           onChange={day => {
             setPicked(day);
             setTyped('valid');

@@ -41,7 +41,6 @@ export function MenuRow({onPress, disabled, inset = true, ...words}: MenuRowProp
     <Touchable
       onPress={() => onPress()}
       disabled={disabled}
-
       style={[styles.row, inset && styles.inset]}>
       <Words {...words} />
       <Icon name="chevron-right" color="muted" />
@@ -64,7 +63,6 @@ export function ToggleRow({value, onChange, disabled, inset, ...words}: ToggleRo
       role="switch"
       aria-checked={value}
       disabled={disabled}
-
       onPress={() => {
         haptic('selection');
         onChange(!value);

@@ -18,7 +18,6 @@ interface Props {
   onBack?: () => void;
   /** False for a body that scrolls by itself, such as a list, and sets its own gutters. */
   scroll?: boolean;
-
   footer?: ReactNode;
   /** Lays the footer over the body, so that one which comes and goes moves nothing under a finger. */
   floatingFooter?: boolean;
@@ -32,7 +31,6 @@ export function Screen({
   action,
   onBack,
   scroll = true,
-
   footer,
   floatingFooter,
   onRefresh,
@@ -78,7 +76,6 @@ export function Screen({
           ref={scrollRef}
           style={styles.fill}
           contentContainerStyle={[styles.content, {paddingBottom: clearance + space.xl}]}
-
           refreshControl={refreshControl}>
           {children}
         </KeyboardScroll>

@@ -1,6 +1,5 @@
 export const booking = {
   seat: 'Seat {{seatNo}}',
-
   policy: {
     free: 'Cancel free until {{deadline}}. After that, {{refund}} back',
     freeDetail: 'Cancelling in the last 48 hours costs {{fee}}, most of which goes to your driver.',
@@ -48,7 +47,6 @@ export const booking = {
     seatGoneDetail: 'Choose one of the free seats.',
     checking: 'Checking your payment',
     checkingDetail: "The answer is taking longer than usual. You won't be charged twice.",
-
     viewTrip: 'Open your trip',
     closed: {
       booked: {title: 'You have a seat on this trip', message: 'Each rider books one seat.'},

@@ -33,7 +33,6 @@ export const profile = {
     cancelled_one: '{{count}} booked trip cancelled in the last year',
     cancelled_other: '{{count}} booked trips cancelled in the last year',
     memberSince: 'Member since {{month}}',
-
     opensProfile: 'Opens their profile',
   },
   verified: {

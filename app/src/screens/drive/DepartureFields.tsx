@@ -42,7 +42,6 @@ export function DepartureFields({origin, value, onChange, error, earliestDay}: P
               mode="time"
               label={t('drive.when.time')}
               value={value.time}
-
               onChange={chosen => onChange({...value, time: chosen, occurrence: null})}
             />
           </Field>

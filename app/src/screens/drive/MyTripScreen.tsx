@@ -88,7 +88,6 @@ function Details({trip}: {trip: Trip}) {
           detail={t('drive.trip.againDetail')}
           onPress={() => repost(false)}
         />
-
         <MenuRow
           icon="keyboard-return"
           label={t('drive.trip.return')}

@@ -12,7 +12,6 @@ export const MAIL_UNREAD_AFTER = 10 * MINUTE;
 export const mailUnread = (services: Services, reader: string): Promise<void> =>
   services.db.transaction().execute(async trx => {
     const [bookingId = '', userId = ''] = reader.split(' ');
-
     await lockThread(trx, bookingId);
     const unread = await trx
       .updateTable('unreadThreads')

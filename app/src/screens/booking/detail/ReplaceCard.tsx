@@ -47,7 +47,6 @@ export function ReplaceCard({booking}: {booking: Booking}) {
           form={card}
           icon="lock-outline"
           label={t(`booking.newCard.${purpose}.confirm`, terms)}
-
           onPress={card.submit}
         />
       </Sheet>

@@ -44,7 +44,6 @@ export function ReviewStep({
           detail={schedule.filter(Boolean).join('\n')}
           onPress={() => edit({step: 0})}
         />
-
         <MenuRow
           icon="car-seat"
           label={car ? t('drive.seats.offered', {count: seats}) : t('drive.car.notLoaded')}
@@ -54,7 +53,6 @@ export function ReviewStep({
           }
           onPress={() => edit({step: 1})}
         />
-
         <MenuRow
           icon="cash"
           label={

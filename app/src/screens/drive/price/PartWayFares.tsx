@@ -35,7 +35,6 @@ export function PartWayFares({cents, stops, value, onChange}: Props) {
         value={value}
         onChange={onChange}
       />
-
       {value && stops && <Fares cents={cents} stops={stops} />}
     </Card>
   );

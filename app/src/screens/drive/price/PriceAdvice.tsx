@@ -31,7 +31,6 @@ export function PriceAdvice({directions, cents, onUse}: Props) {
           />
         )}
       </Pair>
-
       {otherPrices && <Point icon="car-multiple" {...amongOthers(cents, otherPrices)} />}
     </Card>
   );

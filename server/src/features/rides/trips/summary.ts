@@ -31,7 +31,7 @@ export const TRIP_DETAILS = [
 export const SUMMARY_COLUMNS = ['trips.id', 'status', 'departAt', ...TRIP_DETAILS] as const;
 type SummaryRow = Pick<TripRow, 'id' | 'status' | 'departAt' | (typeof TRIP_DETAILS)[number]>;
 
-/** Takes a trip joined to its route's stops, of which the two ends are enough.  */
+/** Takes a trip joined to its route's stops, of which the two ends are enough. */
 export function toTripSummary(
   trip: SummaryRow & {stops: Pick<RouteStop, 'place'>[]},
   {withPlate}: {withPlate: boolean},
