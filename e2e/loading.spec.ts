@@ -110,3 +110,17 @@ test('the logo shows in place of a blank page until the script has run', async (
   await open();
   await expect(page.locator('#root')).toHaveCSS('background-image', 'none');
 });
+
+test('a later screen opens although its file failed to load at first', async ({
+  open,
+  page,
+  world,
+}) => {
+  await world.postTrip(await world.driver());
+  const reloaded = page.waitForEvent('requestfailed').then(() => page.waitForEvent('load'));
+  await page.route('**/assets/screens-*.js', route => route.abort(), {times: 1});
+  await open(await world.student());
+  await reloaded;
+  await rideCards(page).click();
+  await expect(page.getByRole('heading', {name: 'Driver'})).toBeVisible();
+});
