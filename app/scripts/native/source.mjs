@@ -8,7 +8,7 @@ const BROWSER_HABITS = [
   [/<Modal\b/, "a Modal hides Android's keyboard from sheets: use Sheet or Overlay"],
   [/^[^/\n]*\brole="slider"/m, 'VoiceOver can adjust only accessibilityRole="adjustable"'],
   [
-    /<(?!Text\b)[A-Z][\w.]*\s[^<>]*aria-live/,
+    /<(?!(Text|Heading|Footnote)\b)[A-Z][\w.]*\s[^<>]*aria-live/,
     'VoiceOver ignores aria-live on a view: put it on a Text, or call useAnnouncement',
   ],
   [

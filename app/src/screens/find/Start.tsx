@@ -11,7 +11,7 @@ import {useAppNavigation} from '../../routes';
 import {useAppDispatch} from '../../store';
 import {space} from '../../theme';
 import {WantedSection} from './alerts/WantedSection';
-import {Heading} from './Heading';
+import {Title} from './Title';
 import {NextRide} from './NextRide';
 import {RecentSearches} from './RecentSearches';
 import {RideCard} from './RideCard';
@@ -52,7 +52,7 @@ export function Start({draft, onChange}: SearchFormProps) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{padding: space.lg, gap: space.xl}}>
       <Stack>
-        <Heading />
+        <Title />
         <NextRide />
         <SearchForm draft={draft} onChange={onChange} onLikely={fetchAhead} />
       </Stack>
