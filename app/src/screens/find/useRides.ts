@@ -55,7 +55,7 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
 
   // The next day with rides is her likeliest tap.
   const nextDay = first?.days.find(({date, count}) => date > search.date && count > 0);
-  useFetchAhead(nextDay && !isNew ? {...asked, date: nextDay.date} : undefined);
+  useFetchAhead(nextDay && {...asked, date: nextDay.date});
 
   const counted = days.find(({date}) => date === search.date)?.count ?? 0;
   const closeRides = first?.nearTrips ?? [];
