@@ -35,8 +35,8 @@ export interface Geography {
   nearestTown(point: Point): Place;
   /** Undefined when no road joins one place to the next, or they are the same place. */
   route(origin: Place, dest: Place, vias?: Place[]): RoadRoute | undefined;
-  /** The minutes of that route, without the work of finding its stops. */
-  minutesToDrive(origin: Place, dest: Place, vias?: Place[]): number | undefined;
+  /** Only the ends and via places of that route, without the work of finding its other stops. */
+  waypoints(origin: Place, dest: Place, vias: Place[]): RouteStop[] | undefined;
   /** Up to two other roads that take little longer, quickest first. */
   alternatives(origin: Place, dest: Place): Alternative[];
   /**
@@ -113,8 +113,10 @@ export function loadGeography(): Geography {
       const waypoints = [origin, ...vias, dest];
       return cached(routes, keyOf(waypoints), () => planRoute(waypoints, directory));
     },
-    minutesToDrive: (origin, dest, vias = []) =>
-      planDrive([origin, ...vias, dest], directory)?.minutes,
+    waypoints(origin, dest, vias) {
+      const legs = planDrive([origin, ...vias, dest], directory)?.legs;
+      return legs && [legs[0]!.start, ...legs.map(({end}) => end)];
+    },
     alternatives: (origin, dest) =>
       cached(otherRoads, keyOf([origin, dest]), () => findAlternatives(origin, dest, directory)),
     placesWithin(centre, roadMiles, {among, also: others = []} = {}) {

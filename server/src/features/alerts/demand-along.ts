@@ -4,6 +4,7 @@ import {
   MAX_EXTRA_MINUTES,
   MAX_VIAS,
   NEAR_MILES,
+  pickupStops,
   viasOf,
   withVia,
   type KnownTerms,
@@ -77,10 +78,12 @@ export function demandAlong(
     .filter(({via}) => isBeside(via) || mayBeShortDetour(via, route))
     .slice(0, viasOf(stops).length < MAX_VIAS ? MAX_VIA_TRIES : 0)
     .flatMap(({journey, via}) => {
-      const found = shortDetour(geography, route, via);
+      const found = shortDetour(geography, route, via, journey);
       if (!found) return [];
-      const leg = matchFor(geography, found.stops, journey);
-      return countServed(journey.alerts, leg, terms).map(wanted => ({...wanted, ...found.cost}));
+      return countServed(journey.alerts, found.leg, terms).map(wanted => ({
+        ...wanted,
+        ...found.cost,
+      }));
     });
   return [...served.sort(mostWantedFirst), ...detours.sort(mostWantedFirst)];
 }
@@ -94,12 +97,22 @@ function mayBeShortDetour(via: Place, {stops, minutes}: RoadRoute): boolean {
   return (stretch - 1) * minutes <= 1.5 * MAX_EXTRA_MINUTES;
 }
 
-function shortDetour(geography: Geography, route: RoadRoute, via: Place) {
+function shortDetour(geography: Geography, route: RoadRoute, via: Place, journey: Journey) {
   const {first, last} = endsOf(route.stops);
   const vias = withVia(first.place, last.place, viasOf(route.stops), via);
-  const minutes = geography.minutesToDrive(first.place, last.place, vias) ?? Infinity;
-  const extraMinutes = Math.max(0, minutes - route.minutes);
+  const waypoints = geography.waypoints(first.place, last.place, vias);
+  if (!waypoints) return undefined;
+  const extraMinutes = Math.max(0, waypoints.at(-1)!.minutes - route.minutes);
   if (extraMinutes > MAX_EXTRA_MINUTES) return undefined;
-  const {stops} = geography.route(first.place, last.place, vias)!;
-  return {stops, cost: {extraMinutes, vias, viaIds: vias.map(({id}) => id)}};
+  const positionOf = ({id}: Place) => waypoints.findIndex(({place}) => place.id === id);
+  const [from, to] = [positionOf(journey.origin), positionOf(journey.dest)];
+  // Finding the other stops is slow, and none could suit a rider better than her own two places.
+  const stops =
+    from >= 0 && to > from && pickupStops(waypoints).length > from
+      ? waypoints
+      : geography.route(first.place, last.place, vias)!.stops;
+  return {
+    leg: matchFor(geography, stops, journey),
+    cost: {extraMinutes, vias, viaIds: vias.map(({id}) => id)},
+  };
 }
