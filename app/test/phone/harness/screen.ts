@@ -6,6 +6,9 @@ import {app, isRunning} from './session';
 type Name = string | RegExp;
 
 const PATIENCE_MS = 20_000;
+/** A button takes a quicker second press for a double tap, even if its label has changed. */
+const SECOND_TAP_MS = 350;
+const tapped = new WeakSet<ReactTestInstance>();
 const LOOK_EVERY_MS = 40;
 /** Compiling a module can use up the time at one stroke, while the app and server stand still. */
 const FEWEST_LOOKS = 50;
@@ -70,6 +73,8 @@ export async function tap(name: Name, role: Name = TAPPABLE) {
     const enabled = front().queryAllByRole(role, {name, disabled: false});
     return first(enabled.filter(takesTouches), `enabled control named ${name}`);
   });
+  if (tapped.has(target)) await sleep(SECOND_TAP_MS);
+  tapped.add(target);
   await app().library.userEvent.press(target);
 }
 
