@@ -2,7 +2,7 @@ import {HOUR, type Trip} from '@carpool/core';
 import type {Page} from '@playwright/test';
 import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
-import {holdBack} from './network';
+import {holdBack, setOffline} from './network';
 import {useLargeText} from './legibility';
 import {
   cardField,
@@ -139,9 +139,9 @@ test('a price change during Checkout is shown and agreed before anything is held
   await expect(button(page, 'Pay $45.00')).toBeEnabled();
 
   // Coming back online refetches the trip.
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await reprice(5000);
-  await page.context().setOffline(false);
+  await setOffline(page, false);
   await expect(shown(page, 'was $45.00 and is now $50.00')).toBeVisible();
   await expect(button(page, /^Pay/)).toBeHidden();
   expect(await holdsOf(world)).toEqual([]);

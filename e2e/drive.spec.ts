@@ -2,6 +2,7 @@ import type {PostedTrips, Trip} from '@carpool/core';
 import type {Student} from '../server/test/world';
 import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
+import {intercept, setOffline} from './network';
 import {chooseDeparture, choosePlace, nextUntil, priceField, reachPrice} from './posting';
 
 async function tripsOf(driver: Student) {
@@ -130,28 +131,28 @@ test("times are the origin's, and daylight saving is explained", async ({world, 
   expect(await tripsOf(driver)).toMatchObject([{departAt: '2027-11-07T09:30:00.000Z'}]);
 });
 
-test('a draft survives going offline, a lost answer and a restart', async ({
-  world,
-  open,
-  context,
-}) => {
+test('a draft survives going offline, a lost answer and a restart', async ({world, open}) => {
   const driver = await world.driver();
   const page = await open(driver, 'drive');
   await reachPrice(page);
   await nextUntil(page, 'Ready to publish?');
   await page.getByLabel('Pickup note').fill('North gate');
 
-  await context.setOffline(true);
-  await expect(page.getByTestId('offline-strip')).toBeVisible();
+  await setOffline(page, true);
   await button(page, 'Publish').click();
   await expect(page.getByRole('main').getByRole('alert')).toContainText("You're offline");
-  await context.setOffline(false);
+  await setOffline(page, false);
   await page.reload();
   await expect(page.getByLabel('Pickup note')).toHaveValue('North gate');
 
-  await page.route('**/trips', route => route.fetch().then(() => route.fulfill({status: 504})), {
-    times: 1,
-  });
+  await intercept(
+    page,
+    '**/trips',
+    route => route.fetch().then(() => route.fulfill({status: 504})),
+    {
+      times: 1,
+    },
+  );
   await expect(shown(page, '4 seats for riders')).toBeVisible();
   await button(page, 'Publish').click();
   await expect(shown(page, 'Your trip is live')).toBeVisible();

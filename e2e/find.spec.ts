@@ -3,7 +3,7 @@ import type {TripOptions, World} from '../server/test/world';
 import {expectAccessible} from './accessibility';
 import {changeSearch, dayChip, rideCards, searchFor, TRIP_DAY} from './finding';
 import {button, expect, scrollToTop, shown, test} from './fixtures';
-import {holdBack} from './network';
+import {holdBack, setOffline} from './network';
 import {heldBooking} from './paying';
 import {choosePlace} from './posting';
 
@@ -207,10 +207,10 @@ test('a search made offline says so, and a refused one says why', async ({open, 
   await searchFor(page, 'Ithaca, NY', 'New York City', /^Tomorrow/);
   await expect(shown(page, 'No rides yet for this route')).toBeVisible();
 
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await dayChip(page, TRIP_DAY).click();
   await expect(page.getByRole('heading', {name: "You're offline"})).toBeVisible();
-  await page.context().setOffline(false);
+  await setOffline(page, false);
   await expectPrices(page, ['$40']);
 
   await world.guest.post('/dev/faults', {route: 'GET /trips', respond: 422, times: 1});

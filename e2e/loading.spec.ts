@@ -2,6 +2,7 @@ import {HOUR} from '@carpool/core';
 import {bytesSent, FIRST_LOAD_LIMIT} from '../server/test/traffic';
 import {button, expect, test} from './fixtures';
 import {dayChip, rideCards, TRIP_DAY} from './finding';
+import {intercept} from './network';
 import {choosePlace} from './posting';
 
 test('a first load stays within its limit, and its files are not asked for again', async ({
@@ -59,7 +60,7 @@ test('the next day with rides is fetched before it is tapped', async ({open, pag
   const fetchedAhead = page.waitForResponse(/\/trips\?.*date=2027-02-04/);
   await choosePlace(page, 'To', 'New York City');
   await (await fetchedAhead).finished();
-  await page.route(/\/trips\?/, () => undefined);
+  await intercept(page, /\/trips\?/, () => undefined);
   await dayChip(page, TRIP_DAY).click();
   await expect(rideCards(page)).toHaveCount(1);
 });
@@ -75,7 +76,7 @@ test('the rides to the best match for a typed place are fetched before it is tap
   await button(page, /^To:/).click();
   await page.getByLabel('Search places').fill('New York City');
   await (await fetchedAhead).finished();
-  await page.route(/\/trips\?/, () => undefined);
+  await intercept(page, /\/trips\?/, () => undefined);
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('ride-list').getByTestId('ride-card')).toHaveCount(1);
 });

@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import {expectAccessible} from './accessibility';
 import {CHANGING_ACTIONS} from './changing-actions';
 import {button, expect, shown, test} from './fixtures';
+import {intercept} from './network';
 import {heading} from './paying';
 
 type Moment = 'before' | 'during' | 'after';
@@ -11,7 +12,8 @@ const strip = (page: Page) => page.getByTestId('change-strip');
 /** Cuts the network at the next change: before the server has it, before its answer, or just after. */
 async function cutNetwork(page: Page, moment: Moment) {
   let cut = false;
-  await page.route(
+  await intercept(
+    page,
     ({pathname}) => !pathname.startsWith('/app/'),
     async route => {
       if (cut) return route.abort();

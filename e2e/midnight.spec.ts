@@ -1,6 +1,7 @@
 import {HOUR, shift} from '@carpool/core';
 import {rideCards, searchFor} from './finding';
 import {expect, shown, test} from './fixtures';
+import {setOffline} from './network';
 
 const [TOMORROW, TODAY] = ['Tomorrow • 10:00 AM', 'Today • 10:00 AM'];
 
@@ -26,7 +27,7 @@ test('screens left open overnight call the day of a ride today, even offline', a
   await Promise.all(
     pages.map(async page => {
       await expect(shown(page, TOMORROW)).toBeVisible();
-      await page.context().setOffline(true);
+      await setOffline(page, true);
       await page.clock.setSystemTime(shift(new Date(), 20 * HOUR));
       await expect(shown(page, TODAY)).toBeVisible({timeout: 20_000});
       await expect(shown(page, TOMORROW)).toBeHidden();

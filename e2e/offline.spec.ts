@@ -3,6 +3,7 @@ import {openChat} from '../server/test/chat-client';
 import {addPhoto} from '../server/test/photos';
 import {expectAccessible} from './accessibility';
 import {button, expect, shown, test} from './fixtures';
+import {intercept, setOffline} from './network';
 import {
   cardField,
   codeField,
@@ -86,22 +87,18 @@ test('connected with no data moving, the saved code shows at once', async ({open
   expect(await shownCode(page)).toBe(booking.pickupCode);
 });
 
-test('a booking seen cancelled in Trips has no code when opened offline', async ({
-  open,
-  world,
-  context,
-}) => {
+test('a booking seen cancelled in Trips has no code when opened offline', async ({open, world}) => {
   const {rider, driver, trip, detail} = await heldBooking(world);
   const page = await open(rider, detail);
   await shownCode(page);
   await button(page, /^Back$/).click();
   await world.succeeded(driver.post(`/trips/${trip.id}/cancel`));
-  await page.route('**/bookings/*', route => route.abort());
+  await intercept(page, '**/bookings/*', route => route.abort());
   await page.getByRole('tab', {name: 'Trips'}).click();
   await page.getByRole('radio', {name: 'Past'}).click();
   const card = button(page, /cancelled/i);
   await expect(card).toBeVisible();
-  await context.setOffline(true);
+  await setOffline(page, true);
   await card.click();
   await expect(button(page, /^Find/)).toBeVisible();
   await expect(page.getByRole('img', {name: /^Pickup code/})).toBeHidden();
@@ -111,14 +108,13 @@ test('offline across the 48-hour line, the dialog and the page both say $28', as
   open,
   page,
   world,
-  context,
 }) => {
   const {rider, detail} = await heldBooking(world, {hoursAhead: 49});
   await page.clock.install();
   await open(rider, detail);
   await button(page, 'Cancel booking').click();
   await expect(page.getByRole('dialog')).toContainText('Your refund$40.00');
-  await context.setOffline(true);
+  await setOffline(page, true);
   await expect(offlineMessage(page)).toBeVisible();
   await page.clock.fastForward('02:00:00');
   await expect(page.getByRole('dialog')).toContainText('Your refund$28.00');
@@ -126,30 +122,30 @@ test('offline across the 48-hour line, the dialog and the page both say $28', as
   await expect(shown(page, '$28.00')).toBeVisible();
 });
 
-test('paying offline says so and keeps the card', async ({open, world, context}) => {
+test('paying offline says so and keeps the card', async ({open, world}) => {
   const {rider, checkout} = await tripOnOffer(world);
   const page = await open(rider, checkout);
   await fillTestCard(page);
-  await context.setOffline(true);
+  await setOffline(page, true);
   await button(page, 'Pay $40.00').click();
   await expect(offlineMessage(page)).toBeVisible();
   await expect(cardField(page, 'Card number')).toHaveValue('4242 4242 4242 4242');
 
-  await context.setOffline(false);
+  await setOffline(page, false);
   await button(page, 'Pay $40.00').click();
   await expect(heading(page, "You're booked")).toBeVisible();
 });
 
-test('entering a code offline says so and keeps the digits', async ({open, world, context}) => {
+test('entering a code offline says so and keeps the digits', async ({open, world}) => {
   const {driver, booking, myTrip} = await heldBooking(world, {hoursAhead: 2});
   const page = await open(driver, myTrip);
   await button(page, 'Enter code').click();
-  await context.setOffline(true);
+  await setOffline(page, true);
   await codeField(page).fill(booking.pickupCode!);
   await expect(offlineMessage(page)).toBeVisible();
   await expectAccessible(page);
 
-  await context.setOffline(false);
+  await setOffline(page, false);
   await expect(page.getByTestId('offline-strip')).toBeHidden();
   await button(page, 'Confirm code').click();
   await expect(shown(page, '$36.00 credited to you')).toBeVisible();
