@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
 import {DiscardDialog, EmptyState, Screen} from '../../components';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {t} from '../../i18n';
 import type {TabProps} from '../../routes/params';
 import {PayoutAccountSheet} from '../payouts/PayoutAccountSheet';
@@ -15,7 +16,6 @@ import {RouteStep} from './post/RouteStep';
 import {SeatsStep} from './post/SeatsStep';
 import {StepButton} from './post/StepButton';
 import {STEPS} from './post/steps';
-import {useHardwareBack} from './post/useHardwareBack';
 import {usePosting} from './post/usePosting';
 
 const BODIES = {route: RouteStep, seats: SeatsStep, price: PriceStep, review: ReviewStep};
@@ -28,7 +28,8 @@ export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
   const Body = BODIES[name];
   const scroll = useRef<ScrollView>(null);
   const [restarting, setRestarting] = useState(false);
-  useHardwareBack(step);
+  const stepBack = step > 0 ? () => edit({step: step - 1}) : undefined;
+  useHardwareBack(stepBack);
   useEffect(() => {
     scroll.current?.scrollTo({y: 0, animated: false});
   }, [step]);
@@ -48,7 +49,7 @@ export function DriveScreen({navigation, route: {params}}: TabProps<'Drive'>) {
     <Screen
       title={t('drive.title')}
       scrollRef={scroll}
-      onBack={step > 0 ? () => edit({step: step - 1}) : undefined}
+      onBack={stepBack}
       action={
         draft.dest
           ? {icon: 'restart', label: t('drive.restart.action'), onPress: () => setRestarting(true)}

@@ -1,8 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
-import {BackHandler, Platform} from 'react-native';
 import {Icon, IconButton, Row, Stack, Text, Touchable} from '../../components';
 import {routeLabel, spoken} from '../../format/time';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {t} from '../../i18n';
 import {makeStyles, useLargeText} from '../../theme';
 import {dayAndSeats, describeSearch, type Search} from './search';
@@ -17,17 +15,7 @@ interface Props {
 export function SearchBar({search, onEdit, onLeave}: Props) {
   const styles = useStyles();
   const largeText = useLargeText();
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        onLeave();
-        return true;
-      });
-      return () => back.remove();
-    }, [onLeave]),
-  );
+  useHardwareBack(onLeave);
 
   return (
     <Row gap="none" style={styles.bar}>
