@@ -7,7 +7,7 @@ import {SkeletonCards} from './Skeleton';
 
 interface Props<Data> {
   /** The result of a query hook. */
-  query: {currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown};
+  query: {currentData?: Data; error?: unknown; isFetching?: boolean; refetch: () => unknown};
   skeleton?: ReactNode;
   /** Left out where the caller draws the data itself. */
   children?: (data: Data) => ReactNode;

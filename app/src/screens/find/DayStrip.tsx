@@ -1,6 +1,6 @@
 import {addDays} from '@carpool/core';
-import {useEffect, useRef, useState} from 'react';
-import {View, type ScrollView} from 'react-native';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {View, type LayoutChangeEvent, type ScrollView} from 'react-native';
 import {Chip, ChipRow} from '../../components';
 import {formatDay, today} from '../../format/time';
 import {t} from '../../i18n';
@@ -18,25 +18,34 @@ const OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 
 export function DayStrip({search: {origin, date: chosen}, days, onPick}: Props) {
   const row = useRef<ScrollView>(null);
-  const [rowWidth, setRowWidth] = useState(0);
-  const [widths, setWidths] = useState<Record<string, number>>({});
+  /** Of the row, and of each day by its date. */
+  const widths = useRef<Record<string, number>>({});
   const firstDay = today(origin.timeZone);
   const dates = OFFSETS.map(offset => addDays(chosen, offset)).filter(date => date >= firstDay);
 
   // Keeps the chosen day in the middle. It adds up widths, since browsers don't report moves.
-  const before = dates
-    .filter(date => date < chosen)
-    .reduce((sum, date) => sum + (widths[date] ?? 0) + space.sm, 0);
-  const x = Math.max(0, before + ((widths[chosen] ?? 0) - rowWidth) / 2);
-  useEffect(() => {
+  function centre() {
+    const widthOf = (part: string) => widths.current[part] ?? 0;
+    const before = dates
+      .filter(date => date < chosen)
+      .reduce((sum, date) => sum + widthOf(date) + space.sm, 0);
+    const x = Math.max(0, before + (widthOf(chosen) - widthOf('row')) / 2);
     row.current?.scrollTo({x, animated: false});
-  }, [x, chosen]);
+  }
+  const centreAnew = useEffectEvent(centre);
+  useEffect(() => centreAnew(), [chosen, firstDay]);
+
+  function noteWidth(part: string, {nativeEvent}: LayoutChangeEvent) {
+    if (widths.current[part] === nativeEvent.layout.width) return;
+    widths.current[part] = nativeEvent.layout.width;
+    centre();
+  }
 
   return (
     <View
       role="radiogroup"
       aria-label={t('find.days.label')}
-      onLayout={({nativeEvent}) => setRowWidth(nativeEvent.layout.width)}>
+      onLayout={event => noteWidth('row', event)}>
       <ChipRow ref={row}>
         {dates.map(date => {
           const day = days.find(each => each.date === date);
@@ -50,9 +59,7 @@ export function DayStrip({search: {origin, date: chosen}, days, onPick}: Props) 
               count={day?.count || undefined}
               accessibilityLabel={day ? `${label}, ${describeDay(day)}` : label}
               selected={date === chosen}
-              onLayout={({nativeEvent: {layout}}) =>
-                setWidths(known => ({...known, [date]: layout.width}))
-              }
+              onLayout={event => noteWidth(date, event)}
               onPress={() => onPick(date)}
             />
           );

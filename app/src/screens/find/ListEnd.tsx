@@ -27,6 +27,6 @@ export function ListEnd({search, filters, found: {query, closeRides}}: Props) {
       </Stack>
     );
   }
-  if (!query.isError || query.isFetching) return <SkeletonCards count={1} />;
+  if (!query.error) return <SkeletonCards count={1} />;
   return <RetryBanner message={t('find.moreFailed')} onRetry={query.fetchNextPage} />;
 }

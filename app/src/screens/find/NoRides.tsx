@@ -22,7 +22,7 @@ interface Props {
 export function NoRides(props: Props) {
   const {search, filters, found, onPickDay, onEdit} = props;
   const {query, closeRides} = found;
-  const error = query.error && !query.isFetching ? toApiError(query.error) : undefined;
+  const error = query.error ? toApiError(query.error) : undefined;
   if (error?.status === 422) {
     return (
       <EmptyState

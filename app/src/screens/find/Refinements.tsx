@@ -37,7 +37,7 @@ export function Refinements({search, found, sort, filters, onSort, onFilter}: Pr
   const onlyClose = total === 0 && closeRides.length > 0;
   const active = countFilters(filters);
   const sortName = t(`find.sort.${sort}.label`);
-  const stale = Boolean(total) && query.isError && !query.isFetchNextPageError && !query.isFetching;
+  const stale = Boolean(total && query.error) && !query.isFetchNextPageError;
 
   return (
     <>

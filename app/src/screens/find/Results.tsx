@@ -16,6 +16,7 @@ import {RideCard} from './RideCard';
 import {FIRST_SORT, type Filters, type Search} from './search';
 import {SearchBar} from './SearchBar';
 import {SearchForm, type SearchFormProps} from './SearchForm';
+import {useDrawDistance} from './useDrawDistance';
 import {useRides} from './useRides';
 
 interface Props extends Pick<SearchFormProps, 'onChange'> {
@@ -23,8 +24,6 @@ interface Props extends Pick<SearchFormProps, 'onChange'> {
   initialFilters?: Filters;
   onLeave: () => void;
 }
-
-const DRAW_DISTANCE = 500;
 
 const idOf = ({id}: Match) => id;
 // A new order must start at its top, not follow the card that was in view.
@@ -37,6 +36,7 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
   const [filters, setFilters] = useState(initialFilters);
   const [editing, setEditing] = useState(false);
   const found = useRides(search, sort, filters);
+  const drawDistance = useDrawDistance(found.rides.length > 0 ? found.key : null);
   const refreshControl = usePullToRefresh(found.refresh);
 
   const list = useRef<FlashListRef<Match>>(null);
@@ -68,7 +68,7 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
         ref={list}
         testID="ride-list"
         data={found.rides}
-        drawDistance={found.isNew ? 0 : DRAW_DISTANCE}
+        drawDistance={drawDistance}
         keyExtractor={idOf}
         renderItem={renderRide}
         maintainVisibleContentPosition={FREE_POSITION}

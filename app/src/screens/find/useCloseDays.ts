@@ -1,9 +1,13 @@
-import {addDays, type DayCount} from '@carpool/core';
+import {addDays, type Calendar, type DayCount} from '@carpool/core';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useGetCalendarQuery} from '../../api/search';
 import {today} from '../../format/time';
 import {monthOf} from './days';
 import type {Filters, Search} from './search';
+
+const CLOSE_DAYS = {
+  selectFromResult: ({currentData}: {currentData?: Calendar}) => ({closeDays: currentData?.closeDays}),
+};
 
 /**
  * The days with close rides, in the month of the strip's first empty day and the one after. A search
@@ -16,8 +20,8 @@ export function useCloseDays({origin, dest, seats}: Search, filters: Filters, st
   const askFor = (month?: string) =>
     month ? {origin: origin.id, dest: dest.id, seats, month, ...filters} : skipToken;
   const months = [
-    useGetCalendarQuery(askFor(month)),
-    useGetCalendarQuery(askFor(month && monthOf(addDays(`${month}-01`, 31)))),
+    useGetCalendarQuery(askFor(month), CLOSE_DAYS),
+    useGetCalendarQuery(askFor(month && monthOf(addDays(`${month}-01`, 31))), CLOSE_DAYS),
   ];
-  return months.flatMap(({currentData}) => currentData?.closeDays ?? []);
+  return months.flatMap(({closeDays}) => closeDays ?? []);
 }

@@ -11,6 +11,8 @@ import {useCloseDays} from './useCloseDays';
 const MAX_PAGES_RELOADED = 5;
 const NO_DAYS: DayCount[] = [];
 
+const endOf = (key: string, pages?: unknown[]) => `${key} ${pages?.length}`;
+
 function useFetchAhead(asked?: SearchQuery) {
   const dispatch = useAppDispatch();
   const key = asked && JSON.stringify(asked);
@@ -22,10 +24,25 @@ function useFetchAhead(asked?: SearchQuery) {
 /** Each search has its own cache entry, so a late answer can't replace a newer one. */
 export function useRides(search: Search, sort: Sort, filters: Filters) {
   const asked = {...toWantedRide(search), sort, ...filters};
-  const query = useSearchRidesInfiniteQuery(asked);
-  const {hasNextPage, isFetching, isError, fetchNextPage, refetch} = query;
-  const pages = query.currentData?.pages;
   const key = JSON.stringify(asked);
+  const [endReached, setEndReached] = useState<string>();
+  const query = useSearchRidesInfiniteQuery(asked, {
+    // Only what shows, so that a reload which changes nothing draws nothing.
+    selectFromResult: ({currentData, error, isFetching, hasNextPage, isFetchNextPageError}) => ({
+      currentData,
+      hasNextPage,
+      isFetchNextPageError,
+      error: isFetching ? undefined : error,
+      // The end of the list can be reached during a reload, when the next page has to wait.
+      isNextPageDue:
+        endReached === endOf(key, currentData?.pages) &&
+        hasNextPage &&
+        !isFetching &&
+        !error,
+    }),
+  });
+  const {hasNextPage, isNextPageDue, fetchNextPage, refetch} = query;
+  const pages = query.currentData?.pages;
 
   // A ride that is repriced between two pages can be on both.
   const rides = useMemo(
@@ -33,12 +50,9 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
     [pages],
   );
 
-  // The end of the list can be reached during a reload, when the next page has to wait.
-  const end = `${key} ${pages?.length}`;
-  const [endReached, setEndReached] = useState<string>();
   useEffect(() => {
-    if (endReached === end && hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [endReached, end, hasNextPage, isFetching, isError, fetchNextPage]);
+    if (isNextPageDue) void fetchNextPage();
+  }, [isNextPageDue, endReached, fetchNextPage]);
 
   useRefetchOnFocus({refetch, isUninitialized: (pages?.length ?? 0) > MAX_PAGES_RELOADED});
 
@@ -49,7 +63,7 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
   if (first && first.days !== known.days) setKnown({route, days: first.days});
   const days = (known.route === route && known.days) || NO_DAYS;
 
-  // What isn't in view waits until a new list's first cards are.
+  // What follows a new list waits until its first cards are in view.
   const listed = first ? key : null;
   const isNew = useDeferredValue(listed, null) !== listed;
 
@@ -74,7 +88,7 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
     nextDate: first?.nextDate,
     /** What the filters leave out, in words. */
     hidden: first && describeHidden(first.days, search.date),
-    loadMore: () => setEndReached(end),
+    loadMore: () => setEndReached(endOf(key, pages)),
     refresh: () => refetch({refetchCachedPages: false}),
   };
 }

@@ -13,10 +13,17 @@ function stillAhead(saved?: Suggestions): Suggestions | undefined {
 
 /** Each answer is saved, and shows until the next one. If none comes, Find says so instead. */
 export function useSuggestions() {
-  const query = useGetSuggestionsQuery();
+  const query = useGetSuggestionsQuery(undefined, {
+    selectFromResult: ({currentData, error, isFetching}) => ({
+      answered: currentData !== undefined,
+      error,
+      // Only a retry shows.
+      isFetching: isFetching && error !== undefined,
+    }),
+  });
   const saved = useAppSelector(({recents}) => recents.suggestions);
   return {
     ...query,
-    currentData: query.currentData ? saved : query.error ? undefined : stillAhead(saved),
+    currentData: query.answered ? saved : query.error ? undefined : stillAhead(saved),
   };
 }
