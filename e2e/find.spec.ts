@@ -170,9 +170,10 @@ test('a late answer never replaces a newer one', async ({open, world}) => {
   await expect(button(page, /^New York City, NY/)).toBeVisible();
   await boston.release();
   await expect(button(page, /^Boston/)).toHaveCount(0);
-  await page.keyboard.press('Enter');
 
+  // The search fetches this day ahead, so it is held back first.
   const wednesday = await holdBack(page, url => url.searchParams.get('date') === '2027-02-03');
+  await page.keyboard.press('Enter');
   await dayChip(page, /^Wed, Feb 3/).click();
   await wednesday.asked();
   await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
