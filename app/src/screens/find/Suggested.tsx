@@ -23,7 +23,10 @@ function Rides({rides, origin}: {rides: Match[]; origin: Place}) {
 }
 
 /** Scrolls its children above the routes and rides from her campus. An answer redraws only those. */
-export function Suggested({onPick, children}: PropsWithChildren<{onPick: (search: Search) => void}>) {
+export function Suggested({
+  onPick,
+  children,
+}: PropsWithChildren<{onPick: (search: Search) => void}>) {
   const {campus} = useMe();
   const navigation = useAppNavigation();
   const suggestions = useSuggestions();

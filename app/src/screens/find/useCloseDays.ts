@@ -6,7 +6,9 @@ import {monthOf} from './days';
 import type {Filters, Search} from './search';
 
 const CLOSE_DAYS = {
-  selectFromResult: ({currentData}: {currentData?: Calendar}) => ({closeDays: currentData?.closeDays}),
+  selectFromResult: ({currentData}: {currentData?: Calendar}) => ({
+    closeDays: currentData?.closeDays,
+  }),
 };
 
 /**

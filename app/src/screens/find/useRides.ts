@@ -35,10 +35,7 @@ export function useRides(search: Search, sort: Sort, filters: Filters) {
       error: isFetching ? undefined : error,
       // The end of the list can be reached during a reload, when the next page has to wait.
       isNextPageDue:
-        endReached === endOf(key, currentData?.pages) &&
-        hasNextPage &&
-        !isFetching &&
-        !error,
+        endReached === endOf(key, currentData?.pages) && hasNextPage && !isFetching && !error,
     }),
   });
   const {hasNextPage, isNextPageDue, fetchNextPage, refetch} = query;
