@@ -7,7 +7,7 @@ import {cached, once} from './loading/cache';
 import {findAlternatives, type Alternative} from './roads/alternatives';
 import {straightMiles, type Point} from './roads/distance';
 import {planDrive, type RouteStop} from './roads/drive';
-import {placesByRoad, type NearbyChoice, type NearbyPlace} from './roads/nearby';
+import {milesByRoad, nearestFirst, type NearbyPlace} from './roads/nearby';
 import {planRoute, type RoadRoute} from './roads/route';
 import type {Near} from './search/matches';
 import {searchDirectory} from './search/search';
@@ -43,8 +43,10 @@ export interface Geography {
    * The place itself at 0, then the places within that many road miles, nearest first. Minor places
    * are left out, but for those in `also`.
    */
-  placesWithin(place: Place, roadMiles: number, choice?: NearbyChoice): NearbyPlace[];
-  /** The same with every minor place, which takes longer. */
+  placesWithin(place: Place, roadMiles: number, also?: readonly Place[]): NearbyPlace[];
+  /** The same places and their miles in no order, for a caller that keeps its own cache. */
+  milesFrom(place: Place, roadMiles: number, also: readonly Place[]): Map<Place, number>;
+  /** As `placesWithin`, with every minor place, which takes longer. */
   allPlacesWithin(place: Place, roadMiles: number): NearbyPlace[];
   /** The towns that can be stops, largest first. */
   towns(): readonly {place: Place; population: number}[];
@@ -75,6 +77,10 @@ export function loadGeography(): Geography {
     maxSize: CACHED_PLACES,
     sizeCalculation: places => places.length,
   });
+  const minorNear = (centre: Place, miles: number, places: readonly Place[]) =>
+    places.filter(place => straightMiles(centre, place) <= miles && directory.isMinor(place));
+  const nearby = (centre: Place, miles: number, also: Place[]) =>
+    nearestFirst(milesByRoad(centre, miles, directory, also));
 
   return {
     setCampuses(campuses) {
@@ -119,20 +125,16 @@ export function loadGeography(): Geography {
     },
     alternatives: (origin, dest) =>
       cached(otherRoads, keyOf([origin, dest]), () => findAlternatives(origin, dest, directory)),
-    placesWithin(centre, roadMiles, {among, also: others = []} = {}) {
-      const also = others.filter(
-        place => straightMiles(centre, place) <= roadMiles && directory.isMinor(place),
-      );
-      const find = () => placesByRoad(centre, roadMiles, directory, {among, also});
-      return among
-        ? find()
-        : cached(surroundings, `${roadMiles} ${keyOf([centre, ...also])}`, find);
+    placesWithin(centre, roadMiles, others = []) {
+      const also = minorNear(centre, roadMiles, others);
+      const key = `${roadMiles} ${keyOf([centre, ...also])}`;
+      return cached(surroundings, key, () => nearby(centre, roadMiles, also));
     },
+    milesFrom: (centre, roadMiles, others) =>
+      milesByRoad(centre, roadMiles, directory, minorNear(centre, roadMiles, others)),
     allPlacesWithin: (centre, roadMiles) =>
       cached(surroundings, `all ${roadMiles} ${centre.id}`, () =>
-        placesByRoad(centre, roadMiles, directory, {
-          also: directory.minorAround(centre, roadMiles),
-        }),
+        nearby(centre, roadMiles, directory.minorAround(centre, roadMiles)),
       ),
     towns,
   };

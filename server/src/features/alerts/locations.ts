@@ -1,7 +1,7 @@
 import {dayIn, pickupStops, type Place} from '@carpool/core';
 import {sql} from 'kysely';
 import type {Geography, RouteStop} from '../../geo/geography';
-import {boxAround, straightMiles, type Box, type Point} from '../../geo/roads/distance';
+import {boxAround, leastRoadMiles, type Box, type Point} from '../../geo/roads/distance';
 import {timeAtStop} from '../rides';
 import type {Journey} from '../search';
 
@@ -44,9 +44,9 @@ export function nearestOf(stops: RouteStop[]) {
   return (place: Place) => {
     let nearest = known.get(place.id);
     if (!nearest) {
-      const distances = stops.map(stop => straightMiles(place, stop.place));
+      const distances = stops.map(stop => leastRoadMiles(place, stop.place));
       const least = Math.min(...distances);
-      known.set(place.id, (nearest = {at: distances.indexOf(least), miles: least - 1}));
+      known.set(place.id, (nearest = {at: distances.indexOf(least), miles: least}));
     }
     return nearest;
   };

@@ -26,6 +26,7 @@ const cursorSchemas = Object.fromEntries(
 /** All that `GET /trips` gives. */
 export function findRides(search: Search, query: SearchQuery): FoundRides {
   const day = dayNumber(query.date);
+  if (!query.cursor) search.expectCloseRides();
   const found = findMatches(search, query, DAYS_EITHER_SIDE);
   if (!query.cursor) found.nearTrips = findCloseRides(search, day);
   const soonest = found.days.slice(DAYS_EITHER_SIDE).find(({count}) => count > 0);

@@ -162,6 +162,10 @@ it('follows a campus that is added, renamed and removed while running', async ()
 
   await changeSchools(db.updateTable('schools').set({name: 'Lake College'}).where('id', '=', id));
   expect(await originName()).toBe('Lake College');
+  // The trip was filed as heading south-east, and now leaves from beyond its destination.
+  const moved = {lat: 40.91, lng: -73.12};
+  await changeSchools(db.updateTable('schools').set(moved).where('id', '=', id));
+  expect(await listed({origin: `campus:${id}`})).toEqual([posted.id]);
   await changeSchools(db.deleteFrom('schools').where('id', '=', id));
   const onTheWay = await searchAs(world, rider, 'Scranton, PA', TO, {date});
   expect(onTheWay.trips.map(({origin}) => origin.name)).toContain('Lake College');

@@ -8,7 +8,7 @@ import {
   type SearchFilters,
 } from '@carpool/core';
 import type {Geography, RouteStop} from '../../geo/geography';
-import {straightMiles} from '../../geo/roads/distance';
+import {leastRoadMiles} from '../../geo/roads/distance';
 import {filtersFor, passesAll} from './filters';
 import {dayNumber, localDay} from './local-days';
 import {closeLeg, isClose, matchingLeg, maxTotalGap} from './matching';
@@ -30,16 +30,18 @@ type Gaps = (stop: number) => number;
 
 /** The gaps of the stops within `reach` road miles of a place. */
 function roadGaps(geography: Geography, stops: RouteStop[], centre: Place, reach: number): Gaps {
-  const near = geography.placesWithin(centre, milesCovering(toGap(reach)), {
-    also: stops.map(({place}) => place),
-  });
+  const near = geography.placesWithin(
+    centre,
+    milesCovering(toGap(reach)),
+    stops.map(({place}) => place),
+  );
   const gaps = new Map(near.map(({place, miles}) => [place.id, toGap(miles)]));
   return stop => gaps.get(stops[stop]!.place.id) ?? FAR;
 }
 
 /** No gap by road is shorter than these. */
 function leastGaps(stops: RouteStop[], centre: Place): Gaps {
-  const gaps = stops.map(({place}) => toGap(Math.max(0, straightMiles(centre, place) - 1)));
+  const gaps = stops.map(({place}) => toGap(leastRoadMiles(centre, place)));
   return stop => gaps[stop]!;
 }
 

@@ -35,9 +35,18 @@ export class Search {
     return this.matched;
   }
 
+  private get canBeClose(): boolean {
+    return this.maxTotal >= FAR_DROPOFF.dropoff.min;
+  }
+
+  /** Saves time when close rides will be asked for after the matches. */
+  expectCloseRides(): void {
+    if (this.canBeClose) this.view.lookAround(this.journey, FAR_DROPOFF.dropoff.max);
+  }
+
   closeLegs(days: Days): IndexedLeg[] {
     const {journey, maxTotal} = this;
-    if (maxTotal < FAR_DROPOFF.dropoff.min) return [];
+    if (!this.canBeClose) return [];
     return this.view.legsBetween(
       {journey, days, reaches: [FAR_DROPOFF, FAR_PICKUP], maxTotal, except: this.matched},
       route => closeLeg(route, maxTotal),

@@ -49,9 +49,9 @@ it('drives to a minor place, and stops at no other on the way', () => {
 it('counts a minor place as near only when asked to', () => {
   const [pittsburgh, wexford] = [find('Pittsburgh, PA'), find('Wexford, PA')];
   const milesTo = nearby => nearby.find(({place}) => place.id === wexford.id)?.miles;
-  const miles = milesTo(geography.placesWithin(pittsburgh, 20, {also: [wexford]}));
+  const miles = milesTo(geography.placesWithin(pittsburgh, 20, [wexford]));
   expect(miles).toBeGreaterThan(12);
   expect(milesTo(geography.allPlacesWithin(pittsburgh, 20))).toBe(miles);
   expect(milesTo(geography.placesWithin(pittsburgh, 20))).toBeUndefined();
-  expect(milesTo(geography.placesWithin(pittsburgh, 12, {also: [wexford]}))).toBeUndefined();
+  expect(milesTo(geography.placesWithin(pittsburgh, 12, [wexford]))).toBeUndefined();
 });

@@ -15,6 +15,13 @@ export function straightMiles(a: Point, b: Point): number {
   return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** The map's rounding can make a road this much shorter than the straight line. */
+export const ROUNDING_MILES = 1;
+
+/** No road between the two is shorter. */
+export const leastRoadMiles = (a: Point, b: Point) =>
+  Math.max(0, straightMiles(a, b) - ROUNDING_MILES);
+
 /** The length of a degree of longitude here, as a share of a degree of latitude. */
 export const eastWestScale = (point: Point) => Math.cos(point.lat * RADIANS_PER_DEGREE);
 

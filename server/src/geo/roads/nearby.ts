@@ -10,36 +10,25 @@ export interface NearbyPlace {
   miles: number;
 }
 
-export interface NearbyChoice {
-  /** Keeps only some of the possible stops. Such a list is not cached. */
-  among?: (place: Place) => boolean;
-  /** Minor places to measure too. */
-  also?: readonly Place[];
-}
-
-/** `centre` itself, then the chosen places within `limit` road miles, nearest first. */
-export function placesByRoad(
+/** The road miles to `centre` itself and the possible stops within `limit`, and to any of `also`. */
+export function milesByRoad(
   centre: Place,
   limit: number,
   directory: Directory,
-  {among = () => true, also = []}: NearbyChoice = {},
-): NearbyPlace[] {
-  const shortest = new Map<Place, number>();
+  also: readonly Place[],
+): Map<Place, number> {
+  const shortest = new Map([[centre, 0]]);
   const offer = (place: Place, miles: number) => {
-    if (place.id === centre.id || miles > limit) return;
-    shortest.set(place, Math.min(miles, shortest.get(place) ?? Infinity));
+    if (miles > limit || miles >= (shortest.get(place) ?? Infinity)) return;
+    if (place.id !== centre.id) shortest.set(place, miles);
   };
 
   for (const {place} of directory.around(centre, NEIGHBOURHOOD_MILES)) {
-    if (among(place)) offer(place, streets().milesBetween(centre, place) ?? Infinity);
+    offer(place, streets().milesBetween(centre, place) ?? Infinity);
   }
   let totalSoFar = 0;
-  // A place joins the highways at several nodes, so each is looked at once, after the search.
-  const beside = new Map<Listing, number>();
-  const offerBeside = (listing: Listing, streetMiles: number) => {
-    const miles = totalSoFar + streetMiles;
-    if (miles <= limit && miles < (beside.get(listing) ?? Infinity)) beside.set(listing, miles);
-  };
+  const offerBeside = ({place}: Listing, streetMiles: number) =>
+    offer(place, totalSoFar + streetMiles);
   sharedSearch().run({
     weights: network().miles,
     starts: directory.accessOf(centre).map(({node, miles}) => ({node, total: miles})),
@@ -50,15 +39,15 @@ export function placesByRoad(
       return 'expand';
     },
   });
-  for (const [{place}, miles] of beside) if (among(place)) offer(place, miles);
   for (const place of also) {
     offer(place, streets().milesBetween(centre, place) ?? Infinity);
     for (const {node, miles} of directory.accessOf(place))
       offer(place, sharedSearch().totalAt(node) + miles);
   }
+  return shortest;
+}
 
-  const found = [...shortest]
+export const nearestFirst = (distances: Map<Place, number>): NearbyPlace[] =>
+  [...distances]
     .sort((a, b) => a[1] - b[1])
     .map(([place, miles]) => ({place, miles: roundMiles(miles)}));
-  return [{place: centre, miles: 0}, ...found];
-}

@@ -35,7 +35,7 @@ export class OpenTrips {
       [trips] = await Promise.all([readOpenTrips(services, routeIds), open.update([], trips, [])]);
     }
     await open.update([], trips, []);
-    open.routes.byStop.arrange();
+    open.routes.byStop.arrange(open.routes.places.inMapOrder());
     return open;
   }
 

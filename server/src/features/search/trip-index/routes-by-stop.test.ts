@@ -1,13 +1,11 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
+import {headingsBetween, onwardHeadings} from './headings';
 import {RoutesByStop} from './routes-by-stop';
 import {bitOf} from './route-numbers';
 
 const PLACES = 30;
-function addToMask(mask, placeNo) {
-  mask.latitudes |= 1 << placeNo;
-  mask.longitudes |= 1 << (placeNo * 7);
-}
+const pointOf = no => ({lat: 40 + (no % 6), lng: -100 + ((no * 7) % 11)});
 const place = fc.nat(PLACES - 1);
 const routes = fc.array(
   fc.record({stops: fc.uniqueArray(place, {minLength: 2}), isDropped: fc.boolean()}),
@@ -17,8 +15,8 @@ const routes = fc.array(
 it('finds each chosen route that joins two places once, and no dropped or unrelated one', () => {
   fc.assert(
     fc.property(routes, fc.array(fc.tuple(place, place)), fc.integer(), (all, journeys, chosen) => {
-      const byStop = new RoutesByStop({addToMask});
-      all.forEach(({stops}, no) => byStop.add(no, stops));
+      const byStop = new RoutesByStop();
+      all.forEach(({stops}, no) => byStop.add(no, stops, onwardHeadings(stops.map(pointOf))));
       all.forEach(({stops, isDropped}, no) => isDropped && byStop.drop(no, stops));
       for (const [from, to] of journeys) {
         const stopAtBoth = [...all.keys()].filter(
@@ -32,7 +30,8 @@ it('finds each chosen route that joins two places once, and no dropped or unrela
           no => all[no].stops.indexOf(from) < all[no].stops.indexOf(to),
         );
         const found = byStop.startList([]);
-        byStop.addBetween(found, [from], [to], () => chosen);
+        const headings = headingsBetween(pointOf(from), pointOf(to), 1);
+        byStop.addBetween(found, [from], [to], headings, () => chosen);
         expect(found).toEqual(expect.arrayContaining(inOrder));
         expect(stopAtBoth).toEqual(expect.arrayContaining(found));
         expect(new Set(found).size).toBe(found.length);

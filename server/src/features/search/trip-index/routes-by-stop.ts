@@ -1,34 +1,33 @@
-import {Lists, withRoom} from './lists';
+import {ANY_HEADING, HEADING_BITS} from './headings';
+import {Lists} from './lists';
 import {bitOf, BLOCK, blockOf, type RouteChoice} from './route-numbers';
-import {EVERYWHERE, type MapMask, type StopPlaces} from './stop-places';
 
-// An entry holds one block's routes that stop at a place, and a mask of where they go on to.
-const [BLOCK_NO, ROUTES, LATITUDES, LONGITUDES, ENTRY] = [0, 1, 2, 3, 4];
+// An entry holds one block's routes that stop at a place. Its label is the block's number, above
+// the headings in which those routes go on.
+const [LABEL, ROUTES, ENTRY] = [0, 1, 2];
+
+// By block: the routes that leave the origin, and those that a list has or leaves out. Each has
+// room for any label's block, and takes memory only where it is written.
+const marks = new Int32Array(2 ** (31 - HEADING_BITS));
+const listed = new Int32Array(marks.length);
 
 /** Which routes stop at each place. A route is one bit, so a search takes a block at a time. */
 export class RoutesByStop {
   private readonly entries = new Lists();
-  /** By block: the routes that leave the origin, and those that a list has or leaves out. */
-  private marks: Int32Array = new Int32Array(0);
-  private listed: Int32Array = new Int32Array(0);
+  private blockCount = 0;
 
-  constructor(private readonly places: StopPlaces) {}
-
-  add(routeNo: number, placeNos: number[]): void {
-    this.marks = withRoom(this.marks, blockOf(routeNo));
-    this.listed = withRoom(this.listed, blockOf(routeNo));
-    const onward = {latitudes: 0, longitudes: 0};
-    for (const placeNo of placeNos.toReversed()) {
+  /** Takes the onward headings from each stop. */
+  add(routeNo: number, placeNos: number[], headings: number[]): void {
+    this.blockCount = Math.max(this.blockCount, blockOf(routeNo) + 1);
+    placeNos.forEach((placeNo, stop) => {
       const entry = this.find(placeNo, routeNo) ?? this.open(placeNo, routeNo);
       const {words} = this.entries;
+      words[entry + LABEL]! |= headings[stop]!;
       words[entry + ROUTES]! |= bitOf(routeNo);
-      words[entry + LATITUDES]! |= onward.latitudes;
-      words[entry + LONGITUDES]! |= onward.longitudes;
-      this.places.addToMask(onward, placeNo);
-    }
+    });
   }
 
-  /** An entry keeps the mask of routes that have gone, which can only add candidates. */
+  /** An entry keeps the headings of routes that have gone, which can only add candidates. */
   drop(routeNo: number, placeNos: Iterable<number>): void {
     const {entries} = this;
     for (const placeNo of new Set(placeNos)) {
@@ -38,58 +37,56 @@ export class RoutesByStop {
     }
   }
 
-  /** Puts neighbouring places' entries side by side, since a search reads them together. */
-  arrange(): void {
-    this.entries.arrange(this.places.inMapOrder());
+  /** Lays the places' entries out in this order, so that those read together lie together. */
+  arrange(placeNos: number[]): void {
+    this.entries.arrange(placeNos);
   }
 
   /** An empty list of routes to add to, one list at a time. No route joins it twice. */
   startList(leftOut: number[]): number[] {
-    this.listed.fill(0);
-    for (const no of leftOut) this.listed[blockOf(no)]! |= bitOf(no);
+    listed.fill(0, 0, this.blockCount);
+    for (const no of leftOut) listed[blockOf(no)]! |= bitOf(no);
     return [];
   }
 
-  /** Adds every chosen route that stops at one of `from` and later at one of `to`, and a few others. */
-  addBetween(list: number[], from: number[], to: number[], choose: RouteChoice): void {
+  /** Adds every chosen route that goes from one of `from` to one of `to` on such a heading, and a few others. */
+  addBetween(list: number[], from: number[], to: number[], headings: number, choose: RouteChoice) {
     if (from.length === 0 || to.length === 0) return;
-    const towards = {latitudes: 0, longitudes: 0};
-    for (const placeNo of to) this.places.addToMask(towards, placeNo);
-    this.mark(from, towards);
+    this.mark(from, headings);
     this.addMarked(list, to, choose);
   }
 
   /** Adds every route that stops at one of these places and goes on from there. */
   addLeaving(list: number[], from: number[]): void {
-    this.mark(from, EVERYWHERE);
-    this.addMarked(list, from, () => -1);
+    this.addBetween(list, from, from, ANY_HEADING, () => -1);
   }
 
-  private mark(placeNos: number[], {latitudes, longitudes}: MapMask): void {
-    const {entries, marks} = this;
+  private mark(placeNos: number[], headings: number): void {
+    const {entries} = this;
     const {words} = entries;
-    marks.fill(0);
+    marks.fill(0, 0, this.blockCount);
+    entries.prefetch(placeNos);
     for (const placeNo of placeNos) {
       const start = entries.start(placeNo);
       const end = start + entries.length(placeNo);
       for (let entry = start; entry < end; entry += ENTRY) {
-        const north = words[entry + LATITUDES]! & latitudes;
-        const east = words[entry + LONGITUDES]! & longitudes;
-        // All ones if both have a bit. A branch here would be guessed wrong too often.
-        const isOnward = ((north | -north) & (east | -east)) >> 31;
-        marks[words[entry + BLOCK_NO]!]! |= words[entry + ROUTES]! & isOnward;
+        const label = words[entry + LABEL]!;
+        // All ones if any heading is shared. A branch here would be guessed wrong too often.
+        const isOnward = -(label & headings) >> 31;
+        marks[label >> HEADING_BITS]! |= words[entry + ROUTES]! & isOnward;
       }
     }
   }
 
   private addMarked(list: number[], placeNos: number[], choose: RouteChoice): void {
-    const {entries, marks, listed} = this;
+    const {entries} = this;
     const {words} = entries;
+    entries.prefetch(placeNos);
     for (const placeNo of placeNos) {
       const start = entries.start(placeNo);
       const end = start + entries.length(placeNo);
       for (let entry = start; entry < end; entry += ENTRY) {
-        const block = words[entry + BLOCK_NO]!;
+        const block = words[entry + LABEL]! >> HEADING_BITS;
         let found = marks[block]! & words[entry + ROUTES]!;
         if (found === 0) continue;
         const wanted = choose(block) & ~listed[block]!;
@@ -105,14 +102,14 @@ export class RoutesByStop {
     const {entries} = this;
     const [start, block] = [entries.start(placeNo), blockOf(routeNo)];
     for (let entry = start + entries.length(placeNo) - ENTRY; entry >= start; entry -= ENTRY) {
-      if (entries.words[entry + BLOCK_NO] === block) return entry;
+      if (entries.words[entry + LABEL]! >> HEADING_BITS === block) return entry;
     }
     return undefined;
   }
 
   private open(placeNo: number, routeNo: number): number {
     const entry = this.entries.open(placeNo, this.entries.length(placeNo), ENTRY);
-    this.entries.words.fill(0, entry, entry + ENTRY)[entry + BLOCK_NO] = blockOf(routeNo);
+    this.entries.words.set([blockOf(routeNo) << HEADING_BITS, 0], entry);
     return entry;
   }
 }

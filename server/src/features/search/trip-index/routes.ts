@@ -5,7 +5,7 @@ import type {OpenTrips} from './open-trips';
 import type {RouteRow} from './queries';
 import {RouteNumbers} from './route-numbers';
 import {RoutesByStop} from './routes-by-stop';
-import {gapFromOrigin, gapToDest, StopPlaces} from './stop-places';
+import {gapFromOrigin, gapToDest, isInReach, StopPlaces} from './stop-places';
 import {TripCursor} from './trip-rows';
 import type {IndexedRoute} from './view';
 
@@ -15,11 +15,10 @@ export class Routes {
   readonly numbers = new RouteNumbers();
   /** By route: its pickup count, each stop's place, then each stop's minutes and tenths of a mile. */
   readonly stops = new Lists();
-  readonly byStop: RoutesByStop;
+  readonly byStop = new RoutesByStop();
 
   constructor(geography: Geography) {
     this.places = new StopPlaces(geography);
-    this.byStop = new RoutesByStop(this.places);
   }
 
   add({id, stopIds, stopMinutes, stopMiles, endPlaces}: RouteRow): void {
@@ -32,7 +31,7 @@ export class Routes {
     );
     const start = this.stops.open(no, 0, words.length);
     this.stops.words.set(words, start);
-    this.byStop.add(no, placeNos);
+    this.byStop.add(no, placeNos, this.places.onwardHeadings(placeNos));
   }
 
   toLastPickup(no: number): number {
@@ -57,17 +56,15 @@ export class StoredRoute implements IndexedRoute {
   readonly stopCount: number;
   private readonly words: Int32Array;
   private readonly first: number;
-  private readonly gaps: Int32Array;
 
   constructor(
     private readonly open: OpenTrips,
     readonly no: number,
     private readonly view: {now: number},
   ) {
-    const {stops, places} = open.routes;
+    const {stops} = open.routes;
     this.words = stops.words;
     this.first = stops.start(no) + 1;
-    this.gaps = places.gaps;
     this.stopCount = countStops(stops, no);
   }
 
@@ -110,17 +107,17 @@ export class StoredRoute implements IndexedRoute {
   }
 
   nextInReach(from: number): number {
-    const {words, gaps, first, stopCount} = this;
+    const {words, first, stopCount} = this;
     let stop = from;
-    while (stop < stopCount && gaps[words[first + stop]!] === 0) stop++;
+    while (stop < stopCount && !isInReach(words[first + stop]!)) stop++;
     return stop;
   }
 
   gapFromOrigin(stop: number): number {
-    return gapFromOrigin(this.gaps[this.placeNoAt(stop)]!);
+    return gapFromOrigin(this.placeNoAt(stop));
   }
 
   gapToDest(stop: number): number {
-    return gapToDest(this.gaps[this.placeNoAt(stop)]!);
+    return gapToDest(this.placeNoAt(stop));
   }
 }

@@ -1,28 +1,15 @@
 import {placeSchema, type Place} from '@carpool/core';
 import {LRUCache} from 'lru-cache';
 import type {Geography} from '../../../geo/geography';
-import {straightMiles} from '../../../geo/roads/distance';
+import {leastRoadMiles, ROUNDING_MILES, straightMiles} from '../../../geo/roads/distance';
 import {jsonFragmentWriter} from '../../../platform/http/serializer';
 import {localDay} from '../local-days';
-import {FAR, milesCovering, toGap, toMiles} from '../ride';
+import {FAR, milesCovering, toGap, toMiles, type Journey} from '../ride';
+import {headingsBetween, onwardHeadings} from './headings';
 import {Numbering} from './numbering';
 
-const STRIPS_PER_DEGREE = 3;
 const CACHED_NEIGHBOURS = 5_000_000;
 const writePlace = jsonFragmentWriter(placeSchema);
-
-/** Roughly where some places lie: a bit for each strip of the map. The strips repeat after 32. */
-export interface MapMask {
-  latitudes: number;
-  longitudes: number;
-}
-
-export const EVERYWHERE: MapMask = {latitudes: -1, longitudes: -1};
-
-const maskOf = ({lat, lng}: Place): MapMask => ({
-  latitudes: 1 << Math.floor(lat * STRIPS_PER_DEGREE),
-  longitudes: 1 << Math.floor(lng * STRIPS_PER_DEGREE),
-});
 
 /** The stops around a place. */
 export interface Neighbours {
@@ -35,10 +22,10 @@ export interface Neighbours {
   placeCount: number;
 }
 
-const GAP_BITS = 10;
-const neighbour = (placeNo: number, gap: number) => (placeNo << GAP_BITS) | gap;
-const placeNoOf = (stop: number) => stop >> GAP_BITS;
-const gapOf = (stop: number) => stop & ((1 << GAP_BITS) - 1);
+const PLACE_BITS = 20;
+const neighbour = (placeNo: number, gap: number) => (gap << PLACE_BITS) | placeNo;
+const placeNoOf = (stop: number) => stop & ((1 << PLACE_BITS) - 1);
+const gapOf = (stop: number) => stop >> PLACE_BITS;
 
 export const NOWHERE: Neighbours = {
   maxGap: 0,
@@ -47,11 +34,14 @@ export const NOWHERE: Neighbours = {
   placeCount: 0,
 };
 
-// A place's two gaps share a word, so that one read passes over a stop that is near neither end.
-// Their bits are flipped, which makes that word 0.
-const [FROM_ORIGIN, TO_DEST] = [0, 16];
-export const gapFromOrigin = (word: number) => (~word >> FROM_ORIGIN) & FAR;
-export const gapToDest = (word: number) => (~word >> TO_DEST) & FAR;
+// By place, during `withGaps`. A place's two gaps share a word, so that one read passes over a stop
+// that is near neither end. Their bits are flipped, which makes that word 0.
+const FROM_ORIGIN = 0;
+const TO_DEST = 16;
+const gaps = new Int32Array(1 << PLACE_BITS);
+export const isInReach = (no: number) => gaps[no] !== 0;
+export const gapFromOrigin = (no: number) => (~gaps[no]! >> FROM_ORIGIN) & FAR;
+export const gapToDest = (no: number) => (~gaps[no]! >> TO_DEST) & FAR;
 
 /** The numbers of the places whose gaps lie between two limits. */
 export function within({stops}: Neighbours, minGap: number, maxGap: number): number[] {
@@ -71,10 +61,9 @@ export class StopPlaces {
   private readonly minorPlaces: Place[] = [];
   private readonly timeZones: string[] = [];
   private readonly fragments: (string | undefined)[] = [];
-  /** Two a place. A campus that is moved keeps its first, which its routes were filed under. */
-  private readonly masks: number[] = [];
-  /** By place, as `setGaps` left them. */
-  gaps = new Int32Array(0);
+  /** Where each place was when its routes were filed, and the farthest that any has moved since. */
+  private readonly filedAt: (Place | undefined)[] = [];
+  private milesMoved = 0;
   private readonly neighbours = new LRUCache<string, Neighbours>({
     maxSize: CACHED_NEIGHBOURS,
     sizeCalculation: ({stops}) => stops.length + 100,
@@ -87,15 +76,14 @@ export class StopPlaces {
 
   /** `stored` stands in for a campus that is no longer listed. */
   numberOf(id: string, stored?: Place): number {
-    const no = this.numbers.assign(id);
+    // The geography's own copy of an id compares quickest with those that it gives.
+    const no = this.numbers.find(id) ?? this.numbers.assign(this.geography.place(id)?.id ?? id);
     if (!this.places[no]) this.store(no, this.geography.place(id) ?? stored);
     if (no === this.ids.length) {
       const place = this.places[no];
-      const {latitudes, longitudes} = place ? maskOf(place) : EVERYWHERE;
       this.ids.push(id);
       if (place && this.geography.isMinor(place)) this.minorPlaces.push(place);
-      this.masks.push(latitudes, longitudes);
-      if (this.gaps.length <= no) this.gaps = new Int32Array(no + 128);
+      this.filedAt.push(place);
     }
     return no;
   }
@@ -120,29 +108,41 @@ export class StopPlaces {
     return [...keys.keys()].sort((one, other) => keys[one]! - keys[other]!);
   }
 
-  addToMask(mask: MapMask, no: number): void {
-    mask.latitudes |= this.masks[2 * no]!;
-    mask.longitudes |= this.masks[2 * no + 1]!;
+  onwardHeadings(nos: number[]): number[] {
+    return onwardHeadings(nos.map(no => this.filedAt[no]));
+  }
+
+  /** The headings that a leg of this journey can have, if its gaps are this long together at most. */
+  headingsOf({origin, dest}: Journey, totalGap: number): number {
+    const eachEnd = ROUNDING_MILES + this.milesMoved;
+    return headingsBetween(origin, dest, toMiles(totalGap) + 2 * eachEnd);
   }
 
   /** Every place beyond `maxGap` is `FAR`. */
-  setGaps(origin: Neighbours, dest: Neighbours, maxGap: number): void {
-    this.gaps.fill(0);
-    this.writeGaps(origin.stops, FROM_ORIGIN, maxGap);
-    this.writeGaps(dest.stops, TO_DEST, maxGap);
+  withGaps<Result>(origin: Neighbours, dest: Neighbours, maxGap: number, look: () => Result) {
+    this.flipGaps(origin.stops, FROM_ORIGIN, maxGap);
+    this.flipGaps(dest.stops, TO_DEST, maxGap);
+    try {
+      return look();
+    } finally {
+      this.flipGaps(origin.stops, FROM_ORIGIN, maxGap);
+      this.flipGaps(dest.stops, TO_DEST, maxGap);
+    }
   }
 
-  private writeGaps(stops: Int32Array, side: number, maxGap: number): void {
-    const {gaps} = this;
+  private flipGaps(stops: Int32Array, side: number, maxGap: number): void {
     for (let at = 0; at < stops.length && gapOf(stops[at]!) <= maxGap; at++) {
       gaps[placeNoOf(stops[at]!)]! ^= (FAR ^ gapOf(stops[at]!)) << side;
     }
   }
 
   withDestination(no: number, look: () => void): void {
-    this.gaps[no]! ^= FAR << TO_DEST;
-    look();
-    this.gaps[no]! ^= FAR << TO_DEST;
+    gaps[no]! ^= FAR << TO_DEST;
+    try {
+      look();
+    } finally {
+      gaps[no]! ^= FAR << TO_DEST;
+    }
   }
 
   /** Looks at least as far as `maxGap`. */
@@ -150,28 +150,29 @@ export class StopPlaces {
     if (this.version !== this.geography.version) this.followCampuses();
     let near = this.neighbours.get(centre.id);
     if (!near || near.maxGap < maxGap || this.hasNewStop(centre, near)) {
-      const isStop = ({id}: Place) => this.numbers.find(id) !== undefined;
-      const stops = this.geography
-        .placesWithin(centre, milesCovering(maxGap), {among: isStop, also: this.minorPlaces})
-        .slice(isStop(centre) ? 0 : 1);
-      near = {
-        maxGap,
-        stops: new Int32Array(
-          stops.map(({place, miles}) => neighbour(this.numbers.find(place.id)!, toGap(miles))),
-        ),
-        timeZones: [...new Set([centre.timeZone, ...stops.map(({place}) => place.timeZone)])],
-        placeCount: this.ids.length,
-      };
+      near = this.measure(centre, maxGap);
       this.neighbours.set(centre.id, near);
     }
     return near;
   }
 
-  /** No road is shorter than the straight line, and the extra mile covers rounding. */
+  private measure(centre: Place, maxGap: number): Neighbours {
+    const [stops, timeZones] = [[] as number[], new Set([centre.timeZone])];
+    const distances = this.geography.milesFrom(centre, milesCovering(maxGap), this.minorPlaces);
+    distances.forEach((miles, {id, timeZone}) => {
+      const no = this.numbers.find(id);
+      if (no === undefined) return;
+      stops.push(neighbour(no, toGap(miles)));
+      timeZones.add(timeZone);
+    });
+    const placeCount = this.ids.length;
+    return {maxGap, stops: new Int32Array(stops).sort(), timeZones: [...timeZones], placeCount};
+  }
+
   private hasNewStop(centre: Place, near: Neighbours): boolean {
     for (; near.placeCount < this.ids.length; near.placeCount++) {
       const place = this.places[near.placeCount];
-      if (place && straightMiles(centre, place) <= toMiles(near.maxGap) + 1) return true;
+      if (place && leastRoadMiles(centre, place) <= toMiles(near.maxGap)) return true;
     }
     return false;
   }
@@ -183,6 +184,8 @@ export class StopPlaces {
   }
 
   private store(no: number, place: Place | undefined): void {
+    const filedAt = this.filedAt[no];
+    if (filedAt) this.milesMoved = Math.max(this.milesMoved, straightMiles(filedAt, place!));
     this.places[no] = place;
     // The one copy of the zone's name, which compares quickest.
     this.timeZones[no] = localDay(0, place?.timeZone ?? 'UTC').timeZone;

@@ -69,11 +69,19 @@ export class IndexView {
     for (const {pickup, dropoff} of reaches) {
       const from = within(origin, pickup.min, Math.min(pickup.max, maxTotal - dropoff.min));
       const to = within(dest, dropoff.min, Math.min(dropoff.max, maxTotal - pickup.min));
-      byStop.addBetween(found, from, to, running);
+      const headings = places.headingsOf(journey, Math.min(maxTotal, pickup.max + dropoff.max));
+      byStop.addBetween(found, from, to, headings, running);
     }
     if (found.length === 0) return [];
-    places.setGaps(origin, dest, Math.min(farthest, maxTotal));
-    return this.tryRoutes(found, findLeg);
+    const maxGap = Math.min(farthest, maxTotal);
+    return places.withGaps(origin, dest, maxGap, () => this.tryRoutes(found, findLeg));
+  }
+
+  /** Call it before queries of growing reach, so that the roads are searched once for all. */
+  lookAround({origin, dest}: Journey, maxGap: number): void {
+    const {places} = this.open.routes;
+    places.around(origin, maxGap);
+    places.around(dest, maxGap);
   }
 
   /** Visits every route that stops within reach of a place, as if its own end were the destination. */
@@ -82,11 +90,12 @@ export class IndexView {
     const origin = places.around(place, max);
     const found = byStop.startList([]);
     byStop.addLeaving(found, within(origin, min, max));
-    places.setGaps(origin, NOWHERE, max);
-    for (const no of found) {
-      const route = new StoredRoute(this.open, no, this);
-      places.withDestination(route.placeNoAt(route.stopCount - 1), () => visit(route));
-    }
+    places.withGaps(origin, NOWHERE, max, () => {
+      for (const no of found) {
+        const route = new StoredRoute(this.open, no, this);
+        places.withDestination(route.placeNoAt(route.stopCount - 1), () => visit(route));
+      }
+    });
   }
 
   /** Call it before reading the ids and cards of several trips, to fetch them from memory together. */
