@@ -144,7 +144,7 @@ export const profile = {
   yearPrompt: {
     title: 'What year are you in now?',
     message:
-      'A new school year has begun. Your card says {{year}}, so check that it is still right.',
+      'A new school year has begun. Your profile says {{year}}, so check that it is still right.',
     confirm: 'Confirm year',
     later: 'Not now',
     saved: 'Year confirmed',
