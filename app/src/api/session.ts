@@ -68,17 +68,14 @@ export const restoreSession = (): AppThunk => async (dispatch, getState) => {
   dispatch(sessionStarted({token: user && token, user}));
 };
 
+export async function renewDeviceToken(token: string) {
+  const {data} = await ask({url: '/me/device-token'}, token);
+  if (data) await saveDeviceToken((data as DeviceToken).deviceToken);
+}
+
 effects.startListening({
   predicate: meApi.endpoints.getMe.matchFulfilled,
   effect: ({payload}, {dispatch}) => void dispatch(userLoaded(payload)),
-});
-
-effects.startListening({
-  actionCreator: sessionStarted,
-  async effect({payload: {token}}) {
-    const answer = token ? await ask({url: '/me/device-token'}, token) : undefined;
-    if (answer?.data) await saveDeviceToken((answer.data as DeviceToken).deviceToken);
-  },
 });
 
 effects.startListening({

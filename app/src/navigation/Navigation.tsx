@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useDeferredValue, useEffect, useMemo} from 'react';
 import {useGetMeQuery} from '../api/me';
+import {renewDeviceToken} from '../api/session';
 import {showToast} from '../components';
 import {OverlayHost} from '../components/dialogs/Overlay';
 import {loadDeferredSoon} from '../device/deferred';
@@ -16,7 +17,11 @@ import {useWaitingLink} from './useWaitingLink';
 
 /** Its requests wait for the first screen to be drawn. */
 function WhileSignedIn() {
+  const token = useAppSelector(state => state.session.token);
   useGetMeQuery();
+  useEffect(() => {
+    if (token) void renewDeviceToken(token);
+  }, [token]);
   return (
     <>
       <NoticeWatcher />

@@ -50,13 +50,17 @@ export function classic(): Plugin {
     },
     transformIndexHtml: {
       order: 'post',
-      handler: html =>
-        html.replaceAll('rel="modulepreload" crossorigin', PRELOAD).replace(
+      handler(html, {bundle = {}}) {
+        // It needs only react-native-web, so on a first visit it runs while the rest is on its way.
+        const prepare = Object.values(bundle).find(({name}) => name === 'prepare')!;
+        return html.replaceAll('rel="modulepreload" crossorigin', PRELOAD).replace(
           ENTRY,
           `<script defer src="${base}${loader}"></script>
+    <script type="systemjs-module" src="${base}${prepare.fileName}"></script>
     <script type="systemjs-module" src="$1"></script>
     <link ${PRELOAD} href="$1">`,
-        ),
+        );
+      },
     },
   };
 }

@@ -25,6 +25,9 @@ interface Props extends Pick<SearchFormProps, 'onChange'> {
   onLeave: () => void;
 }
 
+// A phone's screenful is laid out in one pass.
+const FIRST_BATCH = {initialDrawBatchSize: 4};
+
 const idOf = ({id}: Match) => id;
 // A new order must start at its top, not follow the card that was in view.
 const FREE_POSITION = {disabled: true};
@@ -69,6 +72,7 @@ export function Results({search, initialFilters = {}, onChange, onLeave}: Props)
         testID="ride-list"
         data={found.rides}
         drawDistance={drawDistance}
+        overrideProps={FIRST_BATCH}
         keyExtractor={idOf}
         renderItem={renderRide}
         maintainVisibleContentPosition={FREE_POSITION}
