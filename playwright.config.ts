@@ -21,9 +21,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromiumPath,
-      // A page lives for seconds, too short for V8's compilers and small heap to pay their way.
+      // A page lives for seconds, too short for V8's optimisers and small heap to pay their way.
       args: [
-        '--js-flags=--no-sparkplug --no-maglev --no-turbofan --single-threaded-gc --min-semi-space-size=64',
+        '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode --single-threaded-gc --min-semi-space-size=64',
       ],
     },
   },

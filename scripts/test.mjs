@@ -1,4 +1,6 @@
 // Runs every suite that this machine can, and says which it can't. With `--no-skip`, that is a failure.
+import {createRequire} from 'node:module';
+import {NODE_FLAGS} from './node-flags.mjs';
 import {chromiumPath, pgbouncerPath, postgresPrograms} from './programs.mjs';
 import {runLabelled} from './run.mjs';
 
@@ -17,14 +19,22 @@ const excluded = [!postgresPrograms && '*.pg.test.ts', !pgbouncerPath && 'pgboun
   .filter(Boolean)
   .map(files => ` --exclude "**/${files}"`);
 
-// Two lanes run side by side, so that no core idles while a suite starts, waits or ends. Jest has
-// few workers, since with a cold cache each would compile the same files.
+// Jest's and Playwright's workers take Node's flags from the process that starts them.
+const node = program =>
+  `node ${NODE_FLAGS.join(' ')} "${createRequire(import.meta.url).resolve(program)}"`;
+const jest = `cd app && ${node('jest/bin/jest')}`;
+
+// Two lanes run side by side, so that no core idles while a suite starts, waits or ends. The unit
+// tests have one worker, since with a cold cache each would compile the same files.
 const lanes = [
   {
     'rules and server': `vitest run${excluded.join('')}`,
-    ...(chromiumPath && {browser: 'playwright test'}),
+    ...(chromiumPath && {browser: `${node('@playwright/test/cli')} test`}),
   },
-  {'app unit': 'npm test -w app -- --runInBand', phone: 'npm run test:phone -- --maxWorkers=50%'},
+  {
+    'app unit': `${jest} --runInBand`,
+    phone: `${jest} --config=jest.phone.config.js --maxWorkers=75%`,
+  },
 ];
 
 const results = [];

@@ -5,6 +5,7 @@ import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
 import {existsSync, readFileSync} from 'node:fs';
 import xcode from 'xcode';
+import {NODE_FLAGS} from '../../../scripts/node-flags.mjs';
 
 export const appFolder = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -35,4 +36,4 @@ export async function run(program, args) {
 }
 
 export const runReactNative = (script, args) =>
-  run(process.execPath, [join(packageFolder('react-native'), script), ...args]);
+  run(process.execPath, [...NODE_FLAGS, join(packageFolder('react-native'), script), ...args]);

@@ -54,6 +54,8 @@ export function open(student?: Pick<Student, 'token'>, path?: string) {
 (0, eval)(BECOME_HERMES);
 // Answers come from a real server in their own time, so React renders as it does on a phone.
 Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+// React records a stack for each element that it makes, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 12;
 console.info = () => undefined;
 console.warn = console.error = (...parts) => void complaints.push(format(...parts));
 
