@@ -10,5 +10,6 @@ export default defineConfig({
     execArgv: NODE_FLAGS,
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: {poll: {timeout: 20_000}},
   },
 });

@@ -1,7 +1,7 @@
 import {HOUR, type Trip} from '@carpool/core';
 import type {Page} from '@playwright/test';
 import {expectAccessible} from './accessibility';
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, shown, test, UNHURRIED} from './fixtures';
 import {holdBack, setOffline} from './network';
 import {useLargeText} from './legibility';
 import {
@@ -164,7 +164,7 @@ test('a declined card frees the seat and keeps what was typed', async ({open, wo
   const {body} = await rider.get<Trip>(`/trips/${trip.id}`);
   expect(body.seats[1]).toEqual({seatNo: 2, state: 'available'});
 
-  await button(page, 'Use test card').click();
+  await button(page, 'Use test card').click(UNHURRIED);
   await button(page, 'Pay $40.00').click();
   await expectBooked(page);
   expect(new Set(sent.map(({key}) => key)).size).toBe(2);

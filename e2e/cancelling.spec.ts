@@ -1,10 +1,7 @@
 import {HOUR} from '@carpool/core';
 import {expectAccessible} from './accessibility';
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, shown, test, UNHURRIED} from './fixtures';
 import {heading, heldBooking, holdsOf, injectFault} from './paying';
-
-/** Slow enough not to be taken for the second half of a double tap. */
-const UNHURRIED = {delay: 300};
 
 test('acceptance check 9: cancelling 72 hours ahead refunds $40', async ({open, world}) => {
   const {rider} = await heldBooking(world, {hoursAhead: 72});

@@ -2,7 +2,7 @@ import {DAY, shift} from '@carpool/core';
 import type {Page, WebSocketRoute} from '@playwright/test';
 import {bookedPair, openChat} from '../server/test/chat-client';
 import {expectAccessible} from './accessibility';
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, shown, test, UNHURRIED} from './fixtures';
 
 const field = (page: Page) => page.getByRole('textbox', {name: 'Message'});
 const bubble = (page: Page, name: RegExp) => page.getByRole('group', {name});
@@ -144,7 +144,7 @@ test("a cancelled rider's thread stays in My trip once read", async ({open, worl
   await expect(bubble(page, /^Sam: Sorry/)).toBeVisible();
   await button(page, /^Back$/).click();
   await expect(shown(page, 'No riders yet')).toBeVisible();
-  await button(page, 'Message Sam').click();
+  await button(page, 'Message Sam').click(UNHURRIED);
   await expect(button(page, 'Report or block')).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import type {TripOptions, World} from '../server/test/world';
 import {expectAccessible} from './accessibility';
 import {changeSearch, dayChip, rideCards, searchFor, TRIP_DAY} from './finding';
-import {button, expect, scrollToTop, shown, test} from './fixtures';
+import {button, expect, scrollToTop, shown, test, UNHURRIED} from './fixtures';
 import {holdBack, setOffline} from './network';
 import {heldBooking} from './paying';
 import {choosePlace} from './posting';
@@ -193,7 +193,7 @@ test('location only prefills the origin, and a refusal is explained', async ({op
 
   await page.context().setGeolocation({latitude: 41.409, longitude: -75.662});
   await page.context().grantPermissions(['geolocation']);
-  await button(page, 'Use my location').click();
+  await button(page, 'Use my location').click(UNHURRIED);
   await expect(button(page, 'From: Scranton, PA')).toBeVisible();
 
   await choosePlace(page, 'To', 'Scranton, PA');
@@ -214,7 +214,8 @@ test('a search made offline says so, and a refused one says why', async ({open, 
   await setOffline(page, false);
   await expectPrices(page, ['$40']);
 
-  await world.guest.post('/dev/faults', {route: 'GET /trips', respond: 422, times: 1});
+  // A day that is being fetched ahead may use up one refusal.
+  await world.guest.post('/dev/faults', {route: 'GET /trips', respond: 422, times: 10});
   await dayChip(page, /^Fri, Feb 5/).click();
   await expect(shown(page, "We can't search for that")).toBeVisible();
 });

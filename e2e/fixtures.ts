@@ -59,4 +59,7 @@ export const shown = (page: Page, text: string | RegExp) =>
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name}).filter({visible: true});
 
+/** For a second click on one button, which would otherwise be taken for half of a double tap. */
+export const UNHURRIED = {delay: 300};
+
 export const scrollToTop = (item: Locator) => item.evaluate(element => element.scrollIntoView());

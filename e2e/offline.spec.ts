@@ -50,6 +50,8 @@ test.describe('after a restart with no network', () => {
       url => performance.getEntriesByName(url).length,
       world.url + photoUrl,
     );
+    // With no server to ask, the restarted app goes by the phone's clock.
+    await online.clock.setFixedTime(world.clock.now());
     const page = await restartOffline(online, `${world.url}/app/`);
 
     await page.getByRole('tab', {name: 'Trips'}).click();

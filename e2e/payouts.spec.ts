@@ -1,5 +1,5 @@
 import {expectAccessible} from './accessibility';
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, shown, test, UNHURRIED} from './fixtures';
 
 test('a student connects a bank in Payout settings', async ({open, world}) => {
   const student = await world.student();
@@ -33,7 +33,7 @@ test('a failed payout is sent again once the bank is changed', async ({open, wor
   await expect(shown(page, 'That bank refused your payout too')).toBeVisible();
   await page.getByRole('radio', {name: 'Test Bank'}).click();
   await expectAccessible(page);
-  await button(page, 'Connect bank').click();
+  await button(page, 'Connect bank').click(UNHURRIED);
   await expect(page.getByRole('dialog')).toBeHidden();
   await world.advance(1000);
   await expect(page.getByTestId('payout')).toContainText('$36.00Paid');

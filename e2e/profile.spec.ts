@@ -4,12 +4,11 @@ import sharp from 'sharp';
 import {addPastRatings} from '../server/test/past-ratings';
 import {shareRide} from '../server/test/shared-ride';
 import {expectAccessible} from './accessibility';
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, shown, test, UNHURRIED} from './fixtures';
 
 async function choosePhoto(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
-  // Held, so that a second choice is not taken for a double tap.
-  await button(page, /^(Add|Change) photo/).click({delay: 300});
+  await button(page, /^(Add|Change) photo/).click(UNHURRIED);
   await (await chooser).setFiles({name: 'me.jpg', mimeType: 'image/jpeg', buffer});
 }
 
@@ -70,7 +69,7 @@ test('a profile shows its breakdown and pages through reviews', async ({open, wo
   const reviews = page.getByText(/^Ride \d+$/);
   for (const count of [20, 40]) {
     await expect(reviews).toHaveCount(count);
-    await button(page, 'Show more reviews').click({delay: 300});
+    await button(page, 'Show more reviews').click(UNHURRIED);
   }
   await expect(reviews).toHaveCount(44);
   await expect(button(page, 'Show more reviews')).toHaveCount(0);

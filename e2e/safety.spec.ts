@@ -4,7 +4,7 @@ import {accountCalls, PASSWORD} from '../server/test/accounts';
 import {deletionCalls} from '../server/test/deletion';
 import {shareRide} from '../server/test/shared-ride';
 import {expectAccessible} from './accessibility';
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, shown, test, UNHURRIED} from './fixtures';
 
 const confirm = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
@@ -20,8 +20,7 @@ test('a student reports someone, blocks them, and later unblocks them', async ({
   await expect(details).toHaveAccessibleDescription('Tell us what happened');
   await expectAccessible(page);
   await details.fill('<b>Asked for cash</b>');
-  // The delay keeps this from counting as a double tap.
-  await button(page, 'Send report').click({delay: 300});
+  await button(page, 'Send report').click(UNHURRIED);
   await expect(shown(page, 'Report sent')).toBeVisible();
   expect(await world.services.db.selectFrom('reports').selectAll().execute()).toMatchObject([
     {reporterId: sam.id, reportedId: dana.id, reason: 'other', details: '<b>Asked for cash</b>'},

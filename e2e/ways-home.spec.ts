@@ -3,7 +3,7 @@ import type {Bookings} from '@carpool/core';
 import type {Student} from '../server/test/world';
 import {expectAccessible} from './accessibility';
 import {dayChip, rideCards, searchFor, TRIP_DAY} from './finding';
-import {button, expect, shown, test} from './fixtures';
+import {button, expect, shown, test, UNHURRIED} from './fixtures';
 import {fillTestCard, holdsOf, tapSeat} from './paying';
 
 const gap = (page: Page) => page.getByTestId('gap').filter({visible: true});
@@ -51,7 +51,7 @@ test('a rider books a close ride, knowing the gap, then finds the way back', asy
     ['New York City, NY', /Drops you in New York City, 3\d mi from Edison/],
     ['Newark, NJ', sentence],
   ] as const) {
-    await button(page, 'Change drop-off').click();
+    await button(page, 'Change drop-off').click(UNHURRIED);
     await page.getByRole('radio', {name: stop}).click();
     await expect(details).toContainText(said);
   }

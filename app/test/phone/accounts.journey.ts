@@ -34,6 +34,7 @@ test('a student signs up, and the mailed link starts the app and signs them in',
 
   // A stranger's guesses from the same network don't lock this phone out.
   await tap('Sign out');
+  await see('Sign out?');
   await tap('Sign out');
   const guess = () => world.guest.post('/auth/signin', {email: EMAIL, password: 'only a guess'});
   for (let count = 0; count < 10; count++) await guess();

@@ -16,7 +16,7 @@ test('refusing photos leads to Settings, and once allowed a photo is uploaded', 
   await tap('Add photo');
   await see('Change photo');
   expect((await student.get<Me>('/me')).body.photoUrl).toEqual(expect.any(String));
-  expect(phone.announced).toContain('Photo saved');
+  await until(() => expect(phone.announced).toContain('Photo saved'));
 });
 
 test('refusing location leaves typing, and once allowed it finds the town', async () => {

@@ -46,7 +46,7 @@ test('a rider finds a ride, sees who drives, picks a seat and pays', async () =>
   const {body} = await rider.get<{bookings: Booking[]}>('/me/bookings');
   expect(body.bookings).toMatchObject([{seatNo: 3, status: 'held'}]);
   await see(spokenCode(body.bookings[0]!.pickupCode));
-  expect(phone.prompted).toContain('notifications');
+  await until(() => expect(phone.prompted).toContain('notifications'));
   await until(() => expect(phone.reminders.size).toBe(1));
 });
 

@@ -55,7 +55,10 @@ test('a connection that stalls in a transaction costs one 503, and is not used a
 });
 
 test('a slow statement is cancelled, as an outage', async () => {
-  const error = await sql`select pg_sleep(60)`.execute(world.services.db).catch(error => error);
+  // On a busy machine, a short wait for the reply could end before the database's own limit.
+  const db = openPostgres(databaseUrl, log, {...LIMITS, statement: 1000, reply: 30_000});
+  onTestFinished(() => db.close());
+  const error = await sql`select pg_sleep(60)`.execute(db).catch(error => error);
   expect([error.code, isOutage(error)]).toEqual(['57014', true]);
 });
 

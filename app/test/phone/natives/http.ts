@@ -1,7 +1,15 @@
 import {platform, SERVER, type Phone, type Run} from '../harness/phone';
 
 // Node's own, taken before React Native puts its versions in their place.
-const {AbortController, Blob, fetch, FormData, setTimeout, clearTimeout} = globalThis;
+const {AbortController, Blob, fetch, FormData, setInterval, clearInterval} = globalThis;
+
+const TICK_MS = 100;
+
+/** Counts ticks and not the clock, since the server stands still while a module is compiled. */
+function abortAfter(call: AbortController, timeout: number) {
+  let left = timeout;
+  return setInterval(() => (left -= TICK_MS) <= 0 && call.abort('timeout'), TICK_MS);
+}
 
 type Part = {fieldName: string; string?: string; uri?: string; name?: string; type?: string};
 
@@ -48,7 +56,7 @@ export function networking({phone, emit, ended}: Run) {
   async function send(id: number, request: Request) {
     const call = new AbortController();
     open.set(id, call);
-    const timer = request.timeout ? setTimeout(() => call.abort('timeout'), request.timeout) : 0;
+    const timer = request.timeout ? abortAfter(call, request.timeout) : 0;
     try {
       // Even a refusal comes after the caller has learnt the id.
       await Promise.resolve();
@@ -62,7 +70,7 @@ export function networking({phone, emit, ended}: Run) {
     } catch (error) {
       emit('didCompleteNetworkResponse', [id, String(error), call.signal.reason === 'timeout']);
     } finally {
-      clearTimeout(timer);
+      clearInterval(timer);
       open.delete(id);
     }
   }
