@@ -1,7 +1,8 @@
-import {hasRoomFor, shownRating, type KnownTerms} from '@carpool/core';
+import {shownRating, type KnownTerms} from '@carpool/core';
 import type {Services} from '../../platform/services';
 import type {Viewer} from '../members';
 import {studentNumber, type OpenAlert} from './alert-table';
+import {suitedBy} from './suited';
 
 const READ_DRIVER = {
   name: 'demand-driver',
@@ -19,13 +20,12 @@ export async function countableBy({db, clock}: Services, driver: Viewer, terms: 
     driver.id,
   ]);
   const hidden = new Set([driver.id, ...facts!.blocked].map(studentNumber));
-  const [rating, now] = [shownRating(facts!.rating), clock.now().getTime()];
-  const {seats: seatsFree = Infinity, luggage: room = 'suitcase'} = terms;
-  return ({student, endsAt, needs: {seats, onlySchoolId, filters}}: OpenAlert) =>
-    endsAt > now &&
-    seats <= seatsFree &&
-    (filters.minRating ?? 0) <= rating &&
-    (onlySchoolId === null || onlySchoolId === driver.schoolId) &&
-    (!filters.luggage || (room !== 'unstated' && hasRoomFor(room, filters.luggage))) &&
-    !hidden.has(student);
+  const now = clock.now().getTime();
+  const suits = suitedBy({
+    driverRating: shownRating(facts!.rating),
+    driverSchoolId: driver.schoolId,
+    seatsFree: terms.seats,
+    luggage: terms.luggage === 'unstated' ? null : terms.luggage,
+  });
+  return (alert: OpenAlert) => alert.endsAt > now && suits(alert) && !hidden.has(alert.student);
 }

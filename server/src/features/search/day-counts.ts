@@ -46,12 +46,20 @@ export const countMonth = (search: Search, days: Days): Calendar => ({
     .map(({date, count}) => ({date, count})),
 });
 
+/** In days. A route with many trips to read through usually has a match this soon. */
+const SOON = 10;
+
 /** The first date from a day on that has a match, as far ahead as trips can be posted. */
 export function firstDateWithRide(search: Search, first: number): string | null {
-  const days = {first, last: first + MAX_POSTING_LEAD / DAY};
   let soonest: LocalDay | undefined;
-  search.eachRide(search.matchingLegs(days), days, (_trip, _leg, day, passes) => {
-    if (passes && (!soonest || day.number < soonest.number)) soonest = day;
-  });
+  for (const days of [
+    {first, last: first + SOON},
+    {first: first + SOON + 1, last: first + MAX_POSTING_LEAD / DAY},
+  ]) {
+    search.eachRide(search.matchingLegs(days), days, (_trip, _leg, day, passes) => {
+      if (passes && (!soonest || day.number < soonest.number)) soonest = day;
+    });
+    if (soonest) break;
+  }
   return soonest?.date ?? null;
 }

@@ -14,9 +14,10 @@ import {suggestRides} from './suggest-rides';
 import {openTripIndex, type TripIndex} from './trip-index';
 import {checkWantedMonth, checkWantedRide} from './wanted-ride';
 
+export {passesSoFar, type PlannedRide} from './filters';
 export {dateOf, dayNumber} from './local-days';
 export {legFor, matchFor, rideFor} from './match-trip';
-export type {Journey, Leg} from './ride';
+export {pickupDay, type Journey, type Leg} from './ride';
 export type {IndexView} from './trip-index';
 export {checkWantedRide, Search};
 

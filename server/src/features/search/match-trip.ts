@@ -1,6 +1,5 @@
 import {
   CLOSE_MILES,
-  dayIn,
   fareFor,
   NEAR_MILES,
   pickupStops,
@@ -10,11 +9,11 @@ import {
 import type {Geography, RouteStop} from '../../geo/geography';
 import {leastRoadMiles} from '../../geo/roads/distance';
 import {filtersFor, passesAll} from './filters';
-import {dayNumber, localDay} from './local-days';
 import {closeLeg, isClose, matchingLeg, maxTotalGap} from './matching';
 import {
   FAR,
   milesCovering,
+  pickupDay,
   toGap,
   toMiles,
   type Journey,
@@ -106,9 +105,9 @@ export function rideFor(trip: Trip, leg: Leg, wanted: SavedSearch, rider: {schoo
   });
   const pickup = stop(leg.pickup, leg.toPickup, leg.pickupGap);
   const dropoff = stop(leg.dropoff, leg.toDropoff, leg.dropoffGap);
-  const date = dayIn(pickup.at, pickup.place.timeZone);
+  const day = pickupDay(trip, leg);
+  const {date} = day;
   if (date < wanted.date || date > (wanted.lastDate ?? wanted.date)) return undefined;
-  const day = localDay(dayNumber(date), pickup.place.timeZone);
   if (trip.seatsFree < wanted.seats || !passesAll(filtersFor(wanted, rider), trip, leg, day)) {
     return undefined;
   }

@@ -1,4 +1,5 @@
-import type {LegMiles, Luggage, Place, SeatPrice} from '@carpool/core';
+import {dayIn, type LegMiles, type Luggage, type Place, type SeatPrice} from '@carpool/core';
+import {dayNumber, localDay, type LocalDay} from './local-days';
 
 export interface Journey {
   origin: Place;
@@ -61,6 +62,12 @@ export interface Trip extends Readonly<SeatPrice> {
   readonly driverRating: number;
 }
 
-export const pickupAt = (trip: Trip, leg: Leg) => trip.departAt + leg.toPickup;
+export const pickupAt = (trip: Pick<Trip, 'departAt'>, leg: Leg) => trip.departAt + leg.toPickup;
 export const dropoffAt = (trip: Trip, leg: Leg) => trip.departAt + leg.toDropoff;
 export const totalGap = (leg: Leg) => leg.pickupGap + leg.dropoffGap;
+
+/** By the clocks at the pickup stop. */
+export function pickupDay(trip: Pick<Trip, 'departAt'>, leg: Leg): LocalDay {
+  const {timeZone} = leg.route.placeAt(leg.pickup);
+  return localDay(dayNumber(dayIn(new Date(pickupAt(trip, leg)), timeZone)), timeZone);
+}

@@ -1,18 +1,28 @@
 import type {FastifyInstance} from 'fastify';
 import helmet from 'helmet';
+import {IncomingMessage, ServerResponse} from 'node:http';
+import {Socket} from 'node:net';
 
-// Built once. Fastify's plugin for it would parse the policy again for every request.
-const secure = helmet({
-  contentSecurityPolicy: {
-    directives: {
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      fontSrc: ["'self'", 'data:'],
-      styleSrc: ["'self'", "'unsafe-inline'"],
-      upgradeInsecureRequests: null,
+/** They are the same for every reply, so Helmet works them out once. */
+function securityHeaders() {
+  const blank = new ServerResponse(new IncomingMessage(new Socket()));
+  helmet({
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
     },
-  },
-});
+  })(blank.req, blank, () => undefined);
+  return blank.getHeaders();
+}
 
 export function addSecurityHeaders(app: FastifyInstance): void {
-  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
+  const headers = securityHeaders();
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
 }
