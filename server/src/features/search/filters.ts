@@ -46,9 +46,11 @@ const NAMES = Object.keys(FILTERS) as (keyof Wanted)[];
 
 /** The filters that are on. */
 export function filtersFor(wanted: SearchFilters, rider: Rider, names = NAMES): Filter[] {
-  return names.filter(name => wanted[name] !== undefined && wanted[name] !== false).map(
-    <Name extends keyof Wanted>(name: Name) => FILTERS[name](wanted[name] as Wanted[Name], rider),
-  );
+  return names
+    .filter(name => wanted[name] !== undefined && wanted[name] !== false)
+    .map(<Name extends keyof Wanted>(name: Name) =>
+      FILTERS[name](wanted[name] as Wanted[Name], rider),
+    );
 }
 
 export function passesAll(filters: Filter[], trip: Trip, leg: Leg, day: LocalDay): boolean {

@@ -9,15 +9,25 @@ import {addPhoto} from '../../../test/photos';
 import {useWorld} from '../../../test/use-world';
 import {RESET_MAILS} from '../../features/members/accounts/limits';
 import {buildApp} from '../../entry/app';
+import {tooFast} from './errors';
 import {MAX_NESTING} from './json-bodies';
 import {REQUESTS_PER_STUDENT, SIGNED_OUT_REQUESTS_PER_NETWORK} from './rate-limits';
 import {MAX_BODY_BYTES, MAX_HEADER_BYTES} from './request-limits';
 
 const world = useWorld();
 let app;
+/** A header that stands for a flood, which would take seconds to send. */
+const PAST_LIMIT = 'past-limit';
+const refuseIfTold = async ({headers}) => {
+  if (headers[PAST_LIMIT]) throw tooFast('Too many requests', MINUTE);
+};
 
 beforeAll(async () => {
-  app = await buildApp(world.services, {limitRates: true, webRoot: UNBUILT_WEB_ROOT});
+  app = await buildApp(world.services, {
+    limitRates: true,
+    webRoot: UNBUILT_WEB_ROOT,
+    extend: api => void api.addHook('onRequest', refuseIfTold),
+  });
   await app.listen({host: '127.0.0.1', port: 0});
 });
 afterAll(() => {
@@ -148,7 +158,17 @@ test("previews count against a network, and the app's other pages don't", async 
   expect(await remaining('/preview?path=trips/a')).toBe(FULL);
   expect(await remaining('/preview?path=trips/b')).toBe(FULL - 1);
   expect(await remaining('/app/trips/a')).toBe(FULL);
+  expect(await remaining('/app/trips/b')).toBe(FULL - 1);
   expect(await remaining('/app/signin')).toBeNaN();
+});
+
+test('past that limit a shared ride still opens, without its card', async () => {
+  const {id} = await world.postTrip(await world.driver());
+  const open = headers => app.inject({url: `/app/trips/${id}`, headers});
+  expect((await open({})).body).toContain('og:title');
+  const page = await open({[PAST_LIMIT]: 'yes'});
+  expect([page.statusCode, page.body.includes('og:title')]).toEqual([200, false]);
+  expect(page.body).toContain('</html>');
 });
 
 describe('on a network where a stranger has used up the limits', () => {

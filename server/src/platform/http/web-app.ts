@@ -1,10 +1,12 @@
 import {isRidePath} from '@carpool/core';
 import fastifyStatic from '@fastify/static';
 import escapeHtml from 'escape-html';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, RouteShorthandOptions} from 'fastify';
 import {readFile} from 'node:fs/promises';
 import {join, sep} from 'node:path';
 import {PUBLIC} from './authentication';
+import {sendError} from './error-handler';
+import {ApiError} from './errors';
 
 /** What a chat app shows for a link. */
 export interface PageCard {
@@ -13,8 +15,17 @@ export interface PageCard {
   image: string;
 }
 
-/** The screens that students share. Unlike the app's files, they count against the rate limit. */
+/** The screens that students share. */
 const SHARED_SCREENS = ['/app/trips/*', '/app/drive'];
+
+/** Only the database knows which paths are real, so all count as one. Past the limit, the app opens with no card. */
+const COUNTED: RouteShorthandOptions = {
+  config: {...PUBLIC.config, isGenuine: () => false},
+  errorHandler: (error, request, reply) =>
+    error instanceof ApiError && error.status === 429
+      ? reply.sendFile('index.html')
+      : sendError(error, request, reply),
+};
 
 /** Open Graph tags. Search engines are asked to leave the page out. */
 const tagsFor = (card: PageCard) =>
@@ -46,7 +57,7 @@ export async function serveWebApp(
     reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html'),
   );
   for (const screen of SHARED_SCREENS) {
-    app.get(screen, hidden, async ({url, log}, reply) => {
+    app.get(screen, {...hidden, ...COUNTED}, async ({url, log}, reply) => {
       const path = url.slice('/app/'.length);
       // The app opens without its card while the database is away.
       const card =

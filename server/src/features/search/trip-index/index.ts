@@ -28,7 +28,7 @@ export async function openTripIndex(services: Services): Promise<TripIndex> {
   let open = await OpenTrips.read(services);
 
   async function catchUp(viewerIds: string[]): Promise<Changes> {
-    const changes = await readChanges(services, open.position.snapshot, viewerIds);
+    const changes = await readChanges(services, open.position.snapshot, [...new Set(viewerIds)]);
     if (mustReload(open, changes)) {
       services.log.info('Reading the open trips afresh for search');
       open = await OpenTrips.read(services);
@@ -50,14 +50,16 @@ export async function openTripIndex(services: Services): Promise<TripIndex> {
 
   return {
     async view(viewer, look) {
-      const {blocks, bookings} = await joinNextCatchUp(viewer.id);
-      const avoided = (blocks ?? []).filter(([id]) => id === viewer.id).map(([, other]) => other);
-      const booked = bookings?.filter(({riderId}) => riderId === viewer.id);
-      const bookingIds = booked?.length
-        ? new Map(booked.map(({tripId, id}) => [tripId, id]))
-        : undefined;
+      const {ties} = await joinNextCatchUp(viewer.id);
+      const hidden = [viewer.id];
+      let bookingIds: Map<string, string> | undefined;
+      for (const [viewerId, subjectId, bookingId] of ties ?? []) {
+        if (viewerId !== viewer.id) continue;
+        if (bookingId) (bookingIds ??= new Map()).set(subjectId, bookingId);
+        else hidden.push(subjectId);
+      }
       const view = new IndexView(open, viewer, services.clock.now().getTime(), bookingIds);
-      return open.drivers.hiding([viewer.id, ...avoided], () => look(view));
+      return open.drivers.hiding(hidden, () => look(view));
     },
   };
 }

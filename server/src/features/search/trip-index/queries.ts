@@ -30,12 +30,14 @@ export interface OpenTrip extends TripSlot {
   luggage: Luggage | null;
 }
 
+/** Someone whom a viewer has blocked or is blocked by, or a seat that she holds. */
+type Tie = [viewerId: string, personOrTripId: string, bookingId: string | null];
+
 export interface Changes extends Position {
   /** Where each changed trip was or is listed, with the trip itself if it is there now. */
   trips: (TripSlot & {now: OpenTrip | null})[] | null;
   userIds: string[] | null;
-  blocks: [viewerId: string, otherId: string][] | null;
-  bookings: {id: string; tripId: string; riderId: string}[] | null;
+  ties: Tie[] | null;
 }
 
 /** Past this many changes of one kind, a fresh copy is quicker than catching up. */
@@ -54,9 +56,13 @@ const OPEN_TRIPS = `
 
 const changesIn = (log: string) => `${unseenIn(log)} limit ${MAX_CHANGES}`;
 
-// The inner subquery hides the array's length, so that one plan serves every call. On a small
-// table, `= any` would compare every row with every viewer.
-const VIEWERS = '(select unnest((select $2::text[])))';
+// The subquery hides the array's length, so that one plan serves every call.
+const TIES = `
+  select viewer.id, tie.* from unnest((select $2::text[])) viewer (id), lateral (
+    select other_id as subject_id, null as booking_id from blocked_pairs where one_id = viewer.id
+    union all
+    select trip_id::text, id::text from bookings
+    where rider_id = viewer.id and status in ('pending_payment', 'held', 'boarded') offset 0) tie`;
 
 const READ_CHANGES = {
   name: 'search-changes',
@@ -70,10 +76,7 @@ const READ_CHANGES = {
         from ${changesIn('trip_changes')}) change) as trips,
       (select json_agg(user_id) from (
         select user_id from ${changesIn('user_changes')}) change) as "userIds",
-      (select json_agg(array[one_id, other_id]) from blocked_pairs where one_id in ${VIEWERS}) as blocks,
-      (select json_agg(booking) from (
-        select id, trip_id as "tripId", rider_id as "riderId" from bookings
-        where rider_id in ${VIEWERS} and status in ('pending_payment', 'held', 'boarded')) booking) as bookings`,
+      (select json_agg(array[id, subject_id, booking_id]) from (${TIES}) tie) as ties`,
 };
 
 // Routes that one search needs then lie together in memory, and each timetable fills from its start.
