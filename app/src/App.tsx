@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StatusBar} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -12,9 +12,19 @@ import {beingChecked} from './store/changes';
 import {startStore} from './startup/startStore';
 import {AppearanceProvider, useTheme} from './theme';
 
+/** Drawn straight from the store's change, the first screen would run its effects before its paint. */
+function Screens() {
+  const restored = useAppSelector(state => state.session.restored);
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(restored));
+    return () => clearTimeout(timer);
+  }, [restored]);
+  return shown && <Navigation />;
+}
+
 function Frame() {
   const {dark, colors} = useTheme();
-  const restored = useAppSelector(state => state.session.restored);
   const checking = useAppSelector(state => beingChecked(state) !== undefined);
   return (
     <GestureRoot style={{flex: 1, backgroundColor: colors.page}}>
@@ -23,7 +33,9 @@ function Frame() {
         <KeyboardRoot>
           <CheckingContext value={checking}>
             <OfflineStrip>
-              <ChangeStrip>{restored && <Navigation />}</ChangeStrip>
+              <ChangeStrip>
+                <Screens />
+              </ChangeStrip>
             </OfflineStrip>
           </CheckingContext>
           <ToastHost />
