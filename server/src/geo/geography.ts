@@ -7,7 +7,7 @@ import {cached, once} from './loading/cache';
 import {findAlternatives, type Alternative} from './roads/alternatives';
 import {straightMiles, type Point} from './roads/distance';
 import {planDrive, type RouteStop} from './roads/drive';
-import {milesByRoad, nearestFirst, type NearbyPlace} from './roads/nearby';
+import {placesByRoad, type NearbyPlace} from './roads/nearby';
 import {planRoute, type RoadRoute} from './roads/route';
 import type {Near} from './search/matches';
 import {searchDirectory} from './search/search';
@@ -44,8 +44,8 @@ export interface Geography {
    * are left out, but for those in `also`.
    */
   placesWithin(place: Place, roadMiles: number, also?: readonly Place[]): NearbyPlace[];
-  /** The same places and their miles in no order, for a caller that keeps its own cache. */
-  milesFrom(place: Place, roadMiles: number, also: readonly Place[]): Map<Place, number>;
+  /** The same in no order, for a caller that keeps its own cache. */
+  measureAround(place: Place, roadMiles: number, also: readonly Place[]): NearbyPlace[];
   /** As `placesWithin`, with every minor place, which takes longer. */
   allPlacesWithin(place: Place, roadMiles: number): NearbyPlace[];
   /** The towns that can be stops, largest first. */
@@ -80,7 +80,7 @@ export function loadGeography(): Geography {
   const minorNear = (centre: Place, miles: number, places: readonly Place[]) =>
     places.filter(place => straightMiles(centre, place) <= miles && directory.isMinor(place));
   const nearby = (centre: Place, miles: number, also: Place[]) =>
-    nearestFirst(milesByRoad(centre, miles, directory, also));
+    placesByRoad(centre, miles, directory, also).sort((a, b) => a.miles - b.miles);
 
   return {
     setCampuses(campuses) {
@@ -130,8 +130,8 @@ export function loadGeography(): Geography {
       const key = `${roadMiles} ${keyOf([centre, ...also])}`;
       return cached(surroundings, key, () => nearby(centre, roadMiles, also));
     },
-    milesFrom: (centre, roadMiles, others) =>
-      milesByRoad(centre, roadMiles, directory, minorNear(centre, roadMiles, others)),
+    measureAround: (centre, roadMiles, others) =>
+      placesByRoad(centre, roadMiles, directory, minorNear(centre, roadMiles, others)),
     allPlacesWithin: (centre, roadMiles) =>
       cached(surroundings, `all ${roadMiles} ${centre.id}`, () =>
         nearby(centre, roadMiles, directory.minorAround(centre, roadMiles)),

@@ -48,6 +48,15 @@ export class AccessTable {
     }));
   }
 
+  /** The fewest miles to a place, given the miles to any node. */
+  least(place: number, milesTo: (node: number) => number): number {
+    let least = Infinity;
+    for (let at = this.start[place]!; at < this.start[place + 1]!; at++) {
+      least = Math.min(least, milesTo(this.nodes[at]!) + this.miles[at]!);
+    }
+    return least;
+  }
+
   /** Visits those of `list`, the places that the table is about, that join at `node`. */
   eachAt<Item>(node: number, list: readonly Item[], visit: (item: Item, miles: number) => void) {
     const {start, places, miles} = this.byNode;

@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import {boxAround, straightMiles, type Point} from './distance';
+import {boxAround, straightMiles, type Box, type Point} from './distance';
 
 /** A point, by its position in the indexed list, and how far away it is. */
 export interface Neighbour {
@@ -24,10 +24,13 @@ export class PointIndex {
     this.boxes.finish();
   }
 
+  inside(box: Box): number[] {
+    return this.boxes.search(...box);
+  }
+
   /** Nearest first, by straight-line miles. */
   within(point: Point, miles: number): Neighbour[] {
-    return this.boxes
-      .search(...boxAround(point, miles))
+    return this.inside(boxAround(point, miles))
       .map(at => ({at, miles: straightMiles(point, this.pointAt(at))}))
       .filter(neighbour => neighbour.miles <= miles)
       .sort((a, b) => a.miles - b.miles || a.at - b.at);

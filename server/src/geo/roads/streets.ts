@@ -14,7 +14,7 @@ type Located = Point & {state?: string};
 /** Street miles for each straight-line mile. */
 const WINDING = 1.25;
 /** Places this close need no highway to reach each other. */
-export const NEIGHBOURHOOD_MILES = 8;
+const NEIGHBOURHOOD_MILES = 8;
 /** A place farther than this from any highway has no road. */
 export const MAX_ACCESS_MILES = 25;
 /** How much farther than the nearest way onto the highways another may be. */

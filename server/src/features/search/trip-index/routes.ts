@@ -1,11 +1,12 @@
 import {MINUTE, pickupStops, type Place} from '@carpool/core';
 import type {Geography} from '../../../geo/geography';
 import {Lists} from './lists';
+import {gapFromOrigin, gapToDest, isInReach} from './neighbours';
 import type {OpenTrips} from './open-trips';
 import type {RouteRow} from './queries';
 import {RouteNumbers} from './route-numbers';
 import {RoutesByStop} from './routes-by-stop';
-import {gapFromOrigin, gapToDest, isInReach, StopPlaces} from './stop-places';
+import {StopPlaces} from './stop-places';
 import {TripCursor} from './trip-rows';
 import type {IndexedRoute} from './view';
 

@@ -4,52 +4,21 @@ import type {Geography} from '../../../geo/geography';
 import {leastRoadMiles, ROUNDING_MILES, straightMiles} from '../../../geo/roads/distance';
 import {jsonFragmentWriter} from '../../../platform/http/serializer';
 import {localDay} from '../local-days';
-import {FAR, milesCovering, toGap, toMiles, type Journey} from '../ride';
+import {milesCovering, toGap, toMiles, type Journey} from '../ride';
 import {headingsBetween, onwardHeadings} from './headings';
+import {nearestFirst, neighbour, type Neighbours} from './neighbours';
 import {Numbering} from './numbering';
 
 const CACHED_NEIGHBOURS = 5_000_000;
 const writePlace = jsonFragmentWriter(placeSchema);
 
-/** The stops around a place. */
-export interface Neighbours {
+interface Surroundings {
   /** How far it looked. */
   maxGap: number;
-  /** Each is a `neighbour`, and the nearest come first. */
-  stops: Int32Array;
+  stops: Neighbours;
   timeZones: string[];
   /** How many places had a number when this was last known to be whole. */
   placeCount: number;
-}
-
-const PLACE_BITS = 20;
-const neighbour = (placeNo: number, gap: number) => (gap << PLACE_BITS) | placeNo;
-const placeNoOf = (stop: number) => stop & ((1 << PLACE_BITS) - 1);
-const gapOf = (stop: number) => stop >> PLACE_BITS;
-
-export const NOWHERE: Neighbours = {
-  maxGap: 0,
-  stops: new Int32Array(0),
-  timeZones: [],
-  placeCount: 0,
-};
-
-// By place, during `withGaps`. A place's two gaps share a word, so that one read passes over a stop
-// that is near neither end. Their bits are flipped, which makes that word 0.
-const FROM_ORIGIN = 0;
-const TO_DEST = 16;
-const gaps = new Int32Array(1 << PLACE_BITS);
-export const isInReach = (no: number) => gaps[no] !== 0;
-export const gapFromOrigin = (no: number) => (~gaps[no]! >> FROM_ORIGIN) & FAR;
-export const gapToDest = (no: number) => (~gaps[no]! >> TO_DEST) & FAR;
-
-/** The numbers of the places whose gaps lie between two limits. */
-export function within({stops}: Neighbours, minGap: number, maxGap: number): number[] {
-  const placeNos: number[] = [];
-  for (let at = 0; at < stops.length && gapOf(stops[at]!) <= maxGap; at++) {
-    if (gapOf(stops[at]!) >= minGap) placeNos.push(placeNoOf(stops[at]!));
-  }
-  return placeNos;
 }
 
 /** The places where routes stop, by number, and their distances from the places searched for. */
@@ -64,7 +33,7 @@ export class StopPlaces {
   /** Where each place was when its routes were filed, and the farthest that any has moved since. */
   private readonly filedAt: (Place | undefined)[] = [];
   private milesMoved = 0;
-  private readonly neighbours = new LRUCache<string, Neighbours>({
+  private readonly neighbours = new LRUCache<string, Surroundings>({
     maxSize: CACHED_NEIGHBOURS,
     sizeCalculation: ({stops}) => stops.length + 100,
   });
@@ -118,35 +87,8 @@ export class StopPlaces {
     return headingsBetween(origin, dest, toMiles(totalGap) + 2 * eachEnd);
   }
 
-  /** Every place beyond `maxGap` is `FAR`. */
-  withGaps<Result>(origin: Neighbours, dest: Neighbours, maxGap: number, look: () => Result) {
-    this.flipGaps(origin.stops, FROM_ORIGIN, maxGap);
-    this.flipGaps(dest.stops, TO_DEST, maxGap);
-    try {
-      return look();
-    } finally {
-      this.flipGaps(origin.stops, FROM_ORIGIN, maxGap);
-      this.flipGaps(dest.stops, TO_DEST, maxGap);
-    }
-  }
-
-  private flipGaps(stops: Int32Array, side: number, maxGap: number): void {
-    for (let at = 0; at < stops.length && gapOf(stops[at]!) <= maxGap; at++) {
-      gaps[placeNoOf(stops[at]!)]! ^= (FAR ^ gapOf(stops[at]!)) << side;
-    }
-  }
-
-  withDestination(no: number, look: () => void): void {
-    gaps[no]! ^= FAR << TO_DEST;
-    try {
-      look();
-    } finally {
-      gaps[no]! ^= FAR << TO_DEST;
-    }
-  }
-
   /** Looks at least as far as `maxGap`. */
-  around(centre: Place, maxGap: number): Neighbours {
+  around(centre: Place, maxGap: number): Surroundings {
     if (this.version !== this.geography.version) this.followCampuses();
     let near = this.neighbours.get(centre.id);
     if (!near || near.maxGap < maxGap || this.hasNewStop(centre, near)) {
@@ -156,20 +98,20 @@ export class StopPlaces {
     return near;
   }
 
-  private measure(centre: Place, maxGap: number): Neighbours {
+  private measure(centre: Place, maxGap: number): Surroundings {
     const [stops, timeZones] = [[] as number[], new Set([centre.timeZone])];
-    const distances = this.geography.milesFrom(centre, milesCovering(maxGap), this.minorPlaces);
-    distances.forEach((miles, {id, timeZone}) => {
-      const no = this.numbers.find(id);
-      if (no === undefined) return;
+    const near = this.geography.measureAround(centre, milesCovering(maxGap), this.minorPlaces);
+    for (const {place, miles} of near) {
+      const no = this.numbers.find(place.id);
+      if (no === undefined) continue;
       stops.push(neighbour(no, toGap(miles)));
-      timeZones.add(timeZone);
-    });
+      timeZones.add(place.timeZone);
+    }
     const placeCount = this.ids.length;
-    return {maxGap, stops: new Int32Array(stops).sort(), timeZones: [...timeZones], placeCount};
+    return {maxGap, stops: nearestFirst(stops), timeZones: [...timeZones], placeCount};
   }
 
-  private hasNewStop(centre: Place, near: Neighbours): boolean {
+  private hasNewStop(centre: Place, near: Surroundings): boolean {
     for (; near.placeCount < this.ids.length; near.placeCount++) {
       const place = this.places[near.placeCount];
       if (place && leastRoadMiles(centre, place) <= toMiles(near.maxGap)) return true;

@@ -2,10 +2,10 @@ import type {Place} from '@carpool/core';
 import type {Viewer} from '../../members';
 import {localDay, type Days} from '../local-days';
 import type {Gaps, Journey, Leg, Reach, Route} from '../ride';
+import {FROM_ORIGIN, neighbour, TO_DEST, within, withGaps} from './neighbours';
 import type {OpenTrips} from './open-trips';
 import {StoredRoute} from './routes';
 import type {Period} from './routes-by-time';
-import {NOWHERE, within} from './stop-places';
 import type {IndexedTrip, TripCursor} from './trip-rows';
 
 export interface IndexedRoute extends Route {
@@ -67,14 +67,16 @@ export class IndexView {
     const running = this.open.timetables.byTime.during(periodOf(days, origin.timeZones));
     const found = byStop.startList(except.map(({route}) => (route as StoredRoute).no));
     for (const {pickup, dropoff} of reaches) {
-      const from = within(origin, pickup.min, Math.min(pickup.max, maxTotal - dropoff.min));
-      const to = within(dest, dropoff.min, Math.min(dropoff.max, maxTotal - pickup.min));
+      const from = within(origin.stops, pickup.min, Math.min(pickup.max, maxTotal - dropoff.min));
+      const to = within(dest.stops, dropoff.min, Math.min(dropoff.max, maxTotal - pickup.min));
       const headings = places.headingsOf(journey, Math.min(maxTotal, pickup.max + dropoff.max));
       byStop.addBetween(found, from, to, headings, running);
     }
     if (found.length === 0) return [];
     const maxGap = Math.min(farthest, maxTotal);
-    return places.withGaps(origin, dest, maxGap, () => this.tryRoutes(found, findLeg));
+    return withGaps(FROM_ORIGIN, origin.stops, maxGap, () =>
+      withGaps(TO_DEST, dest.stops, maxGap, () => this.tryRoutes(found, findLeg)),
+    );
   }
 
   /** Call it before queries of growing reach, so that the roads are searched once for all. */
@@ -87,13 +89,15 @@ export class IndexView {
   /** Visits every route that stops within reach of a place, as if its own end were the destination. */
   eachRouteFrom(place: Place, {min, max}: Gaps, visit: (route: IndexedRoute) => void): void {
     const {places, byStop} = this.open.routes;
-    const origin = places.around(place, max);
+    const {stops} = places.around(place, max);
     const found = byStop.startList([]);
-    byStop.addLeaving(found, within(origin, min, max));
-    places.withGaps(origin, NOWHERE, max, () => {
+    byStop.addLeaving(found, within(stops, min, max));
+    const end = new Int32Array(1);
+    withGaps(FROM_ORIGIN, stops, max, () => {
       for (const no of found) {
         const route = new StoredRoute(this.open, no, this);
-        places.withDestination(route.placeNoAt(route.stopCount - 1), () => visit(route));
+        end[0] = neighbour(route.placeNoAt(route.stopCount - 1), 0);
+        withGaps(TO_DEST, end, 0, () => visit(route));
       }
     });
   }
