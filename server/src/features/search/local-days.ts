@@ -17,6 +17,8 @@ export class LocalDay {
   readonly from: number;
   readonly until: number;
   private following?: LocalDay = undefined;
+  /** For a day on which the clocks change. */
+  private instants?: Map<number, number> = undefined;
 
   constructor(
     readonly number: number,
@@ -33,7 +35,10 @@ export class LocalDay {
 
   /** The instant at which clocks show a time, given in milliseconds after 0:00. */
   at(time: number): number {
-    return this.until - this.from === DAY ? this.from + time : this.byZoneRules(time);
+    if (this.until - this.from === DAY) return this.from + time;
+    const instants = (this.instants ??= new Map());
+    if (!instants.has(time)) instants.set(time, this.byZoneRules(time));
+    return instants.get(time)!;
   }
 
   private byZoneRules(time: number): number {

@@ -27,11 +27,11 @@ export class Drivers {
   readonly numbers = new Numbering<string>();
   prefetched = 0;
   readonly scores: number[] = [];
-  readonly ratings: number[] = [];
   readonly schools: School[] = [];
   readonly ids: string[] = [];
-  /** A bit each, so that all stay in the processor's cache. */
+  // A bit each, and a byte of tenths, so that all stay in the processor's cache.
   private hidden: Int32Array = new Int32Array(0);
+  private ratings: Uint8Array = new Uint8Array(0);
   private readonly ownFields: string[] = [];
   private readonly otherFields: string[] = [];
   private readonly shared = new LRUCache<string, string>({max: 10_000});
@@ -44,13 +44,14 @@ export class Drivers {
     const {id, schoolId, school} = row;
     const no = this.numbers.assign(id);
     this.tripCounts = withRoom(this.tripCounts, no);
+    this.ratings = withRoom(this.ratings, no);
     this.hidden = withRoom(this.hidden, no >> 5);
     if (!this.schoolsById.has(schoolId)) this.schoolsById.set(schoolId, {schoolId, school});
     this.ids[no] = id;
     this.schools[no] = this.schoolsById.get(schoolId)!;
     if (this.isHidden(no) !== row.isClosed) this.toggleHidden(no);
     this.scores[no] = topRatedScore(row.driverRatingAvg, row.driverRaters);
-    this.ratings[no] = shownRating(row.driverRatingAvg);
+    this.ratings[no] = Math.round(10 * shownRating(row.driverRatingAvg));
     this.ownFields[no] = writeOwn(row);
     const rest = writeRest(row);
     if (!this.shared.has(rest)) this.shared.set(rest, rest);
@@ -75,6 +76,10 @@ export class Drivers {
       school.json = writeSchool(school);
     }
     return `${this.ownFields[no]},${school.json},${this.otherFields[no]}`;
+  }
+
+  rating(no: number): number {
+    return this.ratings[no]! / 10;
   }
 
   /** True of the suspended and the deleted, and during a search of whoever its viewer avoids. */

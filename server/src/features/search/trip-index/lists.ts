@@ -1,9 +1,9 @@
 const [START, LENGTH, CAPACITY, SPAN] = [0, 1, 2, 3];
 
 /** The same numbers in an array that has a place for `index`. */
-export function withRoom(numbers: Int32Array, index: number): Int32Array {
+export function withRoom<Numbers extends Int32Array | Uint8Array>(numbers: Numbers, index: number) {
   if (index < numbers.length) return numbers;
-  const larger = new Int32Array(2 * index + 64);
+  const larger = new (numbers.constructor as new (length: number) => Numbers)(2 * index + 64);
   larger.set(numbers);
   return larger;
 }

@@ -125,7 +125,7 @@ export class TripCursor implements IndexedTrip {
     return this.open.drivers.schools[this.driverNo]!.schoolId;
   }
   get driverRating(): number {
-    return this.open.drivers.ratings[this.driverNo]!;
+    return this.open.drivers.rating(this.driverNo);
   }
   get driverScore(): number {
     return this.open.drivers.scores[this.driverNo]!;
