@@ -1,4 +1,5 @@
 import {HOUR} from '@carpool/core';
+import {copyTrip} from '../server/test/searching';
 import {bytesSent, FIRST_LOAD_LIMIT} from '../server/test/traffic';
 import {button, expect, test} from './fixtures';
 import {dayChip, rideCards, TRIP_DAY} from './finding';
@@ -10,11 +11,13 @@ test('a first load stays within its limit, and its files are not asked for again
   page,
   world,
 }) => {
-  await world.postTrip(await world.driver());
+  // As many as Find suggests.
+  const {id} = await world.postTrip(await world.driver());
+  await copyTrip(world.services.db, id, Array(9).fill({}));
   const rider = await world.student();
   const loadFind = async () => {
     await open(rider);
-    await expect(rideCards(page)).toHaveCount(1);
+    await expect(rideCards(page)).toHaveCount(10);
     await button(page, /^To:/).click();
     await expect(page.getByLabel('Search places')).toBeVisible();
     await page.waitForLoadState('networkidle');

@@ -19,7 +19,7 @@ import {api} from './api';
 import {saveDeviceToken} from './deviceToken';
 import {ask} from './http';
 import {meApi} from './me';
-import {SUGGESTIONS_PATH} from './search';
+import {searchApi, SUGGESTIONS_PATH} from './search';
 
 const readSignOuts = () => readJson<string[]>(SIGN_OUTS_KEY, []);
 
@@ -57,7 +57,11 @@ const refill =
   async dispatch => {
     const read = async <Data>(url: string) => (await ask({url}, token)).data as Data | undefined;
     const [user, rides] = await Promise.all([read<Me>('/me'), read<Suggestions>(SUGGESTIONS_PATH)]);
-    if (user && rides) dispatch(suggestionsLoaded(rides));
+    if (user && rides) {
+      dispatch(suggestionsLoaded(rides));
+      const answer = {endpointName: 'getSuggestions', arg: undefined, value: rides} as const;
+      dispatch(searchApi.util.upsertQueryEntries([answer]));
+    }
     return user ?? null;
   };
 

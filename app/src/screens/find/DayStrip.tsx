@@ -38,7 +38,8 @@ export function DayStrip({search: {origin, date: chosen}, days, onPick}: Props) 
   function noteWidth(part: string, {nativeEvent}: LayoutChangeEvent) {
     if (widths.current[part] === nativeEvent.layout.width) return;
     widths.current[part] = nativeEvent.layout.width;
-    centre();
+    // Later days don't move the chosen one, and she may be scrolling through them.
+    if (part === 'row' || part <= chosen) centre();
   }
 
   return (
