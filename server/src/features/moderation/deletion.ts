@@ -4,7 +4,7 @@ import type {Services} from '../../platform/services';
 import {closeAccount, confirmPassword, eraseAccount} from '../members';
 import {withdrawFromRides} from '../rides';
 import {moneyRefusal} from './money-owed';
-import {keepMessages} from './report-messages';
+import {keepMessagesOf} from './report-messages';
 
 export async function deleteAccount(services: Services, id: string, password: string, ip: string) {
   const now = services.clock.now();
@@ -24,6 +24,6 @@ export async function deleteAccount(services: Services, id: string, password: st
 /** Rides go first: their notices name the person, and their payouts need the bank account. */
 export async function finishDeletion(services: Services, userId: string): Promise<void> {
   await withdrawFromRides(services, userId, 'deleted');
-  await keepMessages(services.db, userId);
+  await keepMessagesOf(services.db, userId);
   await eraseAccount(services, userId);
 }

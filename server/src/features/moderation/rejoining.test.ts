@@ -1,5 +1,5 @@
 import {DAY} from '@carpool/core';
-import {expect, test} from 'vitest';
+import {beforeAll, expect, test} from 'vitest';
 import {accountCalls} from '../../../test/accounts';
 import {openChat} from '../../../test/chat-client';
 import {deletionCalls} from '../../../test/deletion';
@@ -10,6 +10,9 @@ import {suspendUser} from './suspension';
 const world = useWorld();
 const {join} = accountCalls(world);
 const {leave, tablesHolding} = deletionCalls(world);
+let url;
+
+beforeAll(async () => void (url = await world.listen()));
 
 async function rejoin(student) {
   await world.succeeded(leave(student));
@@ -22,7 +25,6 @@ const reportsAgainst = ({id}) =>
 test('a report keeps the messages, even those after it, when their writer deletes', async () => {
   const [dana, sam, other] = [await world.driver(), await world.student(), await world.student()];
   const trip = await world.postTrip(dana);
-  const url = await world.listen();
   const threads = [await world.book(sam, trip), await world.book(other, trip, {seat: 3})];
   const [toSam, toOther] = await Promise.all(threads.map(({id}) => openChat(url, id, dana)));
   await toSam.send('A first threat');
@@ -37,6 +39,21 @@ test('a report keeps the messages, even those after it, when their writer delete
     expect(await tablesHolding(text)).toEqual(['report_messages']);
   }
   expect(await tablesHolding('Nobody reported this')).toEqual([]);
+});
+
+test("a new report copies its own messages, and leaves its reporter's other reports alone", async () => {
+  const [dana, sam] = [await world.driver(), await world.student()];
+  const {id} = await world.book(sam, await world.postTrip(dana));
+  const chat = await openChat(url, id, dana);
+  const reports = [];
+  for (const text of ['One', 'Two']) {
+    await chat.send(text);
+    reports.push(await world.succeeded(sam.post('/reports', {userId: dana.id, reason: 'other'})));
+  }
+  chat.socket.close();
+  const copies = await world.services.db.selectFrom('reportMessages').selectAll().execute();
+  const keptBy = ({id}) => copies.filter(({reportId}) => reportId === id).map(({body}) => body);
+  expect(reports.map(report => keptBy(report).sort())).toEqual([['One'], ['One', 'Two']]);
 });
 
 test('blocks, reports, stars and cancellations follow someone through two deletions', async () => {

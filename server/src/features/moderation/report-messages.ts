@@ -1,13 +1,10 @@
-import {sql} from 'kysely';
+import {sql, type Expression} from 'kysely';
 import type {Db} from '../../platform/db/database';
 
 const MAX_MESSAGES = 1000;
 
-/**
- * Copies into each open report by or about this person the latest that its two people wrote to each
- * other. Call it as a report is made, and again before either one's messages are erased.
- */
-export async function keepMessages(db: Db, userId: string): Promise<void> {
+/** Copies into each chosen report the latest that its two people wrote to each other. */
+async function copyMessages(db: Db, isChosen: Expression<boolean>): Promise<void> {
   await sql`
     insert into report_messages
     select r.id, latest.* from reports r
@@ -19,6 +16,14 @@ export async function keepMessages(db: Db, userId: string): Promise<void> {
         or b.driver_id = r.reporter_id and b.rider_id = any(reported.former_ids || reported.id)
       order by m.id desc limit ${MAX_MESSAGES}
     ) latest
-    where r.closed_at is null and ${userId} in (r.reporter_id, r.reported_id)
+    where ${isChosen}
     on conflict do nothing`.execute(db);
 }
+
+/** For a report that has just been made. */
+export const keepMessagesFor = (db: Db, reportId: string) =>
+  copyMessages(db, sql`r.id = ${reportId}`);
+
+/** For each open report by or about someone whose messages are about to be erased. */
+export const keepMessagesOf = (db: Db, userId: string) =>
+  copyMessages(db, sql`r.closed_at is null and ${userId} in (r.reporter_id, r.reported_id)`);

@@ -6,7 +6,7 @@ import {queueMail} from '../../platform/mail/outbox';
 import type {Services} from '../../platform/services';
 import {findOtherUser, studentRejoined} from '../members';
 import {absenceDisputed} from '../rides';
-import {keepMessages} from './report-messages';
+import {keepMessagesFor} from './report-messages';
 
 const REPORTS: Quota = {
   name: 'reports',
@@ -44,7 +44,7 @@ async function saveReport(services: Services, trx: Db, report: ReportRow): Promi
     .values({...report, createdAt: services.clock.now()})
     .returning('id')
     .executeTakeFirstOrThrow();
-  await keepMessages(trx, report.reporterId);
+  await keepMessagesFor(trx, id);
   await mailSupport(services, trx, id, report.reason);
   return id;
 }
