@@ -48,7 +48,7 @@ test("a new report copies its own messages, and leaves its reporter's other repo
   const reports = [];
   for (const text of ['One', 'Two']) {
     await chat.send(text);
-    reports.push(await world.succeeded(sam.post('/reports', {userId: dana.id, reason: 'other'})));
+    reports.push(await world.succeeded(sam.post('/reports', {userId: dana.id, reason: 'no_show'})));
   }
   chat.socket.close();
   const copies = await world.services.db.selectFrom('reportMessages').selectAll().execute();
