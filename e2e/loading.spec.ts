@@ -1,6 +1,6 @@
 import {HOUR} from '@carpool/core';
 import {copyTrip} from '../server/test/searching';
-import {bytesSent, FIRST_LOAD_LIMIT} from '../server/test/traffic';
+import {bytesSent, FIRST_LOAD_LIMIT, laterCodeOf} from '../server/test/traffic';
 import {button, expect, test} from './fixtures';
 import {dayChip, rideCards, TRIP_DAY} from './finding';
 import {intercept} from './network';
@@ -15,15 +15,18 @@ test('a first load stays within its limit, and its files are not asked for again
   const {id} = await world.postTrip(await world.driver());
   await copyTrip(world.services.db, id, Array(9).fill({}));
   const rider = await world.student();
+  const asked: string[] = [];
+  page.on('request', request => asked.push(new URL(request.url()).pathname));
+  // However slow the machine, the first answer is still fresh when Find opens.
+  await page.clock.setFixedTime(world.clock.now());
   const loadFind = async () => {
-    await open(rider);
+    await Promise.all([laterCodeOf(page), open(rider)]);
     await expect(rideCards(page)).toHaveCount(10);
-    await button(page, /^To:/).click();
-    await expect(page.getByLabel('Search places')).toBeVisible();
     await page.waitForLoadState('networkidle');
   };
 
   const first = await bytesSent(world.app.server, 'gzip', loadFind);
+  expect(asked.filter(path => path === '/trips/suggested')).toHaveLength(1);
   expect(first).toBeGreaterThan(100_000);
   expect(first).toBeLessThan(FIRST_LOAD_LIMIT);
   expect(await bytesSent(world.app.server, 'gzip', loadFind)).toBeLessThan(first / 20);
@@ -47,7 +50,7 @@ test('saved suggestions show until the server answers, without rides that have l
   await world.postTrip(await world.driver());
   await open(await world.student());
   await expect(rideCards(page)).toHaveCount(2);
-  await page.waitForFunction(`localStorage['persist:carpool'].includes('fromCents')`);
+  await page.waitForFunction(() => localStorage['persist:carpool']?.includes('fromCents'));
 
   await world.advance(3 * HOUR);
   await page.route('**/trips/suggested', () => undefined);
