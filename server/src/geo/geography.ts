@@ -8,7 +8,7 @@ import {findAlternatives, type Alternative} from './roads/alternatives';
 import {straightMiles, type Point} from './roads/distance';
 import {planDrive, type RouteStop} from './roads/drive';
 import {placesByRoad, type NearbyPlace} from './roads/nearby';
-import {planRoute, type RoadRoute} from './roads/route';
+import {planRoute, routeOf, waypointsOf, type RoadRoute} from './roads/route';
 import type {Near} from './search/matches';
 import {searchDirectory} from './search/search';
 import {MAX_RESULTS} from './search/shortlist';
@@ -35,8 +35,12 @@ export interface Geography {
   nearestTown(point: Point): Place;
   /** Undefined when no road joins one place to the next, or they are the same place. */
   route(origin: Place, dest: Place, vias?: Place[]): RoadRoute | undefined;
-  /** Only the ends and via places of that route, without the work of finding its other stops. */
-  waypoints(origin: Place, dest: Place, vias: Place[]): RouteStop[] | undefined;
+  /** The ends and via places of that route at once, and the rest only if it is asked for. */
+  sketch(
+    origin: Place,
+    dest: Place,
+    vias: Place[],
+  ): {waypoints: RouteStop[]; route(): RoadRoute} | undefined;
   /** Up to two other roads that take little longer, quickest first. */
   alternatives(origin: Place, dest: Place): Alternative[];
   /**
@@ -119,9 +123,12 @@ export function loadGeography(): Geography {
       const waypoints = [origin, ...vias, dest];
       return cached(routes, keyOf(waypoints), () => planRoute(waypoints, directory));
     },
-    waypoints(origin, dest, vias) {
-      const legs = planDrive([origin, ...vias, dest], directory)?.legs;
-      return legs && [legs[0]!.start, ...legs.map(({end}) => end)];
+    sketch(origin, dest, vias) {
+      const places = [origin, ...vias, dest];
+      const drive = planDrive(places, directory);
+      if (!drive) return undefined;
+      const route = () => cached(routes, keyOf(places), () => routeOf(drive, directory));
+      return {waypoints: waypointsOf(drive), route};
     },
     alternatives: (origin, dest) =>
       cached(otherRoads, keyOf([origin, dest]), () => findAlternatives(origin, dest, directory)),

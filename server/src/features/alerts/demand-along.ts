@@ -100,8 +100,9 @@ function mayBeShortDetour(via: Place, {stops, minutes}: RoadRoute): boolean {
 function shortDetour(geography: Geography, route: RoadRoute, via: Place, journey: Journey) {
   const {first, last} = endsOf(route.stops);
   const vias = withVia(first.place, last.place, viasOf(route.stops), via);
-  const waypoints = geography.waypoints(first.place, last.place, vias);
-  if (!waypoints) return undefined;
+  const sketch = geography.sketch(first.place, last.place, vias);
+  if (!sketch) return undefined;
+  const {waypoints} = sketch;
   const extraMinutes = Math.max(0, waypoints.at(-1)!.minutes - route.minutes);
   if (extraMinutes > MAX_EXTRA_MINUTES) return undefined;
   const positionOf = ({id}: Place) => waypoints.findIndex(({place}) => place.id === id);
@@ -110,7 +111,7 @@ function shortDetour(geography: Geography, route: RoadRoute, via: Place, journey
   const stops =
     from >= 0 && to > from && pickupStops(waypoints).length > from
       ? waypoints
-      : geography.route(first.place, last.place, vias)!.stops;
+      : sketch.route().stops;
   return {
     leg: matchFor(geography, stops, journey),
     cost: {extraMinutes, vias, viaIds: vias.map(({id}) => id)},

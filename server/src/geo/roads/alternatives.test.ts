@@ -44,7 +44,7 @@ describe('a route through via places', () => {
           route.stops[0],
           ...route.stops.filter(({isVia}) => isVia),
           route.stops.at(-1),
-        ]).toMatchObject(geography.waypoints(origin, dest, vias));
+        ]).toMatchObject(geography.sketch(origin, dest, vias).waypoints);
         const line = decodePolyline(route.polyline);
         for (const place of places) {
           expect(line.some(point => straightMiles(point, place) < 0.01)).toBe(true);

@@ -23,8 +23,16 @@ const LINE_TOLERANCE = 1 / 2000;
 /** The drive from the first of `waypoints` to the last. Each one between them is a stop. */
 export function planRoute(waypoints: Place[], directory: Directory): RoadRoute | undefined {
   const drive = planDrive(waypoints, directory);
-  if (!drive) return undefined;
+  return drive && routeOf(drive, directory);
+}
+
+/** A drive's ends and via places. */
+export const waypointsOf = ({legs}: Drive) => [legs[0]!.start, ...legs.map(({end}) => end)];
+
+/** Adds the stops on the way and the drawn line, which take most of the time. */
+export function routeOf(drive: Drive, directory: Directory): RoadRoute {
   const {legs, miles, minutes} = drive;
+  const waypoints = waypointsOf(drive).map(({place}) => place);
   const stops: RouteStop[] = [{place: waypoints[0]!, miles: 0, minutes: 0}];
   // A spur to a via place is driven twice, and its towns are listed once.
   const listed = new Set(waypoints.map(({id}) => id));
