@@ -36,7 +36,7 @@ export class LocalDay {
   /** The instant at which clocks show a time, given in milliseconds after 0:00. */
   at(time: number): number {
     if (this.until - this.from === DAY) return this.from + time;
-    const instants = (this.instants ??= new Map());
+    const instants = (this.instants ??= new Map<number, number>());
     if (!instants.has(time)) instants.set(time, this.byZoneRules(time));
     return instants.get(time)!;
   }
