@@ -22,6 +22,8 @@ test('a first load stays within its limit, and its files are not asked for again
   const loadFind = async () => {
     await Promise.all([laterCodeOf(page), open(rider)]);
     await expect(rideCards(page)).toHaveCount(10);
+    await button(page, /^To:/).click();
+    await expect(page.getByLabel('Search places')).toBeVisible();
     await page.waitForLoadState('networkidle');
   };
 
