@@ -1,67 +1,125 @@
-import {CLOSE_MILES, DAY, fareFor, isGoodFare, MINUTE, usualPrice, type Match} from '@carpool/core';
+import {DAY, fareFor, isGoodFare, LUGGAGE, MINUTE, usualPrice, type Match} from '@carpool/core';
+import {out, toFragment} from '../../platform/http/json-writer';
 import type {Settings} from '../../platform/services';
 import type {FoundRides} from './find-rides';
 import {dateOf} from './local-days';
 import type {Ride} from './ranking';
-import {dropoffAt, toGap, toMiles} from './ride';
+import {dropoffAt} from './ride';
 import type {IndexView} from './trip-index';
 
 // Serializing each place and driver afresh would cost more than finding the rides, so replies are
 // joined from fragments. A test holds the result to the schema.
 
+const TEXT = {
+  trips: toFragment('{"trips":'),
+  nearTrips: toFragment(',"nearTrips":'),
+  listStart: toFragment('['),
+  listEnd: toFragment(']'),
+  firstId: toFragment('{"id":'),
+  id: toFragment(',{"id":'),
+  departAt: toFragment(',"departAt":'),
+  origin: toFragment(',"origin":'),
+  dest: toFragment(',"dest":'),
+  price: toFragment(',"priceCents":'),
+  seatPrice: toFragment(',"seatPriceCents":'),
+  goodPrice: toFragment(',"goodPrice":true'),
+  notGoodPrice: toFragment(',"goodPrice":false'),
+  seatsFree: toFragment(',"seatsFree":'),
+  noBooking: toFragment(',"myBookingId":null'),
+  driver: toFragment(',"driver":'),
+  pickup: toFragment(',"pickup":{"place":'),
+  dropoff: toFragment(',"dropoff":{"place":'),
+  at: toFragment(',"at":'),
+  milesAway: toFragment(',"milesAway":'),
+  end: toFragment('}'),
+};
+const LUGGAGE_TEXT = new Map(
+  [null, ...LUGGAGE].map(size => [size, toFragment(`,"luggage":${JSON.stringify(size)}`)]),
+);
+const TENTHS = Array.from({length: 10}, (_, tenths) => toFragment(tenths ? `.${tenths}` : ''));
+
 export function resultsJson(settings: Settings, view: IndexView, found: FoundRides): Buffer {
   const {trips, nearTrips, days, hiddenByFilters, nextDate, nextCursor} = found;
-  const rest = {days, hiddenByFilters, nextDate, nextCursor};
-  const lists = `"trips":${matchesJson(settings, view, trips)},"nearTrips":${matchesJson(settings, view, nearTrips)}`;
-  return Buffer.from(`{${lists},${JSON.stringify(rest).slice(1)}`, 'latin1');
+  const rest = JSON.stringify({days, hiddenByFilters, nextDate, nextCursor});
+  return out.collect(() => {
+    out.put(TEXT.trips);
+    writeMatches(settings, view, trips);
+    out.put(TEXT.nearTrips);
+    writeMatches(settings, view, nearTrips);
+    out.put(toFragment(`,${rest.slice(1)}`));
+  });
 }
 
-export const toMatches = (settings: Settings, view: IndexView, rides: Ride[]) =>
-  JSON.parse(Buffer.from(matchesJson(settings, view, rides), 'latin1').toString()) as Match[];
+/** A list of `Match`. */
+export const matchesJson = (settings: Settings, view: IndexView, rides: Ride[]) =>
+  out.collect(() => writeMatches(settings, view, rides));
 
-/** A list of `Match`, as a fragment. */
-export function matchesJson({centsPerMile}: Settings, view: IndexView, rides: Ride[]): string {
+export const toMatches = (settings: Settings, view: IndexView, rides: Ride[]) =>
+  JSON.parse(matchesJson(settings, view, rides).toString()) as Match[];
+
+function writeMatches({centsPerMile}: Settings, view: IndexView, rides: Ride[]): void {
   view.prepare(rides.map(({trip}) => trip));
-  let json = '';
-  for (const ride of rides) {
-    const {trip, leg} = ride;
+  out.put(TEXT.listStart);
+  for (let at = 0; at < rides.length; at++) {
+    const {trip, leg, pickupAt} = rides[at]!;
     const {route} = leg;
     const fare = fareFor(trip, leg);
     const usual = usualPrice(trip.suggestedPriceCents, leg.tripMiles, centsPerMile);
-    json +=
-      `${json ? ',{"id":"' : '{"id":"'}${trip.id}","departAt":"${instantText(trip.departAt)}` +
-      `","origin":{${route.placeJsonAt(0)}` +
-      `},"dest":{${route.placeJsonAt(route.stopCount - 1)}` +
-      `},"priceCents":${fare},"seatPriceCents":${trip.priceCents}` +
-      `,"goodPrice":${isGoodFare(fare, usual, leg)},"seatsFree":${trip.seatsFree}` +
-      `,"luggage":${quoted(trip.luggage)},"myBookingId":${quoted(view.bookingIds?.get(trip.id))}` +
-      `,"driver":{${trip.driverJson}` +
-      `},"pickup":{"place":{${stopJson(route.placeJsonAt(leg.pickup), ride.pickupAt, leg.pickupGap)}` +
-      `},"dropoff":{"place":{${stopJson(route.placeJsonAt(leg.dropoff), dropoffAt(trip, leg), leg.dropoffGap)}}}`;
+    const bookingId = view.bookingIds?.get(trip.id);
+    out.put(at === 0 ? TEXT.firstId : TEXT.id);
+    trip.writeId();
+    out.put(TEXT.departAt);
+    writeInstant(trip.departAt);
+    out.put(TEXT.origin);
+    route.writePlace(0);
+    out.put(TEXT.dest);
+    route.writePlace(route.stopCount - 1);
+    out.put(TEXT.price).number(fare).put(TEXT.seatPrice).number(trip.priceCents);
+    out.put(isGoodFare(fare, usual, leg) ? TEXT.goodPrice : TEXT.notGoodPrice);
+    out.put(TEXT.seatsFree).number(trip.seatsFree).put(LUGGAGE_TEXT.get(trip.luggage)!);
+    out.put(bookingId ? toFragment(`,"myBookingId":"${bookingId}"`) : TEXT.noBooking);
+    out.put(TEXT.driver);
+    trip.writeDriver();
+    out.put(TEXT.pickup);
+    route.writePlace(leg.pickup);
+    finishStop(pickupAt, leg.pickupGap);
+    out.put(TEXT.dropoff);
+    route.writePlace(leg.dropoff);
+    finishStop(dropoffAt(trip, leg), leg.dropoffGap);
+    out.put(TEXT.end);
   }
-  return `[${json}]`;
+  out.put(TEXT.listEnd);
 }
 
-/** For ids and fixed words, which need no escaping. */
-const quoted = (word?: string | null) => (word ? `"${word}"` : 'null');
+/** What follows a stop's place. */
+function finishStop(at: number, gap: number): void {
+  out.put(TEXT.at);
+  writeInstant(at);
+  out
+    .put(TEXT.milesAway)
+    .number((gap / 10) | 0)
+    .put(TENTHS[gap % 10]!)
+    .put(TEXT.end);
+}
 
-/** Writing out a fraction is slow, and there are few gaps. */
-const MILES_AWAY = Array.from({length: toGap(CLOSE_MILES) + 1}, (_, gap) => String(toMiles(gap)));
-
-const stopJson = (place: string, at: number, gap: number) =>
-  `${place}},"at":"${instantText(at)}","milesAway":${MILES_AWAY[gap]}`;
-
-const dates = new Map<number, string>();
-const CLOCK_TIMES = Array.from({length: DAY / MINUTE}, (_, minute) =>
-  new Date(minute * MINUTE).toISOString().slice('YYYY-MM-DD'.length),
+const dates = new Map<number, DataView>();
+const twoDigits = (number: number) => String(number).padStart(2, '0');
+const HOURS = Array.from({length: 24}, (_, hour) => toFragment(`T${twoDigits(hour)}:`));
+const MINUTES = Array.from({length: 60}, (_, minute) =>
+  toFragment(`${twoDigits(minute)}:00.000Z"`),
 );
 
 /** What `toISOString` gives. Ninety calls of that would cost as much as the rest of a search. */
-function instantText(instant: number): string {
-  const day = Math.floor(instant / DAY);
-  const minute = (instant - day * DAY) / MINUTE;
-  if (!Number.isInteger(minute)) return new Date(instant).toISOString();
+function writeInstant(instant: number): void {
+  const day = (instant / DAY) | 0;
+  const minute = ((instant - day * DAY) / MINUTE) | 0;
+  if (day * DAY + minute * MINUTE !== instant) {
+    return void out.put(toFragment(JSON.stringify(new Date(instant))));
+  }
   let date = dates.get(day);
-  if (!date) dates.set(day, (date = dateOf(day)));
-  return date + CLOCK_TIMES[minute]!;
+  if (!date) dates.set(day, (date = toFragment(`"${dateOf(day)}`)));
+  out
+    .put(date)
+    .put(HOURS[(minute / 60) | 0]!)
+    .put(MINUTES[minute % 60]!);
 }

@@ -5,7 +5,7 @@ import * as z from 'zod';
 const serializers = new WeakMap<z.ZodType, (data: unknown) => string>();
 
 /** Writes only the fields that a reply's schema names, so a wider row can't leak. */
-function serializerOf(schema: z.ZodType) {
+export function serializerOf(schema: z.ZodType) {
   let serialize = serializers.get(schema);
   if (!serialize) {
     // This target writes `nullable`, which compiles to a plain check; `anyOf` would run a validator.
@@ -17,13 +17,3 @@ function serializerOf(schema: z.ZodType) {
 
 export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({schema}) =>
   serializerOf(schema);
-
-/**
- * Writes an object's fields without its braces, to be kept and joined into replies. Each character
- * is one byte of UTF-8, so `Buffer.from(joined, 'latin1')` is a plain copy with nothing to encode.
- */
-export function jsonFragmentWriter<Shape extends z.ZodObject>(schema: Shape) {
-  const serialize = serializerOf(schema);
-  return (data: z.infer<Shape>): string =>
-    Buffer.from(serialize(data).slice(1, -1)).toString('latin1');
-}

@@ -1,24 +1,21 @@
 import {personSchema, shownRating, topRatedScore} from '@carpool/core';
-import {LRUCache} from 'lru-cache';
 import type {Geography} from '../../../geo/geography';
-import {jsonFragmentWriter} from '../../../platform/http/serializer';
+import {serializerOf} from '../../../platform/http/serializer';
 import {campusId} from '../../members';
+import {Fragments} from './fragments';
 import {withRoom} from './lists';
 import {Numbering} from './numbering';
 import type {DriverRow} from './queries';
 
-// A card is kept in three parts, and drivers share the last two to save memory.
-const OWN = {id: true, name: true, photoUrl: true} as const;
+// A card is kept in two parts, since drivers share their school's.
 const SCHOOL = {school: true, schoolId: true} as const;
-const writeOwn = jsonFragmentWriter(personSchema.pick(OWN));
-const writeSchool = jsonFragmentWriter(personSchema.pick(SCHOOL));
-const writeRest = jsonFragmentWriter(personSchema.omit({...OWN, ...SCHOOL}));
+const ownJson = serializerOf(personSchema.omit(SCHOOL));
+const schoolJson = serializerOf(personSchema.pick(SCHOOL));
 
 interface School {
   schoolId: string;
   school: string;
-  json?: string;
-  /** The version of the campuses that `json` was written for. */
+  /** The version of the campuses that its part of a card was written for. */
   version?: number;
 }
 
@@ -27,16 +24,16 @@ export class Drivers {
   readonly numbers = new Numbering<string>();
   prefetched = 0;
   readonly scores: number[] = [];
-  readonly schools: School[] = [];
   readonly ids: string[] = [];
   // A bit each, and a byte of tenths, so that all stay in the processor's cache.
   private hidden: Int32Array = new Int32Array(0);
   private ratings: Uint8Array = new Uint8Array(0);
-  private readonly ownFields: string[] = [];
-  private readonly otherFields: string[] = [];
-  private readonly shared = new LRUCache<string, string>({max: 10_000});
+  private readonly ownParts = new Fragments();
+  private schoolNos: Int32Array = new Int32Array(0);
   private tripCounts: Int32Array = new Int32Array(0);
-  private readonly schoolsById = new Map<string, School>();
+  private readonly schoolNumbers = new Numbering<string>();
+  private readonly schools: School[] = [];
+  private readonly schoolParts = new Fragments();
 
   constructor(private readonly geography: Geography) {}
 
@@ -46,36 +43,37 @@ export class Drivers {
     this.tripCounts = withRoom(this.tripCounts, no);
     this.ratings = withRoom(this.ratings, no);
     this.hidden = withRoom(this.hidden, no >> 5);
-    if (!this.schoolsById.has(schoolId)) this.schoolsById.set(schoolId, {schoolId, school});
+    this.schoolNos = withRoom(this.schoolNos, no);
     this.ids[no] = id;
-    this.schools[no] = this.schoolsById.get(schoolId)!;
+    this.schoolNos[no] = this.schoolNumbers.assign(schoolId);
+    this.schools[this.schoolNos[no]] ??= {schoolId, school};
     if (this.isHidden(no) !== row.isClosed) this.toggleHidden(no);
     this.scores[no] = topRatedScore(row.driverRatingAvg, row.driverRaters);
     this.ratings[no] = Math.round(10 * shownRating(row.driverRatingAvg));
-    this.ownFields[no] = writeOwn(row);
-    const rest = writeRest(row);
-    if (!this.shared.has(rest)) this.shared.set(rest, rest);
-    this.otherFields[no] = this.shared.get(rest)!;
+    this.ownParts.set(no, ownJson(row).slice(0, -1));
   }
 
   /** See `Lists.prefetch`. */
   prefetch(nos: number[]): void {
-    const {ownFields, otherFields, schools} = this;
-    for (const no of nos) {
-      this.prefetched ^=
-        ownFields[no]!.length ^ otherFields[no]!.length ^ schools[no]!.school.length;
-    }
+    for (const no of nos) this.prefetched ^= this.schoolNos[no]!;
+    this.ownParts.prefetch(nos);
   }
 
   /** Renaming a school changes no student's row, so its name comes from the list of campuses. */
-  cardJson(no: number): string {
-    const school = this.schools[no]!;
+  writeCard(no: number): void {
+    const schoolNo = this.schoolNos[no]!;
+    const school = this.schools[schoolNo]!;
     if (school.version !== this.geography.version) {
       school.version = this.geography.version;
       school.school = this.geography.place(campusId(school.schoolId))?.name ?? school.school;
-      school.json = writeSchool(school);
+      this.schoolParts.set(schoolNo, `,${schoolJson(school).slice(1)}`);
     }
-    return `${this.ownFields[no]},${school.json},${this.otherFields[no]}`;
+    this.ownParts.write(no);
+    this.schoolParts.write(schoolNo);
+  }
+
+  schoolId(no: number): string {
+    return this.schools[this.schoolNos[no]!]!.schoolId;
   }
 
   rating(no: number): number {
@@ -110,7 +108,8 @@ export class Drivers {
   dropIfIdle(no: number): void {
     if (this.tripCounts[no]! > 0) return;
     this.numbers.release(this.ids[no]!);
-    this.ids[no] = this.ownFields[no] = '';
+    this.ids[no] = '';
+    this.ownParts.clear(no);
   }
 
   private toggleHidden(no: number): void {

@@ -15,7 +15,7 @@ export function withRoom<Numbers extends Int32Array | Uint8Array>(numbers: Numbe
 export class Lists {
   words = new Int32Array(1024);
   /** The same memory as `words`. */
-  bytes = Buffer.from(this.words.buffer);
+  bytes = new DataView(this.words.buffer);
   /** Kept so that the compiler can't drop the reads of `prefetch`. */
   prefetched = 0;
   private spans: Int32Array = new Int32Array(0);
@@ -95,7 +95,7 @@ export class Lists {
     for (let span = 0; span + SPAN <= spans.length; span += SPAN) size += spans[span + LENGTH]!;
     // The system commits memory only as it is written, so the unused part costs nothing yet.
     this.words = new Int32Array(3 * size);
-    this.bytes = Buffer.from(this.words.buffer);
+    this.bytes = new DataView(this.words.buffer);
     this.used = 0;
     for (const list of order ?? Array(Math.floor(spans.length / SPAN)).keys()) {
       const [span, start, length] = [list * SPAN, this.start(list), this.length(list)];

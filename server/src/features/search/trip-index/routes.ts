@@ -95,8 +95,8 @@ export class StoredRoute implements IndexedRoute {
     return this.open.routes.places.timeZone(this.placeNoAt(stop));
   }
 
-  placeJsonAt(stop: number): string {
-    return this.open.routes.places.json(this.placeNoAt(stop));
+  writePlace(stop: number): void {
+    this.open.routes.places.json.write(this.placeNoAt(stop));
   }
 
   minutesTo(stop: number): number {

@@ -2,15 +2,16 @@ import {placeSchema, type Place} from '@carpool/core';
 import {LRUCache} from 'lru-cache';
 import type {Geography} from '../../../geo/geography';
 import {leastRoadMiles, ROUNDING_MILES, straightMiles} from '../../../geo/roads/distance';
-import {jsonFragmentWriter} from '../../../platform/http/serializer';
+import {serializerOf} from '../../../platform/http/serializer';
 import {localDay} from '../local-days';
 import {milesCovering, toGap, toMiles, type Journey} from '../ride';
+import {Fragments} from './fragments';
 import {headingsBetween, onwardHeadings} from './headings';
 import {nearestFirst, neighbour, type Neighbours} from './neighbours';
 import {Numbering} from './numbering';
 
 const CACHED_NEIGHBOURS = 5_000_000;
-const writePlace = jsonFragmentWriter(placeSchema);
+const placeJson = serializerOf(placeSchema);
 
 interface Surroundings {
   /** How far it looked. */
@@ -23,13 +24,13 @@ interface Surroundings {
 
 /** The places where routes stop, by number, and their distances from the places searched for. */
 export class StopPlaces {
+  readonly json = new Fragments();
   private readonly numbers = new Numbering<string>();
   private readonly ids: string[] = [];
   private readonly places: (Place | undefined)[] = [];
   /** The geography measures the way to these only when it is given them. */
   private readonly minorPlaces: Place[] = [];
   private readonly timeZones: string[] = [];
-  private readonly fragments: (string | undefined)[] = [];
   /** Where each place was when its routes were filed, and the farthest that any has moved since. */
   private readonly filedAt: (Place | undefined)[] = [];
   private milesMoved = 0;
@@ -65,10 +66,6 @@ export class StopPlaces {
   /** Saves a search from reading the place itself for every route. */
   timeZone(no: number): string {
     return this.timeZones[no]!;
-  }
-
-  json(no: number): string {
-    return (this.fragments[no] ??= writePlace(this.place(no)));
   }
 
   /** Every place's number, from west to east along each degree of latitude. */
@@ -131,6 +128,6 @@ export class StopPlaces {
     this.places[no] = place;
     // The one copy of the zone's name, which compares quickest.
     this.timeZones[no] = localDay(0, place?.timeZone ?? 'UTC').timeZone;
-    this.fragments[no] = undefined;
+    if (place) this.json.set(no, placeJson(place));
   }
 }

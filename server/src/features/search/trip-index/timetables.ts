@@ -1,3 +1,4 @@
+import {fragmentText, out, toFragment} from '../../../platform/http/json-writer';
 import {Lists} from './lists';
 import type {OpenTrip} from './queries';
 import {firstSlotAt, lastSlotAt, periodOf, RoutesByTime} from './routes-by-time';
@@ -6,7 +7,8 @@ import {departureOf, driverOf, ROW, writeTrip} from './trip-rows';
 const HEX_DIGITS = Buffer.from('0123456789abcdef');
 /** Where each byte of an id goes in its text. */
 const ID_COLUMNS = Uint8Array.of(0, 2, 4, 6, 9, 11, 14, 16, 19, 21, 24, 26, 28, 30, 32, 34);
-const idText = Buffer.alloc(36, '-');
+const idJson = toFragment(JSON.stringify('-'.repeat(36)));
+const idText = fragmentText(idJson).subarray(1, -1);
 
 /** Each route's open trips in order of departure. Ids lie apart, since few rows need theirs. */
 export class Timetables {
@@ -42,13 +44,13 @@ export class Timetables {
   }
 
   id(routeNo: number, row: number): string {
-    const at = 4 * this.idAt(routeNo, row);
-    const {bytes} = this.ids;
-    for (let byte = 0; byte < ID_COLUMNS.length; byte++) {
-      idText[ID_COLUMNS[byte]!] = HEX_DIGITS[bytes[at + byte]! >> 4]!;
-      idText[ID_COLUMNS[byte]! + 1] = HEX_DIGITS[bytes[at + byte]! & 15]!;
-    }
+    this.spellId(routeNo, row);
     return idText.toString('latin1');
+  }
+
+  writeId(routeNo: number, row: number): void {
+    this.spellId(routeNo, row);
+    out.put(idJson);
   }
 
   add(routeNo: number, driverNo: number, trip: OpenTrip): void {
@@ -56,7 +58,7 @@ export class Timetables {
     const row = this.rows.open(routeNo, offset, ROW);
     writeTrip(this.rows.words, row, driverNo, trip);
     const idAt = this.ids.open(routeNo, offset, ROW);
-    this.ids.bytes.write(trip.id.replaceAll('-', ''), 4 * idAt, 'hex');
+    Buffer.from(this.ids.words.buffer).write(trip.id.replaceAll('-', ''), 4 * idAt, 'hex');
     this.fileByTime(routeNo, trip.departAt, true);
   }
 
@@ -72,6 +74,17 @@ export class Timetables {
       return driverNo;
     }
     return undefined;
+  }
+
+  /** Leaves the id in `idText`, and so in `idJson`. */
+  private spellId(routeNo: number, row: number): void {
+    const at = 4 * this.idAt(routeNo, row);
+    const {bytes} = this.ids;
+    for (let no = 0; no < ID_COLUMNS.length; no++) {
+      const byte = bytes.getUint8(at + no);
+      idText[ID_COLUMNS[no]!] = HEX_DIGITS[byte >> 4]!;
+      idText[ID_COLUMNS[no]! + 1] = HEX_DIGITS[byte & 15]!;
+    }
   }
 
   private idAt(routeNo: number, row: number): number {

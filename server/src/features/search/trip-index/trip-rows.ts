@@ -54,8 +54,9 @@ export interface IndexedTrip extends Trip {
   readonly driverId: string;
   /** What "Top rated" sorts by. */
   readonly driverScore: number;
-  /** The fields of the driver's card, as a fragment of a reply. */
-  readonly driverJson: string;
+  /** These add JSON to the reply. */
+  writeId(): void;
+  writeDriver(): void;
   /** Moves to the next trip, if there is one. */
   next(): boolean;
   /** A cursor that stays on this trip. */
@@ -122,7 +123,7 @@ export class TripCursor implements IndexedTrip {
     return this.open.drivers.ids[this.driverNo]!;
   }
   get driverSchoolId(): string {
-    return this.open.drivers.schools[this.driverNo]!.schoolId;
+    return this.open.drivers.schoolId(this.driverNo);
   }
   get driverRating(): number {
     return this.open.drivers.rating(this.driverNo);
@@ -130,8 +131,13 @@ export class TripCursor implements IndexedTrip {
   get driverScore(): number {
     return this.open.drivers.scores[this.driverNo]!;
   }
-  get driverJson(): string {
-    return this.open.drivers.cardJson(this.driverNo);
+
+  writeId(): void {
+    this.open.timetables.writeId(this.routeNo, this.row);
+  }
+
+  writeDriver(): void {
+    this.open.drivers.writeCard(this.driverNo);
   }
 
   private read(field: Field): number {

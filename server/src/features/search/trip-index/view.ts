@@ -11,8 +11,8 @@ import type {IndexedTrip, TripCursor} from './trip-rows';
 export interface IndexedRoute extends Route {
   readonly tripCount: number;
   timeZoneAt(stop: number): string;
-  /** The place's fields, as a fragment of a reply. */
-  placeJsonAt(stop: number): string;
+  /** Adds the place's JSON to the reply. */
+  writePlace(stop: number): void;
   /** The trips that leave from one instant until another, soonest first. */
   trips(from: number, until: number): IndexedTrip;
 }

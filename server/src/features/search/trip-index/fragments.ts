@@ -1,0 +1,16 @@
+import {out, toFragment} from '../../../platform/http/json-writer';
+import {Lists} from './lists';
+
+/** Numbered pieces of JSON, ready to be copied into replies. */
+export class Fragments extends Lists {
+  set(no: number, json: string): void {
+    const words = new Int32Array(toFragment(json).buffer);
+    this.clear(no);
+    const start = this.open(no, 0, words.length);
+    this.words.set(words, start);
+  }
+
+  write(no: number): void {
+    out.put(this.bytes, 4 * this.start(no));
+  }
+}

@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import {expect, it} from 'vitest';
+import {MAX_REPLY_BYTES, out, toFragment} from './json-writer';
+
+const join = pieces =>
+  out.collect(() => {
+    for (const piece of pieces) {
+      if (typeof piece === 'number') out.number(piece);
+      else out.put(toFragment(piece));
+    }
+  });
+
+it('writes what joining the text would, in any script, and leaves earlier replies alone', () => {
+  const pieces = fc.array(fc.oneof(fc.string({unit: 'binary'}), fc.nat(1100), fc.nat()));
+  fc.assert(
+    fc.property(fc.array(pieces), replies => {
+      expect(replies.map(join).map(String)).toEqual(replies.map(each => each.join('')));
+    }),
+    {seed: 18},
+  );
+});
+
+it('refuses a reply that is too long, and writes the next one whole', () => {
+  expect(() => join(['x'.repeat(MAX_REPLY_BYTES + 1)])).toThrow(RangeError);
+  expect(String(join(['[', 0, ',', 10, ']']))).toBe('[0,10]');
+});
