@@ -10,7 +10,9 @@
     <title>Carpool</title>
     <link rel="icon" href="/favicon.svg" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
-    <link rel="stylesheet" href="./page.css" />
+    <style>
+      @import './page.css';
+    </style>
   </head>
   <body>
     <noscript>Carpool needs JavaScript.</noscript>
