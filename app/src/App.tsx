@@ -15,7 +15,7 @@ import {AppearanceProvider, useTheme} from './theme';
 /** Drawn straight from the store's change, the first screen would run its effects before its paint. */
 function Screens() {
   const restored = useAppSelector(state => state.session.restored);
-  const [shown, setShown] = useState(false);
+  const [shown, setShown] = useState(restored);
   useEffect(() => {
     const timer = setTimeout(() => setShown(restored));
     return () => clearTimeout(timer);
