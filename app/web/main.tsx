@@ -6,6 +6,6 @@ import App from '../src/App';
 import {keepShellOffline} from './offlineShell';
 
 const root = createRoot(document.getElementById('root')!);
-// Drawn at once, the app has read what was saved by its next render, which is then the first screen.
+// The safe area holds the screens back for one render. With that done now, they mount once the store is restored.
 flushSync(() => root.render(<App />));
 keepShellOffline().catch(console.warn);

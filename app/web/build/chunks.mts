@@ -14,7 +14,7 @@ const START: Rolldown.CodeSplittingGroup[] = [
 
 /** What follows the first screen. One file costs fewer bytes and requests than many. */
 const LATER = [
-  {name: 'screens', test: /[\\/](laterScreens\.ts|Results\.tsx|YearSheet\.tsx|Toaster\.tsx)$/},
+  {name: 'screens', test: /[\\/](laterScreens\.ts|Results\.tsx|YearSheet\.tsx)$/},
   {name: 'animated', test: /[\\/](OpenSheet|PriceSlider)\.tsx$/},
 ];
 

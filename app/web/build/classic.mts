@@ -53,9 +53,15 @@ export const classic = (): Plugin => ({
       const chunks = Object.values(bundle).filter(file => file.type === 'chunk');
       for (const chunk of chunks) chunk.code = await toSystem(chunk.name, chunk.code);
 
+      const loaded = new Set<string>();
       const tags = Object.entries(START_SCRIPTS).map(([name, parts], at) => {
         const joined = parts.map(part => chunks.find(chunk => chunk.name === part)!);
-        for (const {fileName} of joined) delete bundle[fileName];
+        for (const {fileName} of joined) {
+          loaded.add(fileName);
+          delete bundle[fileName];
+        }
+        const early = joined.flatMap(({imports}) => imports).find(file => !loaded.has(file));
+        if (early) this.error(`The start's ${name} script needs ${early}, which loads after it`);
         const loader = at === 0 ? LOADER.map(readLoader) : [];
         const source = [COMPILE_HINT, ...loader, ...join(joined, base)].join('\n');
         const script = this.emitFile({type: 'asset', name: `${name}.js`, source});

@@ -1,5 +1,5 @@
 import {DAY, fareFor, isGoodFare, LUGGAGE, MINUTE, usualPrice, type Match} from '@carpool/core';
-import {out, toFragment} from '../../platform/http/json-writer';
+import {replyWriter as out, toFragment} from '../../platform/http/json-writer';
 import type {Settings} from '../../platform/services';
 import type {FoundRides} from './find-rides';
 import {dateOf} from './local-days';
@@ -74,9 +74,9 @@ function writeMatches({centsPerMile}: Settings, view: IndexView, rides: Ride[]):
     route.writePlace(0);
     out.put(TEXT.dest);
     route.writePlace(route.stopCount - 1);
-    out.put(TEXT.price).number(fare).put(TEXT.seatPrice).number(trip.priceCents);
+    out.put(TEXT.price).wholeNumber(fare).put(TEXT.seatPrice).wholeNumber(trip.priceCents);
     out.put(isGoodFare(fare, usual, leg) ? TEXT.goodPrice : TEXT.notGoodPrice);
-    out.put(TEXT.seatsFree).number(trip.seatsFree).put(LUGGAGE_TEXT.get(trip.luggage)!);
+    out.put(TEXT.seatsFree).wholeNumber(trip.seatsFree).put(LUGGAGE_TEXT.get(trip.luggage)!);
     out.put(bookingId ? toFragment(`,"myBookingId":"${bookingId}"`) : TEXT.noBooking);
     out.put(TEXT.driver);
     trip.writeDriver();
@@ -97,7 +97,7 @@ function finishStop(at: number, gap: number): void {
   writeInstant(at);
   out
     .put(TEXT.milesAway)
-    .number((gap / 10) | 0)
+    .wholeNumber((gap / 10) | 0)
     .put(TENTHS[gap % 10]!)
     .put(TEXT.end);
 }

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
-import {MAX_REPLY_BYTES, out, toFragment} from './json-writer';
+import {MAX_REPLY_BYTES, replyWriter, toFragment} from './json-writer';
 
 const join = pieces =>
-  out.collect(() => {
+  replyWriter.collect(() => {
     for (const piece of pieces) {
-      if (typeof piece === 'number') out.number(piece);
-      else out.put(toFragment(piece));
+      if (typeof piece === 'number') replyWriter.wholeNumber(piece);
+      else replyWriter.put(toFragment(piece));
     }
   });
 

@@ -21,7 +21,7 @@ export const fragmentText = (fragment: DataView) =>
   Buffer.from(fragment.buffer, SIZE_BYTES, fragment.getInt32(0, true));
 
 /** Joins fragments into one reply at a time, where joining strings would copy each twice. */
-export const out = {
+export const replyWriter = {
   length: 0,
 
   /** Gives a copy of what `write` writes. `write` must not await or start another reply. */
@@ -43,8 +43,8 @@ export const out = {
     return this;
   },
 
-  /** Takes a whole number that isn't negative. */
-  number(value: number) {
+  /** Takes one from 0 to 2³¹ − 1. */
+  wholeNumber(value: number) {
     const first = this.length++;
     for (let limit = 10; limit <= value; limit *= 10) this.length++;
     for (let at = this.length - 1, rest = value | 0; at >= first; at--, rest = (rest / 10) | 0) {

@@ -7,7 +7,7 @@ import {withRoom} from './lists';
 import {Numbering} from './numbering';
 import type {DriverRow} from './queries';
 
-// A card is kept in two parts, since drivers share their school's.
+// A card's JSON is kept in two halves, since drivers share the second, which names their school.
 const SCHOOL = {school: true, schoolId: true} as const;
 const ownJson = serializerOf(personSchema.omit(SCHOOL));
 const schoolJson = serializerOf(personSchema.pick(SCHOOL));

@@ -1,4 +1,4 @@
-import {out, toFragment} from '../../../platform/http/json-writer';
+import {replyWriter, toFragment} from '../../../platform/http/json-writer';
 import {Lists} from './lists';
 
 /** Numbered pieces of JSON, ready to be copied into replies. */
@@ -11,6 +11,8 @@ export class Fragments extends Lists {
   }
 
   write(no: number): void {
-    out.put(this.bytes, 4 * this.start(no));
+    // Its start would be that of another's JSON.
+    if (this.length(no) === 0) throw new Error(`Fragment ${no} is not set`);
+    replyWriter.put(this.bytes, 4 * this.start(no));
   }
 }

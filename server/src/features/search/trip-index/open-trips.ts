@@ -35,7 +35,11 @@ export class OpenTrips {
       [trips] = await Promise.all([readOpenTrips(services, routeIds), open.update([], trips, [])]);
     }
     await open.update([], trips, []);
-    open.routes.byStop.arrange(open.routes.places.inMapOrder());
+    const {byStop, places} = open.routes;
+    byStop.arrange(places.inMapOrder());
+    places
+      .measureAhead()
+      .catch((err: unknown) => services.log.error({err}, 'Measuring stops failed'));
     return open;
   }
 

@@ -1,5 +1,6 @@
-import {placeSchema, type Place} from '@carpool/core';
+import {CLOSE_MILES, placeSchema, type Place} from '@carpool/core';
 import {LRUCache} from 'lru-cache';
+import {setTimeout} from 'node:timers/promises';
 import type {Geography} from '../../../geo/geography';
 import {leastRoadMiles, ROUNDING_MILES, straightMiles} from '../../../geo/roads/distance';
 import {serializerOf} from '../../../platform/http/serializer';
@@ -95,6 +96,15 @@ export class StopPlaces {
     return near;
   }
 
+  /** Looks around each stop in turn, between other work, so that few searches have to. */
+  async measureAhead(): Promise<void> {
+    for (const id of [...this.ids]) {
+      await setTimeout(0, undefined, {ref: false});
+      const place = this.geography.place(id);
+      if (place) this.around(place, toGap(CLOSE_MILES));
+    }
+  }
+
   private measure(centre: Place, maxGap: number): Surroundings {
     const [stops, timeZones] = [[] as number[], new Set([centre.timeZone])];
     const near = this.geography.measureAround(centre, milesCovering(maxGap), this.minorPlaces);
@@ -123,11 +133,11 @@ export class StopPlaces {
   }
 
   private store(no: number, place: Place | undefined): void {
+    if (place && place !== this.places[no]) this.json.set(no, placeJson(place));
     const filedAt = this.filedAt[no];
     if (filedAt) this.milesMoved = Math.max(this.milesMoved, straightMiles(filedAt, place!));
     this.places[no] = place;
     // The one copy of the zone's name, which compares quickest.
     this.timeZones[no] = localDay(0, place?.timeZone ?? 'UTC').timeZone;
-    if (place) this.json.set(no, placeJson(place));
   }
 }

@@ -1,4 +1,4 @@
-import {fragmentText, out, toFragment} from '../../../platform/http/json-writer';
+import {fragmentText, replyWriter, toFragment} from '../../../platform/http/json-writer';
 import {Lists} from './lists';
 import type {OpenTrip} from './queries';
 import {firstSlotAt, lastSlotAt, periodOf, RoutesByTime} from './routes-by-time';
@@ -50,7 +50,7 @@ export class Timetables {
 
   writeId(routeNo: number, row: number): void {
     this.spellId(routeNo, row);
-    out.put(idJson);
+    replyWriter.put(idJson);
   }
 
   add(routeNo: number, driverNo: number, trip: OpenTrip): void {
