@@ -1,10 +1,19 @@
-import {DAY, fareFor, isGoodFare, LUGGAGE, MINUTE, usualPrice, type Match} from '@carpool/core';
+import {
+  CLOSE_MILES,
+  DAY,
+  fareFor,
+  isGoodFare,
+  LUGGAGE,
+  MINUTE,
+  usualPrice,
+  type Match,
+} from '@carpool/core';
 import {replyWriter as out, toFragment} from '../../platform/http/json-writer';
 import type {Settings} from '../../platform/services';
 import type {FoundRides} from './find-rides';
 import {dateOf} from './local-days';
 import type {Ride} from './ranking';
-import {dropoffAt} from './ride';
+import {dropoffAt, toGap, toMiles} from './ride';
 import type {IndexView} from './trip-index';
 
 // Serializing each place and driver afresh would cost more than finding the rides, so replies are
@@ -30,13 +39,15 @@ const TEXT = {
   pickup: toFragment(',"pickup":{"place":'),
   dropoff: toFragment(',"dropoff":{"place":'),
   at: toFragment(',"at":'),
-  milesAway: toFragment(',"milesAway":'),
   end: toFragment('}'),
 };
 const LUGGAGE_TEXT = new Map(
   [null, ...LUGGAGE].map(size => [size, toFragment(`,"luggage":${JSON.stringify(size)}`)]),
 );
-const TENTHS = Array.from({length: 10}, (_, tenths) => toFragment(tenths ? `.${tenths}` : ''));
+/** Writing out a fraction is slow, and there are few gaps. */
+const MILES_AWAY = Array.from({length: toGap(CLOSE_MILES) + 1}, (_, gap) =>
+  toFragment(`,"milesAway":${toMiles(gap)}`),
+);
 
 export function resultsJson(settings: Settings, view: IndexView, found: FoundRides): Buffer {
   const {trips, nearTrips, days, hiddenByFilters, nextDate, nextCursor} = found;
@@ -95,11 +106,7 @@ function writeMatches({centsPerMile}: Settings, view: IndexView, rides: Ride[]):
 function finishStop(at: number, gap: number): void {
   out.put(TEXT.at);
   writeInstant(at);
-  out
-    .put(TEXT.milesAway)
-    .wholeNumber((gap / 10) | 0)
-    .put(TENTHS[gap % 10]!)
-    .put(TEXT.end);
+  out.put(MILES_AWAY[gap]!).put(TEXT.end);
 }
 
 const dates = new Map<number, DataView>();
