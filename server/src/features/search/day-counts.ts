@@ -1,4 +1,11 @@
-import {DAY, fareFor, MAX_POSTING_LEAD, type Calendar, type DayCount} from '@carpool/core';
+import {
+  DAY,
+  fareFor,
+  MAX_POSTING_LEAD,
+  MIN_PRICE_CENTS,
+  type Calendar,
+  type DayCount,
+} from '@carpool/core';
 import {localDay, type Days, type LocalDay} from './local-days';
 import type {Leg, Trip} from './ride';
 import type {Search} from './search';
@@ -22,8 +29,9 @@ export class DayCounts {
   add(trip: Trip, leg: Leg, day: LocalDay, passes: boolean): void {
     const counts = this.on(day.number);
     if (!passes) return void counts.hiddenByFilters++;
-    const fare = fareFor(trip, leg);
     counts.count++;
+    if (counts.fromCents === MIN_PRICE_CENTS) return;
+    const fare = fareFor(trip, leg);
     if (counts.fromCents === null || fare < counts.fromCents) counts.fromCents = fare;
   }
 }

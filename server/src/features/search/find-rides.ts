@@ -19,7 +19,7 @@ const cursorSchemas = Object.fromEntries(
     sort,
     z
       .tuple([z.literal(sort), z.number(), z.number(), z.string()])
-      .transform(([, rank, pickupAt, id]) => ({rank, pickupAt, trip: {id}})),
+      .transform(([, rank, pickupAt, id]) => ({rank, pickupAt, id})),
   ]),
 );
 

@@ -21,13 +21,16 @@ export interface Ride {
   pickupAt: number;
 }
 
-type Position = Pick<Ride, 'rank' | 'pickupAt'> & {trip: {id: string}};
+type Position = Pick<Ride, 'rank' | 'pickupAt'> & {id: string};
 
-/** Pickup time and then the trip's id settle ties, so that every server pages in the same order. */
-function precedes(one: Position, other: Position): boolean {
-  if (one.rank !== other.rank) return one.rank < other.rank;
-  if (one.pickupAt !== other.pickupAt) return one.pickupAt < other.pickupAt;
-  return one.trip.id < other.trip.id;
+/** Negative if a ride of that rank and pickup time comes before the other. */
+const compare = (rank: number, pickupAt: number, other: Omit<Position, 'id'>) =>
+  rank - other.rank || pickupAt - other.pickupAt;
+
+/** The trip's id settles ties, so that every server pages in the same order. */
+function precedes(one: Ride, other: Ride): boolean {
+  const order = compare(one.rank, one.pickupAt, other);
+  return order === 0 ? one.trip.precedes(other.trip) : order < 0;
 }
 
 /** Keeps the first few rides in order, starting after a position if one is given. */
@@ -41,8 +44,9 @@ export class FirstRides extends Shortlist<Ride> {
 
   add(trip: IndexedTrip, leg: IndexedLeg, rank: number): void {
     const {cutoff, after} = this;
-    if (cutoff && (rank - cutoff.rank || pickupAt(trip, leg) - cutoff.pickupAt) > 0) return;
-    const ride = {trip: trip.copy(), leg, rank, pickupAt: pickupAt(trip, leg)};
-    if (!after || precedes(after, ride)) this.offer(ride);
+    const at = pickupAt(trip, leg);
+    if (cutoff && compare(rank, at, cutoff) > 0) return;
+    if (after && (compare(rank, at, after) || Number(trip.id > after.id)) <= 0) return;
+    this.offer({trip: trip.copy(), leg, rank, pickupAt: at});
   }
 }

@@ -5,10 +5,12 @@ import {
   isGoodFare,
   LUGGAGE,
   MINUTE,
+  searchResultsSchema,
   usualPrice,
   type Match,
 } from '@carpool/core';
 import {replyWriter as out, toFragment} from '../../platform/http/json-writer';
+import {serializerOf} from '../../platform/http/serializer';
 import type {Settings} from '../../platform/services';
 import type {FoundRides} from './find-rides';
 import {dateOf} from './local-days';
@@ -31,33 +33,29 @@ const TEXT = {
   dest: toFragment(',"dest":'),
   price: toFragment(',"priceCents":'),
   seatPrice: toFragment(',"seatPriceCents":'),
-  goodPrice: toFragment(',"goodPrice":true'),
-  notGoodPrice: toFragment(',"goodPrice":false'),
-  seatsFree: toFragment(',"seatsFree":'),
-  noBooking: toFragment(',"myBookingId":null'),
+  goodPrice: toFragment(',"goodPrice":true,"seatsFree":'),
+  notGoodPrice: toFragment(',"goodPrice":false,"seatsFree":'),
   driver: toFragment(',"driver":'),
   pickup: toFragment(',"pickup":{"place":'),
-  dropoff: toFragment(',"dropoff":{"place":'),
-  at: toFragment(',"at":'),
-  end: toFragment('}'),
+  dropoff: toFragment('},"dropoff":{"place":'),
+  noBooking: toFragment('},"myBookingId":null}'),
 };
 const LUGGAGE_TEXT = new Map(
   [null, ...LUGGAGE].map(size => [size, toFragment(`,"luggage":${JSON.stringify(size)}`)]),
 );
 /** Writing out a fraction is slow, and there are few gaps. */
 const MILES_AWAY = Array.from({length: toGap(CLOSE_MILES) + 1}, (_, gap) =>
-  toFragment(`,"milesAway":${toMiles(gap)}`),
+  toFragment(`,"milesAway":${toMiles(gap)},"at":`),
 );
+const restJson = serializerOf(searchResultsSchema.omit({trips: true, nearTrips: true}));
 
 export function resultsJson(settings: Settings, view: IndexView, found: FoundRides): Buffer {
-  const {trips, nearTrips, days, hiddenByFilters, nextDate, nextCursor} = found;
-  const rest = JSON.stringify({days, hiddenByFilters, nextDate, nextCursor});
   return out.collect(() => {
     out.put(TEXT.trips);
-    writeMatches(settings, view, trips);
+    writeMatches(settings, view, found.trips);
     out.put(TEXT.nearTrips);
-    writeMatches(settings, view, nearTrips);
-    out.put(toFragment(`,${rest.slice(1)}`));
+    writeMatches(settings, view, found.nearTrips);
+    out.text(`,${restJson(found).slice(1)}`);
   });
 }
 
@@ -87,26 +85,20 @@ function writeMatches({centsPerMile}: Settings, view: IndexView, rides: Ride[]):
     route.writePlace(route.stopCount - 1);
     out.put(TEXT.price).wholeNumber(fare).put(TEXT.seatPrice).wholeNumber(trip.priceCents);
     out.put(isGoodFare(fare, usual, leg) ? TEXT.goodPrice : TEXT.notGoodPrice);
-    out.put(TEXT.seatsFree).wholeNumber(trip.seatsFree).put(LUGGAGE_TEXT.get(trip.luggage)!);
-    out.put(bookingId ? toFragment(`,"myBookingId":"${bookingId}"`) : TEXT.noBooking);
-    out.put(TEXT.driver);
+    out.wholeNumber(trip.seatsFree).put(LUGGAGE_TEXT.get(trip.luggage)!).put(TEXT.driver);
     trip.writeDriver();
     out.put(TEXT.pickup);
     route.writePlace(leg.pickup);
-    finishStop(pickupAt, leg.pickupGap);
+    out.put(MILES_AWAY[leg.pickupGap]!);
+    writeInstant(pickupAt);
     out.put(TEXT.dropoff);
     route.writePlace(leg.dropoff);
-    finishStop(dropoffAt(trip, leg), leg.dropoffGap);
-    out.put(TEXT.end);
+    out.put(MILES_AWAY[leg.dropoffGap]!);
+    writeInstant(dropoffAt(trip, leg));
+    if (bookingId) out.text(`},"myBookingId":"${bookingId}"}`);
+    else out.put(TEXT.noBooking);
   }
   out.put(TEXT.listEnd);
-}
-
-/** What follows a stop's place. */
-function finishStop(at: number, gap: number): void {
-  out.put(TEXT.at);
-  writeInstant(at);
-  out.put(MILES_AWAY[gap]!).put(TEXT.end);
 }
 
 const dates = new Map<number, DataView>();
@@ -121,7 +113,7 @@ function writeInstant(instant: number): void {
   const day = (instant / DAY) | 0;
   const minute = ((instant - day * DAY) / MINUTE) | 0;
   if (day * DAY + minute * MINUTE !== instant) {
-    return void out.put(toFragment(JSON.stringify(new Date(instant))));
+    return void out.text(JSON.stringify(new Date(instant)));
   }
   let date = dates.get(day);
   if (!date) dates.set(day, (date = toFragment(`"${dateOf(day)}`)));

@@ -43,6 +43,15 @@ export const replyWriter = {
     return this;
   },
 
+  /** For JSON that differs in each reply. */
+  text(json: string) {
+    const end = this.length + Buffer.byteLength(json);
+    if (end > MAX_REPLY_BYTES) throw new RangeError('The reply is too long');
+    written.write(json, this.length);
+    this.length = end;
+    return this;
+  },
+
   /** Takes one from 0 to 2³¹ − 1. */
   wholeNumber(value: number) {
     const first = this.length++;

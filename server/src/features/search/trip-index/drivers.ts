@@ -12,12 +12,7 @@ const SCHOOL = {school: true, schoolId: true} as const;
 const ownJson = serializerOf(personSchema.omit(SCHOOL));
 const schoolJson = serializerOf(personSchema.pick(SCHOOL));
 
-interface School {
-  schoolId: string;
-  school: string;
-  /** The version of the campuses that its part of a card was written for. */
-  version?: number;
-}
+type School = Pick<DriverRow, keyof typeof SCHOOL>;
 
 /** The people who have open trips, by number. */
 export class Drivers {
@@ -34,6 +29,8 @@ export class Drivers {
   private readonly schoolNumbers = new Numbering<string>();
   private readonly schools: School[] = [];
   private readonly schoolParts = new Fragments();
+  /** The version of the campuses that all those parts were written for. */
+  private version: number | undefined = undefined;
 
   constructor(private readonly geography: Geography) {}
 
@@ -46,7 +43,7 @@ export class Drivers {
     this.schoolNos = withRoom(this.schoolNos, no);
     this.ids[no] = id;
     this.schoolNos[no] = this.schoolNumbers.assign(schoolId);
-    this.schools[this.schoolNos[no]] ??= {schoolId, school};
+    if (!this.schools[this.schoolNos[no]]) this.putSchool({schoolId, school}, this.schoolNos[no]);
     if (this.isHidden(no) !== row.isClosed) this.toggleHidden(no);
     this.scores[no] = topRatedScore(row.driverRatingAvg, row.driverRaters);
     this.ratings[no] = Math.round(10 * shownRating(row.driverRatingAvg));
@@ -59,17 +56,13 @@ export class Drivers {
     this.ownParts.prefetch(nos);
   }
 
-  /** Renaming a school changes no student's row, so its name comes from the list of campuses. */
   writeCard(no: number): void {
-    const schoolNo = this.schoolNos[no]!;
-    const school = this.schools[schoolNo]!;
-    if (school.version !== this.geography.version) {
-      school.version = this.geography.version;
-      school.school = this.geography.place(campusId(school.schoolId))?.name ?? school.school;
-      this.schoolParts.set(schoolNo, `,${schoolJson(school).slice(1)}`);
+    if (this.version !== this.geography.version) {
+      this.version = this.geography.version;
+      this.schools.forEach((school, schoolNo) => this.putSchool(school, schoolNo));
     }
     this.ownParts.write(no);
-    this.schoolParts.write(schoolNo);
+    this.schoolParts.write(this.schoolNos[no]!);
   }
 
   schoolId(no: number): string {
@@ -110,6 +103,13 @@ export class Drivers {
     this.numbers.release(this.ids[no]!);
     this.ids[no] = '';
     this.ownParts.clear(no);
+  }
+
+  /** Renaming a school changes no student's row, so its name comes from the list of campuses. */
+  private putSchool({schoolId, school}: School, no: number): void {
+    const name = this.geography.place(campusId(schoolId))?.name ?? school;
+    this.schools[no] = {schoolId, school: name};
+    this.schoolParts.set(no, `,${schoolJson(this.schools[no]).slice(1)}`);
   }
 
   private toggleHidden(no: number): void {

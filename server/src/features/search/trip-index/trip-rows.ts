@@ -21,6 +21,8 @@ const PRICE = field(3, 0, 15);
 const SEATS_FREE = field(3, 15, 3);
 const PART_WAY_FARES = field(3, 18, 1);
 const LUGGAGE_SIZE = field(3, 19, 2);
+/** The first two digits of the id, which settle nearly every tie. */
+const ID_START = field(3, 21, 8);
 const LUGGAGE_SIZES = [null, ...LUGGAGE];
 
 const read = (words: Int32Array, row: number, {word, shift, mask}: Field) =>
@@ -45,6 +47,7 @@ export function writeTrip(words: Int32Array, row: number, driverNo: number, trip
   write(words, row, SEATS_FREE, trip.seatsFree);
   write(words, row, PART_WAY_FARES, Number(trip.partWayFares));
   write(words, row, LUGGAGE_SIZE, LUGGAGE_SIZES.indexOf(trip.luggage));
+  write(words, row, ID_START, parseInt(trip.id.slice(0, 2), 16));
 }
 
 /** A cursor over a route's trips, which starts before the first. */
@@ -54,6 +57,8 @@ export interface IndexedTrip extends Trip {
   readonly driverId: string;
   /** What "Top rated" sorts by. */
   readonly driverScore: number;
+  /** Whether its id comes before the other's. */
+  precedes(other: IndexedTrip): boolean;
   /** These add JSON to the reply. */
   writeId(): void;
   writeDriver(): void;
@@ -130,6 +135,11 @@ export class TripCursor implements IndexedTrip {
   }
   get driverScore(): number {
     return this.open.drivers.scores[this.driverNo]!;
+  }
+
+  precedes(other: TripCursor): boolean {
+    const order = this.read(ID_START) - other.read(ID_START);
+    return order === 0 ? this.id < other.id : order < 0;
   }
 
   writeId(): void {
