@@ -4,10 +4,7 @@ import {Lists} from './lists';
 /** Numbered pieces of JSON, ready to be copied into replies. */
 export class Fragments extends Lists {
   set(no: number, json: string): void {
-    const words = new Int32Array(toFragment(json).buffer);
-    this.clear(no);
-    const start = this.open(no, 0, words.length);
-    this.words.set(words, start);
+    this.replace(no, new Int32Array(toFragment(json).buffer));
   }
 
   write(no: number): void {

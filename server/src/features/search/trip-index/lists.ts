@@ -58,6 +58,12 @@ export class Lists {
     return start + offset;
   }
 
+  replace(list: number, words: ArrayLike<number>): void {
+    this.clear(list);
+    const start = this.open(list, 0, words.length);
+    this.words.set(words, start);
+  }
+
   remove(list: number, offset: number, count: number): void {
     const start = this.start(list);
     this.words.copyWithin(start + offset, start + offset + count, start + this.length(list));

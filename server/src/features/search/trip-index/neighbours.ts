@@ -3,9 +3,10 @@ import {FAR} from '../ride';
 /** The stops around a place, nearest first. Each is a `neighbour`. */
 export type Neighbours = Int32Array;
 
-const PLACE_BITS = 20;
+/** Room for every town, airport and campus twice over. */
+export const PLACE_BITS = 17;
 export const neighbour = (placeNo: number, gap: number) => (gap << PLACE_BITS) | placeNo;
-const placeNoOf = (stop: number) => stop & ((1 << PLACE_BITS) - 1);
+export const placeNoOf = (stop: number) => stop & ((1 << PLACE_BITS) - 1);
 const gapOf = (stop: number) => stop >> PLACE_BITS;
 
 export const nearestFirst = (stops: number[]): Neighbours => new Int32Array(stops).sort();

@@ -21,6 +21,10 @@ export class RouteNumbers {
   private readonly freeByCorridor = new Map<string, number[]>();
   private readonly freeByBlock: number[][] = [];
 
+  get blockCount(): number {
+    return this.freeByBlock.length;
+  }
+
   find(routeId: number): number | undefined {
     return this.numbers.get(routeId);
   }

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
+import {Candidates} from './candidates';
 import {headingsBetween, onwardHeadings} from './headings';
 import {RoutesByStop} from './routes-by-stop';
-import {bitOf} from './route-numbers';
+import {bitOf, blockOf} from './route-numbers';
 
 const PLACES = 30;
 const pointOf = no => ({lat: 40 + (no % 6), lng: -100 + ((no * 7) % 11)});
@@ -29,9 +30,10 @@ it('finds each chosen route that joins two places once, and no dropped or unrela
         const inOrder = stopAtBoth.filter(
           no => all[no].stops.indexOf(from) < all[no].stops.indexOf(to),
         );
-        const found = byStop.startList([]);
+        const candidates = new Candidates(blockOf(all.length) + 1, []);
         const headings = headingsBetween(pointOf(from), pointOf(to), 1);
-        byStop.addBetween(found, [from], [to], headings, () => chosen);
+        candidates.addBetween(byStop.at([from]), byStop.at([to]), headings, () => chosen);
+        const found = candidates.routeNos;
         expect(found).toEqual(expect.arrayContaining(inOrder));
         expect(stopAtBoth).toEqual(expect.arrayContaining(found));
         expect(new Set(found).size).toBe(found.length);

@@ -1,7 +1,7 @@
 import {MINUTE, pickupStops, type Place} from '@carpool/core';
 import type {Geography} from '../../../geo/geography';
 import {Lists} from './lists';
-import {gapFromOrigin, gapToDest, isInReach} from './neighbours';
+import {gapFromOrigin, gapToDest, isInReach, PLACE_BITS, placeNoOf} from './neighbours';
 import type {OpenTrips} from './open-trips';
 import type {RouteRow} from './queries';
 import {RouteNumbers} from './route-numbers';
@@ -10,47 +10,49 @@ import {StopPlaces} from './stop-places';
 import {TripCursor} from './trip-rows';
 import type {IndexedRoute} from './view';
 
+const minutesOf = (stop: number) => stop >>> PLACE_BITS;
+
 /** The routes that have open trips. */
 export class Routes {
+  readonly byStop = new RoutesByStop();
   readonly places: StopPlaces;
   readonly numbers = new RouteNumbers();
-  /** By route: its pickup count, each stop's place, then each stop's minutes and tenths of a mile. */
+  /** By route: its pickup count, each stop's minutes above its place, then each stop's tenths of a mile. */
   readonly stops = new Lists();
-  readonly byStop = new RoutesByStop();
 
   constructor(geography: Geography) {
-    this.places = new StopPlaces(geography);
+    this.places = new StopPlaces(geography, this.byStop);
   }
 
   add({id, stopIds, stopMinutes, stopMiles, endPlaces}: RouteRow): void {
     for (const end of endPlaces) this.places.numberOf(end.id, end);
     const no = this.numbers.assign(id, endPlaces);
     const placeNos = stopIds.map(stopId => this.places.numberOf(stopId));
-    const words = [pickupStops(stopMinutes.map(minutes => ({minutes}))).length, ...placeNos];
-    stopMinutes.forEach((minutes, at) =>
-      words.push(Math.round(minutes), Math.round(10 * stopMiles[at]!)),
-    );
-    const start = this.stops.open(no, 0, words.length);
-    this.stops.words.set(words, start);
+    this.stops.replace(no, [
+      pickupStops(stopMinutes.map(minutes => ({minutes}))).length,
+      ...stopMinutes.map((minutes, at) => (Math.round(minutes) << PLACE_BITS) | placeNos[at]!),
+      ...stopMiles.map(miles => Math.round(10 * miles)),
+    ]);
     this.byStop.add(no, placeNos, this.places.onwardHeadings(placeNos));
   }
 
   toLastPickup(no: number): number {
     const {words} = this.stops;
     const start = this.stops.start(no);
-    return words[start + countStops(this.stops, no) + 2 * words[start]! - 1]! * MINUTE;
+    return minutesOf(words[start + words[start]!]!) * MINUTE;
   }
 
   drop(id: number): void {
     const no = this.numbers.find(id)!;
     const first = this.stops.start(no) + 1;
-    this.byStop.drop(no, this.stops.words.subarray(first, first + countStops(this.stops, no)));
+    const stops = this.stops.words.subarray(first, first + countStops(this.stops, no));
+    this.byStop.drop(no, stops.map(placeNoOf));
     this.stops.clear(no);
     this.numbers.release(id);
   }
 }
 
-const countStops = (stops: Lists, routeNo: number) => (stops.length(routeNo) / 3) | 0;
+const countStops = (stops: Lists, routeNo: number) => stops.length(routeNo) >> 1;
 
 /** Reads one route where it lies. */
 export class StoredRoute implements IndexedRoute {
@@ -84,7 +86,7 @@ export class StoredRoute implements IndexedRoute {
   }
 
   placeNoAt(stop: number): number {
-    return this.words[this.first + stop]!;
+    return placeNoOf(this.words[this.first + stop]!);
   }
 
   placeAt(stop: number): Place {
@@ -100,17 +102,17 @@ export class StoredRoute implements IndexedRoute {
   }
 
   minutesTo(stop: number): number {
-    return this.words[this.first + this.stopCount + 2 * stop]!;
+    return minutesOf(this.words[this.first + stop]!);
   }
 
   milesTo(stop: number): number {
-    return this.words[this.first + this.stopCount + 2 * stop + 1]! / 10;
+    return this.words[this.first + this.stopCount + stop]! / 10;
   }
 
   nextInReach(from: number): number {
     const {words, first, stopCount} = this;
     let stop = from;
-    while (stop < stopCount && !isInReach(words[first + stop]!)) stop++;
+    while (stop < stopCount && !isInReach(placeNoOf(words[first + stop]!))) stop++;
     return stop;
   }
 

@@ -5,16 +5,21 @@ import type {Geography} from '../../../geo/geography';
 import {leastRoadMiles, ROUNDING_MILES, straightMiles} from '../../../geo/roads/distance';
 import {serializerOf} from '../../../platform/http/serializer';
 import {localDay} from '../local-days';
-import {milesCovering, toGap, toMiles, type Journey} from '../ride';
+import {milesCovering, toGap, toMiles, type Gaps, type Journey} from '../ride';
 import {Fragments} from './fragments';
 import {headingsBetween, onwardHeadings} from './headings';
-import {nearestFirst, neighbour, type Neighbours} from './neighbours';
+import {nearestFirst, neighbour, within, type Neighbours} from './neighbours';
 import {Numbering} from './numbering';
+import type {Area} from './route-entries';
+import {RoutesAround} from './routes-around';
+import type {RoutesByStop} from './routes-by-stop';
 
 const CACHED_NEIGHBOURS = 5_000_000;
 const placeJson = serializerOf(placeSchema);
 
 interface Surroundings {
+  /** Unless no route has stopped at the place itself. */
+  centreNo: number | undefined;
   /** How far it looked. */
   maxGap: number;
   stops: Neighbours;
@@ -39,9 +44,13 @@ export class StopPlaces {
     maxSize: CACHED_NEIGHBOURS,
     sizeCalculation: ({stops}) => stops.length + 100,
   });
+  private rings = new WeakMap<Gaps, RoutesAround>();
   private version: number;
 
-  constructor(private readonly geography: Geography) {
+  constructor(
+    private readonly geography: Geography,
+    private readonly byStop: RoutesByStop,
+  ) {
     this.version = geography.version;
   }
 
@@ -96,6 +105,16 @@ export class StopPlaces {
     return near;
   }
 
+  /** The routes that stop in a ring around a place, no farther out than `maxGap`. */
+  routesIn({centreNo, stops}: Surroundings, ring: Gaps, maxGap: number): Area {
+    if (centreNo === undefined || maxGap < ring.max) {
+      return this.byStop.at(within(stops, ring.min, Math.min(ring.max, maxGap)));
+    }
+    let routes = this.rings.get(ring);
+    if (!routes) this.rings.set(ring, (routes = new RoutesAround(this.byStop, ring)));
+    return routes.of(centreNo, stops);
+  }
+
   /** Looks around each stop in turn, between other work, so that few searches have to. */
   async measureAhead(): Promise<void> {
     for (const id of [...this.ids]) {
@@ -114,8 +133,13 @@ export class StopPlaces {
       stops.push(neighbour(no, toGap(miles)));
       timeZones.add(place.timeZone);
     }
-    const placeCount = this.ids.length;
-    return {maxGap, stops: nearestFirst(stops), timeZones: [...timeZones], placeCount};
+    return {
+      centreNo: this.numbers.find(centre.id),
+      maxGap,
+      stops: nearestFirst(stops),
+      timeZones: [...timeZones],
+      placeCount: this.ids.length,
+    };
   }
 
   private hasNewStop(centre: Place, near: Surroundings): boolean {
@@ -129,6 +153,7 @@ export class StopPlaces {
   private followCampuses(): void {
     this.version = this.geography.version;
     this.neighbours.clear();
+    this.rings = new WeakMap();
     this.ids.forEach((id, no) => this.store(no, this.geography.place(id) ?? this.places[no]));
   }
 

@@ -2,6 +2,8 @@ import type {Place} from '@carpool/core';
 import type {Viewer} from '../../members';
 import {localDay, type Days} from '../local-days';
 import type {Gaps, Journey, Leg, Reach, Route} from '../ride';
+import {Candidates} from './candidates';
+import {ANY_HEADING} from './headings';
 import {FROM_ORIGIN, neighbour, TO_DEST, within, withGaps} from './neighbours';
 import type {OpenTrips} from './open-trips';
 import {StoredRoute} from './routes';
@@ -59,23 +61,24 @@ export class IndexView {
   /** Tries every route that could meet the query, and a few more. */
   legsBetween(query: RouteQuery, findLeg: LegFinder): IndexedLeg[] {
     const {journey, days, reaches, maxTotal, except} = query;
-    const {places, byStop} = this.open.routes;
+    const {places, numbers} = this.open.routes;
     let farthest = 0;
     for (const {pickup, dropoff} of reaches) farthest = Math.max(farthest, pickup.max, dropoff.max);
     const origin = places.around(journey.origin, farthest);
     const dest = places.around(journey.dest, farthest);
     const running = this.open.timetables.byTime.during(periodOf(days, origin.timeZones));
-    const found = byStop.startList(except.map(({route}) => (route as StoredRoute).no));
+    const leftOut = except.map(({route}) => (route as StoredRoute).no);
+    const found = new Candidates(numbers.blockCount, leftOut);
     for (const {pickup, dropoff} of reaches) {
-      const from = within(origin.stops, pickup.min, Math.min(pickup.max, maxTotal - dropoff.min));
-      const to = within(dest.stops, dropoff.min, Math.min(dropoff.max, maxTotal - pickup.min));
+      const from = places.routesIn(origin, pickup, maxTotal - dropoff.min);
+      const to = places.routesIn(dest, dropoff, maxTotal - pickup.min);
       const headings = places.headingsOf(journey, Math.min(maxTotal, pickup.max + dropoff.max));
-      byStop.addBetween(found, from, to, headings, running);
+      found.addBetween(from, to, headings, running);
     }
-    if (found.length === 0) return [];
+    if (found.routeNos.length === 0) return [];
     const maxGap = Math.min(farthest, maxTotal);
     return withGaps(FROM_ORIGIN, origin.stops, maxGap, () =>
-      withGaps(TO_DEST, dest.stops, maxGap, () => this.tryRoutes(found, findLeg)),
+      withGaps(TO_DEST, dest.stops, maxGap, () => this.tryRoutes(found.routeNos, findLeg)),
     );
   }
 
@@ -88,13 +91,14 @@ export class IndexView {
 
   /** Visits every route that stops within reach of a place, as if its own end were the destination. */
   eachRouteFrom(place: Place, {min, max}: Gaps, visit: (route: IndexedRoute) => void): void {
-    const {places, byStop} = this.open.routes;
+    const {places, numbers, byStop} = this.open.routes;
     const {stops} = places.around(place, max);
-    const found = byStop.startList([]);
-    byStop.addLeaving(found, within(stops, min, max));
+    const area = byStop.at(within(stops, min, max));
+    const found = new Candidates(numbers.blockCount, []);
+    found.addBetween(area, area, ANY_HEADING, () => -1);
     const end = new Int32Array(1);
     withGaps(FROM_ORIGIN, stops, max, () => {
-      for (const no of found) {
+      for (const no of found.routeNos) {
         const route = new StoredRoute(this.open, no, this);
         end[0] = neighbour(route.placeNoAt(route.stopCount - 1), 0);
         withGaps(TO_DEST, end, 0, () => visit(route));
