@@ -30,6 +30,7 @@ export class DayCounts {
     const counts = this.on(day.number);
     if (!passes) return void counts.hiddenByFilters++;
     counts.count++;
+    // No fare can be lower.
     if (counts.fromCents === MIN_PRICE_CENTS) return;
     const fare = fareFor(trip, leg);
     if (counts.fromCents === null || fare < counts.fromCents) counts.fromCents = fare;

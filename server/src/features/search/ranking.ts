@@ -33,6 +33,11 @@ function precedes(one: Ride, other: Ride): boolean {
   return order === 0 ? one.trip.precedes(other.trip) : order < 0;
 }
 
+function follows(trip: IndexedTrip, rank: number, pickupAt: number, position: Position): boolean {
+  const order = compare(rank, pickupAt, position);
+  return order === 0 ? trip.id > position.id : order > 0;
+}
+
 /** Keeps the first few rides in order, starting after a position if one is given. */
 export class FirstRides extends Shortlist<Ride> {
   constructor(
@@ -46,7 +51,7 @@ export class FirstRides extends Shortlist<Ride> {
     const {cutoff, after} = this;
     const at = pickupAt(trip, leg);
     if (cutoff && compare(rank, at, cutoff) > 0) return;
-    if (after && (compare(rank, at, after) || Number(trip.id > after.id)) <= 0) return;
+    if (after && !follows(trip, rank, at, after)) return;
     this.offer({trip: trip.copy(), leg, rank, pickupAt: at});
   }
 }

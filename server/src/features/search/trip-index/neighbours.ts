@@ -6,7 +6,8 @@ export type Neighbours = Int32Array;
 /** Room for every town, airport and campus twice over. */
 export const PLACE_BITS = 17;
 export const neighbour = (placeNo: number, gap: number) => (gap << PLACE_BITS) | placeNo;
-export const placeNoOf = (stop: number) => stop & ((1 << PLACE_BITS) - 1);
+/** Takes any word that has a place in its low bits. */
+export const placeNoOf = (word: number) => word & ((1 << PLACE_BITS) - 1);
 const gapOf = (stop: number) => stop >> PLACE_BITS;
 
 export const nearestFirst = (stops: number[]): Neighbours => new Int32Array(stops).sort();

@@ -16,7 +16,8 @@ export interface Area {
 /** A word for any label's block. It takes memory only where it is written. */
 export const wordsByBlock = () => new Int32Array(2 ** (31 - HEADING_BITS));
 
-const mergedUpTo = wordsByBlock();
+/** During a merge: where each block's entry ends, or 0 before it has one. */
+const entryEnds = wordsByBlock();
 
 /** The same routes, with one entry for each block. */
 export function mergeEntries({entries, lists}: Area): number[] {
@@ -25,11 +26,16 @@ export function mergeEntries({entries, lists}: Area): number[] {
     const start = entries.start(list);
     for (let entry = start; entry < start + entries.length(list); entry += ENTRY) {
       const label = entries.words[entry + LABEL]!;
-      const target = (mergedUpTo[blockIn(label)] ||= merged.push(0, 0)) - ENTRY;
+      const block = blockIn(label);
+      if (entryEnds[block] === 0) {
+        merged.push(0, 0);
+        entryEnds[block] = merged.length;
+      }
+      const target = entryEnds[block]! - ENTRY;
       merged[target + LABEL]! |= label;
       merged[target + ROUTES]! |= entries.words[entry + ROUTES]!;
     }
   }
-  for (let at = LABEL; at < merged.length; at += ENTRY) mergedUpTo[blockIn(merged[at]!)] = 0;
+  for (let at = LABEL; at < merged.length; at += ENTRY) entryEnds[blockIn(merged[at]!)] = 0;
   return merged;
 }

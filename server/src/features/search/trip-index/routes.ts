@@ -10,7 +10,8 @@ import {StopPlaces} from './stop-places';
 import {TripCursor} from './trip-rows';
 import type {IndexedRoute} from './view';
 
-const minutesOf = (stop: number) => stop >>> PLACE_BITS;
+/** The bits above the place hold 22 days. A trip is at most four drives across the country. */
+const minutesOf = (word: number) => word >>> PLACE_BITS;
 
 /** The routes that have open trips. */
 export class Routes {
@@ -52,6 +53,7 @@ export class Routes {
   }
 }
 
+/** Two words each. The shift drops the odd word, which is the pickup count. */
 const countStops = (stops: Lists, routeNo: number) => stops.length(routeNo) >> 1;
 
 /** Reads one route where it lies. */

@@ -18,7 +18,7 @@ const CACHED_NEIGHBOURS = 5_000_000;
 const placeJson = serializerOf(placeSchema);
 
 interface Surroundings {
-  /** Unless no route has stopped at the place itself. */
+  /** Undefined if no route has ever stopped at the place itself. */
   centreNo: number | undefined;
   /** How far it looked. */
   maxGap: number;
@@ -105,7 +105,7 @@ export class StopPlaces {
     return near;
   }
 
-  /** The routes that stop in a ring around a place, no farther out than `maxGap`. */
+  /** The routes that stop in a ring around a place, no farther out than `maxGap`. Pass a constant `ring`, since its lists are kept by it. */
   routesIn({centreNo, stops}: Surroundings, ring: Gaps, maxGap: number): Area {
     if (centreNo === undefined || maxGap < ring.max) {
       return this.byStop.at(within(stops, ring.min, Math.min(ring.max, maxGap)));

@@ -123,7 +123,9 @@ export class IndexView {
     const matchedNos: number[] = [];
     open.routes.stops.prefetch(routeNos);
     for (const no of routeNos) {
-      const leg = findLeg(new StoredRoute(open, no, this));
+      const route = new StoredRoute(open, no, this);
+      // A merged list can name a route that has gone, which has no stops.
+      const leg = route.stopCount > 0 && findLeg(route);
       if (!leg) continue;
       legs.push(leg);
       matchedNos.push(no);
