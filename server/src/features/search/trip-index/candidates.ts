@@ -29,9 +29,7 @@ function markLeaving({entries, lists}: Area, headings: number): void {
   const {words} = entries;
   entries.prefetch(lists);
   for (const list of lists) {
-    const start = entries.start(list);
-    const end = start + entries.length(list);
-    for (let entry = start; entry < end; entry += ENTRY) {
+    for (let entry = entries.start(list), end = entries.end(list); entry < end; entry += ENTRY) {
       const label = words[entry + LABEL]!;
       // All ones if any heading is shared. A branch here would be guessed wrong too often.
       const isOnward = -(label & headings) >> 31;
@@ -44,9 +42,7 @@ function addArriving(routeNos: number[], {entries, lists}: Area, choose: RouteCh
   const {words} = entries;
   entries.prefetch(lists);
   for (const list of lists) {
-    const start = entries.start(list);
-    const end = start + entries.length(list);
-    for (let entry = start; entry < end; entry += ENTRY) {
+    for (let entry = entries.start(list), end = entries.end(list); entry < end; entry += ENTRY) {
       const block = blockIn(words[entry + LABEL]!);
       let found = leaving[block]! & words[entry + ROUTES]!;
       if (found === 0) continue;

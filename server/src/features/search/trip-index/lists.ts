@@ -29,6 +29,11 @@ export class Lists {
     return this.spans[list * SPAN + LENGTH] ?? 0;
   }
 
+  /** The index in `words` just past the list. */
+  end(list: number): number {
+    return this.start(list) + this.length(list);
+  }
+
   /**
    * Reads through lists that are about to be used. With no branch on what it reads, the processor
    * fetches many from memory at once, where the real work would wait for each in turn.

@@ -23,8 +23,7 @@ const entryEnds = wordsByBlock();
 export function mergeEntries({entries, lists}: Area): number[] {
   const merged: number[] = [];
   for (const list of lists) {
-    const start = entries.start(list);
-    for (let entry = start; entry < start + entries.length(list); entry += ENTRY) {
+    for (let entry = entries.start(list), end = entries.end(list); entry < end; entry += ENTRY) {
       const label = entries.words[entry + LABEL]!;
       const block = blockIn(label);
       if (entryEnds[block] === 0) {

@@ -49,7 +49,7 @@ export class RoutesByStop {
   private find(placeNo: number, routeNo: number): number | undefined {
     const {entries} = this;
     const [start, block] = [entries.start(placeNo), blockOf(routeNo)];
-    for (let entry = start + entries.length(placeNo) - ENTRY; entry >= start; entry -= ENTRY) {
+    for (let entry = entries.end(placeNo) - ENTRY; entry >= start; entry -= ENTRY) {
       if (blockIn(entries.words[entry + LABEL]!) === block) return entry;
     }
     return undefined;

@@ -84,8 +84,7 @@ export class TripCursor implements IndexedTrip {
     firstRow: number,
     private readonly until: number,
   ) {
-    const {rows} = open.timetables;
-    this.endRow = rows.start(routeNo) + rows.length(routeNo);
+    this.endRow = open.timetables.rows.end(routeNo);
     this.row = firstRow - ROW;
   }
 
